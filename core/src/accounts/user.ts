@@ -1,0 +1,33 @@
+import { z } from "zod";
+
+import { idSchema, instantSchema } from "../api/index.ts";
+
+/** What anyone signed in may see of another user. */
+export const personSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  avatarUrl: z.string().nullable(),
+  idVerified: z.boolean(),
+  /** The mean of their reviews, or 0 while there are none. */
+  rating: z.number(),
+  reviewCount: z.int(),
+});
+export type Person = z.infer<typeof personSchema>;
+
+/** A user's own account. The place is null until Profile Setup is done. */
+export const userSchema = personSchema.extend({
+  contact: z.string().nullable(),
+  zip: z.string().nullable(),
+  city: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  isOwner: z.boolean(),
+  isAdmin: z.boolean(),
+  payoutAccountId: z.string().nullable(),
+  paymentCustomerId: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,4 @@
+export * from "./errors.ts";
+export * from "./fields.ts";
+export * from "./paging.ts";
+export * from "./route.ts";

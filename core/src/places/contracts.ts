@@ -1,0 +1,29 @@
+import { z } from "zod";
+
+import { defineRoute } from "../api/index.ts";
+
+export const latitudeSchema = z.number("Latitude must be a number.").min(-90).max(90);
+export const longitudeSchema = z.number("Longitude must be a number.").min(-180).max(180);
+
+const ZIP_HINT = "Enter a five-digit ZIP code, like 78704.";
+
+/** Takes ZIP+4 too, and keeps the first five digits. */
+export const zipSchema = z
+  .string(ZIP_HINT)
+  .trim()
+  .regex(/^\d{5}(\s*[-–]?\s*\d{4})?$/, ZIP_HINT)
+  .overwrite((zip) => zip.slice(0, 5));
+
+export const placeSchema = z.object({ zip: z.string(), city: z.string(), lat: z.number(), lng: z.number() });
+export type Place = z.infer<typeof placeSchema>;
+
+export const placeRoutes = {
+  lookUp: defineRoute({
+    method: "GET",
+    path: "/places/:zip",
+    topic: "places",
+    summary: "Find a ZIP code's city and centre",
+    params: z.object({ zip: zipSchema }),
+    response: placeSchema,
+  }),
+};

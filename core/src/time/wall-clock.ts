@@ -1,0 +1,40 @@
+import dayjs, { type Dayjs } from "dayjs";
+import utc from "dayjs/plugin/utc.js";
+import { z } from "zod";
+
+dayjs.extend(utc);
+
+/** `2027-06-03`, in a listing's zone. */
+export type LocalDate = string;
+/** `2027-06-03T09:00`, in a listing's zone. Like dates, these sort as text. */
+export type WallTime = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const DATE_FORMAT = "YYYY-MM-DD";
+const WALL_TIME_FORMAT = "YYYY-MM-DD[T]HH:mm";
+
+/** Wall-clock values are computed as if in UTC, where no day is longer than another, whatever the device's zone. */
+export const wall = (value: LocalDate | WallTime): Dayjs => dayjs.utc(value);
+export const toLocalDate = (moment: Dayjs): LocalDate => moment.format(DATE_FORMAT);
+export const toWallTime = (moment: Dayjs): WallTime => moment.format(WALL_TIME_FORMAT);
+
+export const hasTime = (value: LocalDate | WallTime): boolean => value.includes("T");
+export const dateOf = (value: LocalDate | WallTime): LocalDate => value.slice(0, DATE_FORMAT.length);
+export const addDays = (date: LocalDate, days: number): LocalDate => toLocalDate(wall(date).add(days, "day"));
+export const daysBetween = (from: LocalDate, to: LocalDate): number => wall(to).diff(wall(from), "day");
+
+const wallClockSchema = (shape: RegExp, message: string) =>
+  z
+    .string(message)
+    .trim()
+    .regex(shape, { error: message, abort: true })
+    .refine((value) => toWallTime(wall(value)).startsWith(value), { error: "That date doesn't exist.", abort: true });
+
+export const localDateSchema = wallClockSchema(/^2\d{3}-\d\d-\d\d$/, "Write the date like 2027-06-03.");
+export const dateOrWallTimeSchema = wallClockSchema(
+  /^2\d{3}-\d\d-\d\d(T\d\d:\d\d)?$/,
+  "Write a date like 2027-06-03, or a time like 2027-06-03T09:00.",
+);
