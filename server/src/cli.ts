@@ -1,0 +1,20 @@
+#!/usr/bin/env node
+import { fileURLToPath } from "node:url";
+
+import { Command } from "commander";
+
+import manifest from "../../package.json" with { type: "json" };
+import { addCommands } from "./commands/index.ts";
+import { StartupError } from "./startup-error.ts";
+
+const program = new Command("peer-rental").description(manifest.description).version(manifest.version);
+// Both this file and its bundle sit two folders below the package's root.
+addCommands(program, fileURLToPath(new URL("../../dist/web", import.meta.url)));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof StartupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,126 @@
+import type { FastifyInstance } from "fastify";
+import { type Logger, pino } from "pino";
+import { v7 as uuidv7 } from "uuid";
+
+import { claimDatabase, claimFolder } from "./db/claim-mode.ts";
+import type { Database } from "./db/database.ts";
+import { migrate } from "./db/migrate.ts";
+import { openPostgres } from "./db/postgres.ts";
+import { embeddedUpkeep } from "./db/upkeep.ts";
+import { createHttp } from "./http/create-http.ts";
+import type { Endpoint } from "./http/endpoint.ts";
+import { forgetOldRequestKeys } from "./http/idempotency.ts";
+import { Sweeper } from "./jobs/sweeper.ts";
+import { type Clock, HoldableClock } from "./kernel/clock.ts";
+import type { Context } from "./kernel/context.ts";
+import { groupListeners } from "./kernel/hooks.ts";
+import { authenticate } from "./modules/accounts/index.ts";
+import { MODULES } from "./modules/index.ts";
+import { type TravelTo, openTimeTravel, sandboxEndpoints } from "./modules/sandbox/index.ts";
+import { createFeedFetcher } from "./providers/feeds/index.ts";
+import type { Providers } from "./providers/index.ts";
+import { createSmtpMailer } from "./providers/mail/index.ts";
+import { createAssistantModel } from "./providers/model/index.ts";
+import { createLocalProvider } from "./providers/payments/index.ts";
+import { createSmsGateway } from "./providers/sms/index.ts";
+import { createLocalBus } from "./realtime/bus.ts";
+import { createPostgresBus } from "./realtime/postgres-bus.ts";
+import { type Settings, readSettings } from "./settings.ts";
+
+export interface Marketplace {
+  ctx: Context;
+  http: FastifyInstance;
+  endpoints: Endpoint[];
+  sweeper: Sweeper;
+  /** Only the demo can move its clock. */
+  travelTo?: TravelTo;
+  close(): Promise<void>;
+}
+
+/** Parts that a test may replace. */
+export interface Overrides {
+  environment?: Record<string, string | undefined>;
+  clock?: Clock;
+  newId?: () => string;
+  log?: Logger;
+  providers?: (chosen: Providers) => Partial<Providers>;
+}
+
+const systemClock: Clock = { now: () => new Date() };
+
+/** The one place that chooses the database, the clock and the providers. It neither listens nor starts the sweep. */
+export async function compose(
+  options: Pick<Settings, "mode" | "dataDir" | "webDir">,
+  overrides: Overrides = {},
+): Promise<Marketplace> {
+  const settings = readSettings(options, overrides.environment ?? process.env);
+  const log = overrides.log ?? pino({ level: settings.LOG_LEVEL ?? (settings.mode === "demo" ? "warn" : "info") });
+  const { db, ...database } = await openDatabase(settings, log);
+
+  const clock = new HoldableClock(overrides.clock ?? systemClock);
+  const newId = overrides.newId ?? (() => uuidv7());
+  const providers = chooseProviders({ db, clock, newId, settings });
+  const ctx: Context = {
+    db,
+    clock,
+    newId,
+    log,
+    settings,
+    providers: { ...providers, ...overrides.providers?.(providers) },
+    bus: settings.DATABASE_URL ? await createPostgresBus(settings.DATABASE_URL, log) : createLocalBus(),
+    listeners: groupListeners(MODULES.flatMap((module) => module.listeners ?? [])),
+  };
+
+  const sweeper = new Sweeper(ctx, [
+    embeddedUpkeep,
+    forgetOldRequestKeys,
+    ...MODULES.flatMap((module) => module.jobs ?? []),
+  ]);
+  const travelTo = settings.mode === "demo" ? await openTimeTravel(ctx, clock, sweeper) : undefined;
+  await sweeper.enrolChores();
+
+  const endpoints = [
+    ...MODULES.flatMap((module) => module.endpoints ?? []),
+    ...(travelTo ? [...sandboxEndpoints(travelTo), ...MODULES.flatMap((module) => module.sandboxEndpoints ?? [])] : []),
+  ];
+  const http = await createHttp(ctx, {
+    endpoints,
+    frames: MODULES.flatMap((module) => module.frames ?? []),
+    authenticate: (token) => authenticate(ctx, token),
+  });
+
+  async function close() {
+    await http.close();
+    await sweeper.stop();
+    await ctx.bus.close();
+    await database.close();
+  }
+  return { ctx, http, endpoints, sweeper, travelTo, close };
+}
+
+async function openDatabase({ dataDir, mode, DATABASE_URL }: Settings, log: Logger): Promise<Database> {
+  claimFolder(dataDir, mode);
+  // Loaded only when used: the embedded database costs start-up time and memory.
+  const database = DATABASE_URL
+    ? await openPostgres(DATABASE_URL, log)
+    : await (await import("./db/embedded.ts")).openEmbedded(dataDir);
+  try {
+    await migrate(database.db);
+    await claimDatabase(database.db, mode);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+function chooseProviders({ settings, ...parts }: Pick<Context, "db" | "clock" | "newId" | "settings">): Providers {
+  return {
+    payments: createLocalProvider(parts),
+    feeds: createFeedFetcher(),
+    mail: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : null,
+    sms: settings.SMS_GATEWAY_URL ? createSmsGateway(settings.SMS_GATEWAY_URL) : null,
+    model: createAssistantModel(settings),
+    terminal: (line) => console.log(line),
+  };
+}

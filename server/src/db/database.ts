@@ -1,0 +1,24 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from "kysely";
+
+import type { Db } from "./schema.ts";
+
+export interface Database {
+  db: Db;
+  close(): Promise<void>;
+}
+
+const [INT8, DATE, TIMESTAMP, NUMERIC] = [20, 1082, 1114, 1700];
+
+/** The two drivers disagree on these types by default. Dates and wall-clock times stay text, as in `core`. */
+export const TYPE_PARSERS: Record<number, (text: string) => unknown> = {
+  [INT8]: Number,
+  [NUMERIC]: Number,
+  [DATE]: (text) => text,
+  [TIMESTAMP]: (text) => `${text.slice(0, 10)}T${text.slice(11, 16)}`,
+};
+
+export const queryBuilderOver = (pool: PostgresPool): Db =>
+  new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });

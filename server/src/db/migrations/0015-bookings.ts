@@ -1,0 +1,5 @@
+export default `
+create table bookings (
+  id uuid primary key
+);
+`;

@@ -1,0 +1,11 @@
+import { type Kysely, type RawBuilder, sql } from "kysely";
+
+/** Every table. Each module adds its own by declaration merging, in its `tables.ts`. Columns are camelCase here. */
+export interface Tables {
+  appState: { key: string; value: string };
+}
+
+export type Db = Kysely<Tables>;
+
+/** A value for a `jsonb` column. Passed bare, an array would be sent as a PostgreSQL array. */
+export const jsonb = <T>(value: T): RawBuilder<T> => sql<T>`${JSON.stringify(value)}::text::jsonb`;

@@ -1,0 +1,58 @@
+import multipart from "@fastify/multipart";
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+
+import { notFound } from "@peer-rental/core/api";
+
+import type { Authenticate } from "../kernel/actor.ts";
+import type { Context } from "../kernel/context.ts";
+import type { FrameHandler } from "../realtime/frames.ts";
+import { serveSocket } from "../realtime/socket.ts";
+import { serveWebApp } from "../web/web-app.ts";
+import type { Endpoint } from "./endpoint.ts";
+import { sendError } from "./errors.ts";
+import { guard } from "./guards.ts";
+import { mountEndpoints } from "./mount.ts";
+import { serveReference } from "./reference.ts";
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+interface Surface {
+  endpoints: Endpoint[];
+  frames: FrameHandler[];
+  authenticate: Authenticate;
+}
+
+export async function createHttp(ctx: Context, { endpoints, frames, authenticate }: Surface): Promise<FastifyInstance> {
+  const http = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: ctx.settings.TRUST_PROXY,
+    frameworkErrors: sendError,
+  });
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendError);
+  http.setNotFoundHandler(() => Promise.reject(notFound("address")));
+  acceptBodies(http);
+
+  await http.register(multipart);
+  await guard(http, ctx.settings);
+  await serveReference(http);
+  await serveSocket(http, ctx, authenticate, frames);
+  await serveWebApp(http, ctx.settings.webDir);
+  mountEndpoints(http, ctx, authenticate, endpoints);
+  return http;
+}
+
+function acceptBodies(http: FastifyInstance): void {
+  // Clients often label an empty body as JSON, which Fastify's own parser refuses.
+  const parseJson = http.getDefaultJsonParser("error", "error");
+  http.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) =>
+    text === "" ? done(null, undefined) : void parseJson(request, text, done),
+  );
+  http.addContentTypeParser<Buffer>("text/calendar", { parseAs: "buffer" }, (_request, bytes, done) =>
+    done(null, new TextDecoder().decode(bytes)),
+  );
+}

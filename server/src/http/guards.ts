@@ -1,0 +1,37 @@
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import type { FastifyInstance } from "fastify";
+
+import { forbidden } from "@peer-rental/core/api";
+
+import type { Settings } from "../settings.ts";
+
+const LOCAL_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
+const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
+
+export async function guard(http: FastifyInstance, settings: Settings): Promise<void> {
+  await http.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // The photo picker hands the web app blob: and data: addresses, which it shows and then reads to upload.
+        imgSrc: ["'self'", "blob:", "data:"],
+        connectSrc: ["'self'", "blob:", "data:"],
+        // TLS ends at the operator's proxy, and a first try on a local network has none.
+        upgradeInsecureRequests: null,
+      },
+    },
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+  });
+
+  if (settings.mode === "demo") {
+    // The demo trusts every caller, so a web page must not reach it through a name that it points at this machine.
+    http.addHook("onRequest", (request, _reply, done) =>
+      done(LOCAL_HOST.test(request.headers.host ?? "") ? undefined : forbidden("The demo answers only on localhost.")),
+    );
+    // For the Expo development server, which serves the web app from another local port.
+    await http.register(cors, { origin: LOCAL_ORIGIN, methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });
+  } else if (settings.REQUESTS_PER_MINUTE > 0) {
+    await http.register(rateLimit, { max: settings.REQUESTS_PER_MINUTE, timeWindow: "1 minute" });
+  }
+}

@@ -1,0 +1,74 @@
+import type { FastifyInstance, FastifyRequest } from "fastify";
+
+import { type Route, errorBodySchema, forbidden, unauthorized } from "@peer-rental/core/api";
+
+import type { Actor, Authenticate } from "../kernel/actor.ts";
+import type { Context } from "../kernel/context.ts";
+import type { Endpoint } from "./endpoint.ts";
+import { oncePerKey } from "./idempotency.ts";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    actor: Actor | undefined;
+  }
+}
+
+export const bearerToken = (request: FastifyRequest): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+
+export function mountEndpoints(
+  http: FastifyInstance,
+  ctx: Context,
+  authenticate: Authenticate,
+  endpoints: Endpoint[],
+): void {
+  http.decorateRequest("actor", undefined);
+
+  for (const { route, handle } of endpoints) {
+    http.route({
+      method: route.method,
+      url: route.path,
+      bodyLimit: route.bodyLimit,
+      schema: describe(route),
+      // Before the body is read, so that a stranger costs nothing and learns nothing.
+      async onRequest(request) {
+        if (route.access === "public") return;
+        const token = bearerToken(request);
+        request.actor = token ? await authenticate(token) : undefined;
+        if (!request.actor) throw unauthorized();
+        if (route.access === "admin" && !request.actor.isAdmin) throw forbidden("Only support staff can do that.");
+      },
+      preValidation(request, _reply, done) {
+        if (!route.consumes) request.body ??= {};
+        done();
+      },
+      async handler(request, reply) {
+        const { params, query, body, actor: user } = request;
+        const run = async (requestKey?: string) =>
+          handle(ctx, { params, query, body, user, requestKey, request, reply } as never);
+        const result = await (route.movesMoney && user ? oncePerKey(ctx, user, request, run) : run());
+        if (route.produces && !reply.sent && !reply.hasHeader("content-type")) void reply.type(route.produces);
+        return result;
+      },
+    });
+  }
+}
+
+function describe({ topic, summary, access, movesMoney, params, query, body, consumes, produces, response }: Route) {
+  return {
+    tags: [topic],
+    summary,
+    security: access === "public" ? [] : [{ session: [] }],
+    ...(movesMoney && {
+      description: "Send an `Idempotency-Key` header: a repeat with the same key takes effect once.",
+    }),
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(consumes && { consumes: [consumes] }),
+    response: {
+      200: produces ? { content: { [produces]: { schema: response } } } : response,
+      default: errorBodySchema,
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { sql } from "kysely";
+
+import type { Context } from "../kernel/context.ts";
+
+declare module "../db/schema.ts" {
+  interface Tables {
+    jobs: { kind: string; subject: string; runAt: Date; attempts: number };
+  }
+}
+
+export interface Job {
+  kind: string;
+  /** Set on a chore, which repeats for ever. */
+  everyMs?: number;
+  /**
+   * Called outside any transaction, at least once: again after a failure or a crash. So it must read the subject's
+   * state and do nothing if the work is done.
+   */
+  run(ctx: Context, subject: string): Promise<void>;
+}
+
+/** A deadline, or work to send out, for one subject (usually a record's id). */
+export const defineJob = (kind: string, run: Job["run"]): Job => ({ kind, run });
+
+export const defineChore = (kind: string, everyMs: number, run: (ctx: Context) => Promise<void>): Job => ({
+  kind,
+  everyMs,
+  run,
+});
+
+export interface Appointment {
+  job: Pick<Job, "kind">;
+  subject: string;
+  /** Left out, it is due now. */
+  at?: Date;
+}
+
+/** Call this in the transaction that causes the work. A job that is already set for the subject is moved. */
+export async function schedule(ctx: Context, ...appointments: Appointment[]): Promise<void> {
+  if (appointments.length === 0) return;
+  const now = ctx.clock.now();
+  await ctx.db
+    .insertInto("jobs")
+    .values(appointments.map(({ job, subject, at = now }) => ({ kind: job.kind, subject, runAt: at, attempts: 0 })))
+    .onConflict((conflict) =>
+      conflict.columns(["kind", "subject"]).doUpdateSet({ runAt: sql`excluded.run_at`, attempts: 0 }),
+    )
+    .execute();
+}
+
+export async function unschedule(ctx: Context, job: Pick<Job, "kind">, subject: string): Promise<void> {
+  await ctx.db.deleteFrom("jobs").where("kind", "=", job.kind).where("subject", "=", subject).execute();
+}

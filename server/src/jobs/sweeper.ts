@@ -1,0 +1,155 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { sql } from "kysely";
+
+import { type HoldableClock, after } from "../kernel/clock.ts";
+import type { Context } from "../kernel/context.ts";
+import { type Job, schedule } from "./job.ts";
+
+const SWEEP_EVERY_MS = 1000;
+const CHORE_SUBJECT = "";
+
+/** Runs the jobs that are due by the injected clock. Any number of processes may sweep one database. */
+export class Sweeper {
+  private readonly jobs: Map<string, Job>;
+  private readonly chores: Job[];
+  private readonly deadlines: Job[];
+  private readonly stopping = new AbortController();
+  private loops: Promise<unknown> = Promise.resolve();
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly ctx: Context,
+    jobs: Job[],
+  ) {
+    this.jobs = new Map(jobs.map((job) => [job.kind, job]));
+    this.chores = jobs.filter((job) => job.everyMs);
+    this.deadlines = jobs.filter((job) => !job.everyMs);
+  }
+
+  /** Gives each chore a row if it has none. */
+  async enrolChores(): Promise<void> {
+    const now = this.ctx.clock.now();
+    const rows = this.chores.map(({ kind, everyMs = 0 }) => ({
+      kind,
+      subject: CHORE_SUBJECT,
+      runAt: after(now, everyMs),
+      attempts: 0,
+    }));
+    await this.ctx.db
+      .insertInto("jobs")
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+
+  /** Chores get a loop of their own, so that a slow one never delays a deadline. */
+  start(): void {
+    this.loops = Promise.all([this.repeat(() => this.sweep()), this.repeat(() => this.runDue(this.chores))]);
+  }
+
+  async stop(): Promise<void> {
+    this.stopping.abort();
+    await this.loops;
+  }
+
+  /** Runs every deadline that is due now. */
+  sweep(): Promise<void> {
+    return this.inTurn(() => this.runDue(this.deadlines));
+  }
+
+  /** Moves the demo's clock to `to`, stopping at each deadline on the way. Chores run once, at the end. */
+  travel(clock: HoldableClock, to: Date): Promise<void> {
+    return this.inTurn(async () => {
+      const goingBack = to < clock.now();
+      if (goingBack) clock.heldAt = to;
+
+      for (
+        let next = await this.nextDeadline(to);
+        next && !this.stopping.signal.aborted;
+        next = await this.nextDeadline(to)
+      ) {
+        if (next > clock.now()) clock.heldAt = next;
+        await this.runDue(this.deadlines);
+      }
+      clock.heldAt = to;
+
+      if (goingBack) await schedule(this.ctx, ...this.chores.map((job) => ({ job, subject: CHORE_SUBJECT })));
+      await this.runDue(this.chores);
+    });
+  }
+
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const turn = this.lastTurn.then(work);
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  private async repeat(work: () => Promise<void>): Promise<void> {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
+      await work().catch((err: unknown) => this.ctx.log.error({ err }, "a sweep failed"));
+      await sleep(SWEEP_EVERY_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  private dueBy(jobs: Job[], instant: Date) {
+    return this.ctx.db
+      .selectFrom("jobs")
+      .where("runAt", "<=", instant)
+      .where(sql<boolean>`kind = any(${jobs.map((job) => job.kind)}::text[])`)
+      .orderBy("runAt")
+      .orderBy("kind")
+      .orderBy("subject")
+      .limit(1);
+  }
+
+  private async nextDeadline(until: Date): Promise<Date | undefined> {
+    return (await this.dueBy(this.deadlines, until).select("runAt").executeTakeFirst())?.runAt;
+  }
+
+  private async runDue(jobs: Job[]): Promise<void> {
+    while (!this.stopping.signal.aborted) {
+      const claimed = await this.claim(jobs);
+      if (!claimed) return;
+      await this.run(claimed);
+    }
+  }
+
+  /**
+   * Claiming a job moves it into the future, by 2 minutes at first and by up to a day after repeated failures. That is
+   * both the lease that outlasts a crash and the wait before a retry.
+   */
+  private claim(jobs: Job[]) {
+    const now = this.ctx.clock.now();
+    const due = this.dueBy(jobs, now).select(["kind", "subject"]).forUpdate().skipLocked();
+    return this.ctx.db
+      .updateTable("jobs")
+      .set({
+        runAt: sql`${now}::timestamptz + least(2 << least(attempts, 10), 1440) * interval '1 minute'`,
+        attempts: sql`attempts + 1`,
+      })
+      .where(sql<boolean>`(kind, subject) = ${due}`)
+      .returning(["kind", "subject", "attempts"])
+      .executeTakeFirst();
+  }
+
+  private async run({ kind, subject, attempts }: { kind: string; subject: string; attempts: number }): Promise<void> {
+    const { ctx } = this;
+    const job = this.jobs.get(kind);
+    try {
+      await job?.run(ctx, subject);
+    } catch (err) {
+      ctx.log.error({ err, kind, subject, attempts }, "a job failed and will be tried again");
+      return;
+    }
+    if (job?.everyMs) return schedule(ctx, { job, subject, at: after(ctx.clock.now(), job.everyMs) });
+    // A job that was scheduled again while it ran has had its attempts reset, and so stays.
+    await ctx.db
+      .deleteFrom("jobs")
+      .where("kind", "=", kind)
+      .where("subject", "=", subject)
+      .where("attempts", "=", attempts)
+      .execute();
+  }
+}

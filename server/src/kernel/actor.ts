@@ -1,0 +1,9 @@
+/** Who is making a request. */
+export interface Actor {
+  id: string;
+  sessionId: string;
+  isAdmin: boolean;
+}
+
+/** Finds whose session a token is, if it is a live one. */
+export type Authenticate = (token: string) => Promise<Actor | undefined>;

@@ -1,0 +1,40 @@
+import type { Generated, Selectable } from "kysely";
+
+import type { Category, Condition, DeliveryOption } from "@peer-rental/core/listings";
+
+interface ListingsTable {
+  id: string;
+  ownerId: string;
+  title: string;
+  category: Category;
+  description: string;
+  condition: Condition;
+  photos: string[];
+  rateHour: number | null;
+  rateDay: number;
+  rateWeek: number | null;
+  deposit: number;
+  salePrice: number | null;
+  forRent: boolean;
+  forSale: boolean;
+  pickupAddress: string;
+  pickupLat: number;
+  pickupLng: number;
+  /** A fixed point up to half a mile from the pickup point. Strangers and the search know only this one. */
+  publicLat: number;
+  publicLng: number;
+  timeZone: string;
+  deliveryOptions: DeliveryOption[];
+  active: boolean;
+  trackerId: string | null;
+  rating: Generated<number>;
+  reviewCount: Generated<number>;
+  createdAt: Date;
+}
+export type ListingRow = Selectable<ListingsTable>;
+
+declare module "../../db/schema.ts" {
+  interface Tables {
+    listings: ListingsTable;
+  }
+}

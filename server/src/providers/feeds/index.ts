@@ -1,0 +1,2 @@
+export type FeedFetcher = object;
+export const createFeedFetcher = (): FeedFetcher => ({});

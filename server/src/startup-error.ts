@@ -1,0 +1,2 @@
+/** Something that the operator can put right. The command prints its message, without a stack trace. */
+export class StartupError extends Error {}
