@@ -1,0 +1,83 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { FlashList } from "@shopify/flash-list";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+
+import { PillButton } from "@/components/ui/pill-button";
+import { GAP, GUTTER } from "@/lib/theme";
+
+import { Loaded } from "./loaded";
+import { NothingHere, type NothingHereProps } from "./states";
+
+interface PagedListProps<Item> {
+  /** From `useApiPages`. */
+  query: UseInfiniteQueryResult<Item[]>;
+  renderItem: (item: Item) => ReactElement;
+  empty: NothingHereProps;
+  header?: ReactElement;
+  skeleton?: ReactNode;
+  /** Rows from edge to edge, in place of spaced cards. */
+  flush?: boolean;
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A list that pages as it scrolls and refreshes on a pull, with its loading, empty and failed states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  skeleton,
+  flush,
+}: PagedListProps<Item>) {
+  const [isPulled, setIsPulled] = useState(false);
+
+  function refresh() {
+    setIsPulled(true);
+    void query.refetch().finally(() => setIsPulled(false));
+  }
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  const footer = query.isFetchingNextPage ? (
+    <ActivityIndicator aria-label="Loading more" style={styles.footer} />
+  ) : query.hasNextPage ? (
+    <PillButton kind="text" label="Load more" onPress={loadMore} style={styles.footer} />
+  ) : null;
+
+  return (
+    <Loaded query={query} skeleton={skeleton}>
+      {(items) => (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => renderItem(item)}
+          ItemSeparatorComponent={flush ? undefined : Gap}
+          ListHeaderComponent={header}
+          ListHeaderComponentStyle={header && styles.header}
+          ListEmptyComponent={<NothingHere {...empty} />}
+          ListFooterComponent={footer}
+          contentContainerStyle={flush ? undefined : styles.content}
+          // On by default, it would keep a newly added first item out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          onEndReached={loadMore}
+          onRefresh={refresh}
+          refreshing={isPulled}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER },
+  gap: { height: GAP },
+  header: { paddingBottom: GUTTER },
+  footer: { marginTop: GUTTER },
+});

@@ -1,0 +1,36 @@
+import { type ReactNode, useContext, useEffect } from "react";
+import { BackHandler, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Portal } from "react-native-paper";
+
+import { NavigationContext } from "@react-navigation/native";
+
+export interface ModalLayerProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Lifts its children above the app and the keyboard, and closes on Android's back button. */
+export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
+  // A portal renders outside the screen, and would lose its navigator.
+  const navigation = useContext(NavigationContext);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <KeyboardAvoidingView aria-modal aria-label={label} behavior="padding" style={StyleSheet.absoluteFill}>
+          {children}
+        </KeyboardAvoidingView>
+      </NavigationContext>
+    </Portal>
+  );
+}

@@ -1,0 +1,3 @@
+import type { TabName } from "@peer-rental/core/links";
+
+export const useTabCounts = (): Partial<Record<TabName, number>> => ({});

@@ -1,0 +1,50 @@
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { NativeStackHeaderProps } from "@react-navigation/native-stack";
+
+import { IconAction } from "@/components/ui/icon-action";
+import { Row } from "@/components/ui/stack";
+import { AccountButton } from "@/features/accounts/components/account-button";
+import { InboxButton } from "@/features/notices/components/inbox-button";
+import { DemoButton } from "@/features/sandbox/components/demo-button";
+import { TARGET, useColors } from "@/lib/theme";
+
+export function Header({ navigation, route, options, back }: NativeStackHeaderProps) {
+  const colors = useColors();
+  const { top } = useSafeAreaInsets();
+  const isHome = route.name === "Home";
+  return (
+    <Row
+      gap={0}
+      role="banner"
+      style={[styles.header, { backgroundColor: colors.header, paddingTop: top, minHeight: top + 56 }]}
+    >
+      <Row gap={0} style={styles.side}>
+        {isHome ? (
+          <>
+            <AccountButton />
+            <DemoButton />
+          </>
+        ) : back ? (
+          <IconAction icon="arrow-left" label="Back" color={colors.onHeader} onPress={() => navigation.goBack()} />
+        ) : null}
+      </Row>
+      <Text role="heading" variant="titleMedium" numberOfLines={1} style={[styles.title, { color: colors.onHeader }]}>
+        {options.title}
+      </Text>
+      <Row gap={0} style={[styles.side, styles.right]}>
+        {options.headerRight?.({ canGoBack: Boolean(back) })}
+        {isHome && <InboxButton />}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: 6 },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: 2 * TARGET },
+  right: { justifyContent: "flex-end" },
+  title: { flexShrink: 1, fontSize: 17, textAlign: "center" },
+});

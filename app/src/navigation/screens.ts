@@ -1,0 +1,71 @@
+import { type ComponentType, lazy } from "react";
+
+import type { ScreenName, TabName } from "@peer-rental/core/links";
+
+import type { ScreenProps } from "@/hooks/use-go";
+import ExploreScreen from "@/screens/explore";
+
+// On the web, each lazy screen is a script of its own, fetched when it is first opened.
+export const HOME_SCREENS: Record<TabName, ComponentType> = {
+  Explore: ExploreScreen,
+  Projects: lazy(() => import("@/screens/projects")),
+  Bookings: lazy(() => import("@/screens/bookings")),
+  Messages: lazy(() => import("@/screens/messages")),
+  MyListings: lazy(() => import("@/screens/my-listings")),
+};
+
+export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> } = {
+  Account: lazy(() => import("@/screens/account")),
+  EditProfile: lazy(() => import("@/screens/edit-profile")),
+  BecomeOwner: lazy(() => import("@/screens/become-owner")),
+  Inbox: lazy(() => import("@/screens/inbox")),
+  Demo: lazy(() => import("@/screens/demo")),
+  Person: lazy(() => import("@/screens/person")),
+  Report: lazy(() => import("@/screens/report")),
+  Listing: lazy(() => import("@/screens/listing")),
+  ListingEditor: lazy(() => import("@/screens/listing-editor")),
+  ListingReviews: lazy(() => import("@/screens/listing-reviews")),
+  Buy: lazy(() => import("@/screens/buy")),
+  Calendar: lazy(() => import("@/screens/calendar")),
+  CalendarRules: lazy(() => import("@/screens/calendar-rules")),
+  LinkedCalendars: lazy(() => import("@/screens/linked-calendars")),
+  Fleet: lazy(() => import("@/screens/fleet")),
+  Service: lazy(() => import("@/screens/service")),
+  AddToProject: lazy(() => import("@/screens/add-to-project")),
+  Project: lazy(() => import("@/screens/project")),
+  Checkout: lazy(() => import("@/screens/checkout")),
+  Booking: lazy(() => import("@/screens/booking")),
+  Receipt: lazy(() => import("@/screens/receipt")),
+  Extend: lazy(() => import("@/screens/extend")),
+  Handover: lazy(() => import("@/screens/handover")),
+  Return: lazy(() => import("@/screens/return")),
+  Problem: lazy(() => import("@/screens/problem")),
+  Claim: lazy(() => import("@/screens/claim")),
+  Review: lazy(() => import("@/screens/review")),
+  Sales: lazy(() => import("@/screens/sales")),
+  Sale: lazy(() => import("@/screens/sale")),
+  PaymentMethods: lazy(() => import("@/screens/payment-methods")),
+  PaymentHistory: lazy(() => import("@/screens/payment-history")),
+  Payouts: lazy(() => import("@/screens/payouts")),
+  Conversation: lazy(() => import("@/screens/conversation")),
+  Quotes: lazy(() => import("@/screens/quotes")),
+  Quote: lazy(() => import("@/screens/quote")),
+  RequestQuote: lazy(() => import("@/screens/request-quote")),
+  Agents: lazy(() => import("@/screens/agents")),
+  Agent: lazy(() => import("@/screens/agent")),
+  Storefront: lazy(() => import("@/screens/storefront")),
+  Tracking: lazy(() => import("@/screens/tracking")),
+  Marketing: lazy(() => import("@/screens/marketing")),
+  Guide: lazy(() => import("@/screens/guide")),
+  Admin: lazy(() => import("@/screens/admin")),
+  IdentityQueue: lazy(() => import("@/screens/identity-queue")),
+  FlagQueue: lazy(() => import("@/screens/flag-queue")),
+  Flag: lazy(() => import("@/screens/flag")),
+  ClaimQueue: lazy(() => import("@/screens/claim-queue")),
+  ClaimDecision: lazy(() => import("@/screens/claim-decision")),
+  AdminSearch: lazy(() => import("@/screens/admin-search")),
+  AdminUser: lazy(() => import("@/screens/admin-user")),
+  AdminBooking: lazy(() => import("@/screens/admin-booking")),
+  Reconciliation: lazy(() => import("@/screens/reconciliation")),
+  AuditLog: lazy(() => import("@/screens/audit-log")),
+};

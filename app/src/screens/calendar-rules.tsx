@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function CalendarRulesScreen() {
+  return <Screen title="CalendarRules">{null}</Screen>;
+}

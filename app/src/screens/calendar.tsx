@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function CalendarScreen() {
+  return <Screen title="Calendar">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function ClaimDecisionScreen() {
+  return <Screen title="ClaimDecision">{null}</Screen>;
+}

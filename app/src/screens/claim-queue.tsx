@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function ClaimQueueScreen() {
+  return <Screen title="ClaimQueue">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function FleetScreen() {
+  return <Screen title="Fleet">{null}</Screen>;
+}

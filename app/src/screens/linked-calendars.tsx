@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function LinkedCalendarsScreen() {
+  return <Screen title="LinkedCalendars">{null}</Screen>;
+}

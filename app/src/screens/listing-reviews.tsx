@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function ListingReviewsScreen() {
+  return <Screen title="ListingReviews">{null}</Screen>;
+}

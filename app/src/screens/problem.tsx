@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function ProblemScreen() {
+  return <Screen title="Problem">{null}</Screen>;
+}

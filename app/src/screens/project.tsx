@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function ProjectScreen() {
+  return <Screen title="Project">{null}</Screen>;
+}

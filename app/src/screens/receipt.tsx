@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function ReceiptScreen() {
+  return <Screen title="Receipt">{null}</Screen>;
+}

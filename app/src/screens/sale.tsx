@@ -1,0 +1,5 @@
+import { Screen } from "@/components/screens/screen";
+
+export default function SaleScreen() {
+  return <Screen title="Sale">{null}</Screen>;
+}

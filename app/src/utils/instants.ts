@@ -1,0 +1,6 @@
+import dayjs from "dayjs";
+
+/** When something happened, on the device's clock. Rental dates are wall-clock values: see `describeSpan`. */
+export const describeInstant = (instant: string): string => dayjs(instant).format("MMM D, h:mm A");
+
+export const describeDay = (instant: string): string => dayjs(instant).format("MMM D, YYYY");

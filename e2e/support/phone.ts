@@ -1,0 +1,83 @@
+import { fileURLToPath } from "node:url";
+
+import axe from "axe-core";
+import type { Page } from "playwright-core";
+
+type Name = string | RegExp;
+const TAPPABLE = ["button", "tab", "link", "radio", "checkbox", "switch"] as const;
+
+/** The app in a browser, driven by what a person sees and a screen reader says. */
+export class Phone {
+  consoleErrors: string[] = [];
+
+  constructor(
+    readonly page: Page,
+    private readonly serverUrl: string,
+  ) {
+    page.on("pageerror", (error) => this.consoleErrors.push(String(error.stack)));
+    page.on("console", (message) => {
+      // Chromium itself reports every refused or cut request, which tests cause on purpose.
+      const isNetworkReport = /^Failed to load resource|^WebSocket connection to/.test(message.text());
+      if (message.type() === "error" && !isNetworkReport) this.consoleErrors.push(message.text());
+    });
+  }
+
+  goTo(path: string) {
+    return this.page.goto(`${this.serverUrl}/app${path}`);
+  }
+
+  /** A control by its accessible name. Text must match the whole name. Of several, the topmost layer's wins. */
+  control(name: Name) {
+    return TAPPABLE.map((role) => this.page.getByRole(role, { name, exact: true }))
+      .reduce((a, b) => a.or(b))
+      .last();
+  }
+
+  field(label: Name) {
+    return this.page.getByRole("textbox", { name: label, exact: true }).last();
+  }
+
+  text(text: Name) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  tap(name: Name) {
+    return this.control(name).click();
+  }
+
+  type(label: Name, text: string) {
+    return this.field(label).fill(text);
+  }
+
+  async see(...texts: Name[]) {
+    for (const text of texts) await this.text(text).first().waitFor();
+  }
+
+  seeNo(text: Name) {
+    return this.text(text).first().waitFor({ state: "detached" });
+  }
+
+  /** Saves a picture in e2e/shots, which git ignores. */
+  async shot(name: string) {
+    await this.page.evaluate(() => document.fonts.ready);
+    await this.page.screenshot({ path: fileURLToPath(new URL(`../shots/${name}.png`, import.meta.url)) });
+  }
+
+  /** What axe rates serious or critical on this screen, and controls smaller than 44 points. */
+  async accessFaults(): Promise<string[]> {
+    await this.page.evaluate(axe.source);
+    return this.page.evaluate(async (roles) => {
+      const { violations } = await window.axe.run({ resultTypes: ["violations"] });
+      const serious = violations
+        .filter(({ impact }) => impact === "serious" || impact === "critical")
+        .flatMap(({ id, nodes }) =>
+          nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)}`),
+        );
+      const small = [...document.querySelectorAll(`input, textarea, button, ${roles.map((role) => `[role=${role}]`)}`)]
+        .filter((control) => control.checkVisibility() && !control.closest("[aria-hidden=true]"))
+        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+        .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`);
+      return [...serious, ...small];
+    }, TAPPABLE);
+  }
+}
