@@ -1,0 +1,3 @@
+export * from "./cover.ts";
+export * from "./delivery.ts";
+export * from "./totals.ts";
