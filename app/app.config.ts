@@ -10,12 +10,32 @@ const config: ExpoConfig = {
   version: "0.1.0",
   userInterfaceStyle: "automatic",
   primaryColor: BRAND_BLUE,
+  icon: "./assets/icon.png",
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
-  web: { output: "single", themeColor: BRAND_BLUE },
+  android: { package: APP_ID, adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: BRAND_BLUE } },
+  web: { output: "single", themeColor: BRAND_BLUE, favicon: "./assets/favicon.png" },
   // The server hands out the web build under this path.
   experiments: { baseUrl: "/app" },
-  plugins: ["expo-secure-store"],
+  plugins: [
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: BRAND_BLUE }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Choose photos of your equipment, its condition, your profile or your ID.",
+        cameraPermission: "Take photos of your equipment, its condition, your profile or your ID.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "See equipment near you, and mark where yours is picked up.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+  ],
 };
 
 export default config;

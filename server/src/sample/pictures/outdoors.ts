@@ -1,0 +1,137 @@
+import {
+  type Drawing,
+  GLASS,
+  INK,
+  IRON,
+  STEEL,
+  WHITE,
+  WOOD,
+  box,
+  disc,
+  repeat,
+  rod,
+  shade,
+  shape,
+  wheel,
+} from "./shapes.ts";
+
+const hitch = rod("M110 200H42M66 200V233", 6, IRON) + box(30, 192, 22, 13, INK);
+const axles = (...centres: number[]) =>
+  centres.map((x) => rod(`M${x - 29} 210a29 29 0 0 1 58 0`, 7, STEEL) + wheel(x, 23)).join("");
+const tracks = (x: number, width: number) =>
+  box(x, 198, width, 38, INK, 19) + repeat(4, x + 20, (width - 40) / 3, (at) => disc(at, 217, 10, IRON));
+
+export const OUTDOOR_DRAWINGS = {
+  utilityTrailer: (paint) => [
+    hitch,
+    box(100, 184, 250, 10, WOOD),
+    box(100, 193, 250, 12, paint),
+    rod("M103 190V152H347", 6, paint),
+    repeat(5, 152, 48.7, (x) => rod(`M${x} 152V190`, 5, paint)),
+    rod("M350 198L362 96", 9, IRON),
+    axles(250),
+  ],
+  cargoTrailer: (paint) => [
+    hitch,
+    shape("M100 205V128Q100 88 140 88H358V205Z", paint),
+    shade("M100 186H358V205H100Z"),
+    rod("M136 110H184V190H136Z", 3, WHITE),
+    rod("M204 128H340", 7, WHITE),
+    disc(176, 152, 3, WHITE),
+    axles(262),
+  ],
+  dumpTrailer: (paint) => [
+    hitch,
+    box(100, 195, 250, 10, IRON),
+    rod("M200 198L176 150", 9, STEEL),
+    `<g transform="rotate(16 345 192)">${box(120, 128, 226, 62, paint)}${repeat(6, 134, 38, (x) => shade(`M${x} 128h9v62h-9Z`))}${box(115, 122, 236, 9, INK)}</g>`,
+    axles(232, 290),
+  ],
+  flatbedTrailer: (paint) => [
+    hitch,
+    shape("M92 184H322L366 200V210L320 203H92Z", paint),
+    box(92, 178, 230, 8, WOOD),
+    rod("M98 180V150H128V180", 6, IRON),
+    rod("M364 200V116M352 196V116", 7, IRON),
+    repeat(5, 124, 16, (y) => rod(`M352 ${y}H364`, 4, IRON)),
+    axles(218, 276),
+  ],
+  camper: (paint) => [
+    hitch,
+    shape("M104 205Q84 104 186 96Q300 94 358 205Z", WHITE),
+    shape("M101 164H329Q346 183 358 205H104Q100 184 101 164Z", paint),
+    box(140, 120, 58, 78, STEEL, 14),
+    disc(169, 146, 17, GLASS),
+    box(216, 122, 52, 28, GLASS, 12),
+    axles(258),
+  ],
+  excavator: (paint) => [
+    rod("M204 170L146 74L72 122", 17, paint),
+    rod("M182 154L150 112M140 66L94 92", 5, STEEL),
+    rod("M72 122L62 184", 12, paint),
+    shape("M42 180H84Q100 226 56 234L28 216Q52 210 42 180Z", IRON),
+    box(190, 156, 150, 42, paint, 10),
+    shape("M212 160L226 84H296V160Z", INK),
+    shape("M223 150L234 93H287V150Z", GLASS),
+    shade("M300 160h38v36h-38Z"),
+    tracks(178, 166),
+  ],
+  skidSteer: (paint) => [
+    box(150, 150, 178, 58, paint, 10),
+    shape("M164 154L182 80H268L282 154Z", INK),
+    shape("M177 146L190 90H260L270 146Z", GLASS),
+    rod("M310 160V126L150 170L122 210", 15, paint),
+    shade("M292 166h30v34h-30Z"),
+    shape("M130 176V234H44L104 176Z", IRON),
+    wheel(192, 32),
+    wheel(280, 32),
+  ],
+  scissorLift: (paint) => [
+    repeat(3, 192, -32, (y) => rod(`M146 ${y}L256 ${y - 32}M256 ${y}L146 ${y - 32}`, 7, IRON)),
+    box(128, 88, 146, 12, paint),
+    rod("M132 90V44H270V90M132 66H270M201 44V90", 5, paint),
+    box(124, 190, 154, 28, paint, 6),
+    wheel(152, 18),
+    wheel(250, 18),
+  ],
+  compactor: (paint) => [
+    rod("M246 200L312 88H340", 8, IRON),
+    shape("M92 212H290L278 236H116Z", INK),
+    box(130, 146, 116, 66, paint, 10),
+    box(146, 122, 80, 26, WHITE, 9),
+    disc(188, 180, 22, INK),
+    disc(188, 180, 9, STEEL),
+    rod("M118 210V126Q118 108 140 108H250V210", 6, IRON),
+  ],
+  kayak: (paint) => [
+    shape("M24 186Q200 160 376 186Q340 236 200 236T24 186Z", paint),
+    shade("M40 206Q200 218 360 206Q316 236 200 236T40 206Z"),
+    shape("M150 180Q200 164 256 180Q200 198 150 180Z", INK),
+    rod("M104 98L300 150", 6, IRON),
+    rod("M62 87L104 98M300 150L340 161", 20, WHITE),
+    rod("M76 186l24 8l20-12M288 182l22 11l18-8", 3, INK),
+  ],
+  paddleboard: (paint) => [
+    shape("M180 36Q240 90 222 236H138Q120 90 180 36Z", paint),
+    box(150, 140, 60, 76, WHITE, 12),
+    rod("M160 90l40 26M200 90l-40 26", 3, INK),
+    rod("M284 66L268 190M272 64l24 3", 6, IRON),
+    shape("M262 180h14l10 54h-44Z", INK),
+  ],
+  tent: (paint) => [
+    shape("M56 236Q84 84 200 84T344 236Z", paint),
+    shade("M200 84Q316 84 344 236H272Q266 110 200 84Z"),
+    shape("M146 236Q156 132 200 126Q244 132 254 236Z", INK),
+    shape("M200 126Q244 132 254 236H228Q228 170 200 126Z", WHITE),
+    rod("M96 140L24 234M304 140L376 234", 2, IRON),
+  ],
+  bicycle: (paint) => [
+    [110, 290]
+      .map((x) => rod(`M${x - 50} 182a50 50 0 1 0 100 0a50 50 0 1 0-100 0`, 9, INK) + disc(x, 182, 6, IRON))
+      .join(""),
+    rod("M110 182L162 114L186 184ZM162 114L262 104L186 184M256 86L290 182", 9, paint),
+    rod("M162 114L155 94M256 86L248 74H272", 6, IRON),
+    rod("M138 92H174", 10, INK),
+    disc(186, 184, 14, INK),
+  ],
+} satisfies Record<string, Drawing>;
