@@ -9,6 +9,8 @@ export type Call<R extends Route> = RouteRequest<R> & {
   user: R extends { access: "public" } ? undefined : Actor;
   /** On a route that moves money: the same for every repeat of one request, and unique among all users. */
   requestKey: R extends { movesMoney: true } ? string : undefined;
+  /** On a public route: finds who is calling, if they sent a live session. */
+  identify: () => Promise<Actor | undefined>;
   request: FastifyRequest;
   reply: FastifyReply;
 };

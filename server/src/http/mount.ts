@@ -24,6 +24,11 @@ export function mountEndpoints(
 ): void {
   http.decorateRequest("actor", undefined);
 
+  async function actorOf(request: FastifyRequest) {
+    const token = bearerToken(request);
+    return token ? authenticate(token) : undefined;
+  }
+
   for (const { route, handle } of endpoints) {
     http.route({
       method: route.method,
@@ -33,8 +38,7 @@ export function mountEndpoints(
       // Before the body is read, so that a stranger costs nothing and learns nothing.
       async onRequest(request) {
         if (route.access === "public") return;
-        const token = bearerToken(request);
-        request.actor = token ? await authenticate(token) : undefined;
+        request.actor = await actorOf(request);
         if (!request.actor) throw unauthorized();
         if (route.access === "admin" && !request.actor.isAdmin) throw forbidden("Only support staff can do that.");
       },
@@ -45,7 +49,16 @@ export function mountEndpoints(
       async handler(request, reply) {
         const { params, query, body, actor: user } = request;
         const run = async (requestKey?: string) =>
-          handle(ctx, { params, query, body, user, requestKey, request, reply } as never);
+          handle(ctx, {
+            params,
+            query,
+            body,
+            user,
+            requestKey,
+            identify: () => actorOf(request),
+            request,
+            reply,
+          } as never);
         const result = await (route.movesMoney && user ? oncePerKey(ctx, user, request, run) : run());
         if (route.produces && !reply.sent && !reply.hasHeader("content-type")) void reply.type(route.produces);
         return result;

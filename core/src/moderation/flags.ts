@@ -1,0 +1,51 @@
+import { z } from "zod";
+
+import { personSchema } from "../accounts/index.ts";
+import { idSchema, instantSchema, requiredText } from "../api/index.ts";
+
+export const FLAG_LABELS = {
+  dispute: "Dispute",
+  report: "Report",
+  fraud: "Possible fraud",
+  deposit: "Deposit not held",
+  debt: "Unpaid charge",
+  payment: "Payment problem",
+} as const;
+export type FlagKind = keyof typeof FLAG_LABELS;
+
+export const MAX_REASON_LENGTH = 1000;
+
+/** Why an admin acted, or why a user reports something. */
+export const reasonSchema = requiredText("A reason", MAX_REASON_LENGTH);
+
+/** What a flag or an admin's action is about. */
+const subjectsSchema = z.object({
+  user: personSchema.nullable(),
+  bookingId: idSchema.nullable(),
+  saleId: idSchema.nullable(),
+  listingId: idSchema.nullable(),
+});
+
+export const flagSchema = subjectsSchema.extend({
+  id: idSchema,
+  kind: z.enum(Object.keys(FLAG_LABELS) as FlagKind[]),
+  reason: z.string(),
+  reporter: personSchema.nullable(),
+  status: z.enum(["open", "closed"]),
+  resolution: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type Flag = z.infer<typeof flagSchema>;
+
+/** A dispute holds its booking's payout, so only settling the booking closes it. */
+export const needsSettling = (flag: Pick<Flag, "kind" | "bookingId">): boolean =>
+  flag.kind === "dispute" && flag.bookingId !== null;
+
+export const adminActionSchema = subjectsSchema.extend({
+  id: idSchema,
+  admin: personSchema,
+  action: z.string(),
+  reason: z.string(),
+  createdAt: instantSchema,
+});
+export type AdminAction = z.infer<typeof adminActionSchema>;

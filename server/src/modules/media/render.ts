@@ -1,0 +1,38 @@
+import { ApiError, invalid } from "@peer-rental/core/api";
+import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE, type PhotoSize } from "@peer-rental/core/media";
+
+const THUMBNAIL_SIDE = 640;
+
+export const tooLarge = (message: string) => new ApiError(413, "too_large", message, [{ path: "file", message }]);
+
+function refuseUnreadable(): never {
+  throw invalid("file", "We can't read that file. Use a JPEG, PNG or WebP photo, and save a HEIC as a JPEG first.");
+}
+
+/** Loaded on first use and not at start-up. No photo is rendered twice, so its cache would only hold memory. */
+async function loadSharp() {
+  const { default: sharp } = await import("sharp");
+  sharp.cache(false);
+  return sharp;
+}
+
+/** Makes upright JPEGs in both sizes. They carry no metadata, and so no location. */
+export async function renderPhoto(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> {
+  if (bytes.length === 0) refuseUnreadable();
+  const sharp = await loadSharp();
+  const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
+  if (!["jpeg", "png", "webp"].includes(format)) refuseUnreadable();
+  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
+    throw tooLarge(`A photo can be at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
+  }
+
+  const shrink = (source: Buffer, side: number) =>
+    // Phone cameras often write JPEGs that draw a warning but show correctly.
+    sharp(source, { autoOrient: true, failOn: "error" })
+      .resize(side, side, { fit: "inside", withoutEnlargement: true })
+      .flatten({ background: "white" })
+      .jpeg({ quality: 82 })
+      .toBuffer();
+  const full = await shrink(bytes, PHOTO_SIDE).catch(refuseUnreadable);
+  return { full, thumbnail: await shrink(full, THUMBNAIL_SIDE) };
+}

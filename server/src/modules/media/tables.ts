@@ -1,0 +1,18 @@
+import type { Generated } from "kysely";
+
+interface PhotosTable {
+  id: string;
+  uploaderId: string;
+  isAttached: Generated<boolean>;
+  isPublic: Generated<boolean>;
+  isForStaff: Generated<boolean>;
+  isPersonal: Generated<boolean>;
+  viewerIds: Generated<string[]>;
+  createdAt: Date;
+}
+
+declare module "../../db/schema.ts" {
+  interface Tables {
+    photos: PhotosTable;
+  }
+}
