@@ -1,1 +1,3 @@
+export * from "./entry.ts";
 export * from "./listing.ts";
+export * from "./routes.ts";

@@ -20,6 +20,8 @@ export const CATEGORY_LABELS: Record<Category, string> = {
 export const conditionSchema = z.enum(["new", "good", "fair"], "Choose a condition.");
 export type Condition = z.infer<typeof conditionSchema>;
 
+export const CONDITION_LABELS: Record<Condition, string> = { new: "Like new", good: "Good", fair: "Fair" };
+
 export const deliveryOptionSchema = z.object({ label: z.string(), maxMiles: z.number(), fee: centsSchema });
 export type DeliveryOption = z.infer<typeof deliveryOptionSchema>;
 
@@ -30,14 +32,13 @@ export const ratesSchema = z.object({
 });
 export type Rates = z.infer<typeof ratesSchema>;
 
-export const listingSchema = ratesSchema.extend({
+/** What a card shows. */
+export const listingSummarySchema = ratesSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   owner: personSchema,
   title: z.string(),
   category: categorySchema,
-  description: z.string(),
-  condition: conditionSchema,
   photos: z.array(z.string()),
   deposit: centsSchema,
   salePrice: centsSchema.nullable(),
@@ -46,15 +47,33 @@ export const listingSchema = ratesSchema.extend({
   /** Exact only where `pickupAddress` is given; otherwise up to half a mile off. */
   pickupLat: z.number(),
   pickupLng: z.number(),
+  deliveryOptions: z.array(deliveryOptionSchema),
+  /** A promotion's short label. */
+  badge: z.string().nullable(),
+  rating: z.number(),
+  reviewCount: z.int(),
+});
+export type ListingSummary = z.infer<typeof listingSummarySchema>;
+
+const ownerOnlySchema = z.object({
+  pickupZip: z.string().nullable(),
+  trackerId: z.string().nullable(),
+  takedownReason: z.string().nullable(),
+});
+
+export const listingSchema = listingSummarySchema.extend({
+  ...ownerOnlySchema.partial().shape,
+  description: z.string(),
+  condition: conditionSchema,
   /** Only for the owner and for a renter with an approved booking. */
   pickupAddress: z.string().optional(),
   timeZone: z.string(),
-  deliveryOptions: z.array(deliveryOptionSchema),
+  /** The date in the listing's zone. */
+  today: z.string(),
   active: z.boolean(),
-  /** Only for the owner. */
-  trackerId: z.string().nullable().optional(),
-  rating: z.number(),
-  reviewCount: z.int(),
+  /** The date on which a listing that is off comes back by itself. */
+  offUntil: z.string().nullable(),
+  sold: z.boolean(),
   views: z.int(),
   createdAt: instantSchema,
 });

@@ -14,3 +14,16 @@ export function milesBetween(a: Point, b: Point): number {
     Math.cos(toRadians(a.lat)) * Math.cos(toRadians(b.lat)) * Math.sin(toRadians(b.lng - a.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+const toDegrees = (radians: number) => (radians * 180) / Math.PI;
+
+/** The point `miles` from `start`, setting out on a compass bearing in degrees. */
+export function pointAway(start: Point, miles: number, bearing: number): Point {
+  const [lat, arc, heading] = [toRadians(start.lat), miles / EARTH_RADIUS_MILES, toRadians(bearing)];
+  const endLat = Math.asin(Math.sin(lat) * Math.cos(arc) + Math.cos(lat) * Math.sin(arc) * Math.cos(heading));
+  const turn = Math.atan2(
+    Math.sin(heading) * Math.sin(arc) * Math.cos(lat),
+    Math.cos(arc) - Math.sin(lat) * Math.sin(endLat),
+  );
+  return { lat: toDegrees(endLat), lng: ((start.lng + toDegrees(turn) + 540) % 360) - 180 };
+}

@@ -15,6 +15,7 @@ create table listings (
   for_rent boolean not null,
   for_sale boolean not null,
   pickup_address text not null,
+  pickup_zip text,
   pickup_lat double precision not null,
   pickup_lng double precision not null,
   public_lat double precision not null,
@@ -22,10 +23,20 @@ create table listings (
   time_zone text not null,
   delivery_options jsonb not null,
   active boolean not null,
+  off_until date,
+  sold boolean not null default false,
+  takedown_reason text,
   tracker_id text,
+  badge text,
   rating double precision not null default 0,
   review_count integer not null default 0,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  check (not active or (not sold and takedown_reason is null and off_until is null))
 );
 create index listings_by_owner on listings (owner_id, id);
+
+create table listing_views (
+  listing_id uuid primary key references listings,
+  views integer not null
+) with (fillfactor = 80);
 `;

@@ -1,6 +1,14 @@
 import type { Module } from "../../kernel/module.ts";
+import { accountListeners } from "./account-events.ts";
+import { endpoints } from "./endpoints.ts";
+import { comeBackJob } from "./switching.ts";
 
+export { countListingView, setListingBadge, setListingRating } from "./changes.ts";
+export { createListing, editListing } from "./editing.ts";
+export { addressViewers, listingChanged, listingViewed } from "./hooks.ts";
 export { lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
+export { pageActiveListings } from "./showing.ts";
+export { setListingActive, setListingSold } from "./switching.ts";
 export type { ListingRow } from "./tables.ts";
 
-export const listingsModule: Module = {};
+export const listingsModule: Module = { endpoints, jobs: [comeBackJob], listeners: accountListeners };

@@ -1,6 +1,7 @@
 import type { Generated, Selectable } from "kysely";
 
 import type { Category, Condition, DeliveryOption } from "@peer-rental/core/listings";
+import type { LocalDate } from "@peer-rental/core/time";
 
 interface ListingsTable {
   id: string;
@@ -18,6 +19,7 @@ interface ListingsTable {
   forRent: boolean;
   forSale: boolean;
   pickupAddress: string;
+  pickupZip: string | null;
   pickupLat: number;
   pickupLng: number;
   /** A fixed point up to half a mile from the pickup point. Strangers and the search know only this one. */
@@ -26,7 +28,12 @@ interface ListingsTable {
   timeZone: string;
   deliveryOptions: DeliveryOption[];
   active: boolean;
+  offUntil: LocalDate | null;
+  sold: Generated<boolean>;
+  /** Set while support staff have it taken down. */
+  takedownReason: string | null;
   trackerId: string | null;
+  badge: string | null;
   rating: Generated<number>;
   reviewCount: Generated<number>;
   createdAt: Date;
@@ -36,5 +43,7 @@ export type ListingRow = Selectable<ListingsTable>;
 declare module "../../db/schema.ts" {
   interface Tables {
     listings: ListingsTable;
+    /** Kept apart, so that a view neither rewrites a listing nor waits for a booking's lock on it. */
+    listingViews: { listingId: string; views: number };
   }
 }

@@ -1,0 +1,105 @@
+import { z } from "zod";
+
+import { type FieldProblem, requiredText, typedText } from "../api/index.ts";
+import { enteredCents } from "../money/index.ts";
+import { latitudeSchema, longitudeSchema, zipSchema } from "../places/index.ts";
+import { localDateSchema } from "../time/index.ts";
+import { categorySchema, conditionSchema } from "./listing.ts";
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_DESCRIPTION_LENGTH = 2000;
+export const MAX_LISTING_PHOTOS = 12;
+export const MAX_DELIVERY_OPTIONS = 6;
+export const MAX_DELIVERY_MILES = 500;
+/** $50,000, for a rate, a deposit or a delivery fee. */
+export const MAX_RATE = 5_000_000;
+
+const rate = (label: string, min: number) => enteredCents(label, { min, max: MAX_RATE });
+
+const deliveryEntrySchema = z.object({
+  label: requiredText("The delivery name", 40),
+  maxMiles: z
+    .number("Enter the distance in miles.")
+    .positive("The distance must be more than 0 miles.")
+    .max(MAX_DELIVERY_MILES, `The distance can be at most ${MAX_DELIVERY_MILES} miles.`),
+  fee: rate("The delivery fee", 0),
+});
+
+const entrySchema = z.object({
+  title: requiredText("The title", MAX_TITLE_LENGTH),
+  category: categorySchema,
+  description: typedText("The description", MAX_DESCRIPTION_LENGTH).nullish(),
+  condition: conditionSchema.nullish(),
+  photos: z
+    .array(typedText("A photo's address", 500), "Add at least one photo.")
+    .min(1, "Add at least one photo.")
+    .max(MAX_LISTING_PHOTOS, `A listing holds at most ${MAX_LISTING_PHOTOS} photos.`),
+  forRent: z.boolean().nullish(),
+  rateHour: rate("The hourly rate", 1).nullish(),
+  rateDay: rate("The daily rate", 0).nullish(),
+  rateWeek: rate("The weekly rate", 1).nullish(),
+  deposit: rate("The deposit", 0).nullish(),
+  forSale: z.boolean().nullish(),
+  salePrice: enteredCents("The sale price", { min: 1 }).nullish(),
+  pickupAddress: requiredText("The pickup address", 200),
+  /** Places the listing at the ZIP code's centre, unless a point is given too. */
+  pickupZip: zipSchema.nullish(),
+  pickupLat: latitudeSchema.nullish(),
+  pickupLng: longitudeSchema.nullish(),
+  deliveryOptions: z
+    .array(deliveryEntrySchema)
+    .max(MAX_DELIVERY_OPTIONS, `A listing holds at most ${MAX_DELIVERY_OPTIONS} delivery options.`)
+    .nullish(),
+  trackerId: typedText("The tracker ID", 64).nullish(),
+  active: z.boolean().nullish(),
+  /** Turns the listing off until this date, when it comes back by itself. */
+  offUntil: localDateSchema.nullish(),
+});
+export type ListingEntry = z.output<typeof entrySchema>;
+
+/** The terms of an entry, with what was left blank filled in. */
+export const termsOf = (entry: Partial<ListingEntry>) => ({
+  description: entry.description ?? "",
+  condition: entry.condition ?? "good",
+  forRent: entry.forRent ?? true,
+  rateHour: entry.rateHour ?? null,
+  rateDay: entry.rateDay ?? 0,
+  rateWeek: entry.rateWeek ?? null,
+  deposit: entry.deposit ?? 0,
+  forSale: entry.forSale ?? entry.salePrice != null,
+  salePrice: entry.salePrice ?? null,
+  deliveryOptions: entry.deliveryOptions ?? [],
+  trackerId: entry.trackerId || null,
+});
+
+/** The rules that span several fields. They hold for a new listing, and for a listing after any edit. */
+export function entryProblems(entry: Partial<ListingEntry>): FieldProblem[] {
+  const { forRent, forSale, rateDay, salePrice, deliveryOptions } = termsOf(entry);
+  const labels = deliveryOptions.map(({ label }) => label.toLowerCase());
+  const repeated = labels.findIndex((label, index) => labels.indexOf(label) < index);
+  const hasPoint = entry.pickupLat != null && entry.pickupLng != null;
+  const hasHalfPoint = !hasPoint && (entry.pickupLat ?? entry.pickupLng) != null;
+
+  return [
+    !forRent && !forSale && { path: "forRent", message: "Offer it for rent, for sale, or both." },
+    forRent && rateDay === 0 && { path: "rateDay", message: "Enter a daily rate." },
+    forSale && salePrice === null && { path: "salePrice", message: "Enter a sale price." },
+    repeated >= 0 && { path: `deliveryOptions.${repeated}.label`, message: "Give each delivery option its own name." },
+    hasHalfPoint && { path: "pickupLat", message: "Give both the latitude and the longitude." },
+    !hasPoint && !entry.pickupZip && { path: "pickupZip", message: "Enter the pickup ZIP code." },
+  ].filter((problem) => problem !== false);
+}
+
+export const listingEntrySchema = entrySchema.superRefine(
+  (entry, context) => {
+    for (const { path, message } of entryProblems(entry)) {
+      context.addIssue({ code: "custom", path: path.split("."), message });
+    }
+  },
+  // So that a form shows these together with the problems of single fields.
+  { when: ({ value }) => entrySchema.pick({ deliveryOptions: true }).safeParse(value).success },
+);
+
+/** A field that is left out stays as it is. Null clears it. */
+export const listingChangesSchema = entrySchema.partial();
+export type ListingChanges = z.output<typeof listingChangesSchema>;

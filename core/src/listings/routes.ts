@@ -1,0 +1,72 @@
+import { z } from "zod";
+
+import { defineRoute, idParams, pageOf, pageQuery, requiredText } from "../api/index.ts";
+import { listingChangesSchema, listingEntrySchema } from "./entry.ts";
+import { listingSchema } from "./listing.ts";
+
+export const staffReasonSchema = z.object({ reason: requiredText("The reason", 500) });
+
+export const listingRoutes = {
+  create: defineRoute({
+    method: "POST",
+    path: "/listings",
+    topic: "listings",
+    summary: "List an item",
+    body: listingEntrySchema,
+    response: listingSchema,
+  }),
+  update: defineRoute({
+    method: "PATCH",
+    path: "/listings/:id",
+    topic: "listings",
+    summary: "Edit a listing, or turn it on or off",
+    params: idParams,
+    body: listingChangesSchema,
+    response: listingSchema,
+  }),
+  get: defineRoute({
+    method: "GET",
+    path: "/listings/:id",
+    topic: "listings",
+    summary: "Read a listing",
+    params: idParams,
+    response: listingSchema,
+  }),
+  own: defineRoute({
+    method: "GET",
+    path: "/me/listings",
+    topic: "listings",
+    summary: "Your own listings, on or off, newest first",
+    query: pageQuery,
+    response: pageOf(listingSchema),
+  }),
+  ofOwner: defineRoute({
+    method: "GET",
+    path: "/users/:id/listings",
+    topic: "listings",
+    summary: "An owner's active listings, newest first",
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(listingSchema),
+  }),
+  takeDown: defineRoute({
+    method: "POST",
+    path: "/admin/listings/:id/take-down",
+    topic: "listings",
+    summary: "Take a listing down, so that its owner can't turn it on",
+    access: "admin",
+    params: idParams,
+    body: staffReasonSchema,
+    response: listingSchema,
+  }),
+  restore: defineRoute({
+    method: "POST",
+    path: "/admin/listings/:id/restore",
+    topic: "listings",
+    summary: "Let the owner turn a taken-down listing on again",
+    access: "admin",
+    params: idParams,
+    body: staffReasonSchema,
+    response: listingSchema,
+  }),
+};

@@ -1,0 +1,59 @@
+import { forbidden, invalidFields, notFound } from "@peer-rental/core/api";
+import { type ListingChanges, type ListingEntry, entryProblems, termsOf } from "@peer-rental/core/listings";
+
+import { jsonb } from "../../db/schema.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { readUser } from "../accounts/index.ts";
+import { changeListing, publishChange } from "./changes.ts";
+import { locate } from "./pickup-point.ts";
+import { switchColumns } from "./switching.ts";
+import type { ListingRow } from "./tables.ts";
+
+const detailsOf = (entry: ListingEntry) => {
+  const { title, category, photos, pickupAddress } = entry;
+  return { title, category, photos, pickupAddress, ...termsOf(entry) };
+};
+
+export function createListing(ctx: Context, ownerId: string, entry: ListingEntry): Promise<ListingRow> {
+  return inTransaction(ctx, async (ctx) => {
+    const owner = await readUser(ctx, ownerId);
+    if (!owner.idVerified) throw forbidden("Verify your identity before you list an item.", "not_verified");
+
+    const details = detailsOf(entry);
+    const listing = await ctx.db
+      .insertInto("listings")
+      .values({
+        ...details,
+        ...(await locate(ctx, entry)),
+        deliveryOptions: jsonb(details.deliveryOptions),
+        id: ctx.newId(),
+        ownerId,
+        active: entry.active ?? true,
+        createdAt: ctx.clock.now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await publishChange(ctx, null, listing);
+    return entry.offUntil ? editListing(ctx, ownerId, listing.id, { offUntil: entry.offUntil }) : listing;
+  });
+}
+
+/** A new ZIP code without a point moves the item to that ZIP code's centre. */
+function applyChanges(before: ListingRow, changes: ListingChanges): ListingEntry {
+  const movedByZip = changes.pickupZip && changes.pickupZip !== before.pickupZip;
+  return { ...before, ...(movedByZip && { pickupLat: null, pickupLng: null }), ...changes } as ListingEntry;
+}
+
+export function editListing(ctx: Context, ownerId: string, id: string, changes: ListingChanges): Promise<ListingRow> {
+  return changeListing(ctx, id, async (ctx, before) => {
+    if (before.ownerId !== ownerId) throw notFound("listing");
+    const entry = applyChanges(before, changes);
+    const problems = entryProblems(entry);
+    if (problems.length > 0) throw invalidFields(problems);
+
+    const place = await locate(ctx, entry);
+    // A move to another zone moves the moment at which a listing that is off comes back.
+    const wish = place.timeZone === before.timeZone ? changes : { offUntil: before.offUntil, ...changes };
+    return { ...detailsOf(entry), ...place, ...(await switchColumns(ctx, { ...before, ...place }, wish)) };
+  });
+}

@@ -1,0 +1,11 @@
+import { defineHook } from "../../kernel/hooks.ts";
+import type { ListingRow } from "./tables.ts";
+
+/** Runs in the transaction that creates or changes a listing, which is locked. A listener may throw to refuse. */
+export const listingChanged = defineHook<{ before: ListingRow | null; after: ListingRow }>();
+
+/** Asked when someone other than the owner reads a listing. One `true` shows them its address and exact point. */
+export const addressViewers = defineHook<{ listingId: string; viewerId: string }, boolean>();
+
+/** Runs, outside any transaction, each time someone other than the owner reads an active listing. Keep it cheap. */
+export const listingViewed = defineHook<{ listing: ListingRow; viewerId: string }>();
