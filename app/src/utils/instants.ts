@@ -4,3 +4,6 @@ import dayjs from "dayjs";
 export const describeInstant = (instant: string): string => dayjs(instant).format("MMM D, h:mm A");
 
 export const describeDay = (instant: string): string => dayjs(instant).format("MMM D, YYYY");
+
+/** The date on the device's clock, for choices that belong to no listing and so have no zone of their own. */
+export const deviceDateOf = (instant: string): string => dayjs(instant).format("YYYY-MM-DD");

@@ -1,0 +1,112 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+
+import { DAY_MS, type LocalDate, wall } from "@peer-rental/core/time";
+
+import { TARGET, useColors } from "@/lib/theme";
+
+import { arrowCell } from "./arrow-keys";
+import { nameDay } from "./months";
+
+/** Seven columns must fit the narrowest phone, so text in a grid grows only this much. */
+export const GRID_TEXT_SCALE = 1.3;
+
+export interface DayLook {
+  /** What a screen reader says after the date. */
+  state?: string;
+  disabled?: boolean;
+  faded?: boolean;
+  struck?: boolean;
+  dotted?: boolean;
+}
+
+interface DayCellProps extends DayLook {
+  date: LocalDate;
+  isToday: boolean;
+  isTabStop: boolean;
+  isSelected: boolean;
+  isStart: boolean;
+  isEnd: boolean;
+  /** Set where bars are drawn under the number. The cell is then a ruled box. */
+  height?: number;
+  onPress?: (date: LocalDate) => void;
+}
+
+export const DayCell = memo(function DayCell(props: DayCellProps) {
+  const { date, state, disabled, faded, struck, dotted, isToday, isSelected, isStart, isEnd, height, onPress } = props;
+  const colors = useColors();
+  const label = [nameDay(date), isToday && "today", state, isSelected && "selected"].filter(Boolean).join(", ");
+  const isMarked = isStart || isEnd;
+  const color = isMarked ? colors.onPrimary : disabled || faded ? colors.outline : colors.onSurface;
+  const band = { backgroundColor: colors.primaryContainer };
+
+  const frame = height
+    ? [styles.box, { height, borderTopColor: colors.surfaceVariant }, isSelected && band]
+    : styles.plain;
+  const face = (
+    <>
+      {isSelected && !height && (
+        <View style={[styles.band, band, isStart && styles.fromMiddle, isEnd && styles.toMiddle]} />
+      )}
+      <View
+        style={[
+          styles.disc,
+          height ? styles.smallDisc : null,
+          isToday && { borderColor: colors.primary },
+          isMarked && { backgroundColor: colors.primary },
+        ]}
+      >
+        <Text
+          variant={disabled || faded ? "bodyMedium" : "titleSmall"}
+          maxFontSizeMultiplier={GRID_TEXT_SCALE}
+          style={[{ color: faded && !isMarked ? colors.muted : color }, struck && styles.struck]}
+        >
+          {wall(date).date()}
+        </Text>
+        {dotted && <View style={[styles.dot, { backgroundColor: color }]} />}
+      </View>
+    </>
+  );
+
+  return onPress ? (
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress(date)}
+      style={[styles.cell, frame]}
+      {...arrowCell(wall(date).valueOf() / DAY_MS, props.isTabStop)}
+    >
+      {face}
+    </TouchableRipple>
+  ) : (
+    <View accessible role="img" aria-label={label} style={[styles.cell, frame]}>
+      {face}
+    </View>
+  );
+});
+
+const DISC = 40;
+const SMALL_DISC = 28;
+
+const styles = StyleSheet.create({
+  cell: { width: `${100 / 7}%`, alignItems: "center" },
+  plain: { height: TARGET, justifyContent: "center" },
+  box: { borderTopWidth: 1, paddingTop: 2 },
+  band: { position: "absolute", left: 0, right: 0, top: (TARGET - DISC) / 2, height: DISC },
+  fromMiddle: { left: "50%" },
+  toMiddle: { right: "50%" },
+  disc: {
+    width: DISC,
+    height: DISC,
+    borderRadius: DISC / 2,
+    borderWidth: 1.5,
+    borderColor: "transparent",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  smallDisc: { width: SMALL_DISC, height: SMALL_DISC },
+  struck: { textDecorationLine: "line-through" },
+  dot: { position: "absolute", bottom: 3, width: 5, height: 5, borderRadius: 3 },
+});
