@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 const BRAND_BLUE = "#005AC2";
 const APP_ID = "org.peerrental.app";
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 const config: ExpoConfig = {
   name: "Peer Peer Equipment Rental",
@@ -16,7 +17,9 @@ const config: ExpoConfig = {
   web: { output: "single", themeColor: BRAND_BLUE, favicon: "./assets/favicon.png" },
   // The server hands out the web build under this path.
   experiments: { baseUrl: "/app" },
+  extra: { hasMapsKey: mapsKey !== undefined },
   plugins: [
+    ["react-native-maps", { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: BRAND_BLUE }],
     [
