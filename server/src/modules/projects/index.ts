@@ -1,3 +1,17 @@
 import type { Module } from "../../kernel/module.ts";
+import { accountDeleted } from "../accounts/index.ts";
+import { projectEndpoints } from "./endpoints.ts";
 
-export const projectsModule: Module = {};
+export { type OwnerGroup, groupByOwner } from "./bills.ts";
+export { addQuotedItems, readProjectItems, removeItems } from "./items.ts";
+export { type PricedItem, priceItems } from "./problems.ts";
+export { lockProject } from "./projects.ts";
+
+export const projectsModule: Module = {
+  endpoints: projectEndpoints,
+  listeners: [
+    accountDeleted.on(async ({ db }, { userId }) => {
+      await db.deleteFrom("projects").where("renterId", "=", userId).execute();
+    }),
+  ],
+};

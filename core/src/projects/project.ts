@@ -1,0 +1,79 @@
+import { z } from "zod";
+
+import { personSchema } from "../accounts/index.ts";
+import { idSchema, requiredText, typedText } from "../api/index.ts";
+import { centsSchema } from "../money/index.ts";
+import { zipSchema } from "../places/index.ts";
+import { totalsSchema } from "../pricing/index.ts";
+import { checkSpan, spanFields } from "../time/index.ts";
+
+export const MAX_PROJECT_ITEMS = 50;
+export const MAX_PROJECT_NAME = 80;
+
+export const projectNameSchema = z.object({ name: requiredText("Project name", MAX_PROJECT_NAME) });
+
+export const deliveryFields = {
+  deliveryLabel: typedText("Delivery option", 100).nullish(),
+  deliveryZip: zipSchema.nullish(),
+  deliveryAddress: typedText("Delivery address", 200).nullish(),
+};
+
+/** When an item is wanted, and how it gets there. Without `deliveryLabel` it is picked up. */
+export const itemChoiceSchema = z.object({ ...spanFields, ...deliveryFields }).superRefine(checkSpan);
+export type ItemChoice = z.output<typeof itemChoiceSchema>;
+
+/** What would mend a line: removing it, other dates, or another way to get it. */
+export const itemProblemCodeSchema = z.enum(["own_listing", "listing_unavailable", "dates_unavailable", "no_delivery"]);
+export type ItemProblemCode = z.infer<typeof itemProblemCodeSchema>;
+
+const verdictFields = {
+  chargedAs: z.string(),
+  reason: z.string().nullable(),
+  deposit: centsSchema,
+  /** Why it can't be booked as it stands. */
+  problem: z.string().nullable(),
+  problemCode: itemProblemCodeSchema.nullable(),
+};
+
+export const listingPriceSchema = totalsSchema.extend(verdictFields);
+export type ListingPrice = z.infer<typeof listingPriceSchema>;
+
+export const cartItemSchema = z.object({
+  id: idSchema,
+  listingId: idSchema,
+  ownerId: idSchema,
+  title: z.string(),
+  photo: z.string().nullable(),
+  start: z.string(),
+  end: z.string(),
+  deliveryLabel: z.string().nullable(),
+  deliveryZip: z.string().nullable(),
+  deliveryAddress: z.string().nullable(),
+  /** The owner's price for exactly these dates. */
+  quotedPrice: centsSchema.nullable(),
+  subtotal: centsSchema,
+  deliveryFee: centsSchema,
+  ...verdictFields,
+});
+export type CartItem = z.infer<typeof cartItemSchema>;
+
+/** One owner's part of a project. Checkout turns it into one booking. */
+export const ownerBillSchema = totalsSchema.extend({ owner: personSchema, deposit: centsSchema });
+export type OwnerBill = z.infer<typeof ownerBillSchema>;
+
+const projectFields = { id: idSchema, renterId: idSchema, name: z.string() };
+
+export const projectSchema = totalsSchema.extend({
+  ...projectFields,
+  items: z.array(cartItemSchema),
+  bills: z.array(ownerBillSchema),
+  deposit: centsSchema,
+});
+export type Project = z.infer<typeof projectSchema>;
+
+export const projectSummarySchema = z.object({
+  ...projectFields,
+  items: z.array(cartItemSchema.pick({ id: true, listingId: true, title: true, photo: true, start: true, end: true })),
+  total: centsSchema,
+});
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;

@@ -1,0 +1,85 @@
+import { ApiError } from "@peer-rental/core/api";
+import { milesBetween } from "@peer-rental/core/places";
+import { deliveryRangeProblem } from "@peer-rental/core/pricing";
+import type { ItemProblemCode } from "@peer-rental/core/projects";
+import { describeSpan, overlaps, toInterval } from "@peer-rental/core/time";
+
+import type { Context } from "../../kernel/context.ts";
+import type { ListingRow } from "../listings/index.ts";
+import { placeOfZip } from "../places/index.ts";
+import { type Cost, type Wish, optionOf, withCosts } from "./bills.ts";
+import type { ItemRow } from "./tables.ts";
+
+export interface ItemProblem {
+  code: ItemProblemCode;
+  message: string;
+}
+
+interface DeliveryProblem extends ItemProblem {
+  field: "deliveryLabel" | "deliveryZip";
+}
+
+interface Verdict {
+  /** The first thing that stops it from being booked. */
+  problem: ItemProblem | null;
+  deliveryProblem: DeliveryProblem | null;
+}
+export type PricedItem = ItemRow & Cost & Verdict;
+
+function listingProblem(listing: ListingRow, renterId: string): ItemProblem | null {
+  if (listing.ownerId === renterId) return { code: "own_listing", message: "You can't book your own listing." };
+  if (!listing.active) return { code: "listing_unavailable", message: "This listing has been turned off." };
+  if (!listing.forRent) return { code: "listing_unavailable", message: "This item is for sale only, not for rent." };
+  return null;
+}
+
+function clashInCart(line: Wish, earlier: Wish[]): string | null {
+  const rival = earlier.find(
+    (other) => other.listingId === line.listingId && overlaps(toInterval(other), toInterval(line)),
+  );
+  return rival ? `These dates clash with ${describeSpan(rival)} for the same item in this project.` : null;
+}
+
+async function deliveryProblemOf(line: Wish & Cost): Promise<DeliveryProblem | null> {
+  if (line.deliveryLabel === null) return null;
+  const refuse = (field: DeliveryProblem["field"], message: string) => ({
+    code: "no_delivery" as const,
+    field,
+    message,
+  });
+
+  const option = optionOf(line, line.listing);
+  if (!option) return refuse("deliveryLabel", `The owner doesn't offer "${line.deliveryLabel}". Choose another way.`);
+  if (!line.deliveryZip) return refuse("deliveryZip", "Add the ZIP code to deliver to.");
+  try {
+    // Measured from the public point: answers about the exact one would let a stranger close in on it.
+    const from = { lat: line.listing.publicLat, lng: line.listing.publicLng };
+    const tooFar = deliveryRangeProblem(option, milesBetween(from, await placeOfZip(line.deliveryZip)));
+    return tooFar ? refuse("deliveryZip", tooFar) : null;
+  } catch (error) {
+    if (error instanceof ApiError) return refuse("deliveryZip", error.message);
+    throw error;
+  }
+}
+
+/** Prices a cart's items and says what stops each from being booked. `listings` holds every item's listing. */
+export async function priceItems<Item extends Wish>(
+  ctx: Context,
+  renterId: string,
+  items: Item[],
+  listings: ListingRow[],
+): Promise<(Item & Cost & Verdict)[]> {
+  const lines = withCosts(items, listings);
+  return Promise.all(
+    lines.map(async (line, position) => {
+      const dates = clashInCart(line, lines.slice(0, position));
+      const datesProblem = dates ? { code: "dates_unavailable" as const, message: dates } : null;
+      const deliveryProblem = await deliveryProblemOf(line);
+      return {
+        ...line,
+        deliveryProblem,
+        problem: listingProblem(line.listing, renterId) ?? datesProblem ?? deliveryProblem,
+      };
+    }),
+  );
+}

@@ -1,0 +1,80 @@
+import { type Page, type PageQuery, invalid } from "@peer-rental/core/api";
+import { priceBooking, sumOf } from "@peer-rental/core/pricing";
+import type { ItemChoice, ListingPrice, Project, ProjectSummary } from "@peer-rental/core/projects";
+
+import { mapPage, pageById } from "../../db/paging.ts";
+import type { Context } from "../../kernel/context.ts";
+import { personIn } from "../accounts/index.ts";
+import { type ListingRow, readListing, readListings } from "../listings/index.ts";
+import { groupByOwner, withCosts } from "./bills.ts";
+import { deliveryOf, readProjectItems } from "./items.ts";
+import { type ItemProblem, priceItems } from "./problems.ts";
+import type { ItemRow, ProjectRow } from "./tables.ts";
+
+const listingsOf = (ctx: Context, items: ItemRow[]) =>
+  readListings(ctx, [...new Set(items.map((item) => item.listingId))]);
+
+const faceOf = ({ ownerId, title, photos }: ListingRow) => ({ ownerId, title, photo: photos[0] ?? null });
+
+const verdictOf = (problem: ItemProblem | null) => ({
+  problem: problem?.message ?? null,
+  problemCode: problem?.code ?? null,
+});
+
+async function readPeople(ctx: Context, ids: string[]) {
+  if (ids.length === 0) return [];
+  return ctx.db.selectFrom("users").select(personIn("users.id").as("owner")).where("id", "in", ids).execute();
+}
+
+export async function showProject(ctx: Context, project: ProjectRow): Promise<Project> {
+  const items = await readProjectItems(ctx, project.id);
+  const lines = await priceItems(ctx, project.renterId, items, await listingsOf(ctx, items));
+  const groups = groupByOwner(lines);
+  const people = await readPeople(
+    ctx,
+    groups.map((group) => group.ownerId),
+  );
+  return {
+    ...project,
+    items: lines.map((line) => ({ ...line, ...faceOf(line.listing), ...verdictOf(line.problem) })),
+    bills: groups.flatMap((group) =>
+      people.filter(({ owner }) => owner.id === group.ownerId).map(({ owner }) => ({ ...group, owner })),
+    ),
+    subtotal: sumOf(groups, "subtotal"),
+    serviceFee: sumOf(groups, "serviceFee"),
+    protectionFee: sumOf(groups, "protectionFee"),
+    deliveryFee: sumOf(groups, "deliveryFee"),
+    total: sumOf(groups, "total"),
+    deposit: sumOf(groups, "deposit"),
+  };
+}
+
+export async function listProjects(ctx: Context, renterId: string, query: PageQuery): Promise<Page<ProjectSummary>> {
+  const page = await pageById(ctx.db.selectFrom("projects").selectAll().where("renterId", "=", renterId), query);
+  const items = await readProjectItems(ctx, ...page.items.map((project) => project.id));
+  const all = withCosts(items, await listingsOf(ctx, items));
+  return mapPage(page, (project) => {
+    const lines = all.filter((line) => line.projectId === project.id);
+    return {
+      ...project,
+      items: lines.map((line) => ({ ...line, ...faceOf(line.listing) })),
+      total: sumOf(groupByOwner(lines), "total"),
+    };
+  });
+}
+
+/** Dates that are taken still have a price. A delivery that isn't offered has none, so it is refused. */
+export async function priceListing(
+  ctx: Context,
+  renterId: string,
+  listingId: string,
+  choice: ItemChoice,
+): Promise<ListingPrice> {
+  const listing = await readListing(ctx, listingId);
+  const wish = { ...choice, ...(await deliveryOf(ctx, renterId, choice)), listingId, quotedPrice: null };
+  const [line] = await priceItems(ctx, renterId, [wish], [listing]);
+  if (!line) throw new Error("An item was not priced");
+  const { deliveryProblem } = line;
+  if (deliveryProblem) throw invalid(deliveryProblem.field, deliveryProblem.message, deliveryProblem.code);
+  return { ...line, ...priceBooking([line]), ...verdictOf(line.problem) };
+}
