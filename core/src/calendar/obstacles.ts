@@ -1,0 +1,149 @@
+import { z } from "zod";
+
+import { countOf } from "../text/index.ts";
+import {
+  type Interval,
+  type Span,
+  type WallTime,
+  dateOf,
+  describeSpan,
+  describeWhen,
+  hasTime,
+  toInterval,
+  wall,
+} from "../time/index.ts";
+import {
+  DAY_MINUTES,
+  addMinutes,
+  daysTouched,
+  firstOverlap,
+  intervalSchema,
+  minutesBetween,
+  timeOfDay,
+  toSpan,
+  weekdayOf,
+} from "./intervals.ts";
+import { type RentalRules, rentalRulesSchema } from "./rules.ts";
+
+/** All that decides whether a span can be booked. It says nothing of who or why, so a renter may have it. */
+export const availabilitySchema = z.object({
+  /** On the listing's wall clock. */
+  now: z.string(),
+  /** The listing is on, and for rent. */
+  offered: z.boolean(),
+  hourly: z.boolean(),
+  rules: rentalRulesSchema,
+  /** Taken time, merged. */
+  busy: z.array(intervalSchema),
+  /** Rentals widened by the turnaround, merged. No other rental may be out during these. */
+  turnarounds: z.array(intervalSchema),
+});
+export type Availability = z.infer<typeof availabilitySchema>;
+
+export interface RentalTimes {
+  pickup: WallTime;
+  due: WallTime;
+}
+
+export const rentalTimes = (rules: RentalRules, { start, end }: Span): RentalTimes =>
+  hasTime(start)
+    ? { pickup: start, due: end }
+    : { pickup: `${start}T${rules.pickupTime}`, due: `${end}T${rules.returnTime}` };
+
+export type ObstacleCode =
+  "not_offered" | "not_hourly" | "too_short" | "too_long" | "too_soon" | "too_far" | "closed" | "taken" | "turnaround";
+
+export interface Obstacle {
+  code: ObstacleCode;
+  /** Put off, because a search for free dates meets hundreds of obstacles and explains one. */
+  explain: () => string;
+  /** No span that starts before this gets past it. */
+  clearsAt?: WallTime;
+}
+
+type Check = (availability: Availability, span: Span) => Obstacle | undefined;
+
+const describeClock = (time: string) => wall(`2000-01-01T${time}`).format("h:mm A");
+
+export const checkOffer: Check = ({ offered, hourly }, { start }) => {
+  if (!offered) return { code: "not_offered", explain: () => "This item isn't available to rent right now." };
+  if (hasTime(start) && !hourly) return { code: "not_hourly", explain: () => "This item is rented by the day." };
+  return undefined;
+};
+
+function lengthInDays(span: Span): number {
+  const { from, until } = toInterval(span);
+  return minutesBetween(from, until) / DAY_MINUTES;
+}
+
+export const checkShortest: Check = ({ rules: { minDays } }, span) =>
+  minDays && lengthInDays(span) < minDays
+    ? { code: "too_short", explain: () => `The shortest rental is ${countOf(minDays, "day")}.` }
+    : undefined;
+
+export const checkLongest: Check = ({ rules: { maxDays } }, span) =>
+  lengthInDays(span) > maxDays
+    ? { code: "too_long", explain: () => `The longest rental is ${countOf(maxDays, "day")}.` }
+    : undefined;
+
+export const checkNotice: Check = ({ now, rules }, span) => {
+  const earliest = addMinutes(now, rules.noticeHours * 60);
+  const inTime =
+    rules.noticeHours === 0 && !hasTime(span.start)
+      ? now < `${span.start}T${rules.returnTime}`
+      : earliest <= rentalTimes(rules, span).pickup;
+  if (inTime) return undefined;
+
+  const explain = () => {
+    if (span.start < (hasTime(span.start) ? now : dateOf(now))) return `${describeWhen(span.start)} has passed.`;
+    if (rules.noticeHours === 0) return "It's too late to pick this up today.";
+    return `The owner needs ${countOf(rules.noticeHours, "hour")} of notice.`;
+  };
+  return { code: "too_soon", explain, clearsAt: earliest };
+};
+
+export const lastStartDate = ({ now, rules }: Pick<Availability, "now" | "rules">) =>
+  dateOf(addMinutes(now, rules.horizonDays * DAY_MINUTES));
+
+export const checkHorizon: Check = (availability, { start }) =>
+  dateOf(start) > lastStartDate(availability)
+    ? {
+        code: "too_far",
+        explain: () => `Rentals can start at most ${countOf(availability.rules.horizonDays, "day")} ahead.`,
+      }
+    : undefined;
+
+export function checkHandover(
+  rules: RentalRules,
+  when: Span["start"],
+  kind: "Pickup" | "Return",
+): Obstacle | undefined {
+  if (!rules.handoverDays.includes(weekdayOf(when))) {
+    return { code: "closed", explain: () => `${kind} isn't offered on ${wall(when).format("dddd")}s.` };
+  }
+  if (hasTime(when) && (timeOfDay(when) < rules.pickupTime || timeOfDay(when) > rules.returnTime)) {
+    const hours = () => `${describeClock(rules.pickupTime)} to ${describeClock(rules.returnTime)}`;
+    return { code: "closed", explain: () => `${kind} is offered from ${hours()}.` };
+  }
+  return undefined;
+}
+
+const describeTaken = (taken: Interval) =>
+  describeSpan(minutesBetween(taken.from, taken.until) >= DAY_MINUTES ? daysTouched(taken) : toSpan(taken));
+
+/** `taken` is the time that a rental keeps from others, and `out` the part of it when the item is away. */
+export function checkFree(availability: Availability, taken: Interval, out: Interval): Obstacle | undefined {
+  // Every kind of block reads as "Booked": that an owner is away is none of a stranger's business.
+  const busy = firstOverlap(availability.busy, taken);
+  if (busy) return { code: "taken", explain: () => `Booked ${describeTaken(busy)}.`, clearsAt: busy.until };
+
+  const turnaround = firstOverlap(availability.turnarounds, out);
+  const gap = countOf(availability.rules.turnaroundHours, "hour");
+  return (
+    turnaround && {
+      code: "turnaround",
+      explain: () => `The owner needs ${gap} between rentals.`,
+      clearsAt: turnaround.until,
+    }
+  );
+}
