@@ -1,6 +1,8 @@
+import { setOnline } from "@/lib/network";
 import { queryClient } from "@/lib/query-client";
 
 import { fakeApi } from "./fake-api";
+import { fakeSocket } from "./fake-socket";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -10,6 +12,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@/lib/socket-transport", () => jest.requireActual("./fake-socket"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 
@@ -23,4 +26,7 @@ queryClient.setDefaultOptions({
 beforeEach(() => {
   queryClient.clear();
   fakeApi.reset();
+  fakeSocket.reset();
 });
+
+afterEach(() => setOnline(true));

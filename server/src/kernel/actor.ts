@@ -2,6 +2,8 @@
 export interface Actor {
   id: string;
   sessionId: string;
+  /** When the session ends by itself, if it does. */
+  expiresAt: Date | null;
   isAdmin: boolean;
 }
 

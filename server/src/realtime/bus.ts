@@ -4,7 +4,9 @@ import type { ServerFrame } from "@peer-rental/core/realtime";
 
 export type BusEvent =
   | { kind: "frame"; userIds: string[]; frame: ServerFrame }
-  | { kind: "sessionsEnded"; userId: string; sessionIds: string[] };
+  | { kind: "sessionsEnded"; userId: string; sessionIds: string[] }
+  /** The link between processes was down, so events may have been lost. */
+  | { kind: "gap" };
 
 /** Carries events to the sockets of every server process. Delivery is best effort: apps catch up when they connect. */
 export interface Bus {

@@ -26,7 +26,7 @@ export function authenticate(ctx: Context, token: string): Promise<Actor | undef
   return ctx.db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
-    .select(["users.id", "users.isAdmin", "sessions.id as sessionId"])
+    .select(["users.id", "users.isAdmin", "sessions.id as sessionId", "sessions.expiresAt"])
     .where("tokenHash", "=", hashSecret(token))
     .where((where) => where("expiresAt", "is", null).or("expiresAt", ">", ctx.clock.now()))
     .executeTakeFirst();

@@ -1,1 +1,25 @@
-export const LiveUpdates = () => null;
+import { useEffect } from "react";
+
+import { TOPICS } from "@peer-rental/core/api";
+
+import { refreshTopics } from "@/lib/query-client";
+import { useSession } from "@/lib/session";
+import { keepSocketOpen, onFrame } from "@/lib/socket";
+
+/** Keeps what is on screen up to date for as long as someone is signed in. */
+export function LiveUpdates() {
+  const token = useSession((session) => session.token);
+
+  useEffect(() => {
+    if (!token) return;
+    const stops = [
+      onFrame("ready", () => void refreshTopics(TOPICS)),
+      // Any change may move a badge.
+      onFrame("changed", ({ topics }) => void refreshTopics([...topics, "notices"])),
+      keepSocketOpen(token),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [token]);
+
+  return null;
+}
