@@ -1,0 +1,225 @@
+import { z } from "zod";
+
+import { personSchema } from "../accounts/index.ts";
+import { idSchema, instantSchema } from "../api/index.ts";
+import { ratesSchema } from "../listings/index.ts";
+import { centsSchema } from "../money/index.ts";
+import { totalsSchema } from "../pricing/index.ts";
+
+export const BOOKING_STATUSES = [
+  "requested",
+  "approved",
+  "active",
+  "returned",
+  "completed",
+  "expired",
+  "declined",
+  "cancelled",
+] as const;
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+
+export const sideSchema = z.enum(["renter", "owner"]);
+export type Side = z.infer<typeof sideSchema>;
+
+export const BOOKING_ACTIONS = [
+  "approve",
+  "decline",
+  "changeMethod",
+  "changeDepositCard",
+  "waiveDeposit",
+  "handover",
+  "return",
+  "reportReturned",
+  "approveExtension",
+  "declineExtension",
+  "extend",
+  "billLateTime",
+  "reportLost",
+  "fileClaim",
+  "review",
+  "dropLine",
+  "cancel",
+  "reportProblem",
+] as const;
+export type BookingAction = (typeof BOOKING_ACTIONS)[number];
+
+/** `confirming`: the owner approved and the provider has not answered. `failed`: the renter must give another method. */
+export const paymentStateSchema = z.enum(["held", "confirming", "failed", "paid", "released"]);
+export type PaymentState = z.infer<typeof paymentStateSchema>;
+
+/** `declined`: no hold could be placed, or renewed. */
+export const depositStateSchema = z.enum([
+  "none",
+  "scheduled",
+  "placing",
+  "held",
+  "declined",
+  "waived",
+  "captured",
+  "released",
+]);
+export type DepositState = z.infer<typeof depositStateSchema>;
+
+/** `reported`: the renter says that it is back, and the owner has not yet agreed. */
+export const lineStatusSchema = z.enum(["waiting", "out", "reported", "returned", "lost", "dropped"]);
+export type LineStatus = z.infer<typeof lineStatusSchema>;
+
+export const bookingLineSchema = ratesSchema.extend({
+  id: idSchema,
+  listingId: idSchema,
+  title: z.string(),
+  photo: z.string().nullable(),
+  status: lineStatusSchema,
+  start: z.string(),
+  end: z.string(),
+  timeZone: z.string(),
+  pickupAt: instantSchema,
+  dueAt: instantSchema,
+  /** The same two moments on the listing's wall clock. */
+  pickupTime: z.string(),
+  dueTime: z.string(),
+  subtotal: centsSchema,
+  deposit: centsSchema,
+  deliveryFee: centsSchema,
+  deliveryLabel: z.string().nullable(),
+  deliveryAddress: z.string().nullable(),
+  /** For the owner, and for the renter from approval until the booking ends. */
+  pickup: z.object({ address: z.string(), lat: z.number(), lng: z.number() }).nullable(),
+  tracked: z.boolean(),
+  overdue: z.boolean(),
+  /** Overdue for long enough to be reported lost. */
+  mayBeLost: z.boolean(),
+  /** Still with an earlier renter, who is late. */
+  lateElsewhere: z.boolean(),
+  /** What dropping this line now would refund, fees included. Null where it can't be dropped. */
+  dropRefund: centsSchema.nullable(),
+});
+export type BookingLine = z.infer<typeof bookingLineSchema>;
+
+export const BOOKING_EVENTS = [
+  "requested",
+  "paymentFailed",
+  "methodChanged",
+  "approved",
+  "declined",
+  "expired",
+  "cancelled",
+  "depositHeld",
+  "depositDeclined",
+  "depositWaived",
+  "handedOver",
+  "lineDropped",
+  "extensionRequested",
+  "extensionApproved",
+  "extensionDeclined",
+  "overdue",
+  "lateTimeBilled",
+  "returnReported",
+  "returned",
+  "lost",
+  "problemReported",
+  "problemSettled",
+  "refunded",
+  "claimFiled",
+  "claimDecided",
+  "completed",
+] as const;
+export type BookingEventKind = (typeof BOOKING_EVENTS)[number];
+
+export const bookingEventSchema = z.object({
+  id: idSchema,
+  kind: z.enum(BOOKING_EVENTS),
+  /** Null where a deadline or the provider caused it. */
+  by: z.enum(["renter", "owner", "admin"]).nullable(),
+  /** A sentence that suits both sides. */
+  text: z.string(),
+  /** What the person wrote. */
+  note: z.string().nullable(),
+  photos: z.array(z.string()),
+  at: instantSchema,
+});
+export type BookingEvent = z.infer<typeof bookingEventSchema>;
+
+export const extensionSchema = z.object({
+  id: idSchema,
+  bookingId: idSchema,
+  /** `late`: time that the owner billed. It is paid for, but the due time stays. */
+  kind: z.enum(["asked", "late"]),
+  lineIds: z.array(idSchema),
+  newEnd: z.string(),
+  /** Fees included. */
+  amount: centsSchema,
+  /** `confirming`: approved, and the provider has not answered. */
+  status: z.enum(["requested", "confirming", "approved", "declined", "expired"]),
+  /** Why the last charge for it was refused. */
+  paymentProblem: z.string().nullable(),
+  expiresAt: instantSchema,
+});
+export type Extension = z.infer<typeof extensionSchema>;
+
+export const claimStatusSchema = z.enum(["filed", "reviewing", "approved", "denied", "paid"]);
+export type ClaimStatus = z.infer<typeof claimStatusSchema>;
+
+export const claimSummarySchema = z.object({ id: idSchema, status: claimStatusSchema, amount: centsSchema });
+export type ClaimSummary = z.infer<typeof claimSummarySchema>;
+
+/** Each is null unless it lies ahead of the booking as it stands. */
+export const deadlinesSchema = z.object({
+  answerBy: instantSchema.nullable(),
+  freeCancellationUntil: instantSchema.nullable(),
+  depositHoldAt: instantSchema.nullable(),
+  returnStandsAt: instantSchema.nullable(),
+  /** The booking completes then, unless a claim or a problem is open. */
+  claimBy: instantSchema.nullable(),
+});
+export type Deadlines = z.infer<typeof deadlinesSchema>;
+
+/** The amounts include approved extensions and billed late time, and leave out dropped lines. */
+export const bookingSchema = totalsSchema.extend({
+  id: idSchema,
+  listingId: idSchema,
+  renterId: idSchema,
+  ownerId: idSchema,
+  renter: personSchema,
+  owner: personSchema,
+  /** The viewer's side. Null for support staff. */
+  side: sideSchema.nullable(),
+  status: z.enum(BOOKING_STATUSES),
+  start: z.string(),
+  end: z.string(),
+  deliveryLabel: z.string().nullable(),
+  paymentIntentId: z.string(),
+  paymentState: paymentStateSchema,
+  /** The provider's reason for a failed payment. Only the renter sees it. */
+  paymentProblem: z.string().nullable(),
+  deposit: centsSchema,
+  depositState: depositStateSchema,
+  lines: z.array(bookingLineSchema),
+  timeline: z.array(bookingEventSchema),
+  extensions: z.array(extensionSchema),
+  claim: claimSummarySchema.nullable(),
+  overdue: z.boolean(),
+  /** A reported problem is waiting for support. */
+  disputed: z.boolean(),
+  /** Whether the viewer has reviewed it. */
+  reviewed: z.boolean(),
+  deadlines: deadlinesSchema,
+  /** What the viewer may do now, the most pressing first. */
+  actions: z.array(z.enum(BOOKING_ACTIONS)),
+  /** What the viewer's cancelling now would do. Send `refund` back as `expectedRefund`. */
+  cancellation: z
+    .object({ refund: centsSchema, ownerShare: centsSchema, late: z.boolean(), explanation: z.string() })
+    .nullable(),
+  /** What billing the late time now would charge, fees included. Send it back as `expectedAmount`. */
+  lateTimeAmount: centsSchema.nullable(),
+  /** The server's clock, to count down from. */
+  now: instantSchema,
+  createdAt: instantSchema,
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+export const isOpenClaim = (claim: Pick<ClaimSummary, "status"> | null): boolean =>
+  claim?.status === "filed" || claim?.status === "reviewing";
+
+export const isOpenExtension = ({ status }: Pick<Extension, "status">): boolean =>
+  status === "requested" || status === "confirming";

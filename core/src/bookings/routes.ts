@@ -1,0 +1,144 @@
+import { z } from "zod";
+
+import { defineRoute, idParams, idSchema, pageOf, pageQuery, requiredText, typedText } from "../api/index.ts";
+import { photoUrlSchema } from "../media/index.ts";
+import { enteredCents } from "../money/index.ts";
+import { totalsSchema } from "../pricing/index.ts";
+import { dateOrWallTimeSchema } from "../time/index.ts";
+import { bookingSchema, extensionSchema } from "./booking.ts";
+import { receiptSchema } from "./receipt.ts";
+import { MAX_CONDITION_PHOTOS, MAX_NAMED_LINES, MAX_NOTE_LENGTH } from "./terms.ts";
+
+/** `requests` are those waiting for the viewer as owner. The viewer's own requests are `upcoming`. */
+export const SEGMENTS = ["upcoming", "active", "past", "requests"] as const;
+export type Segment = (typeof SEGMENTS)[number];
+
+/** An amount that the app showed, sent back so that the server can refuse if it has changed. */
+export const shownCents = (label: string) => enteredCents(label, { max: Number.MAX_SAFE_INTEGER });
+
+export const evidencePhotosSchema = z
+  .array(photoUrlSchema, "Photos must be a list.")
+  .max(MAX_CONDITION_PHOTOS, `Add at most ${MAX_CONDITION_PHOTOS} photos.`);
+
+/** Left out, every line that the move applies to. */
+export const lineIdsSchema = z.array(idSchema).min(1, "Choose at least one item.").max(MAX_NAMED_LINES).optional();
+
+const noteSchema = typedText("The note", MAX_NOTE_LENGTH).optional();
+
+export const conditionReportSchema = z.object({
+  lineIds: lineIdsSchema,
+  photos: evidencePhotosSchema.default([]),
+  note: noteSchema,
+});
+
+export const problemReportSchema = z.object({
+  description: requiredText("What happened", MAX_NOTE_LENGTH),
+  photos: evidencePhotosSchema.default([]),
+});
+
+/** Without `lineId`, it takes the lines that end last. */
+export const extensionRequestSchema = z.object({ newEnd: dateOrWallTimeSchema, lineId: idSchema.optional() });
+
+const move = <const Name extends string, Body extends z.ZodType>(name: Name, summary: string, body: Body) =>
+  defineRoute({
+    method: "POST",
+    path: `/bookings/:id/${name}`,
+    topic: "bookings",
+    summary,
+    movesMoney: true,
+    params: idParams,
+    body,
+    response: bookingSchema,
+  });
+
+const nothing = z.object({});
+const methodChoice = z.object({ paymentMethodId: idSchema });
+
+export const bookingRoutes = {
+  list: defineRoute({
+    method: "GET",
+    path: "/bookings",
+    topic: "bookings",
+    summary: "List your bookings as renter and as owner, newest first",
+    query: pageQuery.extend({ segment: z.enum(SEGMENTS).optional() }),
+    response: pageOf(bookingSchema),
+  }),
+  read: defineRoute({
+    method: "GET",
+    path: "/bookings/:id",
+    topic: "bookings",
+    summary: "Read a booking, with what you may do next",
+    params: idParams,
+    response: bookingSchema,
+  }),
+  receipt: defineRoute({
+    method: "GET",
+    path: "/bookings/:id/receipt",
+    topic: "bookings",
+    summary: "Read your side's itemised receipt and money timeline",
+    params: idParams,
+    response: receiptSchema,
+  }),
+
+  approve: move("approve", "Approve a request, which charges the renter", nothing),
+  decline: move("decline", "Decline a request", z.object({ note: noteSchema })),
+  cancel: move(
+    "cancel",
+    "Withdraw a request or cancel a booking",
+    z.object({ expectedRefund: shownCents("The expected refund").optional(), note: noteSchema }),
+  ),
+  changeMethod: move("payment-method", "Give another method after a failed payment", methodChoice),
+  changeDepositCard: move("deposit-card", "Give another card after a declined deposit", methodChoice),
+  waiveDeposit: move("waive-deposit", "Go ahead without a declined deposit", nothing),
+  handover: move("handover", "Mark items handed over", conditionReportSchema),
+  return: move("return", "Mark items returned", conditionReportSchema),
+  reportReturned: move("report-returned", "Say, as the renter, that items are back", conditionReportSchema),
+  dropLine: move(
+    "drop-line",
+    "Drop and refund an item that was never collected",
+    z.object({ lineId: idSchema, expectedRefund: shownCents("The expected refund").optional() }),
+  ),
+  billLateTime: move(
+    "bill-late-time",
+    "Charge the renter for overdue time",
+    z.object({ expectedAmount: shownCents("The expected amount").optional() }),
+  ),
+  reportProblem: move("problem", "Ask support to step in, which holds the payout", problemReportSchema),
+
+  priceExtension: defineRoute({
+    method: "GET",
+    path: "/bookings/:id/extension-price",
+    topic: "bookings",
+    summary: "Price an extension. Dates that are taken give a 422",
+    params: idParams,
+    query: extensionRequestSchema,
+    response: totalsSchema,
+  }),
+  extend: defineRoute({
+    method: "POST",
+    path: "/bookings/:id/extensions",
+    topic: "bookings",
+    summary: "Ask to keep items for longer",
+    movesMoney: true,
+    params: idParams,
+    body: extensionRequestSchema.extend({ expectedAmount: shownCents("The expected amount").optional() }),
+    response: extensionSchema,
+  }),
+  approveExtension: defineRoute({
+    method: "POST",
+    path: "/extensions/:id/approve",
+    topic: "bookings",
+    summary: "Approve an extension, which charges the renter",
+    movesMoney: true,
+    params: idParams,
+    response: extensionSchema,
+  }),
+  declineExtension: defineRoute({
+    method: "POST",
+    path: "/extensions/:id/decline",
+    topic: "bookings",
+    summary: "Decline an extension",
+    params: idParams,
+    response: extensionSchema,
+  }),
+};

@@ -1,0 +1,2 @@
+export * from "./claim.ts";
+export * from "./routes.ts";
