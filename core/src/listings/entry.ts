@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { type FieldProblem, requiredText, typedText } from "../api/index.ts";
+import { photoUrlSchema } from "../media/index.ts";
 import { enteredCents } from "../money/index.ts";
 import { latitudeSchema, longitudeSchema, zipSchema } from "../places/index.ts";
 import { localDateSchema } from "../time/index.ts";
@@ -31,7 +32,7 @@ const entrySchema = z.object({
   description: typedText("The description", MAX_DESCRIPTION_LENGTH).nullish(),
   condition: conditionSchema.nullish(),
   photos: z
-    .array(typedText("A photo's address", 500), "Add at least one photo.")
+    .array(photoUrlSchema, "Add at least one photo.")
     .min(1, "Add at least one photo.")
     .max(MAX_LISTING_PHOTOS, `A listing holds at most ${MAX_LISTING_PHOTOS} photos.`),
   forRent: z.boolean().nullish(),

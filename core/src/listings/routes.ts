@@ -1,10 +1,11 @@
 import { z } from "zod";
 
-import { defineRoute, idParams, pageOf, pageQuery, requiredText } from "../api/index.ts";
+import { defineRoute, idParams, pageOf, pageQuery } from "../api/index.ts";
+import { reasonSchema } from "../moderation/index.ts";
 import { listingChangesSchema, listingEntrySchema } from "./entry.ts";
 import { listingSchema } from "./listing.ts";
 
-export const staffReasonSchema = z.object({ reason: requiredText("The reason", 500) });
+const staffReasonSchema = z.object({ reason: reasonSchema });
 
 export const listingRoutes = {
   create: defineRoute({

@@ -15,7 +15,7 @@ export function milesBetween(a: Point, b: Point): number {
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-const toDegrees = (radians: number) => (radians * 180) / Math.PI;
+export const toDegrees = (radians: number) => (radians * 180) / Math.PI;
 
 /** The point `miles` from `start`, setting out on a compass bearing in degrees. */
 export function pointAway(start: Point, miles: number, bearing: number): Point {

@@ -6,6 +6,7 @@ import { inTransaction } from "../../src/kernel/context.ts";
 import { accountDeleted, accountSuspended, updateUser } from "../../src/modules/accounts/index.ts";
 import { countListingView, readListing, setListingSold } from "../../src/modules/listings/index.ts";
 import { createListing, listingFields } from "../support/listings.ts";
+import { uploadPhoto } from "../support/media.ts";
 import { AUSTIN, serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite();
@@ -33,6 +34,13 @@ describe("listing an item", () => {
       ...{ forRent: true, forSale: false, views: 0, rating: 0, badge: null, ownerId: owner.id },
       ...{ timeZone: "America/Chicago", today: "2027-05-03" },
     });
+  });
+
+  test("publishes the owner's own photos, and nobody else's", async () => {
+    const { owner, listing, path } = await listed();
+    expect((await server.stranger.try.get(listing.photos[0])).status).toBe(200);
+    const theirs = await uploadPhoto(await server.user());
+    expect(pathsOf(await owner.try.patch(path, { photos: [theirs] }))).toEqual(["photos"]);
   });
 
   test("a ZIP code stands in for the point, and a new one moves it", async () => {
@@ -127,6 +135,20 @@ describe("what others see", () => {
 });
 
 describe("turning off", () => {
+  test("support can take a listing down, and only support can let it back", async () => {
+    const { owner, path } = await listed();
+    const [admin, renter] = [await server.user({ admin: true }), await server.user()];
+    expect((await owner.try.post(`/admin${path}/take-down`, { reason: "No" })).status).toBe(403);
+
+    await admin.post(`/admin${path}/take-down`, { reason: "The photos are of another item." });
+    expect((await renter.try.get(path)).status).toBe(404);
+    expect((await owner.get("/notices")).items[0].body).toContain("The photos are of another item.");
+    expect((await owner.try.patch(path, { active: true })).status).toBe(409);
+
+    await admin.post(`/admin${path}/restore`, { reason: "New photos." });
+    expect((await owner.patch(path, { active: true })).active).toBe(true);
+  });
+
   test("a sold listing stays off until the sale is undone", async () => {
     const { owner, listing, path } = await listed();
     await setListingSold(server.ctx, listing.id, true);

@@ -1,3 +1,4 @@
+import { uploadPhoto } from "./media.ts";
 import { AUSTIN, type TestUser } from "./server.ts";
 
 /** A $40 a day trailer in Austin, with no deposit. */
@@ -6,7 +7,7 @@ export const listingFields = async (owner: TestUser, fields: Record<string, unkn
   category: "trailers",
   description: "5 by 8 feet, with a ramp.",
   condition: "good",
-  photos: fields.photos ?? ["/media/sample.jpg"],
+  photos: fields.photos ?? [await uploadPhoto(owner)],
   rateDay: 4000,
   deposit: 0,
   pickupAddress: "1 Sample Street",

@@ -4,6 +4,7 @@ import { type ListingChanges, type ListingEntry, entryProblems, termsOf } from "
 import { jsonb } from "../../db/schema.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { readUser } from "../accounts/index.ts";
+import { attachPhotos } from "../media/index.ts";
 import { changeListing, publishChange } from "./changes.ts";
 import { locate } from "./pickup-point.ts";
 import { switchColumns } from "./switching.ts";
@@ -14,11 +15,15 @@ const detailsOf = (entry: ListingEntry) => {
   return { title, category, photos, pickupAddress, ...termsOf(entry) };
 };
 
+const publishPhotos = (ctx: Context, uploaderId: string, urls: string[], kept?: string[]) =>
+  attachPhotos(ctx, { uploaderId, urls, kept, path: "photos", audience: "public", personal: true });
+
 export function createListing(ctx: Context, ownerId: string, entry: ListingEntry): Promise<ListingRow> {
   return inTransaction(ctx, async (ctx) => {
     const owner = await readUser(ctx, ownerId);
     if (!owner.idVerified) throw forbidden("Verify your identity before you list an item.", "not_verified");
 
+    await publishPhotos(ctx, ownerId, entry.photos);
     const details = detailsOf(entry);
     const listing = await ctx.db
       .insertInto("listings")
@@ -51,6 +56,7 @@ export function editListing(ctx: Context, ownerId: string, id: string, changes: 
     const problems = entryProblems(entry);
     if (problems.length > 0) throw invalidFields(problems);
 
+    await publishPhotos(ctx, ownerId, entry.photos, before.photos);
     const place = await locate(ctx, entry);
     // A move to another zone moves the moment at which a listing that is off comes back.
     const wish = place.timeZone === before.timeZone ? changes : { offUntil: before.offUntil, ...changes };

@@ -1,6 +1,8 @@
 import type { Module } from "../../kernel/module.ts";
+import { reportedListing } from "../moderation/index.ts";
 import { accountListeners } from "./account-events.ts";
 import { endpoints } from "./endpoints.ts";
+import { readListing } from "./reads.ts";
 import { comeBackJob } from "./switching.ts";
 
 export { countListingView, setListingBadge, setListingRating } from "./changes.ts";
@@ -11,4 +13,8 @@ export { pageActiveListings } from "./showing.ts";
 export { setListingActive, setListingSold } from "./switching.ts";
 export type { ListingRow } from "./tables.ts";
 
-export const listingsModule: Module = { endpoints, jobs: [comeBackJob], listeners: accountListeners };
+export const listingsModule: Module = {
+  endpoints,
+  jobs: [comeBackJob],
+  listeners: [...accountListeners, reportedListing.on((ctx, { listingId }) => readListing(ctx, listingId))],
+};

@@ -1,3 +1,13 @@
-import type { Module } from "../../kernel/module.ts";
+import { searchRoutes } from "@peer-rental/core/search";
 
-export const searchModule: Module = {};
+import { endpoint } from "../../http/endpoint.ts";
+import type { Module } from "../../kernel/module.ts";
+import { keepEntriesCurrent } from "./entries.ts";
+import { searchListings } from "./find.ts";
+
+export { searchListings } from "./find.ts";
+
+export const searchModule: Module = {
+  endpoints: [endpoint(searchRoutes.find, (ctx, { query }) => searchListings(ctx, query))],
+  listeners: [keepEntriesCurrent],
+};

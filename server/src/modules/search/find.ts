@@ -1,0 +1,68 @@
+import { type RawBuilder, sql } from "kysely";
+
+import type { Page } from "@peer-rental/core/api";
+import type { ListingSummary } from "@peer-rental/core/listings";
+import { EARTH_RADIUS_MILES } from "@peer-rental/core/places";
+import type { SearchQuery } from "@peer-rental/core/search";
+
+import { toPage } from "../../db/paging.ts";
+import type { Context } from "../../kernel/context.ts";
+import { personIn } from "../accounts/index.ts";
+import { cellsAround, unitVector } from "./cells.ts";
+import { stemsInCell, stemsOf } from "./words.ts";
+
+/** The conditions on a row named `entry`, other than its place and its words. */
+export function filtersOf(ctx: Context, query: SearchQuery): RawBuilder<unknown> {
+  const { category, minPrice, maxPrice, start, end, delivery, forSale, cursor } = query;
+  const [lastPrice, lastId] = cursor?.split("_") ?? [];
+  const conditions = [
+    sql`true`,
+    category && sql`entry.category = ${category}`,
+    minPrice != null && sql`entry.price >= ${minPrice}`,
+    maxPrice != null && sql`entry.price <= ${maxPrice}`,
+    delivery && sql`entry.delivers`,
+    forSale && sql`entry.for_sale`,
+    cursor && sql`(entry.price, entry.listing_id) > (${lastPrice}::integer, ${lastId}::uuid)`,
+    start && end && sql`entry.for_rent`,
+  ];
+  return sql.join(conditions.filter(Boolean), sql` and `);
+}
+
+/** Takes a page's worth from each cell, in the index's own order, and merges them. No cell is read to its end. */
+function cheapestByCell(ctx: Context, query: SearchQuery, stems: string[]): RawBuilder<unknown> {
+  const { x, y, z } = unitVector(query);
+  const cells = cellsAround(query, query.radius);
+  const [keys, match] =
+    stems.length === 0
+      ? [sql`${cells}::integer[]`, sql`entry.cell = probe`]
+      : [sql`${cells.map((cell) => stemsInCell(cell, stems))}::text[]::tsquery[]`, sql`entry.words @@ probe`];
+  return sql`
+    select hit.* from unnest(${keys}) probe, lateral (
+      select entry.listing_id, entry.price from search_entries entry
+      where ${match} and x * ${x} + y * ${y} + z * ${z} >= ${Math.cos(query.radius / EARTH_RADIUS_MILES)}
+        and ${filtersOf(ctx, query)}
+      order by entry.price, entry.listing_id limit ${query.limit + 1}
+    ) hit
+    order by price, listing_id limit ${query.limit + 1}`;
+}
+
+/** The cards for `hits`, a query that gives `listing_id` and `price` for one more listing than the page holds. */
+export async function pageOfHits(
+  ctx: Context,
+  hits: RawBuilder<unknown>,
+  limit: number,
+): Promise<Page<ListingSummary>> {
+  const { rows } = await sql<ListingSummary & { price: number }>`
+    select hit.price, id, owner_id, ${personIn("listings.ownerId")} as owner, title, category, photos[1:1], rate_hour,
+      rate_day, rate_week, deposit, sale_price, for_rent, for_sale, public_lat as pickup_lat, public_lng as pickup_lng,
+      delivery_options, badge, rating, review_count
+    from (${hits}) hit join listings on listings.id = hit.listing_id
+    order by hit.price, hit.listing_id`.execute(ctx.db);
+  return toPage(rows, limit, ({ price, id }) => `${price}_${id}`);
+}
+
+export async function searchListings(ctx: Context, query: SearchQuery): Promise<Page<ListingSummary>> {
+  const stems = stemsOf(query.q ?? "");
+  if (query.q && stems.length === 0) return { items: [], nextCursor: null };
+  return pageOfHits(ctx, cheapestByCell(ctx, query, stems), query.limit);
+}

@@ -1,0 +1,170 @@
+import fc from "fast-check";
+import { beforeAll, describe, expect, test } from "vitest";
+
+import { CATEGORIES } from "@peer-rental/core/listings";
+import { milesBetween, pointAway } from "@peer-rental/core/places";
+
+import { createListing } from "../support/listings.ts";
+import { uploadPhoto } from "../support/media.ts";
+import { AUSTIN, serverForSuite } from "../support/server.ts";
+
+const server = serverForSuite();
+let owner, renter;
+beforeAll(async () => {
+  [owner, renter] = [await server.user({ owner: true }), await server.user()];
+});
+
+const pathFor = (query) => `/listings?${new URLSearchParams(JSON.parse(JSON.stringify(query)))}`;
+const idsFound = async (query) => (await renter.get(pathFor(query))).items.map(({ id }) => id);
+const at = ({ lat, lng }) => ({ pickupLat: lat, pickupLng: lng });
+
+test("acceptance 1: a new listing is in My Listings, and in Explore for a renter 10 miles away", async () => {
+  const newOwner = await server.user({ owner: true });
+  expect((await newOwner.get("/me/listings")).items).toEqual([]);
+  const photos = await Promise.all([1, 2, 3].map(() => uploadPhoto(newOwner)));
+  const { id } = await createListing(newOwner, { photos, rateDay: 4000 });
+
+  expect((await newOwner.get("/me/listings")).items).toMatchObject([{ id, photos, rateDay: 4000, active: true }]);
+  const tenMilesOff = pointAway(AUSTIN, 10, 40);
+  const { pickupLat, pickupLng } = await renter.get(`/listings/${id}`);
+  const { items } = await renter.get(pathFor(tenMilesOff));
+  expect(items).toMatchObject([{ id, rateDay: 4000, photos: [photos[0]], pickupLat, pickupLng }]);
+  expect(items[0]).not.toHaveProperty("pickupAddress");
+  expect(await idsFound({ ...tenMilesOff, radius: 5 })).toEqual([]);
+});
+
+test("acceptance 2: a listing that is turned off is missing from search", async () => {
+  const place = { lat: 35, lng: -100 };
+  const { id } = await createListing(owner, at(place));
+  await owner.patch(`/listings/${id}`, { active: false });
+  expect(await idsFound(place)).toEqual([]);
+  expect((await renter.get(`/listings/${id}`)).active).toBe(false);
+
+  await owner.patch(`/listings/${id}`, { active: true });
+  expect(await idsFound(place)).toEqual([id]);
+});
+
+test("an edit shows in the search at once", async () => {
+  const [from, to] = [
+    { lat: 36, lng: -90 },
+    { lat: 38, lng: -90 },
+  ];
+  const { id } = await createListing(owner, at(from));
+  await owner.patch(`/listings/${id}`, { ...at(to), title: "Log splitter", rateDay: 900 });
+  expect(await idsFound(from)).toEqual([]);
+  expect(await idsFound({ ...to, q: "splitter", maxPrice: 900 })).toEqual([id]);
+});
+
+describe("words", () => {
+  const place = { lat: 45, lng: -110 };
+  let id;
+  beforeAll(async () => {
+    const text = { title: "Kid’s Piñata & Mitre-Saw 🎉", description: "Two batteries, a box. 5x8. 相机" };
+    ({ id } = await createListing(owner, { ...at(place), ...text }));
+  });
+
+  test.each([
+    "",
+    "  SAW ",
+    "saws",
+    "pinata",
+    "PIÑ",
+    "kid's",
+    "saw mitre",
+    "batteries",
+    "boxes",
+    "5x8",
+    "相机",
+    "saw:* | '\\",
+  ])("%j finds it", async (q) => expect(await idsFound({ ...place, q })).toEqual([id]));
+
+  test.each(["drill", "saw drill", "%", "'", "!saw & x"])("%j doesn't", async (q) => {
+    expect(await idsFound({ ...place, q })).toEqual([]);
+  });
+});
+
+test.each([
+  ["lat", { lat: "" }],
+  ["lng", { lng: 181 }],
+  ["radius", { radius: 4 }],
+  ["radius", { radius: 101 }],
+  ["minPrice", { minPrice: "1e99" }],
+  ["maxPrice", { minPrice: 500, maxPrice: 400 }],
+  ["end", { start: "2027-06-03" }],
+  ["cursor", { cursor: "99999999999_x" }],
+  ["q", { q: "a\0b" }],
+])("refuses a bad %s", async (path, query) => {
+  const { status, body } = await renter.try.get(pathFor({ lat: 30, lng: -97, ...query }));
+  expect([status, body.errors[0].path]).toEqual([422, path]);
+});
+
+test("page by page, it finds what a scan of every listing finds", async () => {
+  const WORDS = ["saw", "auger", "tent", "lens"];
+  // A corner of four cells, the antimeridian, and the far north, where cells are narrow.
+  const towns = fc.constantFrom({ lat: 40.5, lng: -75 }, { lat: 52, lng: 180 }, { lat: 71.3, lng: -156.8 });
+  const points = fc
+    .tuple(towns, fc.nat(60), fc.nat(359))
+    .map(([town, miles, bearing]) => pointAway(town, miles, bearing));
+  const prices = fc.integer({ min: 1, max: 12 }).map((step) => step * 500);
+  const maybe = (values) => fc.option(values, { nil: undefined, freq: 2 });
+
+  const entries = fc.record({
+    point: points,
+    title: fc.subarray(WORDS, { minLength: 1 }).map((words) => words.join(" ")),
+    category: fc.constantFrom(...CATEGORIES.slice(0, 2)),
+    offer: fc.oneof(
+      fc.record({ rateDay: prices, salePrice: maybe(prices) }),
+      fc.record({ forRent: fc.constant(false), rateDay: fc.constant(null), salePrice: prices }),
+    ),
+    deliveryOptions: fc.subarray([{ label: "Local", maxMiles: 10, fee: 0 }]),
+    active: fc.constantFrom(true, true, true, false),
+  });
+  const photos = [await uploadPhoto(owner)];
+  const all = [];
+  for (const { point, offer, ...fields } of fc.sample(fc.noBias(entries), { seed: 1, numRuns: 150 })) {
+    const { id } = await createListing(owner, { ...at(point), ...offer, ...fields, photos });
+    all.push(await renter.get(`/listings/${id}`));
+  }
+
+  const priceOf = (listing) => listing.rateDay || listing.salePrice;
+  const scan = (query) =>
+    all
+      .filter(
+        (listing) =>
+          listing.active &&
+          milesBetween(query, { lat: listing.pickupLat, lng: listing.pickupLng }) <= (query.radius ?? 25) &&
+          listing.title.includes(query.q ?? "") &&
+          listing.category === (query.category ?? listing.category) &&
+          priceOf(listing) >= (query.minPrice ?? 0) &&
+          priceOf(listing) <= (query.maxPrice ?? Infinity) &&
+          (!query.delivery || listing.deliveryOptions.length > 0) &&
+          (!query.forSale || listing.forSale),
+      )
+      .sort((a, b) => priceOf(a) - priceOf(b) || (a.id < b.id ? -1 : 1))
+      .map(({ id }) => id);
+
+  const searches = fc.record({
+    point: points,
+    radius: maybe(fc.integer({ min: 5, max: 100 })),
+    q: maybe(fc.constantFrom(...WORDS)),
+    category: maybe(fc.constantFrom(...CATEGORIES.slice(0, 2))),
+    minPrice: maybe(fc.constantFrom(500, 1500, 2500)),
+    maxPrice: maybe(fc.constantFrom(2500, 5000)),
+    delivery: maybe(fc.boolean()),
+    forSale: maybe(fc.boolean()),
+    limit: fc.integer({ min: 2, max: 8 }),
+  });
+  let total = 0;
+  for (const { point, ...filters } of fc.sample(fc.noBias(searches), { seed: 2, numRuns: 200 })) {
+    const found = [];
+    let cursor;
+    do {
+      const page = await renter.get(pathFor({ ...point, ...filters, cursor }));
+      found.push(...page.items.map(({ id }) => id));
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    expect(found, JSON.stringify({ point, filters })).toEqual(scan({ ...point, ...filters }));
+    total += found.length;
+  }
+  expect(total).toBeGreaterThan(400);
+});
