@@ -1,6 +1,8 @@
 import { z } from "zod";
 
-import { idSchema, instantSchema } from "../api/index.ts";
+import { idSchema, instantSchema, requiredText } from "../api/index.ts";
+import { photoUrlSchema } from "../media/index.ts";
+import { zipSchema } from "../places/index.ts";
 
 /** What anyone signed in may see of another user. */
 export const personSchema = z.object({
@@ -31,3 +33,11 @@ export type User = z.infer<typeof userSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const profileSchema = z.object({
+  // A name goes into headings and mail subjects, so it is kept to one line.
+  displayName: requiredText("Your name", 60).overwrite((name) => name.replace(/\s+/g, " ")),
+  avatarUrl: photoUrlSchema.nullable(),
+  zip: zipSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;

@@ -1,14 +1,14 @@
-import { accountRoutes } from "@peer-rental/core/accounts";
-
-import { endpoint } from "../../http/endpoint.ts";
 import type { Module } from "../../kernel/module.ts";
-import { readUser, toUser } from "./users.ts";
+import { forgetOldCodes } from "./codes.ts";
+import { accountEndpoints } from "./endpoints.ts";
+import { forgetExpiredSessions } from "./sessions.ts";
 
 export { accountDeleted, accountSuspended, deletionBlockers } from "./hooks.ts";
+export { decideIdentity, latestIdentityCheck, submitIdentity, toIdentityCheck } from "./identity.ts";
+export { searchUsers } from "./search.ts";
 export { authenticate, openSession } from "./sessions.ts";
+export { reinstateAccount, setAdmin, suspendAccount } from "./standing.ts";
 export type { UserRow } from "./tables.ts";
-export { createUser, personIn, readUser, updateUser } from "./users.ts";
+export { announceToStaff, createUser, personIn, readUser, toUser, updateUser } from "./users.ts";
 
-export const accountsModule: Module = {
-  endpoints: [endpoint(accountRoutes.me, async (ctx, { user }) => toUser(await readUser(ctx, user.id)))],
-};
+export const accountsModule: Module = { endpoints: accountEndpoints, jobs: [forgetOldCodes, forgetExpiredSessions] };

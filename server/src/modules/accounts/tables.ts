@@ -1,5 +1,7 @@
 import type { Generated, Selectable } from "kysely";
 
+import type { IdentityCheck } from "@peer-rental/core/accounts";
+
 interface UsersTable {
   id: string;
   /** A lower-case email address or an E.164 phone number. */
@@ -23,9 +25,33 @@ interface UsersTable {
 }
 export type UserRow = Selectable<UsersTable>;
 
+interface SignInCodesTable {
+  id: string;
+  contact: string;
+  /** The network address that asked for it. */
+  address: string;
+  codeHash: string;
+  triesLeft: number;
+  isUsed: Generated<boolean>;
+  createdAt: Date;
+}
+
+interface IdentityChecksTable {
+  id: string;
+  userId: string;
+  legalName: string;
+  photos: string[];
+  status: Generated<IdentityCheck["status"]>;
+  reason: string | null;
+  createdAt: Date;
+}
+export type IdentityCheckRow = Selectable<IdentityChecksTable>;
+
 declare module "../../db/schema.ts" {
   interface Tables {
     users: UsersTable;
+    signInCodes: SignInCodesTable;
+    identityChecks: IdentityChecksTable;
     sessions: { id: string; userId: string; tokenHash: string; expiresAt: Date | null; createdAt: Date };
   }
 }

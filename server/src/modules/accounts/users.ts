@@ -45,3 +45,23 @@ export async function updateUser(ctx: Context, id: string, changes: Updateable<T
   announceChange(ctx, [id], ["accounts"]);
   return row;
 }
+
+/** Finds the account of a contact in its stored form, and makes one if there is none. */
+export function userOfContact(ctx: Context, contact: string): Promise<UserRow> {
+  return ctx.db
+    .insertInto("users")
+    .values({ id: ctx.newId(), contact, createdAt: ctx.clock.now() })
+    .onConflict((conflict) => conflict.column("contact").doUpdateSet({ isAdmin: sql`users.is_admin` }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Refreshes the queues on every admin's screen. */
+export async function announceToStaff(ctx: Context): Promise<void> {
+  const staff = await ctx.db.selectFrom("users").select("id").where("isAdmin", "=", true).execute();
+  announceChange(
+    ctx,
+    staff.map((admin) => admin.id),
+    ["moderation"],
+  );
+}

@@ -1,11 +1,20 @@
+import type { Page, PageQuery } from "@peer-rental/core/api";
+import type { AdminAction } from "@peer-rental/core/moderation";
+
+import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
+import { personIn } from "../accounts/index.ts";
 import type { Subjects } from "./tables.ts";
 
-interface NewAdminAction extends Subjects {
+/** Who decided something, and why. */
+export interface Ruling {
   adminId: string;
+  reason: string;
+}
+
+interface NewAdminAction extends Ruling, Subjects {
   /** What was done, as the audit log shows it: "Refunded $40.00". */
   action: string;
-  reason: string;
 }
 
 /** Call this in the transaction that carries the action out. */
@@ -14,4 +23,16 @@ export async function recordAdminAction(ctx: Context, action: NewAdminAction): P
     .insertInto("adminActions")
     .values({ ...action, id: ctx.newId(), createdAt: ctx.clock.now() })
     .execute();
+}
+
+export async function listAdminActions(
+  ctx: Context,
+  { userId, ...page }: PageQuery & { userId?: string },
+): Promise<Page<AdminAction>> {
+  const all = ctx.db
+    .selectFrom("adminActions")
+    .selectAll()
+    .select([personIn("adminActions.adminId").as("admin"), personIn("adminActions.userId").as("user")]);
+  const rows = await pageById(userId ? all.where("userId", "=", userId) : all, page);
+  return mapPage(rows, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }

@@ -1,6 +1,7 @@
 import type { FlagKind } from "@peer-rental/core/moderation";
 
 import type { Context } from "../../kernel/context.ts";
+import { announceToStaff } from "../accounts/index.ts";
 import type { Subjects } from "./tables.ts";
 
 interface NewFlag extends Subjects {
@@ -14,14 +15,22 @@ interface NewFlag extends Subjects {
 }
 
 /** Puts a matter in the Flag queue, unless the same one is already open there. */
-export async function raiseFlag(ctx: Context, { rule, ...flag }: NewFlag): Promise<void> {
+export async function raiseFlag(ctx: Context, flag: NewFlag): Promise<void> {
+  await insertFlag(ctx, flag);
+}
+
+/** Gives false if the same flag is already open. */
+export async function insertFlag(ctx: Context, { rule, ...flag }: NewFlag): Promise<boolean> {
   const { kind, userId, bookingId, saleId, listingId, reporterId } = flag;
   const fingerprint = [kind, userId, bookingId, saleId, listingId, reporterId, rule].join("/");
-  await ctx.db
+  const raised = await ctx.db
     .insertInto("flags")
     .values({ ...flag, fingerprint, id: ctx.newId(), createdAt: ctx.clock.now() })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .returning("id")
+    .executeTakeFirst();
+  if (raised) await announceToStaff(ctx);
+  return raised !== undefined;
 }
 
 type Subject = { bookingId: string } | { saleId: string } | { listingId: string } | { userId: string };
@@ -31,9 +40,11 @@ export async function closeFlag(
   ctx: Context,
   { resolution, ...match }: Subject & { kind: FlagKind; resolution: string },
 ): Promise<void> {
-  await ctx.db
+  const closed = await ctx.db
     .updateTable("flags")
     .set({ status: "closed", resolution })
     .where((where) => where.and({ ...match, status: "open" }))
+    .returning("id")
     .execute();
+  if (closed.length > 0) await announceToStaff(ctx);
 }

@@ -1,7 +1,9 @@
 import type { Module } from "../../kernel/module.ts";
+import { moderationEndpoints } from "./endpoints.ts";
 
 export { recordAdminAction } from "./audit.ts";
 export { closeFlag, raiseFlag } from "./flags.ts";
+export { fileReport } from "./reports.ts";
 export { reportedListing, waitingClaims } from "./hooks.ts";
 
-export const moderationModule: Module = {};
+export const moderationModule: Module = { endpoints: moderationEndpoints };
