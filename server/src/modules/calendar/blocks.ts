@@ -1,0 +1,77 @@
+import { sql } from "kysely";
+
+import type { Interval, WallTime } from "@peer-rental/core/time";
+
+import { jsonb } from "../../db/schema.ts";
+import type { Context } from "../../kernel/context.ts";
+import type { BlockRow } from "./tables.ts";
+
+/** Blocks that may matter within a window, which has no end if `until` is null. */
+export const selectBlocks = (ctx: Context, listingIds: string[], window: { from: WallTime; until: WallTime | null }) =>
+  ctx.db
+    .selectFrom("blocks")
+    .selectAll("blocks")
+    // A GiST index can't take a list of ids, so each listing is probed in turn.
+    .innerJoin(sql<{ id: string }>`(select distinct unnest(${listingIds}::uuid[]) as id)`.as("wanted"), (join) =>
+      join.onRef("wanted.id", "=", "blocks.listingId"),
+    )
+    .where(sql<boolean>`tsrange(starts, reach) && tsrange(${window.from}::timestamp, ${window.until}::timestamp)`);
+
+export const selectNamedBlocks = (...args: Parameters<typeof selectBlocks>) =>
+  selectBlocks(...args)
+    .leftJoin("users", "users.id", "blocks.renterId")
+    .select(sql<string>`coalesce(nullif(users.display_name, ''), 'A renter')`.as("renterName"))
+    .orderBy("starts");
+
+export type NamedBlock = BlockRow & { renterName: string };
+
+export const newBlock = (
+  fields: Pick<BlockRow, "id" | "listingId" | "reason" | "originId"> & Partial<BlockRow>,
+  { from, until }: Interval,
+): BlockRow => ({
+  starts: from,
+  ends: until,
+  reach: until,
+  weekly: false,
+  note: "",
+  renterId: null,
+  pickup: null,
+  due: null,
+  stage: null,
+  ...fields,
+});
+
+/** Adds blocks, or replaces those with the same ids. They go as one JSON value, as an import has thousands. */
+export async function saveBlocks(ctx: Context, blocks: BlockRow[]): Promise<void> {
+  if (blocks.length === 0) return;
+  await sql`
+    insert into blocks (id, listing_id, reason, origin_id, starts, ends, reach, weekly, note, renter_id, pickup, due, stage)
+    select * from jsonb_to_recordset(${jsonb(blocks)}) as given (
+      id uuid, "listingId" uuid, reason text, "originId" uuid, starts timestamp, ends timestamp, reach timestamp,
+      weekly boolean, note text, "renterId" uuid, pickup timestamp, due timestamp, stage text
+    )
+    on conflict (id) do update set
+      (starts, ends, reach, note, pickup, due, stage) =
+      (excluded.starts, excluded.ends, excluded.reach, excluded.note, excluded.pickup, excluded.due, excluded.stage)
+  `.execute(ctx.db);
+}
+
+export async function deleteBlocks(ctx: Context, column: "id" | "originId", ids: string[]): Promise<BlockRow[]> {
+  if (ids.length === 0) return [];
+  return ctx.db
+    .deleteFrom("blocks")
+    .where(column, "=", sql<string>`any(${ids}::uuid[])`)
+    .returningAll()
+    .execute();
+}
+
+/** Gives a lookup of each listing's records. */
+export function byListing<T extends { listingId: string }>(records: T[]): (listingId: string) => T[] {
+  const groups = new Map<string, T[]>();
+  for (const record of records) {
+    const group = groups.get(record.listingId);
+    if (group) group.push(record);
+    else groups.set(record.listingId, [record]);
+  }
+  return (listingId) => groups.get(listingId) ?? [];
+}

@@ -1,0 +1,79 @@
+import { type RawBuilder, sql } from "kysely";
+
+import {
+  DAY_MINUTES,
+  DEFAULT_RULES,
+  WEEK_MINUTES,
+  minutesBetween,
+  timeOfDay,
+  weekdayOf,
+} from "@peer-rental/core/calendar";
+import { type Span, dateOf, hasTime, toInterval } from "@peer-rental/core/time";
+
+import type { Context } from "../../kernel/context.ts";
+
+const RULES_OR_DEFAULTS = sql`
+  coalesce(own.pickup_time, ${sql.lit(DEFAULT_RULES.pickupTime)})::time as opens,
+  coalesce(own.return_time, ${sql.lit(DEFAULT_RULES.returnTime)})::time as closes,
+  coalesce(own.handover_days, ${sql.lit(`{${DEFAULT_RULES.handoverDays.join()}}`)}) as handover_days,
+  make_interval(hours => coalesce(own.notice_hours, ${sql.lit(DEFAULT_RULES.noticeHours)})) as notice,
+  coalesce(own.horizon_days, ${sql.lit(DEFAULT_RULES.horizonDays)}) as horizon_days,
+  coalesce(own.min_days, ${sql.lit(DEFAULT_RULES.minDays ?? 0)}) as min_days,
+  coalesce(own.max_days, ${sql.lit(DEFAULT_RULES.maxDays)}) as max_days,
+  make_interval(hours => coalesce(own.turnaround_hours, ${sql.lit(DEFAULT_RULES.turnaroundHours)})) as gap`;
+
+/**
+ * `isBookable` as a condition on a column of listing ids, for the search. It costs three index probes a listing, and a
+ * property test holds the two to the same model.
+ */
+export function bookableDuring(ctx: Context, listingIdColumn: string, span: Span): RawBuilder<boolean> {
+  const interval = toInterval(span);
+  const [from, until] = [sql`${interval.from}::timestamp`, sql`${interval.until}::timestamp`];
+  const days = sql`${minutesBetween(interval.from, interval.until) / DAY_MINUTES}::float8`;
+  const startDate = sql`${dateOf(span.start)}::date`;
+
+  const hourly = hasTime(span.start);
+  const pickup = hourly ? from : sql`(${startDate} + terms.opens)`;
+  const due = hourly ? until : sql`(${span.end}::date + terms.closes)`;
+  const inTime = sql`terms.now + terms.notice <= ${pickup}`;
+  const suitsTheHours = hourly
+    ? sql`item.rate_hour is not null and ${inTime}
+        and ${timeOfDay(span.start)}::time between terms.opens and terms.closes
+        and ${timeOfDay(span.end)}::time between terms.opens and terms.closes`
+    : sql`case when terms.notice = '0' then terms.now < ${startDate} + terms.closes else ${inTime} end`;
+
+  const overdue = sql`(block.stage = 'out' and block.due < terms.now)`;
+  const weeksToNextRepeat = sql`
+    greatest(0, floor(extract(epoch from ${from} - block.ends) / ${sql.lit(WEEK_MINUTES * 60)}) + 1)::int`;
+
+  return sql<boolean>`exists (
+    select from listings item
+    left join rental_rules own on own.listing_id = item.id
+    cross join lateral (
+      select date_trunc('minute', ${ctx.clock.now()}::timestamptz at time zone item.time_zone) as now, ${RULES_OR_DEFAULTS}
+    ) terms
+    where item.id = ${sql.ref(listingIdColumn)} and item.active and item.for_rent
+      and ${days} between terms.min_days and terms.max_days
+      and ${startDate} <= terms.now::date + terms.horizon_days
+      and terms.handover_days @> array[${weekdayOf(span.start)}::int, ${weekdayOf(span.end)}::int]
+      and ${suitsTheHours}
+      and not exists (
+        select from blocks block
+        where block.listing_id = item.id
+          and tsrange(block.starts, block.reach) && tsrange(${from} - terms.gap, ${until} + terms.gap)
+          and (
+            case
+              when block.weekly then ${from} < coalesce(block.reach, 'infinity')
+                and block.starts + make_interval(weeks => ${weeksToNextRepeat}) < ${until}
+              when ${overdue} then block.starts < ${until} and ${from} < greatest(block.ends, terms.now::date + 1)
+              else block.starts < ${until} and ${from} < block.ends
+            end
+            or terms.gap > '0' and block.pickup - terms.gap < ${due}
+              and ${pickup} < case when ${overdue} then terms.now else block.due end + terms.gap
+          )
+        offset 0
+      )
+    -- Each offset stops the planner from turning a probe for one listing into a join over all of them.
+    offset 0
+  )`;
+}

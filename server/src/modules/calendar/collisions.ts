@@ -1,0 +1,72 @@
+import { invalid } from "@peer-rental/core/api";
+import { type OpenRequest, type SkippedListing, later } from "@peer-rental/core/calendar";
+import { type Span, toInterval } from "@peer-rental/core/time";
+
+import type { Context } from "../../kernel/context.ts";
+import type { ListingRow } from "../listings/index.ts";
+import { byListing, deleteBlocks, newBlock, saveBlocks, selectNamedBlocks } from "./blocks.ts";
+import { describeBooking } from "./describe.ts";
+import { openRequests, requestsBlocked } from "./hooks.ts";
+import { firstOccurrenceIn, hullOf } from "./occurrences.ts";
+import { announceCalendars } from "./own-listings.ts";
+import type { BlockRow } from "./tables.ts";
+
+export const readOpenRequests = async (ctx: Context, listingIds: string[]): Promise<OpenRequest[]> =>
+  listingIds.length === 0 ? [] : (await openRequests.run(ctx, { listingIds })).flat();
+
+/** What some new blocks would run into: bookings, which stop them, and requests, which give way. */
+export async function findCollisions(ctx: Context, listings: ListingRow[], blocks: BlockRow[]) {
+  if (blocks.length === 0) return { allowed: [], skipped: [], declined: [] };
+  const listingIds = listings.map(({ id }) => id);
+  const { from, until } = hullOf(
+    blocks.map(({ starts, ends, reach }) => ({ from: starts, until: later(ends, reach ?? ends) })),
+  );
+  const window = { from, until: blocks.some(({ reach }) => reach === null) ? null : until };
+  const bookingsOf = byListing(
+    await selectNamedBlocks(ctx, listingIds, window).where("stage", "in", ["reserved", "out"]).execute(),
+  );
+
+  const blocksOf = byListing(blocks);
+  const skipped = listings.flatMap(({ id, title }): SkippedListing[] => {
+    const booking = bookingsOf(id).find(({ starts, ends }) =>
+      blocksOf(id).some((block) => firstOccurrenceIn(block, { from: starts, until: ends })),
+    );
+    return booking ? [{ listingId: id, title, reason: `That overlaps ${describeBooking(booking)}.` }] : [];
+  });
+
+  const skippedIds = new Set(skipped.map(({ listingId }) => listingId));
+  const declined = (await readOpenRequests(ctx, listingIds)).filter(
+    (request) =>
+      !skippedIds.has(request.listingId) &&
+      blocksOf(request.listingId).some((block) => firstOccurrenceIn(block, toInterval(request))),
+  );
+  return { allowed: blocks.filter(({ listingId }) => !skippedIds.has(listingId)), skipped, declined };
+}
+
+export function assertNoneSkipped([first]: SkippedListing[]): void {
+  if (first) throw invalid("start", `${first.reason} Choose other dates, or cancel it first.`, "dates_unavailable");
+}
+
+export async function declineRequests(ctx: Context, requests: OpenRequest[]): Promise<void> {
+  const bookingIds = [...new Set(requests.map(({ bookingId }) => bookingId))];
+  if (bookingIds.length > 0) await requestsBlocked.run(ctx, { bookingIds });
+}
+
+/** Blocks a service record's dates, in place of any that it had. The listing must be locked. */
+export async function blockForService(
+  ctx: Context,
+  listing: ListingRow,
+  { id, title, ...span }: Span & { id: string; title: string },
+): Promise<void> {
+  const block = newBlock({ id, listingId: listing.id, reason: "service", originId: id, note: title }, toInterval(span));
+  const { skipped, declined } = await findCollisions(ctx, [listing], [block]);
+  assertNoneSkipped(skipped);
+  await declineRequests(ctx, declined);
+  await saveBlocks(ctx, [block]);
+  announceCalendars(ctx, [listing]);
+}
+
+export async function freeFromService(ctx: Context, listing: ListingRow, serviceId: string): Promise<void> {
+  await deleteBlocks(ctx, "id", [serviceId]);
+  announceCalendars(ctx, [listing]);
+}

@@ -1,0 +1,38 @@
+import { blockRoutes, calendarRoutes, rulesRoutes } from "@peer-rental/core/calendar";
+
+import { endpoint } from "../../http/endpoint.ts";
+import { readListing } from "../listings/index.ts";
+import { assertNoneSkipped } from "./collisions.ts";
+import { addBlocks, annotateBlock, freeBlocks, previewBlocks, removeBlock, undoEdit } from "./edits.ts";
+import { changeRules, readRules } from "./rules.ts";
+import { readCalendar, readFleet } from "./views.ts";
+
+export const calendarEndpoints = [
+  endpoint(calendarRoutes.listing, (ctx, { user, params, query }) => readCalendar(ctx, user.id, params.id, query)),
+  endpoint(calendarRoutes.fleet, (ctx, { user, query }) => readFleet(ctx, user.id, query)),
+
+  endpoint(rulesRoutes.read, async (ctx, { params }) => {
+    const { id } = await readListing(ctx, params.id);
+    return (await readRules(ctx, [id]))(id);
+  }),
+  endpoint(rulesRoutes.change, async (ctx, { user, params: { id }, body }) =>
+    (await changeRules(ctx, user.id, [id], body))(id),
+  ),
+  endpoint(rulesRoutes.changeMany, async (ctx, { user, body: { listingIds, ...changes } }) => {
+    await changeRules(ctx, user.id, listingIds, changes);
+    return { changed: listingIds };
+  }),
+
+  endpoint(blockRoutes.add, async (ctx, { user, params, body }) => {
+    const edit = await addBlocks(ctx, user.id, [params.id], body);
+    assertNoneSkipped(edit.skipped);
+    return edit;
+  }),
+  endpoint(blockRoutes.free, (ctx, { user, params, body }) => freeBlocks(ctx, user.id, [params.id], body)),
+  endpoint(blockRoutes.addMany, (ctx, { user, body }) => addBlocks(ctx, user.id, body.listingIds, body)),
+  endpoint(blockRoutes.freeMany, (ctx, { user, body }) => freeBlocks(ctx, user.id, body.listingIds, body)),
+  endpoint(blockRoutes.preview, (ctx, { user, body }) => previewBlocks(ctx, user.id, body.listingIds, body)),
+  endpoint(blockRoutes.annotate, (ctx, { user, params, body }) => annotateBlock(ctx, user.id, params.id, body.note)),
+  endpoint(blockRoutes.remove, (ctx, { user, params }) => removeBlock(ctx, user.id, params.id)),
+  endpoint(blockRoutes.undo, (ctx, { user, params }) => undoEdit(ctx, user.id, params.id)),
+];

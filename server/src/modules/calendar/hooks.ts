@@ -1,0 +1,9 @@
+import type { OpenRequest } from "@peer-rental/core/calendar";
+
+import { defineHook } from "../../kernel/hooks.ts";
+
+/** Asks for the lines, on these listings, of bookings that wait for the owner's answer. */
+export const openRequests = defineHook<{ listingIds: string[] }, OpenRequest[]>();
+
+/** The owner blocked time that these requests want, so they must be declined. The blocked listings are locked. */
+export const requestsBlocked = defineHook<{ bookingIds: string[] }>();

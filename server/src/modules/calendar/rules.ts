@@ -1,0 +1,38 @@
+import { invalidFields } from "@peer-rental/core/api";
+import { DEFAULT_RULES, type RentalRules, ruleConflicts } from "@peer-rental/core/calendar";
+
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { announceCalendars, lockOwnListings } from "./own-listings.ts";
+
+/** Gives a lookup of each listing's rules. */
+export async function readRules(ctx: Context, listingIds: string[]): Promise<(listingId: string) => RentalRules> {
+  const rows =
+    listingIds.length === 0
+      ? []
+      : await ctx.db.selectFrom("rentalRules").selectAll().where("listingId", "in", listingIds).execute();
+  const rules = new Map(rows.map(({ listingId, ...fields }) => [listingId, fields]));
+  return (listingId) => rules.get(listingId) ?? DEFAULT_RULES;
+}
+
+export const changeRules = (ctx: Context, ownerId: string, listingIds: string[], changes: Partial<RentalRules>) =>
+  inTransaction(ctx, async (ctx) => {
+    const listings = await lockOwnListings(ctx, ownerId, listingIds);
+    const rulesOf = await readRules(ctx, listingIds);
+    const changedRulesOf = (listingId: string): RentalRules => ({ ...rulesOf(listingId), ...changes });
+
+    const problems = listings.flatMap(({ id, title }) =>
+      ruleConflicts(changedRulesOf(id)).map(({ path, message }) => ({
+        path,
+        message: listings.length > 1 ? `${title}: ${message}` : message,
+      })),
+    );
+    if (problems.length > 0) throw invalidFields(problems);
+
+    await ctx.db.deleteFrom("rentalRules").where("listingId", "in", listingIds).execute();
+    await ctx.db
+      .insertInto("rentalRules")
+      .values(listingIds.map((listingId) => ({ listingId, ...changedRulesOf(listingId) })))
+      .execute();
+    announceCalendars(ctx, listings);
+    return changedRulesOf;
+  });
