@@ -11,6 +11,7 @@ import {
 
 import { SERVER_URL } from "./server-address";
 import { switchSession, useSession } from "./session";
+import { showToast } from "./toast";
 
 const TIMEOUT_MS = 15_000;
 const UNREACHABLE = "unreachable";
@@ -58,7 +59,10 @@ export async function callApi<R extends Route>(
   } catch (failure) {
     const error = toApiError(failure);
     const isCurrentSession = token && token === useSession.getState().token;
-    if (error.status === 401 && route.access !== "public" && isCurrentSession) await switchSession(null);
+    if (error.status === 401 && route.access !== "public" && isCurrentSession) {
+      showToast("You were signed out. Sign in to continue.");
+      await switchSession(null);
+    }
     throw error;
   }
 }

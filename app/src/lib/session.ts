@@ -1,10 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 
+import { appLink } from "@peer-rental/core/links";
+
 import { loadToken, saveToken } from "./token-storage";
 
 /** The token is undefined until storage has been read, and null while nobody is signed in. */
 export const useSession = create<{ token: string | null | undefined }>(() => ({ token: undefined }));
+
+/** Where the app opens next, in place of the address that it was left at. */
+export const useFirstLink = create<{ link?: string }>(() => ({}));
 
 const forgetters = new Set<() => void>();
 
@@ -26,4 +31,10 @@ export async function switchSession(token: string | null): Promise<void> {
   } finally {
     useSession.setState({ token });
   }
+}
+
+/** Signs out by choice. Unlike after a lapsed session, the next sign-in starts from Explore. */
+export function leaveSession(): Promise<void> {
+  useFirstLink.setState({ link: appLink("Explore") });
+  return switchSession(null);
 }

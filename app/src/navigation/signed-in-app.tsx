@@ -1,6 +1,9 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, getStateFromPath } from "@react-navigation/native";
+
+import { WEB_APP_BASE } from "@peer-rental/core/links";
 
 import { LiveUpdates } from "@/features/messages/components/live-updates";
+import { useFirstLink } from "@/lib/session";
 import { useColors } from "@/lib/theme";
 
 import { linking } from "./linking";
@@ -11,6 +14,7 @@ const APP_NAME = "Peer Peer Equipment Rental";
 /** Mounted only once someone is signed in, so a link that was opened before that still leads to its screen. */
 export function SignedInApp() {
   const colors = useColors();
+  const firstLink = useFirstLink((state) => state.link);
   const theme = {
     ...DefaultTheme,
     colors: {
@@ -25,6 +29,8 @@ export function SignedInApp() {
   return (
     <NavigationContainer
       linking={linking}
+      initialState={firstLink ? getStateFromPath(WEB_APP_BASE + firstLink, linking.config) : undefined}
+      onReady={() => useFirstLink.setState({ link: undefined })}
       theme={theme}
       documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME) }}
     >

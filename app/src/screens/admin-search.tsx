@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { AccountSearch } from "@/features/moderation/components/account-search";
 
 export default function AdminSearchScreen() {
-  return <Screen title="AdminSearch">{null}</Screen>;
+  return (
+    <Screen title="Find a person">
+      <AccountSearch />
+    </Screen>
+  );
 }

@@ -1,5 +1,11 @@
 import { Screen } from "@/components/screens/screen";
+import { AccountFile } from "@/features/moderation/components/account-file";
+import type { ScreenProps } from "@/hooks/use-go";
 
-export default function AdminUserScreen() {
-  return <Screen title="AdminUser">{null}</Screen>;
+export default function AdminUserScreen({ route }: ScreenProps<"AdminUser">) {
+  return (
+    <Screen title="Account details">
+      <AccountFile id={route.params.id} />
+    </Screen>
+  );
 }

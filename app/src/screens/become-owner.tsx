@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { OwnerSteps } from "@/features/accounts/components/owner-steps";
 
 export default function BecomeOwnerScreen() {
-  return <Screen title="BecomeOwner">{null}</Screen>;
+  return (
+    <Screen title="Become an owner">
+      <OwnerSteps payoutAccount={null} />
+    </Screen>
+  );
 }

@@ -1,5 +1,11 @@
 import { Screen } from "@/components/screens/screen";
+import { FlagQueue } from "@/features/moderation/components/flag-queue";
+import type { ScreenProps } from "@/hooks/use-go";
 
-export default function FlagQueueScreen() {
-  return <Screen title="FlagQueue">{null}</Screen>;
+export default function FlagQueueScreen({ route }: ScreenProps<"FlagQueue">) {
+  return (
+    <Screen title="Flag queue">
+      <FlagQueue userId={route.params?.userId} />
+    </Screen>
+  );
 }

@@ -1,5 +1,11 @@
 import { Screen } from "@/components/screens/screen";
+import { FlagDetail } from "@/features/moderation/components/flag-detail";
+import type { ScreenProps } from "@/hooks/use-go";
 
-export default function FlagScreen() {
-  return <Screen title="Flag">{null}</Screen>;
+export default function FlagScreen({ route }: ScreenProps<"Flag">) {
+  return (
+    <Screen title="Flag">
+      <FlagDetail id={route.params.id} />
+    </Screen>
+  );
 }

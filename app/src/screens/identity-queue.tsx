@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { IdentityQueue } from "@/features/moderation/components/identity-queue";
 
 export default function IdentityQueueScreen() {
-  return <Screen title="IdentityQueue">{null}</Screen>;
+  return (
+    <Screen title="Identity queue">
+      <IdentityQueue />
+    </Screen>
+  );
 }

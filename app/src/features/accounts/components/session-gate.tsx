@@ -4,11 +4,24 @@ import { Loaded } from "@/components/screens/loaded";
 import { restoreSession, useSession } from "@/lib/session";
 
 import { useMeQuery } from "../api/get-me";
+import { EntryFrame } from "./entry-frame";
+import { ProfileSetup } from "./profile-setup";
+import { SignedOut } from "./signed-out";
 
-const WithAccount = ({ children }: { children: ReactNode }) => <Loaded query={useMeQuery()}>{() => children}</Loaded>;
+function WithAccount({ children }: { children: ReactNode }) {
+  const me = useMeQuery();
+  if (me.data) return me.data.zip ? children : <ProfileSetup />;
+  return (
+    <EntryFrame title="Peer Peer">
+      <Loaded query={me}>{() => null}</Loaded>
+    </EntryFrame>
+  );
+}
 
-export function SessionGate({ children }: { children: ReactNode }) {
+/** Shows its children once someone is signed in and has a profile. `shortcuts` go on Welcome, above its button. */
+export function SessionGate({ children, shortcuts }: { children: ReactNode; shortcuts?: ReactNode }) {
   const token = useSession((session) => session.token);
   useEffect(() => void restoreSession(), []);
-  return token ? <WithAccount key={token}>{children}</WithAccount> : null;
+  if (token === undefined) return null;
+  return token ? <WithAccount key={token}>{children}</WithAccount> : <SignedOut shortcuts={shortcuts} />;
 }

@@ -1,0 +1,5 @@
+import { accountRoutes } from "@peer-rental/core/accounts";
+
+import { useApiQuery } from "@/hooks/use-api-query";
+
+export const useIdentityCheck = () => useApiQuery(accountRoutes.identity, {});

@@ -1,0 +1,56 @@
+import { View } from "react-native";
+
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ButtonPair } from "@/components/ui/action-bar";
+import { LinkRow } from "@/components/ui/rows";
+import { TintedCard } from "@/components/ui/tinted-card";
+import { Heading } from "@/components/ui/typography";
+import { useGo } from "@/hooks/use-go";
+
+import { useMe } from "../api/get-me";
+import { AccountFace } from "./account-face";
+import { LeavingRows } from "./leaving-rows";
+
+export function AccountMenu() {
+  const me = useMe();
+  const go = useGo();
+  return (
+    <ScrollBody>
+      <TintedCard>
+        <AccountFace user={me} />
+        <ButtonPair
+          secondary={{ label: "Public page", onPress: () => go.navigate("Person", { id: me.id }) }}
+          primary={{ label: "Edit profile", onPress: () => go.navigate("EditProfile") }}
+        />
+      </TintedCard>
+      {me.isAdmin && (
+        <LinkRow
+          icon="shield-account-outline"
+          label="Admin"
+          note="Queues, people and the books"
+          onPress={() => go.navigate("Admin")}
+        />
+      )}
+      <View>
+        <Heading>Renting and buying</Heading>
+        <LinkRow icon="credit-card-outline" label="Payment methods" onPress={() => go.navigate("PaymentMethods")} />
+        <LinkRow icon="receipt-text-outline" label="Payment history" onPress={() => go.navigate("PaymentHistory")} />
+        <LinkRow icon="tag-outline" label="Purchases and sales" onPress={() => go.navigate("Sales")} />
+        <LinkRow icon="file-document-edit-outline" label="Quotes" onPress={() => go.navigate("Quotes")} />
+      </View>
+      <View>
+        <Heading>Owning</Heading>
+        {me.idVerified && <LinkRow icon="bank-outline" label="Payouts" onPress={() => go.navigate("Payouts")} />}
+        {!(me.idVerified && me.payoutAccountId) && (
+          <LinkRow
+            icon="storefront-outline"
+            label="Become an owner"
+            note={me.idVerified ? "Add a bank account to finish" : "Rent out or sell your equipment"}
+            onPress={() => go.navigate("BecomeOwner")}
+          />
+        )}
+      </View>
+      <LeavingRows />
+    </ScrollBody>
+  );
+}

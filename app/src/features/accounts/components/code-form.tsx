@@ -1,0 +1,74 @@
+import { Text } from "react-native-paper";
+
+import { CODE_DIGITS, CODE_MINUTES, type CodeSent, signInRoutes } from "@peer-rental/core/accounts";
+
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ActionBar } from "@/components/ui/action-bar";
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { TextField } from "@/components/ui/form/text-field";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+import { messageOf } from "@/lib/api-client";
+import { showToast } from "@/lib/toast";
+
+import { useSendCode } from "../api/send-code";
+import { useRedeemCode } from "../api/sign-in";
+import { offerRetry } from "../offer-retry";
+import { EntryFrame } from "./entry-frame";
+
+const whereToLook = ({ contact, channel }: CodeSent) =>
+  ({
+    email: `We emailed a code to ${contact}.`,
+    sms: `We texted a code to ${contact}.`,
+    terminal: `This server isn't set up to reach ${contact}. Whoever runs it can read your code in its terminal.`,
+    demo: `This is the demo, so nothing was sent to ${contact}. Any code works.`,
+  })[channel];
+
+export function CodeForm({ sent, onBack }: { sent: CodeSent; onBack: () => void }) {
+  const { contact } = sent;
+  const { control, submit, reset } = useSchemaForm(signInRoutes.signIn.body, { defaultValues: { contact, code: "" } });
+  const redeem = useRedeemCode();
+  const sendCode = useSendCode();
+  const signIn: () => void = submit((body) => redeem.mutateAsync({ body }).catch(offerRetry(() => signIn())));
+
+  const sendAgain = () =>
+    sendCode.mutate(
+      { body: { contact } },
+      {
+        onSuccess() {
+          reset();
+          showToast("Use the new code. The old one no longer works.");
+        },
+        onError: (error) => showToast(messageOf(error)),
+      },
+    );
+
+  return (
+    <EntryFrame title="Enter your code" onBack={onBack}>
+      <ScrollBody>
+        <Text variant="bodyLarge">{whereToLook(sent)}</Text>
+        <TextField
+          control={control}
+          name="code"
+          label="Code"
+          hint={
+            sent.channel === "demo" ? undefined : `It has ${CODE_DIGITS} digits and works for ${CODE_MINUTES} minutes.`
+          }
+          autoFocus
+          autoComplete="one-time-code"
+          inputMode="numeric"
+          onSubmitEditing={signIn}
+        />
+      </ScrollBody>
+      <ActionBar
+        secondary={
+          sent.channel === "demo"
+            ? undefined
+            : { label: "Send a new code", busy: sendCode.isPending, onPress: sendAgain }
+        }
+        primary={{ label: "Sign in", busy: redeem.isPending, onPress: signIn }}
+      >
+        <FormProblem control={control} />
+      </ActionBar>
+    </EntryFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import { Text } from "react-native-paper";
+
+import { type CodeSent, signInRoutes } from "@peer-rental/core/accounts";
+
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ActionBar } from "@/components/ui/action-bar";
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { TextField } from "@/components/ui/form/text-field";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+
+import { useSendCode } from "../api/send-code";
+import { offerRetry } from "../offer-retry";
+import { EntryFrame } from "./entry-frame";
+
+interface ContactFormProps {
+  contact: string;
+  onSent: (sent: CodeSent) => void;
+  onBack: () => void;
+}
+
+export function ContactForm({ contact, onSent, onBack }: ContactFormProps) {
+  const { control, submit } = useSchemaForm(signInRoutes.sendCode.body, { defaultValues: { contact } });
+  const sendCode = useSendCode();
+  const send: () => void = submit((body) =>
+    sendCode.mutateAsync({ body }).then(
+      onSent,
+      offerRetry(() => send()),
+    ),
+  );
+
+  return (
+    <EntryFrame title="Sign in" onBack={onBack}>
+      <ScrollBody>
+        <Text variant="bodyLarge">
+          We’ll send you a code, so there is no password. If you’re new, it starts your account.
+        </Text>
+        <TextField
+          control={control}
+          name="contact"
+          label="Email or phone"
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="username"
+          inputMode="email"
+          enterKeyHint="send"
+          onSubmitEditing={send}
+        />
+      </ScrollBody>
+      <ActionBar primary={{ label: "Send code", busy: sendCode.isPending, onPress: send }}>
+        <FormProblem control={control} />
+      </ActionBar>
+    </EntryFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { Text } from "react-native-paper";
+
+import type { IdentityCheck } from "@peer-rental/core/accounts";
+
+import { Loaded } from "@/components/screens/loaded";
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
+import { Heading } from "@/components/ui/typography";
+import { useGo } from "@/hooks/use-go";
+
+import { useIdentityCheck } from "../api/get-identity";
+import { useMe } from "../api/get-me";
+import { IdentityForm } from "./identity-form";
+
+function IdentityStep({ check, isVerified }: { check: IdentityCheck | null; isVerified: boolean }) {
+  if (isVerified) return <Callout tone="success" title="Verified" message="You can list equipment." />;
+  if (check?.status === "pending") {
+    return (
+      <Callout
+        icon="clock-outline"
+        title="In review"
+        message="Our support staff have your documents. Their answer will be in your inbox."
+      />
+    );
+  }
+  return (
+    <>
+      {check?.reason ? <Callout tone="warning" title="We couldn't verify that" message={check.reason} /> : null}
+      <IdentityForm legalName={check?.legalName ?? ""} />
+    </>
+  );
+}
+
+export function OwnerSteps({ payoutAccount }: { payoutAccount: ReactNode }) {
+  const { idVerified } = useMe();
+  const go = useGo();
+  return (
+    <Loaded query={useIdentityCheck()}>
+      {({ check }) => (
+        <>
+          <ScrollBody>
+            <Text variant="bodyLarge">Listing is free, and you commit to nothing until you approve a booking.</Text>
+            <Heading>1. Verify your identity</Heading>
+            <IdentityStep check={check} isVerified={idVerified} />
+            <Heading>2. Choose where you’re paid</Heading>
+            {payoutAccount}
+          </ScrollBody>
+          <ActionBar
+            secondary={{
+              label: idVerified || check?.status === "pending" ? "Done" : "Finish later",
+              onPress: () => go.goBack(),
+            }}
+            primary={idVerified ? { label: "List an item", onPress: () => go.replace("ListingEditor") } : undefined}
+          />
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,26 @@
+import { appLink } from "@peer-rental/core/links";
+
+import { ToggleRow } from "@/components/ui/form/toggle";
+import { useFirstLink } from "@/lib/session";
+
+import { signOut } from "../api/sign-out";
+import { EntryFrame } from "./entry-frame";
+import { ProfileForm } from "./profile-form";
+
+const OWNER_STEP = appLink("Explore", "BecomeOwner");
+
+export function ProfileSetup() {
+  const wantsToList = useFirstLink(({ link }) => link === OWNER_STEP);
+  return (
+    <EntryFrame title="Set up your profile">
+      <ProfileForm saveLabel="Continue" cancelLabel="Sign out" onCancel={() => void signOut()}>
+        <ToggleRow
+          label="Become an owner"
+          hint="Verify your identity and add a bank account next. You can also do it later."
+          value={wantsToList}
+          onChange={(isOn) => useFirstLink.setState({ link: isOn ? OWNER_STEP : appLink("Explore") })}
+        />
+      </ProfileForm>
+    </EntryFrame>
+  );
+}

@@ -1,0 +1,5 @@
+import { moderationRoutes } from "@peer-rental/core/moderation";
+
+import { useApiPages } from "@/hooks/use-api-query";
+
+export const useWaitingIdentities = () => useApiPages(moderationRoutes.identities, {});

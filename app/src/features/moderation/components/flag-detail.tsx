@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { type Flag, needsSettling } from "@peer-rental/core/moderation";
+
+import { CardSkeletons } from "@/components/screens/card-skeletons";
+import { Loaded } from "@/components/screens/loaded";
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
+import { TintedCard } from "@/components/ui/tinted-card";
+import { Heading } from "@/components/ui/typography";
+import { useGo } from "@/hooks/use-go";
+
+import { useCloseFlag } from "../api/close-flag";
+import { useFlag } from "../api/get-flag";
+import { FlagHeading } from "./flag-heading";
+import { ReasonSheet } from "./reason-sheet";
+import { AccountLink, SubjectLinks } from "./subject-links";
+
+function FlagActions({ flag }: { flag: Flag }) {
+  const { id, bookingId } = flag;
+  const go = useGo();
+  const closeFlag = useCloseFlag();
+  const [isClosing, setIsClosing] = useState(false);
+
+  if (bookingId && needsSettling(flag)) {
+    return (
+      <ActionBar
+        primary={{ label: "Settle the booking", onPress: () => go.navigate("AdminBooking", { id: bookingId }) }}
+      >
+        <Text variant="bodyMedium">The payout is held. Settling the booking closes this flag.</Text>
+      </ActionBar>
+    );
+  }
+  return (
+    <>
+      <ActionBar primary={{ label: "Close flag", onPress: () => setIsClosing(true) }} />
+      {isClosing && (
+        <ReasonSheet
+          title="Close this flag"
+          message="Say what you found and did. Only support staff see it."
+          confirmLabel="Close flag"
+          draft={`close-flag:${id}`}
+          onSend={(reason) => closeFlag.mutateAsync({ params: { id }, body: { reason } }).then(() => go.goBack())}
+          onClose={() => setIsClosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export const FlagDetail = ({ id, listingAction }: { id: string; listingAction?: (listingId: string) => ReactNode }) => (
+  <Loaded query={useFlag(id)} skeleton={<CardSkeletons count={2} />}>
+    {(flag) => (
+      <>
+        <ScrollBody>
+          <TintedCard>
+            <FlagHeading flag={flag} />
+            <Text variant="bodyLarge">{flag.reason}</Text>
+          </TintedCard>
+          {flag.resolution ? <Callout tone="success" title="Closed" message={flag.resolution} /> : null}
+          <View>
+            <Heading>About</Heading>
+            <SubjectLinks {...flag} />
+          </View>
+          {flag.listingId ? listingAction?.(flag.listingId) : null}
+          {flag.reporter && (
+            <View>
+              <Heading>Raised by</Heading>
+              <AccountLink person={flag.reporter} />
+            </View>
+          )}
+        </ScrollBody>
+        {flag.status === "open" && <FlagActions flag={flag} />}
+      </>
+    )}
+  </Loaded>
+);

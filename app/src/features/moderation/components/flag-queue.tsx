@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+
+import type { Flag } from "@peer-rental/core/moderation";
+
+import { PagedList } from "@/components/screens/paged-list";
+import { ChoiceChip } from "@/components/ui/form/choices";
+import { PersonLine } from "@/components/ui/portrait";
+import { Row } from "@/components/ui/stack";
+import { TintedCard } from "@/components/ui/tinted-card";
+import { useGo } from "@/hooks/use-go";
+import { GUTTER } from "@/lib/theme";
+
+import { useFlags } from "../api/list-flags";
+import { FlagHeading } from "./flag-heading";
+
+const EMPTY = {
+  open: { icon: "check-all", title: "No open flags", message: "Reports, disputes and payment warnings appear here." },
+  closed: { icon: "flag-outline", title: "No closed flags", message: "A flag moves here once it is dealt with." },
+};
+
+function FlagList({ status, userId }: { status: Flag["status"]; userId?: string }) {
+  const go = useGo();
+  return (
+    <PagedList
+      query={useFlags(status, userId)}
+      empty={EMPTY[status]}
+      renderItem={(flag) => (
+        <TintedCard onPress={() => go.navigate("Flag", { id: flag.id })}>
+          <FlagHeading flag={flag} />
+          <Text variant="bodyLarge" numberOfLines={3}>
+            {flag.reason}
+          </Text>
+          {flag.user && <PersonLine person={flag.user} />}
+        </TintedCard>
+      )}
+    />
+  );
+}
+
+/** With `userId`, only the flags about that user. */
+export function FlagQueue({ userId }: { userId?: string }) {
+  const [status, setStatus] = useState<Flag["status"]>("open");
+  return (
+    <>
+      <Row role="radiogroup" aria-label="Status" style={styles.filter}>
+        <ChoiceChip label="Open" selected={status === "open"} onPress={() => setStatus("open")} />
+        <ChoiceChip label="Closed" selected={status === "closed"} onPress={() => setStatus("closed")} />
+      </Row>
+      <FlagList key={status} status={status} userId={userId} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filter: { paddingHorizontal: GUTTER, paddingTop: GUTTER } });
