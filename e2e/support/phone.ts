@@ -1,7 +1,9 @@
+import assert from "node:assert/strict";
 import { fileURLToPath } from "node:url";
 
 import axe from "axe-core";
 import type { Page } from "playwright-core";
+
 
 type Name = string | RegExp;
 const TAPPABLE = ["button", "tab", "link", "radio", "checkbox", "switch"] as const;
@@ -61,6 +63,12 @@ export class Phone {
   async shot(name: string) {
     await this.page.evaluate(() => document.fonts.ready);
     await this.page.screenshot({ path: fileURLToPath(new URL(`../shots/${name}.png`, import.meta.url)) });
+  }
+
+  /** Takes a picture of the screen, and fails the test if it has an access fault. */
+  async inspect(name: string) {
+    await this.shot(name);
+    assert.deepEqual(await this.accessFaults(), []);
   }
 
   /** What axe rates serious or critical on this screen, and controls smaller than 44 points. */

@@ -1,0 +1,92 @@
+import { BackHandler, Platform, Text } from "react-native";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, render, screen, userEvent } from "@testing-library/react-native";
+import * as SecureStore from "expo-secure-store";
+
+import { accountRoutes, signInRoutes } from "@peer-rental/core/accounts";
+import { unauthorized } from "@peer-rental/core/api";
+
+import { ToastHost } from "@/components/ui/overlay/toast-host";
+import { AppProviders } from "@/lib/app-providers";
+import { useSession } from "@/lib/session";
+import { fakeApi } from "@/testing/fake-api";
+import { SAMPLE_USER } from "@/testing/render-screen";
+
+import { SessionGate } from "./components/session-gate";
+
+jest.mock("expo-secure-store", () => ({ getItemAsync: jest.fn(), setItemAsync: jest.fn(), deleteItemAsync: jest.fn() }));
+const keychain = jest.mocked(SecureStore);
+
+function launch() {
+  useSession.setState({ token: undefined });
+  render(
+    <AppProviders>
+      <SessionGate>
+        <Text>Inside</Text>
+      </SessionGate>
+      <ToastHost />
+    </AppProviders>,
+  );
+}
+const tap = async (name) => userEvent.press(await screen.findByRole("button", { name }));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  keychain.getItemAsync.mockResolvedValue(null);
+  fakeApi.on(accountRoutes.me, () => SAMPLE_USER);
+});
+
+test("the token goes to the secure store, and travels as a bearer header", async () => {
+  fakeApi.on(signInRoutes.sendCode, ({ body }) => ({ contact: body.contact, channel: "email" }));
+  fakeApi.on(signInRoutes.signIn, () => ({ token: "fresh", user: SAMPLE_USER }));
+  launch();
+  await tap("Sign in or join");
+  await userEvent.paste(screen.getByLabelText("Email or phone"), "renter@example.com");
+  await tap("Send code");
+  await userEvent.paste(await screen.findByLabelText("Code"), "123456");
+  await tap("Sign in");
+
+  await screen.findByText("Inside");
+  expect(keychain.setItemAsync).toHaveBeenCalledWith("session-token", "fresh");
+  expect(fakeApi.callsTo(accountRoutes.me)[0].headers.Authorization).toBe("Bearer fresh");
+});
+
+test("a 401 clears the token and all else on the device, and returns to Welcome", async () => {
+  keychain.getItemAsync.mockResolvedValue("lapsed");
+  await AsyncStorage.setItem("draft:profile", "{}");
+  fakeApi.on(accountRoutes.me, () => Promise.reject(unauthorized()));
+  launch();
+
+  await screen.findByText("Sign in or join");
+  expect(keychain.deleteItemAsync).toHaveBeenCalledWith("session-token");
+  expect(await AsyncStorage.getItem("draft:profile")).toBeNull();
+});
+
+test("an absent server keeps the token and offers Retry", async () => {
+  keychain.getItemAsync.mockResolvedValue("kept");
+  fakeApi.isReachable = false;
+  launch();
+  await screen.findByText("Retry");
+  fakeApi.isReachable = true;
+  await tap("Retry");
+
+  await screen.findByText("Inside");
+  expect(keychain.deleteItemAsync).not.toHaveBeenCalled();
+});
+
+test("a keychain that can't be read leads to Welcome", async () => {
+  keychain.getItemAsync.mockRejectedValue(new Error("Could not decrypt"));
+  launch();
+  expect(await screen.findByText("Sign in or join")).toBeOnTheScreen();
+});
+
+if (Platform.OS === "android") {
+  test("the back button returns from Sign in to Welcome", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    launch();
+    await tap("Sign in or join");
+    act(() => void listen.mock.lastCall[1]());
+    expect(screen.getByText("Sign in or join")).toBeOnTheScreen();
+  });
+}
