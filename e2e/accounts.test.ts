@@ -46,7 +46,7 @@ describe.skipIf(!hasChromium)("signing in to a real server", () => {
     await phone.tap("Finish later");
     await expect.poll(() => pathOf(phone)).toBe("/app/explore");
     await phone.tap("Account");
-    await phone.see("Sample owner", "+15125550123");
+    await phone.see("Sample owner", "(512) 555-0123");
     await phone.inspect("accounts-account");
   });
 });

@@ -14,6 +14,11 @@ jest.mock(
 );
 jest.mock("@/lib/socket-transport", () => jest.requireActual("./fake-socket"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
+jest.mock("expo-secure-store", () => ({
+  getItemAsync: jest.fn(async () => null),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 
 // Cache entries otherwise leave timers running that keep Jest from exiting.

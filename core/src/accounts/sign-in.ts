@@ -55,3 +55,6 @@ export const signInRoutes = {
     response: doneSchema,
   }),
 };
+
+/** Writes a stored phone number as people do. An email address stays as it is. */
+export const describeContact = (contact: string): string => contact.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, "($1) $2-$3");

@@ -17,7 +17,7 @@ export function SearchPill({
 }) {
   const colors = useColors();
   return (
-    <Row style={[styles.pill, { backgroundColor: colors.elevation.level3 }]}>
+    <Row gap={0} style={[styles.pill, { backgroundColor: colors.elevation.level3 }]}>
       <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
       <TextInput
         aria-label={label}
@@ -36,5 +36,5 @@ export function SearchPill({
 
 const styles = StyleSheet.create({
   pill: { flexGrow: 1, flexShrink: 1, borderRadius: TARGET / 2, paddingLeft: 14 },
-  input: { flex: 1, minWidth: 0, minHeight: TARGET, fontSize: 16, borderRadius: TARGET / 2 },
+  input: { flex: 1, minWidth: 0, minHeight: TARGET, paddingHorizontal: 10, fontSize: 16, borderRadius: TARGET / 2 },
 });

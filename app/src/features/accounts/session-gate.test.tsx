@@ -15,7 +15,6 @@ import { SAMPLE_USER } from "@/testing/render-screen";
 
 import { SessionGate } from "./components/session-gate";
 
-jest.mock("expo-secure-store", () => ({ getItemAsync: jest.fn(), setItemAsync: jest.fn(), deleteItemAsync: jest.fn() }));
 const keychain = jest.mocked(SecureStore);
 
 function launch() {

@@ -1,6 +1,6 @@
 import { Text } from "react-native-paper";
 
-import { CODE_DIGITS, CODE_MINUTES, type CodeSent, signInRoutes } from "@peer-rental/core/accounts";
+import { CODE_DIGITS, CODE_MINUTES, type CodeSent, describeContact, signInRoutes } from "@peer-rental/core/accounts";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -15,7 +15,7 @@ import { useRedeemCode } from "../api/sign-in";
 import { offerRetry } from "../offer-retry";
 import { EntryFrame } from "./entry-frame";
 
-const whereToLook = ({ contact, channel }: CodeSent) =>
+const whereToLook = (channel: CodeSent["channel"], contact: string) =>
   ({
     email: `We emailed a code to ${contact}.`,
     sms: `We texted a code to ${contact}.`,
@@ -45,7 +45,7 @@ export function CodeForm({ sent, onBack }: { sent: CodeSent; onBack: () => void 
   return (
     <EntryFrame title="Enter your code" onBack={onBack}>
       <ScrollBody>
-        <Text variant="bodyLarge">{whereToLook(sent)}</Text>
+        <Text variant="bodyLarge">{whereToLook(sent.channel, describeContact(contact))}</Text>
         <TextField
           control={control}
           name="code"

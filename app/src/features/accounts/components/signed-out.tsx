@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import type { CodeSent } from "@peer-rental/core/accounts";
+import { type CodeSent, describeContact } from "@peer-rental/core/accounts";
 
 import { CodeForm } from "./code-form";
 import { ContactForm } from "./contact-form";
@@ -14,7 +14,7 @@ export function SignedOut({ shortcuts }: { shortcuts?: ReactNode }) {
   if (step === "code" && sent) return <CodeForm sent={sent} onBack={() => setStep("contact")} />;
   return (
     <ContactForm
-      contact={sent?.contact ?? ""}
+      contact={describeContact(sent?.contact ?? "")}
       onBack={() => setStep("welcome")}
       onSent={(codeSent) => {
         setSent(codeSent);

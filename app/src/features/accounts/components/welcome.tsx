@@ -12,14 +12,16 @@ import { GUTTER, RADIUS, useColors } from "@/lib/theme";
 
 import mark from "../../../../assets/mark.png";
 
+const GEAR = ["truck-trailer", "hammer-wrench", "kayaking", "excavator", "tent", "camera"];
+
 const PROMISES = [
   {
     icon: "map-marker-radius",
     title: "The best price nearby",
-    note: "Trailers, tools and gear, by the hour, day or week.",
+    note: "Trailers, tools and gear for any job.",
   },
   { icon: "shield-check", title: "Every rental is protected", note: "Damage and loss are covered up to $10,000." },
-  { icon: "cash-multiple", title: "Earn from what you own", note: "Set your rates and dates. Get paid to your bank." },
+  { icon: "cash-multiple", title: "Earn from what you own", note: "You set the rates and the dates." },
 ];
 
 export function Welcome({ shortcuts, onStart }: { shortcuts?: ReactNode; onStart: () => void }) {
@@ -38,6 +40,11 @@ export function Welcome({ shortcuts, onStart }: { shortcuts?: ReactNode; onStart
           <Text role="heading" variant="headlineLarge" style={[onHero, styles.headline]}>
             Rent it from a neighbor
           </Text>
+          <Row wrap style={styles.gear}>
+            {GEAR.map((icon) => (
+              <Icon key={icon} source={icon} size={30} color={colors.onHeader} />
+            ))}
+          </Row>
         </Column>
         <Column gap={20} style={styles.body}>
           {shortcuts}
@@ -71,6 +78,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 28,
   },
   mark: { width: 128, height: 128 },
+  gear: { gap: GUTTER, justifyContent: "center", marginTop: GUTTER, opacity: 0.75 },
   centred: { textAlign: "center" },
   headline: { fontWeight: "700" },
   body: { paddingHorizontal: GUTTER, paddingVertical: 24 },
