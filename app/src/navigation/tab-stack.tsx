@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import type { ScreenName, TabName } from "@peer-rental/core/links";
 
+import { useSeeTab } from "@/features/notices/api/see-tab";
 import type { StackParams } from "@/hooks/use-go";
 
 import { Header } from "./header";
@@ -12,14 +13,17 @@ import { HOME_SCREENS, SCREENS } from "./screens";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-export const TabStack = ({ route }: { route: { name: TabName } }) => (
-  <Stack.Navigator
-    screenOptions={{ header: (props) => <Header {...props} /> }}
-    screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-  >
-    <Stack.Screen name="Home" component={HOME_SCREENS[route.name]} />
-    {Object.entries(SCREENS).map(([name, screen]) => (
-      <Stack.Screen key={name} name={name as ScreenName} component={screen as ComponentType} />
-    ))}
-  </Stack.Navigator>
-);
+export function TabStack({ route }: { route: { name: TabName } }) {
+  useSeeTab(route.name);
+  return (
+    <Stack.Navigator
+      screenOptions={{ header: (props) => <Header {...props} /> }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      <Stack.Screen name="Home" component={HOME_SCREENS[route.name]} />
+      {Object.entries(SCREENS).map(([name, screen]) => (
+        <Stack.Screen key={name} name={name as ScreenName} component={screen as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

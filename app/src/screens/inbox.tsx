@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { NoticeList } from "@/features/notices/components/notice-list";
 
 export default function InboxScreen() {
-  return <Screen title="Inbox">{null}</Screen>;
+  return (
+    <Screen title="Inbox">
+      <NoticeList />
+    </Screen>
+  );
 }

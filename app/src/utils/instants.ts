@@ -7,3 +7,5 @@ export const describeDay = (instant: string): string => dayjs(instant).format("M
 
 /** The date on the device's clock, for choices that belong to no listing and so have no zone of their own. */
 export const deviceDateOf = (instant: string): string => dayjs(instant).format("YYYY-MM-DD");
+
+export const describeTimeOfDay = (instant: string): string => dayjs(instant).format("h:mm A");

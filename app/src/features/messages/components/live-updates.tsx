@@ -6,7 +6,9 @@ import { refreshTopics } from "@/lib/query-client";
 import { useSession } from "@/lib/session";
 import { keepSocketOpen, onFrame } from "@/lib/socket";
 
-/** Keeps what is on screen up to date for as long as someone is signed in. */
+import { deliverOutbox } from "../deliver-outbox";
+
+/** Keeps what is on screen up to date, and the outbox moving, for as long as someone is signed in. */
 export function LiveUpdates() {
   const token = useSession((session) => session.token);
 
@@ -16,6 +18,8 @@ export function LiveUpdates() {
       onFrame("ready", () => void refreshTopics(TOPICS)),
       // Any change may move a badge.
       onFrame("changed", ({ topics }) => void refreshTopics([...topics, "notices"])),
+      onFrame("msg", () => void refreshTopics(["messages", "notices"])),
+      deliverOutbox(),
       keepSocketOpen(token),
     ];
     return () => stops.forEach((stop) => stop());

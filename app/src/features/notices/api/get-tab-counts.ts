@@ -1,3 +1,5 @@
-import type { TabName } from "@peer-rental/core/links";
+import type { TabCounts } from "@peer-rental/core/notices";
 
-export const useTabCounts = (): Partial<Record<TabName, number>> => ({});
+import { useBadges } from "./get-badges";
+
+export const useTabCounts = (): TabCounts => useBadges().data?.tabs ?? {};

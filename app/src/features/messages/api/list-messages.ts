@@ -1,0 +1,6 @@
+import { messageRoutes } from "@peer-rental/core/messages";
+
+import { useApiPages } from "@/hooks/use-api-query";
+
+/** Newest first. */
+export const useHistory = (id: string) => useApiPages(messageRoutes.history, { params: { id }, query: { limit: 40 } });

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from "react-native";
+import { Badge, Text, TouchableRipple } from "react-native-paper";
+
+import { appLink } from "@peer-rental/core/links";
+import { type Conversation, summariseMessage } from "@peer-rental/core/messages";
+
+import { PagedList } from "@/components/screens/paged-list";
+import { Portrait } from "@/components/ui/portrait";
+import { Fill, Row } from "@/components/ui/stack";
+import { Muted } from "@/components/ui/typography";
+import { useGo, useOpenLink } from "@/hooks/use-go";
+import { GUTTER, useColors } from "@/lib/theme";
+import { describeInstant } from "@/utils/instants";
+
+import { useConversations } from "../api/list-conversations";
+import { useOutbox } from "../outbox";
+import { ConversationsSkeleton } from "../skeleton/conversations-skeleton";
+import { useUnsentLabel } from "./bubble";
+
+function ConversationRow({ conversation }: { conversation: Conversation }) {
+  const { id, other, title, bookingId, lastMessage, unread } = conversation;
+  const colors = useColors();
+  const go = useGo();
+  const unsentLabel = useUnsentLabel(useOutbox(({ queue }) => queue.find((unsent) => unsent.conversationId === id)));
+  const lastWords = lastMessage
+    ? `${lastMessage.senderId === other.id ? "" : "You: "}${summariseMessage(lastMessage)}`
+    : "No messages yet";
+
+  return (
+    <TouchableRipple role="button" onPress={() => go.navigate("Conversation", { id })}>
+      <Row gap={12} style={[styles.row, { borderBottomColor: colors.outlineVariant }]}>
+        <Portrait person={other} size={44} />
+        <Fill gap={0}>
+          <Row>
+            <Text variant="titleSmall" numberOfLines={1} style={[styles.line, styles.bold]}>
+              {other.displayName}
+            </Text>
+            {lastMessage && <Muted variant="bodySmall">{describeInstant(lastMessage.createdAt)}</Muted>}
+          </Row>
+          <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.primary }}>
+            {bookingId ? `Booking · ${title}` : title}
+          </Text>
+          <Row>
+            <Muted numberOfLines={1} style={[styles.line, unread > 0 && [styles.bold, { color: colors.onSurface }]]}>
+              {unsentLabel ?? lastWords}
+            </Muted>
+            {unread > 0 && (
+              <View role="img" aria-label={`${unread} unread`}>
+                <Badge size={20}>{unread}</Badge>
+              </View>
+            )}
+          </Row>
+        </Fill>
+      </Row>
+    </TouchableRipple>
+  );
+}
+
+export function ConversationList() {
+  const openLink = useOpenLink();
+  return (
+    <PagedList
+      flush
+      query={useConversations()}
+      renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+      skeleton={<ConversationsSkeleton />}
+      empty={{
+        icon: "chat-outline",
+        title: "No messages yet",
+        message: "Open a listing or a booking to write to the person behind it.",
+        action: { label: "Find equipment", onPress: () => openLink(appLink("Explore")) },
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: GUTTER, paddingVertical: 10, borderBottomWidth: StyleSheet.hairlineWidth },
+  line: { flex: 1 },
+  bold: { fontWeight: "700" },
+});
