@@ -4,6 +4,8 @@ import { defineRoute, idParams } from "../api/index.ts";
 
 export const MAX_PHOTO_MEGABYTES = 15;
 export const MAX_PHOTO_MEGAPIXELS = 64;
+/** A progressive JPEG or an interlaced PNG has to be held in memory whole. */
+export const MAX_PROGRESSIVE_MEGAPIXELS = 16;
 /** The longest side of a stored photo, in pixels. The app shrinks to this before it uploads. */
 export const PHOTO_SIDE = 1600;
 /** Uploads that one user may have waiting to be attached to something. */

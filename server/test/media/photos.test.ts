@@ -55,6 +55,9 @@ test("too many bytes or pixels is a 413", async () => {
   vast.writeUInt16BE(9000, frame + 7);
   const { status, body } = await user.try.post("/media", photoForm(vast));
   expect([status, body.message]).toEqual([413, "A photo can be at most 64 megapixels."]);
+
+  const progressive = await drawPhoto({ width: 4001, height: 4000 }).jpeg({ progressive: true }).toBuffer();
+  expect((await user.try.post("/media", photoForm(progressive))).status).toBe(413);
 });
 
 test("a photo opens only for its audience, which only its uploader can widen", async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { beforeAll, expect, test } from "vitest";
 
 import { closeFlag, raiseFlag } from "../../src/modules/moderation/index.ts";
+import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { type TestUser, serverForSuite } from "../support/server.ts";
 
@@ -58,6 +59,16 @@ test("a report waits in the queue once, until an admin closes it with a reason",
   expect((await admin.try.post(`/admin/flags/${flag.id}/close`, { reason: "Again." })).status).toBe(409);
   expect(await flagsOn(user, "closed")).toMatchObject([{ id: flag.id, resolution: "Warned." }]);
   expect(await auditOf(user)).toEqual([["Closed a flag: Report", "Warned."]]);
+});
+
+test("a reported listing is flagged against its owner, and taking it down closes the flag", async () => {
+  const owner = await server.user({ owner: true });
+  const listing = await createListing(owner);
+  await (await server.user()).post("/reports", { subject: "listing", id: listing.id, reason: "It is stolen." });
+  expect(await flagsOn(owner)).toMatchObject([{ listingId: listing.id, reason: `${listing.title}: It is stolen.` }]);
+
+  await admin.post(`/admin/listings/${listing.id}/take-down`, { reason: "Police report." });
+  expect(await flagsOn(owner)).toEqual([]);
 });
 
 test("a booking's dispute can't be dismissed, only settled", async () => {

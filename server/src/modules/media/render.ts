@@ -1,5 +1,5 @@
 import { ApiError, invalid } from "@peer-rental/core/api";
-import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE, type PhotoSize } from "@peer-rental/core/media";
+import { MAX_PHOTO_MEGAPIXELS, MAX_PROGRESSIVE_MEGAPIXELS, PHOTO_SIDE, type PhotoSize } from "@peer-rental/core/media";
 
 const THUMBNAIL_SIDE = 640;
 
@@ -16,14 +16,26 @@ async function loadSharp() {
   return sharp;
 }
 
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Uploads are decoded one at a time, so that many at once take no more memory than one. */
+function inTurn<T>(work: () => Promise<T>): Promise<T> {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+}
+
 /** Makes upright JPEGs in both sizes. They carry no metadata, and so no location. */
 export async function renderPhoto(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> {
   if (bytes.length === 0) refuseUnreadable();
   const sharp = await loadSharp();
-  const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
+  const { format, width, height, isProgressive } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseUnreadable);
   if (!["jpeg", "png", "webp"].includes(format)) refuseUnreadable();
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
-    throw tooLarge(`A photo can be at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
+  const megapixels = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_PHOTO_MEGAPIXELS;
+  if (width * height > megapixels * 1e6) {
+    throw tooLarge(`A ${isProgressive ? "progressive " : ""}photo can be at most ${megapixels} megapixels.`);
   }
 
   const shrink = (source: Buffer, side: number) =>
@@ -33,6 +45,6 @@ export async function renderPhoto(bytes: Buffer): Promise<Record<PhotoSize, Buff
       .flatten({ background: "white" })
       .jpeg({ quality: 82 })
       .toBuffer();
-  const full = await shrink(bytes, PHOTO_SIDE).catch(refuseUnreadable);
+  const full = await inTurn(() => shrink(bytes, PHOTO_SIDE)).catch(refuseUnreadable);
   return { full, thumbnail: await shrink(full, THUMBNAIL_SIDE) };
 }
