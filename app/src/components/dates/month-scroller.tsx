@@ -1,0 +1,126 @@
+import { type Ref, useImperativeHandle, useMemo, useRef } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { type LocalDate, addDays } from "@peer-rental/core/time";
+
+import { GUTTER, useColors } from "@/lib/theme";
+
+import { ArrowKeys } from "./arrow-keys";
+import { GRID_TEXT_SCALE } from "./day-cell";
+import { type Point, cellAt } from "./drag";
+import { DragSurface } from "./drag-surface";
+import { MonthGrid, type MonthGridProps, WeekdayRow } from "./month-grid";
+import { type Month, WEEK_LENGTH, type Week, addMonths, monthOf, nameMonth, weeksOf } from "./months";
+
+const TITLE_HEIGHT = 48;
+
+interface PlacedMonth {
+  month: Month;
+  weeks: Week[];
+  offset: number;
+  length: number;
+}
+
+function placeMonths(first: Month, last: Month, weekHeight: number): PlacedMonth[] {
+  const placed: PlacedMonth[] = [];
+  for (let month = first, offset = 0; month <= last; month = addMonths(month, 1)) {
+    const weeks = weeksOf(month);
+    const length = TITLE_HEIGHT + weeks.length * weekHeight;
+    placed.push({ month, weeks, offset, length });
+    offset += length;
+  }
+  return placed;
+}
+
+export interface MonthScrollerHandle {
+  scrollTo: (date: LocalDate) => void;
+}
+
+interface MonthScrollerProps extends Omit<MonthGridProps, "month"> {
+  first: Month;
+  last: Month;
+  /** The day whose month is in view at first. */
+  opensAt: LocalDate;
+  weekHeight: number;
+  onDrag: (from: LocalDate, to: LocalDate) => void;
+  ref?: Ref<MonthScrollerHandle>;
+}
+
+/** Month after month. Every height is known, so only those near the view are drawn, and a point names a day. */
+export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ...grid }: MonthScrollerProps) {
+  const colors = useColors();
+  const { weekHeight } = grid;
+  const months = useMemo(() => placeMonths(first, last, weekHeight), [first, last, weekHeight]);
+  const indexOf = (date: LocalDate) => Math.max(months.findLastIndex(({ month }) => month <= monthOf(date)), 0);
+
+  const list = useRef<FlatList<PlacedMonth>>(null);
+  const view = useRef({ width: 0, scrolled: months[indexOf(opensAt)]?.offset ?? 0 });
+  const anchor = useRef<LocalDate>(undefined);
+  useImperativeHandle(ref, () => ({ scrollTo: (date) => list.current?.scrollToIndex({ index: indexOf(date) }) }));
+
+  function dateAt({ x, y }: Point): LocalDate | undefined {
+    const depth = y + view.current.scrolled;
+    const placed = months.findLast(({ offset }) => offset <= depth);
+    const week = placed?.weeks[cellAt(depth - placed.offset - TITLE_HEIGHT, weekHeight, placed.weeks.length)];
+    if (!week) return undefined;
+    const column = view.current.width / WEEK_LENGTH;
+    return addDays(week.first, cellAt(x - week.indent * column, column, week.dates.length));
+  }
+
+  function dragTo(point: Point) {
+    const date = dateAt(point);
+    if (anchor.current && date) onDrag(anchor.current, date);
+  }
+
+  function startDrag(point: Point) {
+    anchor.current = dateAt(point);
+    dragTo(point);
+  }
+
+  const selectionIn = (month: Month) =>
+    selection && monthOf(selection.start) <= month && month <= monthOf(selection.end) ? selection : null;
+
+  return (
+    <ArrowKeys stride={WEEK_LENGTH} style={styles.fill}>
+      <View style={{ backgroundColor: colors.card }}>
+        <WeekdayRow />
+      </View>
+      <DragSurface onDragStart={startDrag} onDragMove={dragTo}>
+        <FlatList
+          ref={list}
+          data={months}
+          keyExtractor={({ month }) => month}
+          getItemLayout={(_, index) => ({ offset: 0, length: 0, ...months[index], index })}
+          initialScrollIndex={indexOf(opensAt)}
+          initialNumToRender={2}
+          maxToRenderPerBatch={1}
+          windowSize={3}
+          showsVerticalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => (view.current.scrolled = nativeEvent.contentOffset.y)}
+          onLayout={({ nativeEvent }) => (view.current.width = nativeEvent.layout.width)}
+          renderItem={({ item: { month } }) => (
+            <View>
+              <Text
+                variant="titleMedium"
+                role="heading"
+                aria-level={2}
+                maxFontSizeMultiplier={GRID_TEXT_SCALE}
+                style={styles.title}
+              >
+                {nameMonth(month)}
+              </Text>
+              <MonthGrid {...grid} month={month} selection={selectionIn(month)} />
+            </View>
+          )}
+        />
+      </DragSurface>
+    </ArrowKeys>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  title: { height: TITLE_HEIGHT, paddingTop: 14, paddingHorizontal: GUTTER },
+});
