@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 
 import { countOf } from "@peer-rental/core/text";
-import { type LocalDate, type Span, addDays, daysBetween, describeSpan } from "@peer-rental/core/time";
+import { type LocalDate, type Span, addDays, daysBetween, describeSpan, hasTime } from "@peer-rental/core/time";
 
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
@@ -13,7 +13,7 @@ import { deviceDateOf } from "@/utils/instants";
 
 import { MONTH_PAGER_HEIGHT, MonthPager } from "./month-pager";
 import { monthOf } from "./months";
-import { type Selection, selectByTap, toSpan } from "./selection";
+import { type Selection, selectByTap } from "./selection";
 
 export interface DateLimits {
   /** The first day that can be chosen, counted from today. The default is 0, and `null` allows the past. */
@@ -79,9 +79,11 @@ export function DateSheet({ title, value, minDaysAhead, onChoose, onClear, onClo
   );
 }
 
-/** `Jun 3–5 · 3 days`. */
+/** `Jun 3–5 · 3 days`. Times are given as they are. */
 export const describeDays = (span: Span): string =>
-  `${describeSpan(span)} · ${countOf(daysBetween(span.start, span.end) + 1, "day")}`;
+  hasTime(span.start)
+    ? describeSpan(span)
+    : `${describeSpan(span)} · ${countOf(daysBetween(span.start, span.end) + 1, "day")}`;
 
 /** Chooses a first and a last day, which may be the same. */
 export function DateRangeSheet({ title, value, minDaysAhead, onChoose, onClear, onClose }: SheetProps<Span>) {
@@ -89,7 +91,7 @@ export function DateRangeSheet({ title, value, minDaysAhead, onChoose, onClear, 
   const onPressDay = useCallback((date: LocalDate) => setSelection((current) => selectByTap(current, date)), []);
 
   function confirm() {
-    if (selection) onChoose(toSpan(selection));
+    if (selection) onChoose({ start: selection.start, end: selection.end });
     onClose();
   }
 

@@ -16,6 +16,8 @@ export interface DayLook {
   /** What a screen reader says after the date. */
   state?: string;
   disabled?: boolean;
+  /** On a tinted disc, among days that are not worth a tap. */
+  live?: boolean;
   faded?: boolean;
   struck?: boolean;
   dotted?: boolean;
@@ -34,11 +36,13 @@ interface DayCellProps extends DayLook {
 }
 
 export const DayCell = memo(function DayCell(props: DayCellProps) {
-  const { date, state, disabled, faded, struck, dotted, isToday, isSelected, isStart, isEnd, height, onPress } = props;
+  const { date, state, disabled, live, faded, struck, dotted } = props;
+  const { isToday, isTabStop, isSelected, isStart, isEnd, height, onPress } = props;
   const colors = useColors();
   const label = [nameDay(date), isToday && "today", state, isSelected && "selected"].filter(Boolean).join(", ");
   const isMarked = isStart || isEnd;
-  const color = isMarked ? colors.onPrimary : disabled || faded ? colors.outline : colors.onSurface;
+  const ink = disabled ? colors.onSurfaceDisabled : faded ? colors.muted : live ? colors.primary : colors.onSurface;
+  const color = isMarked ? colors.onPrimary : ink;
   const band = { backgroundColor: colors.primaryContainer };
 
   const frame = height
@@ -53,6 +57,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
         style={[
           styles.disc,
           height ? styles.smallDisc : null,
+          live && !isSelected && { backgroundColor: colors.elevation.level2 },
           isToday && { borderColor: colors.primary },
           isMarked && { backgroundColor: colors.primary },
         ]}
@@ -60,7 +65,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
         <Text
           variant={disabled || faded ? "bodyMedium" : "titleSmall"}
           maxFontSizeMultiplier={GRID_TEXT_SCALE}
-          style={[{ color: faded && !isMarked ? colors.muted : color }, struck && styles.struck]}
+          style={[{ color }, struck && styles.struck]}
         >
           {wall(date).date()}
         </Text>
@@ -76,7 +81,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       disabled={disabled}
       onPress={() => onPress(date)}
       style={[styles.cell, frame]}
-      {...arrowCell(wall(date).valueOf() / DAY_MS, props.isTabStop)}
+      {...arrowCell(wall(date).valueOf() / DAY_MS, isTabStop)}
     >
       {face}
     </TouchableRipple>

@@ -11,7 +11,5 @@ export const selectBetween = (a: string, b: string): Selection =>
 export const selectByTap = (current: Selection | null, tapped: string): Selection =>
   current?.isOpen ? selectBetween(current.start, tapped) : { start: tapped, end: tapped, isOpen: true };
 
-export const toSpan = ({ start, end }: Span): Span => ({ start, end });
-
 export const isWithin = (span: Span | null | undefined, value: string): boolean =>
   span ? span.start <= value && value <= span.end : false;
