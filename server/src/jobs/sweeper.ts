@@ -4,6 +4,7 @@ import { sql } from "kysely";
 
 import { type HoldableClock, after } from "../kernel/clock.ts";
 import type { Context } from "../kernel/context.ts";
+import { takingTurns } from "../kernel/turns.ts";
 import { type Job, schedule } from "./job.ts";
 
 const SWEEP_EVERY_MS = 1000;
@@ -16,7 +17,7 @@ export class Sweeper {
   private readonly deadlines: Job[];
   private readonly stopping = new AbortController();
   private loops: Promise<unknown> = Promise.resolve();
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takingTurns();
 
   constructor(
     private readonly ctx: Context,
@@ -77,12 +78,6 @@ export class Sweeper {
       if (goingBack) await schedule(this.ctx, ...this.chores.map((job) => ({ job, subject: CHORE_SUBJECT })));
       await this.runDue(this.chores);
     });
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = this.lastTurn.then(work);
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   private async repeat(work: () => Promise<void>): Promise<void> {

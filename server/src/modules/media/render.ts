@@ -1,6 +1,8 @@
 import { ApiError, invalid } from "@peer-rental/core/api";
 import { MAX_PHOTO_MEGAPIXELS, MAX_PROGRESSIVE_MEGAPIXELS, PHOTO_SIDE, type PhotoSize } from "@peer-rental/core/media";
 
+import { takingTurns } from "../../kernel/turns.ts";
+
 const THUMBNAIL_SIDE = 640;
 
 export const tooLarge = (message: string) => new ApiError(413, "too_large", message, [{ path: "file", message }]);
@@ -16,14 +18,8 @@ async function loadSharp() {
   return sharp;
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 /** Uploads are decoded one at a time, so that many at once take no more memory than one. */
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = takingTurns();
 
 /** Makes upright JPEGs in both sizes. They carry no metadata, and so no location. */
 export async function renderPhoto(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> {

@@ -1,0 +1,9 @@
+/** Makes a queue that runs its work one piece at a time, in the order given. */
+export function takingTurns(): <T>(work: () => Promise<T>) => Promise<T> {
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  };
+}
