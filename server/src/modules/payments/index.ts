@@ -1,3 +1,33 @@
 import type { Module } from "../../kernel/module.ts";
+import { accountDeleted, deletionBlockers } from "../accounts/index.ts";
+import { paymentEndpoints, providerEndpoints } from "./endpoints.ts";
+import { followUp, readNotices } from "./jobs.ts";
+import { detachRemovedMethods, markRemoved, paymentsBlockingDeletion } from "./wallet.ts";
 
-export const paymentsModule: Module = {};
+export { moneyTimeline, paymentHistory } from "./activity.ts";
+export { listDebts } from "./debts.ts";
+export { claimHolds, recordCapture, recordCharge, recordHolds, recordRelease, releaseHolds } from "./holds.ts";
+export { debitEnded, methodDependents, operationsSettled, operationsSettling, transferChanged } from "./hooks.ts";
+export { assertMayPay, defaultCard, listMethods, readMethod } from "./methods.ts";
+export {
+  assertSucceeded,
+  isLiveHold,
+  outcomeOf,
+  readOperation,
+  recordOperation,
+  subjectOperations,
+} from "./operations.ts";
+export { inPaymentTransaction, performOperations } from "./perform.ts";
+export { recordRefund, refundableAmount } from "./refunds.ts";
+export type { Operation, PaymentMethodRow, Purpose } from "./tables.ts";
+export { addMethod } from "./wallet.ts";
+
+export const paymentsModule: Module = {
+  endpoints: paymentEndpoints,
+  sandboxEndpoints: providerEndpoints,
+  jobs: [followUp, readNotices, detachRemovedMethods],
+  listeners: [
+    deletionBlockers.on((ctx, { userId }) => paymentsBlockingDeletion(ctx, userId)),
+    accountDeleted.on((ctx, { userId }) => markRemoved(ctx, userId)),
+  ],
+};

@@ -1,0 +1,4 @@
+export * from "./activity.ts";
+export * from "./methods.ts";
+export * from "./reconciliation.ts";
+export * from "./routes.ts";

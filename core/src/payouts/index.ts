@@ -1,0 +1,2 @@
+export * from "./payout.ts";
+export * from "./routes.ts";

@@ -1,0 +1,63 @@
+import { notFound } from "@peer-rental/core/api";
+import { appLink } from "@peer-rental/core/links";
+import { type Cents, formatCents } from "@peer-rental/core/money";
+import type { Debt } from "@peer-rental/core/payments";
+
+import type { Context } from "../../kernel/context.ts";
+import { closeFlag } from "../moderation/index.ts";
+import { notify } from "../notices/index.ts";
+import { flagPayment } from "./flags.ts";
+import { readOperation } from "./operations.ts";
+import type { DebtRow, Operation } from "./tables.ts";
+
+export const toDebt = (row: DebtRow): Debt => ({ ...row, createdAt: row.createdAt.toISOString() });
+
+export const unpaidDebts = (ctx: Context, userId: string) =>
+  ctx.db.selectFrom("debts").where("debts.userId", "=", userId).where("outstanding", ">", 0);
+
+export async function listDebts(ctx: Context, userId: string): Promise<Debt[]> {
+  return (await unpaidDebts(ctx, userId).selectAll().orderBy("id").execute()).map(toDebt);
+}
+
+export const lockDebt = (ctx: Context, id: string): Promise<DebtRow> =>
+  ctx.db
+    .selectFrom("debts")
+    .selectAll()
+    .where("id", "=", id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound("debt"));
+
+/** The charge that has paid the debt, or still may. */
+export async function standingPayment(ctx: Context, { paymentId }: DebtRow): Promise<Operation | null> {
+  const payment = paymentId ? await readOperation(ctx, paymentId) : null;
+  return payment?.status === "declined" ? null : payment;
+}
+
+export async function openDebt(ctx: Context, capture: Operation): Promise<void> {
+  const { id, userId, title, amount } = capture;
+  const reason = capture.reason ?? "";
+  await ctx.db
+    .insertInto("debts")
+    .values({ id, userId, title, reason, outstanding: amount, createdAt: ctx.clock.now() })
+    .execute();
+  await flagPayment(ctx, capture, "debt", `A charge of ${formatCents(amount)} came back. ${reason}`);
+  await notify(ctx, {
+    userId,
+    tab: "Bookings",
+    title: `Your payment of ${formatCents(amount)} came back`,
+    body: `${reason} Pay for ${title} by card to book again.`,
+    link: appLink("Bookings", "PaymentHistory"),
+  });
+}
+
+export async function reduceDebt(ctx: Context, id: string, amount: Cents): Promise<void> {
+  const { userId } = await ctx.db
+    .updateTable("debts")
+    .set((row) => ({ outstanding: row("outstanding", "-", amount) }))
+    .where("id", "=", id)
+    .returning("userId")
+    .executeTakeFirstOrThrow();
+  if ((await listDebts(ctx, userId)).length === 0) {
+    await closeFlag(ctx, { kind: "debt", userId, resolution: "Nothing is owed any more." });
+  }
+}

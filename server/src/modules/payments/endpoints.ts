@@ -1,0 +1,38 @@
+import { paymentRoutes } from "@peer-rental/core/payments";
+
+import { endpoint } from "../../http/endpoint.ts";
+import { paymentHistory } from "./activity.ts";
+import { listDebts } from "./debts.ts";
+import { listMethods } from "./methods.ts";
+import { payDebt } from "./pay-debt.ts";
+import { providerTotals, reconcile } from "./reconcile.ts";
+import { addMethod, chooseDefaultMethod, removeMethod } from "./wallet.ts";
+
+export const paymentEndpoints = [
+  endpoint(paymentRoutes.listMethods, async (ctx, { user }) => ({
+    items: await listMethods(ctx, user.id),
+    nextCursor: null,
+  })),
+  endpoint(paymentRoutes.addMethod, (ctx, { user, body }) => addMethod(ctx, user.id, body.token)),
+  endpoint(paymentRoutes.chooseDefault, async (ctx, { user, params }) => {
+    await chooseDefaultMethod(ctx, user.id, params.id);
+    return {};
+  }),
+  endpoint(paymentRoutes.removeMethod, async (ctx, { user, params }) => {
+    await removeMethod(ctx, user.id, params.id);
+    return {};
+  }),
+  endpoint(paymentRoutes.history, (ctx, { user, query }) => paymentHistory(ctx, user.id, query)),
+  endpoint(paymentRoutes.listDebts, async (ctx, { user }) => ({
+    items: await listDebts(ctx, user.id),
+    nextCursor: null,
+  })),
+  endpoint(paymentRoutes.payDebt, (ctx, { user, params, body }) =>
+    payDebt(ctx, { ...body, userId: user.id, debtId: params.id }),
+  ),
+  endpoint(paymentRoutes.reconcile, (ctx) => reconcile(ctx)),
+];
+
+export const providerEndpoints = [
+  endpoint(paymentRoutes.providerTotals, (ctx, { params }) => providerTotals(ctx, params.userId)),
+];

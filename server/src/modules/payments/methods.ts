@@ -1,0 +1,51 @@
+import { ApiError, invalid } from "@peer-rental/core/api";
+
+import type { Context } from "../../kernel/context.ts";
+import { unpaidDebts } from "./debts.ts";
+import { recentDeclines, slowRepeatedDeclines } from "./fraud.ts";
+import type { PaymentMethodRow } from "./tables.ts";
+
+const METHOD_FIELD = "paymentMethodId";
+
+export const savedMethods = (ctx: Context, userId: string) =>
+  ctx.db
+    .selectFrom("paymentMethods")
+    .selectAll("paymentMethods")
+    .where("paymentMethods.userId", "=", userId)
+    .where("removedAt", "is", null);
+
+/** The default comes first, then the newest. */
+export const listMethods = (ctx: Context, userId: string): Promise<PaymentMethodRow[]> =>
+  savedMethods(ctx, userId).orderBy("isDefault", "desc").orderBy("id", "desc").execute();
+
+export async function defaultCard(ctx: Context, userId: string): Promise<PaymentMethodRow | undefined> {
+  return (await listMethods(ctx, userId)).find(({ kind }) => kind === "card");
+}
+
+/** The lock keeps the method from being removed until the transaction has recorded what depends on it. */
+const usedMethod = (ctx: Context, userId: string, methodId: string) =>
+  savedMethods(ctx, userId).where("paymentMethods.id", "=", methodId).forKeyShare("paymentMethods");
+
+const notSaved = (path: string) => () => invalid(path, "Choose one of your saved payment methods.");
+
+export const readMethod = (ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) =>
+  usedMethod(ctx, userId, methodId).executeTakeFirstOrThrow(notSaved(path));
+
+/** Gives the method, unless too many of the user's payments have just been declined. */
+export async function assertMayTry(ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) {
+  const method = await usedMethod(ctx, userId, methodId)
+    .crossJoin(recentDeclines(ctx, userId).as("recent"))
+    .select(({ exists }) => ["declines", "lastDeclineAt", exists(unpaidDebts(ctx, userId).select("id")).as("owes")])
+    .executeTakeFirstOrThrow(notSaved(path));
+  slowRepeatedDeclines(ctx, method);
+  return method;
+}
+
+/** Gives the method for a new order, unless the user has a debt or must slow down. */
+export async function assertMayPay(ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) {
+  const method = await assertMayTry(ctx, userId, methodId, path);
+  if (method.owes) {
+    throw new ApiError(402, "debt", "An earlier payment came back. Pay it under Payment history, then try again.");
+  }
+  return method as PaymentMethodRow;
+}

@@ -1,0 +1,76 @@
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { UNKNOWN, type Verdict, lookUp, send } from "./ask.ts";
+import { outcomeOf, readOperation, subjectOperations } from "./operations.ts";
+import { type Heard, settle } from "./settle.ts";
+import type { Operation } from "./tables.ts";
+
+/** Runs `work` in a transaction and, once that has committed, performs every operation that was recorded in it. */
+export async function inPaymentTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  if (ctx.db.isTransaction) return work(ctx);
+  return performingRecorded(ctx, (ctx) => inTransaction(ctx, work));
+}
+
+async function performingRecorded<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  const recordedOperations: Operation[] = [];
+  const result = await work({ ...ctx, recordedOperations });
+  const distinct = new Map(recordedOperations.map((operation) => [operation.id, operation]));
+  if (distinct.size > 0) await performOperations(ctx, [...distinct.values()]);
+  return result;
+}
+
+/** Sends those that are still open, commits their outcomes together, and gives each as it then stands. */
+export async function performOperations(ctx: Context, operations: Operation[]): Promise<Operation[]> {
+  const heard = await Promise.all(
+    operations.map(async (operation) => ({
+      operation,
+      verdict: operation.status === "open" ? await decide(ctx, operation) : ({ status: "waiting" } as const),
+    })),
+  );
+  return commit(ctx, heard);
+}
+
+/** Asks the provider for news of an operation that it has already answered. It gives false if there was no answer. */
+export async function refresh(ctx: Context, operation: Operation): Promise<boolean> {
+  const verdict = (await lookUp(ctx, operation)) ?? UNKNOWN;
+  await commit(ctx, [{ operation, verdict }]);
+  return verdict.status !== "unknown";
+}
+
+const commit = (ctx: Context, heard: Heard[]) => performingRecorded(ctx, (ctx) => settle(ctx, heard));
+
+async function answered(ctx: Context, operation: Operation): Promise<Operation> {
+  const [performed = operation] = await performOperations(ctx, [operation]);
+  return performed;
+}
+
+/** Nothing is sent on a guess: the operation that this one draws on is finished first. */
+async function decide(ctx: Context, operation: Operation): Promise<Verdict> {
+  if (!operation.parentId) return send(ctx, operation);
+  const parent = await answered(ctx, await readOperation(ctx, operation.parentId));
+  if (parent.status === "open") return UNKNOWN;
+  if (operation.kind === "release") return decideRelease(ctx, operation, parent);
+  if (parent.status === "declined") return { status: "declined", reason: parent.reason ?? "" };
+  return operation.kind === "refund" ? decideRefund(ctx, operation, parent) : send(ctx, operation);
+}
+
+async function decideRelease(ctx: Context, release: Operation, hold: Operation): Promise<Verdict> {
+  if (hold.status === "declined") return { status: "dropped" };
+  const capture = (await subjectOperations(ctx, hold.subjectId)).find(
+    ({ kind, parentId, status }) => kind === "capture" && parentId === hold.id && status !== "declined",
+  );
+  const captureOutcome = capture ? outcomeOf(await answered(ctx, capture)) : "declined";
+  if (captureOutcome === "declined") return send(ctx, release);
+  return captureOutcome === "unknown" ? UNKNOWN : { status: "dropped" };
+}
+
+async function decideRefund(ctx: Context, refund: Operation, capture: Operation): Promise<Verdict> {
+  if (capture.status === "pending") return { status: "waiting" };
+  // It may have gone out, unanswered, before the charge came back.
+  if (capture.status === "returned") {
+    return (await lookUp(ctx, refund)) ?? { status: "declined", reason: "The charge had come back." };
+  }
+  const answer = await send(ctx, refund);
+  // The likeliest cause is a return that we have not heard of yet, and that decides where the refund goes instead.
+  if (answer.status === "declined") await refresh(ctx, capture);
+  return answer;
+}

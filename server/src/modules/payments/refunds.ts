@@ -1,0 +1,137 @@
+import { invalid } from "@peer-rental/core/api";
+import type { Subject } from "@peer-rental/core/ledger";
+import { type Cents, formatCents } from "@peer-rental/core/money";
+import { sumOf } from "@peer-rental/core/pricing";
+import { DAY_MS } from "@peer-rental/core/time";
+
+import { after } from "../../kernel/clock.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { announceChange } from "../../realtime/publish.ts";
+import { credit, debit, isPosted, lockMoney, postEntry, subjectOf, subjectTotals } from "../ledger/index.ts";
+import { lockDebt, reduceDebt, standingPayment } from "./debts.ts";
+import { flagPayment } from "./flags.ts";
+import {
+  drawnOn,
+  outcomeOf,
+  performAfterCommit,
+  readOperation,
+  recordOperation,
+  recordOperations,
+  subjectOperations,
+} from "./operations.ts";
+import type { NewOperation, Operation } from "./tables.ts";
+
+/** A refund that failed is tried again as another operation, so only the first of each line counts. */
+const firstRefunds = (operations: Operation[]) =>
+  operations.filter(({ kind, replacesId }) => kind === "refund" && !replacesId);
+
+function refundableCharges(operations: Operation[]): { charge: Operation; left: Cents }[] {
+  const refunds = firstRefunds(operations);
+  return operations
+    .filter((operation) => operation.kind === "capture" && outcomeOf(operation) === "succeeded")
+    .map((charge) => {
+      const made = refunds.filter(({ parentId }) => parentId === charge.id);
+      return { charge, left: charge.amount - sumOf(made, "amount") };
+    });
+}
+
+export async function refundableAmount(ctx: Context, subjectId: string): Promise<Cents> {
+  return sumOf(refundableCharges(await subjectOperations(ctx, subjectId)), "left");
+}
+
+interface RefundRequest {
+  key: string;
+  subject: Subject;
+  amount: Cents;
+  /** A short label for the payer, such as "Cancelled by the owner". */
+  reason: string;
+  /** Leaves the owner's share and the fees as they are. */
+  atPlatformCost?: boolean;
+}
+
+/** Owes the payer a refund, spread over the subject's charges, oldest first. It gives the amount really refunded. */
+export function recordRefund(ctx: Context, request: RefundRequest): Promise<Cents> {
+  const { subject, amount, reason, atPlatformCost } = request;
+  const key = `refund/${subject.id}/${request.key}`;
+  return inTransaction(ctx, async (ctx) => {
+    await lockMoney(ctx, [subject.id]);
+    const operations = await subjectOperations(ctx, subject.id);
+    if (await isPosted(ctx, key)) {
+      const made = firstRefunds(operations).filter(({ reference }) => reference === key);
+      performAfterCommit(ctx, made);
+      return sumOf(made, "amount");
+    }
+
+    const charges = refundableCharges(operations);
+    const refundable = sumOf(charges, "left");
+    if (atPlatformCost && amount > refundable) {
+      throw invalid("amount", `Only ${formatCents(refundable)} of the charge is left to refund.`);
+    }
+    if (amount < 0 || (!atPlatformCost && amount > (await subjectTotals(ctx, subject.id)).unearned)) {
+      throw new Error(`Can't refund ${amount} from the unearned money of ${subject.id}.`);
+    }
+
+    const refunds: NewOperation[] = [];
+    for (const { charge, left } of charges) {
+      const part = Math.min(left, amount - sumOf(refunds, "amount"));
+      const terms = { key: `${key}/${charge.id}`, amount: part, note: reason, reference: key };
+      if (part > 0) refunds.push({ ...drawnOn(charge), ...terms, kind: "refund" });
+    }
+    const refunded = sumOf(refunds, "amount");
+    const payerId = charges[0]?.charge.userId;
+    await postEntry(ctx, {
+      key,
+      kind: "refund",
+      subject,
+      memo: reason,
+      postings: [
+        atPlatformCost ? debit("platform_costs", amount) : debit("unearned", amount, subject.id),
+        credit("refunds_payable", refunded, payerId),
+        // The part that support already refunded is not refunded again: it repays the platform.
+        credit("platform_costs", amount - refunded),
+      ],
+    });
+    await recordOperations(ctx, refunds);
+    if (payerId) announceChange(ctx, [payerId], ["payments"]);
+    return refunded;
+  });
+}
+
+/**
+ * Finds another way for a refund that did not go through. If its charge came back, the refund comes off that debt, or
+ * goes to the card that paid the debt. Otherwise it is flagged and tried again the next day.
+ */
+export async function rerouteRefund(ctx: Context, refund: Operation): Promise<void> {
+  const charge = await readOperation(ctx, refund.parentId as string);
+  const { subjectType, subjectId, purpose, amount, title, note, reference } = refund;
+  const tryAgainOn = (target: Operation): NewOperation => ({
+    ...drawnOn(target),
+    ...{ subjectType, subjectId, purpose, amount, title, note, reference },
+    key: `${refund.id}/again`,
+    kind: "refund",
+    replacesId: refund.id,
+  });
+
+  const debtId = charge.status === "returned" ? charge.id : charge.status === "declined" ? charge.subjectId : null;
+  if (!debtId) {
+    await flagPayment(ctx, refund, "payment", `A refund of ${formatCents(amount)} failed. ${refund.reason}`);
+    await recordOperation(ctx, tryAgainOn(charge), after(ctx.clock.now(), DAY_MS));
+    return;
+  }
+
+  const debt = await lockDebt(ctx, debtId);
+  const payment = await standingPayment(ctx, debt);
+  if (payment) {
+    await recordOperation(ctx, tryAgainOn(payment));
+    return;
+  }
+  await ctx.db.updateTable("paymentOperations").set({ status: "dropped" }).where("id", "=", refund.id).execute();
+  await postEntry(ctx, {
+    key: `${refund.id}/offset`,
+    kind: "refund_offset",
+    subject: subjectOf(refund),
+    memo: title,
+    postings: [debit("refunds_payable", amount, refund.userId), credit("receivable", amount, refund.userId)],
+  });
+  await reduceDebt(ctx, debtId, amount);
+}

@@ -1,0 +1,161 @@
+import { formatCents } from "@peer-rental/core/money";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@peer-rental/core/time";
+
+import { schedule, unschedule } from "../../jobs/job.ts";
+import { after } from "../../kernel/clock.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { announceChange } from "../../realtime/publish.ts";
+import { lockMoney, postEntry } from "../ledger/index.ts";
+import type { Verdict } from "./ask.ts";
+import { openDebt, reduceDebt } from "./debts.ts";
+import { flagPayment } from "./flags.ts";
+import { screenDecline } from "./fraud.ts";
+import { recordRelease } from "./holds.ts";
+import { debitEnded, operationsSettled, operationsSettling, transferChanged } from "./hooks.ts";
+import { FOLLOW_UP, followUpOn, readOperation, selectOperations } from "./operations.ts";
+import { entryFor } from "./postings.ts";
+import { rerouteRefund } from "./refunds.ts";
+import type { Operation, OperationStatus } from "./tables.ts";
+
+export interface Heard {
+  operation: Operation;
+  verdict: Verdict;
+}
+
+/** A status only moves forward, so an answer that is repeated or overtaken changes nothing. */
+function nextStatus({ kind, status }: Operation, verdict: Verdict): OperationStatus | null {
+  const movesMoney = kind !== "hold" && kind !== "release";
+  if (verdict.status === "unknown" || verdict.status === "waiting") return null;
+  if (status === "open") return verdict.status === "pending" && !movesMoney ? null : verdict.status;
+  if (!movesMoney || (status !== "pending" && status !== "succeeded")) return null;
+  if (verdict.status === "declined") return "returned";
+  return status === "pending" && verdict.status === "succeeded" ? "succeeded" : null;
+}
+
+/** When to look at an operation again, if ever. Unanswered ones are retried less often as they age. */
+function nextLook({ createdAt }: Operation, verdict: Verdict, now: Date): Date | null {
+  if (verdict.status === "unknown") {
+    return after(now, Math.min(Math.max((now.getTime() - createdAt.getTime()) / 2, MINUTE_MS), HOUR_MS));
+  }
+  if (verdict.status !== "pending" && verdict.status !== "succeeded") return null;
+  if (verdict.checkAt) return verdict.checkAt > now ? verdict.checkAt : after(now, MINUTE_MS);
+  return verdict.status === "pending" ? after(now, DAY_MS) : null;
+}
+
+const concernsCaller = ({ kind, isCharge, releasing }: Operation) =>
+  kind === "capture" || (kind === "hold" && !isCharge && !releasing);
+
+/**
+ * Commits what the provider said: the new statuses, their ledger entries and all that follows from them, together.
+ * Requests, retries, the sweep and notices all end here, and of those that race only one makes each change.
+ */
+export async function settle(ctx: Context, heard: Heard[]): Promise<Operation[]> {
+  const news = heard.filter(({ operation, verdict }) => nextStatus(operation, verdict));
+  const looks = heard.flatMap((item) => {
+    const at = news.includes(item) ? null : nextLook(item.operation, item.verdict, ctx.clock.now());
+    return at ? [followUpOn(item.operation, at)] : [];
+  });
+  await schedule(ctx, ...looks);
+
+  const current = new Map<string, Operation>();
+  if (news.length > 0) {
+    await inTransaction(ctx, async (ctx) => {
+      const operations = news.map(({ operation }) => operation);
+      const awaited = operations.filter((operation) => operation.status === "open" && concernsCaller(operation));
+      if (awaited.length > 0) await operationsSettling.run(ctx, awaited);
+      await lockMoney(
+        ctx,
+        operations.map(({ subjectId }) => subjectId),
+      );
+
+      const answered: Operation[] = [];
+      for (const item of news) {
+        const { operation, from } = await advance(ctx, item);
+        current.set(operation.id, operation);
+        if (from === "open" && concernsCaller(operation)) answered.push(operation);
+      }
+      if (answered.length > 0) await operationsSettled.run(ctx, answered);
+    });
+  }
+  return heard.map(({ operation }) => current.get(operation.id) ?? operation);
+}
+
+async function advance(ctx: Context, heard: Heard): Promise<{ operation: Operation; from?: OperationStatus }> {
+  const { operation: before, verdict } = heard;
+  const status = nextStatus(before, verdict);
+  if (!status) return { operation: before };
+
+  const operation = await ctx.db
+    .updateTable("paymentOperations")
+    .set({
+      status,
+      reason: verdict.status === "declined" ? verdict.reason : null,
+      ...(verdict.status === "succeeded" && { expiresAt: verdict.expiresAt }),
+      ...(verdict.status === "pending" && { expectedAt: verdict.checkAt }),
+    })
+    .where((where) => where.and({ id: before.id, status: before.status }))
+    .returningAll()
+    .executeTakeFirst();
+  if (!operation) return advance(ctx, { operation: await readOperation(ctx, before.id), verdict });
+
+  const entry = entryFor(operation, before.status);
+  if (entry) await postEntry(ctx, entry);
+
+  const lookAt = nextLook(operation, verdict, ctx.clock.now());
+  if (lookAt) await schedule(ctx, followUpOn(operation, lookAt));
+  // A provisional hold keeps its job, which releases it if nothing claims it.
+  else if (!operation.claimBy) await unschedule(ctx, FOLLOW_UP, operation.id);
+
+  await CONSEQUENCES[operation.kind](ctx, operation, before.status);
+  announceChange(ctx, [operation.userId], ["payments"]);
+  return { operation, from: before.status };
+}
+
+async function endHold(ctx: Context, { parentId }: Operation, endedBy: "capture" | "release"): Promise<void> {
+  await ctx.db
+    .updateTable("paymentOperations")
+    .set({ endedAt: ctx.clock.now(), endedBy })
+    .where("id", "=", parentId)
+    .execute();
+}
+
+type Consequence = (ctx: Context, operation: Operation, from: OperationStatus) => Promise<unknown>;
+
+const CONSEQUENCES: Record<Operation["kind"], Consequence> = {
+  async hold(ctx, { status, userId }) {
+    if (status === "declined") await screenDecline(ctx, userId);
+  },
+
+  async capture(ctx, capture, from) {
+    const { id, status, subjectId } = capture;
+    if (status === "declined") {
+      if (capture.isCharge) await recordRelease(ctx, capture.parentId as string);
+      return;
+    }
+    if (from === "open") {
+      await endHold(ctx, capture, "capture");
+      if (capture.purpose === "debt") await reduceDebt(ctx, subjectId, capture.amount);
+    }
+    if (status === "returned") await openDebt(ctx, capture);
+    if (from === "pending") {
+      const waiting = await selectOperations(ctx)
+        .where((where) => where.and({ userId: capture.userId, parentId: id, status: "open" }))
+        .execute();
+      await schedule(ctx, ...waiting.map((refund) => followUpOn(refund)));
+      await debitEnded.run(ctx, { subjectId });
+    }
+  },
+
+  async release(ctx, release) {
+    if (release.status === "succeeded") await endHold(ctx, release, "release");
+    if (release.status !== "declined") return;
+    const reason = `A hold of ${formatCents(release.amount)} could not be released. ${release.reason}`;
+    await flagPayment(ctx, release, "payment", reason);
+  },
+
+  async refund(ctx, refund) {
+    if (refund.status === "declined" || refund.status === "returned") await rerouteRefund(ctx, refund);
+  },
+
+  payout: (ctx, transfer) => transferChanged.run(ctx, transfer),
+};

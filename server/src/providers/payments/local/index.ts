@@ -1,0 +1,59 @@
+import { mapPage, toPage } from "../../../db/paging.ts";
+import type { Db } from "../../../db/schema.ts";
+import type { Clock } from "../../../kernel/clock.ts";
+import type { PaymentsProvider, StatementLine } from "../provider.ts";
+import { type BookedOperation, type Books, answerAt } from "./books.ts";
+import { instrumentCalls } from "./instruments.ts";
+import { moneyCalls } from "./money.ts";
+
+const STATEMENT_PAGE = 1000;
+const NOTICES_AT_ONCE = 100;
+
+function toLine(operation: BookedOperation, now: Date): StatementLine {
+  const { key, kind, amount, refusal, ended, expiresAt } = operation;
+  const isHeld = !refusal && !ended && expiresAt !== null && expiresAt > now;
+  return { key, kind, amount, isHeld, status: answerAt(operation, now).status };
+}
+
+/** A processor that moves no real money. It keeps books of its own, written apart from the product's transactions. */
+export function createLocalProvider(parts: { db: Db; clock: Clock; newId: () => string }): PaymentsProvider {
+  const { clock, newId } = parts;
+  const books = parts.db as unknown as Books;
+
+  return {
+    ...instrumentCalls(books, newId),
+    ...moneyCalls(books, clock),
+
+    async lookUp(key) {
+      const row = await books.selectFrom("providerOperations").selectAll().where("key", "=", key).executeTakeFirst();
+      return row ? answerAt(row, clock.now()) : null;
+    },
+
+    // Newest first, so that nothing comes to rely on their order.
+    notices: () =>
+      books
+        .selectFrom("providerNotices")
+        .select(["id", "key"])
+        .where("dueAt", "<=", clock.now())
+        .orderBy("dueAt", "desc")
+        .limit(NOTICES_AT_ONCE)
+        .execute(),
+
+    async acknowledge(noticeIds) {
+      if (noticeIds.length > 0) await books.deleteFrom("providerNotices").where("id", "in", noticeIds).execute();
+    },
+
+    async statement({ userId, cursor = "" }) {
+      const all = books.selectFrom("providerOperations").selectAll().where("key", ">", cursor);
+      const rows = await (userId ? all.where("customerId", "=", userId) : all)
+        .orderBy("key")
+        .limit(STATEMENT_PAGE + 1)
+        .execute();
+      const now = clock.now();
+      return mapPage(
+        toPage(rows, STATEMENT_PAGE, (row) => row.key),
+        (row) => toLine(row, now),
+      );
+    },
+  };
+}

@@ -1,0 +1,154 @@
+import { sql } from "kysely";
+
+import { DAY_MS } from "@peer-rental/core/time";
+
+import { type Clock, after } from "../../../kernel/clock.ts";
+import type { Answer, OperationKind, PaymentsProvider } from "../provider.ts";
+import {
+  type BookedOperation,
+  type Books,
+  type NewOperation,
+  RETURN_WINDOW_MS,
+  answerAt,
+  assertSendable,
+  countCall,
+  replyTo,
+} from "./books.ts";
+import { isBank } from "./instruments.ts";
+
+const DECLINED_AMOUNT = 66_666;
+const HOLD_LIFE_MS = 7 * DAY_MS;
+const PAYOUT_TAKES_MS = 2 * DAY_MS;
+const DEBIT_BUSINESS_DAYS = 4;
+const [SUNDAY, SATURDAY] = [0, 6];
+
+function afterBusinessDays(start: Date, days: number): Date {
+  const next = after(start, DAY_MS);
+  const left = [SUNDAY, SATURDAY].includes(next.getUTCDay()) ? days : days - 1;
+  return left === 0 ? next : afterBusinessDays(next, left);
+}
+
+type Terms = Pick<NewOperation, "amount" | "refusal" | "settlesAt" | "returnsAt">;
+
+function captureTerms(hold: BookedOperation, amount: number, now: Date): Terms {
+  const refuse = (refusal: string) => ({ amount, refusal });
+  if (hold.refusal) return refuse(hold.refusal);
+  if (hold.ended) return refuse("The hold has already ended.");
+  if (hold.expiresAt && hold.expiresAt <= now) return refuse("The hold on the card has lapsed.");
+  if (amount > hold.amount) return refuse("That is more than was held.");
+  if (hold.token === "card_capture_fails") return refuse("The card's bank refused the charge.");
+  if (!isBank(hold.token)) return { amount };
+
+  const settlesAt = afterBusinessDays(now, DEBIT_BUSINESS_DAYS);
+  return { amount, settlesAt, returnsAt: hold.token === "bank_returned" ? after(settlesAt, RETURN_WINDOW_MS) : null };
+}
+
+function refundTerms(capture: BookedOperation, amount: number, now: Date): Terms {
+  if (answerAt(capture, now).status !== "succeeded") return { amount, refusal: "The charge has not settled." };
+  return { amount, refusal: capture.refunded + amount > capture.amount ? "That is more than was charged." : null };
+}
+
+/** Books an operation, or counts one more call to it, and dates the notices of a new one. */
+async function book(books: Books, operation: NewOperation): Promise<BookedOperation> {
+  const booked = await books
+    .insertInto("providerOperations")
+    .values(operation)
+    .onConflict((conflict) => conflict.column("key").doUpdateSet(countCall))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const { key, calls, settlesAt, returnsAt } = booked;
+  const notices = Object.entries({ settlesAt, returnsAt }).flatMap(([event, dueAt]) =>
+    dueAt && calls === 1 ? [{ id: `${key}/${event}`, key, dueAt }] : [],
+  );
+  if (notices.length > 0) await books.insertInto("providerNotices").values(notices).execute();
+  return booked;
+}
+
+export function moneyCalls(books: Books, clock: Clock): Pick<PaymentsProvider, OperationKind> {
+  /** Books an operation that draws on a hold or a capture, with that one locked. */
+  async function drawOn(
+    call: { kind: OperationKind; key: string; parentKey: string; amount?: number },
+    termsOf: (parent: BookedOperation, now: Date) => Terms,
+  ): Promise<Answer> {
+    const { kind, key, parentKey } = call;
+    const request = JSON.stringify([kind, parentKey, call.amount]);
+    const now = clock.now();
+    const booked = await books.transaction().execute(async (books) => {
+      const parent = await books
+        .selectFrom("providerOperations")
+        .selectAll()
+        .where((where) => where.and({ key: parentKey, kind: kind === "refund" ? "capture" : "hold" }))
+        .forUpdate()
+        .executeTakeFirstOrThrow(() => new Error(`There is nothing to ${kind} under the key ${parentKey}.`));
+      const { customerId, token } = parent;
+      const row = await book(books, { key, request, kind, customerId, token, parentKey, ...termsOf(parent, now) });
+      if (row.calls === 1 && !row.refusal) {
+        const drawn = kind === "refund" ? { refunded: parent.refunded + row.amount } : { ended: true };
+        await books.updateTable("providerOperations").set(drawn).where("key", "=", parentKey).execute();
+      }
+      return row;
+    });
+    return replyTo(request, booked, now);
+  }
+
+  return {
+    // One statement, because every checkout makes this call.
+    async hold({ key, instrumentId, amount }) {
+      assertSendable(amount);
+      const request = JSON.stringify(["hold", instrumentId, amount]);
+      const now = clock.now();
+      const { rows } = await sql<BookedOperation>`
+        insert into provider_operations (key, request, kind, customer_id, token, amount, refusal, expires_at)
+        select ${key}, ${request}, 'hold', customer_id, token, ${amount},
+          case
+            when removed then 'That payment method was removed.'
+            when token = 'bank_closed' then 'That bank account is closed.'
+            when token = 'card_declined' or ${amount === DECLINED_AMOUNT} then 'The bank declined the payment.'
+          end,
+          case when token like 'card%' then ${after(now, HOLD_LIFE_MS)}::timestamptz end
+        from provider_instruments where id = ${instrumentId} and not is_for_payouts
+        on conflict (key) do update set calls = ${countCall.calls}
+        returning *`.execute(books);
+      if (!rows[0]) throw new Error(`There is no payment method ${instrumentId}.`);
+      return replyTo(request, rows[0], now);
+    },
+
+    async capture({ key, holdKey, amount }) {
+      assertSendable(amount);
+      return drawOn({ kind: "capture", key, parentKey: holdKey, amount }, (hold, now) =>
+        captureTerms(hold, amount, now),
+      );
+    },
+
+    release: ({ key, holdKey }) =>
+      drawOn({ kind: "release", key, parentKey: holdKey }, ({ amount, refusal, ended }) => ({
+        amount,
+        refusal: refusal ?? (ended ? "The hold has already ended." : null),
+      })),
+
+    async refund({ key, captureKey, amount }) {
+      assertSendable(amount);
+      return drawOn({ kind: "refund", key, parentKey: captureKey, amount }, (capture, now) =>
+        refundTerms(capture, amount, now),
+      );
+    },
+
+    async payout({ key, ownerId, instrumentId, amount }) {
+      assertSendable(amount);
+      const request = JSON.stringify(["payout", instrumentId, amount]);
+      const now = clock.now();
+      const settlesAt = after(now, PAYOUT_TAKES_MS);
+      const booked = await books.transaction().execute(async (books) => {
+        const { token } = await books
+          .selectFrom("providerInstruments")
+          .select("token")
+          .where((where) => where.and({ id: instrumentId, customerId: ownerId, isForPayouts: true }))
+          .executeTakeFirstOrThrow(() => new Error(`There is no payout account ${instrumentId}.`));
+        const returnsAt =
+          token === "bank_closed" ? settlesAt : token === "bank_returned" ? after(settlesAt, RETURN_WINDOW_MS) : null;
+        return book(books, { key, request, kind: "payout", customerId: ownerId, token, amount, settlesAt, returnsAt });
+      });
+      return replyTo(request, booked, now);
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+
+import { inTransaction } from "../../src/kernel/context.ts";
+import * as payments from "../../src/modules/payments/index.ts";
+import { payOwner } from "../../src/modules/payouts/index.ts";
+import { addMethod, providerTotals } from "../support/payments.ts";
+import type { TestServer, TestUser } from "../support/server.ts";
+
+interface Parties {
+  token?: string;
+  payer?: TestUser;
+  owner?: TestUser;
+  title?: string;
+}
+
+/** A payer, an owner and something to pay for, driven through the calls that bookings and sales use. */
+export async function openDeal(server: TestServer, parties: Parties = {}) {
+  const { token = "card_ok", title = "Utility trailer" } = parties;
+  const payer = parties.payer ?? (await server.user());
+  const owner = parties.owner ?? (await server.user({ owner: true }));
+  const methodId = await addMethod(payer, token);
+  const method = await payments.readMethod(server.ctx, payer.id, methodId);
+  const subject = { type: "booking" as const, id: randomUUID() };
+  const request = (amount: number, fields = {}) => ({
+    key: randomUUID(),
+    purpose: "rental" as const,
+    ...{ subject, amount, title, payeeId: owner.id, ...fields },
+  });
+  const perform = <T>(work: (ctx) => Promise<T>) => payments.inPaymentTransaction(server.ctx, work);
+  const read = ({ id }) => payments.readOperation(server.ctx, id);
+
+  return {
+    ...{ payer, owner, method, subject, request, perform, read },
+    /** Commits the record and stops there, as a process that dies would. */
+    recordOnly: <T>(work: (ctx) => Promise<T>) => inTransaction(server.ctx, work),
+    hold: async (amount: number, fields = {}) =>
+      read((await perform((ctx) => payments.recordHolds(ctx, method, [request(amount, fields)])))[0]),
+    charge: async (amount: number, fields = {}) =>
+      read(await perform((ctx) => payments.recordCharge(ctx, method, request(amount, fields)))),
+    capture: async ({ id }, terms?) => read(await perform((ctx) => payments.recordCapture(ctx, id, terms))),
+    release: ({ id }) => perform((ctx) => payments.recordRelease(ctx, id)),
+    refund: (amount: number, fields = {}) =>
+      perform((ctx) =>
+        payments.recordRefund(ctx, { key: randomUUID(), subject, amount, reason: "Cancelled", ...fields }),
+      ),
+    async earn(amount: number, fields = {}) {
+      await payOwner(server.ctx, {
+        key: "done",
+        subject,
+        ownerId: owner.id,
+        title,
+        reason: "rental",
+        amount,
+        ...fields,
+      });
+      await server.sweep();
+    },
+    totals: () => providerTotals(server, payer),
+  };
+}
