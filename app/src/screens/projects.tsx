@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { ProjectList } from "@/features/projects/components/project-list";
 
 export default function ProjectsScreen() {
-  return <Screen title="Projects">{null}</Screen>;
+  return (
+    <Screen title="Projects">
+      <ProjectList />
+    </Screen>
+  );
 }

@@ -8,14 +8,15 @@ import { totalsSchema } from "../pricing/index.ts";
 import { checkSpan, spanFields } from "../time/index.ts";
 
 export const MAX_PROJECT_ITEMS = 50;
-export const MAX_PROJECT_NAME = 80;
+const MAX_PROJECT_NAME = 80;
+export const MAX_ADDRESS = 200;
 
 export const projectNameSchema = z.object({ name: requiredText("Project name", MAX_PROJECT_NAME) });
 
-export const deliveryFields = {
+const deliveryFields = {
   deliveryLabel: typedText("Delivery option", 100).nullish(),
   deliveryZip: zipSchema.nullish(),
-  deliveryAddress: typedText("Delivery address", 200).nullish(),
+  deliveryAddress: typedText("Delivery address", MAX_ADDRESS).nullish(),
 };
 
 /** When an item is wanted, and how it gets there. Without `deliveryLabel` it is picked up. */

@@ -2,9 +2,9 @@ import { ApiError } from "@peer-rental/core/api";
 import { milesBetween } from "@peer-rental/core/places";
 import { deliveryRangeProblem } from "@peer-rental/core/pricing";
 import type { ItemProblemCode } from "@peer-rental/core/projects";
-import { describeSpan, overlaps, toInterval } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
+import { type SpanVerdict, checkAvailability } from "../calendar/index.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { placeOfZip } from "../places/index.ts";
 import { type Cost, type Wish, optionOf, withCosts } from "./bills.ts";
@@ -19,7 +19,7 @@ interface DeliveryProblem extends ItemProblem {
   field: "deliveryLabel" | "deliveryZip";
 }
 
-interface Verdict {
+interface Verdict extends Omit<SpanVerdict, "refusal"> {
   /** The first thing that stops it from being booked. */
   problem: ItemProblem | null;
   deliveryProblem: DeliveryProblem | null;
@@ -31,13 +31,6 @@ function listingProblem(listing: ListingRow, renterId: string): ItemProblem | nu
   if (!listing.active) return { code: "listing_unavailable", message: "This listing has been turned off." };
   if (!listing.forRent) return { code: "listing_unavailable", message: "This item is for sale only, not for rent." };
   return null;
-}
-
-function clashInCart(line: Wish, earlier: Wish[]): string | null {
-  const rival = earlier.find(
-    (other) => other.listingId === line.listingId && overlaps(toInterval(other), toInterval(line)),
-  );
-  return rival ? `These dates clash with ${describeSpan(rival)} for the same item in this project.` : null;
 }
 
 async function deliveryProblemOf(line: Wish & Cost): Promise<DeliveryProblem | null> {
@@ -69,17 +62,15 @@ export async function priceItems<Item extends Wish>(
   items: Item[],
   listings: ListingRow[],
 ): Promise<(Item & Cost & Verdict)[]> {
-  const lines = withCosts(items, listings);
+  if (items.length === 0) return [];
+  const verdicts = await checkAvailability(ctx, listings, items);
   return Promise.all(
-    lines.map(async (line, position) => {
-      const dates = clashInCart(line, lines.slice(0, position));
-      const datesProblem = dates ? { code: "dates_unavailable" as const, message: dates } : null;
+    withCosts(items, listings).map(async (line, position) => {
+      const { refusal, ...times } = verdicts[position] as SpanVerdict;
+      const datesProblem = refusal && { code: "dates_unavailable" as const, message: refusal.message };
       const deliveryProblem = await deliveryProblemOf(line);
-      return {
-        ...line,
-        deliveryProblem,
-        problem: listingProblem(line.listing, renterId) ?? datesProblem ?? deliveryProblem,
-      };
+      const problem = listingProblem(line.listing, renterId) ?? datesProblem ?? deliveryProblem;
+      return { ...line, ...times, deliveryProblem, problem };
     }),
   );
 }

@@ -90,7 +90,7 @@ export const ChoiceGroup = <Value,>({ choices, value, onChange, ...labelled }: C
     <Row wrap role="radiogroup" aria-label={labelled.label}>
       {choices.map((choice) => (
         <ChoiceChip
-          key={choice.label}
+          key={`${choice.label}:${String(choice.value)}`}
           label={choice.label}
           selected={choice.value === value}
           onPress={() => onChange(choice.value)}

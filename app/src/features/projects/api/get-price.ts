@@ -1,0 +1,11 @@
+import { type ItemChoice, projectRoutes } from "@peer-rental/core/projects";
+
+import { useApiQuery } from "@/hooks/use-api-query";
+
+/** Asks nothing until there is a choice to price. */
+export const useListingPrice = (id: string, choice: ItemChoice | null | undefined) =>
+  useApiQuery(
+    projectRoutes.price,
+    { params: { id }, query: choice ?? { start: "", end: "" } },
+    { enabled: Boolean(choice) },
+  );

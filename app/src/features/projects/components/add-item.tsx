@@ -1,0 +1,49 @@
+import { useRef } from "react";
+
+import { spanSchema } from "@peer-rental/core/time";
+
+import { Loaded } from "@/components/screens/loaded";
+import { useListing } from "@/features/listings/api/get-listing";
+import { useGo } from "@/hooks/use-go";
+
+import { useAddItem } from "../api/add-item";
+import { useCreateProject } from "../api/create-project";
+import { useProjects } from "../api/get-projects";
+import { ItemEditor } from "./item-editor";
+
+export function AddItem({ listingId, start, end }: { listingId: string; start?: string; end?: string }) {
+  const go = useGo();
+  const listing = useListing(listingId);
+  const projects = useProjects();
+  const createProject = useCreateProject();
+  const addItem = useAddItem();
+  // If the item fails after its project was made, the next try must not make another.
+  const started = useRef(new Map<string, string>());
+
+  async function startProject(name: string) {
+    const id = started.current.get(name) ?? (await createProject.mutateAsync({ body: { name } })).id;
+    started.current.set(name, id);
+    return id;
+  }
+
+  return (
+    <Loaded query={listing}>
+      {(loaded) => (
+        <Loaded query={projects}>
+          {([newest]) => (
+            <ItemEditor
+              listing={loaded}
+              projectId={newest?.id ?? null}
+              span={spanSchema.safeParse({ start, end }).data ?? null}
+              onSave={async (choice, { projectId, name }) => {
+                const id = projectId ?? (await startProject(name));
+                await addItem.mutateAsync({ params: { id }, body: { ...choice, listingId } });
+                go.replace("Project", { id });
+              }}
+            />
+          )}
+        </Loaded>
+      )}
+    </Loaded>
+  );
+}

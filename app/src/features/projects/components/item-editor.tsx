@@ -1,0 +1,120 @@
+import { useWatch } from "react-hook-form";
+
+import { ApiError } from "@peer-rental/core/api";
+import type { Listing } from "@peer-rental/core/listings";
+import { formatCents } from "@peer-rental/core/money";
+import { priceBooking } from "@peer-rental/core/pricing";
+import type { CartItem, ItemChoice, ListingPrice } from "@peer-rental/core/projects";
+import { type Span, describeSpan } from "@peer-rental/core/time";
+
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { FigureRow } from "@/components/ui/rows";
+import { TintedCard } from "@/components/ui/tinted-card";
+import { Muted, ProblemText } from "@/components/ui/typography";
+import { useMe } from "@/features/accounts/api/get-me";
+import { SpanPicker } from "@/features/calendar/components/span-picker";
+import { priceLine } from "@/features/listings/labels";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+import { messageOf } from "@/lib/api-client";
+
+import { useListingPrice } from "../api/get-price";
+import { type ItemValues, choiceToPrice, itemFormSchema } from "../item-form";
+import { DeliveryFields } from "./delivery-fields";
+import { FeeRows } from "./fee-rows";
+import { ItemLine } from "./item-line";
+import { ProjectField } from "./project-field";
+
+interface ItemEditorProps {
+  listing: Listing;
+  projectId: string | null;
+  span: Span | null;
+  /** The line that is being changed. Left out, one is being added. */
+  item?: CartItem;
+  onSave: (choice: ItemChoice, project: Pick<ItemValues, "projectId" | "name">) => Promise<unknown>;
+}
+
+function withQuote(price: ListingPrice, item: CartItem): ListingPrice {
+  const { subtotal, chargedAs, reason } = item;
+  return { ...price, ...priceBooking([{ subtotal, deliveryFee: price.deliveryFee }]), chargedAs, reason };
+}
+
+export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEditorProps) {
+  const homeZip = useMe().zip;
+  const { control, setValue, submit, formState } = useSchemaForm(itemFormSchema, {
+    draft: ["item", item?.id ?? listing.id, projectId, span?.start, span?.end].join(":"),
+    defaultValues: {
+      span,
+      projectId,
+      name: projectId ? "" : "My project",
+      deliveryLabel: item?.deliveryLabel ?? null,
+      deliveryAddress: item?.deliveryAddress ?? "",
+      deliveryZip: item?.deliveryZip ?? homeZip ?? "",
+    },
+  });
+  const values = useWatch({ control }) as ItemValues;
+  const choice = choiceToPrice(values);
+  const pricing = useListingPrice(listing.id, choice);
+
+  const isQuoted = item?.quotedPrice != null;
+  const keepsQuote = isQuoted && values.span?.start === item.start && values.span.end === item.end;
+  const price = pricing.data && keepsQuote ? withQuote(pricing.data, item) : pricing.data;
+  const isRefused = pricing.error instanceof ApiError && pricing.error.status === 422;
+
+  const save = submit(async ({ deliveryLabel, deliveryAddress, ...project }) => {
+    if (choice) await onSave(deliveryLabel === null ? choice : { ...choice, deliveryAddress }, project);
+  });
+
+  return (
+    <>
+      <ScrollBody>
+        <ItemLine title={listing.title} photo={listing.photos[0]}>
+          <Muted>{priceLine(listing)}</Muted>
+        </ItemLine>
+        {isQuoted && (
+          <Callout
+            tone={keepsQuote ? "info" : "warning"}
+            message={`The quoted ${formatCents(item.subtotal)} is for ${describeSpan(item)} only. Other dates are priced at the listing's rates.`}
+          />
+        )}
+        <SpanPicker listing={listing} value={values.span} onChange={(chosen) => setValue("span", chosen)} />
+        <DeliveryFields control={control} options={listing.deliveryOptions} />
+        {!item && <ProjectField control={control} />}
+        {price && (
+          <TintedCard title="Price">
+            <FigureRow label={price.chargedAs} note={price.reason} value={formatCents(price.subtotal)} />
+            <FeeRows totals={price} />
+          </TintedCard>
+        )}
+      </ScrollBody>
+      <ActionBar
+        secondary={
+          pricing.error && !isRefused ? { label: "Try again", onPress: () => void pricing.refetch() } : undefined
+        }
+        primary={{
+          label: item ? "Save changes" : "Add to project",
+          disabled: !values.span || isRefused,
+          busy: formState.isSubmitting,
+          onPress: save,
+        }}
+      >
+        <FormProblem control={control} />
+        {price?.problem ? <ProblemText>{price.problem}</ProblemText> : null}
+        {pricing.error ? (
+          <ProblemText>{messageOf(pricing.error)}</ProblemText>
+        ) : values.span ? (
+          <FigureRow
+            strong
+            label={describeSpan(values.span)}
+            note={choice ? (price?.reason ?? "Fees included") : "Add the ZIP code to see the price"}
+            value={price ? formatCents(price.total) : "…"}
+          />
+        ) : (
+          <Muted>Choose your dates to see the price.</Muted>
+        )}
+      </ActionBar>
+    </>
+  );
+}
