@@ -16,6 +16,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     types,
+    // Compiling a query takes longer than any of ours runs, yet an overestimate sets it off.
+    options: "-c jit=off",
   });
   // A dropped connection emits "error", which ends the process unless something listens. The pool listens only to idle ones.
   pool.on("error", () => undefined);

@@ -8,6 +8,7 @@ import type { SearchQuery } from "@peer-rental/core/search";
 import { toPage } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
+import { bookableDuring } from "../calendar/index.ts";
 import { cellsAround, unitVector } from "./cells.ts";
 import { stemsInCell, stemsOf } from "./words.ts";
 
@@ -23,7 +24,7 @@ export function filtersOf(ctx: Context, query: SearchQuery): RawBuilder<unknown>
     delivery && sql`entry.delivers`,
     forSale && sql`entry.for_sale`,
     cursor && sql`(entry.price, entry.listing_id) > (${lastPrice}::integer, ${lastId}::uuid)`,
-    start && end && sql`entry.for_rent`,
+    start && end && sql`entry.for_rent and ${bookableDuring(ctx, "entry.listingId", { start, end })}`,
   ];
   return sql.join(conditions.filter(Boolean), sql` and `);
 }
