@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { Explorer } from "@/features/search/components/explorer";
 
 export default function ExploreScreen() {
-  return <Screen title="Explore">{null}</Screen>;
+  return (
+    <Screen title="Explore">
+      <Explorer />
+    </Screen>
+  );
 }

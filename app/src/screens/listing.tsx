@@ -1,5 +1,18 @@
-import { Screen } from "@/components/screens/screen";
+import { spanSchema } from "@peer-rental/core/time";
 
-export default function ListingScreen() {
-  return <Screen title="Listing">{null}</Screen>;
+import { CardSkeletons } from "@/components/screens/card-skeletons";
+import { Loaded } from "@/components/screens/loaded";
+import { Screen } from "@/components/screens/screen";
+import { useListing } from "@/features/listings/api/get-listing";
+import { ListingPage } from "@/features/search/components/listing-page";
+import type { ScreenProps } from "@/hooks/use-go";
+
+export default function ListingScreen({ route: { params } }: ScreenProps<"Listing">) {
+  return (
+    <Screen title="Listing">
+      <Loaded query={useListing(params.id)} skeleton={<CardSkeletons count={1} lines={4} coverHeight={240} />}>
+        {(listing) => <ListingPage key={listing.id} listing={listing} wanted={spanSchema.safeParse(params).data} />}
+      </Loaded>
+    </Screen>
+  );
 }

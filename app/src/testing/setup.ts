@@ -13,6 +13,7 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("@/lib/socket-transport", () => jest.requireActual("./fake-socket"));
+jest.mock("react-native-maps", () => jest.requireActual("./fake-maps"));
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
 jest.mock("expo-secure-store", () => ({
   getItemAsync: jest.fn(async () => null),

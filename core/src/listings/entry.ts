@@ -91,6 +91,8 @@ export function entryProblems(entry: Partial<ListingEntry>): FieldProblem[] {
   ].filter((problem) => problem !== false);
 }
 
+const readableOptions = z.object({ deliveryOptions: z.array(z.object({ label: z.string() })).nullish() });
+
 export const listingEntrySchema = entrySchema.superRefine(
   (entry, context) => {
     for (const { path, message } of entryProblems(entry)) {
@@ -98,7 +100,7 @@ export const listingEntrySchema = entrySchema.superRefine(
     }
   },
   // So that a form shows these together with the problems of single fields.
-  { when: ({ value }) => entrySchema.pick({ deliveryOptions: true }).safeParse(value).success },
+  { when: ({ value }) => readableOptions.safeParse(value).success },
 );
 
 /** A field that is left out stays as it is. Null clears it. */

@@ -55,6 +55,17 @@ test("an edit shows in the search at once", async () => {
   expect(await idsFound({ ...to, q: "splitter", maxPrice: 900 })).toEqual([id]);
 });
 
+test("dates leave out what is blocked or only for sale, without shortening the page", async () => {
+  const place = { lat: 42, lng: -95 };
+  const list = (fields) => createListing(owner, { ...at(place), ...fields });
+  const [blocked, free] = [await list({ rateDay: 100 }), await list({ rateDay: 300 })];
+  await list({ forRent: false, rateDay: null, salePrice: 200 });
+  await owner.post(`/listings/${blocked.id}/blocks`, { start: "2027-06-03", end: "2027-06-05" });
+
+  expect(await idsFound({ ...place, start: "2027-06-05", end: "2027-06-07", limit: 1 })).toEqual([free.id]);
+  expect(await idsFound({ ...place, start: "2027-06-06", end: "2027-06-07" })).toEqual([blocked.id, free.id]);
+});
+
 describe("words", () => {
   const place = { lat: 45, lng: -110 };
   let id;

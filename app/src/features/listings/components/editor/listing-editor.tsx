@@ -1,0 +1,51 @@
+import { Loaded } from "@/components/screens/loaded";
+import { NothingHere } from "@/components/screens/states";
+import { useMe } from "@/features/accounts/api/get-me";
+
+import { useListing } from "../../api/get-listing";
+import { useOwnListings } from "../../api/get-own-listings";
+import { blankValues, valuesOf } from "./form-values";
+import { ListingForm } from "./listing-form";
+import type { PricingHelp } from "./price-fields";
+
+interface ListingEditorProps {
+  id?: string;
+  copyOf?: string;
+  /** Drawn under the daily rate. */
+  pricingHelp?: PricingHelp;
+}
+
+function FromBlank({ pricingHelp }: ListingEditorProps) {
+  const { zip } = useMe();
+  return (
+    <Loaded query={useOwnListings()}>
+      {([last]) => <ListingForm draft="listing:new" start={blankValues(zip, last)} pricingHelp={pricingHelp} />}
+    </Loaded>
+  );
+}
+
+function FromListing({ sourceId, id, pricingHelp }: ListingEditorProps & { sourceId: string }) {
+  const me = useMe();
+  return (
+    <Loaded query={useListing(sourceId)}>
+      {(source) =>
+        source.ownerId === me.id ? (
+          <ListingForm
+            id={id}
+            draft={`listing:${id ? "edit" : "copy"}:${sourceId}`}
+            // A tracker is on one item, so a copy starts without it.
+            start={valuesOf(id ? source : { ...source, trackerId: null })}
+            pricingHelp={pricingHelp}
+          />
+        ) : (
+          <NothingHere icon="lock-outline" title="Only its owner can edit this listing" />
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function ListingEditor(props: ListingEditorProps) {
+  const sourceId = props.id ?? props.copyOf;
+  return sourceId ? <FromListing key={sourceId} {...props} sourceId={sourceId} /> : <FromBlank {...props} />;
+}

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from "react";
+
+import { MAX_CLAIM } from "@peer-rental/core/claims";
+import type { Listing } from "@peer-rental/core/listings";
+import { formatPrice } from "@peer-rental/core/money";
+import type { Span } from "@peer-rental/core/time";
+
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
+import { useMe } from "@/features/accounts/api/get-me";
+import { ListingIntro } from "@/features/listings/components/detail/listing-intro";
+import { ListingMenu } from "@/features/listings/components/detail/listing-menu";
+import { OffNotice } from "@/features/listings/components/detail/off-notice";
+import { PickupCard } from "@/features/listings/components/detail/pickup-card";
+import { RatesCard } from "@/features/listings/components/detail/rates-card";
+import { useStartConversation } from "@/features/messages/api/start-conversation";
+import { useGo } from "@/hooks/use-go";
+
+import { useOrigin } from "../use-origin";
+
+interface ListingPageProps {
+  listing: Listing;
+  /** The dates that the renter searched for. */
+  wanted?: Span;
+  /** Where the item is now, if its owner shares that. */
+  livePosition?: ReactNode;
+}
+
+export function ListingPage({ listing, wanted, livePosition }: ListingPageProps) {
+  const { id, active, forRent } = listing;
+  const go = useGo();
+  const isOwn = useMe().id === listing.ownerId;
+  const { origin } = useOrigin({ asks: false });
+  const conversation = useStartConversation();
+  const [span] = useState(wanted ?? null);
+
+  const buy = () => go.navigate("Buy", { id });
+  const mainAction = forRent
+    ? { label: "Add to project", onPress: () => go.navigate("AddToProject", { id, ...span }) }
+    : { label: "Buy", onPress: buy };
+
+  return (
+    <>
+      <ScrollBody>
+        {!active && <OffNotice listing={listing} isOwn={isOwn} />}
+        <ListingIntro listing={listing} />
+        <RatesCard listing={listing} onBuy={active && forRent && !isOwn ? buy : undefined} />
+        <PickupCard listing={listing} from={origin} />
+        {livePosition}
+        {forRent && (
+          <Callout
+            icon="shield-check-outline"
+            title="Protection plan"
+            message={`Every rental is covered against damage and loss up to ${formatPrice(MAX_CLAIM)}.`}
+          />
+        )}
+      </ScrollBody>
+      {isOwn ? (
+        <ActionBar
+          secondary={{ label: "Calendar", onPress: () => go.navigate("Calendar", { id }) }}
+          primary={{ label: "Edit", onPress: () => go.navigate("ListingEditor", { id }) }}
+        />
+      ) : (
+        <>
+          <ListingMenu listing={listing} />
+          <ActionBar
+            secondary={{
+              label: "Message owner",
+              busy: conversation.isStarting,
+              onPress: () => conversation.start({ listingId: id }),
+            }}
+            primary={{ ...mainAction, disabled: !active }}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useQuery } from "@tanstack/react-query";
+import { create } from "zustand";
+
+import type { Point } from "@peer-rental/core/places";
+
+import { useMe } from "@/features/accounts/api/get-me";
+import { explainNoPosition } from "@/features/listings/explain-no-position";
+import { readDevicePosition } from "@/lib/location";
+
+export interface Origin extends Point {
+  name: string;
+}
+
+const usePreference = create(() => ({ prefersHome: false }));
+
+/**
+ * Where distances are measured from: the profile's ZIP code at once, and the device's position if and when that is
+ * given. Only a caller that `asks` brings up the permission prompt.
+ */
+export function useOrigin({ asks }: { asks: boolean }) {
+  const { lat, lng, zip, city } = useMe();
+  const { prefersHome } = usePreference();
+  const { data: position, refetch } = useQuery({
+    queryKey: ["device-position"],
+    queryFn: () => readDevicePosition("rough"),
+    enabled: asks,
+    // Asking again at every return to the app would nag someone who has said no.
+    staleTime: ({ state }) => (state.data === "denied" ? Infinity : 5 * 60_000),
+  });
+
+  async function switchToDevice() {
+    usePreference.setState({ prefersHome: false });
+    const { data } = await refetch();
+    if (typeof data === "string") explainNoPosition(data);
+  }
+
+  const isAtDevice = typeof position === "object" && !prefersHome;
+  // Profile Setup comes before any tab, so the profile has a place.
+  const origin: Origin = isAtDevice
+    ? { ...position, name: "you" }
+    : { lat: lat ?? 0, lng: lng ?? 0, name: city ?? "home" };
+  const other = isAtDevice
+    ? { label: `Use ZIP ${zip}`, onPress: () => usePreference.setState({ prefersHome: true }) }
+    : { label: "Use my location", onPress: () => void switchToDevice() };
+  return { origin, other };
+}

@@ -1,0 +1,136 @@
+import { beforeAll, describe, expect, test } from "vitest";
+
+import { pointAway } from "@peer-rental/core/places";
+
+import { createListing } from "../server/test/support/listings.ts";
+import { AUSTIN, serverForSuite } from "../server/test/support/server.ts";
+import { hasChromium, phonesForSuite } from "./support/browser.ts";
+import { fillDates } from "./support/calendar.ts";
+
+describe.skipIf(!hasChromium)("Explore", () => {
+  const server = serverForSuite();
+  const openPhone = phonesForSuite(server);
+  const isSearch = (url: URL) => url.pathname === "/listings";
+  let renter, trailer;
+
+  beforeAll(async () => {
+    renter = await server.user();
+    const owner = await server.user({ owner: true, displayName: "Sample owner" });
+    const list = (miles: number, fields) => {
+      const { lat, lng } = pointAway(AUSTIN, miles, miles * 35);
+      return createListing(owner, { pickupLat: lat, pickupLng: lng, ...fields });
+    };
+    const deliveryOptions = [{ label: "Local delivery", maxMiles: 15, fee: 2000 }];
+    trailer = await list(3, { rateWeek: 20000, deposit: 15000, salePrice: 180000, deliveryOptions });
+    const saw = await list(12, { title: "Mitre saw", category: "tools", rateDay: 2500 });
+    await list(12, { title: "Table saw", category: "tools", rateDay: 3000 });
+    await list(40, { title: "Mini excavator", category: "heavy", rateDay: 22000 });
+    await owner.post(`/listings/${saw.id}/blocks`, { start: "2027-06-03", end: "2027-06-05" });
+    await owner.post(`/listings/${trailer.id}/blocks`, { start: "2027-06-10", end: "2027-06-12" });
+  });
+
+  // A recycling list's order on screen is not its order in the page.
+  const titlesOn = async (phone) =>
+    (await phone.text(/^(Mitre saw|Table saw|Utility trailer|Mini excavator)$/).allInnerTexts()).sort();
+  const expectTitles = (phone, titles: string[]) =>
+    expect.poll(() => titlesOn(phone), { timeout: 15_000 }).toEqual(titles);
+
+  test("without location it searches from the ZIP code, and every filter narrows it", async () => {
+    const phone = await openPhone(renter, "/explore");
+    await phone.see("Within 25 mi of Austin, TX");
+    await expectTitles(phone, ["Mitre saw", "Table saw", "Utility trailer"]);
+    await phone.inspect("explore");
+
+    await phone.type("Search equipment", "saws");
+    await expectTitles(phone, ["Mitre saw", "Table saw"]);
+    await phone.tap("Filters");
+    await fillDates(phone, "Dates", "2027-06-04", "2027-06-06");
+    await phone.type("Lowest a day", "30");
+    await phone.type("Highest a day", "20");
+    await phone.tap("Show results");
+    await phone.see("The highest price is below the lowest.");
+    await phone.inspect("explore-filters");
+    await phone.type("Lowest a day", "");
+    await phone.type("Highest a day", "$35");
+    await phone.tap("Show results");
+    await expectTitles(phone, ["Table saw"]);
+
+    await phone.tap("Clear search");
+    await phone.tap("Filters, 2");
+    await phone.tap("Reset");
+    await phone.tap("Filters");
+    await phone.tap("Delivery offered");
+    await phone.tap("For sale");
+    await phone.tap("Show results");
+    await expectTitles(phone, ["Utility trailer"]);
+  });
+
+  test("an empty search offers a wider radius", async () => {
+    const phone = await openPhone(renter, "/explore", { viewport: { width: 320, height: 640 } });
+    await phone.tap("Heavy equipment");
+    await phone.see("No equipment nearby yet — widen the radius.");
+    await phone.inspect("explore-empty");
+    await phone.tap("Search within 50 mi");
+    await phone.see("Mini excavator", "40 mi away");
+  });
+
+  test("the map has a pin for each spot, which leads to its listings", async () => {
+    const phone = await openPhone(renter, "/explore");
+    await phone.tap("Show the map");
+    await phone.control("$40: Utility trailer").waitFor();
+    await phone.inspect("explore-map");
+
+    await phone.control("$25 +1 more: Mitre saw").press("Enter");
+    await phone.see("2 items here");
+    await phone.inspect("explore-pin");
+    await phone.tap(/^Table saw/);
+    await phone.see("Pickup only");
+    await phone.tap("Back");
+    await phone.tap("$40: Utility trailer");
+    await phone.see("1 item here");
+  });
+
+  test("a listing shows its terms and the price of the chosen dates", async () => {
+    const phone = await openPhone(renter, `/explore/listing/${trailer.id}?start=2027-06-03&end=2027-06-05`);
+    await phone.see("Per week", "Within 15 mi", "up to $10,000");
+    await phone.seeNo("1 Sample Street");
+    await phone.inspect("listing");
+    await phone.text("Protection plan").first().scrollIntoViewIfNeeded();
+    await phone.inspect("listing-foot");
+    await phone.tap("Add to project");
+    await phone.page.waitForURL(/add\/.*start=2027-06-03&end=2027-06-05/);
+  });
+
+  test("a failed search says so and can be tried again", async () => {
+    const phone = await openPhone(renter, "/projects");
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    await phone.page.route(isSearch, (route) => released.then(() => route.abort()));
+    await phone.tap("Explore");
+    await phone.see("Within 25 mi");
+    await phone.inspect("explore-loading");
+    release();
+    await phone.see("This didn't load");
+    await phone.inspect("explore-failed");
+    await phone.page.unrouteAll();
+    await phone.tap("Try again");
+    await phone.see("Mitre saw");
+  });
+
+  test("offline, even after a restart, it shows the last results under a banner and then recovers", async () => {
+    const phone = await openPhone(renter, "/explore");
+    await phone.see("Mitre saw");
+    await phone.page.route(
+      (url) => !url.pathname.startsWith("/app"),
+      (route) => route.abort(),
+    );
+    await phone.page.routeWebSocket(/socket/, (socket) => socket.close());
+    await phone.page.reload();
+    await phone.see("You’re offline", "Mitre saw", "These are your last results.");
+    await phone.inspect("explore-offline");
+
+    await phone.page.unrouteAll();
+    await phone.seeNo("These are your last results.");
+    await phone.see("Mitre saw");
+  });
+});
