@@ -53,7 +53,7 @@ export function phonesForSuite(server: { url: string }) {
   afterAll(() => browser.close());
 
   return async (user?: { token?: string }, path?: string, options?: BrowserContextOptions) => {
-    const phone = await openPhone(browser, server.url, user?.token, path, options);
+    const phone = await openPhone(browser, options?.baseURL ?? server.url, user?.token, path, options);
     phones.push(phone);
     return phone;
   };

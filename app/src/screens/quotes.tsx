@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { QuoteList } from "@/features/quotes/components/quote-list";
 
 export default function QuotesScreen() {
-  return <Screen title="Quotes">{null}</Screen>;
+  return (
+    <Screen title="Quotes">
+      <QuoteList />
+    </Screen>
+  );
 }

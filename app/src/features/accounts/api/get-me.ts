@@ -1,6 +1,9 @@
 import { accountRoutes } from "@peer-rental/core/accounts";
 
 import { useApiQuery } from "@/hooks/use-api-query";
+import { keepOnDevice } from "@/lib/kept-queries";
+
+keepOnDevice(accountRoutes.me);
 
 export const useMeQuery = () => useApiQuery(accountRoutes.me, {}, { staleTime: 60_000 });
 
