@@ -1,5 +1,16 @@
-import { Screen } from "@/components/screens/screen";
+import { localDateSchema } from "@peer-rental/core/time";
 
-export default function CalendarScreen() {
-  return <Screen title="Calendar">{null}</Screen>;
+import { ListingCalendar } from "@/features/calendar/components/listing-calendar";
+import { RecordSheet } from "@/features/service/components/record-sheet";
+import type { ScreenProps } from "@/hooks/use-go";
+
+export default function CalendarScreen({ route: { params } }: ScreenProps<"Calendar">) {
+  return (
+    <ListingCalendar
+      key={params.id}
+      listingId={params.id}
+      date={localDateSchema.safeParse(params.date).data}
+      renderServiceSheet={(props) => <RecordSheet {...props} />}
+    />
+  );
 }

@@ -61,7 +61,7 @@ export function ruleConflicts({ pickupTime, returnTime, minDays, maxDays }: Part
   return problems;
 }
 
-function checkRules(rules: Partial<RentalRules>, context: z.RefinementCtx): void {
+export function checkRules(rules: Partial<RentalRules>, context: z.RefinementCtx): void {
   for (const { path, message } of ruleConflicts(rules)) context.addIssue({ code: "custom", path: [path], message });
 }
 

@@ -13,7 +13,7 @@ import { deviceDateOf } from "@/utils/instants";
 
 import { MONTH_PAGER_HEIGHT, MonthPager } from "./month-pager";
 import { monthOf } from "./months";
-import { type Selection, selectByTap } from "./selection";
+import { type Selection, oneDay, selectByTap } from "./selection";
 
 export interface DateLimits {
   /** The first day that can be chosen, counted from today. The default is 0, and `null` allows the past. */
@@ -69,7 +69,7 @@ export function DateSheet({ title, value, minDaysAhead, onChoose, onClear, onClo
     <BottomSheet title={title} onClose={onClose} footer={clear && <ButtonPair secondary={clear} />}>
       <DayChooser
         minDaysAhead={minDaysAhead}
-        selection={value ? { start: value, end: value } : null}
+        selection={value ? oneDay(value) : null}
         onPressDay={(date) => {
           onChoose(date);
           onClose();
@@ -88,7 +88,10 @@ export const describeDays = (span: Span): string =>
 /** Chooses a first and a last day, which may be the same. */
 export function DateRangeSheet({ title, value, minDaysAhead, onChoose, onClear, onClose }: SheetProps<Span>) {
   const [selection, setSelection] = useState<Selection | null>(value ? { ...value, isOpen: false } : null);
-  const onPressDay = useCallback((date: LocalDate) => setSelection((current) => selectByTap(current, date)), []);
+  const onPressDay = useCallback(
+    (date: LocalDate) => setSelection((current) => selectByTap(current, oneDay(date))),
+    [],
+  );
 
   function confirm() {
     if (selection) onChoose({ start: selection.start, end: selection.end });

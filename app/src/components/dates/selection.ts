@@ -1,15 +1,22 @@
+import { earlier, later } from "@peer-rental/core/calendar";
 import type { Span } from "@peer-rental/core/time";
 
-/** An inclusive run of days or slots. While it is open, the next tap sets its other end. */
+/** A run of days or of times. While it is open, the next tap sets its other end. */
 export interface Selection extends Span {
   isOpen: boolean;
 }
 
-export const selectBetween = (a: string, b: string): Selection =>
-  a <= b ? { start: a, end: b, isOpen: false } : { start: b, end: a, isOpen: false };
+export const oneDay = (date: string): Span => ({ start: date, end: date });
 
-export const selectByTap = (current: Selection | null, tapped: string): Selection =>
-  current?.isOpen ? selectBetween(current.start, tapped) : { start: tapped, end: tapped, isOpen: true };
+/** From one cell to another, in either order. */
+export const selectBetween = (a: Span, b: Span): Selection => ({
+  start: earlier(a.start, b.start),
+  end: later(a.end, b.end),
+  isOpen: false,
+});
+
+export const selectByTap = (current: Selection | null, cell: Span): Selection =>
+  current?.isOpen ? selectBetween(current, cell) : { start: cell.start, end: cell.end, isOpen: true };
 
 export const isWithin = (span: Span | null | undefined, value: string): boolean =>
   span ? span.start <= value && value <= span.end : false;

@@ -4,7 +4,6 @@ import {
   canStartOn,
   isBookable,
   openingSlots,
-  rentalTimes,
   whyNotBookable,
   whyNotExtendable,
 } from "@peer-rental/core/calendar";
@@ -25,7 +24,11 @@ export interface PickingRule {
   check(span: Span): Refusal | null;
 }
 
-const settle = (span: Span, refusal: Refusal | null): Picking => ({ anchor: null, span: refusal ? null : span, refusal });
+const settle = (span: Span, refusal: Refusal | null): Picking => ({
+  anchor: null,
+  span: refusal ? null : span,
+  refusal,
+});
 
 function shortestFrom({ rules }: Availability, start: Span["start"]): Span {
   if (!hasTime(start)) return { start, end: addDays(start, (rules.minDays ?? 1) - 1) };
@@ -54,9 +57,14 @@ export function newRentalRule(availability: Availability): PickingRule {
   };
 }
 
+export interface Extending extends Span {
+  bookingId: string;
+  due: WallTime;
+}
+
 /** The start stays, and one tap gives the new end. */
-export function extensionRule(availability: Availability, { start, end }: Span): PickingRule {
-  const rental = { start, end, due: rentalTimes(availability.rules, { start, end }).due };
+export function extensionRule(availability: Availability, rental: Extending): PickingRule {
+  const { start } = rental;
   const check = (span: Span) => whyNotExtendable(availability, rental, span.end);
   return {
     check,

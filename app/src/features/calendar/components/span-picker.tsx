@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Text } from "react-native-paper";
 
 import { type Availability, lastStartDate, openingSlots } from "@peer-rental/core/calendar";
 import { type LocalDate, type Span, addDays, dateOf, describeSpan, hasTime } from "@peer-rental/core/time";
@@ -14,12 +15,11 @@ import { ChoiceGroup } from "@/components/ui/form/choices";
 import { PillButton } from "@/components/ui/pill-button";
 import { Column, Fill, Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
-import { Text } from "react-native-paper";
 import { TARGET } from "@/lib/theme";
 
 import { useAvailability } from "../api/get-availability";
 import { renterLooks } from "../day-states";
-import { type Picking, extensionRule, newRentalRule } from "../picking";
+import { type Extending, type Picking, extensionRule, newRentalRule } from "../picking";
 import { MonthSkeleton } from "../skeleton/month-skeleton";
 import { RulesSummary } from "./rules-summary";
 
@@ -28,7 +28,7 @@ interface PickerProps {
   /** Gets null while the choice is incomplete or refused. */
   onChange: (span: Span | null) => void;
   /** The rental to lengthen. Its start stays, and the value is the whole new span. */
-  extending?: Span & { lineId?: string };
+  extending?: Extending;
 }
 
 const UNITS = [
@@ -127,7 +127,9 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
           {value ? <Text variant="titleSmall">{describeDays(value)}</Text> : null}
           {anchor || !value ? <Muted>{nextStep({ isHourly, hasDay: Boolean(day), hasStart })}</Muted> : null}
         </Fill>
-        {anchor || value ? <PillButton kind="text" label="Clear" spokenLabel="Clear the dates" onPress={clear} /> : null}
+        {anchor || value ? (
+          <PillButton kind="text" label="Clear" spokenLabel="Clear the dates" onPress={clear} />
+        ) : null}
       </Row>
       {refusal && (
         <Callout
@@ -144,7 +146,7 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
 
 /** The renter's choice of days or hours. Only what the availability rule allows is offered, and the rest says why. */
 export const SpanPicker = ({ listing, ...picker }: PickerProps & { listing: { id: string } }) => (
-  <Loaded query={useAvailability(listing.id)} skeleton={<MonthSkeleton />}>
+  <Loaded query={useAvailability(listing.id, picker.extending?.bookingId)} skeleton={<MonthSkeleton />}>
     {({ availability }) => <Picker {...picker} availability={availability} />}
   </Loaded>
 );

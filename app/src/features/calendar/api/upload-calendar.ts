@@ -1,0 +1,25 @@
+import { useMutation } from "@tanstack/react-query";
+import { getDocumentAsync } from "expo-document-picker";
+
+import { invalid } from "@peer-rental/core/api";
+import { MAX_FEED_BYTES, feedRoutes } from "@peer-rental/core/calendar";
+
+import { useApiMutation } from "@/hooks/use-api-mutation";
+
+import { readPickedFile } from "./read-picked-file";
+
+/** Asks for a file and imports it. Any type can be picked, as phones seldom know an `.ics` file for a calendar. */
+export function useUploadCalendar(id: string) {
+  const upload = useApiMutation(feedRoutes.upload, { quiet: true, timeoutMs: 90_000 });
+  const { mutate, error } = useMutation({
+    async mutationFn() {
+      const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
+      if (!file) return;
+      if ((file.size ?? 0) > MAX_FEED_BYTES) {
+        throw invalid("file", `${file.name} is over ${MAX_FEED_BYTES / 2 ** 20} MB. Export fewer years and try again.`);
+      }
+      await upload.mutateAsync({ params: { id }, body: await readPickedFile(file) });
+    },
+  });
+  return { pick: () => mutate(), error, isUploading: upload.isPending };
+}

@@ -1,0 +1,128 @@
+import { useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { type RentalRules, openingSlots } from "@peer-rental/core/calendar";
+import { type LocalDate, type Span, addDays, wall } from "@peer-rental/core/time";
+
+import { ArrowKeys, arrowCell } from "@/components/dates/arrow-keys";
+import { GRID_TEXT_SCALE } from "@/components/dates/day-cell";
+import { type Point, cellAt } from "@/components/dates/drag";
+import { DragSurface } from "@/components/dates/drag-surface";
+import { nameTime } from "@/components/dates/months";
+import { Stepper } from "@/components/dates/stepper";
+import { Muted } from "@/components/ui/typography";
+import { GAP, TARGET, useColors } from "@/lib/theme";
+
+import { type Entry, describeState, entriesDuring } from "../entries";
+import { layBars } from "../lanes";
+import { EntryBar } from "./entry-bar";
+
+const LANES = 3;
+const TIME_WIDTH = 76;
+
+interface DayViewProps {
+  date: LocalDate;
+  range: Span;
+  rules: RentalRules;
+  entries: Entry[];
+  selection: Span | null;
+  onTurn: (date: LocalDate) => void;
+  onPressSlot: (slot: Span) => void;
+  onDrag: (from: Span, to: Span) => void;
+}
+
+/** One day's opening hours, half an hour to a row. */
+export function DayView({ date, range, rules, entries, selection, onTurn, onPressSlot, onDrag }: DayViewProps) {
+  const colors = useColors();
+  const scrolled = useRef(0);
+  const anchor = useRef<Span>(undefined);
+
+  const times = openingSlots(rules, date);
+  const slots = times.slice(0, -1).map((start, position) => ({ start, end: times[position + 1] ?? start }));
+  const ofDay = entriesDuring(entries, { start: date, end: date });
+  const extents = ofDay
+    .map((entry) => ({
+      entry,
+      first: slots.findIndex(({ end }) => entry.from < end),
+      last: slots.findLastIndex(({ start }) => start < entry.until),
+    }))
+    .filter(({ first }) => first >= 0);
+  const { bars } = layBars(extents, slots.length, LANES);
+  const laneWidth = 100 / (Math.max(0, ...bars.map(({ lane }) => lane)) + 1);
+
+  const slotAt = ({ y }: Point) => slots[cellAt(y + scrolled.current, TARGET, slots.length)];
+  function dragTo(point: Point) {
+    const slot = slotAt(point);
+    if (anchor.current && slot) onDrag(anchor.current, slot);
+  }
+  function startDrag(point: Point) {
+    anchor.current = slotAt(point);
+    dragTo(point);
+  }
+
+  return (
+    <ArrowKeys stride={1} style={styles.fill}>
+      <View style={{ backgroundColor: colors.card }}>
+        <Stepper
+          title={wall(date).format("dddd, MMMM D")}
+          unit="day"
+          isFirst={date <= range.start}
+          isLast={date >= range.end}
+          onStep={(by) => onTurn(addDays(date, by))}
+        />
+      </View>
+      <DragSurface onDragStart={startDrag} onDragMove={dragTo}>
+        <ScrollView
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+        >
+          {slots.map((slot, position) => {
+            const isSelected = selection !== null && selection.start <= slot.start && slot.end <= selection.end;
+            const state = describeState(entriesDuring(ofDay, slot)) + (isSelected ? ", selected" : "");
+            const isOnTheHour = slot.start.endsWith(":00");
+            return (
+              <TouchableRipple
+                key={slot.start}
+                role="button"
+                aria-label={`${nameTime(slot.start)} to ${nameTime(slot.end)}, ${state}`}
+                onPress={() => onPressSlot(slot)}
+                style={[
+                  styles.slot,
+                  { borderTopColor: isOnTheHour ? colors.outlineVariant : colors.card },
+                  isSelected && { backgroundColor: colors.primaryContainer, borderLeftColor: colors.primary },
+                ]}
+                {...arrowCell(position, position === 0)}
+              >
+                <Muted variant={isOnTheHour ? "labelMedium" : "bodySmall"} maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+                  {nameTime(slot.start)}
+                </Muted>
+              </TouchableRipple>
+            );
+          })}
+          <View aria-hidden style={styles.overlay}>
+            {bars.map(({ entry, first, last, lane, isAlone }) => (
+              <EntryBar
+                key={entry.key}
+                entry={entry}
+                style={[
+                  styles.bar,
+                  { top: first * TARGET + 2, height: (last - first + 1) * TARGET - 3 },
+                  isAlone ? styles.wide : { left: `${lane * laneWidth}%`, right: `${100 - (lane + 1) * laneWidth}%` },
+                ]}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </DragSurface>
+    </ArrowKeys>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  slot: { height: TARGET, borderTopWidth: 1, borderLeftWidth: 4, borderLeftColor: "transparent", padding: 4 },
+  overlay: { position: "absolute", top: 0, bottom: 0, left: TIME_WIDTH, right: GAP, pointerEvents: "none" },
+  bar: { alignItems: "flex-start", padding: GAP, paddingHorizontal: GAP },
+  wide: { left: 0, right: 0 },
+});

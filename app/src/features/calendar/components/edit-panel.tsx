@@ -1,0 +1,151 @@
+import { type ReactNode, useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+
+import type { BlockPlan } from "@peer-rental/core/calendar";
+import { type Span, hasTime } from "@peer-rental/core/time";
+
+import { describeDays } from "@/components/dates/date-sheets";
+import type { Selection } from "@/components/dates/selection";
+import { IconAction } from "@/components/ui/icon-action";
+import { PillButton } from "@/components/ui/pill-button";
+import { Column, Fill, Row } from "@/components/ui/stack";
+import { Muted, ProblemText } from "@/components/ui/typography";
+import { GAP, GUTTER, TARGET, useColors } from "@/lib/theme";
+
+import type { CalendarEdits } from "../api/edit-calendar";
+import type { Entry } from "../entries";
+import { BlockSheet } from "./block-sheet";
+import { Legend } from "./entry-bar";
+
+/** Service is a feature above this one, so the screen supplies its form. */
+export type RenderServiceSheet = (props: {
+  listingId: string;
+  span: Span;
+  onSaved: () => void;
+  onClose: () => void;
+}) => ReactNode;
+
+interface EditPanelProps {
+  edits: CalendarEdits;
+  selection: Selection | null;
+  listingIds: string[];
+  /** What the selection holds. */
+  entries: Entry[];
+  /** Says how to select, while nothing is. */
+  hint: string;
+  /** Which listings are selected, where there is a choice. */
+  scope?: string;
+  /** Drops the selection, and gives the way to bring it back. */
+  onClear: () => () => void;
+  onShowEntries: () => void;
+  renderServiceSheet: RenderServiceSheet;
+}
+
+function Status({ edits: { drafts, report, undo }, hint }: Pick<EditPanelProps, "edits" | "hint">) {
+  const isSaving = drafts.length > 0;
+  const editId = report?.editId;
+  return (
+    <Row style={styles.head}>
+      {isSaving && <ActivityIndicator aria-hidden size={16} />}
+      <Fill aria-live="polite">
+        {report?.isRefusal ? (
+          <ProblemText>{report.message}</ProblemText>
+        ) : report && !isSaving ? (
+          <Text variant="titleSmall">{report.message}</Text>
+        ) : (
+          <Muted>{isSaving ? "Saving…" : hint}</Muted>
+        )}
+      </Fill>
+      {editId && !isSaving && <PillButton kind="tonal" icon="undo" label="Undo" onPress={() => void undo(editId)} />}
+    </Row>
+  );
+}
+
+/** Pinned under a calendar: the legend and the last edit, or what can be done with the selection. */
+export function EditPanel(props: EditPanelProps) {
+  const { edits, selection, listingIds, entries, hint, scope, onClear, onShowEntries, renderServiceSheet } = props;
+  const colors = useColors();
+  const [sheet, setSheet] = useState<"block" | "service" | null>(null);
+  const [refused, setRefused] = useState<BlockPlan>();
+  const frame = [styles.panel, { borderTopColor: colors.outlineVariant, backgroundColor: colors.background }];
+
+  if (!selection) {
+    return (
+      <Column style={frame}>
+        <Status edits={edits} hint={hint} />
+        <Legend />
+      </Column>
+    );
+  }
+
+  const span = { start: selection.start, end: selection.end };
+  const [listingId] = listingIds;
+  const closeSheet = () => setSheet(null);
+
+  async function run(edit: Promise<boolean>, plan?: BlockPlan) {
+    closeSheet();
+    const restore = onClear();
+    const tookEffect = await edit;
+    setRefused(tookEffect ? undefined : plan);
+    if (!tookEffect) restore();
+  }
+  const block = (plan: BlockPlan) => void run(edits.block(listingIds, plan), plan);
+
+  const nextTap = selection.isOpen && `Tap the last ${hasTime(span.start) ? "half hour" : "day"} for more`;
+  return (
+    <Column style={frame}>
+      <Row gap={0} style={styles.head}>
+        <Fill gap={0} aria-live="polite">
+          <Text variant="titleSmall">{describeDays(span)}</Text>
+          {nextTap || scope ? <Muted variant="bodySmall">{scope ?? nextTap}</Muted> : null}
+        </Fill>
+        {entries.some(({ kind }) => kind !== "turnaround") && (
+          <IconAction icon="information-outline" label="What is in the selection" onPress={onShowEntries} />
+        )}
+        <IconAction
+          icon="note-edit-outline"
+          label="Block with a note or weekly"
+          disabled={!listingId}
+          onPress={() => setSheet("block")}
+        />
+        <IconAction icon="close" label="Clear the selection" onPress={onClear} />
+      </Row>
+      {edits.report?.isRefusal && <ProblemText>{edits.report.message}</ProblemText>}
+      <Row wrap>
+        <PillButton
+          kind="outlined"
+          label="Service"
+          spokenLabel="Schedule service"
+          disabled={listingIds.length !== 1}
+          onPress={() => setSheet("service")}
+          style={styles.button}
+        />
+        <PillButton
+          kind="outlined"
+          label="Free"
+          disabled={!entries.some(({ kind }) => kind === "owner")}
+          onPress={() => void run(edits.free(listingIds, span))}
+          style={styles.button}
+        />
+        <PillButton
+          label="Block"
+          disabled={!listingId}
+          onPress={() => block({ ...span, note: "", weekly: false })}
+          style={styles.button}
+        />
+      </Row>
+      {sheet === "block" && <BlockSheet span={span} refused={refused} onBlock={block} onClose={closeSheet} />}
+      {sheet === "service" &&
+        listingId &&
+        renderServiceSheet({ listingId, span, onSaved: onClear, onClose: closeSheet })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // One height in both states, so that the first tap doesn't cover the day that is to be tapped next.
+  panel: { minHeight: 2 * TARGET + 3 * GAP + 1, paddingHorizontal: GUTTER, paddingVertical: GAP, borderTopWidth: 1 },
+  head: { minHeight: TARGET },
+  button: { flexGrow: 1, minWidth: "28%" },
+});

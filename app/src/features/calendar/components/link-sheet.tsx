@@ -1,0 +1,45 @@
+import { calendarLinkSchema } from "@peer-rental/core/calendar";
+
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { TextField } from "@/components/ui/form/text-field";
+import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
+import { PillButton } from "@/components/ui/pill-button";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+
+import { useLinkCalendar } from "../api/link-calendar";
+
+export function LinkSheet({ listingId, onClose }: { listingId: string; onClose: () => void }) {
+  const link = useLinkCalendar();
+  const { control, submit } = useSchemaForm(calendarLinkSchema, {
+    defaultValues: { url: "", name: "" },
+    draft: `calendar-link:${listingId}`,
+  });
+  const save = submit((body) => link.mutateAsync({ params: { id: listingId }, body }).then(onClose));
+  const footer = (
+    <>
+      <FormProblem control={control} />
+      <PillButton label={link.isPending ? "Reading it…" : "Link calendar"} busy={link.isPending} onPress={save} />
+    </>
+  );
+  return (
+    <BottomSheet title="Link a calendar" onClose={onClose} footer={footer}>
+      <TextField
+        control={control}
+        name="url"
+        label="Calendar address"
+        placeholder="https:// or webcal://"
+        hint="In the other program's sharing settings, look for its iCal or ICS address."
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="name"
+        label="Name (optional)"
+        hint="Shown on the days that it blocks."
+        onSubmitEditing={save}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,202 @@
+import { useMemo, useRef, useState } from "react";
+
+import type { ListingCalendar as Calendar } from "@peer-rental/core/calendar";
+import { type LocalDate, type Span, dateOf, describeSpan, hasTime } from "@peer-rental/core/time";
+
+import type { MonthScrollerHandle } from "@/components/dates/month-scroller";
+import { type Selection, oneDay, selectBetween, selectByTap } from "@/components/dates/selection";
+import { Loaded } from "@/components/screens/loaded";
+import { HeaderActions, Screen } from "@/components/screens/screen";
+import { NothingHere } from "@/components/screens/states";
+import { ChoiceChip } from "@/components/ui/form/choices";
+import { IconAction } from "@/components/ui/icon-action";
+import { MoreMenu } from "@/components/ui/overlay/more-menu";
+import { PillButton } from "@/components/ui/pill-button";
+import { Row } from "@/components/ui/stack";
+import { Tag } from "@/components/ui/tag";
+import { useGo } from "@/hooks/use-go";
+import { useStableCallback } from "@/hooks/use-stable-callback";
+import { useColors } from "@/lib/theme";
+
+import { useCalendarEdits } from "../api/edit-calendar";
+import { useOwnerCalendar } from "../api/get-owner-calendar";
+import { withDrafts } from "../drafts";
+import { entriesDuring, entriesOf, opensOnTap } from "../entries";
+import { MonthSkeleton } from "../skeleton/month-skeleton";
+import { useSelection } from "../use-selection";
+import { AttentionChips, CONCERNS, type Concern } from "./attention-chips";
+import { CalendarToolbar } from "./calendar-toolbar";
+import { DayView } from "./day-view";
+import { EditPanel, type RenderServiceSheet } from "./edit-panel";
+import { EntrySheet } from "./entry-sheet";
+import { MonthView } from "./month-view";
+
+interface EditorProps {
+  /** The day to open at, if not today. */
+  date?: LocalDate;
+  renderServiceSheet: RenderServiceSheet;
+}
+
+function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar: Calendar }) {
+  const go = useGo();
+  const { onHeader } = useColors();
+  const { listingId: id, title, days, availability } = calendar;
+  const { rules } = availability;
+  const today = dateOf(availability.now);
+  const range = { start: days[0]?.date ?? today, end: days.at(-1)?.date ?? today };
+
+  const edits = useCalendarEdits();
+  const { selection, select, clear } = useSelection<Selection>(edits);
+  const [view, setView] = useState<"Month" | "Day">("Month");
+  const [day, setDay] = useState(date ?? today);
+  const [opened, setOpened] = useState<{ span: Span; isTapped: boolean } | Concern | null>(null);
+  const months = useRef<MonthScrollerHandle>(null);
+
+  const entries = useMemo(() => {
+    const schedule = { blocks: [], requests: [], turnarounds: [], ...calendar, rules };
+    return entriesOf(withDrafts(schedule, edits.drafts, range.end));
+  }, [calendar, rules, edits.drafts, range.end]);
+
+  function press(cell: Span) {
+    if (!selection?.isOpen && entriesDuring(entries, cell).some(opensOnTap)) setOpened({ span: cell, isTapped: true });
+    else select(selectByTap(selection, cell));
+  }
+  const pressDay = useStableCallback((tapped: LocalDate) => press(oneDay(tapped)));
+
+  function show(nextView: typeof view, nextDay: LocalDate) {
+    select(null);
+    setOpened(null);
+    setView(nextView);
+    setDay(nextDay);
+  }
+
+  function goToToday() {
+    if (view === "Day") show("Day", today);
+    else months.current?.scrollTo(today);
+  }
+
+  function sheetContent(target: NonNullable<typeof opened>) {
+    if (typeof target === "string")
+      return { title: CONCERNS[target].title, entries: entries.filter(CONCERNS[target].holds) };
+    const { span, isTapped } = target;
+    const startHere = () => {
+      setOpened(null);
+      select(selectByTap(null, span));
+    };
+    return {
+      title: describeSpan(span),
+      entries: entriesDuring(entries, span),
+      select: isTapped
+        ? { label: `Select this ${hasTime(span.start) ? "time" : "day"}`, onPress: startHere }
+        : undefined,
+    };
+  }
+
+  return (
+    <>
+      <HeaderActions>
+        <IconAction icon="calendar-today" label="Go to today" color={onHeader} onPress={goToToday} />
+        <MoreMenu
+          subject={title}
+          color={onHeader}
+          choices={[
+            {
+              icon: "wrench-outline",
+              label: "Service records",
+              onPress: () => go.navigate("Service", { listingId: id }),
+            },
+            { icon: "view-sequential-outline", label: "All listings", onPress: () => go.navigate("Fleet") },
+            { icon: "eye-outline", label: "See it as a renter", onPress: () => go.navigate("Listing", { id }) },
+          ]}
+        />
+      </HeaderActions>
+      <CalendarToolbar>
+        {!availability.offered && (
+          <Row>
+            <Tag tone="warning" icon="eye-off-outline" label="Off" spokenLabel="This listing can't be booked now" />
+          </Row>
+        )}
+        {availability.hourly && (
+          <Row gap={4} role="radiogroup" aria-label="View">
+            {(["Month", "Day"] as const).map((choice) => (
+              <ChoiceChip
+                key={choice}
+                label={choice}
+                selected={view === choice}
+                onPress={() => show(choice, selection ? dateOf(selection.start) : day)}
+              />
+            ))}
+          </Row>
+        )}
+        <AttentionChips entries={entries} onOpen={setOpened} />
+        <PillButton
+          kind="outlined"
+          icon="tune-variant"
+          label="Rules"
+          onPress={() => go.navigate("CalendarRules", { id })}
+        />
+        <PillButton
+          kind="outlined"
+          icon="link-variant"
+          label="Linked calendars"
+          onPress={() => go.navigate("LinkedCalendars", { id })}
+        />
+      </CalendarToolbar>
+      {view === "Month" ? (
+        <MonthView
+          ref={months}
+          {...{ entries, range, today, selection }}
+          opensAt={day}
+          handoverDays={rules.handoverDays}
+          onPressDay={pressDay}
+          onDrag={(from, to) => select(selectBetween(oneDay(from), oneDay(to)))}
+        />
+      ) : (
+        <DayView
+          {...{ entries, range, rules, selection }}
+          date={day}
+          onTurn={(next) => show("Day", next)}
+          onPressSlot={press}
+          onDrag={(from, to) => select(selectBetween(from, to))}
+        />
+      )}
+      <EditPanel
+        {...{ edits, selection, renderServiceSheet }}
+        listingIds={[id]}
+        entries={selection ? entriesDuring(entries, selection) : []}
+        hint={`Tap the first and last ${view === "Day" ? "half hour" : "day"}, or hold and drag.`}
+        onClear={clear}
+        onShowEntries={() => selection && setOpened({ span: selection, isTapped: false })}
+      />
+      {opened && (
+        <EntrySheet
+          {...sheetContent(opened)}
+          onRemoveRepeats={(blockId) => {
+            clear();
+            setOpened(null);
+            void edits.removeRepeats(blockId);
+          }}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The owner's calendar of one listing. */
+export function ListingCalendar({ listingId, ...editor }: EditorProps & { listingId: string }) {
+  const query = useOwnerCalendar(listingId);
+  return (
+    <Screen title={query.data?.title ?? "Calendar"}>
+      <Loaded query={query} skeleton={<MonthSkeleton />}>
+        {(calendar) =>
+          calendar.blocks ? (
+            <Editor {...editor} calendar={calendar} />
+          ) : (
+            <NothingHere icon="lock-outline" title="Only its owner can edit this calendar" />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { type RentalRules, checkRules, rentalRulesSchema } from "@peer-rental/core/calendar";
+import { countOf } from "@peer-rental/core/text";
+
+import { Loaded } from "@/components/screens/loaded";
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ActionBar } from "@/components/ui/action-bar";
+import { ChoiceGroup } from "@/components/ui/form/choices";
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { NumberField } from "@/components/ui/form/number-fields";
+import { Fill, Row } from "@/components/ui/stack";
+import { Heading, Muted } from "@/components/ui/typography";
+import { useGo } from "@/hooks/use-go";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+import { showToast } from "@/lib/toast";
+
+import { useChangeRules } from "../api/change-rules";
+import { useRules } from "../api/get-rules";
+import { OtherListingsInput } from "./other-listings-input";
+import { ClockField, HandoverDaysField } from "./rule-fields";
+
+const formSchema = rentalRulesSchema.superRefine(checkRules);
+
+const SHARING = [
+  { value: false, label: "All these rules" },
+  { value: true, label: "Only what I changed" },
+];
+
+const changesFrom = (saved: RentalRules, rules: RentalRules): Partial<RentalRules> =>
+  Object.fromEntries(
+    Object.entries(rules).filter(([name, rule]) => String(rule) !== String(saved[name as keyof RentalRules])),
+  );
+
+function Form({ listingId, saved }: { listingId: string; saved: RentalRules }) {
+  const go = useGo();
+  const change = useChangeRules();
+  const [otherIds, setOtherIds] = useState<string[]>([]);
+  const [onlyChanges, setOnlyChanges] = useState(false);
+  const { control, submit, discardDraft } = useSchemaForm(formSchema, {
+    defaultValues: saved,
+    draft: `rules:${listingId}`,
+  });
+
+  const save = submit(async (rules) => {
+    const listingIds = [listingId, ...otherIds];
+    await change.mutateAsync({ body: { ...(onlyChanges ? changesFrom(saved, rules) : rules), listingIds } });
+    showToast(otherIds.length > 0 ? `Rules saved for ${countOf(listingIds.length, "listing")}.` : "Rules saved.");
+    go.goBack();
+  });
+  const cancel = () => void discardDraft().then(() => go.goBack());
+
+  const whole = { control, inputMode: "numeric" } as const;
+  return (
+    <>
+      <ScrollBody>
+        <Heading>Opening hours</Heading>
+        <Row style={styles.pair}>
+          <Fill>
+            <ClockField control={control} name="pickupTime" label="Pickup from" />
+          </Fill>
+          <Fill>
+            <ClockField control={control} name="returnTime" label="Return by" />
+          </Fill>
+        </Row>
+        <HandoverDaysField control={control} />
+
+        <Heading>Length of a rental</Heading>
+        <Row style={styles.pair}>
+          <Fill>
+            <NumberField {...whole} name="minDays" label="Fewest days" placeholder="Any" />
+          </Fill>
+          <Fill>
+            <NumberField {...whole} name="maxDays" label="Most days" />
+          </Fill>
+        </Row>
+        <Muted variant="bodySmall">Leave the fewest days empty to allow rentals by the hour.</Muted>
+
+        <Heading>Time to get ready</Heading>
+        <NumberField
+          {...whole}
+          name="noticeHours"
+          label="Hours of notice"
+          hint="From a request to its pickup. At 0, today can be booked."
+        />
+        <NumberField
+          {...whole}
+          name="turnaroundHours"
+          label="Hours between rentals"
+          hint="For cleaning or charging. At 24, a rental that ends on Friday leaves Saturday clear."
+        />
+        <NumberField {...whole} name="horizonDays" label="Days ahead" hint="How far from today a rental may start." />
+
+        <Heading>Your other listings</Heading>
+        <OtherListingsInput listingId={listingId} value={otherIds} onChange={setOtherIds} />
+        {otherIds.length > 0 && (
+          <ChoiceGroup label="They get" choices={SHARING} value={onlyChanges} onChange={setOnlyChanges} />
+        )}
+        <Muted variant="bodySmall">Bookings that you have approved stay as they are.</Muted>
+      </ScrollBody>
+      <ActionBar
+        secondary={{ label: "Cancel", onPress: cancel }}
+        primary={{ label: "Save rules", busy: change.isPending, onPress: save }}
+      >
+        <FormProblem control={control} />
+      </ActionBar>
+    </>
+  );
+}
+
+export function RulesForm({ listingId }: { listingId: string }) {
+  const query = useRules(listingId);
+  // The form takes its values once, so it must not start from a cached copy that is about to be replaced.
+  const fresh = { ...query, data: query.isFetchedAfterMount ? query.data : undefined };
+  return <Loaded query={fresh}>{(saved) => <Form listingId={listingId} saved={saved} />}</Loaded>;
+}
+
+const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });

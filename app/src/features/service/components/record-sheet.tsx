@@ -1,0 +1,77 @@
+import { Controller } from "react-hook-form";
+
+import { z } from "zod";
+
+import { type ServiceRecord, servicePlanSchema } from "@peer-rental/core/service";
+import { type Span, describeSpan } from "@peer-rental/core/time";
+
+import { DateRangeField } from "@/components/dates/date-fields";
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { TextField } from "@/components/ui/form/text-field";
+import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
+import { PillButton } from "@/components/ui/pill-button";
+import { confirmDeclines } from "@/features/calendar/api/confirm-declines";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+import { showToast } from "@/lib/toast";
+
+import { useChangeRecord } from "../api/change-record";
+import { useScheduleRecord } from "../api/schedule-record";
+import { ItemInput } from "./item-input";
+
+const formSchema = servicePlanSchema.safeExtend({ listingId: z.string().min(1, "Choose an item.") });
+
+interface RecordSheetProps {
+  /** The record to change. Without one, the sheet schedules new service. */
+  record?: ServiceRecord;
+  listingId?: string;
+  span?: Span;
+  onSaved?: () => void;
+  onClose: () => void;
+}
+
+export function RecordSheet({ record, listingId, span, onSaved, onClose }: RecordSheetProps) {
+  const schedule = useScheduleRecord();
+  const change = useChangeRecord();
+  const { control, submit, formState } = useSchemaForm(formSchema, {
+    defaultValues: { listingId: listingId ?? "", title: "", notes: "", start: "", end: "", ...span, ...record },
+    // Named after all that it starts from, so that a draft never brings back another item or other dates.
+    draft: `service:${[record?.id, listingId, (record ?? span)?.start, (record ?? span)?.end].join()}`,
+  });
+  const isDone = record?.status === "done";
+
+  const save = submit(async ({ listingId: id, title, notes, ...dates }) => {
+    const takesDates = dates.start !== record?.start || dates.end !== record.end;
+    if (takesDates && !(await confirmDeclines({ ...dates, listingIds: [id] }))) return;
+    await (record
+      ? change.mutateAsync({ params: { id: record.id }, body: { title, notes, ...(takesDates && dates) } })
+      : schedule.mutateAsync({ params: { id }, body: { title, notes, ...dates } }));
+    showToast(takesDates ? `${describeSpan(dates)} is blocked for service.` : "Saved.");
+    onClose();
+    onSaved?.();
+  });
+
+  const footer = (
+    <>
+      <FormProblem control={control} />
+      <PillButton label={record ? "Save" : "Schedule and block"} busy={formState.isSubmitting} onPress={save} />
+    </>
+  );
+  return (
+    <BottomSheet title={record ? record.listingTitle : "Schedule service"} onClose={onClose} footer={footer}>
+      {!record && !span && (
+        <Controller
+          control={control}
+          name="listingId"
+          render={({ field, fieldState }) => (
+            <ItemInput label="Item" value={field.value} onChange={field.onChange} problem={fieldState.error?.message} />
+          )}
+        />
+      )}
+      <TextField control={control} name="title" label="Work to do" placeholder="Grease the bearings" />
+      {!isDone && (
+        <DateRangeField control={control} label="Dates" hint="Renters can't book these." minDaysAhead={null} />
+      )}
+      <TextField control={control} name="notes" label="Notes (optional)" multiline />
+    </BottomSheet>
+  );
+}
