@@ -5,7 +5,7 @@ import { pointAway } from "@peer-rental/core/places";
 import { createListing } from "../server/test/support/listings.ts";
 import { AUSTIN, serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
-import { fillDates } from "./support/calendar.ts";
+import { dayLabel, fillDates, pickDays } from "./support/calendar.ts";
 
 describe.skipIf(!hasChromium)("Explore", () => {
   const server = serverForSuite();
@@ -45,13 +45,13 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await expectTitles(phone, ["Mitre saw", "Table saw"]);
     await phone.tap("Filters");
     await fillDates(phone, "Dates", "2027-06-04", "2027-06-06");
-    await phone.type("Lowest a day", "30");
-    await phone.type("Highest a day", "20");
+    await phone.type("Lowest daily rate", "30");
+    await phone.type("Highest daily rate", "20");
     await phone.tap("Show results");
     await phone.see("The highest price is below the lowest.");
     await phone.inspect("explore-filters");
-    await phone.type("Lowest a day", "");
-    await phone.type("Highest a day", "$35");
+    await phone.type("Lowest daily rate", "");
+    await phone.type("Highest daily rate", "$35");
     await phone.tap("Show results");
     await expectTitles(phone, ["Table saw"]);
 
@@ -95,10 +95,13 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await phone.see("Per week", "Within 15 mi", "up to $10,000");
     await phone.seeNo("1 Sample Street");
     await phone.inspect("listing");
-    await phone.text("Protection plan").first().scrollIntoViewIfNeeded();
-    await phone.inspect("listing-foot");
+    await phone.see("$141.60");
+    expect(await dayLabel(phone, "2027-06-11")).toContain("unavailable");
+    await pickDays(phone, "2027-06-14", "2027-06-20");
+    await phone.text("$236.00").first().scrollIntoViewIfNeeded();
+    await phone.inspect("listing-price");
     await phone.tap("Add to project");
-    await phone.page.waitForURL(/add\/.*start=2027-06-03&end=2027-06-05/);
+    await phone.page.waitForURL(/add\/.*start=2027-06-14&end=2027-06-20/);
   });
 
   test("a failed search says so and can be tried again", async () => {

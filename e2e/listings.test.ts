@@ -41,6 +41,8 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
     const [listing] = await ownListings(owner);
     expect(listing).toMatchObject({ rateDay: 4000, category: "tools", deliveryOptions: [{ maxMiles: 10, fee: 1500 }] });
     expect(listing.photos).toHaveLength(3);
+    await phone.tap("Block dates");
+    await phone.page.waitForURL(`**/calendar/${listing.id}`);
 
     const { lat: latitude, lng: longitude } = pointAway({ lat: listing.pickupLat, lng: listing.pickupLng }, 10, 90);
     const renter = await openPhone(await server.user(), "/explore", {
@@ -78,6 +80,7 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
     await phone.type("Weekly rate", "");
     await phone.tap("For sale");
     await phone.type("Sale price", "$1,200");
+    await phone.tap("Mark on a map");
     await phone.page.locator(".leaflet-container").click({ position: { x: 60, y: 40 } });
     await phone.inspect("editor-map");
     await phone.tap("Save");

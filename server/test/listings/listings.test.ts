@@ -173,16 +173,20 @@ describe("turning off", () => {
   });
 
   test("until a date, it comes back at that midnight in its own zone, unless turned off for good", async () => {
-    const [back, stays] = [await listed(), await listed()];
+    const [back, stays, moved] = [await listed(), await listed(), await listed()];
     expect(pathsOf(await back.owner.try.patch(back.path, { offUntil: "2027-05-03" }))).toEqual(["offUntil"]);
-    for (const { owner, path } of [back, stays]) await owner.patch(path, { active: false, offUntil: "2027-05-10" });
+    for (const { owner, path } of [back, stays, moved]) await owner.patch(path, { active: false, offUntil: "2027-05-10" });
     await back.owner.patch(back.path, { title: "Edited while off" });
     await stays.owner.patch(stays.path, { active: false });
+    await moved.owner.patch(moved.path, { pickupZip: "80202" });
 
     await server.setClock("2027-05-10T04:59:00Z");
     expect(await back.owner.get(back.path)).toMatchObject({ active: false, offUntil: "2027-05-10" });
     await server.setClock("2027-05-10T05:00:00Z");
     expect(await back.owner.get(back.path)).toMatchObject({ active: true, offUntil: null });
     expect((await stays.owner.get(stays.path)).active).toBe(false);
+    expect((await moved.owner.get(moved.path)).active).toBe(false);
+    await server.skip({ hours: 1 });
+    expect((await moved.owner.get(moved.path)).active).toBe(true);
   });
 });

@@ -7,7 +7,9 @@ import { renderScreen } from "@/testing/render-screen";
 
 import { MapView } from "./map-view";
 
-const setKey = (hasMapsKey: boolean) => jest.replaceProperty(Constants, "expoConfig", { extra: { hasMapsKey } });
+jest.mock("expo-constants", () => ({ __esModule: true, default: {} }));
+
+const setKey = (hasMapsKey: boolean) => (Constants.expoConfig = { extra: { hasMapsKey } });
 const centre = { lat: 30.25, lng: -97.75 };
 
 test("with a key it is Google's map, which reports presses on pins and on itself", () => {

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
 
-import { Map as LeafletMap, type LeafletMouseEvent, latLng, layerGroup } from "leaflet";
+import { Map as LeafletMap, type LeafletMouseEvent, control, latLng, layerGroup } from "leaflet";
 import "leaflet/dist/leaflet.css";
 
 import { IconAction } from "@/components/ui/icon-action";
@@ -23,6 +24,7 @@ const OPTIONS = {
 /** The web's map: county and state outlines that ship with the app, so that it needs no tile service. */
 export default function OutlineMap({ centre, miles, height, pins, circles, onPinPress, onMapPress }: MapViewProps) {
   const colors = useColors();
+  const { fonts } = useTheme();
   const [map, setMap] = useState<LeafletMap>();
   const isInline = height !== undefined;
 
@@ -30,6 +32,7 @@ export default function OutlineMap({ centre, miles, height, pins, circles, onPin
     (element: HTMLDivElement) => {
       // A small map must not catch the wheel while its page scrolls past.
       const created = new LeafletMap(element, { ...OPTIONS, scrollWheelZoom: !isInline }).setView([0, 0], 3);
+      control.scale({ metric: false }).addTo(created);
       const resizes = new ResizeObserver(() => element.offsetWidth > 0 && created.invalidateSize({ animate: false }));
       resizes.observe(element);
       setMap(created);
@@ -83,7 +86,7 @@ export default function OutlineMap({ centre, miles, height, pins, circles, onPin
           inset: 0,
           zIndex: 0,
           background: colors.primaryContainer,
-          fontFamily: "system-ui",
+          fontFamily: fonts.default.fontFamily,
         }}
       />
       <View style={[styles.zoom, { backgroundColor: colors.background, borderColor: colors.outlineVariant }]}>

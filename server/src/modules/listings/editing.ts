@@ -58,8 +58,6 @@ export function editListing(ctx: Context, ownerId: string, id: string, changes: 
 
     await publishPhotos(ctx, ownerId, entry.photos, before.photos);
     const place = await locate(ctx, entry);
-    // A move to another zone moves the moment at which a listing that is off comes back.
-    const wish = place.timeZone === before.timeZone ? changes : { offUntil: before.offUntil, ...changes };
-    return { ...detailsOf(entry), ...place, ...(await switchColumns(ctx, { ...before, ...place }, wish)) };
+    return { ...detailsOf(entry), ...place, ...(await switchColumns(ctx, { ...before, ...place }, changes)) };
   });
 }

@@ -37,10 +37,17 @@ export const setListingSold = (ctx: Context, id: string, sold: boolean) =>
     ...(sold ? OFF : await onIfAllowed(ctx, { ...listing, sold })),
   }));
 
+const scheduleComeBack = (ctx: Context, { id, timeZone }: ListingRow, date: LocalDate): Promise<void> =>
+  schedule(ctx, { job: comeBackJob, subject: id, at: toInstant(`${date}T00:00`, timeZone) });
+
 export const comeBackJob = defineJob("listings.come-back", async (ctx, id) => {
-  await changeListing(ctx, id, (ctx, listing) =>
-    listing.offUntil !== null && listing.offUntil <= todayIn(ctx, listing.timeZone) ? onIfAllowed(ctx, listing) : {},
-  );
+  await changeListing(ctx, id, async (ctx, listing) => {
+    if (listing.offUntil === null) return {};
+    if (listing.offUntil <= todayIn(ctx, listing.timeZone)) return onIfAllowed(ctx, listing);
+    // It has moved to a zone where the day hasn't begun.
+    await scheduleComeBack(ctx, listing, listing.offUntil);
+    return {};
+  });
 });
 
 /** The columns for an owner's wish to turn a listing on, off, or off until a date. */
@@ -57,6 +64,6 @@ export async function switchColumns(
   if (active || !offUntil) return { active: true, offUntil: null };
 
   if (offUntil <= todayIn(ctx, listing.timeZone)) throw invalid("offUntil", "Choose a date after today.");
-  await schedule(ctx, { job: comeBackJob, subject: listing.id, at: toInstant(`${offUntil}T00:00`, listing.timeZone) });
+  await scheduleComeBack(ctx, listing, offUntil);
   return { active: false, offUntil };
 }

@@ -13,8 +13,6 @@ import { Muted } from "@/components/ui/typography";
 
 import { describeMiles, priceLine } from "../labels";
 
-export const COVER_HEIGHT = 170;
-
 interface ListingCardProps {
   listing: ListingSummary;
   onPress: () => void;
@@ -53,4 +51,4 @@ export function ListingCard({ listing, onPress, from, compact }: ListingCardProp
   );
 }
 
-const styles = StyleSheet.create({ cover: { height: COVER_HEIGHT }, title: { fontWeight: "700" } });
+const styles = StyleSheet.create({ cover: { width: "100%", aspectRatio: 2.1 }, title: { fontWeight: "700" } });

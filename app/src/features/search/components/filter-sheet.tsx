@@ -15,7 +15,7 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { NO_REFINEMENTS, RADIUS_CHOICES, type Refinements } from "../filters";
 
-const RADII = RADIUS_CHOICES.map((value) => ({ value, label: `${value} mi` }));
+const RADII = RADIUS_CHOICES.map((value) => ({ value, label: String(value) }));
 
 const refinementsSchema = z
   .object({
@@ -50,13 +50,13 @@ export function FilterSheet({ value, onChange, onClose }: FilterSheetProps) {
   );
   return (
     <BottomSheet title="Filters" onClose={onClose} footer={buttons}>
-      <ChoiceField control={control} name="radius" label="Radius" choices={RADII} />
+      <ChoiceField control={control} name="radius" label="Radius in miles" choices={RADII} />
       <Row style={styles.pair}>
         <Fill>
-          <MoneyField control={control} name="minPrice" label="Lowest a day" placeholder="Any" />
+          <MoneyField control={control} name="minPrice" label="Lowest daily rate" placeholder="Any" />
         </Fill>
         <Fill>
-          <MoneyField control={control} name="maxPrice" label="Highest a day" placeholder="Any" />
+          <MoneyField control={control} name="maxPrice" label="Highest daily rate" placeholder="Any" />
         </Fill>
       </Row>
       <DateRangeField control={control} label="Dates" placeholder="Any dates" clearable />

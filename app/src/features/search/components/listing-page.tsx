@@ -8,6 +8,8 @@ import type { Span } from "@peer-rental/core/time";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
+import { Heading } from "@/components/ui/typography";
+import { AvailabilityMonth } from "@/features/calendar/components/availability-month";
 import { useMe } from "@/features/accounts/api/get-me";
 import { ListingIntro } from "@/features/listings/components/detail/listing-intro";
 import { ListingMenu } from "@/features/listings/components/detail/listing-menu";
@@ -18,6 +20,7 @@ import { useStartConversation } from "@/features/messages/api/start-conversation
 import { useGo } from "@/hooks/use-go";
 
 import { useOrigin } from "../use-origin";
+import { DatesAndPrice } from "./dates-and-price";
 
 interface ListingPageProps {
   listing: Listing;
@@ -33,7 +36,7 @@ export function ListingPage({ listing, wanted, livePosition }: ListingPageProps)
   const isOwn = useMe().id === listing.ownerId;
   const { origin } = useOrigin({ asks: false });
   const conversation = useStartConversation();
-  const [span] = useState(wanted ?? null);
+  const [span, setSpan] = useState(wanted ?? null);
 
   const buy = () => go.navigate("Buy", { id });
   const mainAction = forRent
@@ -46,6 +49,12 @@ export function ListingPage({ listing, wanted, livePosition }: ListingPageProps)
         {!active && <OffNotice listing={listing} isOwn={isOwn} />}
         <ListingIntro listing={listing} />
         <RatesCard listing={listing} onBuy={active && forRent && !isOwn ? buy : undefined} />
+        {active && forRent && (
+          <>
+            <Heading>Availability</Heading>
+            {isOwn ? <AvailabilityMonth listingId={id} /> : <DatesAndPrice listingId={id} span={span} onChange={setSpan} />}
+          </>
+        )}
         <PickupCard listing={listing} from={origin} />
         {livePosition}
         {forRent && (

@@ -12,7 +12,7 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { NothingHere, type NothingHereProps } from "@/components/screens/states";
 import { Callout } from "@/components/ui/callout";
 import { Muted } from "@/components/ui/typography";
-import { COVER_HEIGHT, ListingCard } from "@/features/listings/components/listing-card";
+import { ListingCard } from "@/features/listings/components/listing-card";
 import { useGo } from "@/hooks/use-go";
 import { isUnreachable } from "@/lib/api-client";
 import { GAP } from "@/lib/theme";
@@ -40,6 +40,7 @@ export function Results({ origin, filters, asMap, empty }: ResultsProps) {
     <ListingCard listing={listing} from={origin} onPress={() => open(listing.id)} />
   );
 
+  if (saved && asMap) return <ResultsMap listings={saved} origin={origin} radius={radius} onOpen={open} />;
   if (saved) {
     return (
       <ScrollBody gap={GAP}>
@@ -47,7 +48,7 @@ export function Results({ origin, filters, asMap, empty }: ResultsProps) {
           tone="neutral"
           icon="history"
           message="These are your last results. A new search needs a connection."
-          action={{ kind: "text", label: "Try again", busy: search.isFetching, onPress: () => void search.refetch() }}
+          action={{ kind: "text", label: "Try again", onPress: () => void search.refetch() }}
         />
         {saved.map((listing) => (
           <View key={listing.id}>{card(listing)}</View>
@@ -80,7 +81,7 @@ export function Results({ origin, filters, asMap, empty }: ResultsProps) {
           key={JSON.stringify([origin, filters])}
           query={search}
           renderItem={card}
-          skeleton={<CardSkeletons coverHeight={COVER_HEIGHT} />}
+          skeleton={<CardSkeletons coverHeight={170} />}
           empty={empty}
         />
       )}

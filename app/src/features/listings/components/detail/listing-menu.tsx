@@ -5,28 +5,17 @@ import type { Listing } from "@peer-rental/core/listings";
 import { HeaderActions } from "@/components/screens/screen";
 import { type MenuChoice, MoreMenu } from "@/components/ui/overlay/more-menu";
 import { useMe } from "@/features/accounts/api/get-me";
-import { ReasonSheet } from "@/features/moderation/components/reason-sheet";
 import { useGo } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
 
-import { useModerateListing } from "../../api/moderate-listing";
-
-const STAFF_MOVES = {
-  takeDown: {
-    icon: "eye-off-outline",
-    label: "Take down",
-    message: "It leaves the search and can't be booked. Its owner is told this reason. Approved bookings stand.",
-  },
-  restore: { icon: "restore", label: "Restore", message: "Its owner will be able to turn it on again." },
-};
+import { TakedownSheet, staffMoveFor } from "../takedown-sheet";
 
 /** The header's `…`, for anyone but the owner. */
-export function ListingMenu({ listing: { id, ownerId, title, takedownReason } }: { listing: Listing }) {
+export function ListingMenu({ listing }: { listing: Listing }) {
+  const { id, ownerId, title } = listing;
   const go = useGo();
   const [isAskingReason, setIsAskingReason] = useState(false);
-  const move = takedownReason ? "restore" : "takeDown";
-  const moderate = useModerateListing(move);
-  const { icon, label, message } = STAFF_MOVES[move];
+  const { icon, label } = staffMoveFor(listing);
 
   const choices: MenuChoice[] = [
     {
@@ -43,15 +32,7 @@ export function ListingMenu({ listing: { id, ownerId, title, takedownReason } }:
       <HeaderActions>
         <MoreMenu subject={title} choices={choices} color={useColors().onHeader} />
       </HeaderActions>
-      {isAskingReason && (
-        <ReasonSheet
-          title={`${label} this listing`}
-          message={message}
-          confirmLabel={label}
-          onSend={(reason) => moderate.mutateAsync({ params: { id }, body: { reason } })}
-          onClose={() => setIsAskingReason(false)}
-        />
-      )}
+      {isAskingReason && <TakedownSheet listing={listing} onClose={() => setIsAskingReason(false)} />}
     </>
   );
 }

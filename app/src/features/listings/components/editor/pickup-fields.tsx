@@ -3,14 +3,16 @@ import { useController } from "react-hook-form";
 
 import type { Point } from "@peer-rental/core/places";
 
-import { MapView } from "@/components/map/map-view";
 import { FilledInput, TextField } from "@/components/ui/form/text-field";
 import { PillButton } from "@/components/ui/pill-button";
-import { Heading, Muted } from "@/components/ui/typography";
+import { FactRow } from "@/components/ui/rows";
+import { Row } from "@/components/ui/stack";
+import { Heading } from "@/components/ui/typography";
 import { readDevicePosition } from "@/lib/location";
 
 import { explainNoPosition } from "../../explain-no-position";
 import type { EditorForm } from "./form-values";
+import { PickupMap } from "./pickup-map";
 import type { Pickup } from "./use-pickup-point";
 
 export function PickupFields({ form: { control, setValue }, pickup }: { form: EditorForm; pickup: Pickup }) {
@@ -19,6 +21,7 @@ export function PickupFields({ form: { control, setValue }, pickup }: { form: Ed
     fieldState,
   } = useController({ control, name: "pickupZip" });
   const [isLocating, setIsLocating] = useState(false);
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const { point, isMarked, city } = pickup;
 
   function mark(at: Point | null) {
@@ -27,6 +30,7 @@ export function PickupFields({ form: { control, setValue }, pickup }: { form: Ed
   }
 
   async function markHere() {
+    setIsMapOpen(false);
     setIsLocating(true);
     const position = await readDevicePosition("exact");
     setIsLocating(false);
@@ -42,7 +46,7 @@ export function PickupFields({ form: { control, setValue }, pickup }: { form: Ed
         name="pickupAddress"
         label="Pickup address"
         autoComplete="street-address"
-        hint="A renter sees it only once you approve their booking."
+        hint="Until you approve their booking, a renter sees only a point up to half a mile off."
       />
       <FilledInput
         ref={ref}
@@ -55,31 +59,20 @@ export function PickupFields({ form: { control, setValue }, pickup }: { form: Ed
         onChangeText={(text) => {
           onChange(text || null);
           mark(null);
+          setIsMapOpen(false);
         }}
       />
       {point && (
-        <>
-          <MapView
-            label="Map of the pickup point"
-            height={180}
-            centre={point}
-            miles={3}
-            pins={[{ id: "pickup", lat: point.lat, lng: point.lng, label: "Pickup", look: "selected" }]}
-            onMapPress={mark}
-          />
-          <Muted variant="bodySmall">
-            {isMarked ? "Pinned where you marked it." : "Pinned at the centre of the ZIP code."} Tap the map to move it.
-            Until you approve them, renters see a point up to half a mile off.
-          </Muted>
-        </>
+        <FactRow icon="map-marker-outline">
+          {isMarked ? "Pinned at the spot you marked." : "Pinned at the centre of the ZIP code."}
+        </FactRow>
       )}
-      <PillButton
-        kind="outlined"
-        icon="crosshairs-gps"
-        label="Use my location"
-        busy={isLocating}
-        onPress={() => void markHere()}
-      />
+      {point && isMapOpen && <PickupMap point={point} onMark={mark} />}
+      <Row wrap>
+        <PillButton kind="outlined" label="Use my location" busy={isLocating} onPress={() => void markHere()} />
+        {point && !isMapOpen && <PillButton kind="outlined" label="Mark on a map" onPress={() => setIsMapOpen(true)} />}
+        {isMarked && city ? <PillButton kind="text" label="Remove my mark" onPress={() => mark(null)} /> : null}
+      </Row>
     </>
   );
 }
