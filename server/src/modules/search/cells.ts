@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { EARTH_RADIUS_MILES, type Point, toDegrees, toRadians } from "@peer-rental/core/places";
 
 /** The globe is cut into cells of this many degrees a side, numbered row by row from the South Pole. */
@@ -32,8 +34,16 @@ export function cellsAround(centre: Point, miles: number): number[] {
   return cells;
 }
 
-/** Two such vectors are within an arc when their dot product is at least its cosine, which costs no trigonometry a row. */
 export function unitVector(point: Point) {
   const [lat, lng] = [toRadians(point.lat), toRadians(point.lng)];
   return { x: Math.cos(lat) * Math.cos(lng), y: Math.cos(lat) * Math.sin(lng), z: Math.sin(lat) };
 }
+
+/** The cosine of the arc from `centre` to a search entry, which grows as they near. It costs no trigonometry a row. */
+export function nearnessTo(centre: Point) {
+  const { x, y, z } = unitVector(centre);
+  return sql<number>`x * ${x} + y * ${y} + z * ${z}`;
+}
+
+export const isWithin = (centre: Point, miles: number) =>
+  sql<boolean>`${nearnessTo(centre)} >= ${Math.cos(miles / EARTH_RADIUS_MILES)}`;

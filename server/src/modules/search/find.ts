@@ -2,14 +2,13 @@ import { type RawBuilder, sql } from "kysely";
 
 import type { Page } from "@peer-rental/core/api";
 import type { ListingSummary } from "@peer-rental/core/listings";
-import { EARTH_RADIUS_MILES } from "@peer-rental/core/places";
 import type { SearchQuery } from "@peer-rental/core/search";
 
 import { toPage } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { bookableDuring } from "../calendar/index.ts";
-import { cellsAround, unitVector } from "./cells.ts";
+import { cellsAround, isWithin } from "./cells.ts";
 import { stemsInCell, stemsOf } from "./words.ts";
 
 /** The conditions on a row named `entry`, other than its place and its words. */
@@ -31,7 +30,6 @@ export function filtersOf(ctx: Context, query: SearchQuery): RawBuilder<unknown>
 
 /** Takes a page's worth from each cell, in the index's own order, and merges them. No cell is read to its end. */
 function cheapestByCell(ctx: Context, query: SearchQuery, stems: string[]): RawBuilder<unknown> {
-  const { x, y, z } = unitVector(query);
   const cells = cellsAround(query, query.radius);
   const [keys, match] =
     stems.length === 0
@@ -40,8 +38,7 @@ function cheapestByCell(ctx: Context, query: SearchQuery, stems: string[]): RawB
   return sql`
     select hit.* from unnest(${keys}) probe, lateral (
       select entry.listing_id, entry.price from search_entries entry
-      where ${match} and x * ${x} + y * ${y} + z * ${z} >= ${Math.cos(query.radius / EARTH_RADIUS_MILES)}
-        and ${filtersOf(ctx, query)}
+      where ${match} and ${isWithin(query, query.radius)} and ${filtersOf(ctx, query)}
       order by entry.price, entry.listing_id limit ${query.limit + 1}
     ) hit
     order by price, listing_id limit ${query.limit + 1}`;

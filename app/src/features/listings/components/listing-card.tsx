@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
-import type { ListingSummary } from "@peer-rental/core/listings";
+import { type ListingSummary, priceLine } from "@peer-rental/core/listings";
 import { type Point, milesBetween } from "@peer-rental/core/places";
 
 import { Photo } from "@/components/ui/photo";
@@ -11,7 +11,7 @@ import { StarsTag, Tag } from "@/components/ui/tag";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 
-import { describeMiles, priceLine } from "../labels";
+import { describeMiles } from "../labels";
 
 interface ListingCardProps {
   listing: ListingSummary;

@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 
 import { ApiError } from "@peer-rental/core/api";
-import type { Listing } from "@peer-rental/core/listings";
+import { type Listing, priceLine } from "@peer-rental/core/listings";
 import { formatCents } from "@peer-rental/core/money";
 import { priceBooking } from "@peer-rental/core/pricing";
 import type { CartItem, ItemChoice, ListingPrice } from "@peer-rental/core/projects";
@@ -16,7 +16,6 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted, ProblemText } from "@/components/ui/typography";
 import { useMe } from "@/features/accounts/api/get-me";
 import { SpanPicker } from "@/features/calendar/components/span-picker";
-import { priceLine } from "@/features/listings/labels";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { messageOf } from "@/lib/api-client";
 

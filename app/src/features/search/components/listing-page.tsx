@@ -9,8 +9,8 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { Heading } from "@/components/ui/typography";
-import { AvailabilityMonth } from "@/features/calendar/components/availability-month";
 import { useMe } from "@/features/accounts/api/get-me";
+import { AvailabilityMonth } from "@/features/calendar/components/availability-month";
 import { ListingIntro } from "@/features/listings/components/detail/listing-intro";
 import { ListingMenu } from "@/features/listings/components/detail/listing-menu";
 import { OffNotice } from "@/features/listings/components/detail/off-notice";
@@ -27,10 +27,10 @@ interface ListingPageProps {
   /** The dates that the renter searched for. */
   wanted?: Span;
   /** Where the item is now, if its owner shares that. */
-  livePosition?: ReactNode;
+  tracking?: ReactNode;
 }
 
-export function ListingPage({ listing, wanted, livePosition }: ListingPageProps) {
+export function ListingPage({ listing, wanted, tracking }: ListingPageProps) {
   const { id, active, forRent } = listing;
   const go = useGo();
   const isOwn = useMe().id === listing.ownerId;
@@ -52,11 +52,15 @@ export function ListingPage({ listing, wanted, livePosition }: ListingPageProps)
         {active && forRent && (
           <>
             <Heading>Availability</Heading>
-            {isOwn ? <AvailabilityMonth listingId={id} /> : <DatesAndPrice listingId={id} span={span} onChange={setSpan} />}
+            {isOwn ? (
+              <AvailabilityMonth listingId={id} />
+            ) : (
+              <DatesAndPrice listingId={id} span={span} onChange={setSpan} />
+            )}
           </>
         )}
         <PickupCard listing={listing} from={origin} />
-        {livePosition}
+        {tracking}
         {forRent && (
           <Callout
             icon="shield-check-outline"

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
-import { CATEGORY_LABELS, CONDITION_LABELS, type Listing } from "@peer-rental/core/listings";
+import { CATEGORY_LABELS, CONDITION_LABELS, type Listing, leadPrice } from "@peer-rental/core/listings";
 import { countOf } from "@peer-rental/core/text";
 
 import { PillButton } from "@/components/ui/pill-button";
@@ -12,8 +12,6 @@ import { Muted } from "@/components/ui/typography";
 import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { useGo } from "@/hooks/use-go";
 import { COLUMN_WIDTH, GUTTER, TARGET } from "@/lib/theme";
-
-import { leadPrice } from "../../labels";
 
 /** What the item is, and whose. */
 export function ListingIntro({ listing }: { listing: Listing }) {

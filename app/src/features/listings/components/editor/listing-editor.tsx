@@ -6,25 +6,27 @@ import { useListing } from "../../api/get-listing";
 import { useOwnListings } from "../../api/get-own-listings";
 import { blankValues, valuesOf } from "./form-values";
 import { ListingForm } from "./listing-form";
-import type { PricingHelp } from "./price-fields";
+import type { RenderPriceAdvice } from "./price-fields";
 
 interface ListingEditorProps {
   id?: string;
   copyOf?: string;
   /** Drawn under the daily rate. */
-  pricingHelp?: PricingHelp;
+  renderPriceAdvice?: RenderPriceAdvice;
 }
 
-function FromBlank({ pricingHelp }: ListingEditorProps) {
+function FromBlank({ renderPriceAdvice }: ListingEditorProps) {
   const { zip } = useMe();
   return (
     <Loaded query={useOwnListings()}>
-      {([last]) => <ListingForm draft="listing:new" start={blankValues(zip, last)} pricingHelp={pricingHelp} />}
+      {([last]) => (
+        <ListingForm draft="listing:new" start={blankValues(zip, last)} renderPriceAdvice={renderPriceAdvice} />
+      )}
     </Loaded>
   );
 }
 
-function FromListing({ sourceId, id, pricingHelp }: ListingEditorProps & { sourceId: string }) {
+function FromListing({ sourceId, id, renderPriceAdvice }: ListingEditorProps & { sourceId: string }) {
   const me = useMe();
   return (
     <Loaded query={useListing(sourceId)}>
@@ -35,7 +37,7 @@ function FromListing({ sourceId, id, pricingHelp }: ListingEditorProps & { sourc
             draft={`listing:${id ? "edit" : "copy"}:${sourceId}`}
             // A tracker is on one item, so a copy starts without it.
             start={valuesOf(id ? source : { ...source, trackerId: null })}
-            pricingHelp={pricingHelp}
+            renderPriceAdvice={renderPriceAdvice}
           />
         ) : (
           <NothingHere icon="lock-outline" title="Only its owner can edit this listing" />

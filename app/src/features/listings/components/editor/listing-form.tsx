@@ -25,7 +25,7 @@ import { CATEGORY_CHOICES } from "../../labels";
 import { DeliveryFields } from "./delivery-fields";
 import { type FormValues, type StartingValues, withoutHiddenPrices } from "./form-values";
 import { PickupFields } from "./pickup-fields";
-import { PriceFields, type PricingHelp } from "./price-fields";
+import { PriceFields, type RenderPriceAdvice } from "./price-fields";
 import { usePickupPoint } from "./use-pickup-point";
 
 const CONDITION_CHOICES = conditionSchema.options.map((value) => ({ value, label: CONDITION_LABELS[value] }));
@@ -35,10 +35,10 @@ interface ListingFormProps {
   id?: string;
   start: StartingValues;
   draft: string;
-  pricingHelp?: PricingHelp;
+  renderPriceAdvice?: RenderPriceAdvice;
 }
 
-export function ListingForm({ id, start, draft, pricingHelp }: ListingFormProps) {
+export function ListingForm({ id, start, draft, renderPriceAdvice }: ListingFormProps) {
   const go = useGo();
   const create = useCreateListing();
   const edit = useEditListing({ quiet: true });
@@ -80,7 +80,7 @@ export function ListingForm({ id, start, draft, pricingHelp }: ListingFormProps)
           placeholder="Optional: what's included, and what a renter should bring"
           multiline
         />
-        <PriceFields form={form} point={pickup.point} pricingHelp={pricingHelp} />
+        <PriceFields form={form} point={pickup.point} renderPriceAdvice={renderPriceAdvice} />
         <PickupFields form={form} pickup={pickup} />
         <DeliveryFields control={control} />
         <Heading>Tracking</Heading>

@@ -9,32 +9,34 @@ import { MoneyField } from "@/components/ui/form/number-fields";
 import { ToggleField } from "@/components/ui/form/toggle";
 import { Fill, Row } from "@/components/ui/stack";
 import { Heading } from "@/components/ui/typography";
+import { useMe } from "@/features/accounts/api/get-me";
 
 import type { EditorForm } from "./form-values";
 
-/** What is known so far of the item being priced. The category is missing until the owner has chosen one. */
-export interface PricingSubject extends Partial<Point> {
-  category?: Category;
-  title: string;
-}
-export type PricingHelp = (subject: PricingSubject, apply: (rates: Partial<Rates>) => void) => ReactNode;
+/** The item is undefined until the owner has chosen its category. */
+export type RenderPriceAdvice = (
+  item: (Point & { category: Category; title: string }) | undefined,
+  apply: (rates: Rates) => void,
+) => ReactNode;
 
 interface PriceFieldsProps {
   form: EditorForm;
   point?: Point;
-  pricingHelp?: PricingHelp;
+  renderPriceAdvice?: RenderPriceAdvice;
 }
 
 const RATES = ["rateHour", "rateDay", "rateWeek"] as const;
 
-export function PriceFields({ form: { control, setValue, formState }, point, pricingHelp }: PriceFieldsProps) {
+export function PriceFields({ form: { control, setValue, formState }, point, renderPriceAdvice }: PriceFieldsProps) {
   const [forRent, forSale, category, title] = useWatch({ control, name: ["forRent", "forSale", "category", "title"] });
   const { errors } = formState;
 
-  function apply(rates: Partial<Rates>) {
-    for (const name of RATES) {
-      if (rates[name] !== undefined) setValue(name, rates[name], { shouldDirty: true, shouldValidate: true });
-    }
+  const home = useMe();
+  const { lat, lng } = point ?? home;
+  const item = category && lat !== null && lng !== null ? { category, title, lat, lng } : undefined;
+
+  function apply(rates: Rates) {
+    for (const name of RATES) setValue(name, rates[name], { shouldDirty: true, shouldValidate: true });
   }
 
   // A field with a problem stays in sight, so that it can be mended.
@@ -46,7 +48,7 @@ export function PriceFields({ form: { control, setValue, formState }, point, pri
       {showsRates ? (
         <>
           <MoneyField control={control} name="rateDay" label="Daily rate" />
-          {pricingHelp?.({ category, title, lat: point?.lat, lng: point?.lng }, apply)}
+          {renderPriceAdvice?.(item, apply)}
           <Row style={styles.pair}>
             <Fill>
               <MoneyField control={control} name="rateHour" label="Hourly rate" placeholder="Optional" />

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
-import { CATEGORY_LABELS, type Listing, type ListingChanges } from "@peer-rental/core/listings";
+import { CATEGORY_LABELS, type Listing, type ListingChanges, priceLine } from "@peer-rental/core/listings";
 
 import { DateSheet } from "@/components/dates/date-sheets";
 import { ToggleRow } from "@/components/ui/form/toggle";
@@ -17,7 +17,7 @@ import { useGo } from "@/hooks/use-go";
 import { GAP } from "@/lib/theme";
 
 import { useEditListing } from "../../api/edit-listing";
-import { describeOff, priceLine } from "../../labels";
+import { describeOff } from "../../labels";
 
 export function OwnListingCard({ listing }: { listing: Listing }) {
   const { id, title, photos, active, offUntil } = listing;

@@ -1,0 +1,19 @@
+import { type Cents, formatPrice } from "../money/index.ts";
+import type { Rates } from "./listing.ts";
+
+type Offer = Rates & { forRent: boolean; forSale?: boolean; salePrice?: Cents | null };
+
+/** `$40/day`, or the sale price of an item that is only for sale. */
+export const leadPrice = ({ forRent, rateDay, salePrice }: Offer): string =>
+  forRent ? `${formatPrice(rateDay)}/day` : `${formatPrice(salePrice ?? 0)} to buy`;
+
+/** `$40/day · $200/week · $900 to buy`. */
+export function priceLine(offer: Offer): string {
+  const { forRent, forSale, rateHour, rateWeek, salePrice } = offer;
+  const others = [
+    rateHour && `${formatPrice(rateHour)}/hour`,
+    rateWeek && `${formatPrice(rateWeek)}/week`,
+    forSale && salePrice && `${formatPrice(salePrice)} to buy`,
+  ];
+  return [leadPrice(offer), ...(forRent ? others : [])].filter(Boolean).join(" · ");
+}
