@@ -40,17 +40,16 @@ describe.skipIf(!hasChromium)("messages", () => {
     const { owner, renter, path } = await chat();
     const [renters, owners] = [await open(renter, path), await open(owner, "/messages")];
     await owners.see("No messages yet");
-    await owners.shot("messages-empty");
+    await owners.inspect("messages-empty");
     await renters.see("Say hello");
-    await renters.shot("messages-new");
+    await renters.inspect("messages-new");
 
     await send(renters, "Is the trailer free on Saturday? I need to take an old fence to the dump.");
     await pickPhotos(renters, "Add photos");
     await send(renters, "This is the load.");
     await owners.control("Messages, 2 new").waitFor();
     await owners.see("This is the load.");
-    await owners.shot("messages-list");
-    expect(await owners.accessFaults()).toEqual([]);
+    await owners.inspect("messages-list");
 
     await owners.tap(/Sample renter/);
     await owners.control("Messages").waitFor();
@@ -68,8 +67,7 @@ describe.skipIf(!hasChromium)("messages", () => {
       .toBeGreaterThan(0);
     await send(owners, "Yes, that will fit.");
     await renters.see("Yes, that will fit.");
-    await renters.shot("messages-conversation");
-    expect(await renters.accessFaults()).toEqual([]);
+    await renters.inspect("messages-conversation");
   });
 
   test("acceptance 10: messages written offline queue, and are delivered in order after reconnecting", async () => {
@@ -85,7 +83,7 @@ describe.skipIf(!hasChromium)("messages", () => {
     await send(renters, "Second in the tunnel");
     await say(owner, "Missed while away");
     expect(await renters.text(WAITING).count()).toBe(2);
-    await renters.shot("messages-offline");
+    await renters.inspect("messages-offline");
     expect(await stored()).toEqual(["Before the tunnel", "Missed while away"]);
 
     cable.mend();
@@ -130,14 +128,14 @@ describe.skipIf(!hasChromium)("messages", () => {
     await phone.page.routeWebSocket("**/socket", (socket) => (isDown ? socket.close() : socket.connectToServer()));
     await phone.goTo(path);
     await phone.see(OFFLINE, "This didn't load");
-    await phone.shot("messages-failed");
+    await phone.inspect("messages-failed");
     await send(phone, "Kept on the phone");
 
     await phone.goTo("/messages");
     await phone.see(OFFLINE, WAITING);
     await phone.tap(/Sample owner/);
     await phone.see("Kept on the phone");
-    await phone.shot("messages-restarted");
+    await phone.inspect("messages-restarted");
 
     isDown = false;
     await phone.see(/· Sent/);
@@ -153,7 +151,7 @@ describe.skipIf(!hasChromium)("messages", () => {
     await phone.see("Message 50");
     expect((await phone.text(/^Message 50$/).boundingBox()).y).toBeLessThan(568);
     expect(await phone.field("Message").inputValue()).toBe("Yes & welcome");
-    await phone.shot("messages-narrow");
+    await phone.inspect("messages-narrow");
 
     await phone.page.mouse.move(160, 300);
     await expect
@@ -169,7 +167,7 @@ describe.skipIf(!hasChromium)("messages", () => {
     const { owner, path } = await chat();
     const phone = await open(owner, "/messages/inbox");
     await phone.see("Nothing needs you");
-    await phone.shot("inbox-empty");
+    await phone.inspect("inbox-empty");
     await phone.tap("Back");
 
     const notice = { userId: owner.id, tab: "Projects", body: "Answer by tomorrow, 10:00 AM.", link: path } as const;
@@ -183,8 +181,7 @@ describe.skipIf(!hasChromium)("messages", () => {
     await phone.tap("Projects");
     await phone.see("Payout sent");
     await expect.poll(() => phone.text(/^New$/).count(), SOON).toBe(1);
-    await phone.shot("inbox");
-    expect(await phone.accessFaults()).toEqual([]);
+    await phone.inspect("inbox");
     await phone.tap("Mark all as read");
     await phone.seeNo(/^New$/);
   });

@@ -15,11 +15,6 @@ describe.skipIf(!hasChromium)("quotes", () => {
     return { owner, renter, trailer: await createListing(owner) };
   }
 
-  async function look(phone, name) {
-    await phone.shot(`quotes-${name}`);
-    expect(await phone.accessFaults()).toEqual([]);
-  }
-
   test("a renter asks, the owner prices two items, and accepting fills the cart", async () => {
     const { owner, renter, trailer } = await people();
     await createListing(owner, { title: "Mitre saw", rateDay: 2500 });
@@ -27,18 +22,18 @@ describe.skipIf(!hasChromium)("quotes", () => {
     const renters = await open(renter, `/explore/request-quote/${owner.id}`);
     const owners = await open(owner, "/my-listings/quotes");
     await owners.see("No quotes yet");
-    await look(owners, "empty");
+    await owners.inspect("quotes-empty");
 
     await renters.tap("Send request");
     await renters.see("A description is required.");
     await renters.type("Your project", "Building a 12 by 16 foot deck. I need to haul lumber and cut it.");
     await fillDates(renters, "Dates \\(optional\\)", "2027-06-03", "2027-06-05");
-    await look(renters, "request");
+    await renters.inspect("quotes-request");
     await renters.tap("Send request");
     await renters.see("Waiting for the owner");
 
     await owners.see("Needs your answer");
-    await look(owners, "list");
+    await owners.inspect("quotes-list");
     await owners.tap(/Sample renter/);
     await owners.tap("Send quote");
     await owners.see("Add at least one item.");
@@ -53,16 +48,16 @@ describe.skipIf(!hasChromium)("quotes", () => {
     await owners.see("Mitre saw", "Your rates come to $120.");
     await owners.tap("Send quote");
     await owners.see("Check the fields marked in red.");
-    await look(owners, "offer");
+    await owners.inspect("quotes-offer");
     await fillDates(owners, "Dates", "2027-06-04", "2027-06-05");
     expect(await owners.field("Price for these dates").inputValue()).toBe("80");
     await owners.type("Note (optional)", "The trailer is out on the 3rd.");
     await owners.tap("Send quote");
     await owners.see("Waiting for the renter", "$140.00");
-    await look(owners, "sent");
+    await owners.inspect("quotes-sent");
 
     await renters.see("Ready for you", "$165.20");
-    await look(renters, "ready");
+    await renters.inspect("quotes-ready");
     await renters.tap("Accept and fill cart");
     await renters.see("Quote from Sample owner", "Quoted price", "$165.20");
     await owners.see("Accepted");

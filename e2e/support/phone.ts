@@ -4,7 +4,6 @@ import { fileURLToPath } from "node:url";
 import axe from "axe-core";
 import type { Page } from "playwright-core";
 
-
 type Name = string | RegExp;
 const TAPPABLE = ["button", "tab", "link", "radio", "checkbox", "switch"] as const;
 
@@ -43,8 +42,10 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true });
   }
 
+  /** A tab answers to its plain name even while it has a badge. */
   tap(name: Name) {
-    return this.control(name).click();
+    const badged = this.page.getByRole("tab", { name: `${name}, ` });
+    return this.control(name).or(badged).last().click();
   }
 
   type(label: Name, text: string) {

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import { Icon } from "react-native-paper";
+import { StyleSheet, Text, View } from "react-native";
+import { Badge, Icon } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
@@ -36,7 +36,6 @@ export function Tabs() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: 56 + bottom },
-        tabBarBadgeStyle: { backgroundColor: colors.error, color: colors.onError },
       }}
     >
       {TABS.map(({ name, label, icon, activeIcon, round }) => (
@@ -45,9 +44,22 @@ export function Tabs() {
           name={name}
           component={TabStack}
           options={{
-            tabBarLabel: round ? () => null : label,
+            tabBarLabel: ({ color }) => (
+              <>
+                {!round && (
+                  <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.label, { color }]}>
+                    {label}
+                  </Text>
+                )}
+                {/* The navigator's own badge comes before the label, so what is shown would not be what is spoken. */}
+                {counts[name] ? (
+                  <Badge size={18} style={[styles.count, round && styles.countOnRound]}>
+                    {counts[name]}
+                  </Badge>
+                ) : null}
+              </>
+            ),
             tabBarAccessibilityLabel: counts[name] ? `${label}, ${counts[name]} new` : label,
-            tabBarBadge: counts[name] || undefined,
             tabBarIconStyle: round && styles.round,
             tabBarIcon: ({ focused, color }) =>
               round ? (
@@ -65,5 +77,8 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
+  label: { fontSize: 10, fontWeight: "500" },
+  count: { position: "absolute", top: 2, left: "50%", marginLeft: 4 },
+  countOnRound: { marginLeft: 10 },
   round: { width: 44, height: 44, borderRadius: 22, alignItems: "center", justifyContent: "center" },
 });

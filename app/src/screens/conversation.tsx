@@ -9,7 +9,7 @@ import { useColors } from "@/lib/theme";
 
 export default function ConversationScreen({ route, navigation }: ScreenProps<"Conversation">) {
   const { id, draft } = route.params;
-  const conversation = useConversation(id).data;
+  const conversation = useConversation(id);
   const { onHeader } = useColors();
   // Left in the address, the draft would come back on a reload after it was sent.
   const dropDraft = useCallback(() => navigation.setParams({ draft: undefined }), [navigation]);

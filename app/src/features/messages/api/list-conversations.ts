@@ -6,4 +6,4 @@ import { keepOnDevice } from "@/lib/kept-queries";
 // So that a conversation with queued messages can be opened after an offline start.
 keepOnDevice(messageRoutes.list);
 
-export const useConversations = () => useApiPages(messageRoutes.list, {});
+export const useConversations = ({ enabled = true } = {}) => useApiPages(messageRoutes.list, {}, { enabled });
