@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { SavedMethods } from "@/features/payments/components/saved-methods";
 
 export default function PaymentMethodsScreen() {
-  return <Screen title="PaymentMethods">{null}</Screen>;
+  return (
+    <Screen title="Payment methods">
+      <SavedMethods />
+    </Screen>
+  );
 }

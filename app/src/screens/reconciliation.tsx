@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { ReconciliationReport } from "@/features/payments/components/reconciliation-report";
 
 export default function ReconciliationScreen() {
-  return <Screen title="Reconciliation">{null}</Screen>;
+  return (
+    <Screen title="Reconciliation">
+      <ReconciliationReport />
+    </Screen>
+  );
 }

@@ -1,0 +1,6 @@
+import { payoutRoutes } from "@peer-rental/core/payouts";
+
+import { useApiMutation } from "@/hooks/use-api-mutation";
+
+export const useSetPayoutAccount = () =>
+  useApiMutation(payoutRoutes.setAccount, { quiet: true, refreshes: ["accounts"] });

@@ -1,0 +1,46 @@
+import { formatCents } from "@peer-rental/core/money";
+
+import { CardSkeletons } from "@/components/screens/card-skeletons";
+import { Loaded } from "@/components/screens/loaded";
+import { Callout } from "@/components/ui/callout";
+import { FactRow, FigureRow } from "@/components/ui/rows";
+import { TintedCard } from "@/components/ui/tinted-card";
+import { Muted, ProblemText } from "@/components/ui/typography";
+import { MoneyEventLine } from "@/features/payments/components/money-timeline";
+
+import { useUserMoney } from "../api/get-user-money";
+import { PayoutLine } from "./payout-line";
+
+/** For support staff: what a user owes, pays with and is paid. */
+export function AdminUserMoney({ userId }: { userId: string }) {
+  return (
+    <Loaded query={useUserMoney(userId)} skeleton={<CardSkeletons count={1} />}>
+      {({ methods, debts, payments, account, balance, payouts }) => (
+        <>
+          {debts.map(({ id, title, reason, outstanding }) => (
+            <Callout key={id} tone="danger" title={`Owes ${formatCents(outstanding)} for ${title}`} message={reason} />
+          ))}
+          <TintedCard title="Latest payments">
+            {methods.map(({ id, kind, label }) => (
+              <FactRow key={id} icon={kind === "card" ? "credit-card-outline" : "bank-outline"}>
+                {label}
+              </FactRow>
+            ))}
+            {payments.length === 0 && <Muted>No payments yet.</Muted>}
+            {payments.map((event) => (
+              <MoneyEventLine key={event.id} event={event} withTitle />
+            ))}
+          </TintedCard>
+          <TintedCard title="Latest payouts">
+            <FactRow icon="bank-outline">{account.label ?? "No bank details"}</FactRow>
+            {account.failure ? <ProblemText>{account.failure}</ProblemText> : null}
+            <FigureRow label="Waiting to be sent" value={formatCents(balance)} />
+            {payouts.map((payout) => (
+              <PayoutLine key={payout.id} payout={payout} />
+            ))}
+          </TintedCard>
+        </>
+      )}
+    </Loaded>
+  );
+}

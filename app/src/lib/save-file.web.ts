@@ -1,0 +1,10 @@
+import type { TextFile } from "./save-file";
+
+/** A browser reads the file some time after the click. */
+const KEEP_URL_MS = 60_000;
+
+export async function saveFile({ name, mimeType, text }: TextFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEEP_URL_MS);
+}
