@@ -81,7 +81,7 @@ export const calendarRoutes = {
     topic: "calendar",
     summary: "Read a listing's days. Only its owner gets blocks, requests and turnarounds",
     params: idParams,
-    /** `extending` names the caller's own booking, which `availability` then leaves out. */
+    /** `extending` names the caller's own booking, or one line of it, which `availability` then leaves out. */
     query: z.object({ ...rangeFields, extending: idSchema.optional() }),
     response: listingCalendarSchema,
   }),

@@ -17,10 +17,12 @@ export const selectBlocks = (ctx: Context, listingIds: string[], window: { from:
     )
     .where(sql<boolean>`tsrange(starts, reach) && tsrange(${window.from}::timestamp, ${window.until}::timestamp)`);
 
+export const RENTER_NAME = sql<string>`coalesce(nullif(users.display_name, ''), 'A renter')`.as("renterName");
+
 export const selectNamedBlocks = (...args: Parameters<typeof selectBlocks>) =>
   selectBlocks(...args)
     .leftJoin("users", "users.id", "blocks.renterId")
-    .select(sql<string>`coalesce(nullif(users.display_name, ''), 'A renter')`.as("renterName"))
+    .select(RENTER_NAME)
     .orderBy("starts");
 
 export type NamedBlock = BlockRow & { renterName: string };
@@ -56,12 +58,11 @@ export async function saveBlocks(ctx: Context, blocks: BlockRow[]): Promise<void
   `.execute(ctx.db);
 }
 
-export async function deleteBlocks(ctx: Context, column: "id" | "originId", ids: string[]): Promise<BlockRow[]> {
-  if (ids.length === 0) return [];
-  return ctx.db
+export async function deleteBlocks(ctx: Context, column: "id" | "originId", ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await ctx.db
     .deleteFrom("blocks")
     .where(column, "=", sql<string>`any(${ids}::uuid[])`)
-    .returningAll()
     .execute();
 }
 

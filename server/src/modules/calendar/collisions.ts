@@ -1,14 +1,13 @@
 import { invalid } from "@peer-rental/core/api";
 import { type OpenRequest, type SkippedListing, later } from "@peer-rental/core/calendar";
-import { type Span, toInterval } from "@peer-rental/core/time";
+import { toInterval } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import type { ListingRow } from "../listings/index.ts";
-import { byListing, deleteBlocks, newBlock, saveBlocks, selectNamedBlocks } from "./blocks.ts";
+import { byListing, selectNamedBlocks } from "./blocks.ts";
 import { describeBooking } from "./describe.ts";
 import { openRequests, requestsBlocked } from "./hooks.ts";
 import { firstOccurrenceIn, hullOf } from "./occurrences.ts";
-import { announceCalendars } from "./own-listings.ts";
 import type { BlockRow } from "./tables.ts";
 
 export const readOpenRequests = async (ctx: Context, listingIds: string[]): Promise<OpenRequest[]> =>
@@ -50,23 +49,4 @@ export function assertNoneSkipped([first]: SkippedListing[]): void {
 export async function declineRequests(ctx: Context, requests: OpenRequest[]): Promise<void> {
   const bookingIds = [...new Set(requests.map(({ bookingId }) => bookingId))];
   if (bookingIds.length > 0) await requestsBlocked.run(ctx, { bookingIds });
-}
-
-/** Blocks a service record's dates, in place of any that it had. The listing must be locked. */
-export async function blockForService(
-  ctx: Context,
-  listing: ListingRow,
-  { id, title, ...span }: Span & { id: string; title: string },
-): Promise<void> {
-  const block = newBlock({ id, listingId: listing.id, reason: "service", originId: id, note: title }, toInterval(span));
-  const { skipped, declined } = await findCollisions(ctx, [listing], [block]);
-  assertNoneSkipped(skipped);
-  await declineRequests(ctx, declined);
-  await saveBlocks(ctx, [block]);
-  announceCalendars(ctx, [listing]);
-}
-
-export async function freeFromService(ctx: Context, listing: ListingRow, serviceId: string): Promise<void> {
-  await deleteBlocks(ctx, "id", [serviceId]);
-  announceCalendars(ctx, [listing]);
 }

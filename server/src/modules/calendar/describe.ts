@@ -4,7 +4,8 @@ import { type Span, describeSpan } from "@peer-rental/core/time";
 import type { NamedBlock } from "./blocks.ts";
 import type { BlockRow } from "./tables.ts";
 
-export const spanOf = ({ starts, ends }: BlockRow): Span => toSpan({ from: starts, until: ends });
+export const spanOf = ({ starts, ends }: Pick<BlockRow, "starts" | "ends">): Span =>
+  toSpan({ from: starts, until: ends });
 
 /** `Sam's booking (Jun 3–5)`. */
 export const describeBooking = (block: NamedBlock): string =>

@@ -18,6 +18,9 @@ export async function lockOwnListings(ctx: Context, ownerId: string, ids: string
   return lockListings(ctx, ids);
 }
 
+export const lockOwnListing = async (ctx: Context, ownerId: string, id: string): Promise<ListingRow> =>
+  (await lockOwnListings(ctx, ownerId, [id]))[0] as ListingRow;
+
 export const nowAt = (ctx: Context, listing: Pick<ListingRow, "timeZone">): WallTime =>
   wallTimeAt(ctx.clock.now(), listing.timeZone);
 

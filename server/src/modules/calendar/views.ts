@@ -104,7 +104,8 @@ export async function readCalendar(
     days: dayStates(toAvailability(shown), from, to),
     availability: toAvailability(
       ahead,
-      ({ originId, renterId }) => !(originId === extending && (isOwner || renterId === viewerId)),
+      ({ id, originId, renterId }) =>
+        !((id === extending || originId === extending) && (isOwner || renterId === viewerId)),
     ),
     ...(isOwner && ownersView(shown, await readOpenRequests(ctx, [listingId]))),
   };

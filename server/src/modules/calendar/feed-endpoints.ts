@@ -1,0 +1,34 @@
+import { feedRoutes } from "@peer-rental/core/calendar";
+
+import { endpoint } from "../../http/endpoint.ts";
+import { publicOrigin } from "../../http/public-url.ts";
+import { dropAddress, readAddresses, writeFeed } from "./feeds-out.ts";
+import { confirmEmpty, linkCalendar, listSources, refreshSource, removeSource, uploadCalendar } from "./sources.ts";
+
+export const feedEndpoints = [
+  endpoint(feedRoutes.sources, async (ctx, { user, params }) => ({
+    items: await listSources(ctx, user.id, params.id),
+    nextCursor: null,
+  })),
+  endpoint(feedRoutes.upload, (ctx, { user, params, body }) => uploadCalendar(ctx, user.id, params.id, body)),
+  endpoint(feedRoutes.link, (ctx, { user, params, body }) => linkCalendar(ctx, user.id, params.id, body)),
+  endpoint(feedRoutes.refresh, (ctx, { user, params }) => refreshSource(ctx, user.id, params.id)),
+  endpoint(feedRoutes.confirmEmpty, (ctx, { user, params }) => confirmEmpty(ctx, user.id, params.id)),
+  endpoint(feedRoutes.unlink, async (ctx, { user, params }) => {
+    await removeSource(ctx, user.id, params.id);
+    return {};
+  }),
+
+  endpoint(feedRoutes.addresses, (ctx, { user, params, request }) =>
+    readAddresses(ctx, user.id, params.id, publicOrigin(ctx, request)),
+  ),
+  endpoint(feedRoutes.replaceAddress, async (ctx, { user, params, body, request }) => {
+    await dropAddress(ctx, user.id, params.id, body.scope);
+    return readAddresses(ctx, user.id, params.id, publicOrigin(ctx, request));
+  }),
+  endpoint(feedRoutes.feed, async (ctx, { params, reply }) => {
+    const feed = await writeFeed(ctx, params.secret);
+    void reply.type("text/calendar; charset=utf-8").header("cache-control", "private, no-cache");
+    return feed;
+  }),
+];

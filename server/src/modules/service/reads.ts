@@ -1,0 +1,54 @@
+import { sql } from "kysely";
+
+import { type Page, type PageQuery, notFound } from "@peer-rental/core/api";
+import type { ServiceRecord } from "@peer-rental/core/service";
+import { toInterval } from "@peer-rental/core/time";
+
+import { mapPage, toPage } from "../../db/paging.ts";
+import type { Context } from "../../kernel/context.ts";
+import { nowAt } from "../calendar/index.ts";
+import type { ServiceRow } from "./tables.ts";
+
+const selectRecords = (ctx: Context, ownerId: string) =>
+  ctx.db
+    .selectFrom("serviceRecords as record")
+    .innerJoin("listings", "listings.id", "record.listingId")
+    .selectAll("record")
+    .select(["listings.title as listingTitle", "listings.timeZone"])
+    .where("record.ownerId", "=", ownerId);
+
+function toRecord(ctx: Context, row: ServiceRow & { listingTitle: string; timeZone: string }): ServiceRecord {
+  const [now, { from, until }] = [nowAt(ctx, row), toInterval(row)];
+  const status = row.doneAt ? "done" : now < from ? "scheduled" : now < until ? "due" : "overdue";
+  return { ...row, status, doneAt: row.doneAt?.toISOString() ?? null };
+}
+
+export async function readServiceRecord(ctx: Context, ownerId: string, id: string): Promise<ServiceRecord> {
+  const row = await selectRecords(ctx, ownerId)
+    .where("record.id", "=", id)
+    .executeTakeFirstOrThrow(() => notFound("service record"));
+  return toRecord(ctx, row);
+}
+
+export async function listServiceRecords(
+  ctx: Context,
+  ownerId: string,
+  { view, listingId, cursor, limit }: PageQuery & { view: "due" | "history"; listingId?: string },
+): Promise<Page<ServiceRecord>> {
+  const direction = view === "due" ? "asc" : "desc";
+  let query = selectRecords(ctx, ownerId).where("doneAt", view === "due" ? "is" : "is not", null);
+  if (listingId) query = query.where("record.listingId", "=", listingId);
+  if (cursor) {
+    const lastSeen = sql`(select start, id from service_records where id = ${cursor} and owner_id = ${ownerId})`;
+    query = query.where(sql`(record.start, record.id)`, view === "due" ? ">" : "<", lastSeen);
+  }
+  const rows = await query
+    .orderBy("record.start", direction)
+    .orderBy("record.id", direction)
+    .limit(limit + 1)
+    .execute();
+  return mapPage(
+    toPage(rows, limit, ({ id }) => id),
+    (row) => toRecord(ctx, row),
+  );
+}

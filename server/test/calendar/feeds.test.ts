@@ -1,0 +1,272 @@
+import { once } from "node:events";
+import fs from "node:fs";
+import http from "node:http";
+import { gzipSync } from "node:zlib";
+
+import ICAL from "ical.js";
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+
+import { MAX_FEED_BYTES } from "@peer-rental/core/calendar";
+
+import { createFeedFetcher } from "../../src/providers/feeds/index.ts";
+import { busyDates, busyInJune, calendarFile, days, importCalendar, readCalendar, stay } from "../support/calendar.ts";
+import { createListing } from "../support/listings.ts";
+import { START, serverForSuite } from "../support/server.ts";
+
+const SAMPLES = new URL("../../../../shared/calendars/", import.meta.url);
+const hasSamples = fs.existsSync(SAMPLES);
+if (!hasSamples) console.warn("Skipping the files from real calendar programs: there is no ../shared/calendars.");
+
+/** Another service's calendar server, on loopback. Links to feeds.example are sent to it. */
+const remote = { origin: "", requests: 0, answer: null as http.RequestListener };
+const remoteServer = http.createServer((request, response) => {
+  remote.requests++;
+  remote.answer(request, response);
+});
+const serve = (body, status = 200) => (remote.answer = (_request, response) => response.writeHead(status).end(body));
+const ALLOW_LOOPBACK = { allowPrivateIPAddress: true };
+
+const server = serverForSuite({
+  providers: () => ({
+    feeds: {
+      fetch: (url) => createFeedFetcher(ALLOW_LOOPBACK).fetch(url.replace("https://feeds.example", remote.origin)),
+    },
+  }),
+});
+let owner, id;
+
+beforeAll(async () => {
+  await once(remoteServer.listen(0, "127.0.0.1"), "listening");
+  remote.origin = `http://127.0.0.1:${remoteServer.address().port}`;
+});
+afterAll(() => void remoteServer.close().closeAllConnections());
+beforeEach(async () => {
+  remote.requests = 0;
+  owner = await server.user({ owner: true });
+  ({ id } = await createListing(owner, { rateHour: 800 }));
+});
+
+const JUNE_STAY = calendarFile(stay("20270603", "20270606", "SUMMARY:Guest Name", "DESCRIPTION:Phone 555 0100"));
+const sources = async () => (await owner.get(`/listings/${id}/calendar/sources`)).items;
+
+describe("an upload", () => {
+  test("leaves a stay's checkout day free, and stores no guest's name", async () => {
+    const { body } = await importCalendar(owner, id, JUNE_STAY);
+    expect(body).toMatchObject({ kind: "upload", blockCount: 1, lastReadAt: START, warning: null });
+    expect(await busyInJune(owner, id)).toEqual([3, 4, 5]);
+    const stored = await Promise.all(
+      ["blocks", "calendarSources"].map((table) => server.ctx.db.selectFrom(table).selectAll().execute()),
+    );
+    expect(JSON.stringify(stored)).not.toMatch(/Guest|Phone/);
+  });
+
+  test("replaces the last one, so a stay moved by a day is still one block", async () => {
+    await importCalendar(owner, id, JUNE_STAY);
+    await importCalendar(owner, id, calendarFile(stay("20270604", "20270607")));
+    expect((await readCalendar(owner, id)).blocks).toMatchObject([{ ...days("06-04", "06-06"), reason: "imported" }]);
+  });
+
+  test("that is no calendar, too large or endless changes nothing", async () => {
+    await importCalendar(owner, id, JUNE_STAY);
+    const before = await sources();
+    const endless = calendarFile(["DTSTART:20270603T090000Z", "RRULE:FREQ=SECONDLY"]);
+    for (const file of ["date,guest\n2027-06-03,someone", "", Buffer.from([0xff, 0xd8, 0, 0]), endless]) {
+      expect((await importCalendar(owner, id, file)).status).toBe(422);
+    }
+    expect((await importCalendar(owner, id, JUNE_STAY.padEnd(MAX_FEED_BYTES + 1, "\n"))).status).toBe(413);
+    expect((await importCalendar(await server.user(), id, JUNE_STAY)).status).toBe(404);
+    expect([await sources(), await busyInJune(owner, id)]).toEqual([before, [3, 4, 5]]);
+  });
+
+  test("with no events frees nothing until the owner confirms, and nor does Free", async () => {
+    await importCalendar(owner, id, JUNE_STAY);
+    const { body: source } = await importCalendar(owner, id, calendarFile());
+    const { skipped } = await owner.post(`/listings/${id}/blocks/free`, days("06-01", "06-30"));
+    expect(skipped[0].reason).toBe('Dates from "Uploaded file" stay until they leave that calendar.');
+    expect([source.awaitsConfirmation, await busyInJune(owner, id)]).toEqual([true, [3, 4, 5]]);
+
+    await owner.post(`/calendar/sources/${source.id}/confirm-empty`);
+    expect(await busyInJune(owner, id)).toEqual([]);
+  });
+});
+
+describe("a linked calendar", () => {
+  function link() {
+    serve(JUNE_STAY);
+    return owner.post(`/listings/${id}/calendar/sources`, { url: " webcal://feeds.example/cabin.ics " });
+  }
+  const unlinkAll = async () => {
+    for (const source of await sources()) await owner.delete(`/calendar/sources/${source.id}`);
+  };
+
+  test("is read every 15 minutes and on demand, and removing it frees its dates", async () => {
+    const source = await link();
+    expect(source).toMatchObject({ kind: "link", name: "feeds.example", url: "https://feeds.example/cabin.ics" });
+
+    serve(calendarFile(stay("20270610", "20270611")));
+    await server.skip({ minutes: 14 });
+    expect(await busyInJune(owner, id)).toEqual([3, 4, 5]);
+    await server.skip({ minutes: 1 });
+    expect(await busyInJune(owner, id)).toEqual([10]);
+
+    serve(calendarFile(stay("20270620", "20270621")));
+    expect((await (await server.user()).try.post(`/calendar/sources/${source.id}/refresh`)).status).toBe(404);
+    await owner.post(`/calendar/sources/${source.id}/refresh`);
+    expect([await busyInJune(owner, id), remote.requests]).toEqual([[20], 3]);
+
+    await unlinkAll();
+    expect(await busyInJune(owner, id)).toEqual([]);
+  });
+
+  test.each([
+    ["fails", "", 503, /error \(503\)/],
+    ["turns into a sign-in page", "<html>Sign in</html>", 200, /isn't a calendar/],
+    ["comes back empty", calendarFile(), 200, /no events/],
+  ])("that %s frees nothing, and warns the owner once", async (_name, body, status, warning) => {
+    const { lastReadAt } = await link();
+    serve(body, status);
+    await server.skip({ minutes: 15 });
+    await server.skip({ minutes: 15 });
+    expect(await sources()).toMatchObject([{ lastReadAt, warning: expect.stringMatching(warning) }]);
+    expect(await busyInJune(owner, id)).toEqual([3, 4, 5]);
+    expect((await owner.get("/notices")).items).toMatchObject([{ body: expect.stringMatching(warning) }]);
+
+    serve(JUNE_STAY);
+    await server.skip({ minutes: 15 });
+    const [recovered] = await sources();
+    expect(recovered).toMatchObject({ warning: null, awaitsConfirmation: false });
+    expect((await owner.try.post(`/calendar/sources/${recovered.id}/confirm-empty`)).status).toBe(409);
+    await unlinkAll();
+  });
+
+  test("is refused at its field if it is a repeat, unreadable, not https or the listing's own", async () => {
+    await link();
+    serve("Not found", 404);
+    const own = new URL((await owner.get(`/listings/${id}/calendar/addresses`)).listing).pathname;
+    const attempts = {
+      "https://feeds.example/cabin.ics": /already linked/,
+      "https://feeds.example/other.ics": /error \(404\)/,
+      "feeds.example/cabin.ics": /starts with https/,
+      [`${remote.origin}/cabin.ics`]: /starts with https/,
+      [`https://feeds.example${own}`]: /own address/,
+    };
+    for (const [url, message] of Object.entries(attempts)) {
+      const { body } = await owner.try.post(`/listings/${id}/calendar/sources`, { url });
+      expect(body.errors).toEqual([{ path: "url", message: expect.stringMatching(message) }]);
+    }
+    expect(await sources()).toHaveLength(1);
+    await unlinkAll();
+  });
+});
+
+describe("the fetcher", () => {
+  test("doesn't connect to an address that isn't public", async () => {
+    let connections = 0;
+    const count = () => connections++;
+    remoteServer.on("connection", count);
+    for (const url of [remote.origin, remote.origin.replace("http:", "https:")]) {
+      await expect(createFeedFetcher().fetch(url)).rejects.toThrow(/public internet/);
+    }
+    remoteServer.off("connection", count);
+    expect(connections).toBe(0);
+  });
+
+  test("checks the address again after a redirect", async () => {
+    remote.answer = ({ url }, response) =>
+      url === "/moved"
+        ? response.end("here")
+        : response.writeHead(302, { location: "/moved", connection: "close" }).end();
+    expect(await createFeedFetcher(ALLOW_LOOPBACK).fetch(remote.origin)).toBe("here");
+
+    remote.requests = 0;
+    const onlyAtFirst = createFeedFetcher({ ...ALLOW_LOOPBACK, filter: () => remote.requests === 0 });
+    await expect(onlyAtFirst.fetch(remote.origin)).rejects.toThrow(/public internet/);
+    expect(remote.requests).toBe(1);
+  });
+
+  test("gives up on an answer that never ends, or that unpacks past the limit", async () => {
+    remote.answer = (_request, response) => response.write("BEGIN:VCALENDAR");
+    await expect(createFeedFetcher(ALLOW_LOOPBACK, 200).fetch(remote.origin)).rejects.toThrow(/too long/);
+
+    const packed = gzipSync(Buffer.alloc(MAX_FEED_BYTES + 1));
+    remote.answer = (_request, response) => response.writeHead(200, { "content-encoding": "gzip" }).end(packed);
+    await expect(createFeedFetcher(ALLOW_LOOPBACK).fetch(remote.origin)).rejects.toThrow(/larger than 5 MB/);
+  });
+});
+
+describe("our own feed", () => {
+  const addresses = () => owner.get(`/listings/${id}/calendar/addresses`);
+  const fetchFeed = (address) => server.stranger.try.get(address.replace(server.url, ""));
+  const eventsAt = async (address) =>
+    new ICAL.Component(ICAL.parse((await fetchFeed(address)).body))
+      .getAllSubcomponents("vevent")
+      .map((event) => new ICAL.Event(event));
+
+  beforeEach(async () => {
+    await owner.post(`/listings/${id}/blocks`, { ...days("06-03", "06-05"), note: "Gate code 1234" });
+    await owner.post(`/listings/${id}/blocks`, days("06-08T09:00", "06-08T12:00"));
+    await owner.post(`/listings/${id}/blocks`, { ...days("06-13"), weekly: true, repeatUntil: "2027-06-20" });
+    await owner.post(`/listings/${id}/service-records`, { ...days("06-30"), title: "Brakes" });
+  });
+
+  test("parses in an independent library to the same days, without notes or imported blocks", async () => {
+    const ownDays = await busyInJune(owner, id);
+    await importCalendar(owner, id, calendarFile(stay("20270625", "20270626")));
+    const { listing } = await addresses();
+    const events = await eventsAt(listing);
+    expect(events.map(({ startDate, endDate }) => `${startDate} ${endDate}`)).toEqual([
+      "2027-06-03 2027-06-06",
+      "2027-06-08T14:00:00Z 2027-06-08T17:00:00Z",
+      "2027-06-13 2027-06-14",
+      "2027-06-20 2027-06-21",
+      "2027-06-30 2027-07-01",
+    ]);
+
+    const { body, headers } = await fetchFeed(listing);
+    expect(headers.get("content-type")).toBe("text/calendar; charset=utf-8");
+    expect(body).not.toMatch(/Gate|Brakes/);
+    const copy = await createListing(owner);
+    await importCalendar(owner, copy.id, body);
+    expect(await busyInJune(owner, copy.id)).toEqual(ownDays);
+  });
+
+  test("keeps its events' ids through other edits", async () => {
+    const ids = async () => (await eventsAt((await addresses()).listing)).map(({ uid }) => uid);
+    const before = await ids();
+    await owner.post(`/listings/${id}/blocks/free`, days("06-13"));
+    expect(new Set(before).size).toBe(5);
+    expect(await ids()).toEqual(before.toSpliced(2, 1));
+  });
+
+  test("keeps a title as text", async () => {
+    const title = "Saw, 10\\n; END:VEVENT";
+    await owner.patch(`/listings/${id}`, { title });
+    expect((await eventsAt((await addresses()).listing))[0].summary).toBe(`Blocked: ${title}`);
+  });
+
+  test("for the fleet has every listing, and either address can be replaced", async () => {
+    const other = await createListing(owner);
+    await owner.post(`/listings/${other.id}/blocks`, days("07-04"));
+    const old = await addresses();
+    expect([(await eventsAt(old.listing)).length, (await eventsAt(old.fleet)).length]).toEqual([5, 6]);
+
+    const fresh = await owner.post(`/listings/${id}/calendar/addresses/replace`, { scope: "fleet" });
+    expect(fresh.listing).toBe(old.listing);
+    expect([(await fetchFeed(old.fleet)).status, (await fetchFeed(fresh.fleet)).status]).toEqual([404, 200]);
+  });
+});
+
+describe.skipIf(!hasSamples)("files from real programs", () => {
+  const cases = hasSamples ? JSON.parse(fs.readFileSync(new URL("expected.json", SAMPLES), "utf8")).cases : [];
+  afterAll(() => server.setClock(START));
+
+  test.for(cases)("$file gives its days with CRLF, LF and a BOM", async ({ file, from, to, busy }) => {
+    await server.setClock(new Date(Date.parse(from) - 86_400_000));
+    const text = fs.readFileSync(new URL(file, SAMPLES), "utf8").replaceAll("\r\n", "\n");
+    for (const variant of [text, text.replaceAll("\n", "\r\n"), `\uFEFF${text}`]) {
+      const listing = await createListing(owner);
+      expect((await importCalendar(owner, listing.id, variant)).status).toBe(200);
+      expect(await busyDates(owner, listing.id, from, to)).toEqual(busy);
+    }
+  });
+});

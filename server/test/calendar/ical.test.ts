@@ -1,0 +1,177 @@
+import fc from "fast-check";
+import { afterEach, describe, expect, test, vi } from "vitest";
+
+import { toSpan } from "@peer-rental/core/calendar";
+
+import { readBusyTimes } from "../../src/modules/calendar/ical/read.ts";
+import { UnreadableCalendar } from "../../src/modules/calendar/ical/unreadable.ts";
+import { calendarFile, stay } from "../support/calendar.ts";
+
+const CHICAGO = { timeZone: "America/Chicago", today: "2027-05-03", horizonDays: 365 };
+
+async function read(file: string) {
+  const { intervals } = await readBusyTimes(file, CHICAGO);
+  return intervals
+    .map(toSpan)
+    .map(({ start, end }) => (start === end ? start : `${start} ${end}`).replaceAll("2027-", ""));
+}
+
+const zoned = (zone, start, end, ...more) => [
+  "UID:a",
+  `DTSTART;TZID=${zone}:${start}00`,
+  `DTEND;TZID=${zone}:${end}00`,
+  ...more,
+];
+const morning = (...more) => zoned("America/Chicago", "20270603T0900", "20270603T1000", ...more);
+const oneDay = (...more) => stay("20270603", "20270604", ...more);
+
+const CUSTOM_ZONE = [
+  ["BEGIN:VTIMEZONE", "TZID:Customized Time Zone", "BEGIN:STANDARD", "DTSTART:16010101T020000"],
+  ["TZOFFSETFROM:-0700", "TZOFFSETTO:-0800", "RRULE:FREQ=YEARLY;INTERVAL=1;BYDAY=1SU;BYMONTH=11", "END:STANDARD"],
+  ["BEGIN:DAYLIGHT", "DTSTART:16010101T020000", "TZOFFSETFROM:-0800", "TZOFFSETTO:-0700"],
+  ["RRULE:FREQ=YEARLY;INTERVAL=1;BYDAY=2SU;BYMONTH=3", "END:DAYLIGHT", "END:VTIMEZONE"],
+].flat();
+
+afterEach(() => void vi.unstubAllEnvs());
+
+describe.each(["Pacific/Kiritimati", "Pacific/Honolulu", "America/Santiago"])("read by a server in %s", (zone) => {
+  test.each([
+    ["the end date of an all-day event is exclusive", [stay("20271102", "20271105")], ["11-02 11-04"]],
+    ["an all-day event with no end takes its day", [["DTSTART:20270905"]], ["09-05"]],
+    ["an all-day event marked free still blocks", [oneDay("TRANSP:TRANSPARENT")], ["06-03"]],
+    ["a timed event marked free is skipped", [morning("TRANSP:TRANSPARENT")], []],
+    ["a cancelled event is skipped", [oneDay("STATUS:CANCELLED")], []],
+    ["a past event is dropped", [stay("20270401", "20270403")], []],
+    ["a UTC time", [["DTSTART:20270604T020000Z", "DURATION:PT90M"]], ["06-03T21:00 06-03T22:30"]],
+    [
+      "a time with no zone is the listing's",
+      [["DTSTART:20270603T090000", "DTEND:20270603T095930"]],
+      ["06-03T09:00 06-03T10:00"],
+    ],
+    [
+      "a Windows zone name",
+      [zoned("Pacific Standard Time", "20270603T0900", "20270603T1000")],
+      ["06-03T11:00 06-03T12:00"],
+    ],
+    [
+      "a zone that only the file defines",
+      [CUSTOM_ZONE, zoned("Customized Time Zone", "20270603T0900", "20270603T1000")],
+      ["06-03T11:00 06-03T12:00"],
+    ],
+    [
+      "a repeat keeps its hour when the clocks go back",
+      [zoned("America/Chicago", "20271106T0900", "20271106T1000", "RRULE:FREQ=DAILY;COUNT=2")],
+      ["11-06T09:00 11-06T10:00", "11-07T09:00 11-07T10:00"],
+    ],
+    [
+      "an event in the hour that is repeated",
+      [["DTSTART:20271107T064500Z", "DTEND:20271107T071500Z"]],
+      ["11-07T01:45 11-07T02:15"],
+    ],
+    ["February 29", [stay("20280228", "20280301")], ["2028-02-28 2028-02-29"]],
+    [
+      "a repeat with an exception and an extra date",
+      [oneDay("RRULE:FREQ=WEEKLY;UNTIL=20270617", "EXDATE;VALUE=DATE:20270610", "RDATE;VALUE=DATE:20270620,20270622")],
+      ["06-03", "06-17", "06-20", "06-22"],
+    ],
+    [
+      "a repeat ends at an instant",
+      [morning("RRULE:FREQ=DAILY;UNTIL=20270605T135959Z", "EXDATE:20270603T140000Z")],
+      ["06-04T09:00 06-04T10:00"],
+    ],
+    [
+      "a moved occurrence and a cancelled one",
+      [
+        stay("20270612", "20270613", "RECURRENCE-ID;VALUE=DATE:20270610"),
+        oneDay("RRULE:FREQ=WEEKLY;COUNT=3"),
+        stay("20270617", "20270618", "RECURRENCE-ID:20270616T220000Z", "STATUS:CANCELLED"),
+      ],
+      ["06-03", "06-12"],
+    ],
+    [
+      "the last working day of each month",
+      [stay("20270531", "20270601", "RRULE:FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1;COUNT=3")],
+      ["05-31", "06-30", "07-30"],
+    ],
+    ["only an event's latest version counts", [stay("20270610", "20270611", "SEQUENCE:2"), oneDay()], ["06-10"]],
+    ["stays that share an id all count", [oneDay(), stay("20270610", "20270611")], ["06-03", "06-10"]],
+    [
+      "an alarm's length is not the event's",
+      [["DTSTART:20270603", "BEGIN:VALARM", "DURATION:P3D", "END:VALARM"]],
+      ["06-03"],
+    ],
+    ["a description with raw line breaks", [oneDay("DESCRIPTION:Guest", "arrives late", "End: noon")], ["06-03"]],
+    ["a repeat that never comes", [oneDay("RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30")], ["06-03"]],
+  ])("%s", async (_name, events, expected) => {
+    vi.stubEnv("TZ", zone);
+    expect(await read(calendarFile(...events))).toEqual(expected);
+  });
+});
+
+test.each([
+  ["folded lines", (file) => file.replace("VALUE=DATE:2027", "VALUE=DATE:20\r\n 27")],
+  ["lower case", (file) => file.toLowerCase()],
+  ["blank lines and trailing spaces", (file) => file.replaceAll("\r\n", " \r\r\n\r\n")],
+  ["two calendars in one file", (file) => calendarFile() + file],
+])("%s change nothing", async (_name, rewrite) => {
+  expect(await read(rewrite(calendarFile(oneDay())))).toEqual(["06-03"]);
+});
+
+test.each([
+  ["<html>Sign in</html>", /isn't a calendar/],
+  ["", /isn't a calendar/],
+  [calendarFile(oneDay()).slice(0, -20), /cut short/],
+  [calendarFile(oneDay()).replace("END:VEVENT", ""), /damaged/],
+  [calendarFile(["SUMMARY:Soon"]), /no start/],
+  [calendarFile(stay("20270230", "20270303")), /date that we can't read: "2027-02-30"/],
+  [calendarFile(stay("20270605", "20270603")), /ends before it starts/],
+  [calendarFile(zoned("Moon/Base", "20270603T0900", "20270603T1000")), /time zone .* "Moon\/Base"/],
+  [calendarFile(morning("RRULE:FREQ=DAILY;INTERVAL=999999999")), /repeat that we can't follow/],
+  [calendarFile(morning("RRULE:FREQ=SECONDLY")), /At most 20,000/],
+  [calendarFile(morning("RRULE:FREQ=MINUTELY")), /At most 20,000/],
+  [calendarFile(morning("RRULE:FREQ=SECONDLY;COUNT=5;BYMONTH=2;BYMONTHDAY=30")), /At most 20,000/],
+  [
+    calendarFile(["DTSTART:20000101T000000Z", "DURATION:PT1S", "RRULE:FREQ=SECONDLY;COUNT=999999999"]),
+    /At most 20,000/,
+  ],
+  [
+    calendarFile(
+      CUSTOM_ZONE.map((line) => line.replace("YEARLY", "SECONDLY")),
+      zoned("Customized Time Zone", "20270603T0900", "20270603T1000"),
+    ),
+    /time zone/,
+  ],
+])("unreadable file %# is refused with its cause", async (file, message) => {
+  await expect(read(file)).rejects.toThrow(message);
+});
+
+test("20,000 occurrences within the horizon are taken, and one more is not", async () => {
+  const every = (count) =>
+    calendarFile(["DTSTART:20270601T000000Z", "DURATION:PT5M", `RRULE:FREQ=MINUTELY;INTERVAL=10;COUNT=${count}`]);
+  expect((await readBusyTimes(every(20_000), { ...CHICAGO, timeZone: "UTC" })).intervals).toHaveLength(20_000);
+  await expect(read(every(20_001))).rejects.toThrow(/At most 20,000/);
+});
+
+test("any repeat rule ends, with times or with a refusal", async () => {
+  const part = (name, ...values) =>
+    fc.option(
+      fc.subarray(values, { minLength: 1 }).map((some) => `${name}=${some}`),
+      { freq: 2 },
+    );
+  const rule = fc.tuple(
+    fc.constantFrom("HOURLY", "DAILY", "WEEKLY", "MONTHLY", "YEARLY").map((frequency) => `FREQ=${frequency}`),
+    fc.constantFrom(0, 1, 12, 999).map((interval) => `INTERVAL=${interval}`),
+    part("BYDAY", "MO", "5FR", "-1SU", "53TU"),
+    part("BYMONTH", 2, 4),
+    part("BYMONTHDAY", 31, -31, 13),
+    part("BYSETPOS", -1, 300),
+    part("BYWEEKNO", 53, -1),
+  );
+  const ends = fc.asyncProperty(rule, async (parts) => {
+    const outcome = await read(calendarFile(morning(`RRULE:${parts.filter(Boolean).join(";")}`))).catch(
+      (error) => error,
+    );
+    if (!(outcome instanceof UnreadableCalendar)) expect(outcome[0]).toBe("06-03T09:00 06-03T10:00");
+  });
+  await fc.assert(ends, { seed: 4, numRuns: Number(process.env.MODEL_RUNS ?? 60) });
+});
