@@ -72,7 +72,12 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
 
   test("a listing is edited, moved on the map, copied and turned off until a date", async () => {
     const owner = await server.user({ owner: true });
-    await createListing(owner, { title: "Kayak", category: "adventure", rateWeek: 15000, trackerId: "kayak-1" });
+    const { id } = await createListing(owner, {
+      title: "Kayak",
+      category: "adventure",
+      rateWeek: 15000,
+      trackerId: "kayak-1",
+    });
     const phone = await openPhone(owner, "/my-listings");
 
     await phone.tap("More for Kayak");
@@ -83,8 +88,9 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
     await phone.tap("Mark on a map");
     await phone.page.locator(".leaflet-container").click({ position: { x: 60, y: 40 } });
     await phone.inspect("editor-map");
+    await owner.patch(`/listings/${id}`, { rateDay: 4500 });
     await phone.tap("Save");
-    await phone.see("$40/day · $1,200 to buy");
+    await phone.see("$45/day · $1,200 to buy");
     const [edited] = await ownListings(owner);
     expect(edited.pickupLat).toBeGreaterThan(AUSTIN.lat);
     expect(edited.pickupLng).toBeLessThan(AUSTIN.lng);

@@ -39,5 +39,5 @@ export const HeaderShelf = ({ children }: { children: ReactNode }) => (
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  shelf: { paddingHorizontal: GUTTER, paddingBottom: GAP },
+  shelf: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GAP },
 });

@@ -2,7 +2,7 @@ import type { UseFormReturn } from "react-hook-form";
 
 import type { z } from "zod";
 
-import type { Listing, ListingEntry, listingEntrySchema } from "@peer-rental/core/listings";
+import type { Listing, ListingChanges, ListingEntry, listingEntrySchema } from "@peer-rental/core/listings";
 
 export type FormValues = z.input<typeof listingEntrySchema>;
 export type StartingValues = Partial<FormValues>;
@@ -49,3 +49,16 @@ export const withoutHiddenPrices = (entry: ListingEntry): ListingEntry => ({
   ...(!entry.forRent && { rateHour: null, rateDay: null, rateWeek: null, deposit: null }),
   ...(!entry.forSale && { salePrice: null }),
 });
+
+/** Only what the owner altered, so that a save doesn't undo what another device or an agent's draft has changed since. */
+export function changesFrom(start: StartingValues, entry: ListingEntry): ListingChanges {
+  const changes: ListingChanges = Object.fromEntries(
+    Object.entries(entry).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(start[name as keyof FormValues]),
+    ),
+  );
+  // These three say where it is together: a new ZIP code alone would drop the marked point.
+  const { pickupZip, pickupLat, pickupLng } = entry;
+  const hasMoved = "pickupZip" in changes || "pickupLat" in changes || "pickupLng" in changes;
+  return hasMoved ? { ...changes, pickupZip, pickupLat, pickupLng } : changes;
+}

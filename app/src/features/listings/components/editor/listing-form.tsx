@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import {
   CONDITION_LABELS,
   type ListingEntry,
@@ -23,7 +25,7 @@ import { useCreateListing } from "../../api/create-listing";
 import { useEditListing } from "../../api/edit-listing";
 import { CATEGORY_CHOICES } from "../../labels";
 import { DeliveryFields } from "./delivery-fields";
-import { type FormValues, type StartingValues, withoutHiddenPrices } from "./form-values";
+import { type FormValues, type StartingValues, changesFrom, withoutHiddenPrices } from "./form-values";
 import { PickupFields } from "./pickup-fields";
 import { PriceFields, type RenderPriceAdvice } from "./price-fields";
 import { usePickupPoint } from "./use-pickup-point";
@@ -42,14 +44,17 @@ export function ListingForm({ id, start, draft, renderPriceAdvice }: ListingForm
   const go = useGo();
   const create = useCreateListing();
   const edit = useEditListing({ quiet: true });
-  const form = useSchemaForm<FormValues, ListingEntry>(listingEntrySchema, { defaultValues: start, draft });
+  const [opening] = useState(start);
+  const form = useSchemaForm<FormValues, ListingEntry>(listingEntrySchema, { defaultValues: opening, draft });
   const { control, formState } = form;
   const { isDirty, isSubmitting } = formState;
   const pickup = usePickupPoint(control);
 
   const save = form.submit(async (entry) => {
     const body = withoutHiddenPrices(entry);
-    const saved = await (id ? edit.mutateAsync({ params: { id }, body }) : create.mutateAsync({ body }));
+    const saved = await (id
+      ? edit.mutateAsync({ params: { id }, body: changesFrom(opening, body) })
+      : create.mutateAsync({ body }));
     go.goBack();
     if (id) showToast("Listing saved.");
     else
@@ -109,6 +114,7 @@ export function ListingForm({ id, start, draft, renderPriceAdvice }: ListingForm
         secondary={{ label: "Cancel", onPress: () => void discard() }}
         primary={{ label: id ? "Save" : "Publish", busy: isSubmitting, onPress: save }}
       >
+        {id && isDirty ? <Muted variant="bodySmall">You have unsaved changes.</Muted> : null}
         <FormProblem control={control} />
       </ActionBar>
     </>
