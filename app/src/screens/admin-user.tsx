@@ -1,11 +1,15 @@
 import { Screen } from "@/components/screens/screen";
 import { AccountFile } from "@/features/moderation/components/account-file";
+import { AdminUserMoney } from "@/features/payouts/components/admin-user-money";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function AdminUserScreen({ route }: ScreenProps<"AdminUser">) {
+  const { id } = route.params;
   return (
     <Screen title="Account details">
-      <AccountFile id={route.params.id} />
+      <AccountFile id={id}>
+        <AdminUserMoney userId={id} />
+      </AccountFile>
     </Screen>
   );
 }

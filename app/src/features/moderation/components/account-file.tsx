@@ -17,7 +17,7 @@ import { SuspensionButton } from "./suspension-button";
 const IDENTITY_WORDS = { pending: "waiting for review", approved: "approved", refused: "refused" };
 
 /** All that support staff know of one user. Children are the user's money and bookings. */
-export function AccountFile({ id, children }: { id: string; children?: ReactNode }) {
+export function AccountFile({ id, children }: { id: string; children: ReactNode }) {
   const go = useGo();
   const isMine = useMe().id === id;
   return (

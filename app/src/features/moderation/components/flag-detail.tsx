@@ -51,7 +51,7 @@ function FlagActions({ flag }: { flag: Flag }) {
   );
 }
 
-export const FlagDetail = ({ id, listingAction }: { id: string; listingAction?: (listingId: string) => ReactNode }) => (
+export const FlagDetail = ({ id, listingAction }: { id: string; listingAction: (listingId: string) => ReactNode }) => (
   <Loaded query={useFlag(id)} skeleton={<CardSkeletons count={2} />}>
     {(flag) => (
       <>
@@ -65,7 +65,7 @@ export const FlagDetail = ({ id, listingAction }: { id: string; listingAction?: 
             <Heading>About</Heading>
             <SubjectLinks {...flag} />
           </View>
-          {flag.listingId ? listingAction?.(flag.listingId) : null}
+          {flag.listingId ? listingAction(flag.listingId) : null}
           {flag.reporter && (
             <View>
               <Heading>Raised by</Heading>
