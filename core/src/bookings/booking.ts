@@ -86,6 +86,8 @@ export const bookingLineSchema = ratesSchema.extend({
   /** For the owner, and for the renter from approval until the booking ends. */
   pickup: z.object({ address: z.string(), lat: z.number(), lng: z.number() }).nullable(),
   tracked: z.boolean(),
+  /** Its time ran out before it was handed over. */
+  missed: z.boolean(),
   overdue: z.boolean(),
   /** Overdue for long enough to be reported lost. */
   mayBeLost: z.boolean(),

@@ -24,8 +24,8 @@ export type BookingFacts = Pick<
   | "deadlines"
   | "now"
 > & {
-  lines: Pick<BookingLine, "status" | "mayBeLost" | "lateElsewhere">[];
-  extensions: Pick<Extension, "status">[];
+  lines: Pick<BookingLine, "status" | "missed" | "mayBeLost" | "lateElsewhere">[];
+  extensions: Pick<Extension, "status" | "paymentProblem">[];
 };
 
 interface Move {
@@ -116,9 +116,11 @@ export const MOVES: Record<BookingAction, Move> = {
     unless: (facts) =>
       countLines(facts, "waiting") === 0
         ? "Everything has been handed over."
-        : facts.status === "approved" &&
-          facts.depositState === "declined" &&
-          "The deposit was declined. Wait for the renter to give another card, or waive it.",
+        : facts.lines.every((line) => line.status !== "waiting" || line.missed)
+          ? "The rental's time has passed, so it can't be handed over."
+          : facts.status === "approved" &&
+            facts.depositState === "declined" &&
+            "The deposit was declined. Wait for the renter to give another card, or waive it.",
   },
   return: {
     label: "Mark returned",
@@ -126,7 +128,8 @@ export const MOVES: Record<BookingAction, Move> = {
     from: ["active"],
     to: "returned",
     money: "An early return refunds nothing.",
-    unless: (facts) => countLines(facts, "out", "reported") === 0 && "Nothing is with the renter.",
+    unless: (facts) =>
+      paymentInFlight(facts) || (countLines(facts, "out", "reported") === 0 && "Nothing is with the renter."),
   },
   reportReturned: {
     label: "I returned it",
@@ -159,7 +162,7 @@ export const MOVES: Record<BookingAction, Move> = {
     from: UNDER_WAY,
     money: "The extra time is charged if the owner approves.",
     unless: (facts) =>
-      facts.extensions.some(isOpenExtension)
+      facts.extensions.some((extension) => isOpenExtension(extension) && !extension.paymentProblem)
         ? "An extension is already waiting for an answer."
         : countLines(facts, "waiting", "out") === 0 && "Everything has been returned.",
   },
@@ -180,8 +183,10 @@ export const MOVES: Record<BookingAction, Move> = {
     from: ["active"],
     to: "returned",
     money: "A claim is opened.",
-    unless: ({ lines }) =>
-      !lines.some((line) => line.mayBeLost) && "An item can be reported lost once it is 72 hours overdue.",
+    unless: (facts) =>
+      facts.lines.some((line) => line.mayBeLost)
+        ? paymentInFlight(facts)
+        : "An item can be reported lost once it is 72 hours overdue.",
   },
   fileClaim: {
     label: "File a claim",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { centsSchema } from "../money/index.ts";
+import { moneyEventSchema } from "../payments/index.ts";
 import { sideSchema } from "./booking.ts";
 
 export const receiptSchema = z.object({
@@ -10,5 +11,7 @@ export const receiptSchema = z.object({
   /** Such as "You paid", "On hold", "You earned" or "You will earn". */
   totalLabel: z.string(),
   total: centsSchema,
+  /** Each hold, charge, refund and payout that concerns this side. */
+  movements: z.array(moneyEventSchema),
 });
 export type Receipt = z.infer<typeof receiptSchema>;

@@ -121,7 +121,11 @@ export const bookingRoutes = {
     summary: "Ask to keep items for longer",
     movesMoney: true,
     params: idParams,
-    body: extensionRequestSchema.extend({ expectedAmount: shownCents("The expected amount").optional() }),
+    body: extensionRequestSchema.extend({
+      expectedAmount: shownCents("The expected amount").optional(),
+      /** Left out, the method that paid for the booking. */
+      paymentMethodId: idSchema.optional(),
+    }),
     response: extensionSchema,
   }),
   approveExtension: defineRoute({

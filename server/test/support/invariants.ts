@@ -74,7 +74,7 @@ interface Options {
   finishedSubjects?: string;
 }
 
-const FINISHED_SUBJECTS = "select null::uuid where false";
+const FINISHED_SUBJECTS = "select id from bookings where status in ('completed', 'expired', 'declined', 'cancelled')";
 
 /** Gives a line for each money invariant that does not hold. */
 export async function brokenInvariants(ctx: Context, options: Options = {}): Promise<string[]> {

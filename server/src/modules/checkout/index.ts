@@ -1,3 +1,13 @@
-import type { Module } from "../../kernel/module.ts";
+import { checkoutRoutes } from "@peer-rental/core/checkout";
 
-export const checkoutModule: Module = {};
+import { endpoint } from "../../http/endpoint.ts";
+import type { Module } from "../../kernel/module.ts";
+import { checkOut } from "./check-out.ts";
+
+export const checkoutModule: Module = {
+  endpoints: [
+    endpoint(checkoutRoutes.checkOut, async (ctx, { user, body, requestKey }) => ({
+      bookings: await checkOut(ctx, user.id, body, requestKey),
+    })),
+  ],
+};

@@ -1,0 +1,109 @@
+import { formatCents } from "@peer-rental/core/money";
+
+import type { Context } from "../../kernel/context.ts";
+import { notify } from "../notices/index.ts";
+import {
+  type Operation,
+  assertMayPay,
+  outcomeOf,
+  readMethod,
+  recordCapture,
+  recordHolds,
+  recordRelease,
+} from "../payments/index.ts";
+import { clashingRequests, giveBackDates, takeBookedDates } from "./dates.ts";
+import { turnAway } from "./endings.ts";
+import { noticeOf, recordEvent } from "./history.ts";
+import { type BookingRecord, save, subjectOf } from "./records.ts";
+
+/** Call this once a booking has taken more time for good. */
+export const declineClashingRequests = async (ctx: Context, booking: BookingRecord) =>
+  turnAway(ctx, await clashingRequests(ctx, booking), "These dates are no longer free.");
+
+/** The dates come first, so that nobody is charged for dates that they don't get. */
+export async function approve(ctx: Context, booking: BookingRecord): Promise<void> {
+  await takeBookedDates(ctx, booking);
+  if (!booking.holdId) return confirmApproval(ctx, booking);
+  const capture = await recordCapture(ctx, booking.holdId);
+  await save(ctx, booking, { paymentState: "confirming", captureId: capture.id });
+}
+
+async function confirmApproval(ctx: Context, booking: BookingRecord): Promise<void> {
+  await save(ctx, booking, {
+    status: "approved",
+    paymentState: "paid",
+    captureId: null,
+    refundable: booking.total,
+    remindAt: null,
+  });
+  await recordEvent(ctx, booking, {
+    kind: "approved",
+    by: "owner",
+    text: `The owner approved, and the renter was charged ${formatCents(booking.total)}.`,
+    tell: { renter: "Request approved" },
+  });
+  await declineClashingRequests(ctx, booking);
+}
+
+export async function applyCapture(ctx: Context, booking: BookingRecord, capture: Operation): Promise<void> {
+  if (outcomeOf(capture) === "succeeded") return confirmApproval(ctx, booking);
+
+  await giveBackDates(ctx, booking.lines);
+  await save(ctx, booking, {
+    paymentState: "failed",
+    paymentProblem: capture.reason,
+    captureId: null,
+  });
+  await recordEvent(ctx, booking, {
+    kind: "paymentFailed",
+    text: "The owner approved, but the payment was declined. The request needs another payment method.",
+    tell: { renter: "Choose another payment method" },
+  });
+}
+
+export async function changeMethod(ctx: Context, booking: BookingRecord, methodId: string): Promise<void> {
+  const method = await assertMayPay(ctx, booking.renterId, methodId);
+  if (booking.nextHoldId) await recordRelease(ctx, booking.nextHoldId);
+  const [hold] = await recordHolds(ctx, method, [
+    {
+      key: `rental:${ctx.newId()}`,
+      subject: subjectOf(booking),
+      purpose: "rental",
+      amount: booking.total,
+      title: booking.title,
+      payeeId: booking.ownerId,
+    },
+  ]);
+  await save(ctx, booking, { nextHoldId: hold?.id });
+}
+
+export async function applyNewHold(ctx: Context, booking: BookingRecord, hold: Operation): Promise<void> {
+  if (outcomeOf(hold) !== "succeeded" || !hold.methodId) {
+    return save(ctx, booking, { nextHoldId: null, paymentProblem: hold.reason });
+  }
+  if (booking.holdId) await recordRelease(ctx, booking.holdId);
+  const method = await readMethod(ctx, booking.renterId, hold.methodId);
+  await save(ctx, booking, {
+    holdId: hold.id,
+    nextHoldId: null,
+    methodId: method.id,
+    paymentState: "held",
+    paymentProblem: null,
+    ...(method.kind === "card" && booking.depositMethodId === booking.methodId && { depositMethodId: method.id }),
+  });
+  await recordEvent(ctx, booking, {
+    kind: "methodChanged",
+    by: "renter",
+    text: "The renter gave another payment method, so the request can be approved.",
+    tell: { owner: "Ready to approve" },
+  });
+}
+
+export async function remindOfRequest(ctx: Context, booking: BookingRecord): Promise<void> {
+  await save(ctx, booking, { remindAt: null });
+  const [side, step] =
+    booking.paymentState === "failed"
+      ? (["renter", "Choose another payment method"] as const)
+      : (["owner", "Approve or decline it"] as const);
+  await notify(ctx, noticeOf(booking, side, "Request expires soon", `${step} in the next few hours, or it expires.`));
+}

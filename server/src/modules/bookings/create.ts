@@ -1,0 +1,139 @@
+import { ANSWER_WITHIN_MS, type Booking } from "@peer-rental/core/bookings";
+import { formatCents } from "@peer-rental/core/money";
+import { FEE_RATES } from "@peer-rental/core/pricing";
+import { HOUR_MS, describeSpan } from "@peer-rental/core/time";
+
+import { schedule } from "../../jobs/job.ts";
+import { after } from "../../kernel/clock.ts";
+import type { Context } from "../../kernel/context.ts";
+import { notify } from "../notices/index.ts";
+import type { OwnerGroup, PricedItem } from "../projects/index.ts";
+import { nextAppointments } from "./catch-up.ts";
+import { announceBooking, eventOf, noticeOf, titleOf } from "./history.ts";
+import { type BookingRecord, groupByBooking } from "./records.ts";
+import type { BookingRow, LineRow } from "./tables.ts";
+import { PEOPLE, toBooking } from "./view.ts";
+
+const REMINDER_LEAD_MS = 4 * HOUR_MS;
+
+export interface Draft extends OwnerGroup<PricedItem> {
+  id: string;
+  holdId: string | null;
+}
+
+interface Payer {
+  renterId: string;
+  methodId: string;
+  depositMethodId: string | null;
+}
+
+function lineOf(ctx: Context, bookingId: string, { listing, ...item }: PricedItem): LineRow {
+  const { deliveryAddress, deliveryZip } = item;
+  const zipIsGiven = deliveryZip && deliveryAddress?.endsWith(deliveryZip);
+  return {
+    id: ctx.newId(),
+    bookingId,
+    listingId: listing.id,
+    title: listing.title,
+    photo: listing.photos[0] ?? null,
+    status: "waiting",
+    start: item.start,
+    end: item.end,
+    paidThrough: item.end,
+    timeZone: listing.timeZone,
+    pickupTime: item.pickup,
+    dueTime: item.due,
+    pickupAt: item.pickupAt,
+    dueAt: item.dueAt,
+    rateHour: listing.rateHour,
+    rateDay: listing.rateDay,
+    rateWeek: listing.rateWeek,
+    subtotal: item.subtotal,
+    deposit: item.deposit,
+    deliveryFee: item.deliveryFee,
+    deliveryLabel: item.deliveryLabel,
+    deliveryAddress: [deliveryAddress, !zipIsGiven && deliveryZip].filter(Boolean).join(", ") || null,
+    pickup: { address: listing.pickupAddress, lat: listing.pickupLat, lng: listing.pickupLng },
+    remindAt: null,
+    markedOverdue: false,
+    backAt: null,
+  };
+}
+
+/** A day from now, or sooner at the first pickup, or at that line's end where its pickup time has already passed. */
+const expiryOf = (lines: LineRow[], now: Date): Date =>
+  lines
+    .map(({ pickupAt, dueAt }) => (pickupAt > now ? pickupAt : dueAt))
+    .reduce((first, next) => (next < first ? next : first), after(now, ANSWER_WITHIN_MS));
+
+function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): BookingRow {
+  const { lines: items, ...bill } = draft;
+  const expiresAt = expiryOf(lines, now);
+  const remindAt = after(expiresAt, -REMINDER_LEAD_MS);
+  return {
+    ...bill,
+    ...payer,
+    ...FEE_RATES,
+    listingId: items[0]?.listingId ?? "",
+    title: titleOf(lines),
+    status: "requested",
+    refundable: 0,
+    paymentState: "held",
+    paymentProblem: null,
+    nextHoldId: null,
+    captureId: null,
+    depositState: bill.deposit > 0 ? "scheduled" : "none",
+    depositHoldId: null,
+    nextDepositHoldId: null,
+    depositRenewsAt: null,
+    depositLapsesAt: null,
+    claim: null,
+    award: null,
+    disputed: false,
+    reviewedBy: [],
+    requestKeys: [],
+    remindAt: remindAt > now ? remindAt : null,
+    expiresAt,
+    returnedAt: null,
+    createdAt: now,
+  };
+}
+
+/** Makes a checkout's requests, with one statement a table however many there are, and shows them to the renter. */
+export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]): Promise<Booking[]> {
+  const now = ctx.clock.now();
+  const lines = drafts.flatMap((draft) => draft.lines.map((item) => lineOf(ctx, draft.id, item)));
+  const linesOf = groupByBooking(lines);
+  const tracked = new Set(
+    drafts.flatMap((draft) => draft.lines.filter((item) => item.listing.trackerId).map((item) => item.listingId)),
+  );
+
+  const rows = await ctx.db
+    .insertInto("bookings")
+    .values(drafts.map((draft) => rowOf(draft, linesOf(draft.id), payer, now)))
+    .returningAll()
+    .returning(PEOPLE)
+    .execute();
+  await ctx.db.insertInto("bookingLines").values(lines).execute();
+  const bookings = rows.map((row) => ({
+    ...row,
+    lines: linesOf(row.id).map((line) => ({ ...line, tracked: tracked.has(line.listingId), lateElsewhere: false })),
+    extensions: [],
+  }));
+
+  const events = bookings.map(({ id }) =>
+    eventOf(ctx, id, { kind: "requested", by: "renter", text: "The renter asked to book." }),
+  );
+  await ctx.db.insertInto("bookingEvents").values(events).execute();
+  await schedule(ctx, ...bookings.flatMap(nextAppointments));
+  await notify(ctx, ...bookings.map((booking) => noticeOf(booking, "owner", "New request", describeRequest(booking))));
+  for (const booking of bookings) announceBooking(ctx, booking);
+
+  const eventsOf = groupByBooking(events);
+  return bookings.map((booking) => toBooking(booking, eventsOf(booking.id), payer.renterId, now));
+}
+
+function describeRequest({ lines, subtotal, deliveryFee }: BookingRecord): string {
+  const spans = [...new Set(lines.map(describeSpan))].slice(0, 3).join("; ");
+  return `${spans}. You would earn ${formatCents(subtotal + deliveryFee)}. Approve or decline it before it expires.`;
+}

@@ -1,0 +1,90 @@
+import { sql } from "kysely";
+
+import { conflict, invalid } from "@peer-rental/core/api";
+
+import type { Context } from "../../kernel/context.ts";
+import {
+  type RentalLine,
+  checkExtensions,
+  extendDates,
+  findClashes,
+  freeDates,
+  markPickedUp,
+  markReturned,
+  resetEnds,
+  takeDates,
+} from "../calendar/index.ts";
+import { readListings } from "../listings/index.ts";
+import { type BookingRecord, idsOf, lockRecords } from "./records.ts";
+import type { LineRow } from "./tables.ts";
+
+const listingIdsOf = (lines: LineRow[]) => lines.map((line) => line.listingId);
+const listingsOf = (ctx: Context, lines: LineRow[]) => readListings(ctx, listingIdsOf(lines));
+const toRental = (line: LineRow): RentalLine => ({ ...line, pickup: line.pickupTime, due: line.dueTime });
+
+export async function takeBookedDates(ctx: Context, booking: BookingRecord): Promise<void> {
+  const listings = await listingsOf(ctx, booking.lines);
+  const gone = listings.find((listing) => listing.sold || listing.takedownReason !== null);
+  if (gone) throw conflict(`${gone.title} can no longer be rented. Decline the request.`);
+  await takeDates(ctx, listings, booking, booking.lines.map(toRental));
+}
+
+export const giveBackDates = async (ctx: Context, lines: LineRow[]) =>
+  freeDates(ctx, await listingsOf(ctx, lines), idsOf(lines));
+
+/** The open requests, locked, that can no longer have their time on this booking's listings. */
+export async function clashingRequests(ctx: Context, booking: BookingRecord): Promise<BookingRecord[]> {
+  const wanted = await selectRequestedLines(ctx, listingIdsOf(booking.lines))
+    .selectAll("line")
+    .where("bookings.captureId", "is", null)
+    .execute();
+  if (wanted.length === 0) return [];
+  const clashes = await findClashes(ctx, await listingsOf(ctx, wanted), wanted.map(toRental));
+  return lockRecords(
+    ctx,
+    wanted.filter((_, index) => clashes[index]).map((line) => line.bookingId),
+  );
+}
+
+export const selectRequestedLines = (ctx: Context, listingIds: string[]) =>
+  ctx.db
+    .selectFrom("bookingLines as line")
+    .innerJoin("bookings", "bookings.id", "line.bookingId")
+    .where(sql<boolean>`line.listing_id = any(${listingIds}::uuid[])`)
+    .where("line.status", "=", "waiting")
+    .where("line.dueAt", ">=", ctx.clock.now())
+    .where("bookings.status", "=", "requested");
+
+interface NewEnd {
+  line: LineRow;
+  newEnd: string;
+}
+const linesOf = (changes: NewEnd[]) => changes.map(({ line }) => line);
+const toLengthening = ({ line, newEnd }: NewEnd) => ({ ...toRental(line), newEnd });
+
+export async function assertExtendable(ctx: Context, changes: NewEnd[]): Promise<void> {
+  const verdicts = await checkExtensions(ctx, await listingsOf(ctx, linesOf(changes)), changes.map(toLengthening));
+  const refusal = verdicts.find((verdict) => verdict.refusal)?.refusal;
+  if (refusal) throw invalid("newEnd", refusal.message, "dates_unavailable");
+}
+
+export const moveEnds = async (ctx: Context, changes: NewEnd[]) =>
+  extendDates(ctx, await listingsOf(ctx, linesOf(changes)), changes.map(toLengthening));
+
+export const restoreEnds = async (ctx: Context, changes: NewEnd[]) =>
+  resetEnds(ctx, await listingsOf(ctx, linesOf(changes)), linesOf(changes));
+
+export const markOut = async (ctx: Context, lines: LineRow[]) =>
+  markPickedUp(ctx, await listingsOf(ctx, lines), idsOf(lines));
+
+/** Refuses whatever `markOut` would, and takes nothing. */
+export async function rehearseMarkOut(ctx: Context, lines: LineRow[]): Promise<void> {
+  await sql`savepoint rehearsal`.execute(ctx.db);
+  await markOut(ctx, lines);
+  await sql`rollback to savepoint rehearsal`.execute(ctx.db);
+}
+
+export async function markBack(ctx: Context, lines: LineRow[]): Promise<void> {
+  const listings = await listingsOf(ctx, lines);
+  for (const { id, backAt } of lines) await markReturned(ctx, listings, [id], backAt ?? undefined);
+}

@@ -1,0 +1,170 @@
+import {
+  type Booking,
+  type Side,
+  isLateCancellation,
+  splitForCancellation,
+  splitForCompletion,
+} from "@peer-rental/core/bookings";
+import { type Cents, formatCents } from "@peer-rental/core/money";
+
+import type { Context } from "../../kernel/context.ts";
+import { closeFlag } from "../moderation/index.ts";
+import { recordRefund, releaseHolds } from "../payments/index.ts";
+import { payOwner } from "../payouts/index.ts";
+import { giveBackDates } from "./dates.ts";
+import { assertAmountShown, factsOf } from "./facts.ts";
+import { both, otherThan, recordEvent } from "./history.ts";
+import { type BookingRecord, linesIn, openExtension, save, saveExtension, saveLines, subjectOf } from "./records.ts";
+import type { BookingRow, EventRow } from "./tables.ts";
+
+/** The part that support has already refunded is not refunded again. Gives what the renter gets. */
+export async function refund(
+  ctx: Context,
+  booking: BookingRecord,
+  request: { amount: Cents; reason: string; atPlatformCost?: boolean },
+): Promise<Cents> {
+  if (request.amount === 0) return 0;
+  const refunded = await recordRefund(ctx, { ...request, key: `refund:${ctx.newId()}`, subject: subjectOf(booking) });
+  await save(ctx, booking, { refundable: booking.refundable - refunded });
+  return refunded;
+}
+
+export function cancellationSplit(booking: BookingRecord, late: boolean) {
+  const split = splitForCancellation(booking, { late });
+  return { ...split, refund: Math.min(split.refund, booking.refundable) };
+}
+
+export function previewCancellation(
+  booking: BookingRecord,
+  side: Side,
+  now: Date,
+): NonNullable<Booking["cancellation"]> {
+  if (booking.status === "requested") {
+    return { refund: 0, ownerShare: 0, late: false, explanation: "Nothing has been charged. The hold is released." };
+  }
+  const late = isLateCancellation(factsOf(booking, side, now), side);
+  const { refund, ownerShare } = cancellationSplit(booking, late);
+  const explanation = late
+    ? "Pickup is 48 hours away or less, so half the subtotal is refunded. Fees and delivery are not."
+    : `${side === "renter" ? "You get" : "The renter gets"} everything back, fees included.`;
+  return { refund, ownerShare, late, explanation };
+}
+
+/** Every way out passes through here, so that none leaves a hold, an extension or a flag behind. */
+async function close(ctx: Context, booking: BookingRecord, changes: Partial<BookingRow>): Promise<void> {
+  await releaseHolds(ctx, booking.id);
+  const extension = openExtension(booking);
+  if (extension) await saveExtension(ctx, extension, { status: "expired" });
+
+  const bookingId = booking.id;
+  const resolution = `The booking is ${changes.status}.`;
+  if (booking.disputed) await closeFlag(ctx, { kind: "dispute", bookingId, resolution });
+  if (booking.depositState === "declined") await closeFlag(ctx, { kind: "deposit", bookingId, resolution });
+
+  const depositIsOver = ["waived", "captured"].includes(booking.depositState);
+  await save(ctx, booking, {
+    ...changes,
+    ...(!depositIsOver && { depositState: booking.depositHoldId ? "released" : "none" }),
+    disputed: false,
+    nextHoldId: null,
+    nextDepositHoldId: null,
+    depositRenewsAt: null,
+    remindAt: null,
+  });
+}
+
+interface RequestEnding extends Partial<Pick<EventRow, "by" | "note">> {
+  status: "declined" | "expired" | "cancelled";
+  text: string;
+  tell: Partial<Record<Side, string>>;
+}
+
+export async function endRequest(ctx: Context, booking: BookingRecord, { status, text, ...event }: RequestEnding) {
+  await close(ctx, booking, { status, paymentState: "released", paymentProblem: null });
+  await recordEvent(ctx, booking, { ...event, kind: status, text: `${text} Nothing was charged.` });
+}
+
+export const expireRequest = (ctx: Context, booking: BookingRecord) =>
+  endRequest(ctx, booking, {
+    status: "expired",
+    text: "The request wasn't approved in time.",
+    tell: both("Request expired"),
+  });
+
+export const declineRequest = (ctx: Context, booking: BookingRecord, note?: string) =>
+  endRequest(ctx, booking, {
+    status: "declined",
+    by: "owner",
+    note,
+    text: "The owner declined the request.",
+    tell: { renter: "Request declined" },
+  });
+
+/** Declines those that are still open. One whose payment is being confirmed already has its dates. */
+export async function turnAway(ctx: Context, bookings: BookingRecord[], text: string): Promise<void> {
+  for (const booking of bookings) {
+    if (booking.status !== "requested" || booking.paymentState === "confirming") continue;
+    if (ctx.clock.now() >= booking.expiresAt) await expireRequest(ctx, booking);
+    else await endRequest(ctx, booking, { status: "declined", text, tell: { renter: "Request declined" } });
+  }
+}
+
+const earn = (ctx: Context, booking: BookingRecord, reason: "rental" | "cancellation", amount: Cents) =>
+  payOwner(ctx, {
+    key: `earning:${booking.id}`,
+    subject: subjectOf(booking),
+    ownerId: booking.ownerId,
+    title: booking.title,
+    reason,
+    amount,
+  });
+
+export async function cancelPaidBooking(
+  ctx: Context,
+  booking: BookingRecord,
+  { late, by, note }: { late: boolean; by: Side | "admin"; note?: string },
+): Promise<void> {
+  const split = splitForCancellation(booking, { late });
+  const who = by === "admin" ? "support" : `the ${by}`;
+  await giveBackDates(ctx, booking.lines);
+  await saveLines(ctx, linesIn(booking, "out", "reported"), { status: "returned", backAt: ctx.clock.now() });
+  await close(ctx, booking, { status: "cancelled" });
+  const refunded = await refund(ctx, booking, { amount: split.refund, reason: `Cancelled by ${who}` });
+  await earn(ctx, booking, "cancellation", split.ownerShare);
+
+  const ownerGets = split.ownerShare > 0 ? `, and the owner is paid ${formatCents(split.ownerShare)}` : "";
+  await recordEvent(ctx, booking, {
+    kind: "cancelled",
+    by,
+    note,
+    text: `Cancelled by ${who}. The renter is refunded ${formatCents(refunded)}${ownerGets}.`,
+    tell: by === "admin" ? both("Booking cancelled") : otherThan(by, "Booking cancelled"),
+  });
+}
+
+export async function cancel(
+  ctx: Context,
+  booking: BookingRecord,
+  by: Side,
+  { expectedRefund, note }: { expectedRefund?: Cents; note?: string },
+): Promise<void> {
+  if (booking.status === "requested") {
+    const text = "The renter withdrew the request.";
+    return endRequest(ctx, booking, { status: "cancelled", by, note, text, tell: { owner: "Request withdrawn" } });
+  }
+  const { refund, late } = previewCancellation(booking, by, ctx.clock.now());
+  assertAmountShown("The refund", refund, expectedRefund);
+  await cancelPaidBooking(ctx, booking, { late, by, note });
+}
+
+export async function complete(ctx: Context, booking: BookingRecord): Promise<void> {
+  const { ownerShare } = splitForCompletion(booking);
+  await close(ctx, booking, { status: "completed" });
+  await earn(ctx, booking, "rental", ownerShare);
+  const deposit = booking.depositState === "released" ? " The deposit is released." : "";
+  await recordEvent(ctx, booking, {
+    kind: "completed",
+    text: `The rental is complete, and the owner is paid ${formatCents(ownerShare)}.${deposit}`,
+    tell: both("Rental complete"),
+  });
+}

@@ -1,0 +1,84 @@
+import { refundForDroppedLine } from "@peer-rental/core/bookings";
+import { type Cents, formatCents } from "@peer-rental/core/money";
+import { priceBooking, sumOf } from "@peer-rental/core/pricing";
+import { DAY_MS } from "@peer-rental/core/time";
+
+import { after } from "../../kernel/clock.ts";
+import type { Context } from "../../kernel/context.ts";
+import { giveBackDates } from "./dates.ts";
+import { endDeposit } from "./deposits.ts";
+import { refund } from "./endings.ts";
+import { assertAmountShown, chooseLines } from "./facts.ts";
+import { recordEvent, titleOf } from "./history.ts";
+import {
+  type BookingRecord,
+  type Line,
+  idsOf,
+  keptLines,
+  linesIn,
+  openExtension,
+  save,
+  saveExtension,
+  saveLines,
+} from "./records.ts";
+import type { BookingRow } from "./tables.ts";
+
+/** A day ahead, or half way through a shorter rental. */
+export const returnReminderTime = (dueAt: Date, now: Date): Date =>
+  after(dueAt, -Math.min(DAY_MS, (dueAt.getTime() - now.getTime()) / 2));
+
+/** Brings the booking's amounts into line with its lines. */
+export function reprice(ctx: Context, booking: BookingRecord, changes: Partial<BookingRow> = {}): Promise<void> {
+  const lines = keptLines(booking);
+  return save(ctx, booking, { ...changes, ...priceBooking(lines, booking), deposit: sumOf(lines, "deposit") });
+}
+
+/** Ends an unanswered extension: any, or only one that concerns these lines. */
+export async function lapseExtension(
+  ctx: Context,
+  booking: BookingRecord,
+  lines: Line[] = booking.lines,
+): Promise<void> {
+  const extension = openExtension(booking);
+  if (extension?.status !== "requested" || !extension.changes.some(({ lineId }) => idsOf(lines).includes(lineId)))
+    return;
+  await saveExtension(ctx, extension, { status: "expired" });
+  await recordEvent(ctx, booking, {
+    kind: "extensionDeclined",
+    text: "The extension request lapsed. The dates stay as they were.",
+    tell: { renter: "Extension lapsed" },
+  });
+}
+
+/** The claim window opens once nothing is left to hand over or to bring back. */
+export async function returnIfAllBack(ctx: Context, booking: BookingRecord, returnedAt: Date): Promise<void> {
+  if (linesIn(booking, "waiting", "out", "reported").length > 0) return;
+  await save(ctx, booking, { status: "returned", returnedAt });
+}
+
+export async function dropLine(
+  ctx: Context,
+  booking: BookingRecord,
+  { lineId, expectedRefund }: { lineId: string; expectedRefund?: Cents },
+): Promise<void> {
+  const lines = chooseLines(linesIn(booking, "waiting"), [lineId], "lineId");
+  const dropped = { subtotal: sumOf(lines, "subtotal"), deliveryFee: sumOf(lines, "deliveryFee") };
+  const amount = refundForDroppedLine(booking, dropped, booking);
+  assertAmountShown("The refund", Math.min(amount, booking.refundable), expectedRefund);
+
+  // An extension's price depends on the whole bill's rounding, so it must be asked for again.
+  await lapseExtension(ctx, booking);
+  await giveBackDates(ctx, lines);
+  await saveLines(ctx, lines, { status: "dropped" });
+  await reprice(ctx, booking, { title: titleOf(keptLines(booking)) });
+  if (booking.deposit === 0 && !booking.award && booking.depositState !== "captured")
+    await endDeposit(ctx, booking, "none");
+  const refunded = await refund(ctx, booking, { amount, reason: `${titleOf(lines)} was dropped` });
+  await recordEvent(ctx, booking, {
+    kind: "lineDropped",
+    by: "owner",
+    text: `${titleOf(lines)} wasn't collected and was dropped. The renter is refunded ${formatCents(refunded)}.`,
+    tell: { renter: "Item dropped" },
+  });
+  await returnIfAllBack(ctx, booking, ctx.clock.now());
+}

@@ -1,0 +1,165 @@
+import { CLAIM_WINDOW_MS, isOpenClaim, splitForCompletion } from "@peer-rental/core/bookings";
+import { MINUTE_MS } from "@peer-rental/core/time";
+
+import { defineJob, schedule } from "../../jobs/job.ts";
+import { after } from "../../kernel/clock.ts";
+import type { Context } from "../../kernel/context.ts";
+import { accountDeleted, accountSuspended, deletionBlockers } from "../accounts/index.ts";
+import { openRequests, requestsBlocked } from "../calendar/index.ts";
+import { addressViewers } from "../listings/index.ts";
+import { waitingCounts } from "../notices/index.ts";
+import { type Operation, methodDependents, operationsSettled, operationsSettling } from "../payments/index.ts";
+import { upcomingEarnings } from "../payouts/index.ts";
+import { advanceAll } from "./catch-up.ts";
+import { changeBooking } from "./changing.ts";
+import { selectRequestedLines } from "./dates.ts";
+import { referToSupport } from "./disputes.ts";
+import { turnAway } from "./endings.ts";
+import { claimBy } from "./facts.ts";
+import { isUnderWay, keptLines, lastDue, lockBookings, lockRecords, subjectOf, withParts } from "./records.ts";
+import { selectLines } from "./services.ts";
+import { ADDRESS_STATUSES, awaiting, involving } from "./view.ts";
+
+export const CHECKOUT_REFERENCE = "checkout";
+const MAX_UPCOMING_EARNINGS = 200;
+
+const selectOpen = (ctx: Context) =>
+  ctx.db.selectFrom("bookings").where("status", "in", ["requested", "approved", "active", "returned"]);
+
+/** A checkout's holds come before their bookings, so no booking waits for them. */
+const bookingsAwaiting = (operations: Operation[]): string[] => [
+  ...new Set(
+    operations
+      .filter(
+        ({ subjectType, kind, reference }) =>
+          subjectType === "booking" && !(kind === "hold" && reference === CHECKOUT_REFERENCE),
+      )
+      .map((operation) => operation.subjectId),
+  ),
+];
+
+/** A job, because the suspension's own transaction has not locked the listings that these bookings need. */
+export const suspensionJob = defineJob("bookings.suspension", async (ctx, userId) => {
+  for (const { id } of await selectOpen(ctx).select("id").$call(involving(userId)).execute()) {
+    await changeBooking(ctx, id, async (ctx, booking) => {
+      if (booking.captureId)
+        await schedule(ctx, { job: suspensionJob, subject: userId, at: after(ctx.clock.now(), 5 * MINUTE_MS) });
+      await turnAway(ctx, [booking], "One of the two accounts was suspended.");
+      if (isUnderWay(booking) && !booking.disputed)
+        await referToSupport(ctx, booking, "One of the two accounts was suspended.");
+    });
+  }
+});
+
+const paymentListeners = [
+  operationsSettling.on(async (ctx, operations) => void (await lockBookings(ctx, bookingsAwaiting(operations)))),
+  operationsSettled.on((ctx, operations) => advanceAll(ctx, bookingsAwaiting(operations))),
+
+  methodDependents.on(async (ctx, { methodId }) => {
+    const booking = await selectOpen(ctx)
+      .select("title")
+      .where("renterId", "=", ctx.db.selectFrom("paymentMethods").select("userId").where("id", "=", methodId))
+      .where((where) =>
+        where.or([
+          where("methodId", "=", methodId),
+          where("depositMethodId", "=", methodId).and("depositState", "in", ["scheduled", "placing", "held"]),
+          where.exists(
+            where
+              .selectFrom("extensions")
+              .select("extensions.id")
+              .whereRef("bookingId", "=", "bookings.id")
+              .where("extensions.methodId", "=", methodId)
+              .where("extensions.status", "=", "requested"),
+          ),
+        ]),
+      )
+      .executeTakeFirst();
+    return booking
+      ? `Your booking of ${booking.title} relies on it. You can remove it once that booking has ended.`
+      : null;
+  }),
+
+  upcomingEarnings.on(async (ctx, { ownerId }) => {
+    const rows = await selectOpen(ctx)
+      .selectAll()
+      .where("ownerId", "=", ownerId)
+      .where("status", "<>", "requested")
+      .orderBy("id")
+      .limit(MAX_UPCOMING_EARNINGS)
+      .execute();
+    return (await withParts(ctx, rows)).map((booking) => {
+      const heldBecause = booking.disputed
+        ? "A reported problem is open."
+        : isOpenClaim(booking.claim)
+          ? "A claim is open."
+          : null;
+      const backAt = Math.max(lastDue(keptLines(booking)).dueAt.getTime(), ctx.clock.now().getTime());
+      return {
+        subject: subjectOf(booking),
+        title: booking.title,
+        amount: splitForCompletion(booking).ownerShare,
+        expectedAt: heldBecause ? null : (claimBy(booking) ?? new Date(backAt + CLAIM_WINDOW_MS)),
+        heldBecause,
+      };
+    });
+  }),
+];
+
+const listingListeners = [
+  addressViewers.on(async (ctx, { listingId, viewerId }) => {
+    const line = await selectLines(ctx)
+      .select("line.id")
+      .where("bookings.renterId", "=", viewerId)
+      .where("bookings.status", "in", ADDRESS_STATUSES)
+      .where("line.listingId", "=", listingId)
+      .where("line.status", "<>", "dropped")
+      .limit(1)
+      .executeTakeFirst();
+    return line !== undefined;
+  }),
+
+  openRequests.on(async (ctx, { listingIds }) => {
+    const lines = await selectRequestedLines(ctx, listingIds)
+      .innerJoin("users", "users.id", "bookings.renterId")
+      .select(["line.bookingId", "line.id as lineId", "line.listingId", "line.start", "line.end"])
+      .select(["users.displayName as renterName", "bookings.expiresAt"])
+      .where("bookings.captureId", "is", null)
+      .where("bookings.expiresAt", ">", ctx.clock.now())
+      .orderBy("line.id")
+      .execute();
+    return lines.map((line) => ({ ...line, expiresAt: line.expiresAt.toISOString() }));
+  }),
+
+  requestsBlocked.on(async (ctx, { bookingIds }) =>
+    turnAway(ctx, await lockRecords(ctx, bookingIds), "The owner isn't offering these dates any more."),
+  ),
+];
+
+const accountListeners = [
+  waitingCounts.on(async ({ db }, { userId }) => {
+    const { count } = await db
+      .selectFrom("bookings")
+      .select(({ fn }) => fn.countAll<number>().as("count"))
+      .$call(awaiting(userId))
+      .executeTakeFirstOrThrow();
+    return { Bookings: count };
+  }),
+
+  deletionBlockers.on(async (ctx, { userId }) => {
+    const booking = await selectOpen(ctx).select("title").$call(involving(userId)).limit(1).executeTakeFirst();
+    return booking ? `The booking of ${booking.title} is still open. Finish or cancel it first.` : null;
+  }),
+
+  accountSuspended.on((ctx, { userId }) => schedule(ctx, { job: suspensionJob, subject: userId })),
+
+  accountDeleted.on(async ({ db }, { userId }) => {
+    const forget = (role: "renterId" | "ownerId") =>
+      db
+        .updateTable("bookingLines")
+        .where("bookingId", "in", db.selectFrom("bookings").select("id").where(role, "=", userId));
+    await forget("renterId").set({ deliveryAddress: null }).execute();
+    await forget("ownerId").set({ pickup: null }).execute();
+  }),
+];
+
+export const bookingListeners = [...paymentListeners, ...listingListeners, ...accountListeners];

@@ -1,0 +1,143 @@
+import { sql } from "kysely";
+
+import { notFound } from "@peer-rental/core/api";
+import { type LineStatus, OVERDUE_GRACE_MS, type Side, isOpenExtension } from "@peer-rental/core/bookings";
+
+import { after } from "../../kernel/clock.ts";
+import type { Context } from "../../kernel/context.ts";
+import { lockListings } from "../listings/index.ts";
+import type { BookingRow, ExtensionRow, LineRow } from "./tables.ts";
+
+export type Line = LineRow & { tracked: boolean; lateElsewhere: boolean };
+
+/** A booking with its parts. The `save…` functions keep it and the database in step. */
+export type BookingRecord = BookingRow & { lines: Line[]; extensions: ExtensionRow[] };
+
+export const missingBooking = () => notFound("booking");
+
+export function groupByBooking<Row extends { bookingId: string }>(rows: Row[]): (bookingId: string) => Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.bookingId);
+    if (group) group.push(row);
+    else groups.set(row.bookingId, [row]);
+  }
+  return (bookingId) => groups.get(bookingId) ?? [];
+}
+
+function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]> {
+  return db
+    .selectFrom("bookingLines as line")
+    .innerJoin("listings", "listings.id", "line.listingId")
+    .selectAll("line")
+    .select([
+      sql<boolean>`listings.tracker_id is not null`.as("tracked"),
+      sql<boolean>`line.status = 'waiting' and exists (
+        select from booking_lines other
+        where other.listing_id = line.listing_id and other.booking_id <> line.booking_id
+          and other.status = 'out' and other.due_at <= ${after(clock.now(), -OVERDUE_GRACE_MS)})`.as("lateElsewhere"),
+    ])
+    .where("line.bookingId", "in", bookingIds)
+    .orderBy("line.id")
+    .execute();
+}
+
+export async function withParts<Row extends BookingRow>(ctx: Context, rows: Row[]): Promise<(Row & BookingRecord)[]> {
+  if (rows.length === 0) return [];
+  const ids = rows.map((row) => row.id);
+  const linesOf = groupByBooking(await readLines(ctx, ids));
+  const extensionsOf = groupByBooking(
+    await ctx.db.selectFrom("extensions").selectAll().where("bookingId", "in", ids).orderBy("id").execute(),
+  );
+  return rows.map((row) => ({ ...row, lines: linesOf(row.id), extensions: extensionsOf(row.id) }));
+}
+
+export async function readRecord(ctx: Context, id: string): Promise<BookingRecord> {
+  const [booking] = await withParts(
+    ctx,
+    await ctx.db.selectFrom("bookings").selectAll().where("id", "=", id).execute(),
+  );
+  if (!booking) throw missingBooking();
+  return booking;
+}
+
+/** Enough for a change that takes and frees no dates, by a caller that already holds other listings' locks. */
+export async function lockRecords(ctx: Context, ids: string[]): Promise<BookingRecord[]> {
+  if (ids.length === 0) return [];
+  return withParts(
+    ctx,
+    await ctx.db.selectFrom("bookings").selectAll().where("id", "in", ids).orderBy("id").forNoKeyUpdate().execute(),
+  );
+}
+
+/** Locks the bookings' listings and then the bookings. Ids that name no booking are left out. */
+export async function lockBookings(ctx: Context, ids: string[]): Promise<BookingRecord[]> {
+  if (ids.length === 0) return [];
+  const lines = await ctx.db
+    .selectFrom("bookingLines")
+    .select(["bookingId", "listingId"])
+    .where("bookingId", "in", ids)
+    .execute();
+  await lockListings(
+    ctx,
+    lines.map((line) => line.listingId),
+  );
+  return lockRecords(
+    ctx,
+    lines.map((line) => line.bookingId),
+  );
+}
+
+export async function save(ctx: Context, booking: BookingRecord, changes: Partial<BookingRow>): Promise<void> {
+  Object.assign(booking, changes);
+  await ctx.db.updateTable("bookings").set(changes).where("id", "=", booking.id).execute();
+}
+
+export async function saveLines(ctx: Context, lines: Line[], changes: Partial<LineRow>): Promise<void> {
+  if (lines.length === 0) return;
+  for (const line of lines) Object.assign(line, changes);
+  await ctx.db.updateTable("bookingLines").set(changes).where("id", "in", idsOf(lines)).execute();
+}
+
+export async function saveExtension(
+  ctx: Context,
+  extension: ExtensionRow,
+  changes: Partial<Pick<ExtensionRow, "status" | "chargeId" | "paymentProblem">>,
+): Promise<void> {
+  Object.assign(extension, changes);
+  await ctx.db.updateTable("extensions").set(changes).where("id", "=", extension.id).execute();
+}
+
+export const idsOf = (records: { id: string }[]): string[] => records.map((record) => record.id);
+
+export const linesIn = ({ lines }: BookingRecord, ...statuses: LineStatus[]): Line[] =>
+  lines.filter((line) => statuses.includes(line.status));
+
+export const keptLines = ({ lines }: BookingRecord): Line[] => lines.filter((line) => line.status !== "dropped");
+
+export const firstPickup = (booking: BookingRecord): Line =>
+  keptLines(booking).reduce((first, line) => (line.pickupAt < first.pickupAt ? line : first));
+
+export const lastDue = (lines: Line[]): Line => lines.reduce((last, line) => (line.dueAt > last.dueAt ? line : last));
+
+export const openExtension = ({ extensions }: BookingRecord): ExtensionRow | undefined =>
+  extensions.find(isOpenExtension);
+
+export const isUnderWay = ({ status }: Pick<BookingRow, "status">): boolean =>
+  status === "approved" || status === "active";
+
+export const subjectOf = ({ id }: Pick<BookingRow, "id">) => ({ type: "booking" as const, id });
+
+export type Parties = Pick<BookingRow, "renterId" | "ownerId">;
+
+export const partyIds = ({ renterId, ownerId }: Parties): string[] => [renterId, ownerId];
+
+export const sideIn = ({ renterId, ownerId }: Parties, userId: string): Side | null =>
+  userId === renterId ? "renter" : userId === ownerId ? "owner" : null;
+
+/** To anyone else, the booking does not exist. */
+export function sideOf(booking: Parties, userId: string): Side {
+  const side = sideIn(booking, userId);
+  if (!side) throw missingBooking();
+  return side;
+}

@@ -1,0 +1,161 @@
+import type { SelectQueryBuilder } from "kysely";
+
+import type { Person } from "@peer-rental/core/accounts";
+import type { Page, PageQuery } from "@peer-rental/core/api";
+import {
+  type Booking,
+  type Extension,
+  type Segment,
+  openMoves,
+  refundForDroppedLine,
+} from "@peer-rental/core/bookings";
+
+import { pageById } from "../../db/paging.ts";
+import type { Tables } from "../../db/schema.ts";
+import type { Actor } from "../../kernel/actor.ts";
+import type { Context } from "../../kernel/context.ts";
+import { personIn } from "../accounts/index.ts";
+import { previewCancellation } from "./endings.ts";
+import { factsOf, lineFacts } from "./facts.ts";
+import {
+  type BookingRecord,
+  firstPickup,
+  groupByBooking,
+  idsOf,
+  keptLines,
+  lastDue,
+  missingBooking,
+  sideIn,
+  withParts,
+} from "./records.ts";
+import type { BookingRow, EventRow, ExtensionRow } from "./tables.ts";
+
+type People = Record<"renter" | "owner", Person>;
+
+export const PEOPLE = [personIn("bookings.renterId").as("renter"), personIn("bookings.ownerId").as("owner")] as const;
+
+/** From approval until the booking ends, the renter may know where the items are kept. */
+export const ADDRESS_STATUSES = ["approved", "active", "returned"] as const;
+
+export const toExtension = (row: ExtensionRow): Extension => ({
+  ...row,
+  lineIds: row.changes.map((change) => change.lineId),
+  newEnd: row.changes.reduce((last, { newEnd }) => (newEnd > last ? newEnd : last), ""),
+  expiresAt: row.expiresAt.toISOString(),
+});
+
+export function toBooking(booking: BookingRecord & People, events: EventRow[], viewerId: string, now: Date): Booking {
+  const side = sideIn(booking, viewerId);
+  const facts = factsOf(booking, side, now);
+  const actions = side ? openMoves(facts, side) : [];
+  const seesPickup =
+    side === "owner" || (side === "renter" && ADDRESS_STATUSES.some((status) => status === booking.status));
+  const lines = booking.lines.map((line) => ({
+    ...line,
+    ...lineFacts(booking, line, now),
+    pickupAt: line.pickupAt.toISOString(),
+    dueAt: line.dueAt.toISOString(),
+    pickup: seesPickup ? line.pickup : null,
+    dropRefund:
+      actions.includes("dropLine") && line.status === "waiting"
+        ? Math.min(refundForDroppedLine(booking, line, booking), booking.refundable)
+        : null,
+  }));
+  return {
+    ...booking,
+    ...facts,
+    side,
+    actions,
+    lines,
+    start: firstPickup(booking).start,
+    end: lastDue(keptLines(booking)).end,
+    deliveryLabel: keptLines(booking).find((line) => line.deliveryLabel)?.deliveryLabel ?? null,
+    paymentIntentId: booking.holdId ?? "",
+    paymentProblem: side === "renter" ? booking.paymentProblem : null,
+    overdue: lines.some((line) => line.overdue),
+    extensions: booking.extensions.map(toExtension),
+    timeline: events.map((event) => ({ ...event, at: event.at.toISOString() })),
+    cancellation: side && actions.includes("cancel") ? previewCancellation(booking, side, now) : null,
+    createdAt: booking.createdAt.toISOString(),
+  };
+}
+
+async function showAll(ctx: Context, rows: (BookingRow & People)[], viewerId: string): Promise<Booking[]> {
+  if (rows.length === 0) return [];
+  const [bookings, events] = await Promise.all([
+    withParts(ctx, rows),
+    ctx.db.selectFrom("bookingEvents").selectAll().where("bookingId", "in", idsOf(rows)).orderBy("id").execute(),
+  ]);
+  const eventsOf = groupByBooking(events);
+  const now = ctx.clock.now();
+  return bookings.map((booking) => toBooking(booking, eventsOf(booking.id), viewerId, now));
+}
+
+const selectBookings = (ctx: Context) => ctx.db.selectFrom("bookings").selectAll("bookings").select(PEOPLE);
+
+export const involving =
+  (userId: string) =>
+  <Row>(query: SelectQueryBuilder<Tables, "bookings", Row>) =>
+    query.where((where) => where("renterId", "=", userId).or("ownerId", "=", userId));
+
+/** Requests and extensions that wait for this owner's answer. */
+export const awaiting =
+  (ownerId: string) =>
+  <Row>(query: SelectQueryBuilder<Tables, "bookings", Row>) =>
+    query
+      .where("ownerId", "=", ownerId)
+      .where("status", "in", ["requested", "approved", "active"])
+      .where((where) =>
+        where("status", "=", "requested").or(
+          where.exists(
+            where
+              .selectFrom("extensions")
+              .select("extensions.id")
+              .whereRef("extensions.bookingId", "=", "bookings.id")
+              .where("extensions.status", "=", "requested"),
+          ),
+        ),
+      );
+
+export async function showBookings(ctx: Context, ids: string[], viewerId: string): Promise<Booking[]> {
+  return showAll(ctx, await selectBookings(ctx).where("id", "in", ids).orderBy("id").execute(), viewerId);
+}
+
+export async function showBooking(
+  ctx: Context,
+  id: string,
+  viewer: Pick<Actor, "id">,
+  { anyone = false } = {},
+): Promise<Booking> {
+  const [booking] = await showBookings(ctx, [id], viewer.id);
+  if (!booking || !(booking.side || anyone)) throw missingBooking();
+  return booking;
+}
+
+function selectSegment(ctx: Context, userId: string, segment: Segment | undefined) {
+  const theirs = selectBookings(ctx).$call(involving(userId));
+  switch (segment) {
+    case "requests":
+      return selectBookings(ctx).$call(awaiting(userId));
+    case "upcoming":
+      return theirs.where((where) =>
+        where("status", "=", "approved").or(where.and({ status: "requested", renterId: userId })),
+      );
+    case "active":
+      return theirs.where("status", "=", "active");
+    case "past":
+      return theirs.where("status", "not in", ["requested", "approved", "active"]);
+    case undefined:
+      return theirs;
+  }
+}
+
+export async function listBookings(
+  ctx: Context,
+  userId: string,
+  query: PageQuery & { segment?: Segment },
+  viewerId = userId,
+): Promise<Page<Booking>> {
+  const page = await pageById(selectSegment(ctx, userId, query.segment), query);
+  return { ...page, items: await showAll(ctx, page.items, viewerId) };
+}

@@ -1,0 +1,47 @@
+import { conflict, invalid, invalidFields } from "@peer-rental/core/api";
+import type { Order } from "@peer-rental/core/checkout";
+import { formatCents } from "@peer-rental/core/money";
+import { sumOf } from "@peer-rental/core/pricing";
+
+import type { Context } from "../../kernel/context.ts";
+import { readDepositCard } from "../bookings/index.ts";
+import { readListings } from "../listings/index.ts";
+import { type PaymentMethodRow, assertMayPay, defaultCard } from "../payments/index.ts";
+import { groupByOwner, priceItems, readProjectItems } from "../projects/index.ts";
+
+async function depositCardId(ctx: Context, renterId: string, method: PaymentMethodRow, chosenId: string | undefined) {
+  if (chosenId) return (await readDepositCard(ctx, renterId, chosenId, "depositMethodId")).id;
+  const card = method.kind === "card" ? method : await defaultCard(ctx, renterId);
+  if (!card) throw invalid("depositMethodId", "A deposit can't be held on a bank account. Add a card for it as well.");
+  return card.id;
+}
+
+/** Prices a locked project, and refuses it unless it can be booked for exactly what the renter was shown. */
+export async function checkCart(ctx: Context, renterId: string, order: Order) {
+  const items = await readProjectItems(ctx, order.projectId);
+  if (items.length === 0)
+    throw invalid("projectId", "This project has nothing left to book. Look in Bookings.", "cart_empty");
+
+  const listings = await readListings(
+    ctx,
+    items.map((item) => item.listingId),
+  );
+  const lines = await priceItems(ctx, renterId, items, listings);
+  const problems = lines.flatMap(({ problem }, index) => (problem ? [{ path: `items.${index}`, ...problem }] : []));
+  if (problems.length > 0) throw invalidFields(problems, problems[0]?.code);
+
+  const method = await assertMayPay(ctx, renterId, order.paymentMethodId);
+  const bills = groupByOwner(lines);
+  const total = sumOf(bills, "total");
+  if (total !== order.expectedTotal) {
+    const change = `The total is now ${formatCents(total)}, not ${formatCents(order.expectedTotal)}.`;
+    throw conflict(`${change} Check it and confirm again.`, "amount_changed");
+  }
+
+  const needsCard = sumOf(bills, "deposit") > 0;
+  return {
+    bills,
+    method,
+    depositMethodId: needsCard ? await depositCardId(ctx, renterId, method, order.depositMethodId) : null,
+  };
+}
