@@ -7,6 +7,8 @@ import { SERVER_URL } from "@/lib/server-address";
 
 export type TabParams = Record<TabName, NavigatorScreenParams<StackParams>>;
 
+const BOOKINGS_HOME = { path: "", screens: { upcoming: "", active: "active", past: "past", requests: "requests" } };
+
 export const linking: LinkingOptions<TabParams> = {
   prefixes: ["peerrental://", SERVER_URL],
   config: {
@@ -15,7 +17,7 @@ export const linking: LinkingOptions<TabParams> = {
       Object.entries(TAB_PATHS).map(([tab, path]) => [
         tab,
         // With the tab's home beneath it, a screen opened by a link still has a way back.
-        { path, initialRouteName: "Home", screens: { Home: "", ...SCREEN_PATHS } },
+        { path, initialRouteName: "Home", screens: { Home: tab === "Bookings" ? BOOKINGS_HOME : "", ...SCREEN_PATHS } },
       ]),
     ),
   },

@@ -1,5 +1,24 @@
 import { Screen } from "@/components/screens/screen";
+import { BookingDetail } from "@/features/bookings/components/booking-detail";
+import { LoadedBooking } from "@/features/bookings/components/open-move";
+import { useStartConversation } from "@/features/messages/api/start-conversation";
+import type { ScreenProps } from "@/hooks/use-go";
 
-export default function BookingScreen() {
-  return <Screen title="Booking">{null}</Screen>;
+export default function BookingScreen({ route }: ScreenProps<"Booking">) {
+  const { id } = route.params;
+  const { start, isStarting } = useStartConversation();
+  return (
+    <Screen title="Booking">
+      <LoadedBooking id={id}>
+        {(booking) => (
+          <BookingDetail
+            key={id}
+            booking={booking}
+            onMessage={() => start({ bookingId: id })}
+            isOpeningMessages={isStarting}
+          />
+        )}
+      </LoadedBooking>
+    </Screen>
+  );
 }

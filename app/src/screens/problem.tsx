@@ -1,5 +1,18 @@
 import { Screen } from "@/components/screens/screen";
+import { LoadedBooking, OpenMove } from "@/features/bookings/components/open-move";
+import { ProblemForm } from "@/features/bookings/components/problem-form";
+import type { ScreenProps } from "@/hooks/use-go";
 
-export default function ProblemScreen() {
-  return <Screen title="Problem">{null}</Screen>;
+export default function ProblemScreen({ route }: ScreenProps<"Problem">) {
+  return (
+    <Screen title="Report a problem">
+      <LoadedBooking id={route.params.id}>
+        {(booking) => (
+          <OpenMove action="reportProblem" booking={booking}>
+            <ProblemForm booking={booking} />
+          </OpenMove>
+        )}
+      </LoadedBooking>
+    </Screen>
+  );
 }

@@ -1,5 +1,21 @@
 import { Screen } from "@/components/screens/screen";
+import { ConditionForm } from "@/features/bookings/components/condition-form";
+import { LoadedBooking, OpenMove } from "@/features/bookings/components/open-move";
+import type { ScreenProps } from "@/hooks/use-go";
 
-export default function ReturnScreen() {
-  return <Screen title="Return">{null}</Screen>;
+export default function ReturnScreen({ route }: ScreenProps<"Return">) {
+  return (
+    <Screen title="Return">
+      <LoadedBooking id={route.params.id}>
+        {(booking) => {
+          const action = booking.side === "owner" ? "return" : "reportReturned";
+          return (
+            <OpenMove action={action} booking={booking}>
+              <ConditionForm action={action} booking={booking} />
+            </OpenMove>
+          );
+        }}
+      </LoadedBooking>
+    </Screen>
+  );
 }

@@ -1,0 +1,81 @@
+import { useState } from "react";
+
+import type { Booking, BookingAction } from "@peer-rental/core/bookings";
+
+import { HeaderActions } from "@/components/screens/screen";
+import { ActionBar } from "@/components/ui/action-bar";
+import { MoreMenu } from "@/components/ui/overlay/more-menu";
+import { useGo } from "@/hooks/use-go";
+import { useColors } from "@/lib/theme";
+
+import { arrangeActions } from "../arrange-actions";
+import { labelOf } from "../labels";
+import { useConfirmedMoves } from "../use-confirmed-moves";
+import { CancelSheet } from "./cancel-sheet";
+import { DeclineSheet } from "./decline-sheet";
+import { DropLineSheet } from "./drop-line-sheet";
+import { MethodSheet } from "./method-sheet";
+
+const SCREENS: Partial<Record<BookingAction, "Handover" | "Return" | "Extend" | "Claim" | "Review" | "Problem">> = {
+  handover: "Handover",
+  return: "Return",
+  reportReturned: "Return",
+  extend: "Extend",
+  fileClaim: "Claim",
+  reportLost: "Claim",
+  review: "Review",
+  reportProblem: "Problem",
+};
+
+const ICONS: Partial<Record<BookingAction, string>> = {
+  cancel: "calendar-remove-outline",
+  dropLine: "minus-circle-outline",
+  extend: "calendar-plus",
+  billLateTime: "clock-alert-outline",
+  fileClaim: "shield-alert-outline",
+  review: "star-outline",
+  reportProblem: "flag-outline",
+};
+
+export function BookingActions({ booking }: { booking: Booking }) {
+  const go = useGo();
+  const colors = useColors();
+  const { moves, pending } = useConfirmedMoves(booking);
+  const [opened, setOpened] = useState<BookingAction>();
+  const { primary, secondary, rest } = arrangeActions(booking);
+  const { id } = booking;
+
+  function start(action: BookingAction) {
+    const screen = SCREENS[action];
+    const confirm = moves[action];
+    if (screen) go.navigate(screen, action === "reportLost" ? { id, lost: "true" } : { id });
+    else if (confirm) confirm();
+    else setOpened(action);
+  }
+
+  const control = (action: BookingAction) => ({ label: labelOf(action, booking), onPress: () => start(action) });
+  const button = (action?: BookingAction) => action && { ...control(action), busy: pending === action };
+  // A sheet goes by itself when its move does, as when the other side gets there first.
+  if (opened && !booking.actions.includes(opened)) setOpened(undefined);
+  const sheet = { booking, onClose: () => setOpened(undefined) };
+
+  return (
+    <>
+      <HeaderActions>
+        <MoreMenu
+          subject="This booking"
+          color={colors.onHeader}
+          choices={[
+            { icon: "receipt-text-outline", label: "Receipt", onPress: () => go.navigate("Receipt", { id }) },
+            ...rest.map((action) => ({ ...control(action), icon: ICONS[action] ?? "arrow-right-circle-outline" })),
+          ]}
+        />
+      </HeaderActions>
+      {(primary ?? secondary) && <ActionBar primary={button(primary)} secondary={button(secondary)} />}
+      {opened === "cancel" && <CancelSheet {...sheet} />}
+      {opened === "decline" && <DeclineSheet {...sheet} />}
+      {opened === "dropLine" && <DropLineSheet {...sheet} />}
+      {(opened === "changeMethod" || opened === "changeDepositCard") && <MethodSheet {...sheet} action={opened} />}
+    </>
+  );
+}

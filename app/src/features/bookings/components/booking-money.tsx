@@ -1,0 +1,27 @@
+import type { Booking } from "@peer-rental/core/bookings";
+
+import { CardSkeletons } from "@/components/screens/card-skeletons";
+import { Loaded } from "@/components/screens/loaded";
+import { TintedCard } from "@/components/ui/tinted-card";
+import { MoneyTimeline } from "@/features/payments/components/money-timeline";
+
+import { useReceipt } from "../api/get-receipt";
+import { ReceiptRows } from "./receipt-rows";
+
+/** The viewer's side of the money: what it adds up to, and each time that it moved. */
+export const BookingMoney = ({ booking }: { booking: Booking }) => (
+  <Loaded query={useReceipt(booking.id)} skeleton={<CardSkeletons count={1} lines={4} />}>
+    {(receipt) => (
+      <>
+        <TintedCard title={receipt.side === "owner" ? "Your earnings" : "Your payment"}>
+          <ReceiptRows booking={booking} receipt={receipt} />
+        </TintedCard>
+        {receipt.movements.length > 0 && (
+          <TintedCard title="Money timeline">
+            <MoneyTimeline events={receipt.movements} />
+          </TintedCard>
+        )}
+      </>
+    )}
+  </Loaded>
+);

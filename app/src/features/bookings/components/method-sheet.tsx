@@ -1,0 +1,35 @@
+import { MOVES, bookingRoutes } from "@peer-rental/core/bookings";
+
+import { Muted } from "@/components/ui/typography";
+import { PaySheet } from "@/features/payments/components/pay-sheet";
+import { messageOf } from "@/lib/api-client";
+
+import { useBookingMove } from "../api/booking-move";
+import type { MoveSheetProps } from "./note-sheet";
+
+/** Replaces a method that was refused, for the rental itself or for its deposit. */
+export function MethodSheet({
+  booking,
+  action,
+  onClose,
+}: MoveSheetProps & { action: "changeMethod" | "changeDepositCard" }) {
+  const change = useBookingMove(bookingRoutes[action]);
+  const isDeposit = action === "changeDepositCard";
+  return (
+    <PaySheet
+      visible
+      title={isDeposit ? "Card for the deposit" : "Another way to pay"}
+      actionLabel="Hold"
+      amount={isDeposit ? booking.deposit : booking.total}
+      cardsOnly={isDeposit}
+      busy={change.isPending}
+      problem={change.error ? messageOf(change.error) : undefined}
+      onPay={(paymentMethodId) =>
+        change.mutate({ params: { id: booking.id }, body: { paymentMethodId } }, { onSuccess: onClose })
+      }
+      onClose={onClose}
+    >
+      <Muted>{MOVES[action].money}</Muted>
+    </PaySheet>
+  );
+}

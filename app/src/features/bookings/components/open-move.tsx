@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from "react";
+
+import { type Booking, type BookingAction, moveRefusal } from "@peer-rental/core/bookings";
+
+import { Loaded } from "@/components/screens/loaded";
+import { NothingHere } from "@/components/screens/states";
+import { useGo } from "@/hooks/use-go";
+
+import { useBooking } from "../api/get-booking";
+
+interface MoveProps {
+  action: BookingAction;
+  booking: Booking;
+  children: ReactNode;
+}
+
+/** Shows a move's form, or why the move is closed. A form that has been shown stays, so nothing typed vanishes. */
+export function OpenMove({ action, booking, children }: MoveProps) {
+  const backToBooking = useBackToBooking(booking.id);
+  const isOpen = booking.actions.includes(action);
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen && !wasOpen) setWasOpen(true);
+  if (wasOpen) return children;
+  return (
+    <NothingHere
+      icon="calendar-lock-outline"
+      title="That can't be done now"
+      message={(booking.side && moveRefusal(action, booking, booking.side)) ?? undefined}
+      action={{ label: "Open the booking", onPress: backToBooking }}
+    />
+  );
+}
+
+export const LoadedBooking = ({ id, children }: { id: string; children: (booking: Booking) => ReactNode }) => (
+  <Loaded query={useBooking(id)}>{children}</Loaded>
+);
+
+export function useBackToBooking(id: string) {
+  const go = useGo();
+  return () => go.popTo("Booking", { id });
+}

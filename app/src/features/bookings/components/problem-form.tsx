@@ -1,0 +1,47 @@
+import { type Booking, MAX_CONDITION_PHOTOS, bookingRoutes, problemReportSchema } from "@peer-rental/core/bookings";
+
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { TextField } from "@/components/ui/form/text-field";
+import { PhotosField } from "@/features/media/components/photos-field";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+
+import { useBookingMove } from "../api/booking-move";
+import { otherParty } from "../labels";
+import { useBackToBooking } from "./open-move";
+
+export function ProblemForm({ booking }: { booking: Booking }) {
+  const { id } = booking;
+  const backToBooking = useBackToBooking(id);
+  const report = useBookingMove(bookingRoutes.reportProblem);
+  const { control, submit, formState } = useSchemaForm(problemReportSchema, {
+    draft: `problem:${id}`,
+    defaultValues: { description: "", photos: [] },
+  });
+  return (
+    <>
+      <ScrollBody>
+        <Callout message="For a no-show, an item that never came, or a return that you disagree about. Support steps in, and the payout waits until they have settled it." />
+        <TextField
+          control={control}
+          name="description"
+          label="What happened"
+          hint={`${otherParty(booking).displayName} can read this too.`}
+          multiline
+        />
+        <PhotosField control={control} name="photos" label="Photos (optional)" max={MAX_CONDITION_PHOTOS} />
+      </ScrollBody>
+      <ActionBar
+        primary={{
+          label: "Send to support",
+          busy: formState.isSubmitting,
+          onPress: submit((body) => report.mutateAsync({ params: { id }, body }).then(backToBooking)),
+        }}
+      >
+        <FormProblem control={control} />
+      </ActionBar>
+    </>
+  );
+}

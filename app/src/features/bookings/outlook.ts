@@ -1,0 +1,207 @@
+import {
+  type Booking,
+  type BookingLine,
+  isOpenClaim,
+  isOpenExtension,
+  splitForCompletion,
+} from "@peer-rental/core/bookings";
+import { formatCents } from "@peer-rental/core/money";
+import { describeWhen } from "@peer-rental/core/time";
+
+import type { Tone } from "@/components/ui/tone";
+import { describeInstant } from "@/utils/instants";
+
+import { otherParty } from "./labels";
+
+/** One thing that the viewer should know about where a booking stands. */
+export interface Outlook {
+  title: string;
+  message: string;
+  tone: Tone;
+}
+
+const by = (deadline: string | null) => (deadline ? describeInstant(deadline) : "soon");
+
+const soonest = (lines: BookingLine[], moment: "pickupAt" | "dueAt", status: BookingLine["status"]) =>
+  lines.filter((line) => line.status === status).sort((a, b) => a[moment].localeCompare(b[moment]))[0];
+
+export const earningOf = (booking: Booking): string => formatCents(splitForCompletion(booking).ownerShare);
+
+function whileRequested(booking: Booking): Outlook {
+  const { side, paymentState, paymentProblem, deadlines } = booking;
+  const name = otherParty(booking).displayName;
+  const deadline = by(deadlines.answerBy);
+  if (paymentState === "confirming") {
+    return {
+      tone: "info",
+      title: "Confirming the payment",
+      message: "The booking is approved as soon as it goes through. It is charged only once.",
+    };
+  }
+  if (paymentState === "failed") {
+    const message =
+      side === "owner"
+        ? `${name} has until ${deadline} to give another method.`
+        : `${paymentProblem ?? ""} Nothing was charged. Give another method by ${deadline} to keep your request.`.trim();
+    return { tone: "danger", title: "The payment failed", message };
+  }
+  return side === "owner"
+    ? {
+        tone: "warning",
+        title: `Answer by ${deadline}`,
+        message: `You earn ${earningOf(booking)} from this rental. Unanswered, the request expires.`,
+      }
+    : {
+        tone: "info",
+        title: `Waiting for ${name}`,
+        message: `They have until ${deadline} to answer. You are charged ${formatCents(booking.total)} only if they approve.`,
+      };
+}
+
+function beforeHandover({ side, deadlines, cancellation }: Booking, line: BookingLine): Outlook {
+  const title = `${line.deliveryLabel ? "Delivery" : "Pickup"} ${describeWhen(line.pickupTime)}`;
+  if (line.missed) {
+    return {
+      tone: "warning",
+      title: "It was never handed over",
+      message: `${line.title} was due back ${describeWhen(line.dueTime)}. Support settles what is paid and refunded.`,
+    };
+  }
+  if (side === "owner")
+    return {
+      tone: "info",
+      title,
+      message: "Mark it handed over when you meet. Photos help if you ever need to claim.",
+    };
+  const message = deadlines.freeCancellationUntil
+    ? `You can cancel for a full refund until ${by(deadlines.freeCancellationUntil)}.`
+    : cancellation
+      ? `Cancelling now would refund ${formatCents(cancellation.refund)}.`
+      : "The owner marks it handed over when you meet.";
+  return { tone: "info", title, message };
+}
+
+function whileUnderWay(booking: Booking): Outlook {
+  const { side, lines, deadlines } = booking;
+  const out = soonest(lines, "dueAt", "out");
+  const waiting = soonest(lines, "pickupAt", "waiting");
+  if (out?.overdue) {
+    const message =
+      side === "owner"
+        ? "Its dates stay blocked. You can bill the late time, and after 72 hours report it lost."
+        : "Return it as soon as you can. The owner can bill the late time at the booked rates.";
+    return { tone: "danger", title: `Overdue since ${describeWhen(out.dueTime)}`, message };
+  }
+  if (waiting && (!out || waiting.pickupAt < out.dueAt)) return beforeHandover(booking, waiting);
+  if (out) {
+    const message =
+      side === "owner" ? "Mark it returned once you have it." : "If you need it for longer, ask before then.";
+    return { tone: "info", title: `Due back ${describeWhen(out.dueTime)}`, message };
+  }
+  const stands = deadlines.returnStandsAt ? ` Otherwise the return stands on ${by(deadlines.returnStandsAt)}.` : "";
+  return side === "owner"
+    ? {
+        tone: "warning",
+        title: "The renter says it's back",
+        message: `Mark it returned, or report a problem.${stands}`,
+      }
+    : { tone: "info", title: "Late time has stopped", message: `The owner is asked to confirm your return.${stands}` };
+}
+
+function afterReturn(booking: Booking): Outlook {
+  const { side, deposit, claim, disputed, deadlines } = booking;
+  if (isOpenClaim(claim) || disputed) {
+    return {
+      tone: "warning",
+      title: "Waiting for support",
+      message: `The booking completes once they decide. Until then ${side === "owner" ? "your payout waits" : "any deposit stays held"}.`,
+    };
+  }
+  const message =
+    side === "owner"
+      ? `Your payout of ${earningOf(booking)} is made then.${claim ? "" : " Until then you can claim for damage."}`
+      : deposit > 0 && booking.depositState === "held"
+        ? `Your ${formatCents(deposit)} deposit is released then, unless the owner files a claim.`
+        : "There is nothing more for you to do.";
+  return { tone: "info", title: `Completes ${by(deadlines.claimBy)}`, message };
+}
+
+/** What happens next and by when, or how it ended. */
+export function nextStep(booking: Booking): Outlook {
+  const isOwner = booking.side === "owner";
+  const unpaid = isOwner ? "The renter was not charged." : "The hold was released, and you were not charged.";
+  switch (booking.status) {
+    case "requested":
+      return whileRequested(booking);
+    case "approved":
+    case "active":
+      return whileUnderWay(booking);
+    case "returned":
+      return afterReturn(booking);
+    case "completed":
+      return {
+        tone: "success",
+        title: "All done",
+        message: isOwner ? "Follow your transfer under Payouts." : "Nothing is held on your card any more.",
+      };
+    case "expired":
+      return { tone: "neutral", title: "The request ran out of time", message: unpaid };
+    case "declined":
+      return { tone: "neutral", title: "The request was declined", message: unpaid };
+    case "cancelled":
+      return {
+        tone: "neutral",
+        title: "This booking was cancelled",
+        message: booking.paymentState === "paid" ? "See below for where the money went." : unpaid,
+      };
+  }
+}
+
+/** Whatever else is open on a booking, beside its next step. */
+export function sideIssues(booking: Booking): Outlook[] {
+  const { side, lines, depositState, disputed, status, actions } = booking;
+  const isOwner = side === "owner";
+  const extension = booking.extensions.find(isOpenExtension);
+  const issues: Outlook[] = [];
+
+  if (extension) {
+    const amount = formatCents(extension.amount);
+    const terms = isOwner
+      ? `The renter is charged ${amount} if you approve. Answer by ${by(extension.expiresAt)}.`
+      : extension.paymentProblem
+        ? "Request the extension again with another method."
+        : `You are charged ${amount} if the owner approves by ${by(extension.expiresAt)}.`;
+    issues.push({
+      tone: "warning",
+      title: `${extension.kind === "late" ? "Late time" : "Extension"} to ${describeWhen(extension.newEnd)}`,
+      message:
+        extension.status === "confirming"
+          ? `The ${amount} charge is being confirmed.`
+          : [extension.paymentProblem, terms].filter(Boolean).join(" "),
+    });
+  }
+  if (depositState === "declined" && (actions.includes("changeDepositCard") || actions.includes("waiveDeposit"))) {
+    const message = isOwner
+      ? "The renter has been asked for another card. You can also waive it."
+      : "Give another card for it.";
+    issues.push({
+      tone: "danger",
+      title: "The deposit was declined",
+      message: status === "approved" ? `${message} The handover waits until then.` : message,
+    });
+  }
+  if (lines.some((line) => line.lateElsewhere)) {
+    const message = isOwner
+      ? "This renter can cancel for a full refund until it is back."
+      : "It may not be back in time. Until it is, you can cancel for a full refund.";
+    issues.push({ tone: "warning", title: "An earlier renter is late with this item", message });
+  }
+  if (disputed && status !== "returned") {
+    issues.push({
+      tone: "warning",
+      title: "Support is looking into a problem",
+      message: "The payout waits until they have settled it.",
+    });
+  }
+  return issues;
+}

@@ -1,0 +1,137 @@
+import { useState } from "react";
+
+import { ApiError } from "@peer-rental/core/api";
+import type { Booking } from "@peer-rental/core/bookings";
+import type { Order } from "@peer-rental/core/checkout";
+import { appLink } from "@peer-rental/core/links";
+import { formatCents } from "@peer-rental/core/money";
+import type { Project } from "@peer-rental/core/projects";
+
+import { ScrollBody } from "@/components/screens/scroll-body";
+import { NothingHere } from "@/components/screens/states";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
+import { showOutcome } from "@/components/ui/overlay/prompts";
+import { FigureRow } from "@/components/ui/rows";
+import { ProblemText } from "@/components/ui/typography";
+import { useCheckoutObstacle } from "@/features/projects/checkout-obstacle";
+import { useGo, useOpenLink } from "@/hooks/use-go";
+import { isOutcomeUnknown, messageOf } from "@/lib/api-client";
+import { GAP } from "@/lib/theme";
+
+import { useCheckOut } from "../api/check-out";
+import { InvoiceCard } from "./invoice-card";
+import { OrderSheet } from "./order-sheet";
+import { OrderTerms } from "./order-terms";
+
+/** Another method may mend it, so it is shown where the method is chosen. */
+const isAboutMethod = (error: unknown) =>
+  error instanceof ApiError &&
+  (error.status === 402 || error.status === 429 || error.errors.some(({ path }) => path.endsWith("MethodId")));
+
+export function OrderReview({ project }: { project: Project }) {
+  const go = useGo();
+  const openLink = useOpenLink();
+  const checkOut = useCheckOut();
+  const obstacle = useCheckoutObstacle(project);
+  // The sheet is for the total that it was opened with. If that changes it goes, so the new one is read first.
+  const [sheetTotal, setSheetTotal] = useState<number>();
+  const [acceptedTotal, setAcceptedTotal] = useState(project.total);
+  const { error, variables, isPending } = checkOut;
+  const { bills, items, total } = project;
+
+  function showBookings([first, ...others]: Booking[]) {
+    if (!first) return;
+    go.reset({ index: 1, routes: [{ name: "Home" }, { name: "Booking", params: { id: first.id } }] });
+    if (others.length === 0) return;
+    void showOutcome({
+      title: `${others.length + 1} requests sent`,
+      message: "Each owner answers separately. This is the first; they are all under Bookings.",
+    });
+  }
+
+  function place(order: Order) {
+    checkOut.mutateAsync({ body: order }).then(
+      ({ bookings }) => showBookings(bookings),
+      (failure) => isAboutMethod(failure) || setSheetTotal(undefined),
+    );
+  }
+
+  function openSheet() {
+    checkOut.reset();
+    setAcceptedTotal(total);
+    setSheetTotal(total);
+  }
+
+  const unanswered = isOutcomeUnknown(error) || (isPending && sheetTotal === undefined) ? variables?.body : undefined;
+  if (items.length === 0 && !isPending && !unanswered) {
+    return (
+      <NothingHere
+        icon="cart-check"
+        title="Nothing left to check out"
+        message="What you have requested is under Bookings."
+        action={{ label: "Open Bookings", onPress: () => openLink(appLink("Bookings")) }}
+      />
+    );
+  }
+
+  const hasLineProblem = items.some((item) => item.problem !== null);
+  return (
+    <>
+      <ScrollBody gap={GAP}>
+        {bills.map((bill, position) => (
+          <InvoiceCard
+            key={bill.owner.id}
+            title={bills.length > 1 ? `Invoice ${position + 1} of ${bills.length}` : "Invoice"}
+            bill={bill}
+            items={items.filter((item) => item.ownerId === bill.owner.id)}
+          />
+        ))}
+        <OrderTerms deposit={project.deposit} />
+      </ScrollBody>
+      {unanswered ? (
+        <ActionBar primary={{ label: "Retry", busy: isPending, onPress: () => place(unanswered) }}>
+          <Callout
+            tone="warning"
+            title="Your order isn't confirmed yet"
+            message={`${error ? `${messageOf(error)} ` : ""}Retrying carries on with the same order, so nothing is held twice.`}
+          />
+        </ActionBar>
+      ) : (
+        <ActionBar
+          primary={
+            hasLineProblem
+              ? { label: "Back to the cart", onPress: () => go.popTo("Project", { id: project.id }) }
+              : { label: "Continue to payment", disabled: obstacle !== null, onPress: openSheet }
+          }
+        >
+          {obstacle ? (
+            <ProblemText>{obstacle}</ProblemText>
+          ) : total !== acceptedTotal ? (
+            <Callout
+              tone="warning"
+              title="The total has changed"
+              message={`It was ${formatCents(acceptedTotal)} and is now ${formatCents(total)}. Nothing has been held.`}
+            />
+          ) : error && sheetTotal === undefined ? (
+            <ProblemText>{messageOf(error)}</ProblemText>
+          ) : null}
+          <FigureRow
+            strong
+            label={bills.length > 1 ? `Total for ${bills.length} bookings` : "Total"}
+            value={formatCents(total)}
+          />
+        </ActionBar>
+      )}
+      {sheetTotal !== undefined && (isPending || (sheetTotal === total && !obstacle)) && (
+        <OrderSheet
+          project={{ ...project, total: sheetTotal }}
+          busy={isPending}
+          problem={error ? messageOf(error) : undefined}
+          onOrder={place}
+          onClose={() => setSheetTotal(undefined)}
+        />
+      )}
+    </>
+  );
+}

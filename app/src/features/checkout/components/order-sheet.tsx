@@ -1,0 +1,64 @@
+import { useState } from "react";
+
+import type { Order } from "@peer-rental/core/checkout";
+import { formatCents } from "@peer-rental/core/money";
+import type { Project } from "@peer-rental/core/projects";
+
+import { Muted } from "@/components/ui/typography";
+import { usePaymentMethods } from "@/features/payments/api/list-methods";
+import { MethodChooser } from "@/features/payments/components/method-chooser";
+import { PaySheet } from "@/features/payments/components/pay-sheet";
+
+interface OrderSheetProps {
+  project: Project;
+  busy: boolean;
+  problem?: string;
+  onOrder: (order: Order) => void;
+  onClose: () => void;
+}
+
+export function OrderSheet({ project, onOrder, ...sheet }: OrderSheetProps) {
+  const methods = usePaymentMethods().data?.items;
+  const [depositMethodId, setDepositMethodId] = useState<string>();
+  const isBank = (methodId?: string) => methods?.find(({ id }) => id === methodId)?.kind === "bank";
+  const needsCard = (methodId?: string) => project.deposit > 0 && isBank(methodId);
+
+  return (
+    <PaySheet
+      {...sheet}
+      visible
+      title="Confirm your order"
+      actionLabel="Request for"
+      amount={project.total}
+      onPay={(paymentMethodId) =>
+        onOrder({
+          projectId: project.id,
+          paymentMethodId,
+          depositMethodId: needsCard(paymentMethodId) ? depositMethodId : undefined,
+          expectedTotal: project.total,
+        })
+      }
+    >
+      {(methodId) => (
+        <>
+          <Muted>
+            {isBank(methodId)
+              ? "Nothing leaves your account until an owner approves."
+              : "This is held now, and charged only when an owner approves."}
+          </Muted>
+          {needsCard(methodId) && (
+            <>
+              <MethodChooser
+                cardsOnly
+                label="Card for the deposit"
+                value={depositMethodId}
+                onChange={setDepositMethodId}
+              />
+              <Muted>A bank account can’t hold the {formatCents(project.deposit)} deposit, so it needs a card.</Muted>
+            </>
+          )}
+        </>
+      )}
+    </PaySheet>
+  );
+}

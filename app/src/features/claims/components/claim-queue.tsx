@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { PagedList } from "@/components/screens/paged-list";
+import { ChoiceChip } from "@/components/ui/form/choices";
+import { Row } from "@/components/ui/stack";
+import { TintedCard } from "@/components/ui/tinted-card";
+import { Muted } from "@/components/ui/typography";
+import { useGo } from "@/hooks/use-go";
+import { GUTTER } from "@/lib/theme";
+
+import { useClaimQueue } from "../api/get-claim-queue";
+import { ClaimHead } from "./claim-record";
+
+export function ClaimQueue() {
+  const go = useGo();
+  const [decided, setDecided] = useState(false);
+  return (
+    <>
+      <Row role="radiogroup" aria-label="Claims to show" style={styles.filter}>
+        <ChoiceChip label="Open" selected={!decided} onPress={() => setDecided(false)} />
+        <ChoiceChip label="Decided" selected={decided} onPress={() => setDecided(true)} />
+      </Row>
+      <PagedList
+        query={useClaimQueue(decided)}
+        empty={{
+          icon: "shield-check-outline",
+          title: decided ? "No decided claims" : "No claims are waiting",
+          message: decided ? "A claim moves here once it is approved or denied." : "New ones show here, oldest first.",
+        }}
+        renderItem={(claim) => (
+          <TintedCard onPress={() => go.navigate("ClaimDecision", { id: claim.id })}>
+            <ClaimHead claim={claim} />
+            <Muted numberOfLines={2}>
+              {claim.owner.displayName}: {claim.description}
+            </Muted>
+          </TintedCard>
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filter: { paddingHorizontal: GUTTER, paddingTop: GUTTER } });
