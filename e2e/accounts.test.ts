@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { newRental } from "../server/test/support/bookings.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
 import { pickPhotos } from "./support/photos.ts";
@@ -120,6 +121,14 @@ describe.skipIf(!hasChromium)("an account", () => {
     await phone.shot("accounts-absent");
     await phone.tap("Retry");
     await phone.see("Legal name");
+  });
+
+  test("deletion is refused while a booking is open, with the reason", async () => {
+    const phone = await openPhone((await newRental(server)).renter, "/bookings/account");
+    await phone.tap("Delete account");
+    await phone.see("Delete your account?");
+    await phone.tap("Delete account");
+    await phone.see("Not deleted yet", "is still open");
   });
 
   test("an account is deleted", async () => {

@@ -1,8 +1,12 @@
 import { describe, expect, test } from "vitest";
 
+import { formatCents } from "@peer-rental/core/money";
+
+import { newRental } from "../server/test/support/bookings.ts";
 import { createListing } from "../server/test/support/listings.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
+import { addTestMethod } from "./support/payments.ts";
 import { pickPhotos } from "./support/photos.ts";
 
 describe.skipIf(!hasChromium)("support staff", () => {
@@ -17,6 +21,8 @@ describe.skipIf(!hasChromium)("support staff", () => {
     await owner.inspect("moderation-owner-form");
     await owner.tap("Send for review");
     await owner.see("In review");
+    await addTestMethod(owner, "Checking account", "Add bank details");
+    await owner.see("Ready for payouts");
 
     const admin = await openPhone(await server.user({ admin: true }), "/bookings/account");
     await admin.tap(/^Admin/);
@@ -80,14 +86,24 @@ describe.skipIf(!hasChromium)("support staff", () => {
     await admin.inspect("moderation-audit");
   });
 
-  test("find a person", async () => {
-    await server.user({ displayName: "Sample deck builder" });
+  test("find a person's money and bookings, and follow a dispute to its booking", async () => {
+    const { renter, listing, booking, path } = await newRental(server, { stage: "approved" });
+    await renter.patch("/me", { displayName: "Sample deck builder" });
+    await renter.post(`${path}/problem`, { description: "Nobody was home." });
     const admin = await openPhone(await server.user({ admin: true }), "/bookings/admin-search");
     await admin.type("Name, email or phone", "DECK");
     await admin.seeNo("Sample admin");
     await admin.inspect("moderation-search");
     await admin.tap(/Sample deck builder/);
-    await admin.see("Flags about them");
+    await admin.see("Latest payments", listing.title, formatCents(booking.total));
+    await admin.inspect("moderation-money");
+
+    await admin.goTo("/bookings/flag-queue");
+    await admin.tap(/Nobody was home/);
+    await admin.see("The payout is held");
+    await admin.inspect("moderation-dispute");
+    await admin.tap("Settle the booking");
+    await expect.poll(() => admin.page.url()).toContain(`/admin-booking/${booking.id}`);
   });
 
   test("a queue shows that it is loading, and tells a user who is not staff why it failed", async () => {

@@ -1,4 +1,5 @@
 import { Screen } from "@/components/screens/screen";
+import { AdminUserBookings } from "@/features/bookings/components/admin-user-bookings";
 import { AccountFile } from "@/features/moderation/components/account-file";
 import { AdminUserMoney } from "@/features/payouts/components/admin-user-money";
 import type { ScreenProps } from "@/hooks/use-go";
@@ -9,6 +10,7 @@ export default function AdminUserScreen({ route }: ScreenProps<"AdminUser">) {
     <Screen title="Account details">
       <AccountFile id={id}>
         <AdminUserMoney userId={id} />
+        <AdminUserBookings userId={id} />
       </AccountFile>
     </Screen>
   );

@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
 
+import { newRental } from "../support/bookings.ts";
+import { expectSoundBooks } from "../support/invariants.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { serverForSuite } from "../support/server.ts";
 
@@ -76,4 +78,21 @@ test("deleting an account erases its name, contact and documents, and frees the 
     401, 404, 404,
   ]);
   expect((await signIn("leaving@example.com")).id).not.toBe(user.id);
+});
+
+test("deletion waits for bookings and payouts, and then leaves the books whole", async () => {
+  const { owner, renter, listing, path } = await newRental(server, { stage: "returned" });
+  for (const user of [owner, renter]) {
+    const { status, body } = await user.try.delete("/me");
+    expect([status, body.message]).toEqual([409, expect.stringContaining(listing.title)]);
+  }
+
+  await server.skip({ hours: 49 });
+  await renter.delete("/me");
+  expect((await owner.get(path)).renter.displayName).toBe("Former member");
+  expect((await owner.try.delete("/me")).body.code).toBe("account_in_use");
+
+  await server.skip({ days: 14 });
+  await owner.delete("/me");
+  await expectSoundBooks(server);
 });

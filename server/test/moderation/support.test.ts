@@ -3,8 +3,10 @@ import { randomUUID } from "node:crypto";
 import { beforeAll, expect, test } from "vitest";
 
 import { closeFlag, raiseFlag } from "../../src/modules/moderation/index.ts";
+import { book, newRental } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
+import { providerTotals } from "../support/payments.ts";
 import { type TestUser, serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite();
@@ -98,6 +100,21 @@ test("a suspended account is signed out and kept out until it is reinstated", as
     ["Reinstated an account", "It was theirs."],
     ["Suspended an account", "Stolen card."],
   ]);
+});
+
+test("suspending an owner turns their listing off, ends their requests and refers their bookings", async () => {
+  const { owner, listing, booking } = await newRental(server, { stage: "approved" });
+  const renter = await server.user();
+  const request = await book(renter, { listingId: listing.id, start: "2027-07-01", end: "2027-07-02" });
+  await admin.post(`/admin/users/${owner.id}/suspend`, { reason: "Stolen goods." });
+  await server.sweep();
+
+  expect((await admin.get(`/listings/${listing.id}`)).active).toBe(false);
+  expect((await renter.get(`/bookings/${request.id}`)).status).toBe("declined");
+  expect((await providerTotals(server, renter)).held).toBe(0);
+  expect((await admin.get("/admin/flags")).items).toContainEqual(
+    expect.objectContaining({ kind: "dispute", bookingId: booking.id }),
+  );
 });
 
 test("support finds a user by name, email, phone or id, as typed", async () => {
