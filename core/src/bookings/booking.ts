@@ -91,7 +91,7 @@ export const bookingLineSchema = ratesSchema.extend({
   overdue: z.boolean(),
   /** Overdue for long enough to be reported lost. */
   mayBeLost: z.boolean(),
-  /** Still with an earlier renter, who is late. */
+  /** Still with an earlier renter, who is late or has lost it. */
   lateElsewhere: z.boolean(),
   /** What dropping this line now would refund, fees included. Null where it can't be dropped. */
   dropRefund: centsSchema.nullable(),

@@ -9,6 +9,7 @@ export const orderSchema = z.object({
   /** The card for deposits when paying from a bank account. Left out, a saved card is used. */
   depositMethodId: idSchema.optional(),
   expectedTotal: shownCents("The expected total"),
+  expectedDeposit: shownCents("The expected deposit").optional(),
 });
 export type Order = z.infer<typeof orderSchema>;
 

@@ -119,3 +119,16 @@ test("a declined renewal is tried again once the old hold lapses, then flagged, 
     [{ kind: "deposit", status: "closed" }],
   ]);
 });
+
+test("it shrinks when a line is dropped", async () => {
+  const [owner, renter] = [await server.user({ owner: true }), await server.user()];
+  const items = [
+    item(await createListing(owner, listing), 1, 1),
+    item(await createListing(owner, { deposit: 5000 }), 1, 1),
+  ];
+  const [booking] = (await renter.post("/checkout", await orderFor(renter, items))).bookings;
+  await bringTo("approved", owner, booking);
+  expect((await money(renter)).held).toBe(25_000);
+  await owner.post(`/bookings/${booking.id}/drop-line`, { lineId: booking.lines[0].id });
+  expect((await money(renter)).held).toBe(5000);
+});

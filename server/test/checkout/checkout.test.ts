@@ -51,6 +51,12 @@ describe("refuses, holding nothing,", () => {
     expect((await money(renter)).held).toBe(0);
   });
 
+  test("a deposit other than the one shown", async () => {
+    const { renter, owner, listing, order } = await cart();
+    await owner.patch(`/listings/${listing.id}`, { deposit: 50_000 });
+    expect((await renter.try.post("/checkout", { ...order, expectedDeposit: 0 })).body.code).toBe("amount_changed");
+  });
+
   test("a listing that is off or one's own, and someone else's method or project", async () => {
     const { renter, owner, listing, order } = await cart();
     const ownersMethod = await addMethod(owner);

@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from "vitest";
 
 import { key, sceneForSuite } from "../bookings/scene.ts";
-import { bringTo, orderFor } from "../support/bookings.ts";
+import { book, bringTo, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { addMethod } from "../support/payments.ts";
@@ -121,4 +121,20 @@ test("after 72 hours overdue, a lost item counts as returned, turns its listing 
   expect((await owner.post(`${path}/lost`, damage)).status).toBe("filed");
   expect(await owner.get(path)).toMatchObject({ status: "returned", overdue: false, lines: [{ status: "lost" }] });
   expect((await owner.get(`/listings/${made.listing.id}`)).active).toBe(false);
+});
+
+test("the next renter of a lost item can cancel for nothing, however near the pickup", async () => {
+  const { owner, path, ...made } = await rental({ stage: "active" });
+  const next = await server.user();
+  const { id } = await bringTo("approved", owner, await book(next, item(made.listing, 12, 12)));
+  await goTo(11);
+  await owner.post(`${path}/lost`, damage);
+  expect((await next.get(`/bookings/${id}`)).cancellation).toMatchObject({ refund: 4720, late: false });
+});
+
+test("support staff can't decide their own claim", async () => {
+  const staff = await server.user({ owner: true, admin: true });
+  const booking = await bringTo("returned", staff, await book(await server.user(), item(await createListing(staff))));
+  const { id } = await staff.post(`/bookings/${booking.id}/claims`, damage);
+  expect((await staff.try.post(`/admin/claims/${id}/approve`, { reason })).status).toBe(403);
 });

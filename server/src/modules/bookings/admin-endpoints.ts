@@ -1,7 +1,7 @@
 import { adminBookingRoutes as routes } from "@peer-rental/core/bookings";
 
 import { endpoint } from "../../http/endpoint.ts";
-import { changeOnce } from "./changing.ts";
+import { ruleOn } from "./changing.ts";
 import { refundAtOurCost, settle, showToAdmin } from "./disputes.ts";
 import { listBookings } from "./view.ts";
 
@@ -10,12 +10,12 @@ export const adminEndpoints = [
   endpoint(routes.read, (ctx, { user, params }) => showToAdmin(ctx, params.id, user)),
 
   endpoint(routes.settle, async (ctx, { user: admin, params, body, requestKey }) => {
-    await changeOnce(ctx, params.id, requestKey, (ctx, booking) => settle(ctx, booking, { ...body, admin }));
+    await ruleOn(ctx, params.id, { admin, requestKey }, (ctx, booking) => settle(ctx, booking, { ...body, admin }));
     return showToAdmin(ctx, params.id, admin);
   }),
 
   endpoint(routes.refund, async (ctx, { user: admin, params, body: { amount, reason }, requestKey }) => {
-    await changeOnce(ctx, params.id, requestKey, (ctx, booking) =>
+    await ruleOn(ctx, params.id, { admin, requestKey }, (ctx, booking) =>
       refundAtOurCost(ctx, booking, amount, { admin, reason }),
     );
     return showToAdmin(ctx, params.id, admin);

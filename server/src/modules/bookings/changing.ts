@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { ApiError } from "@peer-rental/core/api";
+import { ApiError, forbidden } from "@peer-rental/core/api";
 import { type BookingAction, MOVES, type Side } from "@peer-rental/core/bookings";
 
 import type { Actor } from "../../kernel/actor.ts";
@@ -8,7 +8,7 @@ import type { Context } from "../../kernel/context.ts";
 import { inPaymentTransaction, performOperations, readOperation } from "../payments/index.ts";
 import { advance, awaitedOperationIds, catchUp } from "./catch-up.ts";
 import { assertMove } from "./facts.ts";
-import { type BookingRecord, lockBookings, missingBooking, readRecord, save, sideOf } from "./records.ts";
+import { type BookingRecord, lockBookings, missingBooking, readRecord, save, sideIn, sideOf } from "./records.ts";
 
 type Work<Result> = (ctx: Context, booking: BookingRecord) => Promise<Result>;
 
@@ -25,11 +25,23 @@ export function changeBooking<Result>(ctx: Context, id: string, work: Work<Resul
 }
 
 /** Like `changeBooking`, but a repeat of a request that has already changed the booking does nothing. */
-export const changeOnce = (ctx: Context, id: string, requestKey: string | undefined, work: Work<unknown>) =>
+const changeOnce = (ctx: Context, id: string, requestKey: string | undefined, work: Work<unknown>) =>
   changeBooking(ctx, id, async (ctx, booking) => {
     if (requestKey && booking.requestKeys.includes(requestKey)) return;
     await work(ctx, booking);
     if (requestKey) await save(ctx, booking, { requestKeys: [...booking.requestKeys, requestKey] });
+  });
+
+/** A change by support staff, who may not rule on a booking of their own. */
+export const ruleOn = (
+  ctx: Context,
+  id: string,
+  { admin, requestKey }: { admin: Actor; requestKey: string },
+  work: Work<unknown>,
+) =>
+  changeOnce(ctx, id, requestKey, (ctx, booking) => {
+    if (sideIn(booking, admin.id)) throw forbidden("This booking is your own, so a colleague must handle it.");
+    return work(ctx, booking);
   });
 
 export interface MoveCall {

@@ -131,3 +131,10 @@ export async function waiveDeposit(ctx: Context, booking: BookingRecord): Promis
     tell: { renter: "Deposit waived" },
   });
 }
+
+/** After a dropped line. A smaller hold replaces the one in place, as in a renewal. */
+export async function shrinkDeposit(ctx: Context, booking: BookingRecord): Promise<void> {
+  if (booking.award || !["scheduled", "placing", "held", "declined"].includes(booking.depositState)) return;
+  if (booking.deposit === 0) await endDeposit(ctx, booking, "none");
+  else if (booking.depositRenewsAt) await save(ctx, booking, { depositRenewsAt: ctx.clock.now() });
+}

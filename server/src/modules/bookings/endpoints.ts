@@ -50,7 +50,6 @@ export const bookingEndpoints = [
     const booking = await move(ctx, call, {
       action: "changeMethod",
       make: (ctx, booking) => changeMethod(ctx, booking, paymentMethodId),
-      hasBegun: ({ nextHoldId }) => nextHoldId !== null,
     });
     if (booking.paymentState !== "failed") return booking;
     const { nextHoldId } = await readRecord(ctx, booking.id);

@@ -10,6 +10,7 @@ import { chooseLines, lineFacts, overdueAt, paymentUnconfirmed, returnStandsAt }
 import { both, noticeOf, recordEvent, titleOf } from "./history.ts";
 import { lapseExtension, returnIfAllBack, returnReminderTime } from "./lines.ts";
 import { type BookingRecord, type Line, lastDue, linesIn, save, saveLines } from "./records.ts";
+import { declineRequestsFor } from "./services.ts";
 
 interface ConditionReport {
   lineIds?: string[];
@@ -127,7 +128,10 @@ export async function markLost(ctx: Context, booking: BookingRecord, lineIds: st
     lineIds,
   );
   await takeBack(ctx, booking, lines, "lost", now);
-  for (const { listingId } of lines) await setListingActive(ctx, listingId, false);
+  for (const { listingId } of lines) {
+    await setListingActive(ctx, listingId, false);
+    await declineRequestsFor(ctx, listingId, "The item is no longer available.");
+  }
   await recordEvent(ctx, booking, { kind: "lost", by: "owner", text: `The owner reported ${titleOf(lines)} lost.` });
 }
 

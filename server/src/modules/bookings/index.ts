@@ -6,9 +6,10 @@ import { extensionEndpoints } from "./extension-endpoints.ts";
 import { bookingListeners, suspensionJob } from "./listeners.ts";
 
 export { award, awardMade, depositHeld } from "./awards.ts";
-export { changeBooking, changeOnce, makeMove } from "./changing.ts";
+export { changeBooking, makeMove, ruleOn } from "./changing.ts";
 export { type Draft, createRequests } from "./create.ts";
 export { readDepositCard } from "./deposits.ts";
+export { assertAmountShown } from "./facts.ts";
 export { markLost } from "./handovers.ts";
 export { recordEvent, sharePhotos, titleOf } from "./history.ts";
 export { CHECKOUT_REFERENCE } from "./listeners.ts";

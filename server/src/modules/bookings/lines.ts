@@ -6,7 +6,7 @@ import { DAY_MS } from "@peer-rental/core/time";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { giveBackDates } from "./dates.ts";
-import { endDeposit } from "./deposits.ts";
+import { shrinkDeposit } from "./deposits.ts";
 import { refund } from "./endings.ts";
 import { assertAmountShown, chooseLines } from "./facts.ts";
 import { recordEvent, titleOf } from "./history.ts";
@@ -71,8 +71,7 @@ export async function dropLine(
   await giveBackDates(ctx, lines);
   await saveLines(ctx, lines, { status: "dropped" });
   await reprice(ctx, booking, { title: titleOf(keptLines(booking)) });
-  if (booking.deposit === 0 && !booking.award && booking.depositState !== "captured")
-    await endDeposit(ctx, booking, "none");
+  if (sumOf(lines, "deposit") > 0) await shrinkDeposit(ctx, booking);
   const refunded = await refund(ctx, booking, { amount, reason: `${titleOf(lines)} was dropped` });
   await recordEvent(ctx, booking, {
     kind: "lineDropped",

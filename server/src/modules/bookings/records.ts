@@ -35,7 +35,8 @@ function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]
       sql<boolean>`line.status = 'waiting' and exists (
         select from booking_lines other
         where other.listing_id = line.listing_id and other.booking_id <> line.booking_id
-          and other.status = 'out' and other.due_at <= ${after(clock.now(), -OVERDUE_GRACE_MS)})`.as("lateElsewhere"),
+          and other.status in ('out', 'lost') and other.due_at <= ${after(clock.now(), -OVERDUE_GRACE_MS)}
+          and (other.status = 'out' or not listings.active))`.as("lateElsewhere"),
     ])
     .where("line.bookingId", "in", bookingIds)
     .orderBy("line.id")

@@ -1,10 +1,9 @@
-import { conflict, invalid, invalidFields } from "@peer-rental/core/api";
+import { invalid, invalidFields } from "@peer-rental/core/api";
 import type { Order } from "@peer-rental/core/checkout";
-import { formatCents } from "@peer-rental/core/money";
 import { sumOf } from "@peer-rental/core/pricing";
 
 import type { Context } from "../../kernel/context.ts";
-import { readDepositCard } from "../bookings/index.ts";
+import { assertAmountShown, readDepositCard } from "../bookings/index.ts";
 import { readListings } from "../listings/index.ts";
 import { type PaymentMethodRow, assertMayPay, defaultCard } from "../payments/index.ts";
 import { groupByOwner, priceItems, readProjectItems } from "../projects/index.ts";
@@ -32,11 +31,8 @@ export async function checkCart(ctx: Context, renterId: string, order: Order) {
 
   const method = await assertMayPay(ctx, renterId, order.paymentMethodId);
   const bills = groupByOwner(lines);
-  const total = sumOf(bills, "total");
-  if (total !== order.expectedTotal) {
-    const change = `The total is now ${formatCents(total)}, not ${formatCents(order.expectedTotal)}.`;
-    throw conflict(`${change} Check it and confirm again.`, "amount_changed");
-  }
+  assertAmountShown("The total", sumOf(bills, "total"), order.expectedTotal);
+  assertAmountShown("The deposit", sumOf(bills, "deposit"), order.expectedDeposit);
 
   const needsCard = sumOf(bills, "deposit") > 0;
   return {

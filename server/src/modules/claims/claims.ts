@@ -10,8 +10,8 @@ import {
   type BookingRecord,
   award,
   changeBooking,
-  changeOnce,
   recordEvent,
+  ruleOn,
   saveBooking,
   sharePhotos,
   sideOf,
@@ -126,7 +126,7 @@ interface Decision {
 
 export async function decideClaim(ctx: Context, { id, admin, requestKey, ...ruling }: Decision): Promise<void> {
   const { bookingId } = await readClaim(ctx, { id });
-  await changeOnce(ctx, bookingId, requestKey, async (ctx, booking) => {
+  await ruleOn(ctx, bookingId, { admin, requestKey }, async (ctx, booking) => {
     const claim = await readUndecided(ctx, id);
     const { amount = claim.amount, reason = "No reason was given." } = ruling;
     if (amount > claim.amount)
