@@ -7,7 +7,7 @@ import { centsSchema } from "../money/index.ts";
 export const MONEY_STATE_LABELS = {
   confirming: "Confirming",
   held: "On hold",
-  captured: "Charged",
+  captured: "Became a charge",
   released: "Released",
   on_its_way: "On its way",
   done: "Done",
@@ -29,7 +29,8 @@ export const moneyEventSchema = z.object({
   detail: z.string().nullable(),
   amount: centsSchema,
   state: z.enum(Object.keys(MONEY_STATE_LABELS) as MoneyState[]),
-  subject: subjectSchema,
+  /** Null where the order was never placed. */
+  subject: subjectSchema.nullable(),
   at: instantSchema,
 });
 export type MoneyEvent = z.infer<typeof moneyEventSchema>;

@@ -4,6 +4,7 @@ import type { MoneyEvent, MoneyState } from "@peer-rental/core/payments";
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { subjectEntries, subjectOf } from "../ledger/index.ts";
+import { outcomeOf } from "./operations.ts";
 import type { Operation, OperationStatus, Purpose } from "./tables.ts";
 
 const PURPOSE_LABELS: Record<Purpose, string> = {
@@ -48,6 +49,7 @@ function toEvent(operation: Operation & { methodLabel: string | null }, now: Dat
   const { id, purpose, title, amount, note, reason, methodLabel, createdAt } = operation;
   const kind = operation.kind === "capture" ? "charge" : (operation.kind as "hold" | "refund" | "payout");
   const details = kind === "refund" ? [note, methodLabel] : [methodLabel, reason];
+  const hasNoOrder = operation.claimBy !== null || (purpose === "sale" && outcomeOf(operation) !== "succeeded");
   return {
     id,
     kind,
@@ -56,7 +58,7 @@ function toEvent(operation: Operation & { methodLabel: string | null }, now: Dat
     detail: details.filter(Boolean).join(" · ") || null,
     amount,
     state: stateOf(operation, now),
-    subject: subjectOf(operation),
+    subject: hasNoOrder ? null : subjectOf(operation),
     at: createdAt.toISOString(),
   };
 }

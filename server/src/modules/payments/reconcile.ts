@@ -11,7 +11,7 @@ import { selectOperations } from "./operations.ts";
 import type { Operation } from "./tables.ts";
 
 const BATCH = 1000;
-/** An attempt that the provider has taken and we still haven't heard of after this long is a difference. */
+/** An attempt that is still unanswered after this long is a difference. */
 const OVERDUE_MS = HOUR_MS;
 
 async function providerLines(ctx: Context, userId?: string): Promise<StatementLine[]> {
@@ -41,21 +41,25 @@ function cashOf({ kind, status, amount }: StatementLine): Cents {
 
 /** What an operation comes to, in words. One that was refused, came back or was never sent comes to nothing. */
 function effectOf(line?: Pick<Operation, "kind" | "amount" | "status"> & { isHeld: boolean }): string {
+  if (line?.status === "open") return `${formatCents(line.amount)} ${line.kind}, unanswered`;
   if (line?.status !== "succeeded" && line?.status !== "pending") return "Nothing";
-  return `${formatCents(line.amount)} ${line.kind}, ${line.isHeld ? "still held" : line.status}`;
+  const state = line.kind !== "hold" ? line.status : line.isHeld ? "still held" : "ended";
+  return `${formatCents(line.amount)} ${line.kind}, ${state}`;
 }
 
 export async function reconcile(ctx: Context): Promise<Reconciliation> {
   const now = ctx.clock.now();
   const theirs = new Map((await providerLines(ctx)).map((line) => [line.key, line]));
   const differences = new Map<string, Difference>();
+  const unsettled = new Set<string>();
   let [compared, inFlight, providerCash] = [0, 0, 0];
 
   for await (const operation of ourOperations(ctx)) {
     const { id: key, status, createdAt, endedAt, expiresAt, parentId } = operation;
     const line = theirs.get(key);
     theirs.delete(key);
-    if (status === "open" && (!line || createdAt > after(now, -OVERDUE_MS))) {
+    if (status === "pending") unsettled.add(key);
+    if (status === "open" && (createdAt > after(now, -OVERDUE_MS) || (parentId && unsettled.has(parentId)))) {
       inFlight += 1;
       // An unanswered capture or release explains a hold that has ended only at the provider.
       if (line && parentId && operation.kind !== "refund") differences.delete(parentId);

@@ -5,6 +5,7 @@ import { lockNames } from "../../db/locks.ts";
 import { defineJob, schedule } from "../../jobs/job.ts";
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
+import { raiseFlag } from "../moderation/index.ts";
 import { type NewNotice, notify } from "../notices/index.ts";
 import { type Operation, inPaymentTransaction, recordOperation, subjectOperations } from "../payments/index.ts";
 import type { PayoutRow } from "./tables.ts";
@@ -84,8 +85,12 @@ export async function followTransfer(ctx: Context, transfer: Operation): Promise
 
   await payout.set({ status: "failed", paidAt: null }).execute();
   const account = await findAccount(ctx, ownerId);
+  if (!account) {
+    const problem = `A payout of ${formatCents(amount)} came back after its owner had deleted their account.`;
+    return raiseFlag(ctx, { kind: "payment", userId: ownerId, rule: id, reason: problem });
+  }
   // The details may have changed while the transfer was on its way.
-  if (account && account.instrumentId !== instrumentId && !account.failure) return resendFailed(ctx, ownerId);
+  if (account.instrumentId !== instrumentId && !account.failure) return resendFailed(ctx, ownerId);
 
   await ctx.db
     .updateTable("payoutAccounts")

@@ -27,15 +27,11 @@ export function PaymentHistory() {
         title: "No payments yet",
         message: "Once you book or buy something, every hold, charge and refund shows here.",
       }}
-      renderItem={(event) => {
-        // A hold or a refused charge may be for an order that never came to exist.
-        const hasOrder = event.kind !== "hold" && event.state !== "declined" && event.state !== "confirming";
-        return (
-          <TintedCard onPress={openSubject(hasOrder ? event.subject : null)}>
-            <MoneyEventLine event={event} withTitle />
-          </TintedCard>
-        );
-      }}
+      renderItem={(event) => (
+        <TintedCard onPress={openSubject(event.subject)}>
+          <MoneyEventLine event={event} withTitle />
+        </TintedCard>
+      )}
     />
   );
 }

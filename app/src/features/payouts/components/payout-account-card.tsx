@@ -23,18 +23,16 @@ const OPTIONS: TokenOption[] = [
 ];
 
 function BankDetailsSheet({ hadFailed, onClose }: { hadFailed: boolean; onClose: () => void }) {
-  const saving = useSetPayoutAccount();
-  const confirmation = hadFailed ? "Saved. We are sending your money again." : "Bank details saved.";
-  function onSuccess() {
-    showToast(confirmation);
+  const saving = useSetPayoutAccount(() => {
+    showToast(hadFailed ? "Saved. We are sending your money again." : "Bank details saved.");
     onClose();
-  }
+  });
   return (
     <TokenSheet
       title="Where should we pay you?"
       options={OPTIONS}
       saving={saving}
-      onSave={(token) => saving.mutate({ body: { token } }, { onSuccess })}
+      onSave={(token) => saving.mutate({ body: { token } })}
       onClose={onClose}
     />
   );
