@@ -74,7 +74,7 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await phone.see("Mini excavator", "40 mi away");
   });
 
-  test("the map has a pin for each spot, which leads to its listings", async () => {
+  test("pins lead to their listings, and gather as the map zooms out", async () => {
     const phone = await openPhone(renter, "/explore");
     await phone.tap("Show the map");
     await phone.control("$40: Utility trailer").waitFor();
@@ -88,6 +88,10 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await phone.tap("Back");
     await phone.tap("$40: Utility trailer");
     await phone.see("1 item here");
+
+    await phone.tap("Close");
+    await phone.tap("Zoom out");
+    await phone.control("$25 +2 more: Mitre saw").waitFor();
   });
 
   test("a listing shows its terms and the price of the chosen dates", async () => {

@@ -29,6 +29,8 @@ export interface MapViewProps {
   circles?: MapCircle[];
   onPinPress?: (id: string) => void;
   onMapPress?: (point: Point) => void;
+  /** Told how many miles the map spans from side to side, whenever it has moved. */
+  onSpanChange?: (miles: number) => void;
   /** Left out, the map fills its parent. */
   height?: number;
 }

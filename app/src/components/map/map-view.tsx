@@ -5,7 +5,7 @@ import { Text } from "react-native-paper";
 
 import Constants from "expo-constants";
 
-import { type Point, pointAway, toRadians } from "@peer-rental/core/places";
+import { type Point, milesBetween, pointAway, toRadians } from "@peer-rental/core/places";
 
 import { Muted } from "@/components/ui/typography";
 import { GUTTER, useColors } from "@/lib/theme";
@@ -29,6 +29,7 @@ export function MapView({
   circles = [],
   onPinPress,
   onMapPress,
+  onSpanChange,
 }: MapViewProps) {
   const colors = useColors();
   const map = useRef<NativeMap>(null);
@@ -57,6 +58,9 @@ export function MapView({
         onPress={({ nativeEvent: { action, coordinate } }) => {
           if (action !== "marker-press") onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
         }}
+        onRegionChangeComplete={({ latitude, longitudeDelta }) =>
+          onSpanChange?.(milesBetween({ lat: latitude, lng: 0 }, { lat: latitude, lng: longitudeDelta }))
+        }
         style={StyleSheet.absoluteFill}
       >
         {circles.map((circle) => (

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { Map as LeafletMap, type LeafletMouseEvent, control, latLng, layerGroup } from "leaflet";
+import { type LatLngBounds, Map as LeafletMap, type LeafletMouseEvent, control, latLng, layerGroup } from "leaflet";
 import "leaflet/dist/leaflet.css";
 
 import { IconAction } from "@/components/ui/icon-action";
@@ -22,7 +22,16 @@ const OPTIONS = {
 };
 
 /** The web's map: county and state outlines that ship with the app, so that it needs no tile service. */
-export default function OutlineMap({ centre, miles, height, pins, circles, onPinPress, onMapPress }: MapViewProps) {
+export default function OutlineMap({
+  centre,
+  miles,
+  height,
+  pins,
+  circles,
+  onPinPress,
+  onMapPress,
+  onSpanChange,
+}: MapViewProps) {
   const colors = useColors();
   const { fonts } = useTheme();
   const [map, setMap] = useState<LeafletMap>();
@@ -52,13 +61,19 @@ export default function OutlineMap({ centre, miles, height, pins, circles, onPin
     const { lat, lng } = latlng.wrap();
     onMapPress?.({ lat, lng });
   });
+  const reportSpan = useEffectEvent((bounds: LatLngBounds) =>
+    onSpanChange?.(bounds.getSouthWest().distanceTo(bounds.getSouthEast()) / METRES_PER_MILE),
+  );
   useEffect(() => {
     if (!map) return;
     const ground = outlines(colors).addTo(map);
     const names = layerGroup().addTo(map);
-    const drawNames = () => void names.clearLayers().addLayer(layerGroup(countyNames(map, colors)));
-    const handlers = { moveend: drawNames, click: (event: LeafletMouseEvent) => pressMap(event) };
-    drawNames();
+    const followView = () => {
+      names.clearLayers().addLayer(layerGroup(countyNames(map, colors)));
+      reportSpan(map.getBounds());
+    };
+    const handlers = { moveend: followView, click: (event: LeafletMouseEvent) => pressMap(event) };
+    followView();
     map.on(handlers);
     return () => void map.off(handlers).removeLayer(ground).removeLayer(names);
   }, [map, colors]);

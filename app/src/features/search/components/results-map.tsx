@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { ListingSummary } from "@peer-rental/core/listings";
 import { formatPrice } from "@peer-rental/core/money";
-import type { Point } from "@peer-rental/core/places";
+import { type Point, milesBetween } from "@peer-rental/core/places";
 import { countOf } from "@peer-rental/core/text";
 
 import type { MapPin } from "@/components/map/map-props";
@@ -12,23 +12,29 @@ import { ListingCard } from "@/features/listings/components/listing-card";
 
 import { RADIUS_CHOICES } from "../filters";
 
-const spotOf = ({ pickupLat, pickupLng }: ListingSummary) => `${pickupLat},${pickupLng}`;
+/** About this many pins fit side by side on a phone. */
+const PINS_ACROSS = 6;
 
-/** One pin for each spot, since an owner's items share one. It shows the cheapest, which comes first. */
-function pinsFor(listings: ListingSummary[]): MapPin[] {
-  return listings.flatMap((listing) => {
-    const [cheapest, ...others] = listings.filter((other) => spotOf(other) === spotOf(listing));
-    if (cheapest !== listing) return [];
-    const price = formatPrice(listing.forRent ? listing.rateDay : (listing.salePrice ?? 0));
-    const label = others.length > 0 ? `${price} +${others.length}` : price;
-    return {
-      id: spotOf(listing),
-      lat: listing.pickupLat,
-      lng: listing.pickupLng,
-      label,
-      spokenLabel: `${label}${others.length > 0 ? " more" : ""}: ${listing.title}`,
-    };
-  });
+const pointOf = ({ pickupLat, pickupLng }: ListingSummary): Point => ({ lat: pickupLat, lng: pickupLng });
+
+type Huddle = [cheapest: ListingSummary, ...others: ListingSummary[]];
+
+/** Gathers listings whose pins would cover each other. They come cheapest first, so the cheapest leads each huddle. */
+function huddlesOf(listings: ListingSummary[], miles: number): Huddle[] {
+  const huddles: Huddle[] = [];
+  for (const listing of listings) {
+    const near = huddles.find(([cheapest]) => milesBetween(pointOf(cheapest), pointOf(listing)) <= miles);
+    if (near) near.push(listing);
+    else huddles.push([listing]);
+  }
+  return huddles;
+}
+
+function pinFor([cheapest, ...others]: Huddle): MapPin {
+  const price = formatPrice(cheapest.forRent ? cheapest.rateDay : (cheapest.salePrice ?? 0));
+  const label = others.length > 0 ? `${price} +${others.length}` : price;
+  const spokenLabel = `${label}${others.length > 0 ? " more" : ""}: ${cheapest.title}`;
+  return { id: cheapest.id, ...pointOf(cheapest), label, spokenLabel };
 }
 
 interface ResultsMapProps {
@@ -40,7 +46,9 @@ interface ResultsMapProps {
 
 export function ResultsMap({ listings, origin, radius, onOpen }: ResultsMapProps) {
   const [spot, setSpot] = useState<string>();
-  const atSpot = listings.filter((listing) => spotOf(listing) === spot);
+  const [milesAcross, setMilesAcross] = useState(2 * radius);
+  const huddles = huddlesOf(listings, milesAcross / PINS_ACROSS);
+  const atSpot = huddles.find(([cheapest]) => cheapest.id === spot) ?? [];
   const rings = RADIUS_CHOICES.filter((miles) => miles <= radius);
   return (
     <>
@@ -48,9 +56,10 @@ export function ResultsMap({ listings, origin, radius, onOpen }: ResultsMapProps
         label="Map of the results"
         centre={origin}
         miles={radius}
-        pins={pinsFor(listings)}
+        pins={huddles.map(pinFor)}
         circles={rings.map((miles) => ({ ...origin, id: `${miles}`, miles, hollow: miles < radius }))}
         onPinPress={setSpot}
+        onSpanChange={setMilesAcross}
       />
       {atSpot.length > 0 && (
         <BottomSheet title={`${countOf(atSpot.length, "item")} here`} onClose={() => setSpot(undefined)}>
