@@ -210,7 +210,7 @@ test.each([
 
   await fc.assert(agrees, {
     seed: midnight.toSeconds(),
-    numRuns: Number(process.env.MODEL_RUNS ?? 30),
+    numRuns: 30,
     endOnFailure: true,
   });
   expect(Math.min(answers.true, answers.false)).toBeGreaterThan(100);

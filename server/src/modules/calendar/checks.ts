@@ -18,7 +18,7 @@ import { toInstant } from "../../kernel/zones.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { readSchedules, toAvailability } from "./schedules.ts";
 
-export interface WantedSpan extends Span {
+interface WantedSpan extends Span {
   listingId: string;
 }
 
@@ -34,7 +34,7 @@ export interface SpanVerdict extends RentalTimes {
 }
 
 /** The same availability, once one more rental has its time. */
-export function withRental(availability: Availability, rental: Span & RentalTimes): Availability {
+function withRental(availability: Availability, rental: Span & RentalTimes): Availability {
   const gap = availability.rules.turnaroundHours * 60;
   const turnaround = gap > 0 ? [widen({ from: rental.pickup, until: rental.due }, gap)] : [];
   return {

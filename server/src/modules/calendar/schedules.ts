@@ -7,7 +7,7 @@ import {
   startOfDay,
   widen,
 } from "@peer-rental/core/calendar";
-import { type Interval, type Span, type WallTime, toInterval } from "@peer-rental/core/time";
+import { type Interval, type Span, type WallTime, overlaps, toInterval } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import type { ListingRow } from "../listings/index.ts";
@@ -27,7 +27,7 @@ export interface Schedule {
 }
 
 /** From today to the end of the longest rental that could start at the horizon. */
-const bookableWindow = (now: WallTime, { horizonDays, maxDays }: RentalRules): Interval => ({
+export const bookableWindow = (now: WallTime, { horizonDays, maxDays }: RentalRules): Interval => ({
   from: startOfDay(now),
   until: addMinutes(startOfDay(now), (horizonDays + maxDays + 1) * DAY_MINUTES),
 });
@@ -63,12 +63,13 @@ export const toAvailability = (
 ): Availability => {
   const counted = blocks.filter(counts);
   const rentals = rules.turnaroundHours > 0 ? counted.flatMap((block) => timeOut(block, now) ?? []) : [];
+  const turnarounds = rentals.map((rental) => widen(rental, rules.turnaroundHours * 60));
   return {
     now,
     offered: listing.active && listing.forRent,
     hourly: listing.rateHour !== null,
     rules,
     busy: mergeIntervals(counted.flatMap((block) => occurrencesIn(block, window, now))),
-    turnarounds: mergeIntervals(rentals.map((rental) => widen(rental, rules.turnaroundHours * 60))),
+    turnarounds: mergeIntervals(turnarounds.filter((turnaround) => overlaps(turnaround, window))),
   };
 };

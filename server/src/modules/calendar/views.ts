@@ -24,10 +24,10 @@ import type { Context } from "../../kernel/context.ts";
 import { type ListingRow, readListing } from "../listings/index.ts";
 import { type NamedBlock, byListing, selectNamedBlocks } from "./blocks.ts";
 import { readOpenRequests } from "./collisions.ts";
-import { isOverdue, occurrencesIn, timeOut } from "./occurrences.ts";
+import { hullOf, isOverdue, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
 import { readRules } from "./rules.ts";
-import { type Schedule, readSchedules, toAvailability } from "./schedules.ts";
+import { type Schedule, bookableWindow, toAvailability } from "./schedules.ts";
 
 function resolveRange(range: DayRange, now: WallTime, maxDays: number) {
   const from = range.from ?? dateOf(now);
@@ -92,10 +92,11 @@ export async function readCalendar(
 ): Promise<ListingCalendar> {
   const listing = await readListing(ctx, listingId);
   const isOwner = viewerId === listing.ownerId;
-  const ahead = (await readSchedules(ctx, [listing]))(listingId);
-  const { from, to, window } = resolveRange(range, ahead.now, MAX_CALENDAR_DAYS);
-  const blocks = await selectNamedBlocks(ctx, [listingId], widen(window, ahead.rules.turnaroundHours * 60)).execute();
-  const shown = { ...ahead, window, blocks };
+  const [rules, now] = [(await readRules(ctx, [listingId]))(listingId), nowAt(ctx, listing)];
+  const { from, to, window } = resolveRange(range, now, MAX_CALENDAR_DAYS);
+  const bookable = bookableWindow(now, rules);
+  const both = widen(hullOf([window, bookable]), rules.turnaroundHours * 60);
+  const shown = { listing, rules, now, window, blocks: await selectNamedBlocks(ctx, [listingId], both).execute() };
 
   return {
     listingId,
@@ -103,7 +104,7 @@ export async function readCalendar(
     timeZone: listing.timeZone,
     days: dayStates(toAvailability(shown), from, to),
     availability: toAvailability(
-      ahead,
+      { ...shown, window: bookable },
       ({ id, originId, renterId }) =>
         !((id === extending || originId === extending) && (isOwner || renterId === viewerId)),
     ),
@@ -126,7 +127,7 @@ function handoversOf(listing: ListingRow, rental: NamedBlock, now: WallTime): Ha
   return handovers;
 }
 
-/** Five queries, however many listings there are. */
+/** The same few queries, however many listings there are. */
 export async function readFleet(
   ctx: Context,
   ownerId: string,

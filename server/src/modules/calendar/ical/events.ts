@@ -3,7 +3,7 @@ import ICAL from "ical.js";
 import { DAY_MS } from "@peer-rental/core/time";
 
 import { type Component, type Property, propertiesOf, textOf } from "./parse.ts";
-import { UnreadableCalendar } from "./unreadable.ts";
+import { UnreadableCalendar, tooManyOccurrences } from "./unreadable.ts";
 import { type ToInstant, UTC } from "./zones.ts";
 
 /** A date or a time as a file gives it. */
@@ -44,6 +44,8 @@ export interface Zones {
 }
 
 const STAMP = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z?))?$/;
+const MAX_VALUES_PER_EVENT = 5000;
+const MAX_RULES_PER_EVENT = 3;
 const EARLIEST_READING = Date.UTC(1600, 0);
 
 export function readStamp(value: unknown, zone?: ToInstant): Stamp {
@@ -72,6 +74,10 @@ function lengthBetween(start: Stamp, end: Stamp, zone: ToInstant, allDay: boolea
 }
 
 export function readEvent(event: Component, zones: Zones): CalendarEvent | undefined {
+  const rules = propertiesOf(event, "rrule").map(([, , , rule]) => rule as object);
+  const valueCount = event[1].reduce((count, [, , , ...values]) => count + values.length, 0);
+  if (rules.length > MAX_RULES_PER_EVENT || valueCount > MAX_VALUES_PER_EVENT) throw tooManyOccurrences();
+
   const zoneOf = ([, { tzid }, type]: Property) => (tzid && type !== "date" ? zones.named(tzid) : undefined);
   const stampsOf = (name: string) =>
     propertiesOf(event, name).flatMap((line) => line.slice(3).map((value) => readStamp(value, zoneOf(line))));
@@ -111,7 +117,7 @@ export function readEvent(event: Component, zones: Zones): CalendarEvent | undef
     start: start.reading,
     zone,
     length,
-    rules: propertiesOf(event, "rrule").map(([, , , rule]) => rule as object),
+    rules,
     extraStarts,
     exceptions: stampsOf("exdate"),
     replaces,

@@ -17,6 +17,7 @@ ICAL.design.strict = false;
 const FOLD = /\n[ \t]/g;
 const NEEDED_LINE =
   /^(BEGIN|END|UID|SEQUENCE|STATUS|TRANSP|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZID|TZOFFSETFROM|TZOFFSETTO|X-MICROSOFT-CDO-ALLDAYEVENT)[;:].*/gim;
+const FREE_TEXT = /^(UID|TZID)/i;
 const COMPONENT_EDGE = /^(BEGIN|END):/i;
 const REAL_COMPONENT = /:(V[A-Z]+|STANDARD|DAYLIGHT)$/i;
 const MAX_LINE_PARAMETERS_LENGTH = 500;
@@ -28,7 +29,7 @@ const MAX_LINE_PARAMETERS_LENGTH = 500;
 export function parseCalendar(text: string): { events: Component[]; zones: Component[] } {
   const unfolded = text.replace(/[\r\n]+/g, "\n").replace(FOLD, "");
   const lines = (unfolded.match(NEEDED_LINE) ?? [])
-    .map((line) => line.trimEnd())
+    .map(withoutStraySpaces)
     .filter((line) => !COMPONENT_EDGE.test(line) || REAL_COMPONENT.test(line));
   if (lines[0]?.toUpperCase() !== "BEGIN:VCALENDAR") {
     throw new UnreadableCalendar("That isn't a calendar. Use the iCalendar (.ics) file or address that it offers.");
@@ -43,6 +44,13 @@ export function parseCalendar(text: string): { events: Component[]; zones: Compo
     events: components.filter(([name]) => name === "vevent"),
     zones: components.filter(([name]) => name === "vtimezone"),
   };
+}
+
+/** Editors leave spaces at the ends of lines, and so inside a folded value. Only names may really have them. */
+function withoutStraySpaces(line: string): string {
+  if (FREE_TEXT.test(line)) return line.trimEnd();
+  const valueAt = line.lastIndexOf(":");
+  return line.slice(0, valueAt) + line.slice(valueAt).replace(/\s/g, "");
 }
 
 const damaged = () => new UnreadableCalendar("That calendar is damaged. Export it again.");

@@ -7,8 +7,8 @@ import { DAY_MS, type Interval, type LocalDate, MINUTE_MS } from "@peer-rental/c
 
 import { type CalendarEvent, type Length, type Stamp, readEvent } from "./events.ts";
 import { parseCalendar } from "./parse.ts";
-import { repeatsOf, tooManyOccurrences } from "./repeats.ts";
-import { UnreadableCalendar } from "./unreadable.ts";
+import { repeatsOf } from "./repeats.ts";
+import { UnreadableCalendar, tooManyOccurrences } from "./unreadable.ts";
 import { type ToInstant, UTC, clockOf, zoneFinder } from "./zones.ts";
 
 /** Repeats are followed as far as any rental could reach, so that raising the horizon uncovers nothing. */
@@ -16,7 +16,7 @@ const REPEAT_DAYS = MAX_HORIZON_DAYS + MAX_RENTAL_DAYS + 1;
 const MAX_KEPT_OCCURRENCES = 4 * MAX_FEED_OCCURRENCES;
 const LATEST_READING = Date.UTC(2999, 0);
 const TURN_MS = 10;
-const MAX_WORK_MS = 15_000;
+const MAX_WORK_MS = 10_000;
 
 export interface Place {
   timeZone: string;

@@ -1,10 +1,9 @@
 import ICAL from "ical.js";
 
-import { MAX_FEED_OCCURRENCES } from "@peer-rental/core/calendar";
 import { DAY_MS } from "@peer-rental/core/time";
 
 import { type CalendarEvent, readStamp } from "./events.ts";
-import { UnreadableCalendar } from "./unreadable.ts";
+import { UnreadableCalendar, tooManyOccurrences } from "./unreadable.ts";
 
 /** Enough for an hourly event over six years, or a daily one over a century. */
 const MAX_STEPS_PER_RULE = 60_000;
@@ -12,11 +11,6 @@ const MAX_INTERVAL = 1000;
 const MAX_PART_VALUES = 366;
 /** A month or a year of weekdays costs ical.js about as much as this many plain steps. */
 const WEEKDAY_SEARCH_STEPS = 100;
-
-export const tooManyOccurrences = () =>
-  new UnreadableCalendar(
-    `That calendar has too many events or repeats. At most ${MAX_FEED_OCCURRENCES.toLocaleString("en-US")} occurrences can be imported.`,
-  );
 
 interface Rule {
   freq?: string;
