@@ -17,8 +17,11 @@ export interface Context {
   readonly providers: Providers;
   readonly bus: Bus;
   readonly listeners: ReadonlyMap<object, readonly ((ctx: Context, input: never) => unknown)[]>;
-  readonly commitCallbacks?: (() => void)[];
+  readonly commitCallbacks?: CommitCallback[];
 }
+
+/** Gets the context from outside the transaction. Whoever began the transaction waits for it. */
+type CommitCallback = (ctx: Context) => unknown;
 
 /**
  * Runs `work` in a transaction, or in the caller's if there is one. Use only the context that `work` is given: the
@@ -27,14 +30,14 @@ export interface Context {
 export async function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
   if (ctx.db.isTransaction) return work(ctx);
 
-  const commitCallbacks: (() => void)[] = [];
+  const commitCallbacks: CommitCallback[] = [];
   const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, commitCallbacks }));
-  for (const callback of commitCallbacks) callback();
+  for (const callback of commitCallbacks) await callback(ctx);
   return result;
 }
 
 /** Runs `callback` once the current transaction has committed, or at once outside a transaction. */
-export function afterCommit(ctx: Context, callback: () => void): void {
+export function afterCommit(ctx: Context, callback: CommitCallback): void {
   if (ctx.commitCallbacks) ctx.commitCallbacks.push(callback);
-  else callback();
+  else callback(ctx);
 }
