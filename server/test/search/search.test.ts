@@ -4,9 +4,9 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { CATEGORIES } from "@peer-rental/core/listings";
 import { milesBetween, pointAway } from "@peer-rental/core/places";
 
+import { orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
-import { fillCart } from "../support/projects.ts";
 import { AUSTIN, serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite();
@@ -39,8 +39,8 @@ test("acceptance 2: a listing that is turned off is missing from search, and can
   const { id } = await createListing(owner, at(place));
   await owner.patch(`/listings/${id}`, { active: false });
   expect(await idsFound(place)).toEqual([]);
-  const cart = await fillCart(renter, [{ listingId: id }]);
-  expect(cart.items[0].problem).toBeTruthy();
+  expect((await renter.try.post("/checkout", await orderFor(renter, [{ listingId: id }]))).status).toBe(422);
+  expect((await renter.get("/bookings")).items).toEqual([]);
 
   await owner.patch(`/listings/${id}`, { active: true });
   expect(await idsFound(place)).toEqual([id]);
