@@ -5,13 +5,21 @@ import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
 import { useListing } from "@/features/listings/api/get-listing";
 import { ListingPage } from "@/features/search/components/listing-page";
+import { SharedPosition } from "@/features/tracking/components/shared-position";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function ListingScreen({ route: { params } }: ScreenProps<"Listing">) {
   return (
     <Screen title="Listing">
       <Loaded query={useListing(params.id)} skeleton={<CardSkeletons count={1} lines={4} coverHeight={240} />}>
-        {(listing) => <ListingPage key={listing.id} listing={listing} wanted={spanSchema.safeParse(params).data} />}
+        {(listing) => (
+          <ListingPage
+            key={listing.id}
+            listing={listing}
+            tracking={<SharedPosition listingId={listing.id} />}
+            wanted={spanSchema.safeParse(params).data}
+          />
+        )}
       </Loaded>
     </Screen>
   );

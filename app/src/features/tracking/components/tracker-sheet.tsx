@@ -1,0 +1,66 @@
+import { type TrackedItem, trackerSettingsSchema } from "@peer-rental/core/tracking";
+
+import { CardSkeletons } from "@/components/screens/card-skeletons";
+import { Loaded } from "@/components/screens/loaded";
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { NumberField } from "@/components/ui/form/number-fields";
+import { ToggleField } from "@/components/ui/form/toggle";
+import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
+import { PillButton } from "@/components/ui/pill-button";
+import { FigureRow } from "@/components/ui/rows";
+import { Heading, Muted } from "@/components/ui/typography";
+import { useMe } from "@/features/accounts/api/get-me";
+import { useSchemaForm } from "@/hooks/use-schema-form";
+import { describeInstant } from "@/utils/instants";
+
+import { useConfigureTracker } from "../api/configure-tracker";
+import { useTrail } from "../api/get-trail";
+
+export function TrackerSheet({ item, onClose }: { item: TrackedItem; onClose: () => void }) {
+  const me = useMe();
+  const configure = useConfigureTracker();
+  const { control, submit } = useSchemaForm(trackerSettingsSchema, {
+    defaultValues: { geofenceMiles: item.geofenceMiles, shared: item.shared },
+  });
+  const save = submit((body) => configure.mutateAsync({ params: { id: item.id }, body }).then(onClose));
+
+  return (
+    <BottomSheet
+      title={item.title}
+      onClose={onClose}
+      footer={
+        <>
+          <FormProblem control={control} />
+          <PillButton label="Save" busy={configure.isPending} onPress={save} />
+        </>
+      }
+    >
+      <NumberField
+        control={control}
+        name="geofenceMiles"
+        label="Geofence (miles)"
+        hint="You're alerted when it goes this far from its pickup point. Leave it blank for no alert."
+      />
+      <ToggleField
+        control={control}
+        name="shared"
+        label="Show its position on the listing"
+        hint="Anyone signed in can then see exactly where it is. It is never shown while a renter has it."
+      />
+      <Heading>Latest positions</Heading>
+      <Loaded query={useTrail(item.id)} skeleton={<CardSkeletons count={1} />}>
+        {({ positions }) =>
+          positions.length === 0 ? (
+            <Muted selectable>
+              None yet. Ask your tracking provider to link device {item.trackerId} to your account ID, {me.id}.
+            </Muted>
+          ) : (
+            positions.map(({ at, lat, lng }) => (
+              <FigureRow key={at} label={describeInstant(at)} value={`${lat.toFixed(5)}, ${lng.toFixed(5)}`} />
+            ))
+          )
+        }
+      </Loaded>
+    </BottomSheet>
+  );
+}

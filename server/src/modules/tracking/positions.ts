@@ -1,0 +1,81 @@
+import { type Page, type PageQuery, notFound } from "@peer-rental/core/api";
+import { type Position, type TrackedItem, type TrackerSettings, isStale } from "@peer-rental/core/tracking";
+
+import { mapPage, pageById } from "../../db/paging.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { announceChange } from "../../realtime/publish.ts";
+import { isOutside } from "./geofence.ts";
+import { type Tracker, selectTrackers } from "./tables.ts";
+
+const TRAIL_LENGTH = 20;
+
+function positionOf(ctx: Context, { lat, lng, at, speedMph }: Tracker) {
+  if (lat === null || lng === null || at === null || speedMph === null) return null;
+  return { lat, lng, speedMph, at: at.toISOString(), stale: isStale(at.toISOString(), ctx.clock.now().getTime()) };
+}
+
+export async function pageTrackedItems(ctx: Context, ownerId: string, query: PageQuery): Promise<Page<TrackedItem>> {
+  const page = await pageById(selectTrackers(ctx).where("trackers.ownerId", "=", ownerId), query, {
+    column: "trackers.listingId",
+  });
+  return mapPage(page, (tracker) => ({ ...tracker, at: null, stale: false, ...positionOf(ctx, tracker) }));
+}
+
+const selectOwn = (ctx: Context, ownerId: string, listingId: string) =>
+  selectTrackers(ctx).where("trackers.listingId", "=", listingId).where("trackers.ownerId", "=", ownerId);
+
+export async function readTrail(ctx: Context, ownerId: string, listingId: string): Promise<Position[]> {
+  await selectOwn(ctx, ownerId, listingId).executeTakeFirstOrThrow(() => notFound("tracker"));
+  const pings = await ctx.db
+    .selectFrom("trackerPings")
+    .selectAll()
+    .where("listingId", "=", listingId)
+    .orderBy("at", "desc")
+    .limit(TRAIL_LENGTH)
+    .execute();
+  return pings.map((ping) => ({ ...ping, at: ping.at.toISOString() }));
+}
+
+export function configureTracker(
+  ctx: Context,
+  ownerId: string,
+  listingId: string,
+  settings: TrackerSettings,
+): Promise<void> {
+  return inTransaction(ctx, async (ctx) => {
+    const tracker = await selectOwn(ctx, ownerId, listingId)
+      .forUpdate("trackers")
+      .executeTakeFirstOrThrow(() => notFound("tracker"));
+    const position = positionOf(ctx, tracker);
+    const outsideGeofence =
+      position !== null && isOutside({ ...tracker, ...settings, outsideGeofence: false }, position);
+    await ctx.db
+      .updateTable("trackers")
+      .set({ ...settings, outsideGeofence })
+      .where("listingId", "=", listingId)
+      .execute();
+    announceChange(ctx, [ownerId], ["tracking"]);
+  });
+}
+
+/** What anyone may know. A position from a rental is never shown, not even once the item is back. */
+export async function readSharedPosition(ctx: Context, listingId: string) {
+  const tracker = await selectTrackers(ctx)
+    .select("listings.active")
+    .where("trackers.listingId", "=", listingId)
+    .executeTakeFirst();
+  const isShown =
+    tracker?.shared && tracker.active && tracker.at && !(await wasWithRenterSince(ctx, listingId, tracker.at));
+  return { tracked: tracker !== undefined, position: isShown ? positionOf(ctx, tracker) : null };
+}
+
+async function wasWithRenterSince(ctx: Context, listingId: string, since: Date): Promise<boolean> {
+  const rental = await ctx.db
+    .selectFrom("bookingLines")
+    .select("id")
+    .where("listingId", "=", listingId)
+    .where((where) => where("status", "in", ["out", "reported", "lost"]).or("backAt", ">=", since))
+    .limit(1)
+    .executeTakeFirst();
+  return rental !== undefined;
+}
