@@ -1,5 +1,13 @@
 import { Screen } from "@/components/screens/screen";
+import { OwnersOnly } from "@/features/listings/components/owners-only";
+import { MarketingBoard } from "@/features/marketing/components/marketing-board";
 
 export default function MarketingScreen() {
-  return <Screen title="Marketing">{null}</Screen>;
+  return (
+    <Screen title="Marketing">
+      <OwnersOnly>
+        <MarketingBoard />
+      </OwnersOnly>
+    </Screen>
+  );
 }

@@ -5,6 +5,7 @@ import { forgetExpiredSessions } from "./sessions.ts";
 
 export { accountDeleted, accountSuspended, deletionBlockers } from "./hooks.ts";
 export { decideIdentity, latestIdentityCheck, submitIdentity, toIdentityCheck } from "./identity.ts";
+export { assertOwner } from "./ownership.ts";
 export { searchUsers } from "./search.ts";
 export { authenticate, openSession } from "./sessions.ts";
 export { reinstateAccount, setAdmin, suspendAccount } from "./standing.ts";

@@ -1,0 +1,89 @@
+import { z } from "zod";
+
+import { defineRoute, idSchema, pageQuery, typedText } from "../api/index.ts";
+import { photoUrlSchema } from "../media/index.ts";
+
+const SLUG_SHAPE = "Use 3 to 40 letters, digits and hyphens, like oak-hill-trailers.";
+
+/** Case, spaces and accents make no difference: `Peña Tools` is `pena-tools`. */
+const slugSchema = z
+  .string(SLUG_SHAPE)
+  .max(200, { error: SLUG_SHAPE, abort: true })
+  .overwrite((slug) =>
+    slug
+      .trim()
+      .toLowerCase()
+      .normalize("NFD")
+      .replace(/[\u0300-\u036f'’]/g, "")
+      .replace(/\s+/g, "-"),
+  )
+  .regex(/^[a-z0-9][a-z0-9-]{1,38}[a-z0-9]$/, SLUG_SHAPE);
+
+export const storefrontEntrySchema = z.object({
+  slug: slugSchema,
+  bio: typedText("The bio", 600).default(""),
+  /** Left out, the banner stays as it is. */
+  banner: photoUrlSchema.nullish(),
+});
+export type StorefrontEntry = z.output<typeof storefrontEntrySchema>;
+
+const storefrontSchema = z.object({
+  ownerId: idSchema,
+  slug: z.string(),
+  bio: z.string(),
+  banner: z.string().nullable(),
+  url: z.string(),
+});
+export type Storefront = z.infer<typeof storefrontSchema>;
+
+export const storefrontPaths = (slug: string) => ({
+  page: `/s/${slug}`,
+  code: `/s/${slug}/code.png`,
+  flyer: `/s/${slug}/flyer`,
+});
+
+const publicPage = {
+  method: "GET",
+  topic: "storefronts",
+  access: "public",
+  params: z.object({ slug: typedText("The address", 100) }),
+  response: z.unknown(),
+} as const;
+const HTML = "text/html; charset=utf-8";
+
+export const storefrontRoutes = {
+  own: defineRoute({
+    method: "GET",
+    path: "/me/storefront",
+    topic: "storefronts",
+    summary: "Read your storefront, if you have one",
+    response: z.object({ storefront: storefrontSchema.nullable() }),
+  }),
+  save: defineRoute({
+    method: "PUT",
+    path: "/me/storefront",
+    topic: "storefronts",
+    summary: "Publish or change your storefront",
+    body: storefrontEntrySchema,
+    response: storefrontSchema,
+  }),
+  page: defineRoute({
+    ...publicPage,
+    path: "/s/:slug",
+    summary: "An owner's public page",
+    query: pageQuery.pick({ cursor: true }),
+    produces: HTML,
+  }),
+  flyer: defineRoute({
+    ...publicPage,
+    path: "/s/:slug/flyer",
+    summary: "A page to print, with the storefront's QR code",
+    produces: HTML,
+  }),
+  code: defineRoute({
+    ...publicPage,
+    path: "/s/:slug/code.png",
+    summary: "The storefront's QR code",
+    produces: "image/png",
+  }),
+};

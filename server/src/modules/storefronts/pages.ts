@@ -1,0 +1,86 @@
+import { WEB_APP_BASE, appLink } from "@peer-rental/core/links";
+import { CATEGORY_LABELS, priceLine } from "@peer-rental/core/listings";
+import { thumbnailUrl } from "@peer-rental/core/media";
+import { storefrontPaths } from "@peer-rental/core/storefronts";
+import { countOf } from "@peer-rental/core/text";
+
+import { markup } from "../../web/markup.ts";
+import { page } from "./layout.ts";
+import type { Shelves, Shop } from "./showcase.ts";
+
+const SITE_NAME = "Peer Peer Equipment Rental";
+
+type Item = Shelves["featured"][number];
+
+const card = (item: Item) => markup`
+<li><a class="card" href="${WEB_APP_BASE}${appLink("Explore", "Listing", { id: item.id })}">
+  ${item.photos[0] && markup`<img src="${thumbnailUrl(item.photos[0])}" alt="" loading="lazy">`}
+  <div>
+    ${item.badge && markup`<span class="tag">${item.badge}</span>`}
+    <strong>${item.title}</strong>
+    <span class="muted">${CATEGORY_LABELS[item.category]} · ${priceLine(item)}</span>
+    <span class="action">${item.forRent ? "Check dates and book" : "See it and buy"}</span>
+  </div>
+</a></li>`;
+
+const shelf = (heading: string, items: Item[]) =>
+  items.length > 0 && markup`<h2>${heading}</h2><ul class="shelf">${items.map(card)}</ul>`;
+
+export function storefrontPage(shop: Shop, { featured, others }: Shelves, origin: string): string {
+  const title = `${shop.displayName} · Equipment to rent`;
+  const summary = shop.bio || `Rent equipment from ${shop.displayName} in ${shop.city}.`;
+  const path = storefrontPaths(shop.slug).page;
+  const picture = shop.banner ?? (featured[0] ?? others.items[0])?.photos[0];
+
+  const linkPreview = markup`
+<meta name="description" content="${summary}">
+<link rel="canonical" href="${origin}${path}">
+<meta property="og:type" content="website">
+<meta property="og:site_name" content="${SITE_NAME}">
+<meta property="og:title" content="${title}">
+<meta property="og:description" content="${summary}">
+<meta property="og:url" content="${origin}${path}">
+${picture && markup`<meta property="og:image" content="${origin}${picture}"><meta name="twitter:card" content="summary_large_image">`}`;
+
+  const body = markup`
+<header>${shop.banner ? markup`<img class="banner" src="${shop.banner}" alt="">` : markup`<div class="banner"></div>`}</header>
+<main>
+  <div class="owner">
+    ${shop.avatarUrl && markup`<img src="${thumbnailUrl(shop.avatarUrl)}" alt="">`}
+    <div>
+      <h1>${shop.displayName}</h1>
+      <span class="muted">${shop.city}${shop.reviewCount > 0 && ` · ★ ${shop.rating.toFixed(1)} from ${countOf(shop.reviewCount, "review")}`}</span>
+    </div>
+  </div>
+  ${shop.bio && markup`<p class="bio">${shop.bio}</p>`}
+  ${shelf("Featured", featured)}
+  ${shelf(featured.length > 0 ? "More equipment" : "Equipment", others.items)}
+  ${featured.length + others.items.length === 0 && markup`<p class="muted">Nothing is listed just now. Check back soon.</p>`}
+  ${others.nextCursor && markup`<a class="button" rel="next" href="${path}?cursor=${others.nextCursor}">See more</a>`}
+</main>
+<footer class="muted">Booked and paid through ${SITE_NAME}, with every rental covered by its protection plan.</footer>`;
+
+  return page(title, body, linkPreview);
+}
+
+export const flyerPage = ({ displayName, slug }: Shop, origin: string): string =>
+  page(
+    `${displayName} · Flyer`,
+    markup`
+<main class="centred">
+  <h1>Rent equipment from ${displayName}</h1>
+  <p>Scan to see what is free, and book it.</p>
+  <img class="code" src="${storefrontPaths(slug).code}" alt="QR code of the address below">
+  <p><strong>${origin}${storefrontPaths(slug).page}</strong></p>
+</main>`,
+  );
+
+export const MISSING_PAGE = page(
+  "No storefront here",
+  markup`
+<main class="centred">
+  <h1>No storefront here</h1>
+  <p class="muted">Its owner may have changed the address or closed it.</p>
+  <a class="button" href="${WEB_APP_BASE}/">Find equipment near you</a>
+</main>`,
+);

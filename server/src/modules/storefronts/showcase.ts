@@ -1,0 +1,47 @@
+import { pageById } from "../../db/paging.ts";
+import type { Context } from "../../kernel/context.ts";
+
+const PAGE_SIZE = 60;
+
+/** A storefront and its owner as the public sees them. A suspended owner has none. */
+export const findShop = (ctx: Context, slug: string) =>
+  ctx.db
+    .selectFrom("storefronts")
+    .innerJoin("users", "users.id", "storefronts.ownerId")
+    .selectAll("storefronts")
+    .select(["users.displayName", "users.avatarUrl", "users.city", "users.rating", "users.reviewCount"])
+    .where("slug", "=", slug.toLowerCase())
+    .where("users.suspendedAt", "is", null)
+    .executeTakeFirst();
+
+export type Shop = NonNullable<Awaited<ReturnType<typeof findShop>>>;
+
+export async function readShelves(ctx: Context, ownerId: string, cursor?: string) {
+  const active = ctx.db
+    .selectFrom("listings")
+    .leftJoin("featuredListings", "featuredListings.listingId", "listings.id")
+    .select([
+      "id",
+      "title",
+      "category",
+      "photos",
+      "badge",
+      "rateHour",
+      "rateDay",
+      "rateWeek",
+      "salePrice",
+      "forRent",
+      "forSale",
+    ])
+    .where("listings.ownerId", "=", ownerId)
+    .where("active", "=", true);
+  const featured = cursor
+    ? []
+    : await active.where("featuredListings.ownerId", "=", ownerId).orderBy("id", "desc").execute();
+  return {
+    featured,
+    others: await pageById(active.where("featuredListings.listingId", "is", null), { cursor, limit: PAGE_SIZE }),
+  };
+}
+
+export type Shelves = Awaited<ReturnType<typeof readShelves>>;

@@ -1,0 +1,69 @@
+import { invalid } from "@peer-rental/core/api";
+import type { StorefrontEntry } from "@peer-rental/core/storefronts";
+
+import { broke } from "../../db/errors.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { announceChange } from "../../realtime/publish.ts";
+import { accountDeleted, assertOwner } from "../accounts/index.ts";
+import { attachPhotos } from "../media/index.ts";
+
+export interface StorefrontRow {
+  ownerId: string;
+  slug: string;
+  bio: string;
+  banner: string | null;
+}
+
+declare module "../../db/schema.ts" {
+  interface Tables {
+    storefronts: StorefrontRow;
+    featuredListings: { listingId: string; ownerId: string };
+  }
+}
+
+export const findOwnStorefront = (ctx: Context, ownerId: string): Promise<StorefrontRow | undefined> =>
+  ctx.db.selectFrom("storefronts").selectAll().where("ownerId", "=", ownerId).executeTakeFirst();
+
+export async function saveStorefront(ctx: Context, ownerId: string, entry: StorefrontEntry): Promise<StorefrontRow> {
+  await assertOwner(ctx, ownerId, "open a storefront");
+  return inTransaction(ctx, async (ctx) => {
+    if (entry.banner)
+      await attachPhotos(ctx, {
+        uploaderId: ownerId,
+        urls: [entry.banner],
+        path: "banner",
+        audience: "public",
+        personal: true,
+      });
+    announceChange(ctx, [ownerId], ["storefronts"]);
+    return ctx.db
+      .insertInto("storefronts")
+      .values({ ownerId, ...entry })
+      .onConflict((conflict) => conflict.column("ownerId").doUpdateSet(entry))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }).catch((error: unknown) => {
+    throw broke(error, "storefronts_slug_key")
+      ? invalid("slug", "Another owner has that address. Try a different one.")
+      : error;
+  });
+}
+
+/** A featured listing leads its owner's storefront. */
+export async function setFeatured(
+  ctx: Context,
+  listing: { listingId: string; ownerId: string },
+  isFeatured: boolean,
+): Promise<void> {
+  await (isFeatured
+    ? ctx.db
+        .insertInto("featuredListings")
+        .values(listing)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute()
+    : ctx.db.deleteFrom("featuredListings").where("listingId", "=", listing.listingId).execute());
+}
+
+export const closeOnDeletion = accountDeleted.on(async (ctx, { userId }) => {
+  await ctx.db.deleteFrom("storefronts").where("ownerId", "=", userId).execute();
+});

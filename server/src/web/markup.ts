@@ -1,0 +1,19 @@
+import escapeHtml from "escape-html";
+
+/** HTML that is safe to send. Only `markup` makes it. */
+class Markup {
+  constructor(readonly text: string) {}
+}
+export type { Markup };
+
+type Piece = Markup | string | number | false | null | undefined | Piece[];
+
+function write(piece: Piece): string {
+  if (piece instanceof Markup) return piece.text;
+  if (Array.isArray(piece)) return piece.map(write).join("");
+  return piece === false || piece == null ? "" : escapeHtml(String(piece));
+}
+
+/** A template tag that escapes everything put into it, except other markup. */
+export const markup = (literals: TemplateStringsArray, ...pieces: Piece[]): Markup =>
+  new Markup(String.raw({ raw: literals }, ...pieces.map(write)));
