@@ -2,6 +2,7 @@ import path from "node:path";
 
 import { z } from "zod";
 
+import { MAX_MODEL_SECONDS } from "@peer-rental/core/assistant";
 import type { Mode } from "@peer-rental/core/system";
 
 import { StartupError } from "./startup-error.ts";
@@ -25,7 +26,7 @@ const environmentSchema = z.object({
   AI_BASE_URL: address(/^https?$/, "https://models.example.com/v1"),
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
-  AI_TIMEOUT_SECONDS: count(20),
+  AI_TIMEOUT_SECONDS: z.coerce.number("must be a number of seconds").min(1).max(MAX_MODEL_SECONDS).default(20),
   AI_DAILY_ALLOWANCE: count(100),
   TRACKING_PARTNER_KEY: z.string().min(24, "must be at least 24 characters long").optional(),
 });

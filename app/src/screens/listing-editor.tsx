@@ -1,4 +1,5 @@
 import { Screen } from "@/components/screens/screen";
+import { PriceAdvisor } from "@/features/assistant/components/price-advisor";
 import { ListingEditor } from "@/features/listings/components/editor/listing-editor";
 import { OwnersOnly } from "@/features/listings/components/owners-only";
 import type { ScreenProps } from "@/hooks/use-go";
@@ -8,7 +9,11 @@ export default function ListingEditorScreen({ route }: ScreenProps<"ListingEdito
   return (
     <Screen title={id ? "Edit listing" : copyOf ? "Copy listing" : "New listing"}>
       <OwnersOnly>
-        <ListingEditor id={id} copyOf={copyOf} />
+        <ListingEditor
+          id={id}
+          copyOf={copyOf}
+          renderPriceAdvice={(item, apply) => <PriceAdvisor item={item} onApply={apply} />}
+        />
       </OwnersOnly>
     </Screen>
   );

@@ -1,0 +1,95 @@
+import { CATEGORIES } from "@peer-rental/core/listings";
+import { describeSpan } from "@peer-rental/core/time";
+
+import type { Context } from "../../kernel/context.ts";
+import { listUnansweredMessages } from "../messages/index.ts";
+import { listServiceRecords } from "../service/index.ts";
+import { bookedShare, findComparables, summariseMarket } from "./market.ts";
+
+// These bound the prompt, however large the fleet.
+const MOST_LISTINGS = 50;
+const MOST_BOOKINGS = 30;
+const MOST_SERVICE = 15;
+const QUESTION_LENGTH = 400;
+
+/** All that an agent knows. Every query here is for this one owner; of others there are only market figures. */
+export async function gatherFacts(ctx: Context, ownerId: string) {
+  const messages = await listUnansweredMessages(ctx, ownerId);
+  return {
+    listings: await readFleet(ctx, ownerId),
+    bookings: await readOpenBookings(ctx, ownerId),
+    questions: messages.map(({ id, other, title, text }) => ({
+      conversationId: id,
+      from: other.displayName,
+      about: title,
+      text: [...text].slice(0, QUESTION_LENGTH).join(""),
+    })),
+    service: (await listServiceRecords(ctx, ownerId, { view: "due", limit: MOST_SERVICE })).items.map((record) => ({
+      item: record.listingTitle,
+      work: record.title,
+      when: describeSpan(record),
+      status: record.status,
+    })),
+  };
+}
+export type Facts = Awaited<ReturnType<typeof gatherFacts>>;
+
+async function readFleet(ctx: Context, ownerId: string) {
+  const listings = await ctx.db
+    .selectFrom("listings")
+    .leftJoin("listingViews", "listingViews.listingId", "listings.id")
+    .select([
+      "id",
+      "title",
+      "category",
+      "active",
+      "forRent",
+      "rateHour",
+      "rateDay",
+      "rateWeek",
+      "deposit",
+      "publicLat as lat",
+      "publicLng as lng",
+      "views",
+      bookedShare(ctx).as("bookedShare"),
+    ])
+    .where("ownerId", "=", ownerId)
+    .where("sold", "=", false)
+    .orderBy("id", "desc")
+    .limit(MOST_LISTINGS)
+    .execute();
+
+  const fleet = [];
+  // A fleet is kept in one place or nearly, so the market is read once for each category and not for each listing.
+  for (const category of CATEGORIES) {
+    const ofCategory = listings.filter((listing) => listing.category === category);
+    const nearby = ofCategory[0] ? await findComparables(ctx, ownerId, ofCategory[0]) : [];
+    fleet.push(
+      ...ofCategory.map((listing) => ({
+        ...listing,
+        views: listing.views ?? 0,
+        market: summariseMarket(nearby, listing.title),
+      })),
+    );
+  }
+  return fleet;
+}
+
+async function readOpenBookings(ctx: Context, ownerId: string) {
+  const lines = await ctx.db
+    .selectFrom("bookings")
+    .innerJoin("bookingLines", "bookingLines.bookingId", "bookings.id")
+    .innerJoin("users", "users.id", "bookings.renterId")
+    .select(["bookings.status", "bookingLines.title", "bookingLines.start", "bookingLines.end", "users.displayName"])
+    .where("bookings.ownerId", "=", ownerId)
+    .where("bookings.status", "in", ["requested", "approved", "active"])
+    .orderBy("bookingLines.start")
+    .limit(MOST_BOOKINGS)
+    .execute();
+  return lines.map((line) => ({
+    item: line.title,
+    renter: line.displayName,
+    when: describeSpan(line),
+    status: line.status,
+  }));
+}
