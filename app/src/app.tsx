@@ -5,6 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { PromptHost } from "@/components/ui/overlay/prompt-host";
 import { ToastHost } from "@/components/ui/overlay/toast-host";
 import { SessionGate } from "@/features/accounts/components/session-gate";
+import { DemoShortcuts } from "@/features/sandbox/components/demo-shortcuts";
 import { AppProviders } from "@/lib/app-providers";
 import { COLUMN_WIDTH, useColors } from "@/lib/theme";
 import { SignedInApp } from "@/navigation/signed-in-app";
@@ -15,7 +16,7 @@ function Frame() {
     <View style={[styles.window, { backgroundColor: colors.elevation.level3 }]}>
       <StatusBar style="light" />
       <View style={[styles.column, { backgroundColor: colors.background }]}>
-        <SessionGate>
+        <SessionGate shortcuts={<DemoShortcuts />}>
           <SignedInApp />
         </SessionGate>
       </View>

@@ -25,7 +25,7 @@ export function Header({ navigation, route, options, back }: NativeStackHeaderPr
         {isHome ? (
           <>
             <AccountButton />
-            <DemoButton />
+            <DemoButton onPress={() => navigation.navigate("Demo")} />
           </>
         ) : back ? (
           <IconAction icon="arrow-left" label="Back" color={colors.onHeader} onPress={() => navigation.goBack()} />
