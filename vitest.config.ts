@@ -9,7 +9,9 @@ export default defineConfig({
     globalSetup: "server/test/support/global-setup.ts",
     projects: [
       { test: { name: "core", include: ["core/**/*.test.ts"], env, ...patient } },
-      { test: { name: "server", include: ["server/test/**/*.test.ts"], env, ...patient } },
+      { test: { name: "server", include: ["server/test/**/*.test.ts"], exclude: ["**/install/**"], env, ...patient } },
+      // Slow, and it needs the registry and a commit, so only CI asks for it.
+      { test: { name: "install", include: ["server/test/install/*.test.ts"], ...patient } },
       { test: { name: "e2e", include: ["e2e/**/*.test.ts"], env, ...patient } },
     ],
   },

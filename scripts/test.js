@@ -4,4 +4,4 @@ import { run } from "./steps.js";
 await install();
 await build();
 run("npm test --workspace app");
-run("npx vitest run");
+run("npx vitest run --project core --project server --project e2e");
