@@ -94,6 +94,35 @@ describe.skipIf(!hasChromium)("messages", () => {
     expect((await stored()).slice(2)).toEqual(["First in the tunnel", "Second in the tunnel"]);
   });
 
+  test("the device's own word that it is offline is enough, and so is its word that it is back", async () => {
+    const { renter, path, stored } = await chat();
+    const phone = await open(renter, path);
+    await phone.see("Say hello");
+    await phone.page.context().setOffline(true);
+    await phone.see(OFFLINE);
+    await send(phone, "In flight mode");
+    await phone.see(WAITING);
+    expect(await stored()).toEqual([]);
+
+    await phone.page.context().setOffline(false);
+    await phone.see(/· Sent/);
+    await phone.seeNo(OFFLINE);
+  });
+
+  test("the list shows that it is loading, and a stranger's link offers no composer", async () => {
+    const { path } = await chat();
+    const phone = await open(await server.user(), path);
+    await phone.see("We couldn't find that conversation.");
+    expect(await phone.field("Message").count()).toBe(0);
+    await phone.inspect("messages-not-found");
+
+    await phone.page.evaluate(() => localStorage.removeItem("kept:/conversations"));
+    await phone.page.route("**/conversations*", () => undefined);
+    await phone.goTo("/messages");
+    await phone.page.getByRole("progressbar", { name: "Loading" }).waitFor();
+    await phone.inspect("messages-loading");
+  });
+
   test("a message sent just as the connection drops appears once", async () => {
     const { owner, renter, path, stored } = await chat();
     const cable = await layCable(server);

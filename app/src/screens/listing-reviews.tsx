@@ -1,5 +1,11 @@
 import { Screen } from "@/components/screens/screen";
+import { ListingReviews } from "@/features/reviews/components/listing-reviews";
+import type { ScreenProps } from "@/hooks/use-go";
 
-export default function ListingReviewsScreen() {
-  return <Screen title="ListingReviews">{null}</Screen>;
+export default function ListingReviewsScreen({ route }: ScreenProps<"ListingReviews">) {
+  return (
+    <Screen title="Reviews">
+      <ListingReviews id={route.params.id} />
+    </Screen>
+  );
 }

@@ -3,6 +3,7 @@ import type { ErrorBody, Topic } from "../api/index.ts";
 export const SOCKET_PATH = "/socket";
 export const MAX_FRAME_BYTES = 32 * 1024;
 export const MAX_FRAMES_PER_MINUTE = 300;
+export const MAX_SOCKETS_PER_USER = 20;
 /** How long a new socket has to send `{ type: "auth", token }`. */
 export const AUTH_WITHIN_MS = 10_000;
 export const HEARTBEAT_MS = 25_000;

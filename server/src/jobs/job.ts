@@ -12,6 +12,8 @@ export interface Job {
   kind: string;
   /** Set on a chore, which repeats for ever. */
   everyMs?: number;
+  /** Set on work that waits on an outside server and that no deadline should queue behind. */
+  isSlow?: boolean;
   /**
    * Called outside any transaction, at least once: again after a failure or a crash. So it must read the subject's
    * state and do nothing if the work is done.

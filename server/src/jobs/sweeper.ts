@@ -44,9 +44,15 @@ export class Sweeper {
       .execute();
   }
 
-  /** Chores get a loop of their own, so that a slow one never delays a deadline. */
+  /** Chores and slow jobs get loops of their own, so that they never delay a deadline. */
   start(): void {
-    this.loops = Promise.all([this.repeat(() => this.sweep()), this.repeat(() => this.runDue(this.chores))]);
+    const prompt = this.deadlines.filter((job) => !job.isSlow);
+    const slow = this.deadlines.filter((job) => job.isSlow);
+    this.loops = Promise.all([
+      this.repeat(() => this.inTurn(() => this.runDue(prompt))),
+      this.repeat(() => this.runDue(slow)),
+      this.repeat(() => this.runDue(this.chores)),
+    ]);
   }
 
   async stop(): Promise<void> {

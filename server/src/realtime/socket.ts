@@ -1,7 +1,7 @@
 import websocket from "@fastify/websocket";
 import type { FastifyInstance } from "fastify";
 
-import { HEARTBEAT_MS, MAX_FRAME_BYTES, SOCKET_PATH } from "@peer-rental/core/realtime";
+import { HEARTBEAT_MS, MAX_FRAME_BYTES, MAX_SOCKETS_PER_USER, SOCKET_PATH } from "@peer-rental/core/realtime";
 
 import type { Authenticate } from "../kernel/actor.ts";
 import type { Context } from "../kernel/context.ts";
@@ -19,8 +19,11 @@ export async function serveSocket(
   const byUser = new Map<string, Set<Connection>>();
   const handlers = new Map(frameHandlers.map((handler) => [handler.type, handler]));
 
-  const join = (userId: string, connection: Connection) =>
-    void byUser.set(userId, (byUser.get(userId) ?? new Set<Connection>()).add(connection));
+  function join(userId: string, connection: Connection) {
+    const devices = byUser.get(userId) ?? new Set<Connection>();
+    if (devices.size >= MAX_SOCKETS_PER_USER && ctx.settings.mode === "serve") connection.dismiss("tooFast");
+    else byUser.set(userId, devices.add(connection));
+  }
 
   function forget(connection: Connection) {
     connections.delete(connection);

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { MAX_MESSAGE_LENGTH } from "@peer-rental/core/messages";
 
 import { listUnansweredMessages } from "../../src/modules/messages/index.ts";
+import { newRental } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { dial, openSocket } from "../support/realtime.ts";
@@ -42,6 +43,15 @@ test("a listing has one conversation for each renter, which the owner sees once 
   expect((await owner.get("/conversations")).items).toMatchObject([
     { id, title: "Utility trailer", other: { id: renter.id }, unread: 1, lastMessage: { text: "Is it free?" } },
   ]);
+});
+
+test("a booking has a conversation of its own, which either side can start", async () => {
+  const { owner, renter, listing, booking } = await newRental(server);
+  const about = { bookingId: booking.id };
+  const [owners, renters] = await Promise.all([owner, renter].map((user) => user.post("/conversations", about)));
+  expect(owners).toMatchObject({ ...about, id: renters.id, other: { id: renter.id } });
+  expect((await renter.post("/conversations", { listingId: listing.id })).id).not.toBe(renters.id);
+  expect((await (await server.user()).try.post("/conversations", about)).status).toBe(404);
 });
 
 test("a message reaches both sides, and sent twice it is stored once and acknowledged twice", async () => {

@@ -3,6 +3,7 @@ import { text as readText } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 
+import { schedule } from "../../src/jobs/job.ts";
 import { inTransaction } from "../../src/kernel/context.ts";
 import { updateUser } from "../../src/modules/accounts/index.ts";
 import { notify } from "../../src/modules/notices/index.ts";
@@ -107,5 +108,22 @@ describe("mail", () => {
     isRefusing = false;
     await server.skip({ minutes: 5 });
     expect(mails).toHaveLength(1);
+  });
+});
+
+describe("with a mail server that hangs", () => {
+  const stuck: (() => void)[] = [];
+  const mail = { send: () => new Promise<void>((resolve) => stuck.push(resolve)) };
+  const sweeping = serverForSuite({ sweeping: true, providers: () => ({ mail }) });
+
+  test("deadlines still run", async () => {
+    const user = await sweeping.user();
+    await updateUser(sweeping.ctx, user.id, { contact: "four@example.com" });
+    await notify(sweeping.ctx, notice(user));
+    await expect.poll(() => stuck.length, { timeout: 30_000 }).toBe(1);
+
+    await schedule(sweeping.ctx, { job: { kind: "expire-quote" }, subject: user.id });
+    const waiting = () => sweeping.ctx.db.selectFrom("jobs").selectAll().where("kind", "=", "expire-quote").execute();
+    await expect.poll(waiting, { timeout: 30_000 }).toEqual([]).finally(stuck[0]);
   });
 });

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { MAX_OPEN_REQUESTS_PER_OWNER } from "@peer-rental/core/quotes";
 
 import { createListing } from "../support/listings.ts";
+import { addMethod } from "../support/payments.ts";
 import { serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite();
@@ -37,6 +38,14 @@ test("accepting fills one cart at the quoted prices, however often it is tapped"
   });
   expect(await titles(owner)).toEqual(["Quote accepted", "Quote requested"]);
   expect(await titles(renter)).toEqual(["Your quote is ready"]);
+});
+
+test("checking out books at the quoted prices", async () => {
+  const { renter, path, send } = await asked();
+  await send();
+  const { projectId, bill } = await renter.post(`${path}/accept`);
+  const order = { projectId, paymentMethodId: await addMethod(renter), expectedTotal: bill.total };
+  expect((await renter.post("/checkout", order)).bookings).toMatchObject([{ subtotal: 15000, total: 17700 }]);
 });
 
 test("a quoted price holds only for its dates", async () => {

@@ -1,6 +1,12 @@
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 
-import { AUTH_WITHIN_MS, HEARTBEAT_MS, MAX_FRAMES_PER_MINUTE, MAX_FRAME_BYTES } from "@peer-rental/core/realtime";
+import {
+  AUTH_WITHIN_MS,
+  HEARTBEAT_MS,
+  MAX_FRAMES_PER_MINUTE,
+  MAX_FRAME_BYTES,
+  MAX_SOCKETS_PER_USER,
+} from "@peer-rental/core/realtime";
 import { DAY_MS } from "@peer-rental/core/time";
 
 import { inTransaction } from "../../src/kernel/context.ts";
@@ -98,6 +104,15 @@ test("too many frames close the socket", async () => {
   const line = await openSocket(server, await signUp());
   for (let sent = 0; sent < MAX_FRAMES_PER_MINUTE; sent++) line.send({ type: "wave" });
   expect(await line.closeCode).toBe(4429);
+});
+
+test("one user can hold only so many sockets", async () => {
+  const user = await signUp();
+  await Promise.all(Array.from({ length: MAX_SOCKETS_PER_USER }, () => openSocket(server, user)));
+  const extra = await dial(server);
+  extra.send({ type: "auth", token: user.token });
+  expect(await extra.closeCode).toBe(4429);
+  expect(extra.frames).toEqual([]);
 });
 
 test("heartbeats keep a live socket and drop a silent one", async () => {

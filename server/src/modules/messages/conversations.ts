@@ -5,6 +5,7 @@ import type { ConversationSubject } from "@peer-rental/core/messages";
 
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
+import { readParties } from "../bookings/index.ts";
 import { readListing } from "../listings/index.ts";
 import type { ConversationRow } from "./tables.ts";
 
@@ -30,7 +31,11 @@ export const otherOf = ({ renterId, ownerId }: Parties, userId: string) => (user
 
 async function partiesTo(ctx: Context, userId: string, subject: ConversationSubject): Promise<Parties> {
   const { listingId = "", bookingId } = subject;
-  if (bookingId) throw notFound("booking");
+  if (bookingId) {
+    const { title, ...parties } = await readParties(ctx, bookingId);
+    if (userId !== parties.renterId && userId !== parties.ownerId) throw notFound("booking");
+    return { ...parties, bookingId };
+  }
   const { ownerId } = await readListing(ctx, listingId);
   if (ownerId === userId) throw invalid("listingId", "This is your own listing.");
   return { listingId, bookingId: null, renterId: userId, ownerId };

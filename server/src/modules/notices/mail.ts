@@ -1,13 +1,14 @@
 import { WEB_APP_BASE } from "@peer-rental/core/links";
 import { DAY_MS } from "@peer-rental/core/time";
 
-import { type Appointment, defineJob } from "../../jobs/job.ts";
+import type { Appointment, Job } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
+import type { Context } from "../../kernel/context.ts";
 
 /** Mail that can't be sent is tried again for this long. The notice stays in the inbox either way. */
 const GIVE_UP_AFTER_MS = 3 * DAY_MS;
 
-export const mailNotice = defineJob("mail-notice", async (ctx, subject) => {
+async function sendMail(ctx: Context, subject: string): Promise<void> {
   const [userId = "", id = ""] = subject.split("/");
   const notice = await ctx.db
     .selectFrom("notices")
@@ -22,7 +23,9 @@ export const mailNotice = defineJob("mail-notice", async (ctx, subject) => {
   const { PUBLIC_URL } = ctx.settings;
   const wayIn = PUBLIC_URL ? new URL(WEB_APP_BASE + notice.link, PUBLIC_URL).href : "Open the app to see more.";
   await ctx.providers.mail?.send({ to: notice.contact, subject: notice.title, text: `${notice.body}\n\n${wayIn}\n` });
-});
+}
+
+export const mailNotice: Job = { kind: "mail-notice", isSlow: true, run: sendMail };
 
 export const mailAppointment = ({ userId, id }: { userId: string; id: string }): Appointment => ({
   job: mailNotice,

@@ -1,0 +1,34 @@
+import { Text } from "react-native-paper";
+
+import { countOf } from "@peer-rental/core/text";
+
+import { PagedList } from "@/components/screens/paged-list";
+import { Fill, Row } from "@/components/ui/stack";
+import { StarsTag } from "@/components/ui/tag";
+import { Muted } from "@/components/ui/typography";
+import { useListing } from "@/features/listings/api/get-listing";
+
+import { useListingReviews } from "../api/list-listing-reviews";
+import { WrittenReview } from "./written-review";
+
+export function ListingReviews({ id }: { id: string }) {
+  const listing = useListing(id).data;
+  return (
+    <PagedList
+      query={useListingReviews(id)}
+      header={
+        listing && (
+          <Row>
+            <Fill gap={0}>
+              <Text variant="titleMedium">{listing.title}</Text>
+              <Muted>{countOf(listing.reviewCount, "review")}</Muted>
+            </Fill>
+            <StarsTag {...listing} />
+          </Row>
+        )
+      }
+      renderItem={(review) => <WrittenReview review={review} />}
+      empty={{ icon: "star-outline", title: "No reviews yet", message: "Renters can write one after their rental." }}
+    />
+  );
+}
