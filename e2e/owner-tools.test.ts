@@ -16,10 +16,6 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
     const owner = await server.user({ owner: true });
     return { owner, listing: await createListing(owner, fields) };
   }
-  async function inspect(phone, name) {
-    await phone.shot(`tools-${name}`);
-    expect(await phone.accessFaults()).toEqual([]);
-  }
 
   test("acceptance 12: with the model down, the rate stays editable; once it is back, only Apply changes it", async () => {
     for (const rateDay of [3000, 4500, 6000]) await ownerWithListing({ rateDay });
@@ -30,14 +26,14 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
     model.hangsUp();
     await phone.tap("Suggest price");
     await phone.see("Assistant unavailable", "3 similar listings within 25 mi");
-    await inspect(phone, "advice-down");
+    await phone.inspect("tools-advice-down");
     await phone.tap("Set my own rates");
     await rate.fill("41");
 
     model.says('{"explanation":"Just under the median should fill it.","hour":9,"day":43,"week":170}');
     await phone.tap("Suggest price");
     await phone.see("Just under the median should fill it.", "Written by AI");
-    await inspect(phone, "advice");
+    await phone.inspect("tools-advice");
     await phone.tap("Close");
     expect(await rate.inputValue()).toBe("41");
     await phone.tap("Suggest price");
@@ -62,7 +58,7 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
 
     const phone = await openPhone(owner, "/my-listings/agents");
     await phone.see("Replies to your renters");
-    await inspect(phone, "agents");
+    await phone.inspect("tools-agents");
     await phone.tap(/^Support/);
     for (const fault of ["fails", "stalls", "babbles"]) {
       model[fault]();
@@ -71,7 +67,7 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
       await phone.see("Assistant unavailable");
       expect(await phone.field("Your question").inputValue()).toContain(fault);
     }
-    await inspect(phone, "agent-down");
+    await phone.inspect("tools-agent-down");
 
     model.says("One renter is waiting, and your rate is low.", [
       ["draft_reply", { conversationId: conversation.id, text: "Yes, it has a ramp." }],
@@ -79,7 +75,7 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
     ]);
     await phone.tap("Ask");
     await phone.see("Draft reply to Sample renter");
-    await inspect(phone, "agent");
+    await phone.inspect("tools-agent");
     expect((await owner.get(`/listings/${listing.id}`)).rateDay).toBe(4000);
     await phone.tap(/^Edit and apply/);
     await phone.type("Daily rate", "$45");
@@ -112,12 +108,12 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
     await phone.tap(/Last seen/);
     await phone.type("Geofence (miles)", "5");
     await phone.tap("Show its position on the listing");
-    await inspect(phone, "tracker");
+    await phone.inspect("tools-tracker");
     await phone.tap("Save");
     await phone.see("Shown on listing");
     await ping(0, AUSTIN.lat + 0.1);
     await phone.see(/^live$/, "Utility trailer is outside its geofence.", "6.9 mi from pickup");
-    await inspect(phone, "tracking");
+    await phone.inspect("tools-tracking");
 
     const visitor = await openPhone(await server.user(), `/explore/listing/${listing.id}`);
     await visitor.see("GPS tracked", /^Last seen/);
@@ -133,17 +129,17 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
     await phone.control("Remove the banner").waitFor();
     await phone.tap("Publish");
     await phone.see("Your storefront is published.");
-    await inspect(phone, "storefront");
+    await phone.inspect("tools-storefront");
 
     await phone.tap("Back");
     await phone.see("/s/oak-hill");
-    await inspect(phone, "marketing");
+    await phone.inspect("tools-marketing");
     await phone.tap(/^Feature on the storefront/);
     await expect.poll(() => phone.control(/^Feature on the storefront/).getAttribute("aria-checked")).toBe("true");
-    await inspect(phone, "performance");
+    await phone.inspect("tools-performance");
     await phone.tap("Setting your rates");
     await phone.see("Offer a week");
-    await inspect(phone, "guide");
+    await phone.inspect("tools-guide");
 
     const plain = await openPhone(undefined, "/", { javaScriptEnabled: false });
     await plain.page.goto(`${server.url}/s/oak-hill`);
@@ -151,7 +147,7 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
 
     const renter = await openPhone(await server.user());
     await renter.page.goto(`${server.url}/s/oak-hill`);
-    await inspect(renter, "public");
+    await renter.inspect("tools-public");
     await renter.tap(/Check dates and book/);
     await renter.control("Add to project").waitFor();
   });

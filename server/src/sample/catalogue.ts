@@ -3,7 +3,7 @@ import type { Category } from "@peer-rental/core/listings";
 import type { Subject } from "./pictures/render.ts";
 
 /** A title, what to draw, the day rate and the deposit in dollars, and a description. */
-type Entry = [title: string, subject: Subject, rateDay: number, deposit: number, description: string];
+export type Entry = [title: string, subject: Subject, rateDay: number, deposit: number, description: string];
 
 // prettier-ignore
 export const CATALOGUE: Record<Category, Entry[]> = {

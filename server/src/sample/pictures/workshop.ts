@@ -174,4 +174,12 @@ export const WORKSHOP_DRAWINGS = {
     disc(94, 108, 15, paint),
     disc(306, 108, 15, paint),
   ],
+  idCard: (paint) => [
+    box(60, 64, 280, 172, WHITE, 14),
+    box(78, 80, 244, 16, paint),
+    box(78, 110, 84, 108, GLASS, 6),
+    disc(120, 148, 20, IRON),
+    shape("M88 218a32 40 0 0 1 64 0Z", IRON),
+    repeat(4, 122, 28, (y) => rod(`M184 ${y}H${260 + (y % 50)}`, 9, STEEL)),
+  ],
 } satisfies Record<string, Drawing>;

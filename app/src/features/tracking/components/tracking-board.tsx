@@ -61,7 +61,7 @@ function Overview({ items, centre, onOpen }: { items: TrackedItem[]; centre: Poi
   const pins = items.flatMap(({ id, title, lat, lng, stale, outsideGeofence }): MapPin[] => {
     const label = [...title].length > PIN_LETTERS ? `${[...title].slice(0, PIN_LETTERS).join("").trim()}…` : title;
     const look = outsideGeofence ? "alert" : stale ? "faded" : "selected";
-    return lat === null || lng === null ? [] : [{ id, lat, lng, label, spokenLabel: `${title} on the map`, look }];
+    return lat === null || lng === null ? [] : [{ id, lat, lng, label, spokenLabel: `${label} on the map`, look }];
   });
   const fences = items.flatMap((item) =>
     item.geofenceMiles ? [{ id: item.id, ...homeOf(item), miles: item.geofenceMiles, hollow: true }] : [],

@@ -1,0 +1,80 @@
+import { accountRoutes } from "@peer-rental/core/accounts";
+import { messageRoutes } from "@peer-rental/core/messages";
+import { moderationRoutes } from "@peer-rental/core/moderation";
+import { projectRoutes } from "@peer-rental/core/projects";
+import { quoteRoutes } from "@peer-rental/core/quotes";
+
+import { sendMessage } from "../modules/messages/index.ts";
+import type { Cast, Member } from "./cast.ts";
+import type { FindItem } from "./shelves.ts";
+import type { Stage } from "./stage.ts";
+
+/** Messages, quotes, a cart that is ready to check out, and work for support staff. */
+export function scriptDealings(stage: Stage, { renter, renter2, renter3, owner }: Cast, item: FindItem): void {
+  async function chat(asker: Member, title: string, ...turns: string[]) {
+    const { id, keeper } = item(title);
+    const conversation = await asker.call(messageRoutes.start, { body: { listingId: id } });
+    for (const [turn, text] of turns.entries()) {
+      await sendMessage(stage.marketplace.ctx, (turn % 2 === 0 ? asker : keeper).id, {
+        conversationId: conversation.id,
+        text,
+        photoUrls: [],
+      });
+    }
+  }
+  stage.on(-4, "09:00", () =>
+    chat(
+      renter,
+      "5×8 utility trailer",
+      "Will twelve-foot boards fit?",
+      "Yes, with the gate down and a flag on the end. I'll lend you straps.",
+    ),
+  );
+  stage.on(-1, "19:00", () =>
+    chat(
+      renter,
+      "One-person earth auger",
+      "Does it cope with clay?",
+      "It does. Soak the ground the night before.",
+      "Good tip, thanks.",
+    ),
+  );
+  stage.lately(() => chat(renter2, "Teardrop camper", "Does it have electric brakes?"));
+
+  stage.on(-1, "12:00", async () => {
+    const quote = await renter.call(quoteRoutes.request, {
+      body: { ownerId: owner.id, request: "I'm clearing a back yard and washing the patio.", ...stage.span(24, 25) },
+    });
+    const line = (title: string, price: number) => ({ listingId: item(title).id, ...stage.span(24, 25), price });
+    const lines = [line("5×10 dump trailer", 18_000), line("Gas pressure washer, 3,200 psi", 7000)];
+    await owner.call(quoteRoutes.send, { params: quote, body: { lines, note: "A better price for taking both." } });
+  });
+  stage.lately(() =>
+    renter3.call(quoteRoutes.request, {
+      body: { ownerId: owner.id, request: "What would I need for a weekend at the lake for four?" },
+    }),
+  );
+
+  stage.lately(async () => {
+    const project = await renter.call(projectRoutes.create, { body: { name: "Build the deck" } });
+    for (const title of ["5×8 utility trailer", "12-inch sliding miter saw", "One-person earth auger"]) {
+      await renter.call(projectRoutes.addItem, {
+        params: project,
+        body: { listingId: item(title).id, ...stage.span(19, 21) },
+      });
+    }
+  });
+
+  stage.lately(async () => {
+    await renter3.call(accountRoutes.submitIdentity, {
+      body: { legalName: "Sample Renter Three", photos: [await renter3.upload("idCard", 1, 1)] },
+    });
+    await renter2.call(moderationRoutes.report, {
+      body: {
+        subject: "listing",
+        id: item("Survey drone").id,
+        reason: "The photo doesn't match the description. (Sample report)",
+      },
+    });
+  });
+}
