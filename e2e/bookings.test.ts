@@ -1,5 +1,7 @@
 import { describe, expect, test } from "vitest";
 
+import { addDays } from "@peer-rental/core/time";
+
 import { addMethod, providerTotals } from "../server/test/support/payments.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
@@ -92,12 +94,18 @@ describe.skipIf(!hasChromium)("a booking's life", () => {
     await phone.see("You can cancel for a full refund until");
     await phone.inspect("booking-approved");
     await phone.tap("Cancel booking");
-    await server.setClock(new Date(Date.parse(booking.lines[0].pickupAt) - 24 * 3_600_000));
+    // The free time runs out while the request is on its way.
+    const dayBefore = new Date(Date.parse(booking.lines[0].pickupAt) - 24 * 3_600_000);
+    await phone.page.route("**/cancel", (route) => server.setClock(dayBefore).then(() => route.continue()), {
+      times: 1,
+    });
     await phone.tap("Cancel and refund $141.60");
     await phone.see("It was $141.60 and is now $60.00", "-$21.60");
     await phone.inspect("booking-cancel");
     expect((await providerTotals(server, renter)).refunded).toBe(0);
 
+    expect(await phone.control("Cancel and refund $60.00").isDisabled()).toBe(true);
+    await phone.tap("I understand");
     await phone.tap("Cancel and refund $60.00");
     await phone.see("This booking was cancelled", "$81.60");
     await phone.inspect("booking-cancelled");
@@ -153,11 +161,40 @@ describe.skipIf(!hasChromium)("a booking's life", () => {
     await phone.tap("Mark handed over");
     await phone.see("Not handed over");
     await phone.inspect("booking-part");
+    await phone.page.getByRole("listitem").last().scrollIntoViewIfNeeded();
+    await phone.shot("booking-timeline");
     await phone.tap(MENU);
     await phone.tap("Drop an uncollected item");
     await phone.tap("Drop and refund $141.60");
     await phone.see("Dropped and refunded");
     expect((await providerTotals(server, renter)).refunded).toBe(14_160);
+  });
+
+  test("two items are extended together, and the owner declines", async () => {
+    const { owner, renter, path, booking } = await stageRental(server, ["approve"], { titles: ["Generator", "Tent"] });
+    const phone = await openPhone(renter, `/bookings/extend/${booking.id}`);
+    await pickDays(phone, addDays(booking.end, 1));
+    await phone.see("$70.80");
+    await phone.inspect("booking-extend-both");
+    await phone.tap("Send request");
+    await phone.see("You are charged $70.80 if the owner approves");
+
+    const owners = await openPhone(owner, path);
+    await owners.tap("Decline extension");
+    await owners.see("The rental ends as booked");
+    await owners.tap("Decline extension");
+    await phone.control("Request extension").waitFor();
+    expect((await providerTotals(server, renter)).captured).toBe(28_320);
+  });
+
+  test("a request is withdrawn, after which its forms say why they are closed", async () => {
+    const { id, renter, path } = await stageRental(server);
+    const phone = await openPhone(renter, path);
+    await phone.tap("Withdraw request");
+    await phone.tap("Withdraw");
+    await phone.see("The hold was released, and you were not charged.");
+    await phone.goTo(`/bookings/extend/${id}`);
+    await phone.see("That can't be done now", "This booking was cancelled.");
   });
 
   test("late time is billed, and the renter's return stops the clock", async () => {
@@ -194,6 +231,6 @@ describe.skipIf(!hasChromium)("a booking's life", () => {
     await phone.page.unrouteAll();
     await phone.tap("Try again");
     await phone.tap("Message");
-    await expect.poll(() => phone.page.url()).toContain("/conversation/");
+    await phone.page.waitForURL(/\/conversation\//);
   });
 });

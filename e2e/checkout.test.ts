@@ -7,6 +7,7 @@ import { fillCart } from "../server/test/support/projects.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
 import { pickDays } from "./support/calendar.ts";
+import { addTestMethod } from "./support/payments.ts";
 
 describe.skipIf(!hasChromium)("from a listing to a booking", () => {
   const server = serverForSuite();
@@ -129,13 +130,18 @@ describe.skipIf(!hasChromium)("from a listing to a booking", () => {
     expect((await providerTotals(server, renter)).held).toBe(14_160);
   });
 
-  test("a changed total is shown before anything is held", async () => {
+  test("a changed total or deposit is shown before anything is held", async () => {
     const { phone, owner, listing, renter } = await atCheckout();
     await owner.patch(`/listings/${listing.id}`, { rateDay: 4500 });
     await phone.tap("Request for $141.60");
     await phone.see("It was $141.60 and is now $159.30");
     await phone.inspect("cart-changed");
     expect((await providerTotals(server, renter)).held).toBe(0);
+
+    await phone.tap("Continue to payment");
+    await owner.patch(`/listings/${listing.id}`, { deposit: 30_000 });
+    await phone.tap("Request for $159.30");
+    await phone.see("The deposit has changed", "is now $300.00");
 
     await phone.tap("Continue to payment");
     await phone.tap("Request for $159.30");
@@ -155,6 +161,14 @@ describe.skipIf(!hasChromium)("from a listing to a booking", () => {
     const { phone } = await atCheckout(["bank_ok", "card_ok"], { deposit: 20_000 });
     await phone.see("Card for the deposit");
     await phone.inspect("cart-bank");
+    await phone.tap(PAY);
+    await phone.see("Waiting for Sample owner");
+  });
+
+  test("someone with no saved method adds one in the sheet", async () => {
+    const { phone } = await atCheckout([]);
+    expect(await phone.control(PAY).isDisabled()).toBe(true);
+    await addTestMethod(phone);
     await phone.tap(PAY);
     await phone.see("Waiting for Sample owner");
   });

@@ -24,7 +24,7 @@ export const itemChoiceSchema = z.object({ ...spanFields, ...deliveryFields }).s
 export type ItemChoice = z.output<typeof itemChoiceSchema>;
 
 /** What would mend a line: removing it, other dates, or another way to get it. */
-export const itemProblemCodeSchema = z.enum(["own_listing", "listing_unavailable", "dates_unavailable", "no_delivery"]);
+const itemProblemCodeSchema = z.enum(["own_listing", "listing_unavailable", "dates_unavailable", "no_delivery"]);
 export type ItemProblemCode = z.infer<typeof itemProblemCodeSchema>;
 
 const verdictFields = {
@@ -39,7 +39,7 @@ const verdictFields = {
 export const listingPriceSchema = totalsSchema.extend(verdictFields);
 export type ListingPrice = z.infer<typeof listingPriceSchema>;
 
-export const cartItemSchema = z.object({
+const cartItemSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   ownerId: idSchema,
@@ -59,7 +59,7 @@ export const cartItemSchema = z.object({
 export type CartItem = z.infer<typeof cartItemSchema>;
 
 /** One owner's part of a project. Checkout turns it into one booking. */
-export const ownerBillSchema = totalsSchema.extend({ owner: personSchema, deposit: centsSchema });
+const ownerBillSchema = totalsSchema.extend({ owner: personSchema, deposit: centsSchema });
 export type OwnerBill = z.infer<typeof ownerBillSchema>;
 
 const projectFields = { id: idSchema, renterId: idSchema, name: z.string() };

@@ -20,7 +20,12 @@ export interface Outlook {
   tone: Tone;
 }
 
-const by = (deadline: string | null) => (deadline ? describeInstant(deadline) : "soon");
+/** Rental times are on the listing's clock and deadlines on the device's. Where those differ, a deadline says so. */
+function by({ lines }: Booking, deadline: string | null): string {
+  if (!deadline) return "soon";
+  const isAway = lines.some((line) => describeInstant(line.pickupAt) !== describeWhen(line.pickupTime));
+  return `${describeInstant(deadline)}${isAway ? " your time" : ""}`;
+}
 
 const soonest = (lines: BookingLine[], moment: "pickupAt" | "dueAt", status: BookingLine["status"]) =>
   lines.filter((line) => line.status === status).sort((a, b) => a[moment].localeCompare(b[moment]))[0];
@@ -30,7 +35,7 @@ export const earningOf = (booking: Booking): string => formatCents(splitForCompl
 function whileRequested(booking: Booking): Outlook {
   const { side, paymentState, paymentProblem, deadlines } = booking;
   const name = otherParty(booking).displayName;
-  const deadline = by(deadlines.answerBy);
+  const deadline = by(booking, deadlines.answerBy);
   if (paymentState === "confirming") {
     return {
       tone: "info",
@@ -58,7 +63,8 @@ function whileRequested(booking: Booking): Outlook {
       };
 }
 
-function beforeHandover({ side, deadlines, cancellation }: Booking, line: BookingLine): Outlook {
+function beforeHandover(booking: Booking, line: BookingLine): Outlook {
+  const { side, deadlines, cancellation } = booking;
   const title = `${line.deliveryLabel ? "Delivery" : "Pickup"} ${describeWhen(line.pickupTime)}`;
   if (line.missed) {
     return {
@@ -74,7 +80,7 @@ function beforeHandover({ side, deadlines, cancellation }: Booking, line: Bookin
       message: "Mark it handed over when you meet. Photos help if you ever need to claim.",
     };
   const message = deadlines.freeCancellationUntil
-    ? `You can cancel for a full refund until ${by(deadlines.freeCancellationUntil)}.`
+    ? `You can cancel for a full refund until ${by(booking, deadlines.freeCancellationUntil)}.`
     : cancellation
       ? `Cancelling now would refund ${formatCents(cancellation.refund)}.`
       : "The owner marks it handed over when you meet.";
@@ -98,7 +104,9 @@ function whileUnderWay(booking: Booking): Outlook {
       side === "owner" ? "Mark it returned once you have it." : "If you need it for longer, ask before then.";
     return { tone: "info", title: `Due back ${describeWhen(out.dueTime)}`, message };
   }
-  const stands = deadlines.returnStandsAt ? ` Otherwise the return stands on ${by(deadlines.returnStandsAt)}.` : "";
+  const stands = deadlines.returnStandsAt
+    ? ` Otherwise the return stands on ${by(booking, deadlines.returnStandsAt)}.`
+    : "";
   return side === "owner"
     ? {
         tone: "warning",
@@ -123,7 +131,7 @@ function afterReturn(booking: Booking): Outlook {
       : deposit > 0 && booking.depositState === "held"
         ? `Your ${formatCents(deposit)} deposit is released then, unless the owner files a claim.`
         : "There is nothing more for you to do.";
-  return { tone: "info", title: `Completes ${by(deadlines.claimBy)}`, message };
+  return { tone: "info", title: `Completes ${by(booking, deadlines.claimBy)}`, message };
 }
 
 /** What happens next and by when, or how it ended. */
@@ -142,7 +150,7 @@ export function nextStep(booking: Booking): Outlook {
       return {
         tone: "success",
         title: "All done",
-        message: isOwner ? "Follow your transfer under Payouts." : "Nothing is held on your card any more.",
+        message: isOwner ? "Follow your transfer under Payouts." : "Nothing is on hold any more.",
       };
     case "expired":
       return { tone: "neutral", title: "The request ran out of time", message: unpaid };
@@ -167,10 +175,10 @@ export function sideIssues(booking: Booking): Outlook[] {
   if (extension) {
     const amount = formatCents(extension.amount);
     const terms = isOwner
-      ? `The renter is charged ${amount} if you approve. Answer by ${by(extension.expiresAt)}.`
+      ? `The renter is charged ${amount} if you approve. Answer by ${by(booking, extension.expiresAt)}.`
       : extension.paymentProblem
         ? "Request the extension again with another method."
-        : `You are charged ${amount} if the owner approves by ${by(extension.expiresAt)}.`;
+        : `You are charged ${amount} if the owner approves by ${by(booking, extension.expiresAt)}.`;
     issues.push({
       tone: "warning",
       title: `${extension.kind === "late" ? "Late time" : "Extension"} to ${describeWhen(extension.newEnd)}`,

@@ -12,7 +12,7 @@ const destinationSchema = z.object({
 /** Fields that are hidden keep what was typed in them, so they are checked only while they count. */
 export const itemFormSchema = z
   .object({
-    span: z.object({ start: z.string(), end: z.string() }, "Choose your dates.").nullable(),
+    span: z.object({ start: z.string(), end: z.string() }).nullable(),
     deliveryLabel: z.string().nullable(),
     deliveryAddress: z.string(),
     deliveryZip: z.string(),

@@ -1,6 +1,6 @@
 import { Linking, Platform } from "react-native";
 
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { ApiError } from "@peer-rental/core/api";
 import { bookingRoutes } from "@peer-rental/core/bookings";
@@ -50,7 +50,10 @@ function showBooking(fields) {
   return screen.findByText("Total");
 }
 
-const press = async (name: string) => fireEvent.press((await screen.findAllByRole("button", { name })).at(-1));
+async function press(name: string) {
+  const buttons = await screen.findAllByRole("button", { name });
+  await act(async () => fireEvent.press(buttons.at(-1)));
+}
 
 test("the pickup address opens in the phone's own maps", async () => {
   const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
@@ -75,5 +78,5 @@ test("an approval that gets no answer is retried under the same key", async () =
   await screen.findByText("Card declined.");
 
   const keys = fakeApi.callsTo(bookingRoutes.approve).map(({ headers }) => headers["Idempotency-Key"]);
-  await waitFor(() => expect(keys).toEqual([expect.any(String), keys[0]]));
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });

@@ -13,25 +13,29 @@ import { type MoveSheetProps, NoteSheet } from "./note-sheet";
 
 export function CancelSheet({ booking, onClose }: MoveSheetProps) {
   const cancel = useBookingMove(bookingRoutes.cancel);
-  const [firstShown] = useState(booking.cancellation?.refund);
+  // The refund can change under the finger. A new one has to be accepted before it can be sent.
+  const [accepted, setAccepted] = useState({ status: booking.status, refund: booking.cancellation?.refund ?? 0 });
   if (!booking.cancellation) return null;
 
   const { refund, ownerShare, late, explanation } = booking.cancellation;
   const isRequest = booking.status === "requested";
+  const hasChanged = refund !== accepted.refund || booking.status !== accepted.status;
   const fees = booking.serviceFee + booking.protectionFee;
   return (
     <NoteSheet
       booking={booking}
       title={isRequest ? "Withdraw this request?" : "Cancel this booking?"}
       confirmLabel={isRequest ? "Withdraw" : `Cancel and refund ${formatCents(refund)}`}
+      disabled={hasChanged}
       onSend={(note) => cancel.mutateAsync({ params: { id: booking.id }, body: { expectedRefund: refund, note } })}
       onClose={onClose}
     >
-      {firstShown !== undefined && firstShown !== refund && (
+      {hasChanged && (
         <Callout
           tone="warning"
-          title="The refund has changed"
-          message={`It was ${formatCents(firstShown)} and is now ${formatCents(refund)}. The booking still stands.`}
+          title={accepted.status === "requested" ? "The owner has just approved it" : "The refund has changed"}
+          message={`${accepted.status === "requested" ? "The refund is now" : `It was ${formatCents(accepted.refund)} and is now`} ${formatCents(refund)}. The booking still stands.`}
+          action={{ label: "I understand", onPress: () => setAccepted({ status: booking.status, refund }) }}
         />
       )}
       <Text variant="bodyLarge">{explanation}</Text>

@@ -50,19 +50,23 @@ export function LineDetails({ booking, line }: { booking: Booking; line: Booking
       </ItemLine>
       {isAhead && (
         <>
-          <FactRow icon={deliveryLabel ? "truck-outline" : "calendar-arrow-right"}>
-            {deliveryLabel ? `Delivery (${deliveryLabel})` : "Pickup"} {describeWhen(line.pickupTime)}
-          </FactRow>
+          {status === "waiting" && (
+            <FactRow icon={deliveryLabel ? "truck-outline" : "calendar-arrow-right"}>
+              {deliveryLabel ? `Delivery (${deliveryLabel})` : "Pickup"} {describeWhen(line.pickupTime)}
+            </FactRow>
+          )}
           <FactRow icon="calendar-arrow-left">Due back {describeWhen(line.dueTime)}</FactRow>
-          <Row>
-            <Fill>
-              <FactRow icon="map-marker-outline">
-                {address ??
-                  (deliveryLabel ? "Agree the address in a message" : "You get the address once it is approved")}
-              </FactRow>
-            </Fill>
-            {address ? <AddressAction address={address} /> : null}
-          </Row>
+          {(address || booking.side) && (
+            <Row>
+              <Fill>
+                <FactRow icon="map-marker-outline">
+                  {address ??
+                    (deliveryLabel ? "Agree the address in a message" : "You get the address once it is approved")}
+                </FactRow>
+              </Fill>
+              {address ? <AddressAction address={address} /> : null}
+            </Row>
+          )}
         </>
       )}
     </TintedCard>

@@ -18,12 +18,13 @@ export interface MoveSheetProps {
 interface NoteSheetProps extends MoveSheetProps {
   title: string;
   confirmLabel: string;
+  disabled?: boolean;
   children: ReactNode;
   onSend: (note: string | undefined) => Promise<unknown>;
 }
 
 /** Ends a booking, with an optional word to the other side. */
-export function NoteSheet({ booking, title, confirmLabel, children, onSend, onClose }: NoteSheetProps) {
+export function NoteSheet({ booking, title, confirmLabel, disabled, children, onSend, onClose }: NoteSheetProps) {
   const { control, submit, formState } = useSchemaForm(bookingRoutes.decline.body, {
     draft: `parting-note:${booking.id}`,
     defaultValues: { note: "" },
@@ -38,7 +39,7 @@ export function NoteSheet({ booking, title, confirmLabel, children, onSend, onCl
           <FormProblem control={control} />
           <ButtonPair
             secondary={{ label: "Keep it", onPress: onClose }}
-            primary={{ label: confirmLabel, kind: "danger", busy: formState.isSubmitting, onPress: send }}
+            primary={{ label: confirmLabel, kind: "danger", disabled, busy: formState.isSubmitting, onPress: send }}
           />
         </>
       }

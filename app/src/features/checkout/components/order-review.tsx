@@ -16,7 +16,7 @@ import { FigureRow } from "@/components/ui/rows";
 import { ProblemText } from "@/components/ui/typography";
 import { useCheckoutObstacle } from "@/features/projects/checkout-obstacle";
 import { useGo, useOpenLink } from "@/hooks/use-go";
-import { isOutcomeUnknown, messageOf } from "@/lib/api-client";
+import { isOutcomeUnknown, isUnreachable, messageOf } from "@/lib/api-client";
 import { GAP } from "@/lib/theme";
 
 import { useCheckOut } from "../api/check-out";
@@ -24,9 +24,12 @@ import { InvoiceCard } from "./invoice-card";
 import { OrderSheet } from "./order-sheet";
 import { OrderTerms } from "./order-terms";
 
+const isDebt = (error: unknown) => error instanceof ApiError && error.code === "debt";
+
 /** Another method may mend it, so it is shown where the method is chosen. */
 const isAboutMethod = (error: unknown) =>
   error instanceof ApiError &&
+  !isDebt(error) &&
   (error.status === 402 || error.status === 429 || error.errors.some(({ path }) => path.endsWith("MethodId")));
 
 export function OrderReview({ project }: { project: Project }) {
@@ -34,9 +37,10 @@ export function OrderReview({ project }: { project: Project }) {
   const openLink = useOpenLink();
   const checkOut = useCheckOut();
   const obstacle = useCheckoutObstacle(project);
-  // The sheet is for the total that it was opened with. If that changes it goes, so the new one is read first.
-  const [sheetTotal, setSheetTotal] = useState<number>();
-  const [acceptedTotal, setAcceptedTotal] = useState(project.total);
+  const [isPaying, setIsPaying] = useState(false);
+  // The sheet is for the amounts that it was opened with. If they change it goes, so the new ones are read first.
+  const [accepted, setAccepted] = useState(project);
+  const changed = (["total", "deposit"] as const).find((amount) => project[amount] !== accepted[amount]);
   const { error, variables, isPending } = checkOut;
   const { bills, items, total } = project;
 
@@ -53,17 +57,17 @@ export function OrderReview({ project }: { project: Project }) {
   function place(order: Order) {
     checkOut.mutateAsync({ body: order }).then(
       ({ bookings }) => showBookings(bookings),
-      (failure) => isAboutMethod(failure) || setSheetTotal(undefined),
+      (failure) => isAboutMethod(failure) || setIsPaying(false),
     );
   }
 
   function openSheet() {
     checkOut.reset();
-    setAcceptedTotal(total);
-    setSheetTotal(total);
+    setAccepted(project);
+    setIsPaying(true);
   }
 
-  const unanswered = isOutcomeUnknown(error) || (isPending && sheetTotal === undefined) ? variables?.body : undefined;
+  const unanswered = isOutcomeUnknown(error) || (isPending && !isPaying) ? variables?.body : undefined;
   if (items.length === 0 && !isPending && !unanswered) {
     return (
       <NothingHere
@@ -94,11 +98,18 @@ export function OrderReview({ project }: { project: Project }) {
           <Callout
             tone="warning"
             title="Your order isn't confirmed yet"
-            message={`${error ? `${messageOf(error)} ` : ""}Retrying carries on with the same order, so nothing is held twice.`}
+            message={
+              !error || isUnreachable(error)
+                ? "No answer has come. Retrying carries on with the same order, so nothing is held twice."
+                : messageOf(error)
+            }
           />
         </ActionBar>
       ) : (
         <ActionBar
+          secondary={
+            isDebt(error) ? { label: "See what you owe", onPress: () => go.navigate("PaymentHistory") } : undefined
+          }
           primary={
             hasLineProblem
               ? { label: "Back to the cart", onPress: () => go.popTo("Project", { id: project.id }) }
@@ -107,13 +118,13 @@ export function OrderReview({ project }: { project: Project }) {
         >
           {obstacle ? (
             <ProblemText>{obstacle}</ProblemText>
-          ) : total !== acceptedTotal ? (
+          ) : changed ? (
             <Callout
               tone="warning"
-              title="The total has changed"
-              message={`It was ${formatCents(acceptedTotal)} and is now ${formatCents(total)}. Nothing has been held.`}
+              title={`The ${changed} has changed`}
+              message={`It was ${formatCents(accepted[changed])} and is now ${formatCents(project[changed])}. Nothing has been held.`}
             />
-          ) : error && sheetTotal === undefined ? (
+          ) : error && !isPaying ? (
             <ProblemText>{messageOf(error)}</ProblemText>
           ) : null}
           <FigureRow
@@ -123,13 +134,13 @@ export function OrderReview({ project }: { project: Project }) {
           />
         </ActionBar>
       )}
-      {sheetTotal !== undefined && (isPending || (sheetTotal === total && !obstacle)) && (
+      {isPaying && (isPending || (!changed && !obstacle)) && (
         <OrderSheet
-          project={{ ...project, total: sheetTotal }}
+          project={accepted}
           busy={isPending}
           problem={error ? messageOf(error) : undefined}
           onOrder={place}
-          onClose={() => setSheetTotal(undefined)}
+          onClose={() => setIsPaying(false)}
         />
       )}
     </>

@@ -36,6 +36,7 @@ export function OrderSheet({ project, onOrder, ...sheet }: OrderSheetProps) {
           paymentMethodId,
           depositMethodId: needsCard(paymentMethodId) ? depositMethodId : undefined,
           expectedTotal: project.total,
+          expectedDeposit: project.deposit,
         })
       }
     >

@@ -16,7 +16,7 @@ import { describeInstant } from "@/utils/instants";
 export const ClaimHead = ({ claim }: { claim: Claim }) => (
   <Row>
     <Fill>
-      <Text variant="headlineSmall">{formatCents(claim.amount)}</Text>
+      <Text variant="titleLarge">{formatCents(claim.amount)} claimed</Text>
       <Text variant="titleSmall">{claim.title}</Text>
       <Muted variant="bodySmall">Filed {describeInstant(claim.createdAt)}</Muted>
     </Fill>

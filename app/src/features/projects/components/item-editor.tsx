@@ -2,7 +2,7 @@ import { useWatch } from "react-hook-form";
 
 import { ApiError } from "@peer-rental/core/api";
 import { type Listing, priceLine } from "@peer-rental/core/listings";
-import { formatCents } from "@peer-rental/core/money";
+import { formatCents, formatPrice } from "@peer-rental/core/money";
 import { priceBooking } from "@peer-rental/core/pricing";
 import type { CartItem, ItemChoice, ListingPrice } from "@peer-rental/core/projects";
 import { type Span, describeSpan } from "@peer-rental/core/time";
@@ -39,6 +39,9 @@ function withQuote(price: ListingPrice, item: CartItem): ListingPrice {
   const { subtotal, chargedAs, reason } = item;
   return { ...price, ...priceBooking([{ subtotal, deliveryFee: price.deliveryFee }]), chargedAs, reason };
 }
+
+const smallPrintOf = ({ reason, deposit }: ListingPrice) =>
+  [reason, "Fees included", deposit > 0 && `${formatPrice(deposit)} deposit held`].filter(Boolean).join(" · ");
 
 export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEditorProps) {
   const homeZip = useMe().zip;
@@ -107,7 +110,7 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
           <FigureRow
             strong
             label={describeSpan(values.span)}
-            note={choice ? (price?.reason ?? "Fees included") : "Add the ZIP code to see the price"}
+            note={choice ? price && smallPrintOf(price) : "Add the ZIP code to see the price"}
             value={price ? formatCents(price.total) : "…"}
           />
         ) : (
