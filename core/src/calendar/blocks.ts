@@ -5,14 +5,14 @@ import { type Span, checkSpan, dateOf, localDateSchema, spanFields, toInterval }
 import { WEEK_MINUTES, minutesBetween } from "./intervals.ts";
 import { listingIdsSchema } from "./rules.ts";
 
-export const MAX_BLOCK_NOTE_LENGTH = 200;
+const MAX_BLOCK_NOTE_LENGTH = 200;
 /** The owner's own blocks that are still to come. A weekly one counts once. */
 export const MAX_BLOCKS_PER_LISTING = 5000;
 
-export const blockReasonSchema = z.enum(["owner", "booking", "service", "imported"]);
+const blockReasonSchema = z.enum(["owner", "booking", "service", "imported"]);
 export type BlockReason = z.infer<typeof blockReasonSchema>;
 
-export const rentalStageSchema = z.enum(["reserved", "out", "overdue", "returned"]);
+const rentalStageSchema = z.enum(["reserved", "out", "overdue", "returned"]);
 export type RentalStage = z.infer<typeof rentalStageSchema>;
 
 /** Taken time, as its owner sees it. The occurrences of a weekly block share an id, so key them by id and start. */
@@ -77,7 +77,7 @@ const fleetBlockPlanSchema = z.object({ ...blockFields, listingIds: listingIdsSc
 const skippedSchema = z.object({ listingId: idSchema, title: z.string(), reason: z.string() });
 export type SkippedListing = z.infer<typeof skippedSchema>;
 
-export const calendarEditSchema = z.object({
+const calendarEditSchema = z.object({
   /** For undo. Null if nothing changed. */
   editId: idSchema.nullable(),
   changed: z.array(idSchema),

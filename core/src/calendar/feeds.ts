@@ -7,7 +7,7 @@ export const MAX_FEED_OCCURRENCES = 20_000;
 export const MAX_LINKED_CALENDARS = 10;
 export const FEED_READ_MINUTES = 15;
 
-export const calendarSourceSchema = z.object({
+const calendarSourceSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   kind: z.enum(["upload", "link"]),

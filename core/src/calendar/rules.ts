@@ -5,7 +5,7 @@ import { type FieldProblem, defineRoute, idParams, idSchema } from "../api/index
 export const MAX_HORIZON_DAYS = 730;
 export const MAX_RENTAL_DAYS = 365;
 /** For notice and for turnaround. */
-export const MAX_GAP_HOURS = 30 * 24;
+const MAX_GAP_HOURS = 30 * 24;
 /** How many listings one action, or one page of the fleet view, covers. */
 export const MAX_FLEET_LISTINGS = 500;
 

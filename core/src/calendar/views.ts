@@ -28,7 +28,7 @@ const ownerFields = {
   turnarounds: z.array(intervalSchema),
 };
 
-export const listingCalendarSchema = z
+const listingCalendarSchema = z
   .object({
     listingId: idSchema,
     title: z.string(),
@@ -40,7 +40,7 @@ export const listingCalendarSchema = z
   .extend(z.object(ownerFields).partial().shape);
 export type ListingCalendar = z.infer<typeof listingCalendarSchema>;
 
-export const fleetRowSchema = z.object({
+const fleetRowSchema = z.object({
   listingId: idSchema,
   title: z.string(),
   photo: z.string().nullable(),
@@ -52,7 +52,7 @@ export const fleetRowSchema = z.object({
 export type FleetRow = z.infer<typeof fleetRowSchema>;
 
 /** A pickup or a return that is due today, or a return that is overdue. */
-export const handoverSchema = z.object({
+const handoverSchema = z.object({
   kind: z.enum(["pickup", "return"]),
   bookingId: idSchema,
   lineId: idSchema,
@@ -64,7 +64,7 @@ export const handoverSchema = z.object({
 });
 export type Handover = z.infer<typeof handoverSchema>;
 
-export const fleetSchema = z.object({
+const fleetSchema = z.object({
   today: z.string(),
   from: z.string(),
   to: z.string(),

@@ -13,7 +13,7 @@ import {
 } from "../api/index.ts";
 import { checkSpan, spanFields } from "../time/index.ts";
 
-export const serviceRecordSchema = z.object({
+const serviceRecordSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   listingTitle: z.string(),

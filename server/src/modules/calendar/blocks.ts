@@ -6,16 +6,21 @@ import { jsonb } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { BlockRow } from "./tables.ts";
 
-/** Blocks that may matter within a window, which has no end if `until` is null. */
-export const selectBlocks = (ctx: Context, listingIds: string[], window: { from: WallTime; until: WallTime | null }) =>
-  ctx.db
-    .selectFrom("blocks")
-    .selectAll("blocks")
-    // A GiST index can't take a list of ids, so each listing is probed in turn.
-    .innerJoin(sql<{ id: string }>`(select distinct unnest(${listingIds}::uuid[]) as id)`.as("wanted"), (join) =>
-      join.onRef("wanted.id", "=", "blocks.listingId"),
-    )
-    .where(sql<boolean>`tsrange(starts, reach) && tsrange(${window.from}::timestamp, ${window.until}::timestamp)`);
+/**
+ * Blocks that may matter within a window, which has no end if `until` is null. The offset makes the planner probe the
+ * index once a listing: left to itself, it reads every owner's blocks in the window.
+ */
+export function selectBlocks(ctx: Context, listingIds: string[], window: { from: WallTime; until: WallTime | null }) {
+  const found = sql<BlockRow>`(
+    select found.* from unnest(${[...new Set(listingIds)]}::uuid[]) wanted (id), lateral (
+      select * from blocks
+      where listing_id = wanted.id
+        and tsrange(starts, reach) && tsrange(${window.from}::timestamp, ${window.until}::timestamp)
+      offset 0
+    ) found
+  )`;
+  return ctx.db.selectFrom(found.as("blocks")).selectAll("blocks");
+}
 
 export const RENTER_NAME = sql<string>`coalesce(nullif(users.display_name, ''), 'A renter')`.as("renterName");
 

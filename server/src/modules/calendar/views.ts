@@ -100,7 +100,7 @@ export async function readCalendar(
 
   return {
     listingId,
-    title: listing.title,
+    title: isOwner || listing.takedownReason === null ? listing.title : "",
     timeZone: listing.timeZone,
     days: dayStates(toAvailability(shown), from, to),
     availability: toAvailability(

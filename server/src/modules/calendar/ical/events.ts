@@ -37,7 +37,7 @@ export interface CalendarEvent {
   replaces?: Stamp;
 }
 
-export interface Zones {
+interface Zones {
   named: (name: string) => ToInstant;
   /** For times that name no zone. */
   local: ToInstant;
