@@ -45,11 +45,11 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
   const color = isMarked ? colors.onPrimary : ink;
   const band = { backgroundColor: colors.primaryContainer };
 
-  const frame = height
-    ? [styles.box, { height, borderTopColor: colors.surfaceVariant }, isSelected && band]
-    : styles.plain;
+  const frame = height ? [styles.box, { height, borderTopColor: colors.surfaceVariant }] : styles.plain;
   const face = (
     <>
+      {/* Not the ripple's own background, which fades in on the web and would make a selection feel late. */}
+      {isSelected && height ? <View style={[StyleSheet.absoluteFill, band]} /> : null}
       {isSelected && !height && (
         <View style={[styles.band, band, isStart && styles.fromMiddle, isEnd && styles.toMiddle]} />
       )}

@@ -40,7 +40,7 @@ export interface MonthScrollerHandle {
 interface MonthScrollerProps extends Omit<MonthGridProps, "month"> {
   first: Month;
   last: Month;
-  /** The day whose month is in view at first. */
+  /** The day that is in view at first. */
   opensAt: LocalDate;
   weekHeight: number;
   onDrag: (from: LocalDate, to: LocalDate) => void;
@@ -52,12 +52,31 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
   const colors = useColors();
   const { weekHeight } = grid;
   const months = useMemo(() => placeMonths(first, last, weekHeight), [first, last, weekHeight]);
-  const indexOf = (date: LocalDate) => Math.max(months.findLastIndex(({ month }) => month <= monthOf(date)), 0);
+  const indexOf = (date: LocalDate) =>
+    Math.max(
+      months.findLastIndex(({ month }) => month <= monthOf(date)),
+      0,
+    );
 
   const list = useRef<FlatList<PlacedMonth>>(null);
   const view = useRef({ width: 0, scrolled: months[indexOf(opensAt)]?.offset ?? 0 });
   const anchor = useRef<LocalDate>(undefined);
-  useImperativeHandle(ref, () => ({ scrollTo: (date) => list.current?.scrollToIndex({ index: indexOf(date) }) }));
+  const hasOpened = useRef(false);
+  useImperativeHandle(ref, () => ({ scrollTo }));
+
+  /** Late in a month, the weeks that have passed are left above the view. */
+  function scrollTo(date: LocalDate, animated = true) {
+    const { offset = 0, weeks = [] } = months[indexOf(date)] ?? {};
+    const week = weeks.findIndex(({ last }) => date <= last);
+    const skipped = week > 2 ? TITLE_HEIGHT + (week - 1) * weekHeight : 0;
+    list.current?.scrollToOffset({ offset: offset + skipped, animated });
+  }
+
+  function open(_width: number, height: number) {
+    if (hasOpened.current || height === 0) return;
+    hasOpened.current = true;
+    scrollTo(opensAt, false);
+  }
 
   function dateAt({ x, y }: Point): LocalDate | undefined {
     const depth = y + view.current.scrolled;
@@ -93,6 +112,7 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
           keyExtractor={({ month }) => month}
           getItemLayout={(_, index) => ({ offset: 0, length: 0, ...months[index], index })}
           initialScrollIndex={indexOf(opensAt)}
+          onContentSizeChange={open}
           initialNumToRender={2}
           maxToRenderPerBatch={1}
           windowSize={3}

@@ -49,7 +49,7 @@ export function TimeGrid({ times, selection, isLive = () => true, onPress }: Tim
                 variant={live || isSelected ? "labelLarge" : "bodyMedium"}
                 numberOfLines={1}
                 maxFontSizeMultiplier={GRID_TEXT_SCALE}
-                style={[{ color }, !live && !isSelected && styles.struck]}
+                style={{ color }}
               >
                 {nameTime(time)}
               </Text>
@@ -65,5 +65,4 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -2 },
   cell: { width: `${100 / COLUMNS}%`, padding: 2 },
   time: { height: TARGET, borderRadius: 8, alignItems: "center", justifyContent: "center" },
-  struck: { textDecorationLine: "line-through" },
 });

@@ -18,12 +18,12 @@ export interface EditReport {
   editId?: string | null;
 }
 
-function reportSkipped({ skipped }: CalendarEdit, summary: string) {
+function reportSkipped({ skipped }: CalendarEdit, title: string, summary: string) {
   if (skipped.length === 0) return;
   void showOutcome({
     icon: "alert-outline",
-    title: `${countOf(skipped.length, "listing")} skipped`,
-    message: [summary, ...skipped.map(({ title, reason }) => `${title}: ${reason}`)].join("\n\n"),
+    title,
+    message: [summary, ...skipped.map((listing) => `${listing.title}: ${listing.reason}`)].join("\n\n"),
   });
 }
 
@@ -64,8 +64,10 @@ export function useCalendarEdits() {
         const edit = await (id && others.length === 0
           ? callApi(blockRoutes.add, { params: { id }, body: plan })
           : callApi(blockRoutes.addMany, { body: { ...plan, listingIds } }));
-        const message = `Blocked ${describeSpan(plan)}${plan.weekly ? " and weekly" : ""}${onListings(edit, listingIds)}.`;
-        reportSkipped(edit, message);
+        const when = describeSpan(plan) + (plan.weekly ? " every week" : "");
+        const wereAllSkipped = edit.skipped.length === listingIds.length;
+        const message = wereAllSkipped ? "Nothing was blocked." : `Blocked ${when}${onListings(edit, listingIds)}.`;
+        reportSkipped(edit, `${countOf(edit.skipped.length, "listing")} skipped`, message);
         return { message, editId: edit.editId };
       },
       { listingIds, span: plan, plan },
@@ -75,10 +77,9 @@ export function useCalendarEdits() {
     attempt(
       async () => {
         const edit = await callApi(blockRoutes.freeMany, { body: { start, end, listingIds } });
-        return {
-          message: `Freed ${describeSpan({ start, end })}${onListings(edit, listingIds)}.`,
-          editId: edit.editId,
-        };
+        const message = `Freed ${describeSpan({ start, end })}${onListings(edit, listingIds)}.`;
+        reportSkipped(edit, "Some dates are still taken", "Only your own blocks were freed.");
+        return { message, editId: edit.editId };
       },
       { listingIds, span: { start, end } },
     );

@@ -51,6 +51,9 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
   const { bars } = layBars(extents, slots.length, LANES);
   const laneWidth = 100 / (Math.max(0, ...bars.map(({ lane }) => lane)) + 1);
 
+  const isSelected = (slot: Span) => selection !== null && selection.start <= slot.start && slot.end <= selection.end;
+  const selected = { top: slots.findIndex(isSelected) * TARGET, height: slots.filter(isSelected).length * TARGET };
+
   const slotAt = ({ y }: Point) => slots[cellAt(y + scrolled.current, TARGET, slots.length)];
   function dragTo(point: Point) {
     const slot = slotAt(point);
@@ -77,9 +80,9 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
         >
+          {selection && <View style={[styles.selection, selected, { backgroundColor: colors.primaryContainer }]} />}
           {slots.map((slot, position) => {
-            const isSelected = selection !== null && selection.start <= slot.start && slot.end <= selection.end;
-            const state = describeState(entriesDuring(ofDay, slot)) + (isSelected ? ", selected" : "");
+            const state = describeState(entriesDuring(ofDay, slot)) + (isSelected(slot) ? ", selected" : "");
             const isOnTheHour = slot.start.endsWith(":00");
             return (
               <TouchableRipple
@@ -87,11 +90,7 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
                 role="button"
                 aria-label={`${nameTime(slot.start)} to ${nameTime(slot.end)}, ${state}`}
                 onPress={() => onPressSlot(slot)}
-                style={[
-                  styles.slot,
-                  { borderTopColor: isOnTheHour ? colors.outlineVariant : colors.card },
-                  isSelected && { backgroundColor: colors.primaryContainer, borderLeftColor: colors.primary },
-                ]}
+                style={[styles.slot, { borderTopColor: isOnTheHour ? colors.outlineVariant : colors.card }]}
                 {...arrowCell(position, position === 0)}
               >
                 <Muted variant={isOnTheHour ? "labelMedium" : "bodySmall"} maxFontSizeMultiplier={GRID_TEXT_SCALE}>
@@ -113,6 +112,7 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
               />
             ))}
           </View>
+          {selection && <View style={[styles.selection, styles.outline, selected, { borderColor: colors.primary }]} />}
         </ScrollView>
       </DragSurface>
     </ArrowKeys>
@@ -121,7 +121,9 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  slot: { height: TARGET, borderTopWidth: 1, borderLeftWidth: 4, borderLeftColor: "transparent", padding: 4 },
+  slot: { height: TARGET, borderTopWidth: 1, paddingTop: 4, paddingLeft: GAP },
+  selection: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
+  outline: { borderWidth: 2, borderRadius: 4 },
   overlay: { position: "absolute", top: 0, bottom: 0, left: TIME_WIDTH, right: GAP, pointerEvents: "none" },
   bar: { alignItems: "flex-start", padding: GAP, paddingHorizontal: GAP },
   wide: { left: 0, right: 0 },

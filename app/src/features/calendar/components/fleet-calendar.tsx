@@ -9,14 +9,11 @@ import { oneDay } from "@/components/dates/selection";
 import type { TwoWayScrollHandle } from "@/components/dates/two-way-scroll";
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
-import { HeaderActions } from "@/components/screens/screen";
 import { NothingHere } from "@/components/screens/states";
-import { IconAction } from "@/components/ui/icon-action";
 import { PillButton } from "@/components/ui/pill-button";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { useStableCallback } from "@/hooks/use-stable-callback";
-import { useColors } from "@/lib/theme";
 import { toggled } from "@/utils/toggled";
 
 import { useCalendarEdits } from "../api/edit-calendar";
@@ -26,11 +23,12 @@ import { entriesDuring, entriesOf, opensOnTap } from "../entries";
 import { type FleetCell, type FleetSelection, dragFleetCells, tapFleetCell } from "../fleet-selection";
 import { useSelection } from "../use-selection";
 import { AttentionChips, CONCERNS, type Concern } from "./attention-chips";
+import { CalendarHeader } from "./calendar-header";
 import { CalendarToolbar } from "./calendar-toolbar";
 import { EditPanel, type RenderServiceSheet } from "./edit-panel";
 import { EntrySheet, type ShownEntry } from "./entry-sheet";
 import { FleetTable } from "./fleet-table";
-import { HandoverChip } from "./handover-chip";
+import { HandoverChip, mostUrgentFirst } from "./handover-chip";
 
 interface FleetQuery {
   from?: LocalDate;
@@ -40,6 +38,8 @@ interface FleetQuery {
 interface EditorProps {
   fleet: Fleet;
   asked: FleetQuery;
+  /** What was asked for has not come yet, and `fleet` is still what was on show. */
+  isTurning: boolean;
   onAsk: (query: FleetQuery) => void;
   renderServiceSheet: RenderServiceSheet;
 }
@@ -47,9 +47,9 @@ interface EditorProps {
 const titledEntries = (row: FleetRow): ShownEntry[] =>
   entriesOf(row).map((entry) => ({ ...entry, listingTitle: row.title }));
 
-function Editor({ fleet, asked, onAsk, renderServiceSheet }: EditorProps) {
+function Editor({ fleet, asked, isTurning, onAsk, renderServiceSheet }: EditorProps) {
   const go = useGo();
-  const { onHeader } = useColors();
+
   const { items, from, to, today, handovers, nextCursor } = fleet;
   const edits = useCalendarEdits();
   const { selection, select, clear } = useSelection<FleetSelection>(edits);
@@ -91,6 +91,8 @@ function Editor({ fleet, asked, onAsk, renderServiceSheet }: EditorProps) {
     table.current?.scrollToStart();
   }
 
+  const goToToday = useStableCallback(() => ask({ from: undefined }));
+
   function sheetContent(target: NonNullable<typeof opened>) {
     if (typeof target === "string")
       return { title: CONCERNS[target].title, entries: everyEntry.filter(CONCERNS[target].holds) };
@@ -108,17 +110,10 @@ function Editor({ fleet, asked, onAsk, renderServiceSheet }: EditorProps) {
   const count = selection?.listingIds.length ?? 0;
   return (
     <>
-      <HeaderActions>
-        <IconAction
-          icon="calendar-today"
-          label="Go to today"
-          color={onHeader}
-          onPress={() => ask({ from: undefined })}
-        />
-      </HeaderActions>
+      <CalendarHeader onToday={goToToday} />
       <CalendarToolbar>
         <AttentionChips entries={everyEntry} onOpen={setOpened} />
-        {handovers.map((handover) => (
+        {mostUrgentFirst(handovers).map((handover) => (
           <HandoverChip key={`${handover.lineId} ${handover.kind}`} handover={handover} today={today} />
         ))}
         {handovers.length === 0 && <Muted>No pickups or returns today.</Muted>}
@@ -139,7 +134,7 @@ function Editor({ fleet, asked, onAsk, renderServiceSheet }: EditorProps) {
         {...{ edits, selection, renderServiceSheet }}
         listingIds={selection?.listingIds ?? []}
         entries={selection ? entriesIn(selection) : []}
-        hint="Tap two days in the rows, or two dates on top for all listings."
+        hint={isTurning ? "Loading…" : "Tap two days, or two dates on top for every row."}
         scope={count === allIds.length && count > 1 ? `All ${count} listings` : countOf(count, "listing")}
         onClear={clear}
         onShowEntries={() => setOpened(selection)}
@@ -172,11 +167,12 @@ function Editor({ fleet, asked, onAsk, renderServiceSheet }: EditorProps) {
 export function FleetCalendar({ renderServiceSheet }: Pick<EditorProps, "renderServiceSheet">) {
   const go = useGo();
   const [asked, setAsked] = useState<FleetQuery>({});
+  const query = useFleet(asked);
   return (
-    <Loaded query={useFleet(asked)} skeleton={<CardSkeletons count={8} lines={1} />}>
+    <Loaded query={query} skeleton={<CardSkeletons count={8} lines={1} />}>
       {(fleet) =>
         fleet.items.length > 0 ? (
-          <Editor {...{ fleet, asked, renderServiceSheet }} onAsk={setAsked} />
+          <Editor {...{ fleet, asked, renderServiceSheet }} isTurning={query.isPlaceholderData} onAsk={setAsked} />
         ) : (
           <NothingHere
             icon="calendar-blank-multiple"

@@ -11,8 +11,8 @@ import { PinnedCell } from "@/components/dates/two-way-scroll";
 import { useColors } from "@/lib/theme";
 
 import type { FleetCell } from "../fleet-selection";
+import type { FleetDay } from "./fleet-cells";
 import { HEADING_HEIGHT, TITLE_WIDTH, dayColumns } from "./fleet-geometry";
-import type { FleetDay } from "./fleet-row";
 
 interface DayHeadingProps extends FleetDay {
   isToday: boolean;
@@ -27,28 +27,29 @@ const DayHeading = memo(function DayHeading(props: DayHeadingProps) {
   const day = wall(date);
   const opensMonth = day.date() === 1;
   return (
-    <TouchableRipple
-      role="button"
-      aria-label={[name, isToday && "today", "all listings", isSelected && "selected"].filter(Boolean).join(", ")}
-      onPress={() => onPress({ date })}
-      style={[dayColumns(column), styles.day, isSelected && { backgroundColor: colors.primaryContainer }]}
-      {...arrowCell(column, isTabStop)}
-    >
-      <>
-        <Text
-          variant="labelSmall"
-          maxFontSizeMultiplier={GRID_TEXT_SCALE}
-          style={opensMonth ? [styles.month, { color: colors.primary }] : { color: colors.muted }}
-        >
-          {day.format(opensMonth ? "MMM" : "ddd")}
-        </Text>
+    <View style={[dayColumns(column), isSelected && { backgroundColor: colors.primaryContainer }]}>
+      <Text
+        aria-hidden
+        variant="labelSmall"
+        maxFontSizeMultiplier={GRID_TEXT_SCALE}
+        style={[styles.weekday, opensMonth && styles.month, { color: opensMonth ? colors.primary : colors.muted }]}
+      >
+        {day.format(opensMonth ? "MMM" : "ddd")}
+      </Text>
+      <TouchableRipple
+        role="button"
+        aria-label={[name, isToday && "today", "all listings", isSelected && "selected"].filter(Boolean).join(", ")}
+        onPress={() => onPress({ date })}
+        style={styles.day}
+        {...arrowCell(column, isTabStop)}
+      >
         <View style={[styles.disc, isToday && { borderColor: colors.primary }]}>
           <Text variant="titleSmall" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
             {day.date()}
           </Text>
         </View>
-      </>
-    </TouchableRipple>
+      </TouchableRipple>
+    </View>
   );
 });
 
@@ -122,7 +123,8 @@ const styles = StyleSheet.create({
   heading: { height: HEADING_HEIGHT, flexDirection: "row", borderBottomWidth: 1 },
   corner: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4, paddingLeft: 8 },
   label: { flexShrink: 1 },
-  day: { alignItems: "center", justifyContent: "center" },
+  weekday: { position: "absolute", top: 6, left: 0, right: 0, textAlign: "center" },
+  day: { flex: 1, alignItems: "center", justifyContent: "flex-end", paddingBottom: 4 },
   month: { fontWeight: "700", textTransform: "uppercase" },
   disc: {
     width: 28,

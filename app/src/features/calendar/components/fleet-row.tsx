@@ -1,49 +1,22 @@
 import { memo, useMemo } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import type { FleetRow as Row } from "@peer-rental/core/calendar";
 import type { LocalDate } from "@peer-rental/core/time";
 
-import { arrowCell } from "@/components/dates/arrow-keys";
 import { GRID_TEXT_SCALE } from "@/components/dates/day-cell";
 import { PinnedCell } from "@/components/dates/two-way-scroll";
 import { useColors } from "@/lib/theme";
 
-import { describeState, entriesOf, entriesOn } from "../entries";
+import { entriesOf } from "../entries";
 import type { FleetCell } from "../fleet-selection";
 import { layDays } from "../lanes";
 import { DAY_LANES, DayBars } from "./entry-bar";
+import { FleetCells, type FleetDay } from "./fleet-cells";
 import { ROW_HEIGHT, TITLE_WIDTH, dayColumns } from "./fleet-geometry";
 
 const LANE_HEIGHT = 20;
-
-export interface FleetDay {
-  date: LocalDate;
-  column: number;
-  /** As a screen reader says it. */
-  name: string;
-}
-
-interface CellProps extends FleetCell {
-  label: string;
-  column: number;
-  position: number;
-  onPress: (cell: FleetCell) => void;
-}
-
-// Hundreds of these come and go during a scroll, so they are bare: the lines and bars are drawn elsewhere.
-const Cell = memo(function Cell({ label, column, position, date, listingId, onPress }: CellProps) {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={() => onPress({ date, listingId })}
-      style={dayColumns(column)}
-      {...arrowCell(position, false)}
-    />
-  );
-});
 
 interface FleetRowProps {
   row: Row;
@@ -113,18 +86,12 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
       <View aria-hidden style={[dayColumns(0, dayCount), styles.overlay]}>
         {bars}
       </View>
-      {days.map(({ date, column, name }) => (
-        <Cell
-          key={date}
-          label={`${title}, ${name}, ${describeState(entriesOn(entries, date))}${
-            firstSelected <= column && column <= lastSelected ? ", selected" : ""
-          }`}
-          {...{ date, column }}
-          position={(index + 1) * dayCount + column}
-          listingId={row.listingId}
-          onPress={onPressCell}
-        />
-      ))}
+      <FleetCells
+        {...{ title, entries, days, firstSelected, lastSelected }}
+        listingId={row.listingId}
+        firstPosition={(index + 1) * dayCount}
+        onPress={onPressCell}
+      />
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { type Ref, startTransition, useMemo, useRef, useState } from "react";
+import { type Ref, useMemo, useRef, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { type FleetRow as Row, datesFromTo, weekdayOf } from "@peer-rental/core/calendar";
@@ -70,10 +70,9 @@ export function FleetTable(props: FleetTableProps) {
 
   function onScroll(moved: Partial<Point>) {
     const { x, y } = Object.assign(offset.current, moved);
-    startTransition(() => {
-      setLeadingColumn(cellAt(x + DAY_WIDTH / 2, DAY_WIDTH, allDays.length));
-      setLeadingRow(cellAt(y, ROW_HEIGHT, rows.length));
-    });
+
+    setLeadingColumn(cellAt(x + DAY_WIDTH / 2, DAY_WIDTH, allDays.length));
+    setLeadingRow(cellAt(y, ROW_HEIGHT, rows.length));
   }
 
   function cellUnder({ x, y }: Point, isStart = false): FleetCell {

@@ -12,6 +12,11 @@ import { GAP, RADIUS } from "@/lib/theme";
 
 const TONES = { waiting: "info", overdue: "danger", done: "neutral" } as const;
 
+const URGENCY = ["overdue", "waiting", "done"];
+
+export const mostUrgentFirst = (handovers: Handover[]): Handover[] =>
+  [...handovers].sort((a, b) => URGENCY.indexOf(a.state) - URGENCY.indexOf(b.state));
+
 function headline({ kind, state, at }: Handover, today: LocalDate): string {
   const when = dateOf(at) === today ? nameTime(at) : describeWhen(at);
   if (state === "done") return kind === "pickup" ? "Picked up" : "Returned";
@@ -32,7 +37,7 @@ export function HandoverChip({ handover, today }: { handover: Handover; today: L
   return (
     <TouchableRipple
       role="button"
-      aria-label={`${headline(handover, today)}: ${title}, ${renterName}`}
+
       borderless
       onPress={() => go.navigate("Booking", { id: bookingId })}
       style={[styles.chip, { backgroundColor: background }]}

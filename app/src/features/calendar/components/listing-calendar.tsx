@@ -6,17 +6,14 @@ import { type LocalDate, type Span, dateOf, describeSpan, hasTime } from "@peer-
 import type { MonthScrollerHandle } from "@/components/dates/month-scroller";
 import { type Selection, oneDay, selectBetween, selectByTap } from "@/components/dates/selection";
 import { Loaded } from "@/components/screens/loaded";
-import { HeaderActions, Screen } from "@/components/screens/screen";
+import { Screen } from "@/components/screens/screen";
 import { NothingHere } from "@/components/screens/states";
 import { ChoiceChip } from "@/components/ui/form/choices";
-import { IconAction } from "@/components/ui/icon-action";
-import { MoreMenu } from "@/components/ui/overlay/more-menu";
 import { PillButton } from "@/components/ui/pill-button";
 import { Row } from "@/components/ui/stack";
 import { Tag } from "@/components/ui/tag";
 import { useGo } from "@/hooks/use-go";
 import { useStableCallback } from "@/hooks/use-stable-callback";
-import { useColors } from "@/lib/theme";
 
 import { useCalendarEdits } from "../api/edit-calendar";
 import { useOwnerCalendar } from "../api/get-owner-calendar";
@@ -25,6 +22,7 @@ import { entriesDuring, entriesOf, opensOnTap } from "../entries";
 import { MonthSkeleton } from "../skeleton/month-skeleton";
 import { useSelection } from "../use-selection";
 import { AttentionChips, CONCERNS, type Concern } from "./attention-chips";
+import { CalendarHeader } from "./calendar-header";
 import { CalendarToolbar } from "./calendar-toolbar";
 import { DayView } from "./day-view";
 import { EditPanel, type RenderServiceSheet } from "./edit-panel";
@@ -39,7 +37,7 @@ interface EditorProps {
 
 function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar: Calendar }) {
   const go = useGo();
-  const { onHeader } = useColors();
+
   const { listingId: id, title, days, availability } = calendar;
   const { rules } = availability;
   const today = dateOf(availability.now);
@@ -70,10 +68,10 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
     setDay(nextDay);
   }
 
-  function goToToday() {
+  const goToToday = useStableCallback(() => {
     if (view === "Day") show("Day", today);
     else months.current?.scrollTo(today);
-  }
+  });
 
   function sheetContent(target: NonNullable<typeof opened>) {
     if (typeof target === "string")
@@ -94,22 +92,7 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
 
   return (
     <>
-      <HeaderActions>
-        <IconAction icon="calendar-today" label="Go to today" color={onHeader} onPress={goToToday} />
-        <MoreMenu
-          subject={title}
-          color={onHeader}
-          choices={[
-            {
-              icon: "wrench-outline",
-              label: "Service records",
-              onPress: () => go.navigate("Service", { listingId: id }),
-            },
-            { icon: "view-sequential-outline", label: "All listings", onPress: () => go.navigate("Fleet") },
-            { icon: "eye-outline", label: "See it as a renter", onPress: () => go.navigate("Listing", { id }) },
-          ]}
-        />
-      </HeaderActions>
+      <CalendarHeader listingId={id} title={title} onToday={goToToday} />
       <CalendarToolbar>
         {!availability.offered && (
           <Row>
@@ -138,7 +121,8 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
         <PillButton
           kind="outlined"
           icon="link-variant"
-          label="Linked calendars"
+          label="Linked"
+          spokenLabel="Linked calendars"
           onPress={() => go.navigate("LinkedCalendars", { id })}
         />
       </CalendarToolbar>

@@ -38,7 +38,7 @@ export function SourceCard({ source }: { source: CalendarSource }) {
   const readNow: PillButtonProps = {
     kind: "tonal",
     label: "Read now",
-    spokenLabel: `Read ${name} now`,
+    spokenLabel: `Read now: ${name}`,
     busy: refresh.isPending,
     onPress: () => refresh.mutate({ params: { id } }),
   };

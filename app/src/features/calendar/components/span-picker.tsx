@@ -58,6 +58,7 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
   const refusal = tapRefusal ?? (value ? rule.check(value) : null);
   const nextFree = refusal?.nextFree;
   const selection = value ?? (anchor ? { start: anchor, end: anchor } : extending) ?? null;
+  const offersHours = availability.hourly && !rules.minDays && !extending;
   const looks = renterLooks(availability, month);
 
   function apply({ span, ...taps }: Picking) {
@@ -86,14 +87,15 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
       ? openingSlots(rules, date).some((time) => rule.isLive(null, time))
       : rule.isLive(anchor, date);
     if (live) return { live, dotted: look?.dotted, state: look?.state };
-    const isOwn = extending && date === dateOf(extending.end);
-    return isOwn ? { state: "your rental" } : { faded: true, struck: look?.struck, state: "unavailable" };
+    if (extending && date === dateOf(extending.end)) return { state: "your rental" };
+    if (look?.dotted && offersHours && !isHourly && !anchor) return { ...look, faded: true, state: "only by the hour" };
+    return { faded: true, struck: look?.struck, state: "unavailable" };
   }
 
   const hasStart = Boolean(anchor ?? extending);
   return (
     <Column>
-      {availability.hourly && !rules.minDays && !extending && (
+      {offersHours && (
         <ChoiceGroup
           label="Rent it"
           choices={UNITS}

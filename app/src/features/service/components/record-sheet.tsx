@@ -67,7 +67,7 @@ export function RecordSheet({ record, listingId, span, onSaved, onClose }: Recor
           )}
         />
       )}
-      <TextField control={control} name="title" label="Work to do" placeholder="Grease the bearings" />
+      <TextField control={control} name="title" label="Title" placeholder="Grease the bearings" />
       {!isDone && (
         <DateRangeField control={control} label="Dates" hint="Renters can't book these." minDaysAhead={null} />
       )}

@@ -64,7 +64,7 @@ export function ServiceLog(opensWith: { listingId?: string }) {
         <RecordSheet
           {...editing}
           listingId={listingId}
-          onSaved={() => editing.record ?? setView("due")}
+          onSaved={editing.record ? undefined : () => setView("due")}
           onClose={() => setEditing(null)}
         />
       )}

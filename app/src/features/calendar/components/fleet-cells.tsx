@@ -1,0 +1,63 @@
+import { memo, useDeferredValue } from "react";
+import { Pressable } from "react-native";
+
+import type { LocalDate } from "@peer-rental/core/time";
+
+import { arrowCell } from "@/components/dates/arrow-keys";
+
+import { type Entry, describeState, entriesOn } from "../entries";
+import type { FleetCell } from "../fleet-selection";
+import { dayColumns } from "./fleet-geometry";
+
+export interface FleetDay {
+  date: LocalDate;
+  column: number;
+  /** As a screen reader says it. */
+  name: string;
+}
+
+interface CellProps extends FleetCell {
+  label: string;
+  column: number;
+  position: number;
+  onPress: (cell: FleetCell) => void;
+}
+
+const Cell = memo(function Cell({ label, column, position, date, listingId, onPress }: CellProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress({ date, listingId })}
+      style={dayColumns(column)}
+      {...arrowCell(position, false)}
+    />
+  );
+});
+
+interface FleetCellsProps {
+  listingId: string;
+  title: string;
+  entries: Entry[];
+  days: FleetDay[];
+  /** The row's first cell, counted through the whole table. */
+  firstPosition: number;
+  firstSelected: number;
+  lastSelected: number;
+  onPress: (cell: FleetCell) => void;
+}
+
+const Cells = memo(function Cells(props: FleetCellsProps) {
+  const { listingId, title, entries, days, firstPosition, firstSelected, lastSelected, onPress } = props;
+  return days.map(({ date, column, name }) => {
+    const selected = firstSelected <= column && column <= lastSelected ? ", selected" : "";
+    const label = `${title}, ${name}, ${describeState(entriesOn(entries, date))}${selected}`;
+    return <Cell key={date} {...{ label, date, column, listingId, onPress }} position={firstPosition + column} />;
+  });
+});
+
+/** A row's tap targets. They are many and show nothing, so they wait until a scroll or a selection has been drawn. */
+export function FleetCells(props: FleetCellsProps) {
+  const deferred = useDeferredValue<FleetCellsProps | null>(props, null);
+  return deferred && <Cells {...deferred} />;
+}
