@@ -3,6 +3,8 @@ import fs from "node:fs";
 import { describe, expect, test } from "vitest";
 
 import { openDeal } from "../server/test/payments/harness.ts";
+import { book, bringTo, newRental } from "../server/test/support/bookings.ts";
+import { createListing } from "../server/test/support/listings.ts";
 import { addMethod, providerTotals } from "../server/test/support/payments.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
@@ -99,6 +101,29 @@ describe.skipIf(!hasChromium)("payments", () => {
     const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.tap("2027 statement (CSV)")]);
     expect(download.suggestedFilename()).toBe("statement-2027.csv");
     expect(fs.readFileSync(await download.path(), "utf8")).toMatch(/^\uFEFF"Date.*Rental: Mini excavator/s);
+  });
+
+  test("an owner sees what is coming and what is held, and opens the booking", async () => {
+    const dates = { start: "2028-06-03", end: "2028-06-05" };
+    await server.setClock("2028-06-02T15:00:00Z");
+    const { owner, renter, path } = await newRental(server, { stage: "returned", ...dates });
+    await renter.post(`${path}/problem`, { description: "The hitch was bent." });
+    const listing = await createListing(owner, { title: "Pressure washer" });
+    const coming = await bringTo("approved", owner, await book(renter, { listingId: listing.id, ...dates }));
+
+    const phone = await openPhone(owner, "/my-listings/payouts");
+    await phone.see("A reported problem is open.", "Payout on Jun 7, 2028", "$240.00");
+    await phone.inspect("payments-payouts-upcoming");
+    await phone.tap(/^Pressure washer/);
+    await expect.poll(() => phone.page.url()).toContain(`/booking/${coming.id}`);
+
+    const admin = await openPhone(await server.user({ admin: true }), `/bookings/admin-booking/${coming.id}`);
+    await admin.see("Not earned yet");
+    await admin.text("$141.60 credit").scrollIntoViewIfNeeded();
+    await admin.inspect("payments-ledger");
+    await admin.goTo(`/bookings/admin-user/${renter.id}`);
+    await admin.text("Latest payouts").scrollIntoViewIfNeeded();
+    await admin.inspect("payments-admin-user");
   });
 
   test("a new owner is asked for bank details, and a failed load can be tried again", async () => {

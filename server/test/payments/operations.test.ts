@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { inTransaction } from "../../src/kernel/context.ts";
 import { subjectTotals } from "../../src/modules/ledger/index.ts";
 import * as payments from "../../src/modules/payments/index.ts";
 import { expectSoundBooks } from "../support/invariants.ts";
@@ -64,6 +65,17 @@ describe("holds", () => {
     expect((await deal.totals()).held).toBe(1000);
   });
 
+  test("what is recorded inside another module's transaction is sent when that commits, and not if it fails", async () => {
+    const deal = await openDeal(server);
+    const { id } = await deal.hold(5000);
+    const release = (ctx) => payments.inPaymentTransaction(ctx, (ctx) => payments.recordRelease(ctx, id));
+    const failing = inTransaction(server.ctx, (ctx) => release(ctx).then(() => Promise.reject(new Error("refused"))));
+    await expect(failing).rejects.toThrow("refused");
+    expect((await deal.totals()).held).toBe(5000);
+    await inTransaction(server.ctx, release);
+    expect((await deal.totals()).held).toBe(0);
+  });
+
   test("a hold whose outcome is unknown can be released", async () => {
     const deal = await openDeal(server, { token: "card_timeout" });
     await deal.release(await deal.hold(5000));
@@ -98,7 +110,7 @@ describe("holds", () => {
   test("$500 approved against a $200 deposit captures $200 and takes $300 from the plan", async () => {
     const deal = await openDeal(server);
     await deal.capture(await deal.hold(20000, { purpose: "deposit" }), { purpose: "claim" });
-    await deal.earn(50000, { reason: "claim", fromPlan: 30000, fees: 0 });
+    await deal.earn(50000, { fromPlan: 30000, fees: 0 });
     const totals = await subjectTotals(server.ctx, deal.subject.id);
     expect(totals).toMatchObject({ charged: 20000, platformAdded: 30000, ownerShare: 50000, unearned: 0 });
     await expectSoundBooks(server);

@@ -18,8 +18,8 @@ export {
   subjectOperations,
 } from "./operations.ts";
 export { inPaymentTransaction, performOperations } from "./perform.ts";
-export { recordRefund, refundableAmount } from "./refunds.ts";
-export type { Operation, PaymentMethodRow, Purpose } from "./tables.ts";
+export { recordRefund } from "./refunds.ts";
+export type { Operation, PaymentMethodRow } from "./tables.ts";
 export { addMethod } from "./wallet.ts";
 
 export const paymentsModule: Module = {

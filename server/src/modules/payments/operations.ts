@@ -3,13 +3,13 @@ import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { type Appointment, schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
-import { type Context, afterCommit } from "../../kernel/context.ts";
+import type { Context } from "../../kernel/context.ts";
 import type { NewOperation, Operation } from "./tables.ts";
 
 declare module "../../kernel/context.ts" {
   interface Context {
     /** Collects the operations that a transaction records, for whoever performs them once it has committed. */
-    readonly recordedOperations?: Operation[];
+    readonly recordedOperations?: Map<string, Operation>;
   }
 }
 
@@ -56,7 +56,7 @@ export async function recordOperation(ctx: Context, wanted: NewOperation, sendAt
 }
 
 export function performAfterCommit(ctx: Context, operations: Operation[]): void {
-  afterCommit(ctx, () => ctx.recordedOperations?.push(...operations.filter(({ status }) => status === "open")));
+  for (const operation of operations) ctx.recordedOperations?.set(operation.id, operation);
 }
 
 /** What a capture, a release or a refund takes over from the operation that it draws on. */

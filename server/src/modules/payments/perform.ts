@@ -1,21 +1,21 @@
-import { type Context, inTransaction } from "../../kernel/context.ts";
+import { type Context, afterCommit, inTransaction } from "../../kernel/context.ts";
 import { UNKNOWN, type Verdict, lookUp, send } from "./ask.ts";
 import { outcomeOf, readOperation, subjectOperations } from "./operations.ts";
-import { type Heard, settle } from "./settle.ts";
+import { type Heard, isNews, lookAgainLater, settle } from "./settle.ts";
 import type { Operation } from "./tables.ts";
 
-/** Runs `work` in a transaction and, once that has committed, performs every operation that was recorded in it. */
-export async function inPaymentTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
-  if (ctx.db.isTransaction) return work(ctx);
-  return performingRecorded(ctx, (ctx) => inTransaction(ctx, work));
-}
-
-async function performingRecorded<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
-  const recordedOperations: Operation[] = [];
-  const result = await work({ ...ctx, recordedOperations });
-  const distinct = new Map(recordedOperations.map((operation) => [operation.id, operation]));
-  if (distinct.size > 0) await performOperations(ctx, [...distinct.values()]);
-  return result;
+/**
+ * Runs `work` in a transaction, or in the caller's, and once that has committed performs every operation that `work`
+ * recorded.
+ */
+export function inPaymentTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  if (ctx.recordedOperations) return work(ctx);
+  return inTransaction(ctx, async (ctx) => {
+    const recordedOperations = new Map<string, Operation>();
+    const result = await work({ ...ctx, recordedOperations });
+    afterCommit(ctx, (ctx) => performOperations(ctx, [...recordedOperations.values()]));
+    return result;
+  });
 }
 
 /** Sends those that are still open, commits their outcomes together, and gives each as it then stands. */
@@ -36,7 +36,15 @@ export async function refresh(ctx: Context, operation: Operation): Promise<boole
   return verdict.status !== "unknown";
 }
 
-const commit = (ctx: Context, heard: Heard[]) => performingRecorded(ctx, (ctx) => settle(ctx, heard));
+async function commit(ctx: Context, heard: Heard[]): Promise<Operation[]> {
+  const news = heard.filter(isNews);
+  await lookAgainLater(
+    ctx,
+    heard.filter((item) => !isNews(item)),
+  );
+  const settled = news.length > 0 ? await inPaymentTransaction(ctx, (ctx) => settle(ctx, news)) : [];
+  return heard.map(({ operation }) => settled.find(({ id }) => id === operation.id) ?? operation);
+}
 
 async function answered(ctx: Context, operation: Operation): Promise<Operation> {
   const [performed = operation] = await performOperations(ctx, [operation]);

@@ -35,10 +35,6 @@ function refundableCharges(operations: Operation[]): { charge: Operation; left: 
     });
 }
 
-export async function refundableAmount(ctx: Context, subjectId: string): Promise<Cents> {
-  return sumOf(refundableCharges(await subjectOperations(ctx, subjectId)), "left");
-}
-
 interface RefundRequest {
   key: string;
   subject: Subject;

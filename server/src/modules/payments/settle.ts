@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@peer-rental/core/time";
 
 import { schedule, unschedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
-import { type Context, inTransaction } from "../../kernel/context.ts";
+import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { lockMoney, postEntry } from "../ledger/index.ts";
 import type { Verdict } from "./ask.ts";
@@ -45,39 +45,36 @@ function nextLook({ createdAt }: Operation, verdict: Verdict, now: Date): Date |
 const concernsCaller = ({ kind, isCharge, releasing }: Operation) =>
   kind === "capture" || (kind === "hold" && !isCharge && !releasing);
 
-/**
- * Commits what the provider said: the new statuses, their ledger entries and all that follows from them, together.
- * Requests, retries, the sweep and notices all end here, and of those that race only one makes each change.
- */
-export async function settle(ctx: Context, heard: Heard[]): Promise<Operation[]> {
-  const news = heard.filter(({ operation, verdict }) => nextStatus(operation, verdict));
-  const looks = heard.flatMap((item) => {
-    const at = news.includes(item) ? null : nextLook(item.operation, item.verdict, ctx.clock.now());
-    return at ? [followUpOn(item.operation, at)] : [];
+export const isNews = ({ operation, verdict }: Heard): boolean => nextStatus(operation, verdict) !== null;
+
+export function lookAgainLater(ctx: Context, unchanged: Heard[]): Promise<void> {
+  const looks = unchanged.flatMap(({ operation, verdict }) => {
+    const at = nextLook(operation, verdict, ctx.clock.now());
+    return at ? [followUpOn(operation, at)] : [];
   });
-  await schedule(ctx, ...looks);
+  return schedule(ctx, ...looks);
+}
 
-  const current = new Map<string, Operation>();
-  if (news.length > 0) {
-    await inTransaction(ctx, async (ctx) => {
-      const operations = news.map(({ operation }) => operation);
-      const awaited = operations.filter((operation) => operation.status === "open" && concernsCaller(operation));
-      if (awaited.length > 0) await operationsSettling.run(ctx, awaited);
-      await lockMoney(
-        ctx,
-        operations.map(({ subjectId }) => subjectId),
-      );
+/**
+ * Writes what the provider said, in the caller's transaction: the new statuses, their ledger entries and all that
+ * follows. Requests, retries, the sweep and notices all end here, and of those that race only one makes each change.
+ */
+export async function settle(ctx: Context, news: Heard[]): Promise<Operation[]> {
+  const operations = news.map(({ operation }) => operation);
+  const awaited = operations.filter((operation) => operation.status === "open" && concernsCaller(operation));
+  if (awaited.length > 0) await operationsSettling.run(ctx, awaited);
+  await lockMoney(
+    ctx,
+    operations.map(({ subjectId }) => subjectId),
+  );
 
-      const answered: Operation[] = [];
-      for (const item of news) {
-        const { operation, from } = await advance(ctx, item);
-        current.set(operation.id, operation);
-        if (from === "open" && concernsCaller(operation)) answered.push(operation);
-      }
-      if (answered.length > 0) await operationsSettled.run(ctx, answered);
-    });
-  }
-  return heard.map(({ operation }) => current.get(operation.id) ?? operation);
+  const changes = [];
+  for (const item of news) changes.push(await advance(ctx, item));
+  const answered = changes.flatMap(({ operation, from }) =>
+    from === "open" && concernsCaller(operation) ? [operation] : [],
+  );
+  if (answered.length > 0) await operationsSettled.run(ctx, answered);
+  return changes.map(({ operation }) => operation);
 }
 
 async function advance(ctx: Context, heard: Heard): Promise<{ operation: Operation; from?: OperationStatus }> {

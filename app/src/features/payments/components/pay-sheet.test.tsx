@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { type PaymentMethod, paymentRoutes } from "@peer-rental/core/payments";
 
@@ -44,6 +44,8 @@ test("it pays with the default method, and not while offline", async () => {
 
   act(() => setOnline(false));
   expect(payButton()).toBeDisabled();
+  act(() => setOnline(true));
+  await waitFor(() => expect(payButton()).toBeEnabled());
 });
 
 test("where only a card will do, it waits for one and takes the one that is added", async () => {
