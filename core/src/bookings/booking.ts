@@ -6,7 +6,7 @@ import { ratesSchema } from "../listings/index.ts";
 import { centsSchema } from "../money/index.ts";
 import { totalsSchema } from "../pricing/index.ts";
 
-export const BOOKING_STATUSES = [
+const BOOKING_STATUSES = [
   "requested",
   "approved",
   "active",
@@ -44,11 +44,11 @@ export const BOOKING_ACTIONS = [
 export type BookingAction = (typeof BOOKING_ACTIONS)[number];
 
 /** `confirming`: the owner approved and the provider has not answered. `failed`: the renter must give another method. */
-export const paymentStateSchema = z.enum(["held", "confirming", "failed", "paid", "released"]);
+const paymentStateSchema = z.enum(["held", "confirming", "failed", "paid", "released"]);
 export type PaymentState = z.infer<typeof paymentStateSchema>;
 
 /** `declined`: no hold could be placed, or renewed. */
-export const depositStateSchema = z.enum([
+const depositStateSchema = z.enum([
   "none",
   "scheduled",
   "placing",
@@ -61,10 +61,10 @@ export const depositStateSchema = z.enum([
 export type DepositState = z.infer<typeof depositStateSchema>;
 
 /** `reported`: the renter says that it is back, and the owner has not yet agreed. */
-export const lineStatusSchema = z.enum(["waiting", "out", "reported", "returned", "lost", "dropped"]);
+const lineStatusSchema = z.enum(["waiting", "out", "reported", "returned", "lost", "dropped"]);
 export type LineStatus = z.infer<typeof lineStatusSchema>;
 
-export const bookingLineSchema = ratesSchema.extend({
+const bookingLineSchema = ratesSchema.extend({
   id: idSchema,
   listingId: idSchema,
   title: z.string(),
@@ -98,7 +98,7 @@ export const bookingLineSchema = ratesSchema.extend({
 });
 export type BookingLine = z.infer<typeof bookingLineSchema>;
 
-export const BOOKING_EVENTS = [
+const BOOKING_EVENTS = [
   "requested",
   "paymentFailed",
   "methodChanged",
@@ -126,9 +126,8 @@ export const BOOKING_EVENTS = [
   "claimDecided",
   "completed",
 ] as const;
-export type BookingEventKind = (typeof BOOKING_EVENTS)[number];
 
-export const bookingEventSchema = z.object({
+const bookingEventSchema = z.object({
   id: idSchema,
   kind: z.enum(BOOKING_EVENTS),
   /** Null where a deadline or the provider caused it. */
@@ -159,14 +158,14 @@ export const extensionSchema = z.object({
 });
 export type Extension = z.infer<typeof extensionSchema>;
 
-export const claimStatusSchema = z.enum(["filed", "reviewing", "approved", "denied", "paid"]);
+const claimStatusSchema = z.enum(["filed", "reviewing", "approved", "denied", "paid"]);
 export type ClaimStatus = z.infer<typeof claimStatusSchema>;
 
 export const claimSummarySchema = z.object({ id: idSchema, status: claimStatusSchema, amount: centsSchema });
 export type ClaimSummary = z.infer<typeof claimSummarySchema>;
 
 /** Each is null unless it lies ahead of the booking as it stands. */
-export const deadlinesSchema = z.object({
+const deadlinesSchema = z.object({
   answerBy: instantSchema.nullable(),
   freeCancellationUntil: instantSchema.nullable(),
   depositHoldAt: instantSchema.nullable(),

@@ -199,7 +199,7 @@ export const MOVES: Record<BookingAction, Move> = {
   review: {
     label: "Write a review",
     by: EITHER,
-    from: ["returned", "completed"],
+    from: ["completed"],
     money: null,
     unless: ({ reviewed }) => reviewed && "You have already reviewed this booking.",
   },

@@ -30,8 +30,8 @@ async function postDying(user, path: string, body: unknown, stride: number, betw
 }
 
 test.each([
-  ["retried at once", 2, async () => undefined],
-  ["swept before each retry", 7, () => server.skip({ minutes: 2 })],
+  ["retried at once", 3, async () => undefined],
+  ["swept before each retry", 13, () => server.skip({ minutes: 2 })],
 ])(
   "a whole rental whose every request keeps dying, and is %s, moves each amount once",
   { timeout: 120_000 },

@@ -9,7 +9,7 @@ import { type Cents, formatCents } from "@peer-rental/core/money";
 
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag } from "../moderation/index.ts";
-import { recordRefund, releaseHolds } from "../payments/index.ts";
+import { inPaymentTransaction, recordRefund, releaseHolds } from "../payments/index.ts";
 import { payOwner } from "../payouts/index.ts";
 import { giveBackDates } from "./dates.ts";
 import { assertAmountShown, factsOf } from "./facts.ts";
@@ -79,7 +79,7 @@ interface RequestEnding extends Partial<Pick<EventRow, "by" | "note">> {
   tell: Partial<Record<Side, string>>;
 }
 
-export async function endRequest(ctx: Context, booking: BookingRecord, { status, text, ...event }: RequestEnding) {
+async function endRequest(ctx: Context, booking: BookingRecord, { status, text, ...event }: RequestEnding) {
   await close(ctx, booking, { status, paymentState: "released", paymentProblem: null });
   await recordEvent(ctx, booking, { ...event, kind: status, text: `${text} Nothing was charged.` });
 }
@@ -101,12 +101,14 @@ export const declineRequest = (ctx: Context, booking: BookingRecord, note?: stri
   });
 
 /** Declines those that are still open. One whose payment is being confirmed already has its dates. */
-export async function turnAway(ctx: Context, bookings: BookingRecord[], text: string): Promise<void> {
-  for (const booking of bookings) {
-    if (booking.status !== "requested" || booking.paymentState === "confirming") continue;
-    if (ctx.clock.now() >= booking.expiresAt) await expireRequest(ctx, booking);
-    else await endRequest(ctx, booking, { status: "declined", text, tell: { renter: "Request declined" } });
-  }
+export function turnAway(ctx: Context, bookings: BookingRecord[], text: string): Promise<void> {
+  return inPaymentTransaction(ctx, async (ctx) => {
+    for (const booking of bookings) {
+      if (booking.status !== "requested" || booking.paymentState === "confirming") continue;
+      if (ctx.clock.now() >= booking.expiresAt) await expireRequest(ctx, booking);
+      else await endRequest(ctx, booking, { status: "declined", text, tell: { renter: "Request declined" } });
+    }
+  });
 }
 
 const earn = (ctx: Context, booking: BookingRecord, reason: "rental" | "cancellation", amount: Cents) =>

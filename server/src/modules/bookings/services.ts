@@ -5,7 +5,7 @@ import { selectRequestedLines } from "./dates.ts";
 import { turnAway } from "./endings.ts";
 import { assertMove } from "./facts.ts";
 import { announceBooking } from "./history.ts";
-import { keptLines, lockRecords, missingBooking, save, sideOf } from "./records.ts";
+import { keptLines, lockBookings, lockRecords, missingBooking, save, sideOf } from "./records.ts";
 
 export const selectLines = (ctx: Context) =>
   ctx.db.selectFrom("bookingLines as line").innerJoin("bookings", "bookings.id", "line.bookingId");
@@ -45,7 +45,7 @@ export const listingsWithRenter = (ctx: Context, listingIds: string[]) =>
 
 /** Call this in the transaction that saves a review. It refuses one that the booking's table does not allow. */
 export async function recordReview(ctx: Context, bookingId: string, authorId: string) {
-  const [booking] = await lockRecords(ctx, [bookingId]);
+  const [booking] = await lockBookings(ctx, [bookingId]);
   if (!booking) throw missingBooking();
   const side = sideOf(booking, authorId);
   assertMove(ctx, booking, "review", side);
