@@ -21,6 +21,7 @@ export function CancelSheet({ booking, onClose }: MoveSheetProps) {
   const isRequest = booking.status === "requested";
   const hasChanged = refund !== accepted.refund || booking.status !== accepted.status;
   const fees = booking.serviceFee + booking.protectionFee;
+  const refundedBefore = booking.total - ownerShare - fees - refund;
   return (
     <NoteSheet
       booking={booking}
@@ -46,6 +47,7 @@ export function CancelSheet({ booking, onClose }: MoveSheetProps) {
               <FigureRow label="You paid" value={formatCents(booking.total)} />
               <FigureRow label="Goes to the owner" value={formatCents(-ownerShare)} />
               <FigureRow label="Fees, not refunded" value={formatCents(-fees)} />
+              {refundedBefore > 0 && <FigureRow label="Already refunded" value={formatCents(-refundedBefore)} />}
               <Divider />
             </>
           )}
