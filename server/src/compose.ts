@@ -6,6 +6,7 @@ import { claimDatabase, claimFolder } from "./db/claim-mode.ts";
 import type { Database } from "./db/database.ts";
 import { migrate } from "./db/migrate.ts";
 import { openPostgres } from "./db/postgres.ts";
+import type { Db } from "./db/schema.ts";
 import { embeddedUpkeep } from "./db/upkeep.ts";
 import { createHttp } from "./http/create-http.ts";
 import type { Endpoint } from "./http/endpoint.ts";
@@ -40,6 +41,7 @@ export interface Marketplace {
 /** Parts that a test may replace. */
 export interface Overrides {
   environment?: Record<string, string | undefined>;
+  db?: (opened: Db) => Db;
   clock?: Clock;
   newId?: () => string;
   log?: Logger;
@@ -55,7 +57,8 @@ export async function compose(
 ): Promise<Marketplace> {
   const settings = readSettings(options, overrides.environment ?? process.env);
   const log = overrides.log ?? pino({ level: settings.LOG_LEVEL ?? (settings.mode === "demo" ? "warn" : "info") });
-  const { db, ...database } = await openDatabase(settings, log);
+  const database = await openDatabase(settings, log);
+  const db = overrides.db?.(database.db) ?? database.db;
 
   const clock = new HoldableClock(overrides.clock ?? systemClock);
   const newId = overrides.newId ?? (() => uuidv7());
