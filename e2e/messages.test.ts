@@ -24,6 +24,7 @@ describe.skipIf(!hasChromium)("messages", () => {
     return {
       owner,
       renter,
+      listing,
       path: `/messages/conversation/${id}`,
       say: (user, text) => sendMessage(server.ctx, user.id, { conversationId: id, text, photoUrls: [] }),
       stored: async () => (await owner.get(`/conversations/${id}/messages`)).items.map(({ text }) => text).reverse(),
@@ -37,8 +38,9 @@ describe.skipIf(!hasChromium)("messages", () => {
   }
 
   test("two people talk, with a photo, unread badges and read marks", async () => {
-    const { owner, renter, path } = await chat();
-    const [renters, owners] = [await open(renter, path), await open(owner, "/messages")];
+    const { owner, renter, listing } = await chat();
+    const [renters, owners] = [await open(renter, `/explore/listing/${listing.id}`), await open(owner, "/messages")];
+    await renters.tap("Message owner");
     await owners.see("No messages yet");
     await owners.inspect("messages-empty");
     await renters.see("Say hello");

@@ -16,10 +16,10 @@ describe.skipIf(!hasChromium)("reviews", () => {
     await phone.goTo(`/bookings/review/${booking.id}`);
     await phone.see("Nothing to review yet");
     await phone.inspect("reviews-early");
+    await phone.tap("Back to the booking");
     await server.skip({ hours: 48 });
     await owner.post(`${path}/reviews`, { stars: 5, text: "Back early, and swept out." });
 
-    await phone.tap("Back to the booking");
     await phone.tap("Write a review");
     await phone.type("Your review (optional)", "Towed well. One light was out.");
     await phone.tap("Post review");

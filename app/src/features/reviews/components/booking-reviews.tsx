@@ -29,7 +29,7 @@ export function BookingReviews({ booking }: { booking: Booking }) {
               <NothingHere
                 icon="star-outline"
                 title="Nothing to review yet"
-                message="You can write a review once the rental is over."
+                message="You can write a review once the booking is completed, usually two days after the return."
               />
             )}
           </ScrollBody>
