@@ -1,5 +1,19 @@
+import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
+import { useStartConversation } from "@/features/messages/api/start-conversation";
+import { useSale } from "@/features/sales/api/get-sale";
+import { SaleDetail } from "@/features/sales/components/sale-detail";
+import type { ScreenProps } from "@/hooks/use-go";
 
-export default function SaleScreen() {
-  return <Screen title="Sale">{null}</Screen>;
+export default function SaleScreen({ route }: ScreenProps<"Sale">) {
+  const { start, isStarting } = useStartConversation();
+  return (
+    <Screen title="Sale">
+      <Loaded query={useSale(route.params.id)}>
+        {(sale) => (
+          <SaleDetail sale={sale} messaging={{ busy: isStarting, onPress: () => start({ saleId: sale.id }) }} />
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,5 +1,10 @@
 import { Screen } from "@/components/screens/screen";
+import { SaleList } from "@/features/sales/components/sale-list";
 
 export default function SalesScreen() {
-  return <Screen title="Sales">{null}</Screen>;
+  return (
+    <Screen title="Purchases and sales">
+      <SaleList />
+    </Screen>
+  );
 }

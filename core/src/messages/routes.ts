@@ -4,10 +4,10 @@ import { defineRoute, doneSchema, idParams, idSchema, pageOf, pageQuery } from "
 import { conversationSchema, messageSchema } from "./message.ts";
 
 const conversationSubjectSchema = z
-  .object({ listingId: idSchema.optional(), bookingId: idSchema.optional() })
-  .refine(({ listingId, bookingId }) => listingId ?? bookingId, {
+  .object({ listingId: idSchema.optional(), bookingId: idSchema.optional(), saleId: idSchema.optional() })
+  .refine(({ listingId, bookingId, saleId }) => listingId ?? bookingId ?? saleId, {
     path: ["listingId"],
-    error: "Name a listing or a booking to talk about.",
+    error: "Name a listing, a booking or a sale to talk about.",
   });
 export type ConversationSubject = z.infer<typeof conversationSubjectSchema>;
 

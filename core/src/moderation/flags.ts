@@ -37,9 +37,9 @@ export const flagSchema = subjectsSchema.extend({
 });
 export type Flag = z.infer<typeof flagSchema>;
 
-/** A dispute holds its booking's payout, so only settling the booking closes it. */
-export const needsSettling = (flag: Pick<Flag, "kind" | "bookingId">): boolean =>
-  flag.kind === "dispute" && flag.bookingId !== null;
+/** A dispute holds a payout, so only settling its booking or sale closes it. */
+export const needsSettling = (flag: Pick<Flag, "kind" | "bookingId" | "saleId">): boolean =>
+  flag.kind === "dispute" && (flag.bookingId ?? flag.saleId) !== null;
 
 export const adminActionSchema = subjectsSchema.extend({
   id: idSchema,

@@ -3,13 +3,14 @@ import { messageRoutes } from "@peer-rental/core/messages";
 import { moderationRoutes } from "@peer-rental/core/moderation";
 import { projectRoutes } from "@peer-rental/core/projects";
 import { quoteRoutes } from "@peer-rental/core/quotes";
+import { saleRoutes } from "@peer-rental/core/sales";
 
 import { sendMessage } from "../modules/messages/index.ts";
 import type { Cast, Member } from "./cast.ts";
 import type { FindItem } from "./shelves.ts";
 import type { Stage } from "./stage.ts";
 
-/** Messages, quotes, a cart that is ready to check out, and work for support staff. */
+/** Messages, quotes, sales, a cart that is ready to check out, and work for support staff. */
 export function scriptDealings(stage: Stage, { renter, renter2, renter3, owner }: Cast, item: FindItem): void {
   async function chat(asker: Member, title: string, ...turns: string[]) {
     const { id, keeper } = item(title);
@@ -55,6 +56,16 @@ export function scriptDealings(stage: Stage, { renter, renter2, renter3, owner }
     }),
   );
 
+  const purchase = (title: string) =>
+    renter.call(saleRoutes.buy, {
+      params: item(title),
+      body: { paymentMethodId: renter.cardId, expectedTotal: item(title).salePrice ?? 0 },
+    });
+  stage.on(-8, "15:00", async () =>
+    item("Survey drone").keeper.call(saleRoutes.handover, { params: await purchase("Survey drone") }),
+  );
+  stage.lately(() => purchase("Battery chainsaw"));
+
   stage.lately(async () => {
     const project = await renter.call(projectRoutes.create, { body: { name: "Build the deck" } });
     for (const title of ["5×8 utility trailer", "12-inch sliding miter saw", "One-person earth auger"]) {
@@ -72,7 +83,7 @@ export function scriptDealings(stage: Stage, { renter, renter2, renter3, owner }
     await renter2.call(moderationRoutes.report, {
       body: {
         subject: "listing",
-        id: item("Survey drone").id,
+        id: item("Cinema camera rig").id,
         reason: "The photo doesn't match the description. (Sample report)",
       },
     });

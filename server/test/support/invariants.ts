@@ -74,7 +74,8 @@ interface Options {
   finishedSubjects?: string;
 }
 
-const FINISHED_SUBJECTS = "select id from bookings where status in ('completed', 'expired', 'declined', 'cancelled')";
+const FINISHED_SUBJECTS = `select id from bookings where status in ('completed', 'expired', 'declined', 'cancelled')
+  union select id from sales where status not in ('confirming', 'paid') and payout_at is null`;
 
 /** Gives a line for each money invariant that does not hold. */
 export async function brokenInvariants(ctx: Context, options: Options = {}): Promise<string[]> {

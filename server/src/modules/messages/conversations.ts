@@ -7,6 +7,7 @@ import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { readParties } from "../bookings/index.ts";
 import { readListing } from "../listings/index.ts";
+import { readOwnSale } from "../sales/index.ts";
 import type { ConversationRow } from "./tables.ts";
 
 type Parties = Pick<ConversationRow, "listingId" | "bookingId" | "renterId" | "ownerId">;
@@ -30,7 +31,11 @@ export const lockConversation = (ctx: Context, userId: string, id: string): Prom
 export const otherOf = ({ renterId, ownerId }: Parties, userId: string) => (userId === renterId ? ownerId : renterId);
 
 async function partiesTo(ctx: Context, userId: string, subject: ConversationSubject): Promise<Parties> {
-  const { listingId = "", bookingId } = subject;
+  const { listingId = "", bookingId, saleId } = subject;
+  if (saleId) {
+    const { buyerId, ...sale } = await readOwnSale(ctx, userId, saleId);
+    return { listingId: sale.listingId, bookingId: null, renterId: buyerId, ownerId: sale.ownerId };
+  }
   if (bookingId) {
     const { title, ...parties } = await readParties(ctx, bookingId);
     if (userId !== parties.renterId && userId !== parties.ownerId) throw notFound("booking");

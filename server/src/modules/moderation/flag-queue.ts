@@ -34,7 +34,7 @@ export const readFlag = (ctx: Context, id: string): Promise<Flag> =>
 
 export const dismissFlag = (ctx: Context, id: string, ruling: Ruling): Promise<void> =>
   inTransaction(ctx, async (ctx) => {
-    if (needsSettling(await readFlag(ctx, id))) throw conflict("Settle the booking to close this dispute.");
+    if (needsSettling(await readFlag(ctx, id))) throw conflict("Settle the booking or sale to close this dispute.");
     const { kind, ...subjects } = await ctx.db
       .updateTable("flags")
       .set({ status: "closed", resolution: ruling.reason })

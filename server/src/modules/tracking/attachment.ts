@@ -30,14 +30,12 @@ async function refuseIfClaimed(ctx: Context, ownerId: string, trackerId: string)
 }
 
 async function followListing(ctx: Context, before: ListingRow | null, after: ListingRow): Promise<void> {
-  // The buyer of a sold item must not be followed home.
-  const deviceOn = (listing: ListingRow | null) => (listing && !listing.sold ? listing.trackerId : null);
-  const trackerId = deviceOn(after);
-  if (deviceOn(before) === trackerId) return;
+  const { trackerId } = after;
+  if (trackerId === (before?.trackerId ?? null)) return;
 
   await ctx.db.deleteFrom("trackers").where("listingId", "=", after.id).execute();
   if (trackerId) {
-    if (trackerId !== before?.trackerId) await refuseIfClaimed(ctx, after.ownerId, trackerId);
+    await refuseIfClaimed(ctx, after.ownerId, trackerId);
     await ctx.db
       .insertInto("trackers")
       .values({

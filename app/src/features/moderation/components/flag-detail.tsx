@@ -25,12 +25,13 @@ function FlagActions({ flag }: { flag: Flag }) {
   const closeFlag = useCloseFlag();
   const [isClosing, setIsClosing] = useState(false);
 
-  if (bookingId && needsSettling(flag)) {
+  if (needsSettling(flag)) {
+    const [noun, screen, id] = bookingId
+      ? (["booking", "AdminBooking", bookingId] as const)
+      : (["sale", "Sale", flag.saleId ?? ""] as const);
     return (
-      <ActionBar
-        primary={{ label: "Settle the booking", onPress: () => go.navigate("AdminBooking", { id: bookingId }) }}
-      >
-        <Text variant="bodyMedium">The payout is held. Settling the booking closes this flag.</Text>
+      <ActionBar primary={{ label: `Settle the ${noun}`, onPress: () => go.navigate(screen, { id }) }}>
+        <Text variant="bodyMedium">The payout is held. Settling the {noun} closes this flag.</Text>
       </ActionBar>
     );
   }

@@ -1,0 +1,91 @@
+import { z } from "zod";
+
+import { personSchema } from "../accounts/index.ts";
+import { defineRoute, idParams, idSchema, instantSchema, pageOf, pageQuery } from "../api/index.ts";
+import { shownCents } from "../bookings/index.ts";
+import { reasonBody } from "../moderation/index.ts";
+import { centsSchema } from "../money/index.ts";
+import { moneyEventSchema } from "../payments/index.ts";
+
+/** How long after the handover the buyer can report a problem, and the seller waits to be paid. */
+export const SALE_HOLD_HOURS = 48;
+
+/** `confirming` lasts while the bank hasn't answered. A sale whose charge is declined is never shown. */
+const saleStatusSchema = z.enum(["confirming", "paid", "handed_over", "refunded"]);
+export type SaleStatus = z.infer<typeof saleStatusSchema>;
+
+const saleActionSchema = z.enum(["handover", "cancel", "report", "settle"]);
+export type SaleAction = z.infer<typeof saleActionSchema>;
+
+const saleSummarySchema = z.object({
+  id: idSchema,
+  listingId: idSchema,
+  buyerId: idSchema,
+  ownerId: idSchema,
+  buyer: personSchema,
+  owner: personSchema,
+  title: z.string(),
+  photo: z.string().nullable(),
+  price: centsSchema,
+  status: saleStatusSchema,
+  /** What the buyer reported, while support looks into it. */
+  problem: z.string().nullable(),
+  /** When the payout is made. Null before the handover, and once it has been. */
+  payoutAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type SaleSummary = z.infer<typeof saleSummarySchema>;
+
+const saleSchema = saleSummarySchema.extend({
+  /** Only while the item waits to be collected. */
+  pickupAddress: z.string().nullable(),
+  actions: z.array(saleActionSchema),
+  money: z.array(moneyEventSchema),
+});
+export type Sale = z.infer<typeof saleSchema>;
+
+const move = { method: "POST", topic: "sales", movesMoney: true, params: idParams, response: saleSchema } as const;
+
+export const saleRoutes = {
+  buy: defineRoute({
+    ...move,
+    path: "/listings/:id/buy",
+    summary: "Buy an item. Its price is charged at once, with no fees",
+    body: z.object({ paymentMethodId: idSchema, expectedTotal: shownCents("The expected total") }),
+  }),
+  list: defineRoute({
+    method: "GET",
+    path: "/sales",
+    topic: "sales",
+    summary: "Your purchases and sales, newest first",
+    query: pageQuery,
+    response: pageOf(saleSummarySchema),
+  }),
+  read: defineRoute({
+    method: "GET",
+    path: "/sales/:id",
+    topic: "sales",
+    summary: "Read a sale",
+    params: idParams,
+    response: saleSchema,
+  }),
+  handover: defineRoute({ ...move, path: "/sales/:id/handover", summary: "Mark a sold item handed over" }),
+  cancel: defineRoute({
+    ...move,
+    path: "/sales/:id/cancel",
+    summary: "Cancel a sale before the handover, for a full refund",
+  }),
+  report: defineRoute({
+    ...move,
+    path: "/sales/:id/problem",
+    summary: "Ask support to step in, which holds the payout",
+    body: reasonBody,
+  }),
+  settle: defineRoute({
+    ...move,
+    path: "/admin/sales/:id/settle",
+    access: "admin",
+    summary: "Settle a reported sale by refunding the buyer or paying the seller",
+    body: reasonBody.extend({ outcome: z.enum(["refund", "pay"], "Choose an outcome.") }),
+  }),
+};

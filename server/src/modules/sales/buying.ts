@@ -1,0 +1,136 @@
+import { conflict, invalid } from "@peer-rental/core/api";
+import { formatCents } from "@peer-rental/core/money";
+
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { assertAmountShown, declineRequestsFor, hasBookingUnderWay } from "../bookings/index.ts";
+import { type ListingRow, lockListings, readListing, setListingSold } from "../listings/index.ts";
+import {
+  type Operation,
+  assertMayPay,
+  assertSucceeded,
+  operationsSettled,
+  operationsSettling,
+  outcomeOf,
+  performOperations,
+  readOperation,
+  recordCharge,
+} from "../payments/index.ts";
+import { type SaleRow, lockSale, saveSale, selectSales, subjectOf, tell } from "./records.ts";
+
+interface Purchase {
+  buyerId: string;
+  listingId: string;
+  paymentMethodId: string;
+  expectedTotal: number;
+  requestKey: string;
+}
+
+async function priceIfOnSale(ctx: Context, listing: ListingRow, { buyerId, expectedTotal }: Purchase): Promise<number> {
+  if (listing.ownerId === buyerId) throw invalid("listingId", "You can't buy your own item.", "own_listing");
+  if (!listing.active || !listing.forSale || listing.salePrice === null)
+    throw conflict("This item isn't for sale just now.");
+  if (await hasBookingUnderWay(ctx, listing.id)) {
+    throw conflict("This item is booked by a renter, so it can't be sold until that rental is over.");
+  }
+  assertAmountShown("The price", listing.salePrice, expectedTotal);
+  return listing.salePrice;
+}
+
+/** Sets the item aside for this buyer and records the charge. Only the first of several buyers gets this far. */
+async function reserve(ctx: Context, purchase: Purchase): Promise<SaleRow> {
+  const { buyerId, listingId, requestKey } = purchase;
+  await lockListings(ctx, [listingId]);
+  const listing = await readListing(ctx, listingId);
+
+  const own = await selectSales(ctx)
+    .where("buyerId", "=", buyerId)
+    .where("listingId", "=", listingId)
+    .where("status", "<>", "declined")
+    .execute();
+  const repeated = own.find((sale) => sale.requestKeys.includes(requestKey));
+  if (repeated) return repeated;
+  const unanswered = own.find((sale) => sale.status === "confirming");
+  if (unanswered) {
+    await saveSale(ctx, unanswered, { requestKeys: [...unanswered.requestKeys, requestKey] });
+    return unanswered;
+  }
+  if (listing.sold) {
+    const isTheirs = own.some((sale) => sale.status !== "refunded");
+    throw conflict(isTheirs ? "You have already bought this item." : "Someone else has just bought this item.", "sold");
+  }
+
+  const price = await priceIfOnSale(ctx, listing, purchase);
+  const method = await assertMayPay(ctx, buyerId, purchase.paymentMethodId);
+  const { title, ownerId, pickupAddress, photos } = listing;
+  const id = ctx.newId();
+  await setListingSold(ctx, listingId, true);
+  const charge = await recordCharge(ctx, method, {
+    key: `sale:${id}`,
+    subject: subjectOf({ id }),
+    purpose: "sale",
+    amount: price,
+    title,
+    payeeId: ownerId,
+  });
+  return ctx.db
+    .insertInto("sales")
+    .values({
+      id,
+      listingId,
+      buyerId,
+      ownerId,
+      title,
+      photo: photos[0],
+      price,
+      pickupAddress,
+      status: "confirming",
+      chargeId: charge.id,
+      requestKeys: [requestKey],
+      createdAt: ctx.clock.now(),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Gives the sale's id. The charge's outcome finishes the sale, whether this request hears it or the sweep does. */
+export async function buy(ctx: Context, purchase: Purchase): Promise<string> {
+  const sale = await inTransaction(ctx, (ctx) => reserve(ctx, purchase));
+  for (const charge of await performOperations(ctx, [await readOperation(ctx, sale.chargeId)])) assertSucceeded(charge);
+  return sale.id;
+}
+
+async function conclude(ctx: Context, charge: Operation): Promise<void> {
+  const sale = await lockSale(ctx, charge.subjectId);
+  if (outcomeOf(charge) === "declined") {
+    await saveSale(ctx, sale, { status: "declined", pickupAddress: null });
+    await setListingSold(ctx, sale.listingId, false);
+    return;
+  }
+  await saveSale(ctx, sale, { status: "paid" });
+  await declineRequestsFor(ctx, sale.listingId, "The item has been sold.");
+  await tell(
+    ctx,
+    sale,
+    [sale.ownerId],
+    `${sale.title} is sold`,
+    `The buyer has paid ${formatCents(sale.price)}. Agree a time for the handover.`,
+  );
+  await tell(
+    ctx,
+    sale,
+    [sale.buyerId],
+    `You bought ${sale.title}`,
+    "Your payment went through. Message the seller to collect it.",
+  );
+}
+
+const ofSales = (operations: Operation[]) => operations.filter(({ purpose }) => purpose === "sale");
+
+export const chargeListeners = [
+  operationsSettling.on(async (ctx, operations) => {
+    for (const { subjectId } of ofSales(operations)) await lockSale(ctx, subjectId);
+  }),
+  operationsSettled.on(async (ctx, operations) => {
+    for (const charge of ofSales(operations)) await conclude(ctx, charge);
+  }),
+];
