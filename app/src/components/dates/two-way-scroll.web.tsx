@@ -11,7 +11,10 @@ const AT_LEFT = { position: "sticky", left: 0, zIndex: 1 } as unknown as ViewSty
 export function TwoWayScroll({ width, header, children, onScroll, ref }: TwoWayScrollProps) {
   const scroller = useRef<ScrollView>(null);
   useImperativeHandle(ref, () => ({
-    scrollToStart: () => (scroller.current?.getScrollableNode() as HTMLElement).scrollTo({ left: 0 }),
+    // `scrollTo` would go back to the first row as well.
+    scrollToStart() {
+      (scroller.current?.getScrollableNode() as HTMLElement).scrollLeft = 0;
+    },
   }));
   return (
     <ScrollView

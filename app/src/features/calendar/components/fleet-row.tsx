@@ -47,7 +47,15 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
 
   return (
     <View style={[styles.row, { top: index * ROW_HEIGHT, borderBottomColor: colors.surfaceVariant }]}>
-      <PinnedCell style={[styles.title, { backgroundColor: isChecked ? colors.primaryContainer : colors.card }]}>
+      <PinnedCell
+        style={[
+          styles.title,
+          {
+            backgroundColor: isChecked ? colors.primaryContainer : colors.card,
+            borderRightColor: colors.outlineVariant,
+          },
+        ]}
+      >
         <TouchableRipple
           role={isChecked === undefined ? "button" : "checkbox"}
           aria-checked={isChecked}
@@ -98,7 +106,7 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
 
 const styles = StyleSheet.create({
   row: { position: "absolute", left: 0, right: 0, height: ROW_HEIGHT, flexDirection: "row", borderBottomWidth: 1 },
-  title: { width: TITLE_WIDTH },
+  title: { width: TITLE_WIDTH, borderRightWidth: 1 },
   titleButton: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4, paddingLeft: 8, paddingRight: 4 },
   titleText: { flex: 1, letterSpacing: 0 },
   selected: { borderLeftWidth: 2, borderRightWidth: 2 },
