@@ -4,7 +4,7 @@ import { ScrollView, View, type ViewProps, type ViewStyle } from "react-native";
 import type { TwoWayScrollProps } from "./two-way-scroll";
 
 // React Native's types know nothing of these, which the browser does off the main thread.
-const BOTH_WAYS = { overflowX: "auto", scrollPadding: "56px 0 0 100px" } as ViewStyle;
+const BOTH_WAYS = { overflowX: "auto" } as ViewStyle;
 const AT_TOP = { position: "sticky", top: 0, zIndex: 2 } as unknown as ViewStyle;
 const AT_LEFT = { position: "sticky", left: 0, zIndex: 1 } as unknown as ViewStyle;
 

@@ -7,7 +7,7 @@ import { arrowCell } from "@/components/dates/arrow-keys";
 
 import { type Entry, describeState, entriesOn } from "../entries";
 import type { FleetCell } from "../fleet-selection";
-import { dayColumns } from "./fleet-geometry";
+import { CLEAR_OF_HEADING, CLEAR_OF_TITLES, dayColumns } from "./fleet-geometry";
 
 export interface FleetDay {
   date: LocalDate;
@@ -29,7 +29,7 @@ const Cell = memo(function Cell({ label, column, position, date, listingId, onPr
       role="button"
       aria-label={label}
       onPress={() => onPress({ date, listingId })}
-      style={dayColumns(column)}
+      style={[dayColumns(column), CLEAR_OF_TITLES, CLEAR_OF_HEADING]}
       {...arrowCell(position, false)}
     />
   );

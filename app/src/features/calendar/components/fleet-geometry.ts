@@ -1,9 +1,15 @@
+import type { ViewStyle } from "react-native";
+
 import { TARGET } from "@/lib/theme";
 
 export const TITLE_WIDTH = 100;
 export const DAY_WIDTH = TARGET;
 export const ROW_HEIGHT = 56;
 export const HEADING_HEIGHT = 56;
+
+// In a browser, these keep a day that takes the keyboard's focus from staying under the pinned titles or heading.
+export const CLEAR_OF_TITLES = { scrollMarginLeft: TITLE_WIDTH } as ViewStyle;
+export const CLEAR_OF_HEADING = { scrollMarginTop: HEADING_HEIGHT } as ViewStyle;
 
 const MARGIN = 3;
 

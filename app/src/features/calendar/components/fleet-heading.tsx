@@ -12,7 +12,7 @@ import { useColors } from "@/lib/theme";
 
 import type { FleetCell } from "../fleet-selection";
 import type { FleetDay } from "./fleet-cells";
-import { HEADING_HEIGHT, TITLE_WIDTH, dayColumns } from "./fleet-geometry";
+import { CLEAR_OF_TITLES, HEADING_HEIGHT, TITLE_WIDTH, dayColumns } from "./fleet-geometry";
 
 interface DayHeadingProps extends FleetDay {
   isToday: boolean;
@@ -40,7 +40,7 @@ const DayHeading = memo(function DayHeading(props: DayHeadingProps) {
         role="button"
         aria-label={[name, isToday && "today", "all listings", isSelected && "selected"].filter(Boolean).join(", ")}
         onPress={() => onPress({ date })}
-        style={styles.day}
+        style={[styles.day, CLEAR_OF_TITLES]}
         {...arrowCell(column, isTabStop)}
       >
         <View style={[styles.disc, isToday && { borderColor: colors.primary }]}>
