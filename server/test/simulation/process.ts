@@ -1,0 +1,104 @@
+import { setImmediate as nextTurnOfLoop } from "node:timers/promises";
+
+import { CompiledQuery, type DatabaseConnection } from "kysely";
+
+import { queryBuilderOver } from "../../src/db/database.ts";
+import type { Db } from "../../src/db/schema.ts";
+
+export const DEATH = "The process died.";
+
+/**
+ * Stands between the server and its database. There is one connection and callers take turns, so work that the server
+ * starts in parallel always interleaves in the same way, and it can be killed or paused at a numbered point.
+ */
+export class MortalProcess {
+  /** A point is a statement, a commit, or either side of a call to the provider. */
+  private pointsLeft = Infinity;
+  private pause?: { turnsLeft: number; meanwhile: () => Promise<void> };
+  private lastTurn = Promise.resolve();
+  private connection: Promise<DatabaseConnection>;
+  private statementNames = new Map<string, string>();
+  /** On PostgreSQL, planning costs more than running. */
+  preparesStatements = false;
+  disconnect = () => {};
+
+  wrap = (opened: Db): Db => {
+    this.connection = new Promise((connected) => {
+      void opened.getExecutor().provideConnection((connection) => {
+        connected(connection);
+        return new Promise<void>((resolve) => (this.disconnect = resolve));
+      });
+    });
+    return queryBuilderOver({ connect: () => this.connect(), end: async () => {} } as never);
+  };
+
+  passPoint(): void {
+    if (--this.pointsLeft < 0) throw new Error(DEATH);
+  }
+
+  /** Once it has died, every later statement and call of `work` fails too, so no catch block can tidy up. */
+  async dyingAfter(points: number, work: () => Promise<unknown>): Promise<boolean> {
+    this.pointsLeft = points;
+    const [outcome] = await Promise.allSettled([work()]);
+    await this.idle();
+    const died = this.pointsLeft < 0;
+    this.pointsLeft = Infinity;
+    if (outcome.status === "rejected" && outcome.reason.message !== DEATH) throw outcome.reason;
+    return died;
+  }
+
+  /** Stops `work` between two of its transactions or lone statements, for as long as `meanwhile` takes. */
+  async pausingAfter(turns: number, work: () => Promise<unknown>, meanwhile: () => Promise<unknown>): Promise<void> {
+    let interruption: Promise<unknown>;
+    this.pause = {
+      turnsLeft: turns,
+      meanwhile: async () => void (await Promise.allSettled([(interruption = meanwhile())])),
+    };
+    await work();
+    this.pause = undefined;
+    await interruption;
+  }
+
+  private async idle(): Promise<void> {
+    for (let seen; seen !== this.lastTurn; await nextTurnOfLoop()) await (seen = this.lastTurn);
+  }
+
+  private async connect() {
+    const previousTurn = this.lastTurn;
+    let release: () => void;
+    this.lastTurn = new Promise((resolve) => (release = resolve));
+    await previousTurn;
+
+    if (this.pause && this.pause.turnsLeft-- === 0) {
+      const { meanwhile } = this.pause;
+      // Lets the paused work's other branches join its queue, which is then set aside.
+      await nextTurnOfLoop();
+      const pausedQueue = this.lastTurn;
+      this.lastTurn = Promise.resolve();
+      await meanwhile();
+      this.lastTurn = pausedQueue;
+    }
+    return { query: (text: string, parameters: unknown[]) => this.query(text, parameters), release };
+  }
+
+  private async query(text: string, parameters: unknown[]) {
+    // The embedded database's upkeep would take most of the run.
+    if (/^(vacuum|checkpoint)/.test(text)) return { rows: [] };
+    // PostgreSQL itself rolls back when a client dies.
+    if (text !== "rollback") this.passPoint();
+
+    const statement = this.preparesStatements && parameters.length > 0 ? this.prepared(text) : text;
+    const connection = await this.connection;
+    const { rows, numAffectedRows } = await connection.executeQuery<any>({
+      ...CompiledQuery.raw("", parameters),
+      sql: statement as string,
+    });
+    const command = text === "commit" ? rows[0]?.command : numAffectedRows !== undefined && "UPDATE";
+    return { rows, command, rowCount: Number(numAffectedRows) };
+  }
+
+  private prepared(text: string) {
+    if (!this.statementNames.has(text)) this.statementNames.set(text, `s${this.statementNames.size}`);
+    return { name: this.statementNames.get(text), text };
+  }
+}

@@ -1,0 +1,50 @@
+import type { Sale } from "./model.ts";
+import { listItem } from "./orders.ts";
+import type { Call, Person, World } from "./world.ts";
+
+const SALE_WEIGHTS = { handover: 3, cancel: 2, report: 2, settle: 4 };
+
+export function purchase(world: World): Call | undefined {
+  const item = world.random.oneOf(world.items.filter(({ salePrice }) => salePrice !== null));
+  if (!item) return undefined;
+  const buyer = world.random.oneOf(world.renters);
+  async function after() {
+    const made = await world.query(
+      `select id from sales where listing_id = '${item.id}' and buyer_id = '${buyer.id}' order by 1`,
+    );
+    for (const { id } of made.filter(({ id }) => !world.sales.some((sale) => sale.id === id))) {
+      world.sales.push({ id, buyer, item });
+    }
+  }
+  const body = { paymentMethodId: world.anyMethod(buyer), expectedTotal: item.salePrice };
+  return { by: buyer, path: `/listings/${item.id}/buy`, body, after };
+}
+
+/** A sale whose charge was declined is shown to nobody. */
+export async function lookAtSale(world: World, sale: Sale, by: Person) {
+  const { status, body } = await world.send({ by, method: "GET", path: `/sales/${sale.id}` });
+  const shown = status === 404 ? { status: "declined", actions: [] } : body;
+  sale.isOver = !["confirming", "paid"].includes(shown.status) && !shown.payoutAt;
+  return shown;
+}
+
+export function saleCall(world: World, { id }: Sale, by: Person, action: string): Call {
+  if (action === "report") return { by, path: `/sales/${id}/problem`, body: { reason: "It is not as described." } };
+  if (action !== "settle") return { by, path: `/sales/${id}/${action}` };
+  const outcome = world.choose("settle a sale:", { refund: 1, pay: 1 });
+  return { by, path: `/admin/sales/${id}/settle`, body: { outcome, reason: "Both sides were heard." } };
+}
+
+export async function nextOnSale(world: World, sale: Sale): Promise<Call | undefined> {
+  const { random, items } = world;
+  const by = random.oneOf([sale.buyer, sale.item.owner, world.admin]);
+  const { status, actions } = await lookAtSale(world, sale, by);
+  if (status === "handed_over" && items.includes(sale.item)) {
+    items.splice(items.indexOf(sale.item), 1);
+    await listItem(world, sale.item.owner);
+  }
+  const choices = random.chance(0.05) ? Object.keys(SALE_WEIGHTS) : actions;
+  if (choices.length === 0) return undefined;
+  const weights = Object.fromEntries(choices.map((action) => [action, SALE_WEIGHTS[action]]));
+  return saleCall(world, sale, by, world.choose("sale", weights));
+}
