@@ -1,6 +1,7 @@
 import { accountRoutes } from "@peer-rental/core/accounts";
 import { messageRoutes } from "@peer-rental/core/messages";
 import { moderationRoutes } from "@peer-rental/core/moderation";
+import { noticeRoutes } from "@peer-rental/core/notices";
 import { projectRoutes } from "@peer-rental/core/projects";
 import { quoteRoutes } from "@peer-rental/core/quotes";
 import { saleRoutes } from "@peer-rental/core/sales";
@@ -65,6 +66,14 @@ export function scriptDealings(stage: Stage, { renter, renter2, renter3, owner }
     item("Survey drone").keeper.call(saleRoutes.handover, { params: await purchase("Survey drone") }),
   );
   stage.lately(() => purchase("Battery chainsaw"));
+
+  // People keep up with their inbox, so only the last day's notices are unread.
+  stage.on(-1, "11:00", async () => {
+    for (const member of [renter, renter2, renter3, owner]) {
+      const [newest] = (await member.call(noticeRoutes.list, {})).items;
+      if (newest) await member.call(noticeRoutes.readAll, { body: { upTo: newest.id } });
+    }
+  });
 
   stage.lately(async () => {
     const project = await renter.call(projectRoutes.create, { body: { name: "Build the deck" } });
