@@ -2,10 +2,7 @@ import type { FastifyInstance } from "fastify";
 import { type Logger, pino } from "pino";
 import { v7 as uuidv7 } from "uuid";
 
-import { claimDatabase, claimFolder } from "./db/claim-mode.ts";
-import type { Database } from "./db/database.ts";
-import { migrate } from "./db/migrate.ts";
-import { openPostgres } from "./db/postgres.ts";
+import { bringUpToDate, connectDatabase } from "./db/open.ts";
 import type { Db } from "./db/schema.ts";
 import { embeddedUpkeep } from "./db/upkeep.ts";
 import { createHttp } from "./http/create-http.ts";
@@ -15,6 +12,7 @@ import { Sweeper } from "./jobs/sweeper.ts";
 import { type Clock, HoldableClock } from "./kernel/clock.ts";
 import type { Context } from "./kernel/context.ts";
 import { groupListeners } from "./kernel/hooks.ts";
+import { withoutPersonalData } from "./kernel/log.ts";
 import { authenticate } from "./modules/accounts/index.ts";
 import { MODULES } from "./modules/index.ts";
 import { type TravelTo, openTimeTravel, sandboxEndpoints } from "./modules/sandbox/index.ts";
@@ -48,16 +46,18 @@ export interface Overrides {
   providers?: (chosen: Providers) => Partial<Providers>;
 }
 
+type Place = Pick<Settings, "mode" | "dataDir" | "webDir">;
+
 const systemClock: Clock = { now: () => new Date() };
 
 /** The one place that chooses the database, the clock and the providers. It neither listens nor starts the sweep. */
-export async function compose(
-  options: Pick<Settings, "mode" | "dataDir" | "webDir">,
-  overrides: Overrides = {},
-): Promise<Marketplace> {
-  const settings = readSettings(options, overrides.environment ?? process.env);
-  const log = overrides.log ?? pino({ level: settings.LOG_LEVEL ?? (settings.mode === "demo" ? "warn" : "info") });
-  const database = await openDatabase(settings, log);
+export async function compose(place: Place, overrides: Overrides = {}): Promise<Marketplace> {
+  const { settings, log } = readEnvironment(place, overrides);
+  const database = await connectDatabase(settings, log);
+  await bringUpToDate(database.db, settings.mode).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
   const db = overrides.db?.(database.db) ?? database.db;
 
   const clock = new HoldableClock(overrides.clock ?? systemClock);
@@ -101,20 +101,17 @@ export async function compose(
   return { ctx, http, endpoints, sweeper, travelTo, close };
 }
 
-async function openDatabase({ dataDir, mode, DATABASE_URL }: Settings, log: Logger): Promise<Database> {
-  claimFolder(dataDir, mode);
-  // Loaded only when used: the embedded database costs start-up time and memory.
-  const database = DATABASE_URL
-    ? await openPostgres(DATABASE_URL, log)
-    : await (await import("./db/embedded.ts")).openEmbedded(dataDir);
-  try {
-    await migrate(database.db);
-    await claimDatabase(database.db, mode);
-    return database;
-  } catch (error) {
-    await database.close();
-    throw error;
-  }
+/** For commands that need only the database, and need it as it is. */
+export async function withDatabase<T>(place: Place, work: (db: Db, settings: Settings) => Promise<T>): Promise<T> {
+  const { settings, log } = readEnvironment(place, {});
+  const { db, close } = await connectDatabase(settings, log);
+  return work(db, settings).finally(close);
+}
+
+function readEnvironment(place: Place, overrides: Overrides) {
+  const settings = readSettings(place, overrides.environment ?? process.env);
+  const log = overrides.log ?? pino({ level: settings.LOG_LEVEL ?? (settings.mode === "demo" ? "warn" : "info") });
+  return { settings, log: withoutPersonalData(log) };
 }
 
 function chooseProviders({ settings, ...parts }: Pick<Context, "db" | "clock" | "newId" | "settings">): Providers {

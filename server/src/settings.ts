@@ -9,27 +9,64 @@ import { StartupError } from "./startup-error.ts";
 
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must look like ${example}` }).optional();
-const count = (fallback: number) => z.coerce.number("must be a whole number").int().min(0).default(fallback);
+const WHOLE_NUMBER = "must be a whole number, 0 or more";
+const count = (fallback: number) =>
+  z.coerce.number(WHOLE_NUMBER).int(WHOLE_NUMBER).min(0, WHOLE_NUMBER).default(fallback);
+const secret = z
+  .string()
+  .regex(/^\S{24,}$/, "must be at least 24 characters long, with no spaces")
+  .optional();
+const SECONDS = `must be a number of seconds from 1 to ${MAX_MODEL_SECONDS}`;
 
-const environmentSchema = z.object({
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
-    .optional(),
-  PUBLIC_URL: address(/^https?$/, "https://rent.example.com"),
-  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).optional(),
-  TRUST_PROXY: z.string().optional(),
-  REQUESTS_PER_MINUTE: count(1200),
-  SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com"),
-  MAIL_FROM: z.string().default("Peer Peer Equipment Rental <no-reply@localhost>"),
-  SMS_GATEWAY_URL: address(/^https?$/, "https://sms.example.com/send"),
-  AI_BASE_URL: address(/^https?$/, "https://models.example.com/v1"),
-  AI_MODEL: z.string().optional(),
-  AI_API_KEY: z.string().optional(),
-  AI_TIMEOUT_SECONDS: z.coerce.number("must be a number of seconds").min(1).max(MAX_MODEL_SECONDS).default(20),
-  AI_DAILY_ALLOWANCE: count(100),
-  TRACKING_PARTNER_KEY: z.string().min(24, "must be at least 24 characters long").optional(),
-});
+// Trusting every sender, or a count of hops, would let a caller who reaches the port choose their own address.
+const proxySchema = z.union([
+  z.enum(["loopback", "linklocal", "uniquelocal"]),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const listsProxies = (text: string) =>
+  text.split(",").every((proxy) => proxySchema.safeParse(proxy.trim()).success && !proxy.trim().endsWith("/0"));
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
+      .optional(),
+    PUBLIC_URL: address(/^https?$/, "https://rent.example.com").refine(
+      (url) => !url || /^\w+:\/\/[^/?#]+\/?$/.test(url),
+      "must have no path, as the server needs a host name to itself",
+    ),
+    LOG_LEVEL: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(["silent", "error", "warn", "info", "debug"], "must be silent, error, warn, info or debug"))
+      .optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine(listsProxies, "must list the proxies' addresses, like loopback or 10.0.0.5,10.1.0.0/16")
+      .optional(),
+    REQUESTS_PER_MINUTE: count(1200),
+    METRICS_TOKEN: secret,
+    SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com"),
+    MAIL_FROM: z
+      .string()
+      .regex(/^[^\r\n]+@[^\r\n]+$/, "must look like Rentals <no-reply@example.com>")
+      .default("Peer Peer Equipment Rental <no-reply@localhost>"),
+    SMS_GATEWAY_URL: address(/^https?$/, "https://sms.example.com/send"),
+    AI_BASE_URL: address(/^https?$/, "https://models.example.com/v1"),
+    AI_MODEL: z.string().optional(),
+    AI_API_KEY: z.string().optional(),
+    AI_TIMEOUT_SECONDS: z.coerce.number(SECONDS).min(1, SECONDS).max(MAX_MODEL_SECONDS, SECONDS).default(20),
+    AI_DAILY_ALLOWANCE: count(100),
+    TRACKING_PARTNER_KEY: secret,
+  })
+  .refine(({ AI_BASE_URL, AI_MODEL }) => !AI_BASE_URL || AI_MODEL, {
+    path: ["AI_MODEL"],
+    error: "must be set when AI_BASE_URL is",
+  });
 
 export interface Settings extends z.output<typeof environmentSchema> {
   mode: Mode;

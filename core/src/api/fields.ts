@@ -1,5 +1,10 @@
 import { z } from "zod";
 
+import { plainMessage } from "./messages.ts";
+
+// Here, because every contract uses this file, and a bundler would drop one that only had an effect.
+z.config({ customError: plainMessage });
+
 export const idSchema = z.guid("That isn't a valid id.").toLowerCase();
 export const idParams = z.object({ id: idSchema });
 export const instantSchema = z.iso.datetime("Write the time like 2027-06-03T14:00:00Z.");

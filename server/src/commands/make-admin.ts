@@ -3,15 +3,16 @@ import { Command } from "commander";
 import { ApiError } from "@peer-rental/core/api";
 
 import { type Marketplace, compose } from "../compose.ts";
+import { describeDatabase } from "../db/open.ts";
 import { setAdmin } from "../modules/accounts/index.ts";
-import { FolderInUse, StartupError } from "../startup-error.ts";
-import { dataOption } from "./options.ts";
+import { StartupError } from "../startup-error.ts";
+import { askToStopServer, dataOption } from "./options.ts";
 
 /** If it fails, it closes the marketplace. */
 export async function appointAdmin({ ctx, close }: Marketplace, contact: string, isAdmin = true): Promise<void> {
   try {
     const user = await setAdmin(ctx, contact, isAdmin);
-    const where = ctx.settings.DATABASE_URL ? "the database at DATABASE_URL" : ctx.settings.dataDir;
+    const where = describeDatabase(ctx.settings);
     ctx.providers.terminal(`${user.contact} is ${isAdmin ? "an" : "not an"} admin in ${where}.`);
   } catch (error) {
     await close();
@@ -26,13 +27,7 @@ export const makeAdminCommand = (webDir: string) =>
     .addOption(dataOption("serve"))
     .option("--revoke", "take the role away")
     .action(async (contact: string, { data, revoke }: { data: string; revoke?: true }) => {
-      const marketplace = await compose({ mode: "serve", dataDir: data, webDir }).catch((error: unknown) => {
-        if (!(error instanceof FolderInUse)) throw error;
-        throw new StartupError(
-          `The server is using ${data}, and the embedded database opens in one process at a time. ` +
-            "Stop the server, run this again, then start it.",
-        );
-      });
+      const marketplace = await compose({ mode: "serve", dataDir: data, webDir }).catch(askToStopServer);
       await appointAdmin(marketplace, contact, !revoke);
       await marketplace.close();
     });

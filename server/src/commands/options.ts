@@ -2,7 +2,9 @@ import { InvalidArgumentError, Option } from "commander";
 
 import type { Mode } from "@peer-rental/core/system";
 
-const DEFAULT_FOLDERS: Record<Mode, string> = { demo: ".data/demo", serve: ".data/live" };
+import { FolderInUse, StartupError } from "../startup-error.ts";
+
+export const DEFAULT_FOLDERS: Record<Mode, string> = { demo: ".data/demo", serve: ".data/live" };
 
 export const dataOption = (mode: Mode) =>
   new Option("--data <folder>", "where photos and the embedded database are kept").default(DEFAULT_FOLDERS[mode]);
@@ -12,3 +14,12 @@ export const portOption = () =>
     if (!/^\d+$/.test(text) || Number(text) > 65535) throw new InvalidArgumentError("Use a number from 0 to 65535.");
     return Number(text);
   });
+
+/** For a command that is run beside a server, where choosing another folder is no answer. */
+export function askToStopServer(error: unknown): never {
+  if (!(error instanceof FolderInUse)) throw error;
+  throw new StartupError(
+    "The server is using this data folder, and the embedded database opens in one process at a time. " +
+      "Stop the server, run this again, then start it.",
+  );
+}

@@ -7,22 +7,33 @@ import { StartupError } from "../startup-error.ts";
 import { settleState } from "./app-state.ts";
 import type { Db } from "./schema.ts";
 
-// The demo signs anyone in as anyone, so it must never open real data, and its data must never pass for real.
 const CONTENTS: Record<string, string> = { demo: "demo data", serve: "real data" };
 
+/** The demo signs anyone in as anyone, so it must never open real data, and its data must never pass for real. */
+export function refuseOtherMode(held: string | undefined, mode: Mode, holder: string): void {
+  if (held === mode) return;
+  throw new StartupError(`${holder} holds ${CONTENTS[held ?? ""]}, and this command is for ${CONTENTS[mode]}.`);
+}
+
+const markerIn = (dataDir: string) => path.join(dataDir, "mode");
+
+export const isDataFolder = (dataDir: string): boolean => fs.existsSync(markerIn(dataDir));
+
 export function claimFolder(dataDir: string, mode: Mode): void {
-  const marker = path.join(dataDir, "mode");
-  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const held = fs.readFileSync(marker, { encoding: "utf8", flag: "a+" }).trim();
-  if (held === "") fs.writeFileSync(marker, mode);
-  else if (held !== mode) {
-    throw new StartupError(
-      `${dataDir} holds ${CONTENTS[held]}, so "${mode}" can't use it. Choose another with --data.`,
-    );
+  const held = readMarker(dataDir);
+  if (held === "") fs.writeFileSync(markerIn(dataDir), mode, { flush: true });
+  else refuseOtherMode(held, mode, dataDir);
+}
+
+function readMarker(dataDir: string): string {
+  try {
+    fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return fs.readFileSync(markerIn(dataDir), { encoding: "utf8", flag: "a+" }).trim();
+  } catch (error) {
+    throw new StartupError(`Can't write to ${dataDir} (${(error as Error).message}). Choose another with --data.`);
   }
 }
 
 export async function claimDatabase(db: Db, mode: Mode): Promise<void> {
-  const held = await settleState(db, "mode", mode);
-  if (held !== mode) throw new StartupError(`This database holds ${CONTENTS[held]}, so "${mode}" can't use it.`);
+  refuseOtherMode(await settleState(db, "mode", mode), mode, "This database");
 }

@@ -3,19 +3,24 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
 import { notFound } from "@peer-rental/core/api";
+import { MINUTE_MS } from "@peer-rental/core/time";
 
 import type { Authenticate } from "../kernel/actor.ts";
 import type { Context } from "../kernel/context.ts";
 import type { FrameHandler } from "../realtime/frames.ts";
 import { serveSocket } from "../realtime/socket.ts";
 import { serveWebApp } from "../web/web-app.ts";
+import { drainOnClose } from "./draining.ts";
 import type { Endpoint } from "./endpoint.ts";
 import { sendError } from "./errors.ts";
 import { guard } from "./guards.ts";
 import { mountEndpoints } from "./mount.ts";
+import { observe } from "./observe.ts";
 import { serveReference } from "./reference.ts";
 
 const MAX_JSON_BYTES = 256 * 1024;
+/** For receiving a request, not for answering it. Enough for the largest photo on a weak signal. */
+const RECEIVE_WITHIN_MS = 3 * MINUTE_MS;
 
 interface Surface {
   endpoints: Endpoint[];
@@ -28,6 +33,9 @@ export async function createHttp(ctx: Context, { endpoints, frames, authenticate
     loggerInstance: ctx.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: RECEIVE_WITHIN_MS,
+    // A request that arrives while closing is served, and its connection then closed.
+    return503OnClosing: false,
     trustProxy: ctx.settings.TRUST_PROXY,
     frameworkErrors: sendError,
   });
@@ -36,9 +44,11 @@ export async function createHttp(ctx: Context, { endpoints, frames, authenticate
   http.setErrorHandler(sendError);
   http.setNotFoundHandler(() => Promise.reject(notFound("address")));
   acceptBodies(http);
+  drainOnClose(http);
 
   await http.register(multipart);
   await guard(http, ctx.settings);
+  observe(http, ctx);
   await serveReference(http);
   await serveSocket(http, ctx, authenticate, frames);
   await serveWebApp(http, ctx.settings.webDir);

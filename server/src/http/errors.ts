@@ -3,10 +3,10 @@ import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 
 import { ApiError, invalidFields } from "@peer-rental/core/api";
 
+const MAX_PROBLEMS_SHOWN = 50;
 const REFUSALS: Record<number, ApiError> = {
   404: new ApiError(404, "not_found", "There is nothing at that address."),
   413: new ApiError(413, "too_large", "That is too large to send."),
-  429: new ApiError(429, "too_fast", "That was too many requests. Wait a minute and try again."),
 };
 const UNREADABLE = new ApiError(422, "unreadable", "We couldn't read that request.");
 const UNEXPECTED = new ApiError(500, "unexpected", "Something went wrong on our side. Please try again.");
@@ -15,7 +15,7 @@ function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     return invalidFields(
-      error.validation.map(({ instancePath, message = "That isn't valid." }) => ({
+      error.validation.slice(0, MAX_PROBLEMS_SHOWN).map(({ instancePath, message = "That isn't valid." }) => ({
         path: instancePath.slice(1).replaceAll("/", "."),
         message,
       })),
@@ -28,5 +28,5 @@ function toApiError(error: FastifyError): ApiError {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toApiError(error);
   if (refusal === UNEXPECTED) request.log.error({ err: error }, "a request failed");
-  void reply.status(refusal.status).type("application/json").send(refusal.body);
+  void reply.status(refusal.status).type("application/json").header("cache-control", "no-store").send(refusal.body);
 }

@@ -1,11 +1,11 @@
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
-import rateLimit from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
 
 import { forbidden } from "@peer-rental/core/api";
 
 import type { Settings } from "../settings.ts";
+import { limitRates } from "./rate-limits.ts";
 
 const LOCAL_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
@@ -24,6 +24,12 @@ export async function guard(http: FastifyInstance, settings: Settings): Promise<
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
 
+  // Answers hold addresses, messages and money. A route that may be cached says so itself.
+  http.addHook("onRequest", (_request, reply, done) => {
+    void reply.header("cache-control", "no-store");
+    done();
+  });
+
   if (settings.mode === "demo") {
     // The demo trusts every caller, so a web page must not reach it through a name that it points at this machine.
     http.addHook("onRequest", (request, _reply, done) =>
@@ -32,6 +38,6 @@ export async function guard(http: FastifyInstance, settings: Settings): Promise<
     // For the Expo development server, which serves the web app from another local port.
     await http.register(cors, { origin: LOCAL_ORIGIN, methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });
   } else if (settings.REQUESTS_PER_MINUTE > 0) {
-    await http.register(rateLimit, { max: settings.REQUESTS_PER_MINUTE, timeWindow: "1 minute" });
+    await limitRates(http, settings.REQUESTS_PER_MINUTE);
   }
 }

@@ -137,7 +137,7 @@ describe("with a mail server and an SMS gateway", () => {
   test("a failed send is told to the user, and logged without the number or the code", async () => {
     gatewayStatus = 500;
     expect((await server.stranger.try.post("/auth/code", { contact: "5125550124" })).status).toBe(503);
-    const logged = server.errors.splice(0).map(({ msg, failure }) => [msg, failure]);
+    const logged = server.errors.splice(0).map(({ msg, err }) => [msg, err.message]);
     expect(logged).toEqual([
       ["a sign-in code could not be sent", "The SMS gateway failed: Request failed with status code 500"],
     ]);

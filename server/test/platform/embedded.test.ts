@@ -1,9 +1,12 @@
 import fs from "node:fs";
+import path from "node:path";
 
-import { expect, test, vi } from "vitest";
+import { sql } from "kysely";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { compose } from "../../src/compose.ts";
-import { WEB_DIR, serverForSuite } from "../support/server.ts";
+import { openEmbedded } from "../../src/db/embedded.ts";
+import { WEB_DIR, makeTempFolder, serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite({ database: "embedded" });
 const openAgain = (mode) => compose({ mode, dataDir: server.dataDir, webDir: WEB_DIR }, { environment: {} });
@@ -31,4 +34,33 @@ test("upkeep vacuums and checkpoints", async () => {
     .where("relname", "=", "app_state")
     .executeTakeFirst();
   expect(table.reltuples).toBeGreaterThan(0);
+});
+
+test("a new database is on the disk before it is used", async () => {
+  const dataDir = makeTempFolder();
+  onTestFinished(() => fs.rmSync(dataDir, { recursive: true }));
+  const flushed = new Set<number>();
+  const fsync = vi.spyOn(fs, "fsyncSync").mockImplementation((handle) => void flushed.add(fs.fstatSync(handle).ino));
+  await (await openEmbedded(dataDir)).close();
+  fsync.mockRestore();
+
+  const folder = path.join(dataDir, "database");
+  const files = fs.readdirSync(folder, { recursive: true, encoding: "utf8" });
+  // PostgreSQL rebuilds these at each start.
+  const lasting = [".", "..", ...files.filter((name) => !/pg_internal\.init|postmaster\.|pg_stat/.test(name))];
+  expect(lasting.length).toBeGreaterThan(500);
+  expect(lasting.filter((name) => !flushed.has(fs.statSync(path.join(folder, name)).ino))).toEqual([]);
+});
+
+test("its write-ahead log stays bounded while the clock is held", async () => {
+  const log = path.join(server.dataDir, "database", "pg_wal");
+  const megabytes = () =>
+    fs.readdirSync(log).reduce((sum, name) => sum + fs.statSync(path.join(log, name)).size, 0) / 2 ** 20;
+  let most = 0;
+  for (let written = 0; written < 256; written += 0.5) {
+    await sql`select pg_logical_emit_message(true, 'load', repeat('x', 512 * 1024))`.execute(server.ctx.db);
+    most = Math.max(most, megabytes());
+  }
+  expect(most).toBeGreaterThan(32);
+  expect(most).toBeLessThan(100);
 });

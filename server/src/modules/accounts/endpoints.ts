@@ -1,6 +1,7 @@
 import { accountRoutes, signInRoutes } from "@peer-rental/core/accounts";
 
 import { endpoint } from "../../http/endpoint.ts";
+import { clientAddress } from "../../http/rate-limits.ts";
 import { deleteAccount } from "./deletion.ts";
 import { latestIdentityCheck, submitIdentity } from "./identity.ts";
 import { saveProfile } from "./profile.ts";
@@ -11,7 +12,7 @@ import { readUser, toUser } from "./users.ts";
 const done = () => ({});
 
 export const accountEndpoints = [
-  endpoint(signInRoutes.sendCode, (ctx, { body, request }) => sendCode(ctx, body.contact, request.ip)),
+  endpoint(signInRoutes.sendCode, (ctx, { body, request }) => sendCode(ctx, body.contact, clientAddress(request))),
   endpoint(signInRoutes.signIn, (ctx, { body }) => signIn(ctx, body.contact, body.code)),
   endpoint(signInRoutes.signOut, (ctx, { user }) => endSessions(ctx, user.id, user.sessionId).then(done)),
   endpoint(signInRoutes.signOutEverywhere, (ctx, { user }) => endSessions(ctx, user.id).then(done)),

@@ -1,6 +1,7 @@
 import type { Module } from "../../kernel/module.ts";
 import { forgetOldCodes } from "./codes.ts";
 import { accountEndpoints } from "./endpoints.ts";
+import { avatarOnShow } from "./profile.ts";
 import { forgetExpiredSessions } from "./sessions.ts";
 
 export { accountDeleted, accountSuspended, deletionBlockers } from "./hooks.ts";
@@ -12,4 +13,8 @@ export { reinstateAccount, setAdmin, suspendAccount } from "./standing.ts";
 export type { UserRow } from "./tables.ts";
 export { announceToStaff, createUser, personIn, readUser, toUser, updateUser } from "./users.ts";
 
-export const accountsModule: Module = { endpoints: accountEndpoints, jobs: [forgetOldCodes, forgetExpiredSessions] };
+export const accountsModule: Module = {
+  endpoints: accountEndpoints,
+  jobs: [forgetOldCodes, forgetExpiredSessions],
+  listeners: [avatarOnShow],
+};

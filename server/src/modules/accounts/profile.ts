@@ -1,7 +1,7 @@
 import type { Profile } from "@peer-rental/core/accounts";
 
 import { type Context, inTransaction } from "../../kernel/context.ts";
-import { attachPhotos } from "../media/index.ts";
+import { attachPhotos, photosOnShow, withdrawPhotos } from "../media/index.ts";
 import { placeOfZip } from "../places/index.ts";
 import type { UserRow } from "./tables.ts";
 import { readUser, updateUser } from "./users.ts";
@@ -13,6 +13,13 @@ export async function saveProfile(ctx: Context, id: string, { zip, ...face }: Pa
   return inTransaction(ctx, async (ctx) => {
     const urls = face.avatarUrl ? [face.avatarUrl] : [];
     await attachPhotos(ctx, { uploaderId: id, urls, path: "avatarUrl", audience: "public", personal: true });
-    return updateUser(ctx, id, changes);
+    const before = await readUser(ctx, id);
+    const after = await updateUser(ctx, id, changes);
+    if (before.avatarUrl !== after.avatarUrl) await withdrawPhotos(ctx, id, [before.avatarUrl]);
+    return after;
   });
 }
+
+export const avatarOnShow = photosOnShow.on(async (ctx, { uploaderId }) => [
+  (await readUser(ctx, uploaderId)).avatarUrl,
+]);

@@ -14,9 +14,8 @@ export async function sendCode(ctx: Context, typedContact: string, address: stri
 
   const code = await issueCode(ctx, contact, address);
   // Sent here and not by a job, which would have to store the code.
-  const channel = await deliver(ctx, contact, code).catch((error: NodeJS.ErrnoException) => {
-    // A mail server's refusal quotes the address, so only the kind of failure is logged.
-    ctx.log.error({ failure: error.code ?? error.message }, "a sign-in code could not be sent");
+  const channel = await deliver(ctx, contact, code).catch((err: unknown) => {
+    ctx.log.error({ err }, "a sign-in code could not be sent");
     throw new ApiError(503, "code_not_sent", "We couldn't send a code there. Check it, or try again in a minute.");
   });
   return { contact, channel };

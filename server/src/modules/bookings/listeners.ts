@@ -6,7 +6,7 @@ import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { accountDeleted, accountSuspended, deletionBlockers } from "../accounts/index.ts";
 import { openRequests, requestsBlocked } from "../calendar/index.ts";
-import { addressViewers } from "../listings/index.ts";
+import { addressViewers, listingChanged, removedPhotos } from "../listings/index.ts";
 import { waitingCounts } from "../notices/index.ts";
 import { type Operation, methodDependents, operationsSettled, operationsSettling } from "../payments/index.ts";
 import { upcomingEarnings } from "../payouts/index.ts";
@@ -152,6 +152,17 @@ const accountListeners = [
 
   accountSuspended.on((ctx, { userId }) => schedule(ctx, { job: suspensionJob, subject: userId })),
 
+  listingChanged.on(async ({ db }, change) => {
+    const removed = removedPhotos(change);
+    if (removed.length === 0) return;
+    const { id, photos } = change.after;
+    await db
+      .updateTable("bookingLines")
+      .set({ photo: photos[0] ?? null })
+      .where("listingId", "=", id)
+      .where("photo", "in", removed)
+      .execute();
+  }),
   accountDeleted.on(async ({ db }, { userId }) => {
     const forget = (role: "renterId" | "ownerId") =>
       db

@@ -2,12 +2,14 @@ import type { Module } from "../../kernel/module.ts";
 import { reportedListing } from "../moderation/index.ts";
 import { accountListeners } from "./account-events.ts";
 import { endpoints } from "./endpoints.ts";
+import { photoListeners } from "./photos.ts";
 import { readListing } from "./reads.ts";
 import { comeBackJob } from "./switching.ts";
 
 export { countListingView, setListingBadge, setListingRating } from "./changes.ts";
 export { createListing, editListing } from "./editing.ts";
 export { addressViewers, listingChanged, listingViewed } from "./hooks.ts";
+export { removedPhotos } from "./photos.ts";
 export { lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
 export { pageActiveListings } from "./showing.ts";
 export { setListingActive, setListingSold } from "./switching.ts";
@@ -16,5 +18,9 @@ export type { ListingRow } from "./tables.ts";
 export const listingsModule: Module = {
   endpoints,
   jobs: [comeBackJob],
-  listeners: [...accountListeners, reportedListing.on((ctx, { listingId }) => readListing(ctx, listingId))],
+  listeners: [
+    ...accountListeners,
+    ...photoListeners,
+    reportedListing.on((ctx, { listingId }) => readListing(ctx, listingId)),
+  ],
 };

@@ -20,7 +20,7 @@ const erase = (ctx: Context, which: (where: ExpressionBuilder<Tables, "photos">)
     await schedule(ctx, ...erased.map(({ id }) => ({ job: removeErasedFiles, subject: id })));
   });
 
-/** Photos of equipment stay, as other people's bookings and claims show them. */
+/** Photos from handovers and claims stay, as they are the other side's evidence too. */
 export const erasePersonalPhotos = (ctx: Context, uploaderId: string): Promise<void> =>
   erase(ctx, (where) =>
     where("uploaderId", "=", uploaderId).and(where("isPersonal", "=", true).or("isAttached", "=", false)),

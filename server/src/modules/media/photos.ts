@@ -6,14 +6,16 @@ import { MAX_LOOSE_PHOTOS } from "@peer-rental/core/media";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { writeFiles } from "./files.ts";
-import { renderPhoto } from "./render.ts";
+import { type PhotoSource, renderPhoto } from "./render.ts";
 
 const URL_PREFIX = "/media/";
 
+export const photoIdOf = (url: string): string => url.slice(URL_PREFIX.length);
+
 /** Keeps a JPEG, PNG or WebP and gives its address. Only the uploader can open it until it is attached. */
-export async function storePhoto(ctx: Context, uploaderId: string, bytes: Buffer): Promise<string> {
+export async function storePhoto(ctx: Context, uploaderId: string, source: PhotoSource): Promise<string> {
   if (ctx.settings.mode === "serve") await refuseHoarding(ctx, uploaderId);
-  const sizes = await renderPhoto(bytes);
+  const sizes = await renderPhoto(source);
   const id = ctx.newId();
   // The row comes first, so that the files of an upload that was cut short are pruned with it.
   await ctx.db.insertInto("photos").values({ id, uploaderId, createdAt: ctx.clock.now() }).execute();
@@ -49,12 +51,12 @@ interface Attachment {
   kept?: string[];
 }
 
-/** Call this in the transaction that saves the addresses. An audience only ever grows, and only by the uploader. */
+/** Call this in the transaction that saves the addresses. Only the uploader can widen an audience. */
 export async function attachPhotos(
   ctx: Context,
   { uploaderId, urls, path, audience, staff = false, personal = false, kept = [] }: Attachment,
 ): Promise<void> {
-  const ids = [...new Set(urls)].filter((url) => !kept.includes(url)).map((url) => url.slice(URL_PREFIX.length));
+  const ids = [...new Set(urls)].filter((url) => !kept.includes(url)).map(photoIdOf);
   if (ids.length === 0) return;
 
   const attached = await ctx.db

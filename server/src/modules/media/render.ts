@@ -21,11 +21,13 @@ async function loadSharp() {
 /** Uploads are decoded one at a time, so that many at once take no more memory than one. */
 const inTurn = takingTurns();
 
+/** The bytes, or the path of a file that holds them. */
+export type PhotoSource = Buffer | string;
+
 /** Makes upright JPEGs in both sizes. They carry no metadata, and so no location. */
-export async function renderPhoto(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> {
-  if (bytes.length === 0) refuseUnreadable();
+export async function renderPhoto(original: PhotoSource): Promise<Record<PhotoSize, Buffer>> {
   const sharp = await loadSharp();
-  const { format, width, height, isProgressive } = await sharp(bytes, { limitInputPixels: false })
+  const { format, width, height, isProgressive } = await sharp(original, { limitInputPixels: false })
     .metadata()
     .catch(refuseUnreadable);
   if (!["jpeg", "png", "webp"].includes(format)) refuseUnreadable();
@@ -34,13 +36,13 @@ export async function renderPhoto(bytes: Buffer): Promise<Record<PhotoSize, Buff
     throw tooLarge(`A ${isProgressive ? "progressive " : ""}photo can be at most ${megapixels} megapixels.`);
   }
 
-  const shrink = (source: Buffer, side: number) =>
+  const shrink = (source: PhotoSource, side: number) =>
     // Phone cameras often write JPEGs that draw a warning but show correctly.
     sharp(source, { autoOrient: true, failOn: "error" })
       .resize(side, side, { fit: "inside", withoutEnlargement: true })
       .flatten({ background: "white" })
       .jpeg({ quality: 82 })
       .toBuffer();
-  const full = await inTurn(() => shrink(bytes, PHOTO_SIDE)).catch(refuseUnreadable);
+  const full = await inTurn(() => shrink(original, PHOTO_SIDE)).catch(refuseUnreadable);
   return { full, thumbnail: await shrink(full, THUMBNAIL_SIDE) };
 }

@@ -5,6 +5,7 @@ import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { Module } from "../../kernel/module.ts";
 import { deletionBlockers } from "../accounts/index.ts";
+import { listingChanged, removedPhotos } from "../listings/index.ts";
 import { upcomingEarnings } from "../payouts/index.ts";
 import { buy, chargeListeners } from "./buying.ts";
 import { type Move, cancel, handOver, payOutJob, reportProblem, settle } from "./moves.ts";
@@ -38,6 +39,18 @@ export const salesModule: Module = {
   jobs: [payOutJob],
   listeners: [
     ...chargeListeners,
+    listingChanged.on(async ({ db }, change) => {
+      const removed = removedPhotos(change);
+      if (removed.length === 0) return;
+      const { id, ownerId, photos } = change.after;
+      await db
+        .updateTable("sales")
+        .set({ photo: photos[0] ?? null })
+        .where("ownerId", "=", ownerId)
+        .where("listingId", "=", id)
+        .where("photo", "in", removed)
+        .execute();
+    }),
     deletionBlockers.on(async (ctx, { userId }) => {
       const open = await selectSales(ctx).where(involving(userId)).where(IS_OPEN).limit(1).executeTakeFirst();
       return open ? `The sale of ${open.title} isn't finished.` : null;

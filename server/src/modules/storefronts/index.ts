@@ -6,7 +6,7 @@ import { publicOrigin } from "../../http/public-url.ts";
 import type { Module } from "../../kernel/module.ts";
 import { MISSING_PAGE, flyerPage, storefrontPage } from "./pages.ts";
 import { findShop, readShelves } from "./showcase.ts";
-import { type StorefrontRow, closeOnDeletion, findOwnStorefront, saveStorefront } from "./storefronts.ts";
+import { type StorefrontRow, bannerOnShow, closeOnDeletion, findOwnStorefront, saveStorefront } from "./storefronts.ts";
 
 export { setFeatured } from "./storefronts.ts";
 
@@ -43,5 +43,5 @@ export const storefrontsModule: Module = {
       return qrcode.toBuffer(withUrl(shop, publicOrigin(ctx, request)).url, { scale: 16 });
     }),
   ],
-  listeners: [closeOnDeletion],
+  listeners: [bannerOnShow, closeOnDeletion],
 };

@@ -5,7 +5,7 @@ import { broke } from "../../db/errors.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { accountDeleted, assertOwner } from "../accounts/index.ts";
-import { attachPhotos } from "../media/index.ts";
+import { attachPhotos, photosOnShow, withdrawPhotos } from "../media/index.ts";
 
 export interface StorefrontRow {
   ownerId: string;
@@ -36,12 +36,15 @@ export async function saveStorefront(ctx: Context, ownerId: string, entry: Store
         personal: true,
       });
     announceChange(ctx, [ownerId], ["storefronts"]);
-    return ctx.db
+    const before = await findOwnStorefront(ctx, ownerId);
+    const after = await ctx.db
       .insertInto("storefronts")
       .values({ ownerId, ...entry })
       .onConflict((conflict) => conflict.column("ownerId").doUpdateSet(entry))
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (before?.banner !== after.banner) await withdrawPhotos(ctx, ownerId, [before?.banner]);
+    return after;
   }).catch((error: unknown) => {
     throw broke(error, "storefronts_slug_key")
       ? invalid("slug", "Another owner has that address. Try a different one.")
@@ -67,3 +70,7 @@ export async function setFeatured(
 export const closeOnDeletion = accountDeleted.on(async (ctx, { userId }) => {
   await ctx.db.deleteFrom("storefronts").where("ownerId", "=", userId).execute();
 });
+
+export const bannerOnShow = photosOnShow.on(async (ctx, { uploaderId }) => [
+  (await findOwnStorefront(ctx, uploaderId))?.banner ?? null,
+]);

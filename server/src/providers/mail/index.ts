@@ -12,6 +12,11 @@ export interface Mailer {
 
 const TIMEOUT_MS = 15_000;
 
+/** A mail server's refusal quotes the recipient, and the error would carry that into the log. */
+function hideAddress({ code, responseCode }: { code?: string; responseCode?: number }): never {
+  throw new Error(`The mail server failed: ${[code, responseCode].filter(Boolean).join(" ")}`);
+}
+
 export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
@@ -22,7 +27,7 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   return {
     async send({ to, subject, text }) {
       // As an object, the address is never parsed as a list of recipients.
-      await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+      await transport.sendMail({ from, to: { name: "", address: to }, subject, text }).catch(hideAddress);
     },
   };
 }

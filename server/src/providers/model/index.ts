@@ -1,7 +1,6 @@
 import type { z } from "zod";
 
 import type { Settings } from "../../settings.ts";
-import { StartupError } from "../../startup-error.ts";
 
 export interface Prompt {
   system: string;
@@ -26,8 +25,7 @@ export function createAssistantModel({
   AI_API_KEY,
   AI_TIMEOUT_SECONDS,
 }: Settings): AssistantModel | null {
-  if (!AI_BASE_URL) return null;
-  if (!AI_MODEL) throw new StartupError("AI_MODEL: must be set when AI_BASE_URL is");
+  if (!AI_BASE_URL || !AI_MODEL) return null;
 
   // The library is large, so it is loaded on first use. Its retries are off, as they would keep the owner waiting.
   const connect = async () => {
@@ -35,7 +33,12 @@ export function createAssistantModel({
     const model = createOpenAICompatible({ name: "assistant", baseURL: AI_BASE_URL, apiKey: AI_API_KEY })(AI_MODEL);
     return {
       ai,
-      call: { model, maxRetries: 0, timeout: AI_TIMEOUT_SECONDS * 1000, maxOutputTokens: MAX_OUTPUT_TOKENS },
+      call: {
+        model,
+        maxRetries: 0,
+        timeout: Math.round(AI_TIMEOUT_SECONDS * 1000),
+        maxOutputTokens: MAX_OUTPUT_TOKENS,
+      },
     };
   };
 

@@ -1,0 +1,243 @@
+import { addDays } from "@peer-rental/core/time";
+
+import { book, bringTo, orderFor } from "../support/bookings.ts";
+import { createListing } from "../support/listings.ts";
+import { addMethod } from "../support/payments.ts";
+import { fillCart } from "../support/projects.ts";
+import { AUSTIN, type TestServer } from "../support/server.ts";
+import { formsOf } from "./bad-values.ts";
+import { calendarWith, tinyPhoto } from "./town.ts";
+
+export const PARTNER_KEY = "sample-partner-key-0123456789";
+const REASON = { description: "A bent ramp.", amount: 100 };
+
+let stages = 0;
+
+/** New people and a listing, and a value that suits them for each field name in the API. */
+async function setStage(server: TestServer, admin) {
+  const [owner, renter] = await Promise.all([server.user({ owner: true }), server.user()]);
+  const photo = await tinyPhoto(owner);
+  const unique = `sample-${++stages}`;
+  const deliveryOptions = [{ label: "Nearby", maxMiles: 20, fee: 1000 }];
+  const [listing, card] = await Promise.all([
+    createListing(owner, { photos: [photo], trackerId: unique, deliveryOptions, forSale: true, salePrice: 9000 }),
+    addMethod(renter),
+  ]);
+  const day = (offset: number) => addDays(server.ctx.clock.now().toISOString().slice(0, 10), offset);
+  const span = { start: day(5), end: day(6) };
+  const item = { listingId: listing.id, ...span };
+  const values = {
+    ...{ ...item, ...AUSTIN, from: day(0), to: day(30), newEnd: day(7), repeatUntil: day(60), offUntil: day(9) },
+    ...{ id: listing.id, listingIds: [listing.id], ownerId: owner.id, userId: owner.id, paymentMethodId: card },
+    ...{ photos: [photo], trackerId: unique, slug: unique, contact: `${unique}@example.com`, code: "123456" },
+    ...{ rateDay: 4000, amount: 100, price: 5000, stars: 4, year: 2027, radius: 25, geofenceMiles: 5, agent: "sales" },
+    ...{ pickupTime: "09:00", returnTime: "17:00", handoverDays: [1, 2], pickupLat: AUSTIN.lat, pickupLng: AUSTIN.lng },
+    ...{ deliveryOptions, deliveryLabel: "Nearby", deliveryZip: AUSTIN.zip, deliveryAddress: "2 Sample Street" },
+    ...{ at: server.ctx.clock.now().toISOString(), token: "card_ok", url: "https://feeds.example/a.ics", weekly: true },
+  };
+  const rent = async (stage: Parameters<typeof bringTo>[0]) => bringTo(stage, owner, await book(renter, item, card));
+  return { server, owner, renter, admin, listing, card, photo, day, span, item, values, rent };
+}
+type Stage = Awaited<ReturnType<typeof setStage>>;
+
+/** `as` is who asks, and the rest are values by field name. */
+type Recipe = (stage: Stage) => Promise<Record<string, unknown>> | Record<string, unknown>;
+
+const booking =
+  (
+    stage: Parameters<typeof bringTo>[0],
+    side: "owner" | "renter",
+    after?: (s: Stage, path: string) => unknown,
+  ): Recipe =>
+  async (s) => {
+    const { id, lines } = await s.rent(stage);
+    const more = await after?.(s, `/bookings/${id}`);
+    return {
+      as: s[side],
+      id,
+      lineId: lines[0].id,
+      lineIds: [lines[0].id],
+      ...(side === "renter" && { photos: [] }),
+      ...(more as object),
+    };
+  };
+const idOf = async (made: Promise<{ id: string }>) => ({ id: (await made).id });
+const skip = (days: number) => async (s: Stage) => void (await s.server.skip({ days }));
+const claim = (s: Stage, path: string) => idOf(s.owner.post(`${path}/claims`, REASON));
+const quote = (s: Stage) => idOf(s.renter.post("/quotes", { ownerId: s.owner.id, request: "A trailer, please." }));
+const sale = (s: Stage) =>
+  idOf(s.renter.post(`/listings/${s.listing.id}/buy`, { paymentMethodId: s.card, expectedTotal: 9000 }));
+
+/** The first that matches a route makes its records. Without one, the owner asks, about their listing. */
+const RECIPES: [RegExp, Recipe][] = [
+  [/^GET \/media/, (s) => ({ id: s.photo.split("/").at(-1) })],
+  [
+    /\/users\/:id\/reinstate/,
+    async (s) => (await s.admin.post(`/admin/users/${s.renter.id}/suspend`, { reason: "Spam." }), { id: s.renter.id }),
+  ],
+  [/\/users\/:id/, (s) => ({ id: s.owner.id })],
+  [
+    /\/me\/identity|\/admin\/identities\/:id/,
+    async (s) => {
+      const body = { legalName: "Sample renter", photos: [await tinyPhoto(s.renter)] };
+      const waiting = await s.server.user();
+      await waiting.post("/me/identity", { ...body, photos: [await tinyPhoto(waiting)] });
+      const { id } = await s.server.ctx.db
+        .selectFrom("identityChecks")
+        .select("id")
+        .where("userId", "=", waiting.id)
+        .executeTakeFirst();
+      return { as: s.renter, ...body, id };
+    },
+  ],
+  [
+    /\/notices/,
+    async (s) => {
+      await s.rent("requested");
+      const [{ id }] = (await s.owner.get("/notices")).items;
+      return { id, upTo: id };
+    },
+  ],
+  [/\/reports|\/conversations$/, (s) => ({ as: s.renter })],
+  [
+    /\/admin\/flags\/:id/,
+    async (s) => {
+      await s.renter.post("/reports", { subject: "user", id: s.owner.id, reason: "Spam." });
+      return { id: (await s.admin.get(`/admin/flags?userId=${s.owner.id}`)).items[0].id };
+    },
+  ],
+  [/\/restore/, (s) => s.admin.post(`/admin/listings/${s.listing.id}/take-down`, { reason: "Spam." }).then(() => ({}))],
+  [
+    /\/calendar\/blocks\/:id/,
+    async (s) => {
+      await s.owner.post(`/listings/${s.listing.id}/blocks`, s.span);
+      return { id: (await s.owner.get(`/listings/${s.listing.id}/calendar`)).blocks[0].id };
+    },
+  ],
+  [/\/calendar\/import/, (s) => ({ wholeBody: calendarWith(s.span.start) })],
+  [
+    / \/service-records\/:id/,
+    (s) => idOf(s.owner.post(`/listings/${s.listing.id}/service-records`, { title: "Hubs", ...s.span })),
+  ],
+  [/\/payout-account/, () => ({ token: "bank_ok" })],
+  [/\/payment-methods\/:id/, (s) => ({ as: s.renter, id: s.card })],
+  [
+    /\/projects\/:id/,
+    async (s) => {
+      const { id, items } = await fillCart(s.renter, [{ ...s.item, start: s.day(20), end: s.day(21) }]);
+      return { as: s.renter, id, itemId: items[0].id };
+    },
+  ],
+  [/\/checkout/, async (s) => ({ as: s.renter, ...(await orderFor(s.renter, [s.item], s.card)) })],
+  [/\/buy$/, (s) => ({ as: s.renter, expectedTotal: 9000 })],
+  [
+    /\/sales\/:id\/settle/,
+    async (s) => {
+      const { id } = await sale(s);
+      await s.owner.post(`/sales/${id}/handover`);
+      await s.renter.post(`/sales/${id}/problem`, { reason: "Broken." });
+      return { id };
+    },
+  ],
+  [
+    /\/sales\/:id\/problem/,
+    async (s) => {
+      const { id } = await sale(s);
+      await s.owner.post(`/sales/${id}/handover`);
+      return { as: s.renter, id };
+    },
+  ],
+  [/\/sales\/:id/, sale],
+  [
+    /\/debts\/:id/,
+    async (s) => {
+      const bank = await addMethod(s.renter, "bank_returned");
+      await bringTo("approved", s.owner, await book(s.renter, s.item, bank));
+      await s.server.skip({ days: 5 });
+      const [{ id, outstanding }] = (await s.renter.get("/debts")).items;
+      return { as: s.renter, id, expectedTotal: outstanding };
+    },
+  ],
+  [
+    /\/payment-method$/,
+    async (s) => {
+      const { id } = await book(s.renter, s.item, await addMethod(s.renter, "card_capture_fails"));
+      await s.owner.try.post(`/bookings/${id}/approve`);
+      return { as: s.renter, id };
+    },
+  ],
+  [
+    /\/(deposit-card|waive-deposit)$/,
+    async (s) => {
+      await s.owner.patch(`/listings/${s.listing.id}`, { deposit: 5000 });
+      const depositMethodId = await addMethod(s.renter, "card_declined");
+      const { bookings } = await s.renter.post("/checkout", {
+        ...(await orderFor(s.renter, [s.item], s.card)),
+        depositMethodId,
+      });
+      await bringTo("approved", s.owner, bookings[0]);
+      await s.owner.try.post(`/bookings/${bookings[0].id}/handover`);
+      return { as: s.renter, id: bookings[0].id };
+    },
+  ],
+  [
+    /\/drop-line/,
+    async (s) => {
+      const items = [s.item, { ...s.item, listingId: (await createListing(s.owner, { photos: [s.photo] })).id }];
+      const { bookings } = await s.renter.post("/checkout", await orderFor(s.renter, items, s.card));
+      const { id, lines } = await bringTo("approved", s.owner, bookings[0]);
+      return { id, lineId: lines[0].id };
+    },
+  ],
+  [/\/bookings\/:id\/(handover|refund)/, booking("approved", "owner")],
+  [/\/bookings\/:id\/return/, booking("active", "owner")],
+  [/\/bookings\/:id\/(report-returned|problem|extension)/, booking("active", "renter")],
+  [
+    /\/bookings\/:id\/settle/,
+    booking("approved", "renter", async (s, path) => void (await s.renter.post(`${path}/problem`, REASON))),
+  ],
+  [/\/(bill-late-time|lost)$/, booking("active", "owner", skip(11))],
+  [/\/bookings\/:id\/claims/, booking("returned", "owner")],
+  [/\/bookings\/:id\/reviews/, booking("returned", "renter", skip(2))],
+  [/\/claims\/:id\/answer/, booking("returned", "renter", claim)],
+  [/\/claims\/:id/, booking("returned", "owner", claim)],
+  [/\/bookings\/:id/, booking("requested", "owner")],
+  [
+    /\/extensions\/:id/,
+    booking("active", "owner", (s, path) => idOf(s.renter.post(`${path}/extensions`, { newEnd: s.day(7) }))),
+  ],
+  [/POST \/quotes$/, (s) => ({ as: s.renter })],
+  [/\/quotes\/:id/, quote],
+  [
+    /\/conversations\/:id/,
+    async (s) => {
+      const { id } = await s.renter.post("/conversations", { listingId: s.listing.id });
+      return { as: s.renter, id, upTo: id };
+    },
+  ],
+  [/\/partner\//, (s) => ({ as: s.server.clientFor(PARTNER_KEY) })],
+  [/\/s\/:slug/, (s) => s.owner.put("/me/storefront", { slug: s.values.slug }).then(() => ({}))],
+  [/\/sandbox\/clock/, (s) => ({ to: s.values.at })],
+];
+
+/** Fills what a schema requires, and whatever else has a known value. */
+function sampleOf(schema, values: Record<string, unknown>) {
+  const [form] = formsOf(schema);
+  if (form.enum || form.const) return form.enum?.[0] ?? form.const;
+  if (form.type === "array") return [sampleOf(form.items, values)];
+  if (form.type !== "object") return form.type === "string" ? "Sample text" : form.type === "boolean" ? true : 1;
+  const names = Object.keys(form.properties ?? {}).filter((name) => name in values || form.required?.includes(name));
+  return Object.fromEntries(names.map((name) => [name, values[name] ?? sampleOf(form.properties[name], values)]));
+}
+
+/** A request that the route accepts, on records made for it. */
+export async function validRequest(server: TestServer, admin, route: string, schemas: Record<string, object>) {
+  const stage = await setStage(server, admin);
+  const made = await RECIPES.find(([pattern]) => pattern.test(route))?.[1](stage);
+  const { as = stage.owner, wholeBody, ...values }: any = { ...stage.values, ...made };
+  const parts = Object.entries(schemas).map(([part, schema]) => [part, sampleOf(schema, values)]);
+  return {
+    user: route.includes(" /admin/") ? admin : as,
+    parts: { ...Object.fromEntries(parts), ...(wholeBody && { body: wholeBody }) },
+  };
+}
