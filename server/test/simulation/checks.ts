@@ -24,10 +24,7 @@ const RULES = {
 };
 
 export async function checkInvariants(world: World, { atRest }: { atRest: boolean }): Promise<void> {
-  const finishedSubjects = `
-    select id from bookings where status in ('completed', 'expired', 'declined', 'cancelled')
-    union all select id from sales where status not in ('confirming', 'paid') and payout_at is null`;
-  const broken = await brokenInvariants(world.server.ctx, { atRest, finishedSubjects });
+  const broken = await brokenInvariants(world.server.ctx, { atRest });
   assert.ok(broken.length === 0, `Invariant ${broken.join("\n")}`);
   for (const [problem, query] of Object.entries(RULES)) {
     const [found] = await world.query(query);

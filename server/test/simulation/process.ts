@@ -82,8 +82,6 @@ export class MortalProcess {
   }
 
   private async query(text: string, parameters: unknown[]) {
-    // The embedded database's upkeep would take most of the run.
-    if (/^(vacuum|checkpoint)/.test(text)) return { rows: [] };
     // PostgreSQL itself rolls back when a client dies.
     if (text !== "rollback") this.passPoint();
 

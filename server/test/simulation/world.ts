@@ -91,6 +91,9 @@ export class World {
     await server.start();
     this.process.preparesStatements = Boolean(server.databaseUrl);
     await this.query("set synchronous_commit = off");
+    // Other chores and the sockets move no money, and would take much of the run.
+    await this.query("delete from jobs where kind not in ('payments.read-notices', 'requests.forget-keys')");
+    server.ctx.bus.publish = () => {};
     // Some worlds live through a change of the clocks.
     await this.travel(this.random.between(0, 365) * DAY_MS);
 
