@@ -43,7 +43,8 @@ export function mountEndpoints(
         if (route.access === "admin" && !request.actor.isAdmin) throw forbidden("Only support staff can do that.");
       },
       preValidation(request, _reply, done) {
-        if (!route.consumes) request.body ??= {};
+        // A body that the route has no schema for is never checked, so nothing may read it.
+        if (!route.consumes) request.body = route.body ? (request.body ?? {}) : {};
         done();
       },
       async handler(request, reply) {

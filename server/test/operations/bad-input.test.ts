@@ -71,7 +71,10 @@ function faultIn({ status, body, headers }): string | undefined {
   if (status >= 500 || logged.length > 0) return `${status} ${logged}`;
   if (status < 400 || headers.get("content-type").includes("html")) return undefined;
   if (!errorBodySchema.safeParse(body).success) return `${status} ${JSON.stringify(body)}`;
-  return [body, ...body.errors].map(({ message }) => message).find((message) => DEVELOPERS_WORDS.test(message));
+  // What a message quotes is the sender's own text.
+  return [body, ...body.errors]
+    .map(({ message }) => message)
+    .find((message) => DEVELOPERS_WORDS.test(message.replace(/".*"/, "")));
 }
 
 async function faultsOfRoute(route: string, operation, admin): Promise<string[]> {

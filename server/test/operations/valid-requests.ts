@@ -4,6 +4,7 @@ import { book, bringTo, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { addMethod } from "../support/payments.ts";
 import { fillCart } from "../support/projects.ts";
+import { openSocket } from "../support/realtime.ts";
 import { AUSTIN, type TestServer } from "../support/server.ts";
 import { formsOf } from "./bad-values.ts";
 import { calendarWith, tinyPhoto } from "./town.ts";
@@ -75,6 +76,7 @@ const RECIPES: [RegExp, Recipe][] = [
     /\/users\/:id\/reinstate/,
     async (s) => (await s.admin.post(`/admin/users/${s.renter.id}/suspend`, { reason: "Spam." }), { id: s.renter.id }),
   ],
+  [/^POST \/listings$/, () => ({ trackerId: undefined })],
   [/\/users\/:id/, (s) => ({ id: s.owner.id })],
   [
     /\/me\/identity|\/admin\/identities\/:id/,
@@ -153,7 +155,7 @@ const RECIPES: [RegExp, Recipe][] = [
     async (s) => {
       const bank = await addMethod(s.renter, "bank_returned");
       await bringTo("approved", s.owner, await book(s.renter, s.item, bank));
-      await s.server.skip({ days: 5 });
+      await s.server.skip({ days: 14 });
       const [{ id, outstanding }] = (await s.renter.get("/debts")).items;
       return { as: s.renter, id, expectedTotal: outstanding };
     },
@@ -201,6 +203,7 @@ const RECIPES: [RegExp, Recipe][] = [
   [/\/bookings\/:id\/reviews/, booking("returned", "renter", skip(2))],
   [/\/claims\/:id\/answer/, booking("returned", "renter", claim)],
   [/\/claims\/:id/, booking("returned", "owner", claim)],
+  [/\/bookings\/:id\/cancel/, booking("approved", "renter")],
   [/\/bookings\/:id/, booking("requested", "owner")],
   [
     /\/extensions\/:id/,
@@ -212,7 +215,11 @@ const RECIPES: [RegExp, Recipe][] = [
     /\/conversations\/:id/,
     async (s) => {
       const { id } = await s.renter.post("/conversations", { listingId: s.listing.id });
-      return { as: s.renter, id, upTo: id };
+      const line = await openSocket(s.server, s.owner);
+      line.send({ type: "msg", conversationId: id, text: "Hello." });
+      await line.received("msg");
+      line.socket.close();
+      return { as: s.renter, id, upTo: (await s.renter.get(`/conversations/${id}/messages`)).items[0].id };
     },
   ],
   [/\/partner\//, (s) => ({ as: s.server.clientFor(PARTNER_KEY) })],
@@ -226,7 +233,9 @@ function sampleOf(schema, values: Record<string, unknown>) {
   if (form.enum || form.const) return form.enum?.[0] ?? form.const;
   if (form.type === "array") return [sampleOf(form.items, values)];
   if (form.type !== "object") return form.type === "string" ? "Sample text" : form.type === "boolean" ? true : 1;
-  const names = Object.keys(form.properties ?? {}).filter((name) => name in values || form.required?.includes(name));
+  const names = Object.keys(form.properties ?? {}).filter(
+    (name) => values[name] !== undefined || form.required?.includes(name),
+  );
   return Object.fromEntries(names.map((name) => [name, values[name] ?? sampleOf(form.properties[name], values)]));
 }
 
