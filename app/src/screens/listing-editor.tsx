@@ -12,7 +12,7 @@ export default function ListingEditorScreen({ route }: ScreenProps<"ListingEdito
         <ListingEditor
           id={id}
           copyOf={copyOf}
-          renderPriceAdvice={(item, apply) => <PriceAdvisor item={item} onApply={apply} />}
+          renderPriceAdvice={(item, apply, rateDay) => <PriceAdvisor item={item} current={rateDay} onApply={apply} />}
         />
       </OwnersOnly>
     </Screen>

@@ -79,6 +79,14 @@ export const bookingRoutes = {
     params: idParams,
     response: receiptSchema,
   }),
+  rivals: defineRoute({
+    method: "GET",
+    path: "/bookings/:id/rivals",
+    topic: "bookings",
+    summary: "For its owner, the other requests that approving this one would decline",
+    params: idParams,
+    response: z.object({ count: z.int(), /** The oldest few. */ rivals: z.array(bookingSchema) }),
+  }),
 
   approve: move("approve", "Approve a request, which charges the renter", nothing),
   decline: move("decline", "Decline a request", z.object({ note: noteSchema })),

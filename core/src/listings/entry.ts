@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { type FieldProblem, requiredText, typedText } from "../api/index.ts";
+import { type FieldProblem, idSchema, requiredText, typedText } from "../api/index.ts";
 import { photoUrlSchema } from "../media/index.ts";
 import { enteredCents } from "../money/index.ts";
 import { latitudeSchema, longitudeSchema, zipSchema } from "../places/index.ts";
@@ -93,15 +93,20 @@ export function entryProblems(entry: Partial<ListingEntry>): FieldProblem[] {
 
 const readableOptions = z.object({ deliveryOptions: z.array(z.object({ label: z.string() })).nullish() });
 
-export const listingEntrySchema = entrySchema.superRefine(
-  (entry, context) => {
-    for (const { path, message } of entryProblems(entry)) {
-      context.addIssue({ code: "custom", path: path.split("."), message });
-    }
-  },
-  // So that a form shows these together with the problems of single fields.
-  { when: ({ value }) => readableOptions.safeParse(value).success },
-);
+export const listingEntrySchema = entrySchema
+  .extend({
+    /** Another of the owner's listings, whose rental rules the new one takes. */
+    copyOf: idSchema.optional(),
+  })
+  .superRefine(
+    (entry, context) => {
+      for (const { path, message } of entryProblems(entry)) {
+        context.addIssue({ code: "custom", path: path.split("."), message });
+      }
+    },
+    // So that a form shows these together with the problems of single fields.
+    { when: ({ value }) => readableOptions.safeParse(value).success },
+  );
 
 /** A field that is left out stays as it is. Null clears it. */
 export const listingChangesSchema = entrySchema.partial();

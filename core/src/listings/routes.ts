@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { defineRoute, idParams, pageOf, pageQuery } from "../api/index.ts";
+import { defineRoute, idParams, pageOf, pageQuery, typedText } from "../api/index.ts";
 import { reasonSchema } from "../moderation/index.ts";
-import { listingChangesSchema, listingEntrySchema } from "./entry.ts";
+import { MAX_TITLE_LENGTH, listingChangesSchema, listingEntrySchema } from "./entry.ts";
 import { listingSchema } from "./listing.ts";
 
 const staffReasonSchema = z.object({ reason: reasonSchema });
@@ -38,7 +38,7 @@ export const listingRoutes = {
     path: "/me/listings",
     topic: "listings",
     summary: "Your own listings, on or off, newest first",
-    query: pageQuery,
+    query: pageQuery.extend({ q: typedText("The search", MAX_TITLE_LENGTH).optional() }),
     response: pageOf(listingSchema),
   }),
   ofOwner: defineRoute({

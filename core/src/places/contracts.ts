@@ -22,7 +22,7 @@ export const placeRoutes = {
     method: "GET",
     path: "/places/:zip",
     topic: "places",
-    summary: "Find a ZIP code's city and centre",
+    summary: "Find a ZIP code's city and center",
     params: z.object({ zip: zipSchema }),
     response: placeSchema,
   }),

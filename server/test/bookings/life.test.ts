@@ -93,6 +93,20 @@ describe("approval", () => {
     expect((await later.get(`/bookings/${clear.id}`)).status).toBe("requested");
   });
 
+  test("is preceded by a list of the requests that it would decline, for the owner alone", async () => {
+    const { owner, renter, listing, path } = await rental();
+    const clashing = await book(await server.user(), item(listing, 7, 9));
+    const next = await book(await server.user(), item(listing, 8, 9));
+    expect(await owner.get(`${path}/rivals`)).toMatchObject({ count: 1, rivals: [{ id: clashing.id }] });
+    expect((await renter.try.get(`${path}/rivals`)).status).toBe(404);
+
+    await owner.patch(`/listings/${listing.id}/rules`, { turnaroundHours: 24 });
+    expect((await owner.get(`${path}/rivals`)).rivals).toMatchObject([{ id: clashing.id }, { id: next.id }]);
+    await owner.post(`${path}/approve`);
+    expect((await owner.get(`/bookings/${next.id}`)).status).toBe("declined");
+    expect(await owner.get(`${path}/rivals`)).toEqual({ count: 0, rivals: [] });
+  });
+
   test("gives the dates back if the capture fails, and goes through on another method", async () => {
     const { owner, renter, listing, path } = await rental({ token: "card_capture_fails" });
     expect((await owner.try.post(`${path}/approve`, {}, key("a"))).status).toBe(402);

@@ -107,16 +107,17 @@ describe("payouts", () => {
   });
 });
 
-test("a statement carries the balance over from the year before, and no cell of it starts a formula", async () => {
-  await server.setClock("2027-12-31T12:00:00Z");
+test("a statement keeps New Year's Eve in its year, carries the balance over, and no cell of it starts a formula", async () => {
+  await server.setClock("2027-12-31T21:00:00-06:00");
   const owner = await ownerPaidInto("bank_closed");
   const { subject } = await earn(120050, { owner, title: '=HYPERLINK("x"), saw' });
   await server.skip({ days: 3 });
 
+  const reference = `booking ${subject.id.slice(-8).toUpperCase()}`;
   const lastYear = (await owner.get("/payouts/statement?year=2027")).trim().split("\r\n");
   expect(lastYear.slice(1)).toEqual([
-    `"2027-12-31","Earned","Rental: =HYPERLINK(""x""), saw","booking ${subject.id}","1200.50",,"1200.50"`,
-    `"2027-12-31","Sent to your bank","'=HYPERLINK(""x""), saw","booking ${subject.id}",,"1200.50","0.00"`,
+    `"2027-12-31","Earned","Rental: =HYPERLINK(""x""), saw","${reference}","1200.50",,,"1200.50"`,
+    `"2027-12-31","Sent to your bank","'=HYPERLINK(""x""), saw","${reference}",,"1200.50",,"0.00"`,
   ]);
   const { body, headers } = await owner.try.get("/payouts/statement?year=2028");
   expect(headers.get("content-type")).toMatch(/^text\/csv/);

@@ -25,12 +25,14 @@ export function ColumnChart({ title, bars, describeValue = String }: ColumnChart
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const slot = width / bars.length;
+  // The library's own initialSpacing is applied twice on the web.
+  const inset = (slot * (1 - BAR_SHARE)) / 2;
   const maxValue = HEADROOM * Math.max(1, ...bars.map(({ value }) => value));
   const spoken = `${title}. ${bars.map(({ label, value }) => `${label}: ${describeValue(value)}`).join(", ")}`;
 
   return (
     <View accessible role="img" aria-label={spoken} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View style={[styles.plot, { borderBottomColor: colors.outline }]}>
+      <View style={[styles.plot, { borderBottomColor: colors.outline, paddingLeft: inset }]}>
         {width > 0 && (
           <BarChart
             data={bars.map(({ value, muted }) => ({ value, frontColor: muted ? colors.outline : colors.primary }))}
@@ -39,7 +41,7 @@ export function ColumnChart({ title, bars, describeValue = String }: ColumnChart
             maxValue={maxValue}
             barWidth={slot * BAR_SHARE}
             spacing={slot * (1 - BAR_SHARE)}
-            initialSpacing={(slot * (1 - BAR_SHARE)) / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}

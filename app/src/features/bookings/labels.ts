@@ -68,6 +68,3 @@ export const otherParty = ({ side, owner, renter }: Booking) => (side === "owner
 
 export const labelOf = (action: BookingAction, { status }: Booking): string =>
   action === "cancel" && status === "requested" ? "Withdraw request" : MOVES[action].label;
-
-/** The random end of the id: short enough to read out to support. */
-export const referenceOf = ({ id }: Booking): string => id.slice(-8).toUpperCase();

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { type Booking, type BookingAction, MOVES, bookingRoutes, isOpenExtension } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
+import { countOf } from "@peer-rental/core/text";
 import { describeSpan, describeWhen } from "@peer-rental/core/time";
 
 import { type Prompt, askToConfirm, showOutcome } from "@/components/ui/overlay/prompts";
@@ -9,6 +10,7 @@ import { isOutcomeUnknown, messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
 
 import { useBookingMove } from "./api/booking-move";
+import { useRivals } from "./api/get-rivals";
 import { earningOf } from "./outlook";
 
 /** The moves that need no more than a yes. `pending` is the one under way. */
@@ -53,12 +55,14 @@ export function useConfirmedMoves(booking: Booking) {
   const renter = booking.renter.displayName;
   const extension = booking.extensions.find(isOpenExtension);
   const { lateTimeAmount } = booking;
+  const clashes = useRivals(booking)?.count;
+  const turnedAway = clashes ? ` This declines ${countOf(clashes, "other request")} for these dates.` : "";
 
   const moves: Partial<Record<BookingAction, () => void>> = {
     approve: confirmed(
       "approve",
       `Approve ${describeSpan(booking)}?`,
-      `${renter} is charged ${formatCents(booking.total)} and the dates are blocked. You earn ${earningOf(booking)}, paid 48 hours after the return.`,
+      `${renter} is charged ${formatCents(booking.total)} and the dates are blocked. You earn ${earningOf(booking)}, paid 48 hours after the return.${turnedAway}`,
       () => approve({ params }),
       "Booking approved",
     ),

@@ -25,12 +25,18 @@ export function ratesAround(rateDay: number): Rates {
   return { rateHour: wholeDollars(rateDay / 5), rateDay: wholeDollars(rateDay), rateWeek: wholeDollars(rateDay * 4) };
 }
 
+const MEDIAN_OF: Record<Market["basis"], string> = {
+  similar: "The daily rate matches the median nearby.",
+  category:
+    "Too few items nearby are like this one, so this is the median of its whole category. Ask more if yours is worth more than most.",
+};
+
 const adviceFromFigures = (market: Market): PriceAdvice => ({
   market,
   madeWithAi: false,
   rates: market.figures && ratesAround(market.figures.median),
   explanation: market.figures
-    ? "The daily rate matches the median nearby. An hour is about a fifth of that, and a week is four days."
+    ? `${MEDIAN_OF[market.basis]} An hour is about a fifth of a day, and a week is four days.`
     : "A common start is 3 to 5% of what the item would cost to replace, per day.",
 });
 

@@ -11,14 +11,14 @@ import {
   recordHolds,
   recordRelease,
 } from "../payments/index.ts";
-import { clashingRequests, giveBackDates, takeBookedDates } from "./dates.ts";
+import { clashingRequestIds, giveBackDates, takeBookedDates } from "./dates.ts";
 import { turnAway } from "./endings.ts";
 import { noticeOf, recordEvent } from "./history.ts";
-import { type BookingRecord, save, subjectOf } from "./records.ts";
+import { type BookingRecord, lockRecords, save, subjectOf } from "./records.ts";
 
 /** Call this once a booking has taken more time for good. */
 export const declineClashingRequests = async (ctx: Context, booking: BookingRecord) =>
-  turnAway(ctx, await clashingRequests(ctx, booking), "These dates are no longer free.");
+  turnAway(ctx, await lockRecords(ctx, await clashingRequestIds(ctx, booking)), "These dates are no longer free.");
 
 /** The dates come first, so that nobody is charged for dates that they don't get. */
 export async function approve(ctx: Context, booking: BookingRecord): Promise<void> {

@@ -15,7 +15,7 @@ import {
   takeDates,
 } from "../calendar/index.ts";
 import { readListings } from "../listings/index.ts";
-import { type BookingRecord, idsOf, lockRecords } from "./records.ts";
+import { type BookingRecord, idsOf } from "./records.ts";
 import type { LineRow } from "./tables.ts";
 
 const listingIdsOf = (lines: LineRow[]) => lines.map((line) => line.listingId);
@@ -32,18 +32,19 @@ export async function takeBookedDates(ctx: Context, booking: BookingRecord): Pro
 export const giveBackDates = async (ctx: Context, lines: LineRow[]) =>
   freeDates(ctx, await listingsOf(ctx, lines), idsOf(lines));
 
-/** The open requests, locked, that can no longer have their time on this booking's listings. */
-export async function clashingRequests(ctx: Context, booking: BookingRecord): Promise<BookingRecord[]> {
+/** The other open requests that can't have their time on this booking's listings, given any `supposed` lines too. */
+export async function clashingRequestIds(
+  ctx: Context,
+  booking: BookingRecord,
+  supposed: LineRow[] = [],
+): Promise<string[]> {
   const wanted = await selectRequestedLines(ctx, listingIdsOf(booking.lines))
     .selectAll("line")
+    .where("bookings.id", "<>", booking.id)
     .where("bookings.captureId", "is", null)
     .execute();
-  if (wanted.length === 0) return [];
-  const clashes = await findClashes(ctx, await listingsOf(ctx, wanted), wanted.map(toRental));
-  return lockRecords(
-    ctx,
-    wanted.filter((_, index) => clashes[index]).map((line) => line.bookingId),
-  );
+  const clashes = await findClashes(ctx, await listingsOf(ctx, wanted), wanted.map(toRental), supposed.map(toRental));
+  return [...new Set(wanted.filter((_, index) => clashes[index]).map((line) => line.bookingId))];
 }
 
 export const selectRequestedLines = (ctx: Context, listingIds: string[]) =>

@@ -12,6 +12,7 @@ import { handOver, markReturned, prepareHandover, reportReturned } from "./hando
 import { dropLine } from "./lines.ts";
 import { readReceipt } from "./receipt.ts";
 import { readRecord } from "./records.ts";
+import { findRivals } from "./rivals.ts";
 import { listBookings, showBooking } from "./view.ts";
 
 async function move(ctx: Context, call: MoveCall, what: Parameters<typeof makeMove>[2]): Promise<Booking> {
@@ -25,6 +26,7 @@ export const bookingEndpoints = [
   endpoint(routes.list, (ctx, { user, query }) => listBookings(ctx, user.id, query)),
   endpoint(routes.read, (ctx, { user, params }) => showBooking(ctx, params.id, user)),
   endpoint(routes.receipt, (ctx, { user, params }) => readReceipt(ctx, params.id, user)),
+  endpoint(routes.rivals, (ctx, { user, params }) => findRivals(ctx, params.id, user.id)),
 
   endpoint(routes.approve, async (ctx, call) => {
     const booking = await move(ctx, call, {

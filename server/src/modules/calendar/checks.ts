@@ -78,6 +78,8 @@ export async function findClashes(
   ctx: Context,
   listings: ListingRow[],
   lines: RentalLine[],
+  /** Rentals to count as approved, though they aren't yet. */
+  supposed: RentalLine[] = [],
 ): Promise<(Refusal | null)[]> {
   if (lines.length === 0) return [];
   const scheduleOf = await readSchedules(ctx, listings, lines);
@@ -86,7 +88,13 @@ export async function findClashes(
 
   return lines.map((line) => {
     const availability =
-      known.get(line.listingId) ?? toAvailability(scheduleOf(line.listingId), (block) => !lineIds.has(block.id));
+      known.get(line.listingId) ??
+      supposed
+        .filter(({ listingId }) => listingId === line.listingId)
+        .reduce(
+          withRental,
+          toAvailability(scheduleOf(line.listingId), (block) => !lineIds.has(block.id)),
+        );
     known.set(line.listingId, availability);
     return whyNotFree(availability, line, line);
   });

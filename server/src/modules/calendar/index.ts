@@ -2,6 +2,7 @@ import type { Module } from "../../kernel/module.ts";
 import { calendarEndpoints } from "./endpoints.ts";
 import { eraseCalendars } from "./erase.ts";
 import { feedEndpoints } from "./feed-endpoints.ts";
+import { copyRules } from "./rules.ts";
 import { readLinkedCalendars } from "./source-reads.ts";
 
 export { bookableDuring } from "./bookable-during.ts";
@@ -14,5 +15,5 @@ export { blockForService, freeFromService, reviseServiceBlock } from "./service-
 export const calendarModule: Module = {
   endpoints: [...calendarEndpoints, ...feedEndpoints],
   jobs: [readLinkedCalendars],
-  listeners: [eraseCalendars],
+  listeners: [copyRules, eraseCalendars],
 };

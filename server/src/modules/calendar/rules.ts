@@ -2,6 +2,7 @@ import { invalidFields } from "@peer-rental/core/api";
 import { DEFAULT_RULES, type RentalRules, ruleConflicts } from "@peer-rental/core/calendar";
 
 import { type Context, inTransaction } from "../../kernel/context.ts";
+import { listingCopied } from "../listings/index.ts";
 import { announceCalendars, lockOwnListings } from "./own-listings.ts";
 
 /** Gives a lookup of each listing's rules. */
@@ -13,6 +14,14 @@ export async function readRules(ctx: Context, listingIds: string[]): Promise<(li
   const rules = new Map(rows.map(({ listingId, ...fields }) => [listingId, fields]));
   return (listingId) => rules.get(listingId) ?? DEFAULT_RULES;
 }
+
+export const copyRules = listingCopied.on(async (ctx, { sourceId, copyId }) => {
+  const rulesOf = await readRules(ctx, [sourceId]);
+  await ctx.db
+    .insertInto("rentalRules")
+    .values({ listingId: copyId, ...rulesOf(sourceId) })
+    .execute();
+});
 
 export const changeRules = (ctx: Context, ownerId: string, listingIds: string[], changes: Partial<RentalRules>) =>
   inTransaction(ctx, async (ctx) => {

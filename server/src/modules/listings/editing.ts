@@ -6,7 +6,9 @@ import { type Context, inTransaction } from "../../kernel/context.ts";
 import { readUser } from "../accounts/index.ts";
 import { attachPhotos } from "../media/index.ts";
 import { changeListing, publishChange } from "./changes.ts";
+import { listingCopied } from "./hooks.ts";
 import { locate } from "./pickup-point.ts";
+import { readOwnListing } from "./reads.ts";
 import { switchColumns } from "./switching.ts";
 import type { ListingRow } from "./tables.ts";
 
@@ -18,7 +20,11 @@ const detailsOf = (entry: ListingEntry) => {
 const publishPhotos = (ctx: Context, uploaderId: string, urls: string[], kept?: string[]) =>
   attachPhotos(ctx, { uploaderId, urls, kept, path: "photos", audience: "public", personal: true });
 
-export function createListing(ctx: Context, ownerId: string, entry: ListingEntry): Promise<ListingRow> {
+export function createListing(
+  ctx: Context,
+  ownerId: string,
+  { copyOf, ...entry }: ListingEntry & { copyOf?: string },
+): Promise<ListingRow> {
   return inTransaction(ctx, async (ctx) => {
     const owner = await readUser(ctx, ownerId);
     if (!owner.idVerified) throw forbidden("Verify your identity before you list an item.", "not_verified");
@@ -38,6 +44,10 @@ export function createListing(ctx: Context, ownerId: string, entry: ListingEntry
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (copyOf) {
+      await readOwnListing(ctx, ownerId, copyOf);
+      await listingCopied.run(ctx, { sourceId: copyOf, copyId: listing.id });
+    }
     await publishChange(ctx, null, listing);
     return entry.offUntil ? editListing(ctx, ownerId, listing.id, { offUntil: entry.offUntil }) : listing;
   });

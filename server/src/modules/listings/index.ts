@@ -8,7 +8,7 @@ import { comeBackJob } from "./switching.ts";
 
 export { countListingView, setListingBadge, setListingRating } from "./changes.ts";
 export { createListing, editListing } from "./editing.ts";
-export { addressViewers, listingChanged, listingViewed } from "./hooks.ts";
+export { addressViewers, listingChanged, listingCopied, listingViewed } from "./hooks.ts";
 export { removedPhotos } from "./photos.ts";
 export { lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
 export { pageActiveListings } from "./showing.ts";

@@ -57,8 +57,16 @@ export async function showListing(ctx: Context, viewer: Actor, id: string): Prom
   };
 }
 
-export async function pageOwnListings(ctx: Context, ownerId: string, query: PageQuery): Promise<Page<Listing>> {
-  return mapPage(await pageById(selectShown(ctx).where("ownerId", "=", ownerId), query), (row) => ownerView(ctx, row));
+export async function pageOwnListings(
+  ctx: Context,
+  ownerId: string,
+  query: PageQuery & { q?: string },
+): Promise<Page<Listing>> {
+  const words = query.q?.split(/\s+/) ?? [];
+  const found = selectShown(ctx)
+    .where("ownerId", "=", ownerId)
+    .where((where) => where.and(words.map((word) => sql<boolean>`strpos(lower(title), lower(${word})) > 0`)));
+  return mapPage(await pageById(found, query), (row) => ownerView(ctx, row));
 }
 
 /** An owner's active listings, as a stranger sees them. */

@@ -7,8 +7,10 @@ import { wall } from "@peer-rental/core/time";
 
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
+import { wallTimeAt } from "../../kernel/zones.ts";
 import { ownerPostings } from "../ledger/index.ts";
 import { readPayoutAccount } from "./account.ts";
+import { homeZoneOf } from "./home-zone.ts";
 import { upcomingEarnings } from "./hooks.ts";
 
 const MONTHS_CHARTED = 6;
@@ -71,15 +73,16 @@ function transferTotals(ctx: Context, ownerId: string) {
 }
 
 export async function payoutSummary(ctx: Context, ownerId: string): Promise<PayoutSummary> {
+  const zone = await homeZoneOf(ctx, ownerId);
   const activity = await ownerPostings(ctx, ownerId)
     .select([
-      sql<string>`to_char(created_at at time zone 'UTC', 'YYYY-MM')`.as("month"),
+      sql<string>`to_char(created_at at time zone ${zone}, 'YYYY-MM')`.as("month"),
       sql<Cents>`coalesce(-sum(amount) filter (where kind = 'earning'), 0)`.as("earned"),
     ])
     .groupBy("month")
     .orderBy("month", "desc")
     .execute();
-  const thisMonth = wall(ctx.clock.now().toISOString()).startOf("month");
+  const thisMonth = wall(wallTimeAt(ctx.clock.now(), zone)).startOf("month");
   const months = Array.from({ length: MONTHS_CHARTED }, (_, index) => {
     const month = thisMonth.subtract(MONTHS_CHARTED - 1 - index, "month").format("YYYY-MM");
     return activity.find((row) => row.month === month) ?? { month, earned: 0 };

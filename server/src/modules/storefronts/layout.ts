@@ -9,11 +9,14 @@ const STYLES = markup`
 }
 * { box-sizing: border-box }
 body { margin: 0; font: 1rem/1.45 system-ui, Roboto, sans-serif; background: var(--page); color: var(--text); overflow-wrap: anywhere }
+header { max-width: 62rem; margin: auto }
 main, footer { max-width: 64rem; margin: auto; padding: 1rem }
 h1 { margin: 0; font-size: 1.75rem; line-height: 1.2 }
 h2 { margin: 1.5rem 0 .75rem; font-size: 1.1rem; color: var(--primary) }
 a { color: var(--primary) }
-.banner { display: block; width: 100%; height: clamp(7rem, 28vw, 17rem); object-fit: cover; background: #005ac2 }
+.banner { display: block; width: 100%; aspect-ratio: 3; object-fit: cover; background: #005ac2 }
+div.banner { max-height: 7rem }
+@media (min-width: 64rem) { .banner { margin-top: 1rem; border-radius: 12px } }
 .owner { display: flex; gap: 1rem; align-items: center }
 .owner img { width: 4rem; height: 4rem; border-radius: 50%; object-fit: cover }
 .bio { max-width: 42rem; white-space: pre-line }

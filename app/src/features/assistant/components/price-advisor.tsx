@@ -25,11 +25,13 @@ import { SourceTag } from "./source-tag";
 interface PriceAdvisorProps {
   /** Undefined until the listing has a category. */
   item: ItemToPrice | undefined;
+  /** The daily rate that the form holds now. */
+  current?: number;
   onApply: (rates: Rates) => void;
 }
 
 /** The "Suggest price" button and its panel. The form's rates change only when the owner taps Apply. */
-export function PriceAdvisor({ item, onApply }: PriceAdvisorProps) {
+export function PriceAdvisor({ item, current, onApply }: PriceAdvisorProps) {
   const [isOpen, setIsOpen] = useState(false);
   const advice = useSuggestPrice();
   const rates = advice.data?.rates;
@@ -60,7 +62,7 @@ export function PriceAdvisor({ item, onApply }: PriceAdvisorProps) {
             />
           }
         >
-          <MarketCard item={item} suggested={rates?.rateDay} />
+          <MarketCard item={item} current={current} suggested={rates?.rateDay} />
           {advice.isPending && <CardSkeletons count={1} lines={2} />}
           {advice.error && (
             <Callout
@@ -83,13 +85,22 @@ export function PriceAdvisor({ item, onApply }: PriceAdvisorProps) {
   );
 }
 
-const MarketCard = ({ item, suggested }: { item: ItemToPrice; suggested?: number }) => (
+interface ComparedRates {
+  current?: number;
+  suggested?: number;
+}
+
+const MarketCard = ({ item, ...rates }: ComparedRates & { item: ItemToPrice }) => (
   <Loaded query={useMarket(item)} skeleton={<CardSkeletons count={1} />}>
-    {(market) => <MarketChart market={market} suggested={suggested} />}
+    {(market) => <MarketChart market={market} {...rates} />}
   </Loaded>
 );
 
-function MarketChart({ market: { count, basis, figures }, suggested = 0 }: { market: Market; suggested?: number }) {
+function MarketChart({
+  market: { count, basis, figures },
+  current = 0,
+  suggested = 0,
+}: ComparedRates & { market: Market }) {
   if (!figures)
     return (
       <Callout
@@ -97,7 +108,7 @@ function MarketChart({ market: { count, basis, figures }, suggested = 0 }: { mar
       />
     );
 
-  const scale = Math.max(figures.high, suggested);
+  const scale = Math.max(figures.high, current, suggested);
   const bar = (label: string, rate: number, quiet = true) => (
     <BarRow label={label} figure={formatPrice(rate)} share={rate / scale} quiet={quiet} />
   );
@@ -106,6 +117,7 @@ function MarketChart({ market: { count, basis, figures }, suggested = 0 }: { mar
       {bar("Lowest", figures.low)}
       {bar("Median", figures.median)}
       {bar("Highest", figures.high)}
+      {current > 0 && bar("Yours now", current, false)}
       {suggested > 0 && bar("Suggested", suggested, false)}
       <Muted>
         {basis === "similar" ? countOf(count, "similar listing") : `${countOf(count, "listing")} in this category`}{" "}

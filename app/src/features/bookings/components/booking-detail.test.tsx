@@ -46,6 +46,7 @@ function showBooking(fields) {
     total: 0,
     movements: [],
   }));
+  fakeApi.on(bookingRoutes.rivals, () => ({ count: 0, rivals: [] }));
   renderScreen(<BookingDetail booking={booking} onMessage={jest.fn()} isOpeningMessages={false} />);
   return screen.findByText("Total");
 }

@@ -19,6 +19,7 @@ import { BookingActions } from "./booking-actions";
 import { BookingMoney } from "./booking-money";
 import { BookingTimeline } from "./booking-timeline";
 import { LineDetails } from "./line-details";
+import { RivalRequests } from "./rival-requests";
 import { StatusLine } from "./status-line";
 
 interface BookingDetailProps {
@@ -38,6 +39,7 @@ export function BookingDetail({ booking, onMessage, isOpeningMessages }: Booking
         {[...sideIssues(booking), nextStep(booking)].map((outlook) => (
           <Callout key={outlook.title} {...outlook} />
         ))}
+        <RivalRequests booking={booking} />
         {claim && (
           <LinkRow
             icon="shield-alert-outline"

@@ -1,6 +1,7 @@
 import { Text } from "react-native-paper";
 
 import type { Booking } from "@peer-rental/core/bookings";
+import { referenceOf } from "@peer-rental/core/text";
 import { describeSpan } from "@peer-rental/core/time";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
@@ -11,7 +12,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { GAP } from "@/lib/theme";
 import { describeDay } from "@/utils/instants";
 
-import { badgeOf, referenceOf, titleOf } from "../labels";
+import { badgeOf, titleOf } from "../labels";
 import { BookingMoney } from "./booking-money";
 
 export const BookingReceipt = ({ booking }: { booking: Booking }) => (

@@ -1,10 +1,11 @@
 import type { Booking } from "@peer-rental/core/bookings";
+import { referenceOf } from "@peer-rental/core/text";
 
 import { Fill, Row } from "@/components/ui/stack";
 import { Tag } from "@/components/ui/tag";
 import { Muted } from "@/components/ui/typography";
 
-import { badgeOf, referenceOf } from "../labels";
+import { badgeOf } from "../labels";
 
 export const StatusLine = ({ booking }: { booking: Booking }) => (
   <Row>

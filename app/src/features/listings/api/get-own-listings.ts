@@ -3,4 +3,6 @@ import { listingRoutes } from "@peer-rental/core/listings";
 
 import { useApiPages } from "@/hooks/use-api-query";
 
-export const useOwnListings = () => useApiPages(listingRoutes.own, { query: { limit: MAX_PAGE_SIZE } });
+/** With `q`, only those that have all its words in their title. */
+export const useOwnListings = (q?: string) =>
+  useApiPages(listingRoutes.own, { query: { limit: MAX_PAGE_SIZE, q } }, { keepPrevious: true });

@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { useDebounce } from "use-debounce";
-
 import type { Category } from "@peer-rental/core/listings";
 import { MAX_SEARCH_LENGTH } from "@peer-rental/core/search";
 import { describeSpan } from "@peer-rental/core/time";
@@ -14,6 +12,7 @@ import { PillButton } from "@/components/ui/pill-button";
 import { SearchPill } from "@/components/ui/search-pill";
 import { Fill, Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
+import { useSearchText } from "@/hooks/use-search-text";
 import { GUTTER, useColors } from "@/lib/theme";
 
 import { NO_REFINEMENTS, RADIUS_CHOICES, countRefinements } from "../filters";
@@ -22,17 +21,14 @@ import { CategoryChips } from "./category-chips";
 import { FilterSheet } from "./filter-sheet";
 import { Results } from "./results";
 
-const TYPING_PAUSE_MS = 300;
-
 export function Explorer() {
   const { onHeader } = useColors();
   const { origin, other } = useOrigin({ asks: true });
-  const [text, setText] = useState("");
+  const { text, setText, q } = useSearchText(MAX_SEARCH_LENGTH);
   const [category, setCategory] = useState<Category>();
   const [refinements, setRefinements] = useState(NO_REFINEMENTS);
   const [asMap, setAsMap] = useState(false);
   const [isFiltering, setIsFiltering] = useState(false);
-  const [q] = useDebounce(text.trim().slice(0, MAX_SEARCH_LENGTH) || undefined, TYPING_PAUSE_MS);
 
   const { radius, start, end } = refinements;
   const count = countRefinements(refinements);

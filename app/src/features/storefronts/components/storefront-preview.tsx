@@ -51,7 +51,7 @@ export function StorefrontPreview({ banner, bio }: { banner?: string | null; bio
 }
 
 const styles = StyleSheet.create({
-  banner: { height: 112 },
+  banner: { aspectRatio: 3 },
   shelf: { alignItems: "flex-start" },
   item: { maxWidth: "33%" },
   cover: { aspectRatio: 3 / 2, borderRadius: 8 },

@@ -34,6 +34,7 @@ function FromListing({ sourceId, id, renderPriceAdvice }: ListingEditorProps & {
         source.ownerId === me.id ? (
           <ListingForm
             id={id}
+            copyOf={id ? undefined : sourceId}
             draft={`listing:${id ? "edit" : "copy"}:${sourceId}`}
             // A tracker is on one item, so a copy starts without it.
             start={valuesOf(id ? source : { ...source, trackerId: null })}

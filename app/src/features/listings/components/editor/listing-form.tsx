@@ -35,12 +35,14 @@ const CONDITION_CHOICES = conditionSchema.options.map((value) => ({ value, label
 interface ListingFormProps {
   /** The listing being edited. Without it, the form makes a new one. */
   id?: string;
+  /** The listing that a new one is a copy of. */
+  copyOf?: string;
   start: StartingValues;
   draft: string;
   renderPriceAdvice?: RenderPriceAdvice;
 }
 
-export function ListingForm({ id, start, draft, renderPriceAdvice }: ListingFormProps) {
+export function ListingForm({ id, copyOf, start, draft, renderPriceAdvice }: ListingFormProps) {
   const go = useGo();
   const create = useCreateListing();
   const edit = useEditListing({ quiet: true });
@@ -54,7 +56,7 @@ export function ListingForm({ id, start, draft, renderPriceAdvice }: ListingForm
     const body = withoutHiddenPrices(entry);
     const saved = await (id
       ? edit.mutateAsync({ params: { id }, body: changesFrom(opening, body) })
-      : create.mutateAsync({ body }));
+      : create.mutateAsync({ body: { ...body, copyOf } }));
     go.goBack();
     if (id) showToast("Listing saved.");
     else
@@ -107,7 +109,10 @@ export function ListingForm({ id, start, draft, renderPriceAdvice }: ListingForm
             onPress={() => go.navigate("Calendar", { id })}
           />
         ) : (
-          <Muted>Every day starts free. Once it’s published, block dates in its calendar.</Muted>
+          <Muted>
+            {copyOf ? "It keeps the original’s opening hours and rules. " : ""}Every day starts free. Once it’s
+            published, block dates in its calendar.
+          </Muted>
         )}
       </ScrollBody>
       <ActionBar

@@ -64,7 +64,7 @@ export function PickupFields({ form: { control, setValue }, pickup }: { form: Ed
       />
       {point && (
         <FactRow icon="map-marker-outline">
-          {isMarked ? "Pinned at the spot you marked." : "Pinned at the centre of the ZIP code."}
+          {isMarked ? "Pinned at the spot you marked." : "Pinned at the center of the ZIP code."}
         </FactRow>
       )}
       {point && isMapOpen && <PickupMap point={point} onMark={mark} />}

@@ -17,6 +17,7 @@ import type { EditorForm } from "./form-values";
 export type RenderPriceAdvice = (
   item: (Point & { category: Category; title: string }) | undefined,
   apply: (rates: Rates) => void,
+  rateDay: number | undefined,
 ) => ReactNode;
 
 interface PriceFieldsProps {
@@ -28,7 +29,10 @@ interface PriceFieldsProps {
 const RATES = ["rateHour", "rateDay", "rateWeek"] as const;
 
 export function PriceFields({ form: { control, setValue, formState }, point, renderPriceAdvice }: PriceFieldsProps) {
-  const [forRent, forSale, category, title] = useWatch({ control, name: ["forRent", "forSale", "category", "title"] });
+  const [forRent, forSale, category, title, rateDay] = useWatch({
+    control,
+    name: ["forRent", "forSale", "category", "title", "rateDay"],
+  });
   const { errors } = formState;
 
   const home = useMe();
@@ -48,7 +52,7 @@ export function PriceFields({ form: { control, setValue, formState }, point, ren
       {showsRates ? (
         <>
           <MoneyField control={control} name="rateDay" label="Daily rate" />
-          {renderPriceAdvice?.(item, apply)}
+          {renderPriceAdvice?.(item, apply, typeof rateDay === "number" ? rateDay : undefined)}
           <Row style={styles.pair}>
             <Fill>
               <MoneyField control={control} name="rateHour" label="Hourly rate" placeholder="Optional" />

@@ -1,30 +1,57 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
+
+import { MAX_TITLE_LENGTH } from "@peer-rental/core/listings";
 
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { PagedList } from "@/components/screens/paged-list";
 import { ActionBar } from "@/components/ui/action-bar";
+import { SearchPill } from "@/components/ui/search-pill";
+import { Column } from "@/components/ui/stack";
 import { useGo } from "@/hooks/use-go";
+import { useSearchText } from "@/hooks/use-search-text";
 
 import { useOwnListings } from "../../api/get-own-listings";
 import { OwnListingCard } from "./own-listing-card";
 import { OwnerTools } from "./owner-tools";
 
-export function OwnListings() {
+/** Up to this many listings are found faster by scrolling. */
+const FEW_LISTINGS = 5;
+
+/** `reminders` are what other tools need the owner to do. */
+export function OwnListings({ reminders }: { reminders?: ReactNode }) {
   const go = useGo();
+  const { text, setText, q } = useSearchText(MAX_TITLE_LENGTH);
+  const hasMany = (useOwnListings().data?.length ?? 0) > FEW_LISTINGS;
+  const header = (
+    <Column>
+      <OwnerTools />
+      {reminders}
+      {hasMany && <SearchPill label="Find one of your listings" value={text} onChange={setText} />}
+    </Column>
+  );
   return (
     <>
       <View style={{ flex: 1 }}>
         <PagedList
-          query={useOwnListings()}
-          header={<OwnerTools />}
+          query={useOwnListings(q)}
+          header={header}
           skeleton={<CardSkeletons lines={4} />}
           // The key keeps a recycled row from showing another listing's pending switch.
           renderItem={(listing) => <OwnListingCard key={listing.id} listing={listing} />}
-          empty={{
-            icon: "toolbox-outline",
-            title: "Nothing listed yet",
-            message: "A photo, a title and a daily rate are enough to start. Tap New listing.",
-          }}
+          empty={
+            q
+              ? {
+                  icon: "magnify",
+                  title: `No title has “${q}”`,
+                  action: { label: "Show all", onPress: () => setText("") },
+                }
+              : {
+                  icon: "toolbox-outline",
+                  title: "Nothing listed yet",
+                  message: "A photo, a few words and a daily rate are enough to start. Tap New listing.",
+                }
+          }
         />
       </View>
       <ActionBar primary={{ label: "New listing", icon: "plus", onPress: () => go.navigate("ListingEditor") }} />

@@ -1,0 +1,31 @@
+import type { Booking } from "@peer-rental/core/bookings";
+import { countOf } from "@peer-rental/core/text";
+import { describeSpan } from "@peer-rental/core/time";
+
+import { LinkRow } from "@/components/ui/rows";
+import { TintedCard } from "@/components/ui/tinted-card";
+import { Muted } from "@/components/ui/typography";
+import { useGo } from "@/hooks/use-go";
+
+import { useRivals } from "../api/get-rivals";
+import { earningOf } from "../outlook";
+
+export function RivalRequests({ booking }: { booking: Booking }) {
+  const go = useGo();
+  const clashing = useRivals(booking);
+  if (!clashing?.count) return null;
+  return (
+    <TintedCard title={`Clashes with ${countOf(clashing.count, "other request")}`}>
+      <Muted>Approving this one declines {clashing.count === 1 ? "it" : "them"}, at no cost to anyone.</Muted>
+      {clashing.rivals.map((rival) => (
+        <LinkRow
+          key={rival.id}
+          icon="calendar-alert"
+          label={rival.renter.displayName}
+          note={`${describeSpan(rival)} · ${earningOf(rival)} to you`}
+          onPress={() => go.replace("Booking", { id: rival.id })}
+        />
+      ))}
+    </TintedCard>
+  );
+}
