@@ -14,7 +14,8 @@ addCommands(program, fileURLToPath(new URL("../../dist/web", import.meta.url)));
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof StartupError)) throw error;
+  // A full disk or a missing permission is the operator's to put right too.
+  if (!(error instanceof StartupError || (error instanceof Error && "syscall" in error))) throw error;
   console.error(error.message);
   process.exit(1);
 }

@@ -11,6 +11,8 @@ declare module "./schema.ts" {
   }
 }
 
+const INSUFFICIENT_PRIVILEGE = "42501";
+
 /** Until the transaction ends, no other process migrates or restores this database. */
 export const lockSchema = (transaction: Db) => lockNames(transaction, ["schema"]);
 
@@ -30,17 +32,22 @@ export function refuseNewerRelease(migrations: string[], what: string): void {
   );
 }
 
+function explainRights(error: Error & { code?: string }): never {
+  if (error.code !== INSUFFICIENT_PRIVILEGE) throw error;
+  throw new StartupError(`The role in DATABASE_URL must own its database: ${error.message}.`);
+}
+
 /**
  * Applies those of `wanted` that are missing. Call it under `lockSchema`. Kysely's own migrator begins a transaction
  * of its own, and so could not be part of a restore.
  */
 export async function migrate(transaction: Db, wanted = Object.keys(MIGRATIONS)): Promise<void> {
-  const applied = await appliedMigrations(transaction);
+  const applied = await appliedMigrations(transaction).catch(explainRights);
   refuseNewerRelease(applied, "This database");
-  await sql`create table if not exists migrations (name text primary key)`.execute(transaction);
+  await sql`create table if not exists migrations (name text primary key)`.execute(transaction).catch(explainRights);
   for (const [name, statements] of Object.entries(MIGRATIONS)) {
     if (applied.includes(name) || !wanted.includes(name)) continue;
-    await sql.raw(statements).execute(transaction);
+    await sql.raw(statements).execute(transaction).catch(explainRights);
     await transaction.insertInto("migrations").values({ name }).execute();
   }
 }

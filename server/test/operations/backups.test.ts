@@ -164,6 +164,11 @@ describe.skipIf(!hasPostgres)("PostgreSQL", () => {
     expect(items.filter(({ status }) => status === "approved").length).toBeGreaterThanOrEqual(approvedBefore);
   });
 
+  test("a role that doesn't own its database is told so", async () => {
+    const url = Object.assign(new URL(await newOwnedDatabase()), { pathname: new URL(server.databaseUrl).pathname });
+    expect(await placeAt(newPath(), url.href).run("demo", "--port", "0")).toEqual(refused(/must own its database/));
+  });
+
   test("no table takes its values from a sequence, which a backup would not carry", async () => {
     expect((await sql`select sequencename from pg_sequences`.execute(server.ctx.db)).rows).toEqual([]);
   });
