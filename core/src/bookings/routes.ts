@@ -59,7 +59,7 @@ export const bookingRoutes = {
     method: "GET",
     path: "/bookings",
     topic: "bookings",
-    summary: "List your bookings as renter and as owner, newest first",
+    summary: "List your bookings as renter and as owner: an open segment soonest first, otherwise newest first",
     query: pageQuery.extend({ segment: z.enum(SEGMENTS).optional() }),
     response: pageOf(bookingSchema),
   }),

@@ -3,7 +3,7 @@ import { adminBookingRoutes as routes } from "@peer-rental/core/bookings";
 import { endpoint } from "../../http/endpoint.ts";
 import { ruleOn } from "./changing.ts";
 import { refundAtOurCost, settle, showToAdmin } from "./disputes.ts";
-import { listBookings } from "./view.ts";
+import { listBookings } from "./segments.ts";
 
 export const adminEndpoints = [
   endpoint(routes.ofUser, (ctx, { user, params, query }) => listBookings(ctx, params.id, query, user.id)),

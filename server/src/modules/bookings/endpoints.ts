@@ -13,7 +13,8 @@ import { dropLine } from "./lines.ts";
 import { readReceipt } from "./receipt.ts";
 import { readRecord } from "./records.ts";
 import { findRivals } from "./rivals.ts";
-import { listBookings, showBooking } from "./view.ts";
+import { listBookings } from "./segments.ts";
+import { showBooking } from "./view.ts";
 
 async function move(ctx: Context, call: MoveCall, what: Parameters<typeof makeMove>[2]): Promise<Booking> {
   await makeMove(ctx, call, what);

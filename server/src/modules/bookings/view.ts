@@ -1,16 +1,8 @@
 import type { SelectQueryBuilder } from "kysely";
 
 import type { Person } from "@peer-rental/core/accounts";
-import type { Page, PageQuery } from "@peer-rental/core/api";
-import {
-  type Booking,
-  type Extension,
-  type Segment,
-  openMoves,
-  refundForDroppedLine,
-} from "@peer-rental/core/bookings";
+import { type Booking, type Extension, openMoves, refundForDroppedLine } from "@peer-rental/core/bookings";
 
-import { pageById } from "../../db/paging.ts";
 import type { Tables } from "../../db/schema.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -80,7 +72,7 @@ export function toBooking(booking: BookingRecord & People, events: EventRow[], v
   };
 }
 
-async function showAll(ctx: Context, rows: (BookingRow & People)[], viewerId: string): Promise<Booking[]> {
+export async function showAll(ctx: Context, rows: (BookingRow & People)[], viewerId: string): Promise<Booking[]> {
   if (rows.length === 0) return [];
   const [bookings, events] = await Promise.all([
     withParts(ctx, rows),
@@ -91,7 +83,7 @@ async function showAll(ctx: Context, rows: (BookingRow & People)[], viewerId: st
   return bookings.map((booking) => toBooking(booking, eventsOf(booking.id), viewerId, now));
 }
 
-const selectBookings = (ctx: Context) => ctx.db.selectFrom("bookings").selectAll("bookings").select(PEOPLE);
+export const selectBookings = (ctx: Context) => ctx.db.selectFrom("bookings").selectAll("bookings").select(PEOPLE);
 
 export const involving =
   (userId: string) =>
@@ -130,32 +122,4 @@ export async function showBooking(
   const [booking] = await showBookings(ctx, [id], viewer.id);
   if (!booking || !(booking.side || anyone)) throw missingBooking();
   return booking;
-}
-
-function selectSegment(ctx: Context, userId: string, segment: Segment | undefined) {
-  const theirs = selectBookings(ctx).$call(involving(userId));
-  switch (segment) {
-    case "requests":
-      return selectBookings(ctx).$call(awaiting(userId));
-    case "upcoming":
-      return theirs.where((where) =>
-        where("status", "=", "approved").or(where.and({ status: "requested", renterId: userId })),
-      );
-    case "active":
-      return theirs.where("status", "=", "active");
-    case "past":
-      return theirs.where("status", "not in", ["requested", "approved", "active"]);
-    case undefined:
-      return theirs;
-  }
-}
-
-export async function listBookings(
-  ctx: Context,
-  userId: string,
-  query: PageQuery & { segment?: Segment },
-  viewerId = userId,
-): Promise<Page<Booking>> {
-  const page = await pageById(selectSegment(ctx, userId, query.segment), query);
-  return { ...page, items: await showAll(ctx, page.items, viewerId) };
 }
