@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { sql } from "kysely";
 
+import type { Tables } from "../db/schema.ts";
 import { type HoldableClock, after } from "../kernel/clock.ts";
 import type { Context } from "../kernel/context.ts";
 import { takingTurns } from "../kernel/turns.ts";
@@ -131,11 +132,11 @@ export class Sweeper {
         attempts: sql`attempts + 1`,
       })
       .where(sql<boolean>`(kind, subject) = ${due}`)
-      .returning(["kind", "subject", "attempts"])
+      .returningAll()
       .executeTakeFirst();
   }
 
-  private async run({ kind, subject, attempts }: { kind: string; subject: string; attempts: number }): Promise<void> {
+  private async run({ kind, subject, attempts, runAt }: Tables["jobs"]): Promise<void> {
     const { ctx } = this;
     const job = this.jobs.get(kind);
     try {
@@ -145,12 +146,13 @@ export class Sweeper {
       return;
     }
     if (job?.everyMs) return schedule(ctx, { job, subject, at: after(ctx.clock.now(), job.everyMs) });
-    // A job that was scheduled again while it ran has had its attempts reset, and so stays.
+    // A job that was scheduled again while it ran stays. If another process has claimed it since, only its time tells.
     await ctx.db
       .deleteFrom("jobs")
       .where("kind", "=", kind)
       .where("subject", "=", subject)
       .where("attempts", "=", attempts)
+      .where("runAt", "=", runAt)
       .execute();
   }
 }

@@ -36,3 +36,17 @@ test("a job that fails is tried again until it works, and then no more", async (
   expect(tries).toBe(3);
   expect(server.errors.splice(0)).toHaveLength(2);
 });
+
+test("a job that is set again and fails in another process is not crossed off by its earlier run", async () => {
+  let runs = 0;
+  const job = defineJob("test.shared", async (ctx, subject) => {
+    if (++runs === 2) throw new Error("the other process failed");
+    if (runs > 1) return;
+    await schedule(ctx, { job, subject, at: inMinutes(1) });
+    await new Sweeper(ctx, [job]).travel(ctx.clock, inMinutes(1));
+  });
+  await schedule(server.ctx, { job, subject: "one" });
+  await new Sweeper(server.ctx, [job]).travel(server.ctx.clock, inMinutes(10));
+  expect(server.errors.splice(0)).toHaveLength(1);
+  expect(runs).toBe(3);
+});
