@@ -4,7 +4,7 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { ButtonPair } from "@/components/ui/action-bar";
 import { LinkRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
-import { Heading } from "@/components/ui/typography";
+import { Heading, Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 
 import { useMe } from "../api/get-me";
@@ -51,6 +51,7 @@ export function AccountMenu() {
         )}
       </View>
       <LeavingRows />
+      <Muted variant="bodySmall">ZIP code data from GeoNames, under CC BY 4.0.</Muted>
     </ScrollBody>
   );
 }
