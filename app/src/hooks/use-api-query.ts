@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   type UseQueryOptions,
   keepPreviousData,
   queryOptions,
@@ -9,6 +10,7 @@ import {
 import type { Page, Route, RouteInput, RouteOutput } from "@peer-rental/core/api";
 
 import { callApi } from "@/lib/api-client";
+import { queryClient } from "@/lib/query-client";
 
 export const apiQueryOptions = <R extends Route>(route: R, input: RouteInput<R>) =>
   // eslint-disable-next-line @tanstack/query/exhaustive-deps -- the topic and the path stand for the route
@@ -45,3 +47,11 @@ export const useApiPages = <R extends Route>(
   });
 
 const allItems = <Item>({ pages }: { pages: Page<Item>[] }): Item[] => pages.flatMap((page) => page.items);
+
+/** Changes the items that `useApiPages` holds for a route, without waiting for the next fetch. */
+export function reviseLoadedItems<R extends Route>(route: R, revise: (item: ItemOf<R>) => ItemOf<R>): void {
+  queryClient.setQueriesData<InfiniteData<Page<ItemOf<R>>>>(
+    { queryKey: [route.topic, route.path] },
+    (list) => list?.pages && { ...list, pages: list.pages.map((page) => ({ ...page, items: page.items.map(revise) })) },
+  );
+}

@@ -1,5 +1,5 @@
 import { type FieldValues, useController } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { TARGET, useColors } from "@/lib/theme";
@@ -79,24 +79,33 @@ export interface Choice<Value> {
   label: string;
 }
 
-interface ChoiceGroupProps<Value> extends LabelledProps {
+interface ChoiceChipsProps<Value> {
+  label: string;
   choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
 }
+
+/** One of a few, in a row. Only a screen reader says the label. */
+export const ChoiceChips = <Value,>({ label, choices, value, onChange, style }: ChoiceChipsProps<Value>) => (
+  <Row wrap role="radiogroup" aria-label={label} style={style}>
+    {choices.map((choice) => (
+      <ChoiceChip
+        key={`${choice.label}:${String(choice.value)}`}
+        label={choice.label}
+        selected={choice.value === value}
+        onPress={() => onChange(choice.value)}
+      />
+    ))}
+  </Row>
+);
+
+type ChoiceGroupProps<Value> = LabelledProps & Omit<ChoiceChipsProps<Value>, "style">;
 
 export const ChoiceGroup = <Value,>({ choices, value, onChange, ...labelled }: ChoiceGroupProps<Value>) => (
   <Labelled {...labelled}>
-    <Row wrap role="radiogroup" aria-label={labelled.label}>
-      {choices.map((choice) => (
-        <ChoiceChip
-          key={`${choice.label}:${String(choice.value)}`}
-          label={choice.label}
-          selected={choice.value === value}
-          onPress={() => onChange(choice.value)}
-        />
-      ))}
-    </Row>
+    <ChoiceChips label={labelled.label} {...{ choices, value, onChange }} />
   </Labelled>
 );
 

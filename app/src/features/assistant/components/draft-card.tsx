@@ -4,9 +4,8 @@ import { Divider, Text } from "react-native-paper";
 import type { AgentDraft } from "@peer-rental/core/assistant";
 import { listingChangesSchema, priceLine } from "@peer-rental/core/listings";
 
-import { FormProblem } from "@/components/ui/form/form-problem";
 import { MoneyField } from "@/components/ui/form/number-fields";
-import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
+import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { PillButton } from "@/components/ui/pill-button";
 import { Column } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
@@ -60,16 +59,7 @@ function RatesSheet({ draft, onClose }: { draft: RatesDraft; onClose: () => void
     onClose();
   });
   return (
-    <BottomSheet
-      title={draft.title}
-      onClose={onClose}
-      footer={
-        <>
-          <FormProblem control={control} />
-          <PillButton label="Apply" busy={editing.isPending} onPress={apply} />
-        </>
-      }
-    >
+    <SubmitSheet title={draft.title} onClose={onClose} control={control} button={{ label: "Apply", onPress: apply }}>
       <MoneyField control={control} name="rateDay" label="Daily rate" />
       <MoneyField
         control={control}
@@ -78,6 +68,6 @@ function RatesSheet({ draft, onClose }: { draft: RatesDraft; onClose: () => void
         hint="Leave it blank to rent by the day only."
       />
       <MoneyField control={control} name="rateWeek" label="Weekly rate" />
-    </BottomSheet>
+    </SubmitSheet>
   );
 }

@@ -12,12 +12,10 @@ import {
 import { formatCents } from "@peer-rental/core/money";
 
 import { ChoiceRow } from "@/components/ui/form/choices";
-import { FormProblem } from "@/components/ui/form/form-problem";
 import { Labelled } from "@/components/ui/form/labelled";
 import { MoneyField } from "@/components/ui/form/number-fields";
+import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
-import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
-import { PillButton } from "@/components/ui/pill-button";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { useBookingMove } from "../api/booking-move";
@@ -31,7 +29,7 @@ function effectOf(outcome: Settlement, { settlementRefunds, refundable }: AdminB
 export function SettlementSheet({ file, onClose }: { file: AdminBooking; onClose: () => void }) {
   const { id } = file.booking;
   const settle = useBookingMove(adminBookingRoutes.settle);
-  const { control, submit, setValue, formState } = useSchemaForm(settlementSchema, {
+  const { control, submit, setValue } = useSchemaForm(settlementSchema, {
     draft: `settlement:${id}`,
     defaultValues: { amount: null, reason: "" },
   });
@@ -44,10 +42,11 @@ export function SettlementSheet({ file, onClose }: { file: AdminBooking; onClose
   }
 
   return (
-    <BottomSheet
+    <SubmitSheet
       title="Settle the problem"
       onClose={onClose}
-      footer={<PillButton label="Settle" busy={formState.isSubmitting} onPress={send} />}
+      control={control}
+      button={{ label: "Settle", onPress: send }}
     >
       <Labelled label="Outcome" problem={fieldState.error?.message}>
         <View role="radiogroup" aria-label="Outcome">
@@ -64,7 +63,6 @@ export function SettlementSheet({ file, onClose }: { file: AdminBooking; onClose
       </Labelled>
       {field.value === "refund" && <MoneyField control={control} name="amount" label="Amount" />}
       <TextField control={control} name="reason" label="Reason" hint="Both sides can read it." multiline />
-      <FormProblem control={control} />
-    </BottomSheet>
+    </SubmitSheet>
   );
 }

@@ -1,9 +1,7 @@
 import { calendarLinkSchema } from "@peer-rental/core/calendar";
 
-import { FormProblem } from "@/components/ui/form/form-problem";
+import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
-import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
-import { PillButton } from "@/components/ui/pill-button";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { useLinkCalendar } from "../api/link-calendar";
@@ -15,14 +13,13 @@ export function LinkSheet({ listingId, onClose }: { listingId: string; onClose: 
     draft: `calendar-link:${listingId}`,
   });
   const save = submit((body) => link.mutateAsync({ params: { id: listingId }, body }).then(onClose));
-  const footer = (
-    <>
-      <FormProblem control={control} />
-      <PillButton label={link.isPending ? "Reading it…" : "Link calendar"} busy={link.isPending} onPress={save} />
-    </>
-  );
   return (
-    <BottomSheet title="Link a calendar" onClose={onClose} footer={footer}>
+    <SubmitSheet
+      title="Link a calendar"
+      onClose={onClose}
+      control={control}
+      button={{ label: link.isPending ? "Reading it…" : "Link calendar", onPress: save }}
+    >
       <TextField
         control={control}
         name="url"
@@ -40,6 +37,6 @@ export function LinkSheet({ listingId, onClose }: { listingId: string; onClose: 
         hint="Shown on the days that it blocks."
         onSubmitEditing={save}
       />
-    </BottomSheet>
+    </SubmitSheet>
   );
 }

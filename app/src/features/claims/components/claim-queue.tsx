@@ -2,8 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { PagedList } from "@/components/screens/paged-list";
-import { ChoiceChip } from "@/components/ui/form/choices";
-import { Row } from "@/components/ui/stack";
+import { ChoiceChips } from "@/components/ui/form/choices";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
@@ -12,15 +11,17 @@ import { GUTTER } from "@/lib/theme";
 import { useClaimQueue } from "../api/get-claim-queue";
 import { ClaimHead } from "./claim-record";
 
+const VIEWS = [
+  { value: false, label: "Open" },
+  { value: true, label: "Decided" },
+];
+
 export function ClaimQueue() {
   const go = useGo();
   const [decided, setDecided] = useState(false);
   return (
     <>
-      <Row role="radiogroup" aria-label="Claims to show" style={styles.filter}>
-        <ChoiceChip label="Open" selected={!decided} onPress={() => setDecided(false)} />
-        <ChoiceChip label="Decided" selected={decided} onPress={() => setDecided(true)} />
-      </Row>
+      <ChoiceChips label="Claims to show" choices={VIEWS} value={decided} onChange={setDecided} style={styles.filter} />
       <PagedList
         query={useClaimQueue(decided)}
         empty={{

@@ -5,15 +5,19 @@ import { Text } from "react-native-paper";
 import type { Flag } from "@peer-rental/core/moderation";
 
 import { PagedList } from "@/components/screens/paged-list";
-import { ChoiceChip } from "@/components/ui/form/choices";
+import { ChoiceChips } from "@/components/ui/form/choices";
 import { PersonLine } from "@/components/ui/portrait";
-import { Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { useGo } from "@/hooks/use-go";
 import { GUTTER } from "@/lib/theme";
 
 import { useFlags } from "../api/list-flags";
 import { FlagHeading } from "./flag-heading";
+
+const STATUSES = [
+  { value: "open", label: "Open" },
+  { value: "closed", label: "Closed" },
+] as const;
 
 const EMPTY = {
   open: { icon: "check-all", title: "No open flags", message: "Reports, disputes and payment warnings appear here." },
@@ -44,10 +48,7 @@ export function FlagQueue({ userId }: { userId?: string }) {
   const [status, setStatus] = useState<Flag["status"]>("open");
   return (
     <>
-      <Row role="radiogroup" aria-label="Status" style={styles.filter}>
-        <ChoiceChip label="Open" selected={status === "open"} onPress={() => setStatus("open")} />
-        <ChoiceChip label="Closed" selected={status === "closed"} onPress={() => setStatus("closed")} />
-      </Row>
+      <ChoiceChips label="Status" choices={STATUSES} value={status} onChange={setStatus} style={styles.filter} />
       <FlagList key={status} status={status} userId={userId} />
     </>
   );

@@ -1,9 +1,7 @@
 import { projectNameSchema } from "@peer-rental/core/projects";
 
-import { FormProblem } from "@/components/ui/form/form-problem";
+import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
-import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
-import { PillButton } from "@/components/ui/pill-button";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
 interface NameSheetProps {
@@ -14,16 +12,17 @@ interface NameSheetProps {
 }
 
 export function NameSheet({ project, onSave, onClose }: NameSheetProps) {
-  const { control, submit, formState } = useSchemaForm(projectNameSchema, {
+  const { control, submit } = useSchemaForm(projectNameSchema, {
     draft: `project-name:${project?.id ?? "new"}`,
     defaultValues: { name: project?.name ?? "" },
   });
   const save = submit(({ name }) => onSave(name).then(onClose));
   return (
-    <BottomSheet
+    <SubmitSheet
       title={project ? "Rename project" : "New project"}
       onClose={onClose}
-      footer={<PillButton label={project ? "Save" : "Create"} busy={formState.isSubmitting} onPress={save} />}
+      control={control}
+      button={{ label: project ? "Save" : "Create", onPress: save }}
     >
       <TextField
         control={control}
@@ -33,7 +32,6 @@ export function NameSheet({ project, onSave, onClose }: NameSheetProps) {
         autoFocus
         onSubmitEditing={save}
       />
-      <FormProblem control={control} />
-    </BottomSheet>
+    </SubmitSheet>
   );
 }

@@ -6,10 +6,8 @@ import { type ServiceRecord, servicePlanSchema } from "@peer-rental/core/service
 import { type Span, describeSpan } from "@peer-rental/core/time";
 
 import { DateRangeField } from "@/components/dates/date-fields";
-import { FormProblem } from "@/components/ui/form/form-problem";
+import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
-import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
-import { PillButton } from "@/components/ui/pill-button";
 import { confirmDeclines } from "@/features/calendar/api/confirm-declines";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
@@ -32,7 +30,7 @@ interface RecordSheetProps {
 export function RecordSheet({ record, listingId, span, onSaved, onClose }: RecordSheetProps) {
   const schedule = useScheduleRecord();
   const change = useChangeRecord();
-  const { control, submit, formState } = useSchemaForm(formSchema, {
+  const { control, submit } = useSchemaForm(formSchema, {
     defaultValues: { listingId: listingId ?? "", title: "", notes: "", start: "", end: "", ...span, ...record },
     // Named after all that it starts from, so that a draft never brings back another item or other dates.
     draft: `service:${[record?.id, listingId, (record ?? span)?.start, (record ?? span)?.end].join()}`,
@@ -50,14 +48,13 @@ export function RecordSheet({ record, listingId, span, onSaved, onClose }: Recor
     onSaved?.();
   });
 
-  const footer = (
-    <>
-      <FormProblem control={control} />
-      <PillButton label={record ? "Save" : "Schedule and block"} busy={formState.isSubmitting} onPress={save} />
-    </>
-  );
   return (
-    <BottomSheet title={record ? record.listingTitle : "Schedule service"} onClose={onClose} footer={footer}>
+    <SubmitSheet
+      title={record ? record.listingTitle : "Schedule service"}
+      onClose={onClose}
+      control={control}
+      button={{ label: record ? "Save" : "Schedule and block", onPress: save }}
+    >
       {!record && !span && (
         <Controller
           control={control}
@@ -72,6 +69,6 @@ export function RecordSheet({ record, listingId, span, onSaved, onClose }: Recor
         <DateRangeField control={control} label="Dates" hint="Renters can't book these." minDaysAhead={null} />
       )}
       <TextField control={control} name="notes" label="Notes (optional)" multiline />
-    </BottomSheet>
+    </SubmitSheet>
   );
 }

@@ -6,8 +6,8 @@ import type { ServiceRecord } from "@peer-rental/core/service";
 import { PagedList } from "@/components/screens/paged-list";
 import type { NothingHereProps } from "@/components/screens/states";
 import { ActionBar } from "@/components/ui/action-bar";
-import { ChoiceChip } from "@/components/ui/form/choices";
-import { Column, Row } from "@/components/ui/stack";
+import { ChoiceChips } from "@/components/ui/form/choices";
+import { Column } from "@/components/ui/stack";
 import { GUTTER } from "@/lib/theme";
 
 import { type RecordView, useServiceRecords } from "../api/list-records";
@@ -15,19 +15,18 @@ import { ItemInput } from "./item-input";
 import { RecordCard } from "./record-card";
 import { RecordSheet } from "./record-sheet";
 
-const VIEWS: Record<RecordView, { label: string; empty: NothingHereProps }> = {
+const VIEWS = [
+  { value: "due", label: "To do" },
+  { value: "history", label: "History" },
+] as const;
+
+const EMPTY: Record<RecordView, NothingHereProps> = {
   due: {
-    label: "To do",
-    empty: {
-      icon: "wrench-outline",
-      title: "No service is due",
-      message: "Schedule a repair or a check, and its dates are blocked on the item's calendar.",
-    },
+    icon: "wrench-outline",
+    title: "No service is due",
+    message: "Schedule a repair or a check, and its dates are blocked on the item's calendar.",
   },
-  history: {
-    label: "History",
-    empty: { icon: "history", title: "No history yet", message: "Work that you mark done is kept here." },
-  },
+  history: { icon: "history", title: "No history yet", message: "Work that you mark done is kept here." },
 };
 
 /** What is due on the owner's items, and what has been done. */
@@ -41,21 +40,12 @@ export function ServiceLog(opensWith: { listingId?: string }) {
     <>
       <Column style={styles.filters}>
         <ItemInput allowsAll label="Service of" value={listingId} onChange={setListingId} />
-        <Row role="radiogroup" aria-label="Records">
-          {(["due", "history"] as const).map((choice) => (
-            <ChoiceChip
-              key={choice}
-              label={VIEWS[choice].label}
-              selected={view === choice}
-              onPress={() => setView(choice)}
-            />
-          ))}
-        </Row>
+        <ChoiceChips label="Records" choices={VIEWS} value={view} onChange={setView} />
       </Column>
       <Column style={styles.list}>
         <PagedList
           query={records}
-          empty={VIEWS[view].empty}
+          empty={EMPTY[view]}
           renderItem={(record) => <RecordCard key={record.id} record={record} onEdit={() => setEditing({ record })} />}
         />
       </Column>

@@ -2,11 +2,9 @@ import { type TrackedItem, trackerSettingsSchema } from "@peer-rental/core/track
 
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
-import { FormProblem } from "@/components/ui/form/form-problem";
 import { NumberField } from "@/components/ui/form/number-fields";
+import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { ToggleField } from "@/components/ui/form/toggle";
-import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
-import { PillButton } from "@/components/ui/pill-button";
 import { FigureRow } from "@/components/ui/rows";
 import { Heading, Muted } from "@/components/ui/typography";
 import { useMe } from "@/features/accounts/api/get-me";
@@ -25,16 +23,7 @@ export function TrackerSheet({ item, onClose }: { item: TrackedItem; onClose: ()
   const save = submit((body) => configure.mutateAsync({ params: { id: item.id }, body }).then(onClose));
 
   return (
-    <BottomSheet
-      title={item.title}
-      onClose={onClose}
-      footer={
-        <>
-          <FormProblem control={control} />
-          <PillButton label="Save" busy={configure.isPending} onPress={save} />
-        </>
-      }
-    >
+    <SubmitSheet title={item.title} onClose={onClose} control={control} button={{ label: "Save", onPress: save }}>
       <NumberField
         control={control}
         name="geofenceMiles"
@@ -61,6 +50,6 @@ export function TrackerSheet({ item, onClose }: { item: TrackedItem; onClose: ()
           )
         }
       </Loaded>
-    </BottomSheet>
+    </SubmitSheet>
   );
 }
