@@ -54,6 +54,17 @@ describe.each(["Pacific/Kiritimati", "Pacific/Honolulu", "America/Santiago"])("r
       ["06-03T11:00 06-03T12:00"],
     ],
     [
+      "Outlook's label for a zone follows its summer time",
+      [zoned('"(UTC-08:00) Pacific Time (US & Canada)"', "20270603T0900", "20270603T1000")],
+      ["06-03T11:00 06-03T12:00"],
+    ],
+    [
+      "Outlook's label of cities is the zone of one of them",
+      [zoned('"(UTC+01:00) Amsterdam, Berlin, Bern"', "20270603T1600", "20270603T1700")],
+      ["06-03T09:00 06-03T10:00"],
+    ],
+    ["a bare offset for a zone", [zoned("GMT-0730", "20270603T0900", "20270603T1000")], ["06-03T11:30 06-03T12:30"]],
+    [
       "a zone that only the file defines",
       [CUSTOM_ZONE, zoned("Customized Time Zone", "20270603T0900", "20270603T1000")],
       ["06-03T11:00 06-03T12:00"],

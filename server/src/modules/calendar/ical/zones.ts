@@ -1,11 +1,11 @@
 import ICAL from "ical.js";
-import { FixedOffsetZone, IANAZone, type Zone } from "luxon";
-import windowsZones from "node-ical/lib/tz-utils.js";
+import type { Zone } from "luxon";
 
 import { DAY_MS, MINUTE_MS } from "@peer-rental/core/time";
 
 import { type Component, propertiesOf, textOf } from "./parse.ts";
 import { UnreadableCalendar } from "./unreadable.ts";
+import { fixedZoneNamed, regionNamed } from "./zone-names.ts";
 
 // A reading of a wall clock is kept here as the milliseconds that it would be in UTC.
 
@@ -16,8 +16,6 @@ export const UTC: ToInstant = (reading) => reading;
 
 const MAX_ZONES = 100;
 const MAX_ZONE_CHANGES = 300;
-// For these, node-ical answers with the zone that this process happens to run in.
-const UNNAMED_ZONE = /^(tzone:|Customized Time Zone)/;
 
 /** Asking `Intl` for an offset is slow, so each day is asked about once unless the clocks change on it. */
 function offsetsOf(zone: Zone): (instant: number) => number {
@@ -73,12 +71,14 @@ export function zoneFinder(definitions: Component[], lastReading: number): (name
   const found = new Map<string, ToInstant>();
 
   function find(name: string): ToInstant {
-    const { iana, offsetMinutes } = UNNAMED_ZONE.test(name) ? {} : windowsZones.resolveTZID(name);
-    if (iana && IANAZone.isValidZone(iana)) return clockOf(IANAZone.create(iana)).toInstant;
+    const region = regionNamed(name);
+    if (region) return clockOf(region).toInstant;
 
     const definition = definitions.find((zone) => textOf(zone, "tzid") === name);
     if (definition && isTame(definition)) return definedZone(definition, lastReading);
-    if (offsetMinutes !== undefined) return clockOf(FixedOffsetZone.instance(offsetMinutes)).toInstant;
+
+    const fixed = fixedZoneNamed(name);
+    if (fixed) return clockOf(fixed).toInstant;
     throw new UnreadableCalendar(`That calendar uses a time zone that we don't know: "${name.slice(0, 60)}".`);
   }
 
