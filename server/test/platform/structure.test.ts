@@ -6,41 +6,51 @@ import { expect, test } from "vitest";
 
 const ROOT = fileURLToPath(new URL("../../..", import.meta.url));
 
-/** For each folder in `parent`, the sibling folders that its source imports. */
-function importsBetweenFolders(parent: string): Map<string, Set<string>> {
+const withoutEnding = (file: string) => file.replace(/(\.web)?\.tsx?$/, "");
+
+/** Each import from one source file in `parent` to another, types included, as two paths relative to `parent`. */
+function importsWithin(parent: string): [string, string][] {
   const base = path.join(ROOT, parent);
-  const graph = new Map();
-  for (const file of fs.readdirSync(base, { recursive: true, encoding: "utf8" })) {
-    if (!/[\\/].*\.tsx?$/.test(file) || /\.test\.|testing/.test(file)) continue;
-    const [folder] = file.split(path.sep);
-    for (const [, source] of fs
-      .readFileSync(path.join(base, file), "utf8")
-      .matchAll(/(?:from |import\()"([.@][./][^"]+)"/g)) {
-      const target = source.startsWith("@/")
-        ? path.join(ROOT, "app/src", source.slice(2))
-        : path.resolve(base, path.dirname(file), source);
-      const [other] = path.relative(base, target).split(path.sep);
-      if (other !== ".." && other !== folder) graph.set(folder, (graph.get(folder) ?? new Set()).add(other));
-    }
-  }
-  return graph;
+  const files = fs.readdirSync(base, { recursive: true, encoding: "utf8" });
+  return files
+    .filter((file) => /\.tsx?$/.test(file) && !/\.test\.|testing/.test(file))
+    .flatMap((file) =>
+      [...fs.readFileSync(path.join(base, file), "utf8").matchAll(/(?:from |import\()"([.@][./][^"]+)"/g)]
+        .map(([, source]) =>
+          source.startsWith("@/")
+            ? path.join(ROOT, "app/src", source.slice(2))
+            : path.resolve(base, path.dirname(file), source),
+        )
+        .map((target): [string, string] => [withoutEnding(file), withoutEnding(path.relative(base, target))]),
+    )
+    .filter(([, target]) => !target.startsWith(".."));
 }
 
-function findRing(graph, folder, trail = [], cleared = new Set()) {
-  if (trail.includes(folder)) return [...trail.slice(trail.indexOf(folder)), folder].join(" → ");
-  if (cleared.has(folder)) return undefined;
-  for (const next of graph.get(folder) ?? []) {
-    const ring = findRing(graph, next, [...trail, folder], cleared);
-    if (ring) return ring;
+function findRings(edges: [string, string][]): string[] {
+  const graph = new Map<string, Set<string>>();
+  for (const [from, to] of edges) if (from !== to) graph.set(from, (graph.get(from) ?? new Set()).add(to));
+  expect(graph.size).toBeGreaterThan(0);
+
+  const rings = [];
+  const cleared = new Set();
+  function visit(node: string, trail: string[]) {
+    if (trail.includes(node)) rings.push([...trail.slice(trail.indexOf(node)), node].join(" → "));
+    if (trail.includes(node) || cleared.has(node)) return;
+    for (const next of graph.get(node) ?? []) visit(next, [...trail, node]);
+    cleared.add(node);
   }
-  cleared.add(folder);
-  return undefined;
+  for (const node of graph.keys()) visit(node, []);
+  return rings;
 }
 
 test.each(["core/src", "server/src/modules", "app/src/features"])(
   "no folders in %s import each other in a ring",
   (parent) => {
-    const graph = importsBetweenFolders(parent);
-    expect([...graph.keys()].map((folder) => findRing(graph, folder)).filter(Boolean)).toEqual([]);
+    const folderOf = (file: string) => file.split(path.sep)[0];
+    expect(findRings(importsWithin(parent).map(([from, to]) => [folderOf(from), folderOf(to)]))).toEqual([]);
   },
 );
+
+test.each(["core/src", "server/src", "app/src"])("no files in %s import each other in a ring", (parent) => {
+  expect(findRings(importsWithin(parent))).toEqual([]);
+});
