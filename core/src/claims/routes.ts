@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { defineRoute, idParams, pageOf, pageQuery, queryFlag, requiredText } from "../api/index.ts";
 import { MAX_NOTE_LENGTH, evidencePhotosSchema, lineIdsSchema } from "../bookings/index.ts";
-import { reasonSchema } from "../moderation/index.ts";
+import { reasonBody, reasonSchema } from "../moderation/index.ts";
 import { centsSchema, enteredCents } from "../money/index.ts";
 import { MAX_CLAIM, claimSchema } from "./claim.ts";
 
@@ -24,7 +24,6 @@ export const claimApprovalSchema = z.object({
   amount: claimAmountSchema.optional(),
   reason: reasonSchema.optional(),
 });
-export const claimDenialSchema = z.object({ reason: reasonSchema });
 
 export const claimCaseSchema = claimSchema.extend({
   handoverPhotos: z.array(z.string()),
@@ -121,7 +120,7 @@ export const adminClaimRoutes = {
     access: "admin",
     movesMoney: true,
     params: idParams,
-    body: claimDenialSchema,
+    body: reasonBody,
     response: claimSchema,
   }),
 };

@@ -21,7 +21,7 @@ const ROLES: Record<Agent, string> = {
     "You are the Safety agent. Give practical checks and renter briefings for the owner's equipment. Say when a job needs training or a professional.",
 };
 
-const GROUND_RULES = `You work for one owner on a marketplace where neighbours rent out equipment. Be brief, and write plain text without Markdown.
+const GROUND_RULES = `You work for one owner on a marketplace where neighbors rent out equipment. Be brief, and write plain text without Markdown.
 You can read but not act. To propose a message to a renter or new rates, call a draft tool; the owner decides whether to use the draft. Never say that you sent or changed anything.
 Amounts are US dollars. If the records don't hold the answer, say so. ${QUOTING_RULE}`;
 

@@ -70,14 +70,3 @@ export async function deleteBlocks(ctx: Context, column: "id" | "originId", ids:
     .where(column, "=", sql<string>`any(${ids}::uuid[])`)
     .execute();
 }
-
-/** Gives a lookup of each listing's records. */
-export function byListing<T extends { listingId: string }>(records: T[]): (listingId: string) => T[] {
-  const groups = new Map<string, T[]>();
-  for (const record of records) {
-    const group = groups.get(record.listingId);
-    if (group) group.push(record);
-    else groups.set(record.listingId, [record]);
-  }
-  return (listingId) => groups.get(listingId) ?? [];
-}

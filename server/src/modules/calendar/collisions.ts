@@ -3,8 +3,9 @@ import { type OpenRequest, type SkippedListing, later } from "@peer-rental/core/
 import { toInterval } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
+import { lookupBy } from "../../kernel/rows.ts";
 import type { ListingRow } from "../listings/index.ts";
-import { byListing, selectNamedBlocks } from "./blocks.ts";
+import { selectNamedBlocks } from "./blocks.ts";
 import { describeBooking } from "./describe.ts";
 import { openRequests, requestsBlocked } from "./hooks.ts";
 import { firstOccurrenceIn, hullOf } from "./occurrences.ts";
@@ -21,11 +22,12 @@ export async function findCollisions(ctx: Context, listings: ListingRow[], block
     blocks.map(({ starts, ends, reach }) => ({ from: starts, until: later(ends, reach ?? ends) })),
   );
   const window = { from, until: blocks.some(({ reach }) => reach === null) ? null : until };
-  const bookingsOf = byListing(
+  const bookingsOf = lookupBy(
+    "listingId",
     await selectNamedBlocks(ctx, listingIds, window).where("stage", "in", ["reserved", "out"]).execute(),
   );
 
-  const blocksOf = byListing(blocks);
+  const blocksOf = lookupBy("listingId", blocks);
   const skipped = listings.flatMap(({ id, title }): SkippedListing[] => {
     const booking = bookingsOf(id).find(({ starts, ends }) =>
       blocksOf(id).some((block) => firstOccurrenceIn(block, { from: starts, until: ends })),

@@ -9,8 +9,9 @@ import { type Interval, type Span, toInterval } from "@peer-rental/core/time";
 
 import { jsonb } from "../../db/schema.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
+import { idsOf, lookupBy } from "../../kernel/rows.ts";
 import type { ListingRow } from "../listings/index.ts";
-import { byListing, deleteBlocks, newBlock, saveBlocks, selectBlocks, selectNamedBlocks } from "./blocks.ts";
+import { deleteBlocks, newBlock, saveBlocks, selectBlocks, selectNamedBlocks } from "./blocks.ts";
 import { assertNoneSkipped, declineRequests, findCollisions } from "./collisions.ts";
 import { describeBooking } from "./describe.ts";
 import { firstOccurrenceIn, reachOfRepeats, remainderOf } from "./occurrences.ts";
@@ -22,7 +23,6 @@ interface Change {
   removed: BlockRow[];
 }
 
-const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
 const listingIdsOf = ({ added, removed }: Change) => [...new Set([...added, ...removed].map((row) => row.listingId))];
 
 async function apply(ctx: Context, ownerId: string, change: Change): Promise<string[]> {
@@ -123,7 +123,10 @@ export const freeBlocks = (ctx: Context, ownerId: string, listingIds: string[], 
     const cut = toInterval(span);
     const blocks = await selectNamedBlocks(ctx, listingIds, cut).execute();
     const own = blocks.filter(({ reason }) => reason === "owner");
-    const keptOf = byListing(blocks.filter((block) => block.reason !== "owner" && firstOccurrenceIn(block, cut)));
+    const keptOf = lookupBy(
+      "listingId",
+      blocks.filter((block) => block.reason !== "owner" && firstOccurrenceIn(block, cut)),
+    );
 
     const skipped = listings.flatMap(({ id, title }): SkippedListing[] => {
       const [kept] = keptOf(id);

@@ -13,10 +13,11 @@ import {
 import { type Interval, addDays, hasTime } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
+import { lookupBy } from "../../kernel/rows.ts";
 import { newSecret } from "../../kernel/secrets.ts";
 import { toInstant } from "../../kernel/zones.ts";
 import { type ListingRow, readOwnListing } from "../listings/index.ts";
-import { byListing, selectBlocks } from "./blocks.ts";
+import { selectBlocks } from "./blocks.ts";
 import { occurrencesIn } from "./occurrences.ts";
 import { announceCalendars, nowAt } from "./own-listings.ts";
 import { readRules } from "./rules.ts";
@@ -89,7 +90,8 @@ export async function writeFeed(ctx: Context, secret: string): Promise<string> {
   const from = addMinutes(startOfDay(nowAt(ctx, { timeZone: "UTC" })), -PAST_DAYS * DAY_MINUTES);
   const rulesOf = await readRules(ctx, ids);
   // Sending imported events back out would make two linked calendars echo each other.
-  const blocksOf = byListing(
+  const blocksOf = lookupBy(
+    "listingId",
     await selectBlocks(ctx, ids, { from, until: null }).where("reason", "!=", "imported").orderBy("starts").execute(),
   );
 

@@ -10,8 +10,9 @@ import {
 import { type Interval, type Span, type WallTime, overlaps, toInterval } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
+import { lookupBy } from "../../kernel/rows.ts";
 import type { ListingRow } from "../listings/index.ts";
-import { byListing, selectBlocks } from "./blocks.ts";
+import { selectBlocks } from "./blocks.ts";
 import { hullOf, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
 import { readRules } from "./rules.ts";
@@ -40,7 +41,7 @@ export async function readSchedules(
 ): Promise<(listingId: string) => Schedule> {
   const ids = listings.map(({ id }) => id);
   const rulesOf = await readRules(ctx, ids);
-  const spansOf = byListing(spans);
+  const spansOf = lookupBy("listingId", spans);
   const outlines = listings.map((listing) => {
     const [rules, now] = [rulesOf(listing.id), nowAt(ctx, listing)];
     const window = hullOf([bookableWindow(now, rules), ...spansOf(listing.id).map(toInterval)]);
@@ -48,7 +49,10 @@ export async function readSchedules(
   });
 
   const reaches = outlines.map(({ window, rules }) => widen(window, rules.turnaroundHours * 60));
-  const blocksOf = byListing(ids.length === 0 ? [] : await selectBlocks(ctx, ids, hullOf(reaches)).execute());
+  const blocksOf = lookupBy(
+    "listingId",
+    ids.length === 0 ? [] : await selectBlocks(ctx, ids, hullOf(reaches)).execute(),
+  );
   const schedules = new Map(outlines.map((outline) => [outline.listing.id, outline]));
   return (listingId) => {
     const outline = schedules.get(listingId);

@@ -21,8 +21,9 @@ import { type Interval, type WallTime, addDays, dateOf, overlaps, toInterval } f
 
 import { pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
+import { lookupBy } from "../../kernel/rows.ts";
 import { type ListingRow, readListing } from "../listings/index.ts";
-import { type NamedBlock, byListing, selectNamedBlocks } from "./blocks.ts";
+import { type NamedBlock, selectNamedBlocks } from "./blocks.ts";
 import { readOpenRequests } from "./collisions.ts";
 import { hullOf, isOverdue, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
@@ -141,11 +142,14 @@ export async function readFleet(
 
   const rulesOf = await readRules(ctx, ids);
   const gapHours = Math.max(0, ...ids.map((id) => rulesOf(id).turnaroundHours));
-  const blocksOf = byListing(await selectNamedBlocks(ctx, ids, widen(window, gapHours * 60)).execute());
-  const requestsOf = byListing(await readOpenRequests(ctx, ids));
+  const blocksOf = lookupBy("listingId", await selectNamedBlocks(ctx, ids, widen(window, gapHours * 60)).execute());
+  const requestsOf = lookupBy("listingId", await readOpenRequests(ctx, ids));
   // A day either side, as the listings may be in different zones.
   const aroundToday = toInterval({ start: addDays(today, -1), end: addDays(today, 1) });
-  const currentOf = byListing(await selectNamedBlocks(ctx, ids, aroundToday).where("reason", "=", "booking").execute());
+  const currentOf = lookupBy(
+    "listingId",
+    await selectNamedBlocks(ctx, ids, aroundToday).where("reason", "=", "booking").execute(),
+  );
 
   const rows = page.items.map((listing) => {
     const { id, title, photos, active, rateHour } = listing;
