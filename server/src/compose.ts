@@ -13,7 +13,7 @@ import { type Clock, HoldableClock } from "./kernel/clock.ts";
 import type { Context } from "./kernel/context.ts";
 import { groupListeners } from "./kernel/hooks.ts";
 import { withoutPersonalData } from "./kernel/log.ts";
-import { authenticate } from "./modules/accounts/index.ts";
+import { createAuthenticator } from "./modules/accounts/index.ts";
 import { MODULES } from "./modules/index.ts";
 import { type TravelTo, openTimeTravel, sandboxEndpoints } from "./modules/sandbox/index.ts";
 import { createFeedFetcher } from "./providers/feeds/index.ts";
@@ -89,7 +89,7 @@ export async function compose(place: Place, overrides: Overrides = {}): Promise<
   const http = await createHttp(ctx, {
     endpoints,
     frames: MODULES.flatMap((module) => module.frames ?? []),
-    authenticate: (token) => authenticate(ctx, token),
+    authenticate: createAuthenticator(ctx),
   });
 
   async function close() {

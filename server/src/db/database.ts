@@ -1,5 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from "kysely";
+import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
 
+import { RenamingCompiler, naming } from "./naming.ts";
 import type { Db } from "./schema.ts";
 
 export interface Database {
@@ -17,8 +18,9 @@ export const TYPE_PARSERS: Record<number, (text: string) => unknown> = {
   [TIMESTAMP]: (text) => `${text.slice(0, 10)}T${text.slice(11, 16)}`,
 };
 
+class RenamingDialect extends PostgresDialect {
+  override createQueryCompiler = () => new RenamingCompiler();
+}
+
 export const queryBuilderOver = (pool: PostgresPool): Db =>
-  new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  new Kysely({ dialect: new RenamingDialect({ pool }), plugins: [naming] });

@@ -9,3 +9,10 @@ export type Db = Kysely<Tables>;
 
 /** A value for a `jsonb` column. Passed bare, an array would be sent as a PostgreSQL array. */
 export const jsonb = <T>(value: T): RawBuilder<T> => sql<T>`${JSON.stringify(value)}::text::jsonb`;
+
+/**
+ * An array for `unnest` or `any`. The subquery hides its length from the planner, which otherwise finds a plan for this length
+ * cheaper than the prepared one, and so plans the statement again at every run.
+ */
+export const listOf = (values: readonly unknown[], type: "integer" | "text" | "uuid"): RawBuilder<unknown> =>
+  sql`(select ${values}::${sql.raw(type)}[])`;

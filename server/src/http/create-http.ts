@@ -1,6 +1,6 @@
 import multipart from "@fastify/multipart";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
 
 import { notFound } from "@peer-rental/core/api";
 import { MINUTE_MS } from "@peer-rental/core/time";
@@ -17,6 +17,7 @@ import { guard } from "./guards.ts";
 import { mountEndpoints } from "./mount.ts";
 import { observe } from "./observe.ts";
 import { serveReference } from "./reference.ts";
+import { serializerCompiler } from "./serialize.ts";
 
 const MAX_JSON_BYTES = 256 * 1024;
 /** For receiving a request, not for answering it. Enough for the largest photo on a weak signal. */

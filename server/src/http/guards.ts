@@ -1,6 +1,6 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 import { forbidden } from "@peer-rental/core/api";
 
@@ -11,7 +11,8 @@ const LOCAL_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
 
 export async function guard(http: FastifyInstance, settings: Settings): Promise<void> {
-  await http.register(helmet, {
+  // Not through Fastify's plugin, which works the headers out again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // The photo picker hands the web app blob: and data: addresses, which it shows and then reads to upload.
@@ -23,6 +24,7 @@ export async function guard(http: FastifyInstance, settings: Settings): Promise<
     },
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
+  http.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 
   // Answers hold addresses, messages and money. A route that may be cached says so itself.
   http.addHook("onRequest", (_request, reply, done) => {

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 
+import { rideAlong } from "../db/wire/ride-along.ts";
 import type { Context } from "../kernel/context.ts";
 
 declare module "../db/schema.ts" {
@@ -41,15 +42,16 @@ export interface Appointment {
 export async function schedule(ctx: Context, ...appointments: Appointment[]): Promise<void> {
   if (appointments.length === 0) return;
   const now = ctx.clock.now();
-  await ctx.db
-    .insertInto("jobs")
-    .values(appointments.map(({ job, subject, at = now }) => ({ kind: job.kind, subject, runAt: at, attempts: 0 })))
-    .onConflict((conflict) =>
-      conflict.columns(["kind", "subject"]).doUpdateSet({ runAt: sql`excluded.run_at`, attempts: 0 }),
-    )
-    .execute();
+  await rideAlong(
+    ctx.db
+      .insertInto("jobs")
+      .values(appointments.map(({ job, subject, at = now }) => ({ kind: job.kind, subject, runAt: at, attempts: 0 })))
+      .onConflict((conflict) =>
+        conflict.columns(["kind", "subject"]).doUpdateSet({ runAt: sql`excluded.run_at`, attempts: 0 }),
+      ),
+  );
 }
 
 export async function unschedule(ctx: Context, job: Pick<Job, "kind">, subject: string): Promise<void> {
-  await ctx.db.deleteFrom("jobs").where("kind", "=", job.kind).where("subject", "=", subject).execute();
+  await rideAlong(ctx.db.deleteFrom("jobs").where("kind", "=", job.kind).where("subject", "=", subject));
 }

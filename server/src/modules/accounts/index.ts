@@ -8,7 +8,7 @@ export { accountDeleted, accountSuspended, deletionBlockers } from "./hooks.ts";
 export { decideIdentity, latestIdentityCheck, submitIdentity, toIdentityCheck } from "./identity.ts";
 export { assertOwner } from "./ownership.ts";
 export { searchUsers } from "./search.ts";
-export { authenticate, openSession } from "./sessions.ts";
+export { createAuthenticator, openSession } from "./sessions.ts";
 export { reinstateAccount, setAdmin, suspendAccount } from "./standing.ts";
 export type { UserRow } from "./tables.ts";
 export { announceToStaff, createUser, personIn, readUser, toUser, updateUser } from "./users.ts";

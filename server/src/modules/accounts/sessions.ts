@@ -1,8 +1,13 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
+import { sql } from "kysely";
+
 import type { Session } from "@peer-rental/core/accounts";
 import { DAY_MS, HOUR_MS } from "@peer-rental/core/time";
 
+import { listOf } from "../../db/schema.ts";
 import { defineChore } from "../../jobs/job.ts";
-import type { Actor } from "../../kernel/actor.ts";
+import type { Actor, Authenticate } from "../../kernel/actor.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { hashSecret, newSecret } from "../../kernel/secrets.ts";
@@ -24,19 +29,38 @@ export async function openSession(ctx: Context, user: UserRow): Promise<Session>
   return { token, user: toUser(user) };
 }
 
-export function authenticate(ctx: Context, token: string): Promise<Actor | undefined> {
-  return (
-    ctx.db
-      .selectFrom("sessions")
-      .innerJoin("users", "users.id", "sessions.userId")
-      .select(["users.id", "users.isAdmin", "sessions.id as sessionId", "sessions.expiresAt"])
-      .where("tokenHash", "=", hashSecret(token))
-      // A sign-in that raced a suspension or a deletion can leave a session behind.
-      .where("suspendedAt", "is", null)
-      .where("deletedAt", "is", null)
-      .where((where) => where("expiresAt", "is", null).or("expiresAt", ">", ctx.clock.now()))
-      .executeTakeFirst()
-  );
+async function findActors(ctx: Context, tokenHashes: string[]): Promise<Map<string, Actor>> {
+  // A sign-in that raced a suspension or a deletion can leave a session behind.
+  const { rows } = await sql<Actor & { tokenHash: string }>`
+    select found.* from unnest(${listOf(tokenHashes, "text")}) wanted, lateral (
+      select token_hash, users.id, is_admin, sessions.id as session_id, expires_at
+      from sessions join users on users.id = user_id
+      where token_hash = wanted and suspended_at is null and deleted_at is null
+        and (expires_at is null or expires_at > ${ctx.clock.now()})
+      limit 1
+    ) found`.execute(ctx.db);
+  return new Map(rows.map(({ tokenHash, ...actor }) => [tokenHash, actor]));
+}
+
+/** Requests that arrive together share one query. Nothing is remembered, so an ended session stops working at once. */
+export function createAuthenticator(ctx: Context): Authenticate {
+  let gathering: { tokenHashes: string[]; actors: Promise<Map<string, Actor>> } | undefined;
+
+  function gather() {
+    const tokenHashes: string[] = [];
+    const actors = nextTurn().then(() => {
+      gathering = undefined;
+      return findActors(ctx, tokenHashes);
+    });
+    return { tokenHashes, actors };
+  }
+
+  return async (token) => {
+    const tokenHash = hashSecret(token);
+    gathering ??= gather();
+    gathering.tokenHashes.push(tokenHash);
+    return (await gathering.actors).get(tokenHash);
+  };
 }
 
 /** Ends one of a user's sessions, or all of them, and closes their sockets. */

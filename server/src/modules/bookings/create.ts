@@ -3,6 +3,7 @@ import { formatCents } from "@peer-rental/core/money";
 import { FEE_RATES } from "@peer-rental/core/pricing";
 import { HOUR_MS, describeSpan } from "@peer-rental/core/time";
 
+import { rideAlong } from "../../db/wire/ride-along.ts";
 import { schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -114,7 +115,7 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
     .returningAll()
     .returning(PEOPLE)
     .execute();
-  await ctx.db.insertInto("bookingLines").values(lines).execute();
+  await rideAlong(ctx.db.insertInto("bookingLines").values(lines));
   const bookings = rows.map((row) => ({
     ...row,
     lines: linesOf(row.id).map((line) => ({ ...line, tracked: tracked.has(line.listingId), lateElsewhere: false })),
@@ -124,7 +125,7 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
   const events = bookings.map(({ id }) =>
     eventOf(ctx, id, { kind: "requested", by: "renter", text: "The renter asked to book." }),
   );
-  await ctx.db.insertInto("bookingEvents").values(events).execute();
+  await rideAlong(ctx.db.insertInto("bookingEvents").values(events));
   await schedule(ctx, ...bookings.flatMap(nextAppointments));
   await notify(ctx, ...bookings.map((booking) => noticeOf(booking, "owner", "New request", describeRequest(booking))));
   for (const booking of bookings) announceBooking(ctx, booking);

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { Interval, WallTime } from "@peer-rental/core/time";
 
 import { jsonb } from "../../db/schema.ts";
+import { listOf } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { BlockRow } from "./tables.ts";
 
@@ -12,7 +13,7 @@ import type { BlockRow } from "./tables.ts";
  */
 export function selectBlocks(ctx: Context, listingIds: string[], window: { from: WallTime; until: WallTime | null }) {
   const found = sql<BlockRow>`(
-    select found.* from unnest(${[...new Set(listingIds)]}::uuid[]) wanted (id), lateral (
+    select found.* from unnest(${listOf([...new Set(listingIds)], "uuid")}) wanted (id), lateral (
       select * from blocks
       where listing_id = wanted.id
         and tsrange(starts, reach) && tsrange(${window.from}::timestamp, ${window.until}::timestamp)

@@ -3,6 +3,7 @@ import type { Booking } from "@peer-rental/core/bookings";
 import type { Order } from "@peer-rental/core/checkout";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
+import { rideAlong } from "../../db/wire/ride-along.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { CHECKOUT_REFERENCE, type Draft, createRequests, showBookings, titleOf } from "../bookings/index.ts";
@@ -71,7 +72,7 @@ async function joinOrOpen(
     bookingIds: Array.from({ length: owners }, ctx.newId),
     createdAt: now,
   };
-  await ctx.db.insertInto("checkouts").values(checkout).execute();
+  await rideAlong(ctx.db.insertInto("checkouts").values(checkout));
   return checkout;
 }
 

@@ -1,5 +1,6 @@
 import type { Notice } from "@peer-rental/core/notices";
 
+import { rideAlong } from "../../db/wire/ride-along.ts";
 import { schedule } from "../../jobs/job.ts";
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
@@ -20,7 +21,7 @@ export async function notify(ctx: Context, ...notices: NewNotice[]): Promise<voi
     link,
     createdAt,
   }));
-  await ctx.db.insertInto("notices").values(rows).execute();
+  await rideAlong(ctx.db.insertInto("notices").values(rows));
   if (ctx.providers.mail) await schedule(ctx, ...rows.map(mailAppointment));
   announceChange(
     ctx,

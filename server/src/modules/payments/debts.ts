@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { notFound } from "@peer-rental/core/api";
 import { appLink } from "@peer-rental/core/links";
 import { type Cents, formatCents } from "@peer-rental/core/money";
@@ -13,7 +15,7 @@ import type { DebtRow, Operation } from "./tables.ts";
 export const toDebt = (row: DebtRow): Debt => ({ ...row, createdAt: row.createdAt.toISOString() });
 
 export const unpaidDebts = (ctx: Context, userId: string) =>
-  ctx.db.selectFrom("debts").where("debts.userId", "=", userId).where("outstanding", ">", 0);
+  ctx.db.selectFrom("debts").where("debts.userId", "=", userId).where("outstanding", ">", sql.lit(0));
 
 export async function listDebts(ctx: Context, userId: string): Promise<Debt[]> {
   return (await unpaidDebts(ctx, userId).selectAll().orderBy("id").execute()).map(toDebt);

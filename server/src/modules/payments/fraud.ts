@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { ApiError } from "@peer-rental/core/api";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import { sumOf } from "@peer-rental/core/pricing";
@@ -19,7 +21,9 @@ const suspect = (ctx: Context, userId: string, rule: string, reason: string) =>
 export const recentDeclines = (ctx: Context, userId: string) =>
   ctx.db
     .selectFrom("paymentOperations")
-    .where((where) => where.and({ userId, kind: "hold", status: "declined" }))
+    .where((where) => where.and({ userId, kind: "hold" }))
+    // A literal, so that a prepared plan can use the partial index.
+    .where("status", "=", sql.lit("declined"))
     .where("purpose", "!=", "deposit")
     .where("createdAt", ">", after(ctx.clock.now(), -HOUR_MS))
     .select(({ fn }) => [fn.countAll<number>().as("declines"), fn.max<Date | null>("createdAt").as("lastDeclineAt")]);

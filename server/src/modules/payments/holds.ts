@@ -5,6 +5,7 @@ import type { Subject } from "@peer-rental/core/ledger";
 import type { Cents } from "@peer-rental/core/money";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
+import { listOf } from "../../db/schema.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { lockMoney, subjectColumns } from "../ledger/index.ts";
@@ -85,7 +86,7 @@ export async function claimHolds(ctx: Context, holdIds: string[]): Promise<boole
   const { rows } = await sql`
     with live as (
       select id from payment_operations
-      where id = any(${holdIds}::uuid[]) and status = 'succeeded' and not releasing
+      where id = any(${listOf(holdIds, "uuid")}::uuid[]) and status = 'succeeded' and not releasing
         and (claim_by is null or claim_by > ${ctx.clock.now()})
       order by id for no key update
     ), claimed as (

@@ -3,6 +3,7 @@ import type { Cents } from "@peer-rental/core/money";
 import { type ItemChoice, MAX_PROJECT_ITEMS } from "@peer-rental/core/projects";
 import type { Span } from "@peer-rental/core/time";
 
+import { rideAlong } from "../../db/wire/ride-along.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { readUser } from "../accounts/index.ts";
 import { readListing } from "../listings/index.ts";
@@ -112,6 +113,6 @@ export const removeItem = (ctx: Context, renterId: string, address: ItemAddress)
 
 /** The caller has made sure that the items are this renter's. */
 export async function removeItems(ctx: Context, renterId: string, itemIds: string[]): Promise<void> {
-  await ctx.db.deleteFrom("projectItems").where("id", "in", itemIds).execute();
+  await rideAlong(ctx.db.deleteFrom("projectItems").where("id", "in", itemIds));
   announceCartChange(ctx, renterId);
 }

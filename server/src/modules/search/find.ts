@@ -5,6 +5,7 @@ import type { ListingSummary } from "@peer-rental/core/listings";
 import type { SearchQuery } from "@peer-rental/core/search";
 
 import { toPage } from "../../db/paging.ts";
+import { listOf } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { bookableDuring } from "../calendar/index.ts";
@@ -33,15 +34,23 @@ function cheapestByCell(ctx: Context, query: SearchQuery, stems: string[]): RawB
   const cells = cellsAround(query, query.radius);
   const [keys, match] =
     stems.length === 0
-      ? [sql`${cells}::integer[]`, sql`entry.cell = probe`]
-      : [sql`${cells.map((cell) => stemsInCell(cell, stems))}::text[]::tsquery[]`, sql`entry.words @@ probe`];
+      ? [listOf(cells, "integer"), sql`entry.cell = probe`]
+      : [
+          sql`${listOf(
+            cells.map((cell) => stemsInCell(cell, stems)),
+            "text",
+          )}::tsquery[]`,
+          sql`entry.words @@ probe`,
+        ];
+  // Written into the text, since a prepared plan must know how few rows are wanted.
+  const limit = sql.lit(query.limit + 1);
   return sql`
     select hit.* from unnest(${keys}) probe, lateral (
       select entry.listing_id, entry.price from search_entries entry
       where ${match} and ${isWithin(query, query.radius)} and ${filtersOf(ctx, query)}
-      order by entry.price, entry.listing_id limit ${query.limit + 1}
+      order by entry.price, entry.listing_id limit ${limit}
     ) hit
-    order by price, listing_id limit ${query.limit + 1}`;
+    order by price, listing_id limit ${limit}`;
 }
 
 /** The cards for `hits`, a query that gives `listing_id` and `price` for one more listing than the page holds. */
@@ -51,7 +60,7 @@ export async function pageOfHits(
   limit: number,
 ): Promise<Page<ListingSummary>> {
   const { rows } = await sql<ListingSummary & { price: number }>`
-    select hit.price, id, owner_id, ${personIn("listings.ownerId")} as owner, title, category, photos[1:1], rate_hour,
+    select hit.price, id, owner_id, ${personIn("listings.ownerId")} as owner, title, category, to_json(photos[1:1]) as photos, rate_hour,
       rate_day, rate_week, deposit, sale_price, for_rent, for_sale, public_lat as pickup_lat, public_lng as pickup_lng,
       delivery_options, badge, rating, review_count
     from (${hits}) hit join listings on listings.id = hit.listing_id

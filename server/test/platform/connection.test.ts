@@ -1,0 +1,79 @@
+import { sql } from "kysely";
+import pg from "pg";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+
+import { queryBuilderOver } from "../../src/db/database.ts";
+import { MAX_STATEMENTS, withPreparedStatements } from "../../src/db/wire/connection.ts";
+import { rideAlong } from "../../src/db/wire/ride-along.ts";
+import { createDatabase } from "../support/postgres.ts";
+import { hasPostgres } from "../support/server.ts";
+
+describe.skipIf(!hasPostgres)("a connection to PostgreSQL", () => {
+  let db, database;
+  beforeAll(async () => {
+    database = await createDatabase(process.env.TEST_POSTGRES_URL);
+    const pool = new pg.Pool({ connectionString: database.url, max: 1 }).on("error", () => undefined);
+    db = queryBuilderOver(withPreparedStatements(pool));
+    await sql`create table shelves (shelf_number integer primary key)`.execute(db);
+  });
+  afterAll(async () => {
+    await db.destroy();
+    await database.drop();
+  });
+
+  const add = (db, shelfNumber: number) => rideAlong(db.insertInto("shelves").values({ shelfNumber }));
+  const find = (db, shelfNumber: number) =>
+    db.selectFrom("shelves").selectAll().where("shelfNumber", "=", shelfNumber).execute();
+
+  test("lets the next statement see a write that rides along, and commits or rolls back the last one", async () => {
+    await db.transaction().execute(async (db) => {
+      await add(db, 1);
+      expect(await find(db, 1)).toEqual([{ shelfNumber: 1 }]);
+      await add(db, 2);
+      expect(await db.selectFrom("shelves").selectAll().execute()).toHaveLength(2);
+      await add(db, 3);
+    });
+    const abandoned = db.transaction().execute((db) => add(db, 4).then(() => Promise.reject(new Error("abandoned"))));
+    await expect(abandoned).rejects.toThrow("abandoned");
+    expect([await find(db, 3), await find(db, 4)]).toEqual([[{ shelfNumber: 3 }], []]);
+  });
+
+  test("loses the whole transaction if such a write fails, and can then run the statements that were skipped", async () => {
+    const remove = (db) => rideAlong(db.deleteFrom("shelves").where("shelfNumber", "=", 12));
+    const clashing = db.transaction().execute(async (db) => {
+      for (const shelfNumber of [10, 11, 11]) await add(db, shelfNumber);
+      await remove(db);
+    });
+    await expect(clashing).rejects.toMatchObject({ constraint: "shelves_pkey" });
+    expect(await find(db, 10)).toEqual([]);
+
+    await add(db, 12);
+    await expect(add(db, 12)).rejects.toMatchObject({ constraint: "shelves_pkey" });
+    await remove(db);
+    expect(await find(db, 12)).toEqual([]);
+  });
+
+  test("does not report a commit after an error that the caller swallowed", async () => {
+    const careless = db.transaction().execute(async (db) => {
+      for (const shelfNumber of [20, 20]) await add(db, shelfNumber);
+      await find(db, 20).catch(() => undefined);
+    });
+    await expect(careless).rejects.toThrow();
+    expect(await find(db, 20)).toEqual([]);
+  });
+
+  test("keeps a bounded number of statements", async () => {
+    for (let n = 0; n < MAX_STATEMENTS + 10; n++) await sql`select ${sql.lit(n)} + ${1}`.execute(db);
+    const { rows } = await sql`select name from pg_prepared_statements`.execute(db);
+    expect(rows.length).toBeGreaterThan(0);
+    expect(rows.length).toBeLessThan(MAX_STATEMENTS);
+  });
+
+  test("recovers once a migration has changed a statement's columns", async () => {
+    await add(db, 30);
+    await find(db, 30);
+    await sql`alter table shelves add column label text`.execute(db);
+    await expect(find(db, 30)).rejects.toThrow("cached plan");
+    expect(await find(db, 30)).toEqual([{ shelfNumber: 30, label: null }]);
+  });
+});
