@@ -129,7 +129,7 @@ describe.skipIf(!hasChromium)("an owner of fifteen items", () => {
     await pickDays(phone, "2027-07-03");
     await phone.seeNo("Go to a date");
     for (const date of ["2027-07-03", "2027-07-05"]) await fleetDay(phone, date).click();
-    await phone.tap(/^Block/);
+    await phone.tap("Block");
     await phone.see("Blocked Jul 3–5 on 15 listings.");
     await phone.tap("Back");
   }

@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { defineRoute } from "../api/index.ts";
 
-export const latitudeSchema = z.number("Latitude must be a number.").min(-90).max(90);
-export const longitudeSchema = z.number("Longitude must be a number.").min(-180).max(180);
+export const latitudeSchema = z.number("Latitude must be a number from -90 to 90.").min(-90).max(90);
+export const longitudeSchema = z.number("Longitude must be a number from -180 to 180.").min(-180).max(180);
 
 const ZIP_HINT = "Enter a five-digit ZIP code, like 78704.";
 
