@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 
 const BRAND_BLUE = "#005AC2";
 const APP_ID = "org.peerrental.app";
@@ -9,6 +10,7 @@ const config: ExpoConfig = {
   slug: "peer-rental",
   scheme: "peerrental",
   version: "0.1.0",
+  orientation: "portrait",
   userInterfaceStyle: "automatic",
   primaryColor: BRAND_BLUE,
   icon: "./assets/icon.png",
@@ -41,4 +43,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Android's release builds refuse plain http, which is how a server on the local network is reached. */
+const withPlainHttp = (app: ExpoConfig) =>
+  withAndroidManifest(app, (manifest) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).$["android:usesCleartextTraffic"] = "true";
+    return manifest;
+  });
+
+export default process.env.EXPO_PUBLIC_API_URL?.startsWith("http://") ? withPlainHttp(config) : config;

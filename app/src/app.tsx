@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { Portal } from "react-native-paper";
 
 import { StatusBar } from "expo-status-bar";
 
@@ -7,6 +8,7 @@ import { ToastHost } from "@/components/ui/overlay/toast-host";
 import { SessionGate } from "@/features/accounts/components/session-gate";
 import { DemoShortcuts } from "@/features/sandbox/components/demo-shortcuts";
 import { AppProviders } from "@/lib/app-providers";
+import "@/lib/keyboard-access";
 import { COLUMN_WIDTH, useColors } from "@/lib/theme";
 import { SignedInApp } from "@/navigation/signed-in-app";
 
@@ -15,12 +17,14 @@ function Frame() {
   return (
     <View style={[styles.window, { backgroundColor: colors.elevation.level3 }]}>
       <StatusBar style="light" />
-      <View style={[styles.column, { backgroundColor: colors.background }]}>
-        <SessionGate shortcuts={<DemoShortcuts />}>
-          <SignedInApp />
-        </SessionGate>
-      </View>
-      <PromptHost />
+      <Portal.Host>
+        <View style={[styles.column, { backgroundColor: colors.background }]}>
+          <SessionGate shortcuts={<DemoShortcuts />}>
+            <SignedInApp />
+          </SessionGate>
+        </View>
+        <PromptHost />
+      </Portal.Host>
       <ToastHost />
     </View>
   );
@@ -33,6 +37,6 @@ export const App = () => (
 );
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: "center", overflow: "hidden" },
-  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH },
+  window: { flex: 1, overflow: "hidden" },
+  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
 });

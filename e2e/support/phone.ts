@@ -63,7 +63,10 @@ export class Phone {
   /** Saves a picture in e2e/shots, which git ignores. */
   async shot(name: string) {
     await this.page.evaluate(() => document.fonts.ready);
-    await this.page.screenshot({ path: fileURLToPath(new URL(`../shots/${name}.png`, import.meta.url)) });
+    await this.page.screenshot({
+      animations: "disabled",
+      path: fileURLToPath(new URL(`../shots/${name}.png`, import.meta.url)),
+    });
   }
 
   /** Takes a picture of the screen, and fails the test if it has an access fault. */
@@ -74,7 +77,7 @@ export class Phone {
 
   /** What axe rates serious or critical on this screen, and controls smaller than 44 points. */
   async accessFaults(): Promise<string[]> {
-    await this.page.evaluate(axe.source);
+    if (!(await this.page.evaluate(() => "axe" in window))) await this.page.evaluate(axe.source);
     return this.page.evaluate(async (roles) => {
       const { violations } = await window.axe.run({ resultTypes: ["violations"] });
       const serious = violations

@@ -8,6 +8,7 @@ import type { z } from "zod";
 import { ApiError } from "@peer-rental/core/api";
 
 import { messageOf } from "@/lib/api-client";
+import { pendingUploads } from "@/lib/uploads";
 
 interface FormSetup<Input> {
   defaultValues: DefaultValues<Input>;
@@ -43,7 +44,13 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   const discardDraft = () => (draftKey ? AsyncStorage.removeItem(draftKey) : Promise.resolve());
 
   /** Makes a submit handler. A refusal lands on the fields that it names, or else in `FormProblem`. */
-  const submit = (send: (values: Output) => Promise<unknown>) => () =>
+  const submit = (send: (values: Output) => Promise<unknown>) => () => {
+    const uploads = pendingUploads();
+    if (uploads) {
+      form.setError("root", { message: "Photos are still uploading. Try again when they appear." });
+      void uploads.then(() => form.clearErrors("root"));
+      return;
+    }
     void form.handleSubmit(async (values) => {
       try {
         await send(values);
@@ -56,6 +63,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
         if (atFields.length === 0) form.setError("root", { message: messageOf(error) });
       }
     })();
+  };
 
   return { ...form, submit, discardDraft };
 }

@@ -25,7 +25,7 @@ export const queryClient: QueryClient = new QueryClient({
 
 onSessionEnd(() => queryClient.clear());
 
-function retryFailedQueries(): void {
+export function retryFailedQueries(): void {
   void queryClient.refetchQueries({ type: "active", predicate: (query) => query.state.status === "error" });
 }
 

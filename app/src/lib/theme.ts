@@ -5,6 +5,8 @@ export const GAP = 8;
 export const RADIUS = 12;
 /** The least width and height of anything that can be tapped. */
 export const TARGET = 44;
+/** How far text grows where its room is fixed: in bars, badges and charts. */
+export const TIGHT_TEXT_SCALE = 1.2;
 /** On a tablet or a desktop window, the app keeps to a column this wide. */
 export const COLUMN_WIDTH = 720;
 

@@ -9,19 +9,21 @@ import { Row } from "@/components/ui/stack";
 import { AccountButton } from "@/features/accounts/components/account-button";
 import { InboxButton } from "@/features/notices/components/inbox-button";
 import { DemoButton } from "@/features/sandbox/components/demo-button";
-import { TARGET, useColors } from "@/lib/theme";
+import { TARGET, TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 export function Header({ navigation, route, options, back }: NativeStackHeaderProps) {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   const isHome = route.name === "Home";
+  // Both sides keep the same room, so that the title is centred.
+  const side = [styles.side, { minWidth: isHome || options.headerRight ? 2 * TARGET : TARGET }];
   return (
     <Row
       gap={0}
       role="banner"
       style={[styles.header, { backgroundColor: colors.header, paddingTop: top, minHeight: top + 56 }]}
     >
-      <Row gap={0} style={styles.side}>
+      <Row gap={0} style={side}>
         {isHome ? (
           <>
             <AccountButton />
@@ -31,10 +33,16 @@ export function Header({ navigation, route, options, back }: NativeStackHeaderPr
           <IconAction icon="arrow-left" label="Back" color={colors.onHeader} onPress={() => navigation.goBack()} />
         ) : null}
       </Row>
-      <Text role="heading" variant="titleMedium" numberOfLines={1} style={[styles.title, { color: colors.onHeader }]}>
+      <Text
+        role="heading"
+        variant="titleMedium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={[styles.title, { color: colors.onHeader }]}
+      >
         {options.title}
       </Text>
-      <Row gap={0} style={[styles.side, styles.right]}>
+      <Row gap={0} style={[side, styles.right]}>
         {options.headerRight?.({ canGoBack: Boolean(back) })}
         {isHome && <InboxButton />}
       </Row>
@@ -44,7 +52,7 @@ export function Header({ navigation, route, options, back }: NativeStackHeaderPr
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 6 },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: 2 * TARGET },
+  side: { flexGrow: 1, flexBasis: 0 },
   right: { justifyContent: "flex-end" },
   title: { flexShrink: 1, fontSize: 17, textAlign: "center" },
 });

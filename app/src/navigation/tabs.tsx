@@ -1,13 +1,14 @@
 import { StyleSheet, Text, View } from "react-native";
-import { Badge, Icon } from "react-native-paper";
+import { Icon } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import type { TabName } from "@peer-rental/core/links";
 
+import { CountBadge } from "@/components/ui/count-badge";
 import { useTabCounts } from "@/features/notices/api/get-tab-counts";
-import { useColors } from "@/lib/theme";
+import { TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 import type { TabParams } from "./linking";
 import { TabStack } from "./tab-stack";
@@ -47,15 +48,13 @@ export function Tabs() {
             tabBarLabel: ({ color }) => (
               <>
                 {!round && (
-                  <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.label, { color }]}>
+                  <Text numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={[styles.label, { color }]}>
                     {label}
                   </Text>
                 )}
                 {/* The navigator's own badge comes before the label, so what is shown would not be what is spoken. */}
                 {counts[name] ? (
-                  <Badge size={18} style={[styles.count, round && styles.countOnRound]}>
-                    {counts[name]}
-                  </Badge>
+                  <CountBadge style={[styles.count, round && styles.countOnRound]}>{counts[name]}</CountBadge>
                 ) : null}
               </>
             ),

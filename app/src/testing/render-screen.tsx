@@ -36,13 +36,16 @@ export const SAMPLE_USER: User = {
 
 const Stack = createNativeStackNavigator();
 
-/** Renders `element` as a screen of the app, signed in, against the fake API. */
-export function renderScreen(element: ReactElement, user: Partial<User> = {}) {
+export function signIn(user: Partial<User> = {}) {
   const me = { ...SAMPLE_USER, ...user };
   useSession.setState({ token: "test-token" });
   fakeApi.on(accountRoutes.me, () => me);
   queryClient.setQueryData(apiQueryOptions(accountRoutes.me, {}).queryKey, me);
+}
 
+/** Renders `element` as a screen of the app, signed in, against the fake API. */
+export function renderScreen(element: ReactElement, user: Partial<User> = {}) {
+  signIn(user);
   return render(
     <AppProviders>
       <NavigationContainer>

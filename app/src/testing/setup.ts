@@ -1,3 +1,6 @@
+import { Platform } from "react-native";
+import "react-native-gesture-handler/jestSetup";
+
 import { setOnline } from "@/lib/network";
 import { queryClient } from "@/lib/query-client";
 
@@ -14,6 +17,13 @@ jest.mock(
 );
 jest.mock("@/lib/socket-transport", () => jest.requireActual("./fake-socket"));
 jest.mock("react-native-maps", () => jest.requireActual("./fake-maps"));
+// A skeleton's shimmer is an animation without end.
+jest.mock("react-content-loader/native", () => ({
+  __esModule: true,
+  default: () => null,
+  Circle: () => null,
+  Rect: () => null,
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
 jest.mock("expo-secure-store", () => ({
   getItemAsync: jest.fn(async () => null),
@@ -21,6 +31,9 @@ jest.mock("expo-secure-store", () => ({
   deleteItemAsync: jest.fn(),
 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+// Animations end at once. Otherwise their frames would redraw outside `act`, after a test has moved on.
+Object.defineProperty(Platform, "isDisableAnimations", { value: true });
 
 // Cache entries otherwise leave timers running that keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();

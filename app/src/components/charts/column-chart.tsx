@@ -5,7 +5,7 @@ import { Text } from "react-native-paper";
 
 import { Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
-import { useColors } from "@/lib/theme";
+import { TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 const HEIGHT = 130;
 const BAR_SHARE = 0.6;
@@ -54,7 +54,12 @@ export function ColumnChart({ title, bars, describeValue = String }: ColumnChart
         )}
         <Row gap={0} style={styles.figures}>
           {bars.map(({ label, value }) => (
-            <Text key={label} variant="labelSmall" style={[styles.slot, { marginBottom: (HEIGHT * value) / maxValue }]}>
+            <Text
+              key={label}
+              variant="labelSmall"
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              style={[styles.slot, { marginBottom: (HEIGHT * value) / maxValue }]}
+            >
               {describeValue(value)}
             </Text>
           ))}
@@ -62,7 +67,7 @@ export function ColumnChart({ title, bars, describeValue = String }: ColumnChart
       </View>
       <Row gap={0} style={styles.labels}>
         {bars.map(({ label }) => (
-          <Muted key={label} variant="labelSmall" style={styles.slot}>
+          <Muted key={label} variant="labelSmall" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.slot}>
             {label}
           </Muted>
         ))}

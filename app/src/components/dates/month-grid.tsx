@@ -19,13 +19,15 @@ export interface MonthGridProps {
   /** Left out, the days only inform. */
   onPressDay?: (date: LocalDate) => void;
   weekHeight?: number;
+  /** Among many months, only one is a stop for the Tab key. */
+  skipsTab?: boolean;
   /** Drawn over a week. It takes no taps and is not read out, so `lookOf` must say what it shows. */
   renderOverlay?: (week: Week) => ReactNode;
 }
 
 /** The days of one month. Every calendar and date picker in the app is made of it. */
 export const MonthGrid = memo(function MonthGrid(props: MonthGridProps) {
-  const { month, today, selection, lookOf, onPressDay, weekHeight, renderOverlay } = props;
+  const { month, today, selection, lookOf, onPressDay, weekHeight, skipsTab, renderOverlay } = props;
   const weeks = useMemo(
     () =>
       weeksOf(month).map((week) => ({
@@ -47,7 +49,7 @@ export const MonthGrid = memo(function MonthGrid(props: MonthGridProps) {
               key={day.date}
               {...day}
               isToday={day.date === today}
-              isTabStop={day.date === tabStop}
+              isTabStop={!skipsTab && day.date === tabStop}
               isSelected={isWithin(selection, day.date)}
               isStart={day.date === selection?.start}
               isEnd={day.date === selection?.end}

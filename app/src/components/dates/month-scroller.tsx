@@ -1,4 +1,4 @@
-import { type Ref, useImperativeHandle, useMemo, useRef } from "react";
+import { type Ref, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
@@ -60,6 +60,7 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
 
   const list = useRef<FlatList<PlacedMonth>>(null);
   const view = useRef({ width: 0, scrolled: months[indexOf(opensAt)]?.offset ?? 0 });
+  const [topMonth, setTopMonth] = useState(monthOf(opensAt));
   const anchor = useRef<LocalDate>(undefined);
   const hasOpened = useRef(false);
   useImperativeHandle(ref, () => ({ scrollTo }));
@@ -78,9 +79,16 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
     scrollTo(opensAt, false);
   }
 
+  const monthAt = (depth: number) => months.findLast(({ offset }) => offset <= depth);
+
+  function follow(scrolled: number) {
+    view.current.scrolled = scrolled;
+    setTopMonth(monthAt(scrolled + TITLE_HEIGHT)?.month ?? first);
+  }
+
   function dateAt({ x, y }: Point): LocalDate | undefined {
     const depth = y + view.current.scrolled;
-    const placed = months.findLast(({ offset }) => offset <= depth);
+    const placed = monthAt(depth);
     const week = placed?.weeks[cellAt(depth - placed.offset - TITLE_HEIGHT, weekHeight, placed.weeks.length)];
     if (!week) return undefined;
     const column = view.current.width / WEEK_LENGTH;
@@ -118,7 +126,7 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
           windowSize={3}
           showsVerticalScrollIndicator={false}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => (view.current.scrolled = nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
           onLayout={({ nativeEvent }) => (view.current.width = nativeEvent.layout.width)}
           renderItem={({ item: { month } }) => (
             <View>
@@ -131,7 +139,7 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
               >
                 {nameMonth(month)}
               </Text>
-              <MonthGrid {...grid} month={month} selection={selectionIn(month)} />
+              <MonthGrid {...grid} month={month} selection={selectionIn(month)} skipsTab={month !== topMonth} />
             </View>
           )}
         />

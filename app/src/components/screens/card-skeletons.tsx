@@ -46,6 +46,6 @@ export function CardSkeletons({ count = 3, lines = 3, coverHeight = 0 }: CardSke
 }
 
 const styles = StyleSheet.create({
-  list: { padding: GUTTER, flexShrink: 1, overflow: "hidden" },
+  list: { padding: GUTTER, flexGrow: 1, flexShrink: 1, overflow: "hidden" },
   card: { borderRadius: RADIUS, overflow: "hidden" },
 });

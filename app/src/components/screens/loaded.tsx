@@ -1,17 +1,22 @@
 import type { ReactNode } from "react";
 
+import { retryFailedQueries } from "@/lib/query-client";
+
 import { CardSkeletons } from "./card-skeletons";
 import { LoadFailed } from "./states";
 
 interface LoadedProps<Data> {
-  query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => unknown };
+  query: { data: Data | undefined; error: unknown; isFetching: boolean };
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a query's data, or else that it is loading or has failed. Data that is on screen outlasts a failed refresh. */
+/**
+ * Shows a query's data, or else that it is loading or has failed. Data that is on screen outlasts a failed refresh.
+ * Trying again also mends whatever failed along with it, such as the tabs' counts.
+ */
 export function Loaded<Data>({ query, skeleton = <CardSkeletons />, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data);
-  if (query.error && !query.isFetching) return <LoadFailed error={query.error} onRetry={() => void query.refetch()} />;
+  if (query.error && !query.isFetching) return <LoadFailed error={query.error} onRetry={retryFailedQueries} />;
   return skeleton;
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { useNavigation } from "@react-navigation/native";
 
@@ -8,14 +9,16 @@ import { GAP, GUTTER, useColors } from "@/lib/theme";
 
 import { OfflineBanner } from "./offline-banner";
 
-/** The root of every screen: it names the header. */
+/** The root of every screen: it names the header, and keeps its foot above the keyboard. */
 export function Screen({ title, children }: { title: string; children: ReactNode }) {
   const navigation = useNavigation();
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <View role="main" style={[styles.screen, { backgroundColor: useColors().background }]}>
       <OfflineBanner />
-      {children}
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.screen}>
+        {children}
+      </KeyboardAvoidingView>
     </View>
   );
 }

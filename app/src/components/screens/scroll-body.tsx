@@ -1,20 +1,26 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { GUTTER } from "@/lib/theme";
+import { GUTTER, TARGET } from "@/lib/theme";
 
-/** A screen's scrolling body, with gutters. It keeps the focused field above the keyboard. */
-export const ScrollBody = ({ children, gap = GUTTER }: { children: ReactNode; gap?: number }) => (
-  <KeyboardAwareScrollView
-    tabIndex={0}
-    bottomOffset={2 * GUTTER}
-    keyboardShouldPersistTaps="handled"
-    style={styles.scroll}
-    contentContainerStyle={{ gap, padding: GUTTER }}
-  >
-    {children}
-  </KeyboardAwareScrollView>
-);
+/** An action bar with a line of text above its buttons, which rides on the keyboard. */
+const ACTION_BAR_ROOM = TARGET + 4 * GUTTER;
+
+/** A screen's scrolling body, with gutters. It keeps the focused field above the keyboard and the action bar. */
+export function ScrollBody({ children, gap = GUTTER }: { children: ReactNode; gap?: number }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <KeyboardAwareScrollView
+      tabIndex={0}
+      bottomOffset={ACTION_BAR_ROOM * fontScale}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={{ gap, padding: GUTTER }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
 
 const styles = StyleSheet.create({ scroll: { flex: 1 } });

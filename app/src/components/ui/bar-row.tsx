@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { useColors } from "@/lib/theme";
+import { TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 import { Fill, Row } from "./stack";
 import { Muted } from "./typography";
@@ -19,7 +19,9 @@ export function BarRow({ label, figure, share, quiet }: BarRowProps) {
   const colors = useColors();
   return (
     <Row>
-      <Muted style={styles.label}>{label}</Muted>
+      <Muted maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.label}>
+        {label}
+      </Muted>
       <Fill>
         <View
           style={[styles.bar, { width: `${share * 100}%`, backgroundColor: quiet ? colors.outline : colors.primary }]}
@@ -33,7 +35,7 @@ export function BarRow({ label, figure, share, quiet }: BarRowProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { width: "27%" },
+  label: { width: "30%" },
   bar: { height: 14, minWidth: 2, borderTopRightRadius: 4, borderBottomRightRadius: 4 },
   figure: { minWidth: 52, textAlign: "right", fontVariant: ["tabular-nums"] },
 });

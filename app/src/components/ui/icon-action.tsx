@@ -1,7 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { Badge, Icon, TouchableRipple } from "react-native-paper";
+import { Icon, TouchableRipple } from "react-native-paper";
 
 import { TARGET, useColors } from "@/lib/theme";
+
+import { CountBadge } from "./count-badge";
 
 interface IconActionProps {
   icon: string;
@@ -31,9 +33,9 @@ export function IconAction({ icon, label, onPress, color, count, disabled }: Ico
         />
       </TouchableRipple>
       {count ? (
-        <Badge aria-hidden size={18} style={styles.count}>
+        <CountBadge aria-hidden style={styles.count}>
           {count > 99 ? "99+" : count}
-        </Badge>
+        </CountBadge>
       ) : null}
     </View>
   );
@@ -41,5 +43,5 @@ export function IconAction({ icon, label, onPress, color, count, disabled }: Ico
 
 const styles = StyleSheet.create({
   target: { width: TARGET, height: TARGET, borderRadius: TARGET / 2, alignItems: "center", justifyContent: "center" },
-  count: { position: "absolute", top: 2, right: 2, pointerEvents: "none" },
+  count: { position: "absolute", top: 2, right: 2 },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Avatar, Text } from "react-native-paper";
 
 import { useColors } from "@/lib/theme";
@@ -28,11 +29,11 @@ export function Portrait({ person, size = 32 }: { person: Named; size?: number }
   );
 }
 
-/** A portrait and a name. Children, such as a rating, go at the right. */
+/** A portrait and a name. Children, such as a rating, go at the right, or below if the name would be squeezed out. */
 export const PersonLine = ({ person, children }: { person: Named; children?: ReactNode }) => (
-  <Row>
+  <Row wrap>
     <Portrait person={person} size={28} />
-    <Fill>
+    <Fill style={styles.name}>
       <Text variant="bodyMedium" numberOfLines={1}>
         {person.displayName}
       </Text>
@@ -40,3 +41,5 @@ export const PersonLine = ({ person, children }: { person: Named; children?: Rea
     {children}
   </Row>
 );
+
+const styles = StyleSheet.create({ name: { minWidth: 72 } });

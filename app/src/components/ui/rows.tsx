@@ -70,7 +70,7 @@ export function LinkRow({ icon, label, note, trailing, onPress }: LinkRowProps) 
 
 const styles = StyleSheet.create({
   figure: { alignItems: "flex-start" },
-  value: { fontVariant: ["tabular-nums"], textAlign: "right", maxWidth: "60%" },
+  value: { fontVariant: ["tabular-nums"], textAlign: "right", maxWidth: "50%" },
   fact: { flex: 1 },
   link: { minHeight: TARGET + 4, paddingVertical: GAP },
 });

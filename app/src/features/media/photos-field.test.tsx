@@ -1,20 +1,31 @@
 import { useForm } from "react-hook-form";
 import { Linking } from "react-native";
 
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { z } from "zod";
 
 import { mediaRoutes } from "@peer-rental/core/media";
 
+import { ActionBar } from "@/components/ui/action-bar";
+import { FormProblem } from "@/components/ui/form/form-problem";
+import { useSchemaForm } from "@/hooks/use-schema-form";
 import { fakeApi } from "@/testing/fake-api";
 import { renderScreen } from "@/testing/render-screen";
 
 import { PhotosField } from "./components/photos-field";
 
 jest.mock("expo-image-picker", () => ({
-  requestCameraPermissionsAsync: jest.fn(), requestMediaLibraryPermissionsAsync: jest.fn(), launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
-jest.mock("expo-image-manipulator", () => ({ SaveFormat: { JPEG: "jpeg" }, ImageManipulator: { manipulate: jest.fn() } }));
+  requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
 
 const picker = jest.mocked(ImagePicker);
 const resize = jest.fn();
@@ -75,4 +86,31 @@ test.each([
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
   expect(picker.launchImageLibraryAsync).not.toHaveBeenCalled();
+});
+
+test("a form is not sent without the photos that are still uploading", async () => {
+  const send = jest.fn();
+  function Report() {
+    const { control, submit } = useSchemaForm(z.object({ photos: z.array(z.string()) }), {
+      defaultValues: { photos: [] },
+    });
+    return (
+      <ActionBar primary={{ label: "Send", onPress: submit(send) }}>
+        <PhotosField control={control} name="photos" label="Photos" max={3} />
+        <FormProblem control={control} />
+      </ActionBar>
+    );
+  }
+  let finishUpload;
+  fakeApi.on(mediaRoutes.upload, () => new Promise((resolve) => (finishUpload = resolve)));
+  renderScreen(<Report />);
+  await tap("Take a photo");
+  await tap("Send");
+  await screen.findByText(/still uploading/);
+  expect(send).not.toHaveBeenCalled();
+
+  await act(async () => finishUpload({ url: "/media/slow" }));
+  await waitFor(() => expect(screen.queryByText(/still uploading/)).toBeNull());
+  await tap("Send");
+  await waitFor(() => expect(send).toHaveBeenCalledWith({ photos: ["/media/slow"] }));
 });

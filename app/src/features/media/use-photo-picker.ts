@@ -1,11 +1,14 @@
 import { useState } from "react";
 
+import type { ImagePickerAsset } from "expo-image-picker";
+
 import { ApiError } from "@peer-rental/core/api";
 import { countOf } from "@peer-rental/core/text";
 
 import { askToConfirm } from "@/components/ui/overlay/prompts";
 import { isOutcomeUnknown, messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
+import { trackUpload } from "@/lib/uploads";
 
 import { uploadPhoto } from "./api/upload-photo";
 import { type PhotoSource, choosePhotos, toSmallJpeg } from "./device-photos";
@@ -29,16 +32,19 @@ export function usePhotoPicker() {
 
   async function pick(source: PhotoSource = "photos", limit = 1): Promise<string[]> {
     const urls: string[] = [];
-    try {
-      const chosen = await choosePhotos(source, limit);
-      // A browser's picker has no limit of its own.
-      if (chosen.length > limit) showToast(`There was room for only ${countOf(limit, "photo")}.`);
-      const photos = chosen.slice(0, limit);
+    async function upload(photos: ImagePickerAsset[]) {
       for (const photo of photos) {
         const report = (fraction: number) => setProgress((urls.length + fraction) / photos.length);
         report(0);
         urls.push(await uploadOrAskAgain(await toSmallJpeg(photo), report));
       }
+    }
+
+    try {
+      const chosen = await choosePhotos(source, limit);
+      // A browser's picker has no limit of its own.
+      if (chosen.length > limit) showToast(`There was room for only ${countOf(limit, "photo")}.`);
+      await trackUpload(upload(chosen.slice(0, limit)));
     } catch (error) {
       showToast(error instanceof ApiError ? error.message : UNREADABLE);
     }

@@ -1,9 +1,11 @@
-import { type ReactNode, useContext, useEffect } from "react";
-import { BackHandler, StyleSheet } from "react-native";
+import { type ReactNode, useContext } from "react";
+import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 
 import { NavigationContext } from "@react-navigation/native";
+
+import { useBackButton } from "@/hooks/use-back-button";
 
 export interface ModalLayerProps {
   label: string;
@@ -15,14 +17,7 @@ export interface ModalLayerProps {
 export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
   // A portal renders outside the screen, and would lose its navigator.
   const navigation = useContext(NavigationContext);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal>

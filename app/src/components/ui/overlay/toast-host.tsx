@@ -8,6 +8,7 @@ import type { ToastAction } from "@/lib/toast";
 
 import { PillButton } from "../pill-button";
 import { Row } from "../stack";
+import { TopLayer } from "./top-layer";
 
 type PlainToastProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -38,7 +39,9 @@ const TOAST_KINDS = { plain: (props: PlainToastProps) => <PlainToast {...props} 
 const CLEAR_OF_BARS = 128;
 
 export const ToastHost = () => (
-  <Toast config={TOAST_KINDS} position="bottom" bottomOffset={useSafeAreaInsets().bottom + CLEAR_OF_BARS} />
+  <TopLayer>
+    <Toast config={TOAST_KINDS} position="bottom" bottomOffset={useSafeAreaInsets().bottom + CLEAR_OF_BARS} />
+  </TopLayer>
 );
 
 const styles = StyleSheet.create({

@@ -1,26 +1,19 @@
-import { type ReactNode, useEffect } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconAction } from "@/components/ui/icon-action";
 import { Row } from "@/components/ui/stack";
-import { TARGET, useColors } from "@/lib/theme";
+import { useBackButton } from "@/hooks/use-back-button";
+import { TARGET, TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 /** The frame of the screens that come before the navigator. */
 export function EntryFrame({ title, onBack, children }: { title: string; onBack?: () => void; children: ReactNode }) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (Platform.OS !== "android" || !onBack) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useBackButton(onBack);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -31,7 +24,12 @@ export function EntryFrame({ title, onBack, children }: { title: string; onBack?
         <View style={styles.side}>
           {onBack && <IconAction icon="arrow-left" label="Back" color={colors.onHeader} onPress={onBack} />}
         </View>
-        <Text role="heading" variant="titleMedium" style={[styles.title, { color: colors.onHeader }]}>
+        <Text
+          role="heading"
+          variant="titleMedium"
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={[styles.title, { color: colors.onHeader }]}
+        >
           {title}
         </Text>
         <View style={styles.side} />

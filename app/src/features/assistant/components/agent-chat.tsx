@@ -1,5 +1,4 @@
 import { FlatList, StyleSheet } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Text } from "react-native-paper";
 
 import { type Agent, type AgentMessage, questionSchema } from "@peer-rental/core/assistant";
@@ -41,7 +40,7 @@ export function AgentChat({ agent }: { agent: Agent }) {
   }
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
+    <>
       {history.data?.[0] && <ClearChat agent={agent} />}
       <Column style={styles.fill}>
         <Loaded query={history}>
@@ -80,7 +79,7 @@ export function AgentChat({ agent }: { agent: Agent }) {
         />
         <FormProblem control={control} />
       </ActionBar>
-    </KeyboardAvoidingView>
+    </>
   );
 }
 

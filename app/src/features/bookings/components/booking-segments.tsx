@@ -1,5 +1,5 @@
 import { Platform, StyleSheet } from "react-native";
-import { Badge } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
 import { useIsFocused } from "@react-navigation/native";
@@ -9,9 +9,10 @@ import { appLink } from "@peer-rental/core/links";
 
 import { PagedList } from "@/components/screens/paged-list";
 import type { NothingHereProps } from "@/components/screens/states";
+import { CountBadge } from "@/components/ui/count-badge";
 import { LinkRow } from "@/components/ui/rows";
 import { useGo, useOpenLink } from "@/hooks/use-go";
-import { useColors } from "@/lib/theme";
+import { TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 import { useBookings } from "../api/get-bookings";
 import { BookingCard } from "./booking-card";
@@ -70,9 +71,9 @@ export function BookingSegments() {
   const requestOptions = waiting && {
     tabBarAccessibilityLabel: `Requests, ${waiting} waiting`,
     tabBarBadge: () => (
-      <Badge aria-hidden size={16} style={styles.badge}>
+      <CountBadge aria-hidden style={styles.badge}>
         {waiting}
-      </Badge>
+      </CountBadge>
     ),
   };
 
@@ -86,7 +87,11 @@ export function BookingSegments() {
         tabBarInactiveTintColor: colors.muted,
         tabBarIndicatorStyle: { backgroundColor: colors.primary },
         tabBarItemStyle: styles.segment,
-        tabBarLabelStyle: styles.label,
+        tabBarLabel: ({ color, children }) => (
+          <Text variant="labelLarge" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={{ color }}>
+            {children}
+          </Text>
+        ),
         tabBarStyle: { backgroundColor: colors.background },
       }}
     >
@@ -104,6 +109,5 @@ export function BookingSegments() {
 
 const styles = StyleSheet.create({
   segment: { paddingHorizontal: 0 },
-  label: { marginHorizontal: 0 },
   badge: { marginTop: 2, marginRight: 4 },
 });

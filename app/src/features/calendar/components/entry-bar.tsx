@@ -155,5 +155,5 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1, letterSpacing: 0 },
   more: { position: "absolute", textAlign: "right", fontSize: 10, letterSpacing: 0 },
   swatch: { borderRadius: 5, borderWidth: 1.5, alignItems: "center", justifyContent: "center" },
-  key: { minWidth: "32%" },
+  key: { minWidth: "32%", paddingRight: 6 },
 });

@@ -7,7 +7,7 @@ import type { MonthScrollerHandle } from "@/components/dates/month-scroller";
 import { type Selection, oneDay, selectBetween, selectByTap } from "@/components/dates/selection";
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { NothingHere } from "@/components/screens/states";
+import { NotYours } from "@/components/screens/states";
 import { ChoiceChip } from "@/components/ui/form/choices";
 import { PillButton } from "@/components/ui/pill-button";
 import { Row } from "@/components/ui/stack";
@@ -177,7 +177,7 @@ export function ListingCalendar({ listingId, ...editor }: EditorProps & { listin
           calendar.blocks ? (
             <Editor {...editor} calendar={calendar} />
           ) : (
-            <NothingHere icon="lock-outline" title="Only its owner can edit this calendar" />
+            <NotYours message="Only its owner can edit this calendar." />
           )
         }
       </Loaded>

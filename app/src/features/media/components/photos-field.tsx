@@ -8,7 +8,7 @@ import { Labelled } from "@/components/ui/form/labelled";
 import { IconAction } from "@/components/ui/icon-action";
 import { Photo } from "@/components/ui/photo";
 import { Fill, Row } from "@/components/ui/stack";
-import { GAP, RADIUS, useColors } from "@/lib/theme";
+import { GAP, RADIUS, TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 import { PhotoButtons } from "./photo-buttons";
 
@@ -52,7 +52,7 @@ export function PhotosField<Values extends FieldValues, Output>({
               <Row gap={0}>
                 <Fill>
                   {cover && position === 0 ? (
-                    <Text variant="labelLarge" style={styles.cover}>
+                    <Text variant="labelLarge" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.cover}>
                       Cover
                     </Text>
                   ) : cover ? (

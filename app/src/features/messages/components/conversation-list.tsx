@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { Badge, Text, TouchableRipple } from "react-native-paper";
+import { Text, TouchableRipple } from "react-native-paper";
 
 import { appLink } from "@peer-rental/core/links";
 import { type Conversation, summariseMessage } from "@peer-rental/core/messages";
 
 import { PagedList } from "@/components/screens/paged-list";
+import { CountBadge } from "@/components/ui/count-badge";
 import { Portrait } from "@/components/ui/portrait";
 import { Fill, Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
@@ -46,7 +47,7 @@ function ConversationRow({ conversation }: { conversation: Conversation }) {
             </Muted>
             {unread > 0 && (
               <View role="img" aria-label={`${unread} unread`}>
-                <Badge size={20}>{unread}</Badge>
+                <CountBadge>{unread}</CountBadge>
               </View>
             )}
           </Row>

@@ -1,6 +1,5 @@
 import { useMemo, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import type { Conversation } from "@peer-rental/core/messages";
 
@@ -57,7 +56,7 @@ export function ConversationView({ id, conversation, ...composer }: Conversation
   ) : null;
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
+    <>
       {conversation && <SubjectBar conversation={conversation} />}
       <View style={styles.fill}>
         {newestFirst.length > 0 ? (
@@ -88,7 +87,7 @@ export function ConversationView({ id, conversation, ...composer }: Conversation
       {(!history.error || isOutcomeUnknown(history.error)) && (
         <Composer {...composer} conversationId={id} onSend={() => list.current?.scrollToOffset({ offset: 0 })} />
       )}
-    </KeyboardAvoidingView>
+    </>
   );
 }
 

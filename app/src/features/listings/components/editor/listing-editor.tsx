@@ -1,5 +1,5 @@
 import { Loaded } from "@/components/screens/loaded";
-import { NothingHere } from "@/components/screens/states";
+import { NotYours } from "@/components/screens/states";
 import { useMe } from "@/features/accounts/api/get-me";
 
 import { useListing } from "../../api/get-listing";
@@ -41,7 +41,7 @@ function FromListing({ sourceId, id, renderPriceAdvice }: ListingEditorProps & {
             renderPriceAdvice={renderPriceAdvice}
           />
         ) : (
-          <NothingHere icon="lock-outline" title="Only its owner can edit this listing" />
+          <NotYours message="Only its owner can edit this listing." />
         )
       }
     </Loaded>

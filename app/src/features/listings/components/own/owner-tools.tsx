@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { Column, Row } from "@/components/ui/stack";
@@ -19,11 +19,10 @@ const TOOLS = [
 export function OwnerTools() {
   const go = useGo();
   const colors = useColors();
-  const width = useWindowDimensions().fontScale > 1.2 ? "50%" : "25%";
   return (
     <Row wrap gap={0} style={[styles.grid, { backgroundColor: colors.card }]}>
       {TOOLS.map(({ screen, icon }) => (
-        <TouchableRipple key={screen} role="button" onPress={() => go.navigate(screen)} style={{ width }}>
+        <TouchableRipple key={screen} role="button" onPress={() => go.navigate(screen)} style={styles.cell}>
           <Column gap={4} style={styles.tool}>
             <Icon source={icon} size={24} color={colors.primary} />
             <Text variant="labelMedium">{screen}</Text>
@@ -36,5 +35,7 @@ export function OwnerTools() {
 
 const styles = StyleSheet.create({
   grid: { borderRadius: RADIUS, overflow: "hidden", paddingVertical: 4 },
-  tool: { alignItems: "center", paddingVertical: GAP },
+  // Four to a row, or fewer where large text needs the room.
+  cell: { flexGrow: 1, minWidth: "25%" },
+  tool: { alignItems: "center", paddingHorizontal: 2, paddingVertical: GAP },
 });

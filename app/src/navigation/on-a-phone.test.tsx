@@ -1,0 +1,111 @@
+import { BackHandler, DeviceEventEmitter, Linking, Platform, StyleSheet } from "react-native";
+
+import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { getItemAsync } from "expo-secure-store";
+
+import { App } from "@/app";
+import { askToConfirm } from "@/components/ui/overlay/prompts";
+import { showToast } from "@/lib/toast";
+import { signIn } from "@/testing/render-screen";
+
+const mockInsets = { top: 59, bottom: 34, left: 0, right: 0 };
+jest.mock("react-native-safe-area-context", () => ({
+  ...jest.requireActual("react-native-safe-area-context/jest/mock").default,
+  useSafeAreaInsets: () => mockInsets,
+}));
+
+// Jest can't run the `import()` of a lazy screen, so these stand in for them in the real navigators.
+jest.mock("./screens", () => {
+  const { Screen } = jest.requireActual("@/components/screens/screen");
+  const { ScrollBody } = jest.requireActual("@/components/screens/scroll-body");
+  const { ActionBar } = jest.requireActual("@/components/ui/action-bar");
+  const { FilledInput } = jest.requireActual("@/components/ui/form/text-field");
+  const { MoreMenu } = jest.requireActual("@/components/ui/overlay/more-menu");
+  const Home = () => <Screen title="Home page" />;
+  const Listing = ({ route }) => (
+    <Screen title={`Listing ${route.params.id}`}>
+      <ScrollBody>
+        <FilledInput label="Note" />
+        <MoreMenu subject="the trailer" choices={[{ icon: "share", label: "Share", onPress() {} }]} />
+      </ScrollBody>
+      <ActionBar primary={{ label: "Save", onPress() {} }} />
+    </Screen>
+  );
+  return { HOME_SCREENS: { Explore: Home, Messages: Home }, SCREENS: { Listing } };
+});
+
+const lineOf = (node) => (node ? [node, ...lineOf(node.parent)] : []);
+const stylesAround = (node) => lineOf(node).map(({ props }) => StyleSheet.flatten(props.style));
+const button = (name) => screen.getByRole("button", { name });
+const pressBack = () => act(async () => void DeviceEventEmitter.emit("hardwareBackPress"));
+const onAndroid = Platform.OS === "android" ? test : test.skip;
+
+async function openListing(link = "peerrental://app/messages/listing/7") {
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);
+  jest.mocked(getItemAsync).mockResolvedValue("test-token");
+  signIn();
+  render(<App />);
+  await screen.findByText("Listing 7", {}, { timeout: 20_000 });
+}
+
+test.each(["peerrental://app/messages/listing/7", "http://localhost:4000/app/explore/listing/7"])(
+  "%s opens its screen, with a way back",
+  async (link) => {
+    await openListing(link);
+    await userEvent.press(button("Back"));
+    expect(screen.queryByText("Listing 7")).toBeNull();
+    expect(screen.getByText("Home page")).toBeVisible();
+  },
+);
+
+test("the header, the tab bar and a sheet keep clear of the status bar and the home bar", async () => {
+  await openListing();
+  expect(stylesAround(screen.getByText("Listing 7"))).toContainEqual(expect.objectContaining({ paddingTop: 59 }));
+  expect(stylesAround(screen.getByText("My Listings"))).toContainEqual(expect.objectContaining({ height: 56 + 34 }));
+
+  await userEvent.press(button("More for the trailer"));
+  expect(stylesAround(button("Share"))).toContainEqual(expect.objectContaining({ paddingBottom: 34 + 8 }));
+});
+
+test("the action bar and a sheet ride on the keyboard, and the focused field is scrolled clear of both", async () => {
+  await openListing();
+  const avoidsKeyboard = (node) => lineOf(node).find(({ props }) => props.behavior === "padding")?.props;
+  expect(avoidsKeyboard(button("Save"))).toMatchObject({ automaticOffset: true });
+
+  const { props: body } = lineOf(screen.getByLabelText("Note")).find(({ props }) => props.bottomOffset);
+  expect(body.bottomOffset).toBeGreaterThan(44 + 2 * 8);
+  expect(body.keyboardShouldPersistTaps).toBe("handled");
+
+  await userEvent.press(button("More for the trailer"));
+  expect(avoidsKeyboard(button("Share"))).toBeDefined();
+});
+
+test("a toast is drawn over an open sheet", async () => {
+  await openListing();
+  await userEvent.press(button("More for the trailer"));
+  await act(async () => showToast("Not saved"));
+  const drawn = screen.getAllByText(/^(Share|Not saved)$/, { includeHiddenElements: true });
+  expect(drawn.map(({ props }) => props.children)).toEqual(["Share", "Not saved"]);
+});
+
+onAndroid("the back button closes a dialog, then a sheet, then the screen, and only then the app", async () => {
+  const exitApp = jest.spyOn(BackHandler, "exitApp").mockImplementation(() => {});
+  await openListing("peerrental://app/explore/listing/7");
+  await userEvent.press(button("More for the trailer"));
+  await act(async () => void askToConfirm({ title: "Really?", message: "It is final.", confirmLabel: "Yes" }));
+
+  await pressBack();
+  expect(screen.queryByText("Really?")).toBeNull();
+  expect(button("Share")).toBeVisible();
+
+  await pressBack();
+  expect(screen.queryByText("Share")).toBeNull();
+  expect(screen.getByText("Listing 7")).toBeVisible();
+
+  await pressBack();
+  await waitFor(() => expect(screen.queryByText("Listing 7")).toBeNull());
+  expect(exitApp).not.toHaveBeenCalled();
+
+  await pressBack();
+  expect(exitApp).toHaveBeenCalledTimes(1);
+});

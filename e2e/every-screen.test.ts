@@ -1,0 +1,131 @@
+import { afterAll, afterEach, beforeAll, describe, expect, test } from "vitest";
+
+import { SCREEN_PATHS, TAB_PATHS, appLink } from "@peer-rental/core/links";
+
+import { START, serverForSuite } from "../server/test/support/server.ts";
+import { gateApi } from "./support/api-gate.ts";
+import { hasChromium, launchChromium, openPhone } from "./support/browser.ts";
+import { layoutFaults, scaleText } from "./support/layout.ts";
+import { VISITS, stageSample } from "./support/screen-table.ts";
+
+const NO_SUCH_ID = "00000000-0000-7000-8000-000000000000";
+const PHONE = { width: 390, height: 844 };
+const SHAPES = [
+  { shape: "small", size: { width: 320, height: 568 }, scale: 1 },
+  { shape: "large-text", size: PHONE, scale: 2 },
+  { shape: "desktop", size: { width: 1280, height: 800 }, scale: 1 },
+];
+const visits = Object.entries(VISITS).map(([name, visit]) => ({ name, ...visit }));
+
+test("the table has every screen", () => {
+  expect(Object.keys(VISITS).sort()).toEqual(Object.keys({ ...TAB_PATHS, ...SCREEN_PATHS }).sort());
+});
+
+describe.skipIf(!hasChromium)("every screen", () => {
+  const server = serverForSuite({
+    clock: { now: () => new Date(START) },
+    environment: { REQUESTS_PER_MINUTE: "100000" },
+  });
+  const phones = {};
+  let api, browser, ids, tokens;
+
+  beforeAll(async () => {
+    ({ ids, tokens } = await stageSample(server));
+    tokens.newcomer = (await server.user({ owner: true })).token;
+    tokens.passerBy = (await server.user()).token;
+    api = gateApi(server);
+    browser = await launchChromium();
+  });
+  afterEach(() => {
+    api.answer();
+    expect(Object.values(phones).flatMap((phone) => phone.consoleErrors.splice(0))).toEqual([]);
+  });
+  afterAll(() => browser.close());
+
+  /** Opens a screen by its link. Each role keeps one page for the whole file. */
+  async function open(role, { name, params }, id?) {
+    const link = name in TAB_PATHS ? appLink(name) : appLink("Projects", name, { ...params, id });
+    if (phones[role]) await phones[role].goTo(link);
+    else phones[role] = await openPhone(browser, server.url, tokens[role], link);
+    await phones[role].page.getByRole("main").waitFor();
+    return phones[role];
+  }
+
+  /** Waits until nothing is on its way, and nothing on screen says that it is. */
+  const untilQuiet = ({ page }) =>
+    expect
+      .poll(async () => (await page.getByRole("progressbar", { name: /^Loading/ }).count()) + api.running())
+      .toBe(0);
+
+  test.for(visits)("$name loads, fails, recovers and fits", async (visit) => {
+    const { name, as, id, isStatic } = visit;
+    api.hold();
+    const phone = await open(as, visit, ids[id]);
+    const { page } = phone;
+
+    if (!isStatic) {
+      await page.getByRole("progressbar").first().waitFor();
+      api.fail();
+      await phone.control("Try again").waitFor();
+      await untilQuiet(phone);
+    }
+    api.answer();
+    if (!isStatic) await phone.tap("Try again");
+    await page.mouse.move(0, 0);
+    await phone.seeNo("Try again");
+    await untilQuiet(phone);
+
+    const header = page.getByRole("banner").last();
+    expect(await header.getByRole("heading").innerText()).toMatch(/\w/);
+    expect(await header.getByRole("button", { name: "Back" }).count()).toBe(name in TAB_PATHS ? 0 : 1);
+    expect.soft(await phone.text(/^This isn't/).count()).toBe(0);
+
+    for (const colorScheme of ["dark", "light"]) {
+      await page.emulateMedia({ colorScheme });
+      expect.soft(await layoutFaults(page), colorScheme).toEqual([]);
+      await phone.shot(`${colorScheme}/${name}`);
+      expect.soft(await phone.accessFaults(), colorScheme).toEqual([]);
+    }
+
+    for (const { shape, size, scale } of SHAPES) {
+      await page.setViewportSize(size);
+      await scaleText(page, scale);
+      expect.soft(await layoutFaults(page), shape).toEqual([]);
+      await phone.shot(`${shape}/${name}`);
+    }
+    await page.setViewportSize(PHONE);
+
+    await page.context().setOffline(true);
+    await phone.see("You’re offline").finally(() => page.context().setOffline(false));
+  });
+
+  test.for(visits.filter(({ id, isStatic }) => id && !isStatic))("$name of nothing says so", async (visit) => {
+    const phone = await open(visit.as, visit, NO_SUCH_ID);
+    await phone.see("This isn't here");
+    await phone.tap("Go back");
+    await phone.control("New project").waitFor();
+  });
+
+  test("a link that was cut short says so too", async () => {
+    const phone = await open("renter", { name: "Booking" }, ids.active.slice(0, 20));
+    await phone.see("This isn't here");
+  });
+
+  test.for(visits.filter(({ as, isOpenToAll }) => as !== "renter" && !isOpenToAll))(
+    "$name turns a renter away, with somewhere to go",
+    async (visit) => {
+      const phone = await open("passerBy", visit, ids[visit.id]);
+      await phone.control(/^(Go back|Become an owner)$/).waitFor();
+    },
+  );
+
+  test.for(visits.filter(({ as, id, isStatic }) => as !== "admin" && !id && !isStatic))(
+    "$name has something to say to a new account",
+    async (visit) => {
+      const phone = await open("newcomer", visit);
+      await untilQuiet(phone);
+      await phone.inspect(`empty/${visit.name}`);
+      expect(await phone.page.getByRole("main").innerText()).toMatch(/(\w+\W+){4}/);
+    },
+  );
+});
