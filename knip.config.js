@@ -1,0 +1,12 @@
+/** @type {import("knip").KnipConfig} */
+export default {
+  include: ["files", "dependencies", "exports", "types"],
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  workspaces: {
+    ".": { entry: ["scripts/*.js", "e2e/*.test.ts"] },
+    core: { includeEntryExports: true },
+    // A module's tables reach the compiler by declaration merging, with no import.
+    server: { entry: ["src/cli.ts", "src/modules/*/tables.ts", "test/**/*.test.ts"] },
+    app: { entry: ["src/**/*.web.{ts,tsx}", "babel.config.js", "src/testing/fake-{maps,socket}.{ts,tsx}"] },
+  },
+};
