@@ -2,8 +2,10 @@
 export default {
   include: ["files", "dependencies", "exports", "types"],
   ignoreExportsUsedInFile: { interface: true, type: true },
+  // Without it at the root, npm puts ESLint's older ajv where @hookform/resolvers looks for its own.
+  ignoreDependencies: ["ajv"],
   workspaces: {
-    ".": { entry: ["scripts/*.js", "e2e/*.test.ts"] },
+    ".": { entry: ["scripts/*.js", "e2e/*.test.ts", "bench/**/*.ts"] },
     core: { includeEntryExports: true },
     // A module's tables reach the compiler by declaration merging, with no import.
     server: { entry: ["src/cli.ts", "src/modules/*/tables.ts", "test/**/*.test.ts"] },

@@ -54,7 +54,7 @@ export const expectState = (cell: Locator, state: string) =>
     .poll(async () => (await cell.getAttribute("aria-label")).replace(/^.*?, \d{4}, /, ""), { timeout: 15_000 })
     .toBe(state);
 
-export async function centreOf(cell: Locator) {
+async function centreOf(cell: Locator) {
   const { x, y, width, height } = await cell.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -1,5 +1,7 @@
 import type { z } from "zod";
 
+import { countOf } from "../text/index.ts";
+
 const KINDS: Record<string, string> = {
   string: "Enter this as text.",
   number: "Enter a number.",
@@ -10,7 +12,7 @@ const KINDS: Record<string, string> = {
 };
 
 function describeBound(origin: string, bound: number | bigint, side: "least" | "most", isInclusive = true): string {
-  if (origin === "string") return `Use at ${side} ${bound} character${bound === 1 ? "" : "s"}.`;
+  if (origin === "string") return `Use at ${side} ${countOf(Number(bound), "character")}.`;
   if (origin === "array") return `Choose at ${side} ${bound}.`;
   if (Math.abs(Number(bound)) >= Number.MAX_SAFE_INTEGER) return "That number is too large.";
   if (!isInclusive) return `Enter a number ${side === "least" ? "above" : "below"} ${bound}.`;

@@ -37,7 +37,7 @@ export const problemReportSchema = z.object({
 });
 
 /** Without `lineId`, it takes the lines that end last. */
-export const extensionRequestSchema = z.object({ newEnd: dateOrWallTimeSchema, lineId: idSchema.optional() });
+const extensionRequestSchema = z.object({ newEnd: dateOrWallTimeSchema, lineId: idSchema.optional() });
 
 const move = <const Name extends string, Body extends z.ZodType>(name: Name, summary: string, body: Body) =>
   defineRoute({
@@ -75,7 +75,7 @@ export const bookingRoutes = {
     method: "GET",
     path: "/bookings/:id/receipt",
     topic: "bookings",
-    summary: "Read your side's itemised receipt and money timeline",
+    summary: "Read your side's itemized receipt and money timeline",
     params: idParams,
     response: receiptSchema,
   }),

@@ -26,7 +26,7 @@ import {
 } from "./obstacles.ts";
 import type { RentalRules } from "./rules.ts";
 
-export { type Availability, type RentalTimes, availabilitySchema, lastStartDate, rentalTimes } from "./obstacles.ts";
+export { type Availability, type RentalTimes, lastStartDate, rentalTimes } from "./obstacles.ts";
 
 /** The step between the times that are offered to a renter. */
 export const SLOT_MINUTES = 30;

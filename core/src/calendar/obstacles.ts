@@ -6,6 +6,7 @@ import {
   type Span,
   type WallTime,
   dateOf,
+  describeClock,
   describeSpan,
   describeWhen,
   hasTime,
@@ -62,8 +63,6 @@ export interface Obstacle {
 }
 
 type Check = (availability: Availability, span: Span) => Obstacle | undefined;
-
-const describeClock = (time: string) => wall(`2000-01-01T${time}`).format("h:mm A");
 
 export const checkOffer: Check = ({ offered, hourly }, { start }) => {
   if (!offered) return { code: "not_offered", explain: () => "This item isn't available to rent right now." };

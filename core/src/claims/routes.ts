@@ -8,7 +8,7 @@ import { MAX_CLAIM, claimSchema } from "./claim.ts";
 
 const claimAmountSchema = enteredCents("A claim", { min: 1, max: MAX_CLAIM });
 
-export const claimFormSchema = z.object({
+const claimFormSchema = z.object({
   description: requiredText("The description", MAX_NOTE_LENGTH),
   photos: evidencePhotosSchema.default([]),
   amount: claimAmountSchema,

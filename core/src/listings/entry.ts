@@ -8,10 +8,10 @@ import { localDateSchema } from "../time/index.ts";
 import { categorySchema, conditionSchema } from "./listing.ts";
 
 export const MAX_TITLE_LENGTH = 80;
-export const MAX_DESCRIPTION_LENGTH = 2000;
+const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_LISTING_PHOTOS = 12;
 export const MAX_DELIVERY_OPTIONS = 6;
-export const MAX_DELIVERY_MILES = 500;
+const MAX_DELIVERY_MILES = 500;
 /** $50,000, for a rate, a deposit or a delivery fee. */
 export const MAX_RATE = 5_000_000;
 

@@ -1,11 +1,7 @@
-import { z } from "zod";
-
 import { defineRoute, idParams, pageOf, pageQuery, typedText } from "../api/index.ts";
-import { reasonSchema } from "../moderation/index.ts";
+import { reasonBody } from "../moderation/index.ts";
 import { MAX_TITLE_LENGTH, listingChangesSchema, listingEntrySchema } from "./entry.ts";
 import { listingSchema } from "./listing.ts";
-
-const staffReasonSchema = z.object({ reason: reasonSchema });
 
 export const listingRoutes = {
   create: defineRoute({
@@ -57,7 +53,7 @@ export const listingRoutes = {
     summary: "Take a listing down, so that its owner can't turn it on",
     access: "admin",
     params: idParams,
-    body: staffReasonSchema,
+    body: reasonBody,
     response: listingSchema,
   }),
   restore: defineRoute({
@@ -67,7 +63,7 @@ export const listingRoutes = {
     summary: "Let the owner turn a taken-down listing on again",
     access: "admin",
     params: idParams,
-    body: staffReasonSchema,
+    body: reasonBody,
     response: listingSchema,
   }),
 };

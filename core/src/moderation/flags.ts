@@ -13,7 +13,7 @@ export const FLAG_LABELS = {
 } as const;
 export type FlagKind = keyof typeof FLAG_LABELS;
 
-export const MAX_REASON_LENGTH = 1000;
+const MAX_REASON_LENGTH = 1000;
 
 /** Why an admin acted, or why a user reports something. */
 export const reasonSchema = requiredText("A reason", MAX_REASON_LENGTH);

@@ -8,7 +8,7 @@ import { checkSpan, spanFields } from "../time/index.ts";
 
 /** How long an owner has to answer a request, and then how long the renter has to accept the answer. */
 export const QUOTE_DAYS = 7;
-export const MAX_QUOTE_TEXT = 2000;
+const MAX_QUOTE_TEXT = 2000;
 export const MAX_QUOTE_LINES = 20;
 export const MAX_OPEN_REQUESTS_PER_OWNER = 3;
 

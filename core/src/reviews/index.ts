@@ -5,7 +5,7 @@ import { defineRoute, idParams, idSchema, instantSchema, pageOf, pageQuery, type
 import { sideSchema } from "../bookings/index.ts";
 
 export const MAX_STARS = 5;
-export const MAX_REVIEW_LENGTH = 1000;
+const MAX_REVIEW_LENGTH = 1000;
 
 const CHOOSE_STARS = `Choose from 1 to ${MAX_STARS} stars.`;
 

@@ -6,8 +6,8 @@ import { enteredCents } from "../money/index.ts";
 import { latitudeSchema, longitudeSchema } from "../places/index.ts";
 import { checkSpan, spanFields } from "../time/index.ts";
 
-export const MIN_RADIUS_MILES = 5;
-export const MAX_RADIUS_MILES = 100;
+const MIN_RADIUS_MILES = 5;
+const MAX_RADIUS_MILES = 100;
 export const DEFAULT_RADIUS_MILES = 25;
 export const MAX_SEARCH_LENGTH = 100;
 

@@ -1,6 +1,15 @@
 import { z } from "zod";
 
-import { type LocalDate, type WallTime, addDays, dateOf, dateOrWallTimeSchema, hasTime, wall } from "./wall-clock.ts";
+import {
+  type LocalDate,
+  type WallTime,
+  addDays,
+  dateOf,
+  dateOrWallTimeSchema,
+  describeTime,
+  hasTime,
+  wall,
+} from "./wall-clock.ts";
 
 /** Two inclusive dates, or two wall-clock times. */
 export interface Span {
@@ -43,7 +52,7 @@ export const describeWhen = (value: LocalDate | WallTime): string =>
 export function describeSpan({ start, end }: Span): string {
   const first = describeWhen(start);
   if (start === end) return first;
-  if (dateOf(start) === dateOf(end)) return `${first} – ${wall(end).format("h:mm A")}`;
+  if (dateOf(start) === dateOf(end)) return `${first} – ${describeTime(end)}`;
   if (!hasTime(start) && wall(start).isSame(wall(end), "month")) return `${first}–${wall(end).date()}`;
   return `${first} – ${describeWhen(end)}`;
 }

@@ -26,6 +26,12 @@ export const dateOf = (value: LocalDate | WallTime): LocalDate => value.slice(0,
 export const addDays = (date: LocalDate, days: number): LocalDate => toLocalDate(wall(date).add(days, "day"));
 export const daysBetween = (from: LocalDate, to: LocalDate): number => wall(to).diff(wall(from), "day");
 
+/** `9:00 AM`. */
+export const describeTime = (time: WallTime): string => wall(time).format("h:mm A");
+/** Lets a time of day, such as `09:00`, be used where a wall time is expected. */
+export const onAnyDay = (time: string): WallTime => `2000-01-01T${time}`;
+export const describeClock = (time: string): string => describeTime(onAnyDay(time));
+
 const wallClockSchema = (shape: RegExp, message: string) =>
   z
     .string(message)

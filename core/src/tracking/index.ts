@@ -13,9 +13,9 @@ import {
 import { latitudeSchema, longitudeSchema } from "../places/index.ts";
 import { MINUTE_MS } from "../time/index.ts";
 
-export const STALE_AFTER_MS = 30 * MINUTE_MS;
-export const MAX_PINGS_PER_BATCH = 1000;
-export const MAX_GEOFENCE_MILES = 1000;
+const STALE_AFTER_MS = 30 * MINUTE_MS;
+const MAX_PINGS_PER_BATCH = 1000;
+const MAX_GEOFENCE_MILES = 1000;
 
 export const isStale = (at: string, now: number): boolean => now - Date.parse(at) > STALE_AFTER_MS;
 

@@ -11,6 +11,7 @@ import { MAX_CODES_PER_HOUR, MAX_TRIES_PER_CODE } from "@peer-rental/core/accoun
 
 import { appointAdmin } from "../../src/commands/make-admin.ts";
 import { pruneLoosePhotos } from "../../src/modules/media/erasing.ts";
+import { times } from "../support/at-once.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { START, serverForSuite } from "../support/server.ts";
 
@@ -58,13 +59,13 @@ describe("with nothing set up, codes go to the terminal", () => {
 
   test("wrong tries use a code up, even when sent at once", async () => {
     const code = await codeFor("tries@example.com");
-    const tries = await Promise.all(Array.from({ length: 12 }, () => enter("tries@example.com", otherThan(code))));
+    const tries = await times(12, () => enter("tries@example.com", otherThan(code)));
     expect(tries.filter(({ body }) => body.message.includes("isn't right"))).toHaveLength(MAX_TRIES_PER_CODE);
     expect((await enter("tries@example.com", code)).status).toBe(401);
   });
 
   test("the limit on codes outlasts a restart, and lifts after an hour", async () => {
-    const asks = await Promise.all(Array.from({ length: 8 }, () => ask("eager@example.com")));
+    const asks = await times(8, () => ask("eager@example.com"));
     expect(asks.filter(({ status }) => status === 200)).toHaveLength(MAX_CODES_PER_HOUR);
     await server.restart();
     expect((await ask("EAGER@example.com")).status).toBe(429);

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from "vitest";
 
+import { times } from "../support/at-once.ts";
 import { book } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { modelForSuite } from "../support/model.ts";
@@ -172,7 +173,7 @@ describe("with a model", () => {
 
   test("the allowance is per owner and per day, and renters have none", async () => {
     const ask = (user) => user.try.post("/agents/sales/messages", { text: "Well?" });
-    const answers = await Promise.all(Array.from({ length: 32 }, () => ask(world.neighbour)));
+    const answers = await times(32, () => ask(world.neighbour));
     expect(answers.filter(({ status }) => status === 429)).toHaveLength(2);
     expect((await ask(world.owner)).status).toBe(200);
     expect((await ask(world.renter)).status).toBe(403);

@@ -1,13 +1,12 @@
 import { describe, expect, test } from "vitest";
 
+import { times } from "../support/at-once.ts";
 import { book, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { addMethod } from "../support/payments.ts";
 import { hasPostgres } from "../support/server.ts";
 import { key, sceneForSuite } from "./scene.ts";
 
-const times = <T>(count: number, make: (index: number) => Promise<T>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 const successes = (answers: { status: number }[]) => answers.filter(({ status }) => status === 200).length;
 
 describe.skipIf(!hasPostgres)("racing on PostgreSQL", () => {

@@ -4,12 +4,11 @@ import { describe, expect, test } from "vitest";
 import { subjectTotals } from "../../src/modules/ledger/index.ts";
 import * as payments from "../../src/modules/payments/index.ts";
 import { followUp } from "../../src/modules/payments/jobs.ts";
+import { times } from "../support/at-once.ts";
 import { brokenInvariants, expectSoundBooks } from "../support/invariants.ts";
 import { addMethod, providerTotals } from "../support/payments.ts";
 import { hasPostgres, serverForSuite } from "../support/server.ts";
 import { openDeal } from "./harness.ts";
-
-const times = <T>(count: number, run: () => Promise<T>) => Promise.all(Array.from({ length: count }, run));
 
 /** What happens to each of the next provider calls. Once it is empty, they all work. */
 let faults: string[] = [];

@@ -12,6 +12,7 @@ import { DAY_MS } from "@peer-rental/core/time";
 import { inTransaction } from "../../src/kernel/context.ts";
 import { createUser, openSession } from "../../src/modules/accounts/index.ts";
 import { announceChange, closeSockets } from "../../src/realtime/publish.ts";
+import { times } from "../support/at-once.ts";
 import { dial, openSocket } from "../support/realtime.ts";
 import { START, serverForSuite } from "../support/server.ts";
 
@@ -108,7 +109,7 @@ test("too many frames close the socket", async () => {
 
 test("one user can hold only so many sockets", async () => {
   const user = await signUp();
-  await Promise.all(Array.from({ length: MAX_SOCKETS_PER_USER }, () => openSocket(server, user)));
+  await times(MAX_SOCKETS_PER_USER, () => openSocket(server, user));
   const extra = await dial(server);
   extra.send({ type: "auth", token: user.token });
   expect(await extra.closeCode).toBe(4429);

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { times } from "../support/at-once.ts";
 import { book, bringTo } from "../support/bookings.ts";
 import { expectSoundBooks } from "../support/invariants.ts";
 import { createListing } from "../support/listings.ts";
@@ -131,7 +132,7 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
 
   test("twelve buyers at once give one sale and one charge", async () => {
     const { owner, shopper } = await forSale(server);
-    const buyers = await Promise.all(Array.from({ length: 12 }, () => shopper()));
+    const buyers = await times(12, () => shopper());
     const answers = await Promise.all(buyers.map((buyer) => buyer.buy()));
     expect(answers.map(({ status }) => status).sort()).toEqual([200, ...Array(11).fill(409)]);
     const totals = await Promise.all(buyers.map((buyer) => buyer.totals()));

@@ -39,7 +39,7 @@ export async function listItem(world: World, owner: Person): Promise<void> {
   world.items.push({ id, owner, terms, deliveryFee, salePrice });
 }
 
-export function anySpan({ random, today }: World, { terms }: Item) {
+function anySpan({ random, today }: World, { terms }: Item) {
   const start = addDays(today, random.oneOf([0, 1, 1, 1, 2, 2, 3, 4]));
   if (terms.rateHour === null || random.chance(0.5))
     return { start, end: addDays(start, random.oneOf([0, 0, 1, 2, 3, 8])) };

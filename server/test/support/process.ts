@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url";
 
 import { createClient } from "./client.ts";
 
-export const BUILT_CLI = fileURLToPath(new URL("../../../dist/server/cli.js", import.meta.url));
+const BUILT_CLI = fileURLToPath(new URL("../../../dist/server/cli.js", import.meta.url));
 
 interface Launch {
   cli?: string;

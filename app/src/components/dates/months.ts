@@ -1,4 +1,4 @@
-import { type LocalDate, type WallTime, toLocalDate, wall } from "@peer-rental/core/time";
+import { type LocalDate, toLocalDate, wall } from "@peer-rental/core/time";
 
 /** `2027-06`. Like dates, months sort as text. */
 export type Month = string;
@@ -23,11 +23,6 @@ export const addMonths = (month: Month, months: number): Month =>
 
 export const nameMonth = (month: Month): string => wall(firstDayOf(month)).format("MMMM YYYY");
 export const nameDay = (date: LocalDate): string => wall(date).format("dddd, MMMM D, YYYY");
-export const nameTime = (time: WallTime): string => wall(time).format("h:mm A");
-/** A time of day, such as `09:00`, as a wall-clock value. */
-export const onAnyDay = (time: string): WallTime => `2000-01-01T${time}`;
-/** `09:00` as `9:00 AM`. */
-export const nameClock = (time: string): string => nameTime(onAnyDay(time));
 
 export function weeksOf(month: Month): Week[] {
   const opening = wall(firstDayOf(month));

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
-import type { Span, WallTime } from "@peer-rental/core/time";
+import { type Span, type WallTime, describeTime } from "@peer-rental/core/time";
 
 import { TARGET, useColors } from "@/lib/theme";
 
 import { ArrowKeys, arrowCell } from "./arrow-keys";
 import { GRID_TEXT_SCALE } from "./day-cell";
-import { nameTime } from "./months";
 import { isWithin } from "./selection";
 
 const COLUMNS = 4;
@@ -39,7 +38,7 @@ export function TimeGrid({ times, selection, isLive = () => true, onPress }: Tim
           <View key={time} style={styles.cell}>
             <TouchableRipple
               role="button"
-              aria-label={nameTime(time) + (isSelected ? ", selected" : live ? "" : ", unavailable")}
+              aria-label={describeTime(time) + (isSelected ? ", selected" : live ? "" : ", unavailable")}
               borderless
               onPress={() => onPress(time)}
               style={[styles.time, { backgroundColor }]}
@@ -51,7 +50,7 @@ export function TimeGrid({ times, selection, isLive = () => true, onPress }: Tim
                 maxFontSizeMultiplier={GRID_TEXT_SCALE}
                 style={{ color }}
               >
-                {nameTime(time)}
+                {describeTime(time)}
               </Text>
             </TouchableRipple>
           </View>

@@ -12,12 +12,11 @@ import {
   type Span,
   addDays,
   describeSpan,
+  describeTime,
   hasTime,
   overlaps,
   toInterval,
 } from "@peer-rental/core/time";
-
-import { nameTime } from "@/components/dates/months";
 
 /** One listing's calendar, as the month, day and fleet views all get it. */
 export type Schedule = Pick<FleetRow, "listingId" | "title" | "rules" | "blocks" | "requests" | "turnarounds">;
@@ -100,7 +99,8 @@ const PHRASES: Record<EntryKind, (name: string) => string> = {
 };
 
 function describeEntry({ kind, name, span, days, trouble }: Entry): string {
-  const hours = days.start === days.end ? `${nameTime(span.start)} to ${nameTime(span.end)}` : describeSpan(span);
+  const hours =
+    days.start === days.end ? `${describeTime(span.start)} to ${describeTime(span.end)}` : describeSpan(span);
   const hasHours = hasTime(span.start) && kind !== "turnaround";
   return [PHRASES[kind](name), hasHours && hours, trouble && `(${trouble})`].filter(Boolean).join(" ");
 }

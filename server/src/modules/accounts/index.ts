@@ -5,7 +5,7 @@ import { avatarOnShow } from "./profile.ts";
 import { forgetExpiredSessions } from "./sessions.ts";
 
 export { accountDeleted, accountSuspended, deletionBlockers } from "./hooks.ts";
-export { decideIdentity, latestIdentityCheck, submitIdentity, toIdentityCheck } from "./identity.ts";
+export { decideIdentity, latestIdentityCheck, toIdentityCheck } from "./identity.ts";
 export { assertOwner } from "./ownership.ts";
 export { searchUsers } from "./search.ts";
 export { createAuthenticator, openSession } from "./sessions.ts";

@@ -8,7 +8,7 @@ import type { Context } from "../../kernel/context.ts";
 import { QUOTING_RULE, consultModel, dollarRatesSchema, quoted, toRates } from "./consult.ts";
 import { marketInDollars, readMarket } from "./market.ts";
 
-const INSTRUCTIONS = `You advise a private owner on what to charge neighbours to rent one piece of equipment.
+const INSTRUCTIONS = `You advise a private owner on what to charge neighbors to rent one piece of equipment.
 You are given the item and figures for comparable listings within ${MARKET_MILES} miles, in US dollars.
 If dailyRates is null there are too few comparables: say so, and that your rates are only a general estimate.
 ${QUOTING_RULE}

@@ -7,11 +7,12 @@ import { rideAlong } from "../../db/wire/ride-along.ts";
 import { schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
+import { lookupBy } from "../../kernel/rows.ts";
 import { notify } from "../notices/index.ts";
 import type { OwnerGroup, PricedItem } from "../projects/index.ts";
 import { nextAppointments } from "./catch-up.ts";
 import { announceBooking, eventOf, noticeOf, titleOf } from "./history.ts";
-import { type BookingRecord, groupByBooking } from "./records.ts";
+import { type BookingRecord } from "./records.ts";
 import type { BookingRow, LineRow } from "./tables.ts";
 import { PEOPLE, toBooking } from "./view.ts";
 
@@ -104,7 +105,7 @@ function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): Booking
 export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]): Promise<Booking[]> {
   const now = ctx.clock.now();
   const lines = drafts.flatMap((draft) => draft.lines.map((item) => lineOf(ctx, draft.id, item)));
-  const linesOf = groupByBooking(lines);
+  const linesOf = lookupBy("bookingId", lines);
   const tracked = new Set(
     drafts.flatMap((draft) => draft.lines.filter((item) => item.listing.trackerId).map((item) => item.listingId)),
   );
@@ -130,7 +131,7 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
   await notify(ctx, ...bookings.map((booking) => noticeOf(booking, "owner", "New request", describeRequest(booking))));
   for (const booking of bookings) announceBooking(ctx, booking);
 
-  const eventsOf = groupByBooking(events);
+  const eventsOf = lookupBy("bookingId", events);
   return bookings.map((booking) => toBooking(booking, eventsOf(booking.id), payer.renterId, now));
 }
 

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { conflict, invalid } from "@peer-rental/core/api";
 
 import type { Context } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import {
   type RentalLine,
   checkExtensions,
@@ -15,7 +16,7 @@ import {
   takeDates,
 } from "../calendar/index.ts";
 import { readListings } from "../listings/index.ts";
-import { type BookingRecord, idsOf } from "./records.ts";
+import { type BookingRecord } from "./records.ts";
 import type { LineRow } from "./tables.ts";
 
 const listingIdsOf = (lines: LineRow[]) => lines.map((line) => line.listingId);

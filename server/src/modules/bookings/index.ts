@@ -14,7 +14,7 @@ export { markLost } from "./handovers.ts";
 export { recordEvent, sharePhotos, titleOf } from "./history.ts";
 export { CHECKOUT_REFERENCE } from "./listeners.ts";
 export { type BookingRecord, readRecord, save as saveBooking, sideIn, sideOf } from "./records.ts";
-export { declineRequestsFor, hasBookingUnderWay, listingsWithRenter, readParties, recordReview } from "./services.ts";
+export { declineRequestsFor, hasBookingUnderWay, readParties, recordReview } from "./services.ts";
 export { PEOPLE, showBookings } from "./view.ts";
 
 export const bookingsModule: Module = {

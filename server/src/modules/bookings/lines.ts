@@ -5,6 +5,7 @@ import { DAY_MS } from "@peer-rental/core/time";
 
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import { giveBackDates } from "./dates.ts";
 import { shrinkDeposit } from "./deposits.ts";
 import { refund } from "./endings.ts";
@@ -13,7 +14,6 @@ import { recordEvent, titleOf } from "./history.ts";
 import {
   type BookingRecord,
   type Line,
-  idsOf,
   keptLines,
   linesIn,
   openExtension,

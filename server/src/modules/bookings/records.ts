@@ -5,6 +5,7 @@ import { type LineStatus, OVERDUE_GRACE_MS, type Side, isOpenExtension } from "@
 
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
+import { idsOf, lookupBy } from "../../kernel/rows.ts";
 import { lockListings } from "../listings/index.ts";
 import type { BookingRow, ExtensionRow, LineRow } from "./tables.ts";
 
@@ -14,16 +15,6 @@ export type Line = LineRow & { tracked: boolean; lateElsewhere: boolean };
 export type BookingRecord = BookingRow & { lines: Line[]; extensions: ExtensionRow[] };
 
 export const missingBooking = () => notFound("booking");
-
-export function groupByBooking<Row extends { bookingId: string }>(rows: Row[]): (bookingId: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.bookingId);
-    if (group) group.push(row);
-    else groups.set(row.bookingId, [row]);
-  }
-  return (bookingId) => groups.get(bookingId) ?? [];
-}
 
 function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]> {
   return db
@@ -46,8 +37,9 @@ function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]
 export async function withParts<Row extends BookingRow>(ctx: Context, rows: Row[]): Promise<(Row & BookingRecord)[]> {
   if (rows.length === 0) return [];
   const ids = rows.map((row) => row.id);
-  const linesOf = groupByBooking(await readLines(ctx, ids));
-  const extensionsOf = groupByBooking(
+  const linesOf = lookupBy("bookingId", await readLines(ctx, ids));
+  const extensionsOf = lookupBy(
+    "bookingId",
     await ctx.db.selectFrom("extensions").selectAll().where("bookingId", "in", ids).orderBy("id").execute(),
   );
   return rows.map((row) => ({ ...row, lines: linesOf(row.id), extensions: extensionsOf(row.id) }));
@@ -108,8 +100,6 @@ export async function saveExtension(
   Object.assign(extension, changes);
   await ctx.db.updateTable("extensions").set(changes).where("id", "=", extension.id).execute();
 }
-
-export const idsOf = (records: { id: string }[]): string[] => records.map((record) => record.id);
 
 export const linesIn = ({ lines }: BookingRecord, ...statuses: LineStatus[]): Line[] =>
   lines.filter((line) => statuses.includes(line.status));

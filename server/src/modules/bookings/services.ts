@@ -1,5 +1,3 @@
-import { sql } from "kysely";
-
 import type { Context } from "../../kernel/context.ts";
 import { selectRequestedLines } from "./dates.ts";
 import { turnAway } from "./endings.ts";
@@ -34,14 +32,6 @@ export async function declineRequestsFor(ctx: Context, listingId: string, why: s
     why,
   );
 }
-
-/** Which of these items are with a renter now. */
-export const listingsWithRenter = (ctx: Context, listingIds: string[]) =>
-  selectLines(ctx)
-    .select(["line.listingId", "line.bookingId", "bookings.renterId"])
-    .where(sql<boolean>`line.listing_id = any(${listingIds}::uuid[])`)
-    .where("line.status", "=", "out")
-    .execute();
 
 /** Call this in the transaction that saves a review. It refuses one that the booking's table does not allow. */
 export async function recordReview(ctx: Context, bookingId: string, authorId: string) {

@@ -6,20 +6,11 @@ import { type Booking, type Extension, openMoves, refundForDroppedLine } from "@
 import type { Tables } from "../../db/schema.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
+import { idsOf, lookupBy } from "../../kernel/rows.ts";
 import { personIn } from "../accounts/index.ts";
 import { previewCancellation } from "./endings.ts";
 import { factsOf, lineFacts } from "./facts.ts";
-import {
-  type BookingRecord,
-  firstPickup,
-  groupByBooking,
-  idsOf,
-  keptLines,
-  lastDue,
-  missingBooking,
-  sideIn,
-  withParts,
-} from "./records.ts";
+import { type BookingRecord, firstPickup, keptLines, lastDue, missingBooking, sideIn, withParts } from "./records.ts";
 import type { BookingRow, EventRow, ExtensionRow } from "./tables.ts";
 
 type People = Record<"renter" | "owner", Person>;
@@ -78,7 +69,7 @@ export async function showAll(ctx: Context, rows: (BookingRow & People)[], viewe
     withParts(ctx, rows),
     ctx.db.selectFrom("bookingEvents").selectAll().where("bookingId", "in", idsOf(rows)).orderBy("id").execute(),
   ]);
-  const eventsOf = groupByBooking(events);
+  const eventsOf = lookupBy("bookingId", events);
   const now = ctx.clock.now();
   return bookings.map((booking) => toBooking(booking, eventsOf(booking.id), viewerId, now));
 }

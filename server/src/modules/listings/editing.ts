@@ -1,9 +1,9 @@
-import { forbidden, invalidFields, notFound } from "@peer-rental/core/api";
+import { invalidFields, notFound } from "@peer-rental/core/api";
 import { type ListingChanges, type ListingEntry, entryProblems, termsOf } from "@peer-rental/core/listings";
 
 import { jsonb } from "../../db/schema.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
-import { readUser } from "../accounts/index.ts";
+import { assertOwner } from "../accounts/index.ts";
 import { attachPhotos } from "../media/index.ts";
 import { changeListing, publishChange } from "./changes.ts";
 import { listingCopied } from "./hooks.ts";
@@ -26,8 +26,7 @@ export function createListing(
   { copyOf, ...entry }: ListingEntry & { copyOf?: string },
 ): Promise<ListingRow> {
   return inTransaction(ctx, async (ctx) => {
-    const owner = await readUser(ctx, ownerId);
-    if (!owner.idVerified) throw forbidden("Verify your identity before you list an item.", "not_verified");
+    await assertOwner(ctx, ownerId, "list an item");
 
     await publishPhotos(ctx, ownerId, entry.photos);
     const details = detailsOf(entry);

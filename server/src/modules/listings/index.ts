@@ -7,11 +7,10 @@ import { readListing } from "./reads.ts";
 import { comeBackJob } from "./switching.ts";
 
 export { countListingView, setListingBadge, setListingRating } from "./changes.ts";
-export { createListing, editListing } from "./editing.ts";
+export { editListing } from "./editing.ts";
 export { addressViewers, listingChanged, listingCopied, listingViewed } from "./hooks.ts";
 export { removedPhotos } from "./photos.ts";
 export { lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
-export { pageActiveListings } from "./showing.ts";
 export { setListingActive, setListingSold } from "./switching.ts";
 export type { ListingRow } from "./tables.ts";
 

@@ -6,7 +6,6 @@ import { remindOfUnread } from "./reminder.ts";
 import { messageFrames } from "./sending.ts";
 import { countUnread } from "./views.ts";
 
-export { startConversation } from "./conversations.ts";
 export { sendMessage } from "./sending.ts";
 export { listUnansweredMessages } from "./views.ts";
 

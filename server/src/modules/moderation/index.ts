@@ -3,7 +3,6 @@ import { moderationEndpoints } from "./endpoints.ts";
 
 export { recordAdminAction } from "./audit.ts";
 export { closeFlag, raiseFlag } from "./flags.ts";
-export { fileReport } from "./reports.ts";
 export { reportedListing, waitingClaims } from "./hooks.ts";
 
 export const moderationModule: Module = { endpoints: moderationEndpoints };

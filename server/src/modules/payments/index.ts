@@ -20,7 +20,6 @@ export {
 export { inPaymentTransaction, performOperations } from "./perform.ts";
 export { recordRefund } from "./refunds.ts";
 export type { Operation, PaymentMethodRow } from "./tables.ts";
-export { addMethod } from "./wallet.ts";
 
 export const paymentsModule: Module = {
   endpoints: paymentEndpoints,

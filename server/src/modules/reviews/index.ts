@@ -2,8 +2,6 @@ import type { Module } from "../../kernel/module.ts";
 import { accountDeleted } from "../accounts/index.ts";
 import { reviewEndpoints } from "./endpoints.ts";
 
-export { writeReview } from "./writing.ts";
-
 export const reviewsModule: Module = {
   endpoints: reviewEndpoints,
   listeners: [

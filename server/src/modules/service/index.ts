@@ -3,7 +3,6 @@ import { accountDeleted } from "../accounts/index.ts";
 import { serviceEndpoints } from "./endpoints.ts";
 
 export { listServiceRecords } from "./reads.ts";
-export { scheduleService } from "./records.ts";
 
 export const serviceModule: Module = {
   endpoints: serviceEndpoints,

@@ -3,13 +3,12 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { type RentalRules, openingSlots } from "@peer-rental/core/calendar";
-import { type LocalDate, type Span, addDays, wall } from "@peer-rental/core/time";
+import { type LocalDate, type Span, addDays, describeTime, wall } from "@peer-rental/core/time";
 
 import { ArrowKeys, arrowCell } from "@/components/dates/arrow-keys";
 import { GRID_TEXT_SCALE } from "@/components/dates/day-cell";
 import { type Point, cellAt } from "@/components/dates/drag";
 import { DragSurface } from "@/components/dates/drag-surface";
-import { nameTime } from "@/components/dates/months";
 import { Stepper } from "@/components/dates/stepper";
 import { Muted } from "@/components/ui/typography";
 import { GAP, TARGET, useColors } from "@/lib/theme";
@@ -88,13 +87,13 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
               <TouchableRipple
                 key={slot.start}
                 role="button"
-                aria-label={`${nameTime(slot.start)} to ${nameTime(slot.end)}, ${state}`}
+                aria-label={`${describeTime(slot.start)} to ${describeTime(slot.end)}, ${state}`}
                 onPress={() => onPressSlot(slot)}
                 style={[styles.slot, { borderTopColor: isOnTheHour ? colors.outlineVariant : colors.card }]}
                 {...arrowCell(position, position === 0)}
               >
                 <Muted variant={isOnTheHour ? "labelMedium" : "bodySmall"} maxFontSizeMultiplier={GRID_TEXT_SCALE}>
-                  {nameTime(slot.start)}
+                  {describeTime(slot.start)}
                 </Muted>
               </TouchableRipple>
             );

@@ -2,9 +2,8 @@ import { StyleSheet } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import type { Handover } from "@peer-rental/core/calendar";
-import { type LocalDate, dateOf, describeWhen } from "@peer-rental/core/time";
+import { type LocalDate, dateOf, describeTime, describeWhen } from "@peer-rental/core/time";
 
-import { nameTime } from "@/components/dates/months";
 import { Fill, Row } from "@/components/ui/stack";
 import { useTone } from "@/components/ui/tone";
 import { useGo } from "@/hooks/use-go";
@@ -18,7 +17,7 @@ export const mostUrgentFirst = (handovers: Handover[]): Handover[] =>
   [...handovers].sort((a, b) => URGENCY.indexOf(a.state) - URGENCY.indexOf(b.state));
 
 function headline({ kind, state, at }: Handover, today: LocalDate): string {
-  const when = dateOf(at) === today ? nameTime(at) : describeWhen(at);
+  const when = dateOf(at) === today ? describeTime(at) : describeWhen(at);
   if (state === "done") return kind === "pickup" ? "Picked up" : "Returned";
   if (state === "overdue") return `${kind === "pickup" ? "Pickup" : "Return"} overdue, ${when}`;
   return `${kind === "pickup" ? "Pickup" : "Return"} at ${when}`;

@@ -2,9 +2,10 @@ import { useState } from "react";
 import { type Control, useController } from "react-hook-form";
 
 import { DAY_MINUTES, type RentalRules, SLOT_MINUTES, addMinutes, timeOfDay } from "@peer-rental/core/calendar";
+import { describeClock, onAnyDay } from "@peer-rental/core/time";
 
 import { SheetInput } from "@/components/dates/date-fields";
-import { WEEKDAYS, nameClock, onAnyDay } from "@/components/dates/months";
+import { WEEKDAYS } from "@/components/dates/months";
 import { TimeGrid } from "@/components/dates/time-grid";
 import { ChoiceChip } from "@/components/ui/form/choices";
 import { Labelled } from "@/components/ui/form/labelled";
@@ -31,7 +32,7 @@ export function ClockField({ control, name, label }: ClockFieldProps) {
       <SheetInput
         label={label}
         icon="clock-outline"
-        text={nameClock(field.value)}
+        text={describeClock(field.value)}
         placeholder="Choose a time"
         problem={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
