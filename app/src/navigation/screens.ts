@@ -3,6 +3,7 @@ import { type ComponentType, lazy } from "react";
 import type { ScreenName, TabName } from "@peer-rental/core/links";
 
 import type { ScreenProps } from "@/hooks/use-go";
+import ConversationScreen from "@/screens/conversation";
 import ExploreScreen from "@/screens/explore";
 
 // On the web, each lazy screen is a script of its own, fetched when it is first opened.
@@ -47,7 +48,8 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   PaymentMethods: lazy(() => import("@/screens/payment-methods")),
   PaymentHistory: lazy(() => import("@/screens/payment-history")),
   Payouts: lazy(() => import("@/screens/payouts")),
-  Conversation: lazy(() => import("@/screens/conversation")),
+  // Not lazy, because it must open offline.
+  Conversation: ConversationScreen,
   Quotes: lazy(() => import("@/screens/quotes")),
   Quote: lazy(() => import("@/screens/quote")),
   RequestQuote: lazy(() => import("@/screens/request-quote")),

@@ -2,13 +2,14 @@ import { useCallback } from "react";
 
 import { HeaderActions, Screen } from "@/components/screens/screen";
 import { IconAction } from "@/components/ui/icon-action";
-import { useConversation } from "@/features/messages/api/get-conversation";
+import { useConversation, useConversationId } from "@/features/messages/api/get-conversation";
 import { ConversationView } from "@/features/messages/components/conversation-view";
 import type { ScreenProps } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
 
 export default function ConversationScreen({ route, navigation }: ScreenProps<"Conversation">) {
-  const { id, draft } = route.params;
+  const { id: openedAs, draft } = route.params;
+  const id = useConversationId(openedAs);
   const conversation = useConversation(id);
   const { onHeader } = useColors();
   // Left in the address, the draft would come back on a reload after it was sent.
@@ -26,7 +27,13 @@ export default function ConversationScreen({ route, navigation }: ScreenProps<"C
           />
         </HeaderActions>
       )}
-      <ConversationView key={id} id={id} conversation={conversation} suggestion={draft} onSuggestionTaken={dropDraft} />
+      <ConversationView
+        key={openedAs}
+        id={id}
+        conversation={conversation}
+        suggestion={draft}
+        onSuggestionTaken={dropDraft}
+      />
     </Screen>
   );
 }

@@ -21,9 +21,11 @@ interface Outbox {
   queue: Unsent[];
   /** What the socket has brought lately, to show until the fetched history includes it. */
   arrivals: Message[];
+  /** The conversation that each stand-in turned out to be. */
+  realIds: Record<string, string>;
 }
 
-const EMPTY: Outbox = { queue: [], arrivals: [] };
+const EMPTY: Outbox = { queue: [], arrivals: [], realIds: {} };
 
 export const useOutbox = create<Outbox>()(
   persist(() => EMPTY, {
@@ -47,6 +49,12 @@ export const discard = (clientId: string): void =>
 /** Without a problem, the message is back in line. */
 export const setProblem = (clientId: string, problem: string | undefined): void =>
   changeQueue((queue) => queue.map((unsent) => (unsent.clientId === clientId ? { ...unsent, problem } : unsent)));
+
+export const replaceStandIn = (standIn: string, id: string): void =>
+  void useOutbox.setState(({ queue, realIds }) => ({
+    queue: queue.map((unsent) => (unsent.conversationId === standIn ? { ...unsent, conversationId: id } : unsent)),
+    realIds: { ...realIds, [standIn]: id },
+  }));
 
 /** In one step, so that a sent message never blinks out between the queue and the history. */
 export const recordArrival = (message: Message): void =>

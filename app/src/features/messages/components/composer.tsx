@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useController } from "react-hook-form";
 import { Platform, StyleSheet, TextInput } from "react-native";
 
@@ -38,10 +38,9 @@ interface ComposerProps {
 export function Composer({ conversationId, suggestion, onSuggestionTaken, onSend }: ComposerProps) {
   const colors = useColors();
   const { pick, progress } = usePhotoPicker();
-  const { control, submit, reset, setValue } = useSchemaForm(messageContentSchema, {
-    defaultValues: BLANK,
-    draft: `message:${conversationId}`,
-  });
+  // Fixed, so that what is being typed stays when a stand-in gives way to the real conversation.
+  const [draft] = useState(`message:${conversationId}`);
+  const { control, submit, reset, setValue } = useSchemaForm(messageContentSchema, { defaultValues: BLANK, draft });
   const { field: words, fieldState } = useController({ control, name: "text" });
   const { field: photos } = useController({ control, name: "photoUrls" });
   const [text, photoUrls] = [words.value ?? "", photos.value ?? []];

@@ -15,6 +15,7 @@ import { GAP } from "@/lib/theme";
 import { useHistory } from "../api/list-messages";
 import { useMarkRead } from "../api/mark-read";
 import { useOutbox } from "../outbox";
+import { isStandIn } from "../stand-in";
 import { type Entry, buildTranscript } from "../transcript";
 import { Bubble } from "./bubble";
 import { Composer } from "./composer";
@@ -71,6 +72,12 @@ export function ConversationView({ id, conversation, ...composer }: Conversation
             maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 120 }}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
+          />
+        ) : isStandIn(id) ? (
+          <NothingHere
+            icon="cloud-off-outline"
+            title="Write now, send later"
+            message="Your message is sent as soon as you are back online."
           />
         ) : (
           <Loaded query={history} skeleton={<CardSkeletons lines={1} />}>
