@@ -1,7 +1,14 @@
-import { useLinkTo, useNavigation } from "@react-navigation/native";
+import { CommonActions, useLinkTo, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import { type SCREEN_PATHS, type ScreenName, WEB_APP_BASE } from "@peer-rental/core/links";
+import {
+  type SCREEN_PATHS,
+  type ScreenName,
+  TAB_PATHS,
+  type TabName,
+  WEB_APP_BASE,
+  appLink,
+} from "@peer-rental/core/links";
 
 type RequiredName<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | RequiredName<Rest>
@@ -23,5 +30,11 @@ export const useGo = () => useNavigation<NativeStackNavigationProp<StackParams>>
 /** Opens a path made by `appLink`, in the tab that it names. */
 export function useOpenLink(): (link: string) => void {
   const linkTo = useLinkTo();
-  return (link) => linkTo(WEB_APP_BASE + link);
+  const navigation = useNavigation();
+  return (link) => {
+    const tab = (Object.keys(TAB_PATHS) as TabName[]).find((name) => appLink(name) === link);
+    // A link would stack a second, blank copy of the tab's first screen on the one that the user left.
+    if (tab) navigation.dispatch(CommonActions.navigate(tab, { screen: "Home", pop: true }));
+    else linkTo(WEB_APP_BASE + link);
+  };
 }
