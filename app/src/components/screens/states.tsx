@@ -17,9 +17,10 @@ export interface NothingHereProps {
   title: string;
   message?: string;
   action?: PillButtonProps;
+  otherAction?: PillButtonProps;
 }
 
-export const NothingHere = ({ icon, title, message, action }: NothingHereProps) => (
+export const NothingHere = ({ icon, title, message, action, otherAction }: NothingHereProps) => (
   <Column gap={12} style={styles.state}>
     <Icon source={icon} size={56} color={useColors().outline} />
     <Text variant="titleMedium" style={styles.centred}>
@@ -27,6 +28,7 @@ export const NothingHere = ({ icon, title, message, action }: NothingHereProps) 
     </Text>
     {message ? <Muted style={styles.centred}>{message}</Muted> : null}
     {action && <PillButton {...action} />}
+    {otherAction && <PillButton kind="text" {...otherAction} />}
   </Column>
 );
 

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import { ApiError } from "@peer-rental/core/api";
@@ -24,6 +25,7 @@ import { type ItemValues, choiceToPrice, itemFormSchema } from "../item-form";
 import { DeliveryFields } from "./delivery-fields";
 import { FeeRows } from "./fee-rows";
 import { ItemLine } from "./item-line";
+import { ProjectDates } from "./project-dates";
 import { ProjectField } from "./project-field";
 
 interface ItemEditorProps {
@@ -57,6 +59,8 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
     },
   });
   const values = useWatch({ control }) as ItemValues;
+  // A new picker opens at the month of its dates.
+  const [pickerKey, setPickerKey] = useState(0);
   const choice = choiceToPrice(values);
   const pricing = useListingPrice(listing.id, choice);
 
@@ -64,6 +68,11 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
   const keepsQuote = isQuoted && values.span?.start === item.start && values.span.end === item.end;
   const price = pricing.data && keepsQuote ? withQuote(pricing.data, item) : pricing.data;
   const isRefused = pricing.error instanceof ApiError && pricing.error.status === 422;
+
+  function jumpTo(dates: Span) {
+    setValue("span", dates);
+    setPickerKey(pickerKey + 1);
+  }
 
   const save = submit(async ({ deliveryLabel, deliveryAddress, ...project }) => {
     if (choice) await onSave(deliveryLabel === null ? choice : { ...choice, deliveryAddress }, project);
@@ -81,7 +90,13 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
             message={`The quoted ${formatCents(item.subtotal)} is for ${describeSpan(item)} only. Other dates are priced at the listing's rates.`}
           />
         )}
-        <SpanPicker listing={listing} value={values.span} onChange={(chosen) => setValue("span", chosen)} />
+        {!item && !span && <ProjectDates projectId={values.projectId} today={listing.today} onUse={jumpTo} />}
+        <SpanPicker
+          key={pickerKey}
+          listing={listing}
+          value={values.span}
+          onChange={(chosen) => setValue("span", chosen)}
+        />
         <DeliveryFields control={control} options={listing.deliveryOptions} />
         {!item && <ProjectField control={control} />}
         {price && (
@@ -114,7 +129,7 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
             value={price ? formatCents(price.total) : "…"}
           />
         ) : (
-          <Muted>Choose your dates to see the price.</Muted>
+          <Muted>Choose a pickup and a return to see the price.</Muted>
         )}
       </ActionBar>
     </>

@@ -41,15 +41,16 @@ export function Explorer() {
   }
 
   const isNarrowed = count > 0 || q !== undefined || category !== undefined;
+  const dates = start && end && describeSpan({ start, end });
+  const hiddenBy = dates ? `What is booked on ${dates} is left out.` : "Your search and filters may be hiding some.";
   const empty: NothingHereProps = {
     icon: "map-search-outline",
     title: wider ? "No equipment nearby yet — widen the radius." : `No equipment within ${radius} mi yet.`,
-    message: isNarrowed ? "Your search and filters may be hiding some." : undefined,
+    message: isNarrowed ? hiddenBy : undefined,
     action: wider
       ? { label: `Search within ${wider} mi`, onPress: () => setRefinements({ ...refinements, radius: wider }) }
-      : isNarrowed
-        ? { label: "Clear filters", onPress: clearFilters }
-        : other,
+      : other,
+    otherAction: isNarrowed ? { label: "Clear filters", onPress: clearFilters } : undefined,
   };
 
   return (
@@ -69,7 +70,7 @@ export function Explorer() {
         <Fill>
           <Muted>
             Within {radius} mi of {origin.name}
-            {start && end ? ` · ${describeSpan({ start, end })}` : ""}
+            {dates ? `\nFree ${dates}` : ""}
           </Muted>
         </Fill>
         <PillButton kind="text" {...other} style={styles.other} />
