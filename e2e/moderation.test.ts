@@ -91,7 +91,7 @@ describe.skipIf(!hasChromium)("support staff", () => {
     await renter.patch("/me", { displayName: "Sample deck builder" });
     await renter.post(`${path}/problem`, { description: "Nobody was home." });
     const admin = await openPhone(await server.user({ admin: true }), "/bookings/admin-search");
-    await admin.type("Name, email or phone", "DECK");
+    await admin.type("Name, email, phone or reference", "DECK");
     await admin.seeNo("Sample admin");
     await admin.inspect("moderation-search");
     await admin.tap(/Sample deck builder/);

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
-import { defineRoute, idParams, pageOf, pageQuery } from "../api/index.ts";
+import { defineRoute, idParams, pageOf, pageQuery, requiredText } from "../api/index.ts";
 import { reasonSchema } from "../moderation/index.ts";
 import { centsSchema, enteredCents } from "../money/index.ts";
+import { moneyEventSchema } from "../payments/index.ts";
 import { bookingSchema } from "./booking.ts";
 
 export const SETTLEMENTS = ["lateCancellation", "ownerCancellation", "refund", "nothing"] as const;
@@ -34,12 +35,22 @@ export const adminBookingSchema = z.object({
   booking: bookingSchema,
   /** What is left of the renter's charges. */
   refundable: centsSchema,
+  movements: z.array(moneyEventSchema),
   /** What a settlement as each kind of cancellation would refund. Null unless a problem is open. */
   settlementRefunds: z.object({ lateCancellation: centsSchema, ownerCancellation: centsSchema }).nullable(),
 });
 export type AdminBooking = z.infer<typeof adminBookingSchema>;
 
 export const adminBookingRoutes = {
+  find: defineRoute({
+    method: "GET",
+    path: "/admin/bookings",
+    topic: "bookings",
+    summary: "Find bookings by the reference on their receipt",
+    access: "admin",
+    query: pageQuery.extend({ reference: requiredText("The reference", 8) }),
+    response: pageOf(bookingSchema),
+  }),
   ofUser: defineRoute({
     method: "GET",
     path: "/admin/users/:id/bookings",

@@ -97,7 +97,7 @@ export const MOVES: Record<BookingAction, Move> = {
     label: "Use another card for the deposit",
     by: RENTER,
     from: [...UNDER_WAY, "returned"],
-    money: "The deposit is held on the new card.",
+    money: "The deposit goes on hold on this card. It is not charged.",
     unless: depositInOrder,
   },
   waiveDeposit: {

@@ -24,6 +24,8 @@ export type WaitingIdentity = z.infer<typeof waitingIdentitySchema>;
 const forStaff = { topic: "moderation", access: "admin" } as const;
 const decision = { ...forStaff, method: "POST", params: idParams, body: reasonBody, response: doneSchema } as const;
 
+export const MAX_ACCOUNT_SEARCH_LENGTH = 254;
+
 export const moderationRoutes = {
   report: defineRoute({
     method: "POST",
@@ -85,7 +87,7 @@ export const moderationRoutes = {
     method: "GET",
     path: "/admin/users",
     summary: "Find users by name, email address, phone number or id",
-    query: pageQuery.extend({ q: typedText("The search", 254).default("") }),
+    query: pageQuery.extend({ q: typedText("The search", MAX_ACCOUNT_SEARCH_LENGTH).default("") }),
     response: pageOf(accountRecordSchema),
   }),
   account: defineRoute({

@@ -12,6 +12,8 @@ export const paymentMethodSchema = z.object({
   kind: methodKindSchema,
   label: z.string(),
   isDefault: z.boolean(),
+  /** Whether the bank declined the latest payment with it, or took it back. Given in lists. */
+  wasDeclined: z.boolean().optional(),
 });
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 

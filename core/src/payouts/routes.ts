@@ -3,7 +3,7 @@ import { z } from "zod";
 import { defineRoute, idParams, pageOf, pageQuery } from "../api/index.ts";
 import { centsSchema } from "../money/index.ts";
 import { debtSchema, moneyEventSchema, paymentMethodSchema, providerTokenBody } from "../payments/index.ts";
-import { payoutAccountSchema, payoutSchema, payoutSummarySchema } from "./payout.ts";
+import { payoutAccountSchema, payoutSchema, payoutSummarySchema, upcomingEarningSchema } from "./payout.ts";
 
 const YEAR_MESSAGE = "Choose a year from 2000 to 2999.";
 
@@ -62,6 +62,7 @@ export const payoutRoutes = {
       payments: z.array(moneyEventSchema),
       account: payoutAccountSchema,
       balance: centsSchema,
+      upcoming: z.array(upcomingEarningSchema),
       payouts: z.array(payoutSchema),
     }),
   }),

@@ -4,3 +4,7 @@ export const countOf = (count: number, noun: string, plural = `${noun}s`): strin
 
 /** The random end of the id: short enough to read out to support. */
 export const referenceOf = ({ id }: { id: string }): string => id.slice(-8).toUpperCase();
+
+/** The reference in what someone typed or pasted, such as `ref. f4a0b5c7`, if that is all it holds. */
+export const parseReference = (text: string): string | undefined =>
+  /^(?:ref(?:erence)?[.:]?\s*|#)?([\da-f]{8})$/i.exec(text.trim())?.[1]?.toUpperCase();

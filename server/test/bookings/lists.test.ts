@@ -1,5 +1,7 @@
 import { describe, expect, test } from "vitest";
 
+import { referenceOf } from "@peer-rental/core/text";
+
 import { book, bringTo } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { sceneForSuite } from "./scene.ts";
@@ -61,6 +63,17 @@ describe("the order of bookings", () => {
     await renter.post(`/bookings/${ids[0]}/extensions`, { newEnd: day(6) });
     expect(await pagedIds(owner, "requests")).toEqual([ids[2], ids[1], ids[0]]);
   });
+});
+
+test("support finds a booking by its reference, in either case, and nobody else can", async () => {
+  const { renter, booking } = await rental();
+  const admin = await server.user({ admin: true });
+  const path = (reference) => `/admin/bookings?reference=${reference}`;
+  for (const reference of [referenceOf(booking), referenceOf(booking).toLowerCase()]) {
+    expect((await admin.get(path(reference))).items).toMatchObject([{ id: booking.id }]);
+  }
+  expect((await admin.get(path("00000000"))).items).toEqual([]);
+  expect((await renter.try.get(path(referenceOf(booking)))).status).toBe(403);
 });
 
 test("the Bookings tab counts the requests and extensions that wait for the owner", async () => {

@@ -123,7 +123,7 @@ test("support finds a user by name, email, phone or id, as typed", async () => {
   const [mailed, phoned] = [await signIn("deck.builder@example.org"), await signIn("5125550188")];
   const find = async (q) => (await admin.get(`/admin/users?q=${encodeURIComponent(q)}`)).items.map(({ id }) => id);
 
-  for (const q of ["O'CLOCK", "café sam", named.id]) expect(await find(q), q).toEqual([named.id]);
+  for (const q of ["O'CLOCK", "café sam", "CAFE", "cafe\u0301", named.id]) expect(await find(q), q).toEqual([named.id]);
   for (const q of ["Deck.Builder@example.org", "deck.bu", "builder@"]) expect(await find(q), q).toEqual([mailed.id]);
   expect(await find("(512) 555-0188")).toEqual([phoned.id]);
   for (const q of ["%", "' & !", "nobody:*"]) expect(await find(q), q).toEqual([]);

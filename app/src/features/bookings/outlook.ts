@@ -160,7 +160,9 @@ export function nextStep(booking: Booking): Outlook {
       return {
         tone: "neutral",
         title: "This booking was cancelled",
-        message: booking.paymentState === "paid" ? "See below for where the money went." : unpaid,
+        message:
+          (booking.paymentState === "paid" && booking.timeline.findLast(({ kind }) => kind === "cancelled")?.text) ||
+          unpaid,
       };
   }
 }
@@ -174,6 +176,8 @@ export function sideIssues(booking: Booking): Outlook[] {
 
   if (extension) {
     const amount = formatCents(extension.amount);
+    const extended = lines.filter(({ id }) => extension.lineIds.includes(id));
+    const which = extended.length < lines.length && `For ${extended.map(({ title }) => title).join(" and ")}.`;
     const terms = isOwner
       ? `The renter is charged ${amount} if you approve. Answer by ${by(booking, extension.expiresAt)}.`
       : extension.paymentProblem
@@ -185,7 +189,7 @@ export function sideIssues(booking: Booking): Outlook[] {
       message:
         extension.status === "confirming"
           ? `The ${amount} charge is being confirmed.`
-          : [extension.paymentProblem, terms].filter(Boolean).join(" "),
+          : [which, extension.paymentProblem, terms].filter(Boolean).join(" "),
     });
   }
   if (depositState === "declined" && (actions.includes("changeDepositCard") || actions.includes("waiveDeposit"))) {

@@ -20,8 +20,10 @@ create table users (
   created_at timestamptz not null
 );
 create index users_staff on users (id) where is_admin;
+create function without_accents(words text) returns text language sql immutable
+  return regexp_replace(normalize(words, nfkd), '[\\u0300-\\u036f]', '', 'g');
 create index users_by_words on users
-  using gin (to_tsvector('simple', translate(display_name || ' ' || coalesce(contact, ''), '@.+_-', '     ')));
+  using gin (to_tsvector('simple', translate(without_accents(display_name || ' ' || coalesce(contact, '')), '@.+_-', '     ')));
 
 create table sessions (
   id uuid primary key,

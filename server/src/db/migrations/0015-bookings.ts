@@ -38,6 +38,7 @@ create table bookings (
   created_at timestamptz not null
 );
 create index bookings_by_renter on bookings (renter_id, id);
+create index bookings_by_reference on bookings (right(id::text, 8));
 create index bookings_by_owner on bookings (owner_id, id);
 create index bookings_open_by_owner on bookings (owner_id) where status in ('requested', 'approved', 'active', 'returned');
 

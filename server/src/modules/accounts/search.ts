@@ -8,7 +8,7 @@ import { parseContact } from "./contacts.ts";
 import type { UserRow } from "./tables.ts";
 
 /** The same expression as the index `users_by_words`. */
-const WORDS = sql`to_tsvector('simple', translate(display_name || ' ' || coalesce(contact, ''), '@.+_-', '     '))`;
+const WORDS = sql`to_tsvector('simple', translate(without_accents(display_name || ' ' || coalesce(contact, '')), '@.+_-', '     '))`;
 
 /** Finds users by id, by contact, or by how the words of their name or email address begin. Newest first. */
 export function searchUsers(ctx: Context, text: string, page: PageQuery): Promise<Page<UserRow>> {
@@ -21,6 +21,8 @@ export function searchUsers(ctx: Context, text: string, page: PageQuery): Promis
   const contact = parseContact(text);
   if (contact) return pageById(all.where("contact", "=", contact), page);
 
-  const prefixes = (text.match(/[\p{L}\p{N}]+/gu) ?? []).map((word) => `${word}:*`).join(" & ");
-  return pageById(all.where(sql<boolean>`${WORDS} @@ to_tsquery('simple', ${prefixes})`), page);
+  const prefixes = (text.normalize("NFKD").match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [])
+    .map((word) => `${word}:*`)
+    .join(" & ");
+  return pageById(all.where(sql<boolean>`${WORDS} @@ to_tsquery('simple', without_accents(${prefixes}))`), page);
 }

@@ -3,9 +3,10 @@ import { adminBookingRoutes as routes } from "@peer-rental/core/bookings";
 import { endpoint } from "../../http/endpoint.ts";
 import { ruleOn } from "./changing.ts";
 import { refundAtOurCost, settle, showToAdmin } from "./disputes.ts";
-import { listBookings } from "./segments.ts";
+import { findByReference, listBookings } from "./lists.ts";
 
 export const adminEndpoints = [
+  endpoint(routes.find, (ctx, { user, query }) => findByReference(ctx, query, user.id)),
   endpoint(routes.ofUser, (ctx, { user, params, query }) => listBookings(ctx, params.id, query, user.id)),
   endpoint(routes.read, (ctx, { user, params }) => showToAdmin(ctx, params.id, user)),
 

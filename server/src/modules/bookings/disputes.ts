@@ -11,6 +11,7 @@ import { type Cents, formatCents } from "@peer-rental/core/money";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag, raiseFlag, recordAdminAction } from "../moderation/index.ts";
+import { moneyTimeline } from "../payments/index.ts";
 import { cancelPaidBooking, cancellationSplit, refund } from "./endings.ts";
 import { takeBack } from "./handovers.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
@@ -115,6 +116,7 @@ export async function showToAdmin(ctx: Context, id: string, admin: Actor): Promi
   return {
     booking: await showBooking(ctx, id, admin, { anyone: true }),
     refundable: record.refundable,
+    movements: await moneyTimeline(ctx, id, "admin"),
     settlementRefunds: record.disputed
       ? {
           lateCancellation: cancellationSplit(record, true).refund,

@@ -10,10 +10,10 @@ import { cancel, declineRequest } from "./endings.ts";
 import { paymentUnconfirmed } from "./facts.ts";
 import { handOver, markReturned, prepareHandover, reportReturned } from "./handovers.ts";
 import { dropLine } from "./lines.ts";
+import { listBookings } from "./lists.ts";
 import { readReceipt } from "./receipt.ts";
 import { readRecord } from "./records.ts";
 import { findRivals } from "./rivals.ts";
-import { listBookings } from "./segments.ts";
 import { showBooking } from "./view.ts";
 
 async function move(ctx: Context, call: MoveCall, what: Parameters<typeof makeMove>[2]): Promise<Booking> {

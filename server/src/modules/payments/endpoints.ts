@@ -3,14 +3,14 @@ import { paymentRoutes } from "@peer-rental/core/payments";
 import { endpoint } from "../../http/endpoint.ts";
 import { paymentHistory } from "./activity.ts";
 import { listDebts } from "./debts.ts";
-import { listMethods } from "./methods.ts";
+import { showMethods } from "./methods.ts";
 import { payDebt } from "./pay-debt.ts";
 import { providerTotals, reconcile } from "./reconcile.ts";
 import { addMethod, chooseDefaultMethod, removeMethod } from "./wallet.ts";
 
 export const paymentEndpoints = [
   endpoint(paymentRoutes.listMethods, async (ctx, { user }) => ({
-    items: await listMethods(ctx, user.id),
+    items: await showMethods(ctx, user.id),
     nextCursor: null,
   })),
   endpoint(paymentRoutes.addMethod, (ctx, { user, body }) => addMethod(ctx, user.id, body.token)),

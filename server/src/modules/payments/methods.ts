@@ -1,4 +1,5 @@
 import { ApiError, invalid } from "@peer-rental/core/api";
+import type { PaymentMethod } from "@peer-rental/core/payments";
 
 import type { Context } from "../../kernel/context.ts";
 import { unpaidDebts } from "./debts.ts";
@@ -15,8 +16,30 @@ export const savedMethods = (ctx: Context, userId: string) =>
     .where("removedAt", "is", null);
 
 /** The default comes first, then the newest. */
+const orderedMethods = (ctx: Context, userId: string) =>
+  savedMethods(ctx, userId).orderBy("isDefault", "desc").orderBy("id", "desc");
+
 export const listMethods = (ctx: Context, userId: string): Promise<PaymentMethodRow[]> =>
-  savedMethods(ctx, userId).orderBy("isDefault", "desc").orderBy("id", "desc").execute();
+  orderedMethods(ctx, userId).execute();
+
+export async function showMethods(ctx: Context, userId: string): Promise<PaymentMethod[]> {
+  const methods = await orderedMethods(ctx, userId)
+    .select(({ selectFrom }) =>
+      selectFrom("paymentOperations as op")
+        .select("op.status")
+        .where("op.userId", "=", userId)
+        .whereRef("op.methodId", "=", "paymentMethods.id")
+        .where("op.kind", "in", ["hold", "capture"])
+        .orderBy("op.id", "desc")
+        .limit(1)
+        .as("lastStatus"),
+    )
+    .execute();
+  return methods.map((method) => ({
+    ...method,
+    wasDeclined: method.lastStatus === "declined" || method.lastStatus === "returned",
+  }));
+}
 
 export async function defaultCard(ctx: Context, userId: string): Promise<PaymentMethodRow | undefined> {
   return (await listMethods(ctx, userId)).find(({ kind }) => kind === "card");

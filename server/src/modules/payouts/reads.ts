@@ -88,19 +88,22 @@ export async function payoutSummary(ctx: Context, ownerId: string): Promise<Payo
     return activity.find((row) => row.month === month) ?? { month, earned: 0 };
   });
 
-  const upcoming = (await upcomingEarnings.run(ctx, { ownerId }))
-    .flat()
-    .sort((a, b) => (a.expectedAt?.getTime() ?? 0) - (b.expectedAt?.getTime() ?? 0))
-    .map((earning) => ({ ...earning, expectedAt: earning.expectedAt?.toISOString() ?? null }));
-
   return {
     account: await readPayoutAccount(ctx, ownerId),
     balance: await ownerBalance(ctx, ownerId),
     ...(await transferTotals(ctx, ownerId)),
-    upcoming,
+    upcoming: await listUpcoming(ctx, ownerId),
     months,
     statementYears: [...new Set(activity.map(({ month }) => wall(month).year()))],
   };
+}
+
+/** What is held comes first, then the soonest. */
+export async function listUpcoming(ctx: Context, ownerId: string) {
+  return (await upcomingEarnings.run(ctx, { ownerId }))
+    .flat()
+    .sort((a, b) => (a.expectedAt?.getTime() ?? 0) - (b.expectedAt?.getTime() ?? 0))
+    .map((earning) => ({ ...earning, expectedAt: earning.expectedAt?.toISOString() ?? null }));
 }
 
 export async function payoutsBlockingDeletion(ctx: Context, ownerId: string): Promise<string | null> {

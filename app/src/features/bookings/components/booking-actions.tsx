@@ -56,7 +56,9 @@ export function BookingActions({ booking }: { booking: Booking }) {
   const control = (action: BookingAction) => ({ label: labelOf(action, booking), onPress: () => start(action) });
   const button = (action?: BookingAction) => action && { ...control(action), busy: pending === action };
   // A sheet goes by itself when its move does, as when the other side gets there first.
-  if (opened && !booking.actions.includes(opened)) setOpened(undefined);
+  // While the bank is asked about a new deposit card, its sheet stays to show the answer.
+  const isAskingBank = opened === "changeDepositCard" && booking.depositState === "placing";
+  if (opened && !booking.actions.includes(opened) && !isAskingBank) setOpened(undefined);
   const sheet = { booking, onClose: () => setOpened(undefined) };
 
   return (

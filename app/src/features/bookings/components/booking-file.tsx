@@ -15,6 +15,7 @@ import { GAP } from "@/lib/theme";
 
 import { CLAIM_BADGES } from "../labels";
 import { AdminRefundSheet } from "./admin-refund-sheet";
+import { MovementsCard } from "./booking-money";
 import { BookingTimeline } from "./booking-timeline";
 import { LineDetails } from "./line-details";
 import { DepositRow } from "./receipt-rows";
@@ -25,7 +26,7 @@ import { StatusLine } from "./status-line";
 export function BookingFile({ file }: { file: AdminBooking }) {
   const go = useGo();
   const [sheet, setSheet] = useState<"settle" | "refund">();
-  const { booking, refundable } = file;
+  const { booking, refundable, movements } = file;
   const { claim, disputed } = booking;
   const report = booking.timeline.findLast(({ kind }) => kind === "problemReported");
   const close = () => setSheet(undefined);
@@ -65,8 +66,9 @@ export function BookingFile({ file }: { file: AdminBooking }) {
           <FigureRow label="Subtotal" value={formatCents(booking.subtotal)} />
           <FeeRows totals={{ ...booking, deposit: 0 }} />
           <DepositRow booking={booking} />
-          <FigureRow label="Left to refund" value={formatCents(refundable)} />
+          <FigureRow label="Can still be refunded" value={formatCents(refundable)} />
         </TintedCard>
+        <MovementsCard movements={movements} />
         <BookingTimeline events={booking.timeline} />
         <LedgerEntries subjectId={booking.id} />
       </ScrollBody>

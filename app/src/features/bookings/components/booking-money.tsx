@@ -1,4 +1,5 @@
 import type { Booking } from "@peer-rental/core/bookings";
+import type { MoneyEvent } from "@peer-rental/core/payments";
 
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
@@ -8,6 +9,13 @@ import { MoneyTimeline } from "@/features/payments/components/money-timeline";
 import { useReceipt } from "../api/get-receipt";
 import { ReceiptRows } from "./receipt-rows";
 
+export const MovementsCard = ({ movements }: { movements: MoneyEvent[] }) =>
+  movements.length > 0 && (
+    <TintedCard title="Money timeline">
+      <MoneyTimeline events={movements} />
+    </TintedCard>
+  );
+
 /** The viewer's side of the money: what it adds up to, and each time that it moved. */
 export const BookingMoney = ({ booking }: { booking: Booking }) => (
   <Loaded query={useReceipt(booking.id)} skeleton={<CardSkeletons count={1} lines={4} />}>
@@ -16,11 +24,7 @@ export const BookingMoney = ({ booking }: { booking: Booking }) => (
         <TintedCard title={receipt.side === "owner" ? "Your earnings" : "Your payment"}>
           <ReceiptRows booking={booking} receipt={receipt} />
         </TintedCard>
-        {receipt.movements.length > 0 && (
-          <TintedCard title="Money timeline">
-            <MoneyTimeline events={receipt.movements} />
-          </TintedCard>
-        )}
+        <MovementsCard movements={receipt.movements} />
       </>
     )}
   </Loaded>

@@ -30,10 +30,16 @@ interface NewEndPickerProps {
   children: ReactNode;
 }
 
+/** The form starts from it, so that only the method needs changing. */
+const refusedExtension = ({ extensions }: Booking) =>
+  extensions.find((extension) => isOpenExtension(extension) && extension.paymentProblem);
+
 function NewEndPicker({ booking, line, lineId, children }: NewEndPickerProps) {
-  const [span, setSpan] = useState<Span | null>(null);
+  const refused = refusedExtension(booking);
+  const [span, setSpan] = useState<Span | null>(
+    refused?.lineIds.includes(line.id) ? { start: line.start, end: refused.newEnd } : null,
+  );
   const [paymentMethodId, setPaymentMethodId] = useState<string>();
-  const lastRefusal = booking.extensions.find(isOpenExtension)?.paymentProblem;
   const backToBooking = useBackToBooking(booking.id);
   const extend = useBookingMove(bookingRoutes.extend);
   const pricing = useExtensionPrice(booking.id, span?.end, lineId);
@@ -53,6 +59,12 @@ function NewEndPicker({ booking, line, lineId, children }: NewEndPickerProps) {
         <ItemLine title={lineId ? line.title : `${line.title} and the rest`} photo={line.photo}>
           <Muted>Now due back {describeWhen(line.dueTime)}</Muted>
         </ItemLine>
+        {refused?.paymentProblem ? (
+          <>
+            <Callout tone="warning" title="The last charge was refused" message={refused.paymentProblem} />
+            <MethodChooser value={paymentMethodId} onChange={setPaymentMethodId} />
+          </>
+        ) : null}
         <SpanPicker
           listing={{ id: line.listingId }}
           extending={{ bookingId: booking.id, start: line.start, end: line.end, due: line.dueTime }}
@@ -62,12 +74,6 @@ function NewEndPicker({ booking, line, lineId, children }: NewEndPickerProps) {
             setSpan(chosen);
           }}
         />
-        {lastRefusal ? (
-          <>
-            <Callout tone="warning" title="The last charge was refused" message={lastRefusal} />
-            <MethodChooser value={paymentMethodId} onChange={setPaymentMethodId} />
-          </>
-        ) : null}
         {span && price && (
           <TintedCard title="Extra cost">
             <FigureRow
@@ -104,7 +110,8 @@ export function ExtensionForm({ booking }: { booking: Booking }) {
     .at(-1);
   const lastEnd = lines.find(({ dueAt }) => dueAt === lastDue)?.end;
   const last = lines.filter(({ end }) => end === lastEnd);
-  const [lineId, setLineId] = useState(last.length > 1 ? undefined : last[0]?.id);
+  const firstIds = refusedExtension(booking)?.lineIds ?? last.map(({ id }) => id);
+  const [lineId, setLineId] = useState(firstIds.length > 1 ? undefined : firstIds[0]);
   const line = lines.find(({ id }) => id === lineId) ?? last[0];
   if (!line) return null;
 

@@ -14,6 +14,8 @@ import { Callout } from "@/components/ui/callout";
 import { showOutcome } from "@/components/ui/overlay/prompts";
 import { FigureRow } from "@/components/ui/rows";
 import { ProblemText } from "@/components/ui/typography";
+import { useDebts } from "@/features/payments/api/list-debts";
+import { DebtCallout } from "@/features/payments/components/debt-callout";
 import { useCheckoutObstacle } from "@/features/projects/checkout-obstacle";
 import { useGo, useOpenLink } from "@/hooks/use-go";
 import { isOutcomeUnknown, isUnreachable, messageOf } from "@/lib/api-client";
@@ -36,7 +38,8 @@ export function OrderReview({ project }: { project: Project }) {
   const go = useGo();
   const openLink = useOpenLink();
   const checkOut = useCheckOut();
-  const obstacle = useCheckoutObstacle(project);
+  const debts = useDebts().data?.items ?? [];
+  const obstacle = useCheckoutObstacle(project) ?? (debts.length > 0 ? "Pay what you owe first." : null);
   const [isPaying, setIsPaying] = useState(false);
   // The sheet is for the amounts that it was opened with. If they change it goes, so the new ones are read first.
   const [accepted, setAccepted] = useState(project);
@@ -46,11 +49,12 @@ export function OrderReview({ project }: { project: Project }) {
 
   function showBookings([first, ...others]: Booking[]) {
     if (!first) return;
-    go.reset({ index: 1, routes: [{ name: "Home" }, { name: "Booking", params: { id: first.id } }] });
+    go.reset({ routes: [{ name: "Home" }] });
+    openLink(appLink("Bookings", "Booking", { id: first.id }));
     if (others.length === 0) return;
     void showOutcome({
       title: `${others.length + 1} requests sent`,
-      message: "Each owner answers separately. This is the first; they are all under Bookings.",
+      message: "Each owner answers separately. This is the first; go back to see them all.",
     });
   }
 
@@ -83,6 +87,9 @@ export function OrderReview({ project }: { project: Project }) {
   return (
     <>
       <ScrollBody gap={GAP}>
+        {debts.map((debt) => (
+          <DebtCallout key={debt.id} debt={debt} />
+        ))}
         {bills.map((bill, position) => (
           <InvoiceCard
             key={bill.owner.id}
@@ -107,9 +114,6 @@ export function OrderReview({ project }: { project: Project }) {
         </ActionBar>
       ) : (
         <ActionBar
-          secondary={
-            isDebt(error) ? { label: "See what you owe", onPress: () => go.navigate("PaymentHistory") } : undefined
-          }
           primary={
             hasLineProblem
               ? { label: "Back to the cart", onPress: () => go.popTo("Project", { id: project.id }) }
@@ -124,7 +128,7 @@ export function OrderReview({ project }: { project: Project }) {
               title={`The ${changed} has changed`}
               message={`It was ${formatCents(accepted[changed])} and is now ${formatCents(project[changed])}. Nothing has been held.`}
             />
-          ) : error && !isPaying ? (
+          ) : error && !isPaying && !isDebt(error) ? (
             <ProblemText>{messageOf(error)}</ProblemText>
           ) : null}
           <FigureRow

@@ -16,7 +16,12 @@ const QUEUES = [
 ] as const;
 
 const RECORDS = [
-  { screen: "AdminSearch", icon: "account-search-outline", label: "Find a person", note: "Their money and bookings" },
+  {
+    screen: "AdminSearch",
+    icon: "account-search-outline",
+    label: "Find a person or booking",
+    note: "See where their money is",
+  },
   { screen: "Reconciliation", icon: "scale-balance", label: "Reconciliation", note: "The ledger against the provider" },
   { screen: "AuditLog", icon: "history", label: "Audit log", note: "What admins did, and why" },
 ] as const;

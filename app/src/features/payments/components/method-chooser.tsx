@@ -18,13 +18,13 @@ interface MethodChooserProps {
   problem?: string;
 }
 
-/** The user's saved methods, and a way to add one. Until one is chosen, it chooses the default. */
+/** The user's saved methods, and a way to add one. Until one is chosen, it chooses the first that wasn't declined. */
 export function MethodChooser({ value, onChange, label = "Pay with", cardsOnly, problem }: MethodChooserProps) {
   const query = usePaymentMethods();
   const [isAdding, setIsAdding] = useState(false);
   const methods = query.data?.items.filter(({ kind }) => !cardsOnly || kind === "card") ?? [];
 
-  const firstId = methods[0]?.id;
+  const firstId = (methods.find(({ wasDeclined }) => !wasDeclined) ?? methods[0])?.id;
   useEffect(() => {
     if (!value && firstId) onChange(firstId);
   }, [value, firstId, onChange]);
@@ -36,11 +36,11 @@ export function MethodChooser({ value, onChange, label = "Pay with", cardsOnly, 
           <>
             {methods.length > 0 && (
               <View role="radiogroup" aria-label={label}>
-                {methods.map(({ id, label, isDefault }) => (
+                {methods.map(({ id, label, isDefault, wasDeclined }) => (
                   <ChoiceRow
                     key={id}
                     label={label}
-                    note={isDefault ? "Default" : null}
+                    note={wasDeclined ? "Declined last time" : isDefault ? "Default" : null}
                     selected={id === value}
                     onPress={() => onChange(id)}
                   />

@@ -29,19 +29,27 @@ interface PaySheetProps {
 export function PaySheet(props: PaySheetProps) {
   const { visible, title, amount, actionLabel = "Pay", cardsOnly, busy, problem, onPay, onClose, children } = props;
   const [methodId, setMethodId] = useState<string>();
+  const [triedId, setTriedId] = useState<string>();
   const isOnline = useIsOnline();
   if (!visible) return null;
 
+  function pay() {
+    setTriedId(methodId);
+    if (methodId) onPay(methodId);
+  }
+
+  // One method's refusal must not stand under another.
+  const isProblemCurrent = !busy && (triedId ?? methodId) === methodId;
   const footer = (
     <>
-      {problem && !busy ? <ProblemText>{problem}</ProblemText> : null}
+      {problem && isProblemCurrent ? <ProblemText>{problem}</ProblemText> : null}
       {!isOnline && <Muted>You can pay once you are back online.</Muted>}
       <PillButton
         icon="lock"
         label={`${actionLabel} ${formatCents(amount)}`}
         busy={busy}
         disabled={!methodId || !isOnline}
-        onPress={() => methodId && onPay(methodId)}
+        onPress={pay}
       />
     </>
   );

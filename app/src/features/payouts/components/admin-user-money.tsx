@@ -7,15 +7,17 @@ import { FactRow, FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted, ProblemText } from "@/components/ui/typography";
 import { MoneyEventLine } from "@/features/payments/components/money-timeline";
+import { SubjectLink } from "@/features/payments/components/subject-link";
 
 import { useUserMoney } from "../api/get-user-money";
-import { PayoutLine } from "./payout-line";
+import { PayoutLine, subjectOfPayout } from "./payout-line";
+import { UpcomingCard } from "./upcoming-card";
 
 /** For support staff: what a user owes, pays with and is paid. */
 export function AdminUserMoney({ userId }: { userId: string }) {
   return (
     <Loaded query={useUserMoney(userId)} skeleton={<CardSkeletons count={1} />}>
-      {({ methods, debts, payments, account, balance, payouts }) => (
+      {({ methods, debts, payments, account, balance, upcoming, payouts }) => (
         <>
           {debts.map(({ id, title, reason, outstanding }) => (
             <Callout key={id} tone="danger" title={`Owes ${formatCents(outstanding)} for ${title}`} message={reason} />
@@ -28,15 +30,20 @@ export function AdminUserMoney({ userId }: { userId: string }) {
             ))}
             {payments.length === 0 && <Muted>No payments yet.</Muted>}
             {payments.map((event) => (
-              <MoneyEventLine key={event.id} event={event} withTitle />
+              <SubjectLink key={event.id} subject={event.subject} asAdmin>
+                <MoneyEventLine event={event} withTitle />
+              </SubjectLink>
             ))}
           </TintedCard>
+          <UpcomingCard title="Not paid out yet" earnings={upcoming} asAdmin />
           <TintedCard title="Latest payouts">
             <FactRow icon="bank-outline">{account.label ?? "No bank details"}</FactRow>
             {account.failure ? <ProblemText>{account.failure}</ProblemText> : null}
             <FigureRow label="Waiting to be sent" value={formatCents(balance)} />
             {payouts.map((payout) => (
-              <PayoutLine key={payout.id} payout={payout} />
+              <SubjectLink key={payout.id} subject={subjectOfPayout(payout)} asAdmin>
+                <PayoutLine payout={payout} />
+              </SubjectLink>
             ))}
           </TintedCard>
         </>

@@ -1,3 +1,4 @@
+import type { Subject } from "@peer-rental/core/ledger";
 import { EARNING_LABELS, type Payout } from "@peer-rental/core/payouts";
 
 import type { Tone } from "@/components/ui/tone";
@@ -9,6 +10,9 @@ const STATES: Record<Payout["status"], { label: string; tone: Tone }> = {
   paid: { label: "Paid", tone: "success" },
   failed: { label: "Failed", tone: "danger" },
 };
+
+export const subjectOfPayout = ({ bookingId, saleId }: Payout): Subject =>
+  bookingId ? { type: "booking", id: bookingId } : { type: "sale", id: saleId ?? "" };
 
 export function PayoutLine({ payout }: { payout: Payout }) {
   const { title, reason, amount, status, note, expectedAt, paidAt, createdAt } = payout;

@@ -18,7 +18,7 @@ import { usePayoutSummary } from "../api/get-summary";
 import { usePayouts } from "../api/list-payouts";
 import { EarningsCard } from "./earnings-card";
 import { BankAccount } from "./payout-account-card";
-import { PayoutLine } from "./payout-line";
+import { PayoutLine, subjectOfPayout } from "./payout-line";
 import { UpcomingCard } from "./upcoming-card";
 
 const BalanceCard = ({ summary: { balance, inTransit, paid, upcoming } }: { summary: PayoutSummary }) => (
@@ -51,8 +51,7 @@ function Summary({ summary }: { summary: PayoutSummary }) {
 }
 
 function PayoutCard({ payout }: { payout: Payout }) {
-  const { bookingId, saleId } = payout;
-  const open = useOpenSubject()(bookingId ? { type: "booking", id: bookingId } : { type: "sale", id: saleId ?? "" });
+  const open = useOpenSubject()(subjectOfPayout(payout));
   return (
     <TintedCard onPress={open}>
       <PayoutLine payout={payout} />

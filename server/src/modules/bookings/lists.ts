@@ -53,6 +53,12 @@ async function pageSegment(ctx: Context, userId: string, query: PageQuery & { se
   return toPage(rows, limit, (row) => row.id);
 }
 
+export async function findByReference(ctx: Context, query: PageQuery & { reference: string }, viewerId: string) {
+  const matches = selectBookings(ctx).where(sql`right(bookings.id::text, 8)`, "=", query.reference.toLowerCase());
+  const page = await pageById(matches, query);
+  return { ...page, items: await showAll(ctx, page.items, viewerId) };
+}
+
 export async function listBookings(
   ctx: Context,
   userId: string,
