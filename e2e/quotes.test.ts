@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { createListing } from "../server/test/support/listings.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
-import { fillDates } from "./support/calendar.ts";
+import { fillDates, pickDays } from "./support/calendar.ts";
 
 describe.skipIf(!hasChromium)("quotes", () => {
   const server = serverForSuite();
@@ -61,6 +61,35 @@ describe.skipIf(!hasChromium)("quotes", () => {
     await renters.tap("Accept and fill cart");
     await renters.see("Quote from Sample owner", "Quoted price", "$165.20");
     await owners.see("Accepted");
+
+    await renters.tap("More for Mitre saw");
+    await renters.tap(/Change dates or delivery/);
+    await renters.see("The quoted $60.00 is for Jun 3–5 only", "$70.80");
+    await pickDays(renters, "2027-06-10", "2027-06-12");
+    await renters.see("$88.50");
+    await renters.inspect("quotes-line-changed");
+    await renters.tap("Save changes");
+    // The saw goes back to its $75 at the listing's rates, and the trailer keeps its quoted $80.
+    await renters.see("Jun 10–12", "$182.90");
+  });
+
+  test("a listing's menu leads to a quote request and to a report", async () => {
+    const { owner, renter, trailer } = await people();
+    const phone = await open(renter, `/explore/listing/${trailer.id}`);
+    await phone.tap("More for Utility trailer");
+    await phone.tap(/Report$/);
+    await phone.type("What happened?", "The plate is someone else's.");
+    await phone.tap("Send report");
+    await phone.see("Report sent");
+    await phone.tap("OK");
+
+    await phone.tap("More for Utility trailer");
+    await phone.tap(/Request a quote$/);
+    await phone.type("Your project", "Hauling lumber");
+    await phone.inspect("quotes-from-listing");
+    await phone.tap("Send request");
+    await phone.see("Waiting for the owner");
+    expect((await owner.get("/quotes")).items).toMatchObject([{ request: "Hauling lumber" }]);
   });
 
   test("an owner declines, and the renter can ask again", async () => {
