@@ -64,7 +64,7 @@ describe("with no model", () => {
       rates: { rateHour: 800, rateDay: 4000, rateWeek: 16_000 },
       madeWithAi: false,
     });
-    expect(await world.owner.post("/pricing/market", { ...TRAILER, title: "Camper" })).toMatchObject({
+    expect(await world.owner.post("/pricing/market", { ...TRAILER, title: "Dump trailer" })).toMatchObject({
       count: 4,
       basis: "category",
       figures: { median: 5000 },

@@ -87,6 +87,19 @@ test("messages sent straight after auth, with the socket closed behind them, are
   expect(await history()).toEqual(texts);
 });
 
+test("acceptance 10: a queue that is sent again after a lost connection is delivered once, in order", async () => {
+  const { renter, rentersLine, ownersLine, msg, history } = await chat();
+  const queue = ["Before the drop", "Offline", "Still offline"];
+  rentersLine.send(msg(queue[0]));
+  await ownersLine.received("msg");
+  rentersLine.socket.terminate();
+
+  const reconnected = await openSocket(server, renter);
+  for (const text of queue) reconnected.send(msg(text));
+  expect((await reconnected.received("msg", 3)).map(({ clientId }) => clientId)).toEqual(queue);
+  expect(await history()).toEqual(queue);
+});
+
 test("a refused message is reported by its clientId and holds nothing up", async () => {
   const { rentersLine, msg, history } = await chat();
   rentersLine.send(msg("  ", { clientId: "blank" }));

@@ -4,7 +4,7 @@ import atlas from "us-atlas/counties-10m.json";
 
 import { TARGET, type Theme } from "@/lib/theme";
 
-import { METRES_PER_MILE, type MapCircle, type MapPin, pinColors } from "./map-props";
+import { METRES_PER_MILE, type MapCircle, type MapPin, pinColors, pinLevel } from "./map-props";
 
 type Colors = Theme["colors"];
 
@@ -77,7 +77,7 @@ export function pinLayer(pin: MapPin, colors: Colors, onPress?: () => void): Lay
     icon,
     interactive: isButton,
     keyboard: isButton,
-    zIndexOffset: pin.look === "selected" ? 1000 : 0,
+    zIndexOffset: 1000 * pinLevel(pin),
   });
   if (!isButton) return layer;
   return layer

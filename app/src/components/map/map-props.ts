@@ -42,3 +42,6 @@ export const pinColors = (colors: Theme["colors"], look: MapPin["look"] = "plain
     alert: { fill: colors.errorContainer, text: colors.onErrorContainer },
     faded: { fill: colors.surfaceVariant, text: colors.onSurfaceVariant },
   })[look];
+
+/** Where pins overlap, the higher level is drawn on top. */
+export const pinLevel = ({ look }: MapPin): number => (look === "alert" ? 2 : look === "selected" ? 1 : 0);

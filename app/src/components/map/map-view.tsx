@@ -11,7 +11,7 @@ import { Muted } from "@/components/ui/typography";
 import { GUTTER, useColors } from "@/lib/theme";
 
 import { MapFrame } from "./map-frame";
-import { METRES_PER_MILE, type MapViewProps, pinColors } from "./map-props";
+import { METRES_PER_MILE, type MapViewProps, pinColors, pinLevel } from "./map-props";
 
 const toCoordinate = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
@@ -80,7 +80,7 @@ export function MapView({
               coordinate={toCoordinate(pin)}
               anchor={{ x: 0.5, y: 0.5 }}
               accessibilityLabel={pin.spokenLabel ?? pin.label}
-              zIndex={pin.look === "selected" ? 1 : 0}
+              zIndex={pinLevel(pin)}
               onPress={() => onPinPress?.(pin.id)}
             >
               <Text

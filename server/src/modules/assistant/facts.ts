@@ -68,7 +68,7 @@ async function readFleet(ctx: Context, ownerId: string) {
       ...ofCategory.map((listing) => ({
         ...listing,
         views: listing.views ?? 0,
-        market: summariseMarket(nearby, listing.title),
+        market: summariseMarket(nearby, listing),
       })),
     );
   }

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import { type ItemToPrice, MARKET_DAYS, MARKET_MILES, MIN_COMPARABLES, type Market } from "@peer-rental/core/assistant";
+import { CATEGORY_LABELS } from "@peer-rental/core/listings";
 
 import type { Context } from "../../kernel/context.ts";
 import { nearestRentals, stemsOf } from "../search/index.ts";
@@ -39,8 +40,13 @@ const FILLER = new Set(["and", "for", "the", "with", "inch", "kit", "set"]);
 const keywordsOf = (title: string) => stemsOf(title).filter((stem) => /^\p{L}{3,}$/u.test(stem) && !FILLER.has(stem));
 
 /** Sums up `nearby`, which is in order of price: those with a word of the title, if there are enough, or else all. */
-export function summariseMarket(nearby: Comparable[], title: string): Market {
-  const keywords = keywordsOf(title);
+export function summariseMarket(
+  nearby: Comparable[],
+  { title, category }: Pick<ItemToPrice, "title" | "category">,
+): Market {
+  // Nearly every trailer is called one, which doesn't make a dump trailer like a kayak trailer.
+  const categoryWords = stemsOf(CATEGORY_LABELS[category]);
+  const keywords = keywordsOf(title).filter((word) => !categoryWords.includes(word));
   const similar = nearby.filter((other) => keywordsOf(other.title).some((word) => keywords.includes(word)));
   const [basis, comparables] =
     similar.length >= MIN_COMPARABLES ? (["similar", similar] as const) : (["category", nearby] as const);
@@ -59,7 +65,7 @@ export function summariseMarket(nearby: Comparable[], title: string): Market {
 }
 
 export const readMarket = async (ctx: Context, ownerId: string, item: ItemToPrice): Promise<Market> =>
-  summariseMarket(await findComparables(ctx, ownerId, item), item.title);
+  summariseMarket(await findComparables(ctx, ownerId, item), item);
 
 /** The market as the model sees it: figures in dollars, and nothing of any one neighbour. */
 export const marketInDollars = ({ count, basis, figures }: Market) => ({

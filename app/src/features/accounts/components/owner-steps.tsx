@@ -9,19 +9,24 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { Heading } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
+import { useServerStatus } from "@/hooks/use-server-status";
 
 import { useIdentityCheck } from "../api/get-identity";
 import { useMe } from "../api/get-me";
 import { IdentityForm } from "./identity-form";
 
+const NOBODY_REVIEWS =
+  "In the demo, you are support too. Switch to the admin in the demo panel, approve this in the identity queue, and come back.";
+
 function IdentityStep({ check, isVerified }: { check: IdentityCheck | null; isVerified: boolean }) {
+  const isDemo = useServerStatus().data?.mode === "demo";
   if (isVerified) return <Callout tone="success" title="Verified" message="You can list equipment." />;
   if (check?.status === "pending") {
     return (
       <Callout
         icon="clock-outline"
         title="In review"
-        message="Our support staff have your documents. Their answer will be in your inbox."
+        message={isDemo ? NOBODY_REVIEWS : "Our support staff have your documents. Their answer will be in your inbox."}
       />
     );
   }

@@ -22,6 +22,7 @@ import { TrackerSheet } from "./tracker-sheet";
 const PIN_LETTERS = 14;
 /** The map zooms in steps of this, so that it doesn't jump at every ping. */
 const ZOOM_STEP_MILES = 5;
+const MARGIN_MILES = 1;
 
 const homeOf = (item: TrackedItem): Point => ({ lat: item.pickupLat, lng: item.pickupLng });
 
@@ -79,7 +80,7 @@ function Overview({ items, centre, onOpen }: { items: TrackedItem[]; centre: Poi
         label="Map of your tracked items"
         height={280}
         centre={centre}
-        miles={(Math.ceil(farthest / ZOOM_STEP_MILES) + 1) * ZOOM_STEP_MILES}
+        miles={Math.ceil((farthest + MARGIN_MILES) / ZOOM_STEP_MILES) * ZOOM_STEP_MILES}
         pins={pins}
         circles={fences}
         onPinPress={onOpen}

@@ -30,6 +30,13 @@ export function OwnListings({ reminders }: { reminders?: ReactNode }) {
       {hasMany && <SearchPill label="Find one of your listings" value={text} onChange={setText} />}
     </Column>
   );
+
+  function startListing() {
+    // A search left in place would hide the new listing.
+    setText("");
+    go.navigate("ListingEditor");
+  }
+
   return (
     <>
       <View style={{ flex: 1 }}>
@@ -54,7 +61,7 @@ export function OwnListings({ reminders }: { reminders?: ReactNode }) {
           }
         />
       </View>
-      <ActionBar primary={{ label: "New listing", icon: "plus", onPress: () => go.navigate("ListingEditor") }} />
+      <ActionBar primary={{ label: "New listing", icon: "plus", onPress: startListing }} />
     </>
   );
 }
