@@ -2,8 +2,19 @@ import { z } from "zod";
 
 import { defineRoute } from "../api/index.ts";
 
-export const latitudeSchema = z.number("Latitude must be a number from -90 to 90.").min(-90).max(90);
-export const longitudeSchema = z.number("Longitude must be a number from -180 to 180.").min(-180).max(180);
+// PostgreSQL raises an error where a product is too small to store. This much of a degree is a tenth of a millimetre.
+const dropNoise = (degrees: number) => (Math.abs(degrees) < 1e-9 ? 0 : degrees);
+
+export const latitudeSchema = z
+  .number("Latitude must be a number from -90 to 90.")
+  .min(-90)
+  .max(90)
+  .overwrite(dropNoise);
+export const longitudeSchema = z
+  .number("Longitude must be a number from -180 to 180.")
+  .min(-180)
+  .max(180)
+  .overwrite(dropNoise);
 
 const ZIP_HINT = "Enter a five-digit ZIP code, like 78704.";
 

@@ -5,6 +5,7 @@ import { expect, test } from "vitest";
 import { errorBodySchema } from "@peer-rental/core/api";
 
 import { expectSoundBooks } from "../support/invariants.ts";
+import { createListing } from "../support/listings.ts";
 import { serverForSuite } from "../support/server.ts";
 import { BROKEN_BODIES, badValues, replaceAt } from "./bad-values.ts";
 import { calendarWith } from "./town.ts";
@@ -111,6 +112,15 @@ async function faultsOfRoute(route: string, operation, admin): Promise<string[]>
   }
   return faults;
 }
+
+test("a coordinate too small for PostgreSQL to multiply counts as zero", async () => {
+  const owner = await server.user({ owner: true });
+  const { id } = await createListing(owner, { pickupLat: 1e-320, pickupLng: 1e-320 });
+  expect((await owner.get("/listings?lat=1e-320&lng=1e-320&radius=25")).items).toMatchObject([{ id }]);
+  expect((await owner.try.post("/pricing/market", { category: "trailers", lat: 1e-320, lng: 1e-320 })).status).toBe(
+    200,
+  );
+});
 
 test(
   "no route in the API document answers bad input with a 500 or in a developer's words",
