@@ -10,7 +10,6 @@ const config: ExpoConfig = {
   slug: "peer-rental",
   scheme: "peerrental",
   version: "0.1.0",
-  orientation: "portrait",
   userInterfaceStyle: "automatic",
   primaryColor: BRAND_BLUE,
   icon: "./assets/icon.png",

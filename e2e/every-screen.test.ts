@@ -17,6 +17,25 @@ const SHAPES = [
 ];
 const visits = Object.entries(VISITS).map(([name, visit]) => ({ name, ...visit }));
 
+/** Checks what is on screen in both themes and every shape, and leaves a picture of each. */
+async function expectFit(phone, name: string) {
+  const { page } = phone;
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    expect.soft(await layoutFaults(page), colorScheme).toEqual([]);
+    await phone.shot(`${colorScheme}/${name}`);
+    expect.soft(await phone.accessFaults(), colorScheme).toEqual([]);
+  }
+
+  for (const { shape, size, scale } of SHAPES) {
+    await page.setViewportSize(size);
+    await scaleText(page, scale);
+    expect.soft(await layoutFaults(page), shape).toEqual([]);
+    await phone.shot(`${shape}/${name}`);
+  }
+  await page.setViewportSize(PHONE);
+}
+
 test("the table has every screen", () => {
   expect(Object.keys(VISITS).sort()).toEqual(Object.keys({ ...TAB_PATHS, ...SCREEN_PATHS }).sort());
 });
@@ -80,23 +99,25 @@ describe.skipIf(!hasChromium)("every screen", () => {
     expect(await header.getByRole("button", { name: "Back" }).count()).toBe(name in TAB_PATHS ? 0 : 1);
     expect.soft(await phone.text(/^This isn't/).count()).toBe(0);
 
-    for (const colorScheme of ["dark", "light"]) {
-      await page.emulateMedia({ colorScheme });
-      expect.soft(await layoutFaults(page), colorScheme).toEqual([]);
-      await phone.shot(`${colorScheme}/${name}`);
-      expect.soft(await phone.accessFaults(), colorScheme).toEqual([]);
-    }
-
-    for (const { shape, size, scale } of SHAPES) {
-      await page.setViewportSize(size);
-      await scaleText(page, scale);
-      expect.soft(await layoutFaults(page), shape).toEqual([]);
-      await phone.shot(`${shape}/${name}`);
-    }
-    await page.setViewportSize(PHONE);
+    await expectFit(phone, name);
 
     await page.context().setOffline(true);
     await phone.see("You’re offline").finally(() => page.context().setOffline(false));
+  });
+
+  test.for([
+    { name: "Checkout", opener: "Continue to payment" },
+    { name: "Explore", opener: /^Filters/ },
+    { name: "PaymentMethods", opener: "Add a payment method" },
+    { name: "RequestQuote", opener: /^Dates/ },
+    { name: "Service", opener: "Schedule service" },
+    { name: "Account", opener: "Delete account" },
+  ])("what opens over $name fits", async ({ name, opener }) => {
+    const phone = await open(VISITS[name].as, { name }, ids[VISITS[name].id]);
+    await phone.tap(opener);
+    await phone.page.getByRole("dialog").waitFor();
+    await untilQuiet(phone);
+    await expectFit(phone, `over-${name}`);
   });
 
   test.for(visits.filter(({ id, isStatic }) => id && !isStatic))("$name of nothing says so", async (visit) => {

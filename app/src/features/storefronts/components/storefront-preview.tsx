@@ -8,7 +8,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useMe } from "@/features/accounts/api/get-me";
 import { useOwnerListings } from "@/features/listings/api/get-owner-listings";
-import { useColors } from "@/lib/theme";
+import { TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 const SHOWN_LISTINGS = 3;
 
@@ -40,7 +40,7 @@ export function StorefrontPreview({ banner, bio }: { banner?: string | null; bio
         {listings?.slice(0, SHOWN_LISTINGS).map(({ id, title, photos: [cover] }) => (
           <Fill key={id} style={styles.item}>
             {cover ? <Photo thumbnail url={cover} style={styles.cover} /> : null}
-            <Text variant="labelMedium" numberOfLines={2}>
+            <Text variant="labelMedium" numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
               {title}
             </Text>
           </Fill>
