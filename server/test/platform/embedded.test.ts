@@ -6,6 +6,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 
 import { compose } from "../../src/compose.ts";
 import { openEmbedded } from "../../src/db/embedded.ts";
+import { embeddedUpkeep } from "../../src/db/upkeep.ts";
 import { WEB_DIR, makeTempFolder, serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite({ database: "embedded" });
@@ -27,7 +28,7 @@ test("real data can't go in the demo's folder", async () => {
 });
 
 test("upkeep vacuums and checkpoints", async () => {
-  await server.skip({ minutes: 11 });
+  await embeddedUpkeep.run({ ...server.ctx, settings: { ...server.ctx.settings, mode: "serve" } }, "");
   const table = await server.ctx.db
     .selectFrom("pgClass")
     .select("reltuples")

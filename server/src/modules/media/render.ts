@@ -44,5 +44,5 @@ export async function renderPhoto(original: PhotoSource): Promise<Record<PhotoSi
       .jpeg({ quality: 82 })
       .toBuffer();
   const full = await inTurn(() => shrink(original, PHOTO_SIDE)).catch(refuseUnreadable);
-  return { full, thumbnail: await shrink(full, THUMBNAIL_SIDE) };
+  return { full, thumbnail: await inTurn(() => shrink(full, THUMBNAIL_SIDE)) };
 }

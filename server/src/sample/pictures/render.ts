@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import { takingTurns } from "../../kernel/turns.ts";
 import { OUTDOOR_DRAWINGS } from "./outdoors.ts";
 import { GROUND, box, disc, repeat, shape } from "./shapes.ts";
 import { WORKSHOP_DRAWINGS } from "./workshop.ts";
@@ -21,6 +22,9 @@ const SCENES = [
   [box(0, 0, 400, 300, "#FBE6CF", 0), repeat(17, 2, 24, (x) => box(x, 124, 21, 100, "#EBCFAA", 8)), ground("#B7D39C")],
 ];
 
+/** Drawing them all at once would leave the process holding far more memory. */
+const inTurn = takingTurns();
+
 /** A JPEG of the subject. The paint and the scene each go round their list. */
 export function renderPicture(subject: Subject, paint: number, scene: number): Promise<Buffer> {
   const parts = [
@@ -29,5 +33,5 @@ export function renderPicture(subject: Subject, paint: number, scene: number): P
     ...DRAWINGS[subject](PAINTS[paint % PAINTS.length] ?? ""),
   ];
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="720" viewBox="0 0 400 300">${parts.join("")}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
+  return inTurn(() => sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer());
 }
