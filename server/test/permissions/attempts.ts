@@ -75,7 +75,12 @@ function onSharedRecords(scene: Scene): Attempt[] {
   const paying = { paymentMethodId: outsider.card };
   const lines = [{ listingId: outsider.listing.id, price: 5000, ...span }];
   return [
-    ...on(requested, "/bookings/:id", { "POST /decline": {}, "POST /approve": {}, "POST /payment-method": paying }),
+    ...on(requested, "/bookings/:id", {
+      "GET /rivals": null,
+      "POST /decline": {},
+      "POST /approve": {},
+      "POST /payment-method": paying,
+    }),
     ...on(approved, "/bookings/:id", {
       GET: null,
       "GET /receipt": null,
@@ -138,6 +143,7 @@ function slippedIn({ outsider, listing, card, active, project, message, photos }
     slip("POST /bookings/:id/report-returned", booking, "lineIds", [lineId]),
     slip("POST /bookings/:id/report-returned", booking, "photos", [photos.claim]),
     slip("PATCH /listings/:id", outsider.listing.id, "photos", [photos.identity]),
+    slip("POST /listings", "", "copyOf", listing.id, outsider.listingEntry),
     slip("PATCH /me", "", "avatarUrl", photos.identity),
     slip("PUT /me/storefront", "", "banner", photos.chat, { slug: "other-yard" }),
     slip("POST /calendar/blocks", "", "listingIds", [outsider.listing.id, listing.id], span),

@@ -1,6 +1,6 @@
 import { book, bringTo, orderFor } from "../support/bookings.ts";
 import { calendarFile, days, importCalendar, readCalendar, stay } from "../support/calendar.ts";
-import { createListing } from "../support/listings.ts";
+import { createListing, listingFields } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { addMethod } from "../support/payments.ts";
 import { fillCart } from "../support/projects.ts";
@@ -65,6 +65,7 @@ async function equipOutsider(server: TestServer) {
   return {
     user,
     listing,
+    listingEntry: await listingFields(user),
     forSale,
     card,
     booking,

@@ -15,12 +15,11 @@ import {
   resetEnds,
   takeDates,
 } from "../calendar/index.ts";
-import { readListings } from "../listings/index.ts";
+import { listingsOf } from "../listings/index.ts";
 import { type BookingRecord } from "./records.ts";
 import type { LineRow } from "./tables.ts";
 
 const listingIdsOf = (lines: LineRow[]) => lines.map((line) => line.listingId);
-const listingsOf = (ctx: Context, lines: LineRow[]) => readListings(ctx, listingIdsOf(lines));
 const toRental = (line: LineRow): RentalLine => ({ ...line, pickup: line.pickupTime, due: line.dueTime });
 
 export async function takeBookedDates(ctx: Context, booking: BookingRecord): Promise<void> {

@@ -11,7 +11,7 @@ export { type Draft, createRequests } from "./create.ts";
 export { readDepositCard } from "./deposits.ts";
 export { assertAmountShown } from "./facts.ts";
 export { markLost } from "./handovers.ts";
-export { recordEvent, sharePhotos, titleOf } from "./history.ts";
+export { noticeOf, recordEvent, sharePhotos, titleOf } from "./history.ts";
 export { CHECKOUT_REFERENCE } from "./listeners.ts";
 export { type BookingRecord, readRecord, save as saveBooking, sideIn, sideOf } from "./records.ts";
 export { declineRequestsFor, hasBookingUnderWay, readParties, recordReview } from "./services.ts";

@@ -10,6 +10,7 @@ import {
   type BookingRecord,
   award,
   changeBooking,
+  noticeOf,
   recordEvent,
   ruleOn,
   saveBooking,
@@ -45,10 +46,7 @@ export async function saveClaim(ctx: Context, booking: BookingRecord, changes: P
 
 const tell = (ctx: Context, booking: BookingRecord, side: Side, title: string, body: string) =>
   notify(ctx, {
-    userId: booking[`${side}Id`],
-    tab: "Bookings",
-    title: `${title}: ${booking.title}`,
-    body,
+    ...noticeOf(booking, side, title, body),
     link: appLink("Bookings", "Claim", { id: booking.id }),
   });
 

@@ -10,7 +10,7 @@ export { countListingView, setListingBadge, setListingRating } from "./changes.t
 export { editListing } from "./editing.ts";
 export { addressViewers, listingChanged, listingCopied, listingViewed } from "./hooks.ts";
 export { removedPhotos } from "./photos.ts";
-export { lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
+export { listingsOf, lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
 export { setListingActive, setListingSold } from "./switching.ts";
 export type { ListingRow } from "./tables.ts";
 

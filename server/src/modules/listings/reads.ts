@@ -19,6 +19,10 @@ export async function readOwnListing(ctx: Context, ownerId: string, id: string):
 export const readListings = async (ctx: Context, ids: string[]): Promise<ListingRow[]> =>
   ids.length === 0 ? [] : selectListings(ctx).where("id", "in", ids).execute();
 
+/** The listings that these lines name, each once. */
+export const listingsOf = (ctx: Context, lines: { listingId: string }[]): Promise<ListingRow[]> =>
+  readListings(ctx, [...new Set(lines.map(({ listingId }) => listingId))]);
+
 /**
  * The first lock of every transaction that takes or frees dates. Taking them all at once, in id order, is what keeps
  * racing bookings from deadlocking.

@@ -5,14 +5,11 @@ import type { ItemChoice, ListingPrice, Project, ProjectSummary } from "@peer-re
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
-import { type ListingRow, readListing, readListings } from "../listings/index.ts";
+import { type ListingRow, listingsOf, readListing } from "../listings/index.ts";
 import { groupByOwner, withCosts } from "./bills.ts";
 import { deliveryOf, readProjectItems } from "./items.ts";
 import { type ItemProblem, priceItems } from "./problems.ts";
-import type { ItemRow, ProjectRow } from "./tables.ts";
-
-const listingsOf = (ctx: Context, items: ItemRow[]) =>
-  readListings(ctx, [...new Set(items.map((item) => item.listingId))]);
+import type { ProjectRow } from "./tables.ts";
 
 const faceOf = ({ ownerId, title, photos }: ListingRow) => ({ ownerId, title, photo: photos[0] ?? null });
 

@@ -17,9 +17,10 @@ import { type Tables, jsonb } from "../../db/schema.ts";
 import { schedule } from "../../jobs/job.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { readUser } from "../accounts/index.ts";
+import { listingsOf } from "../listings/index.ts";
 import { addQuotedItems } from "../projects/index.ts";
 import { expireQuote, newDeadline } from "./ending.ts";
-import { countUnanswered, listingsOf, priceAsCart, selectOwnQuotes, statusNow } from "./reads.ts";
+import { countUnanswered, priceAsCart, selectOwnQuotes, statusNow } from "./reads.ts";
 import type { QuoteRow } from "./tables.ts";
 import { tell } from "./telling.ts";
 

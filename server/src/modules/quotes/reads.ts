@@ -14,7 +14,7 @@ import {
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
-import { type ListingRow, readListings } from "../listings/index.ts";
+import { type ListingRow, listingsOf } from "../listings/index.ts";
 import { priceItems } from "../projects/index.ts";
 import type { QuoteRow } from "./tables.ts";
 
@@ -41,9 +41,6 @@ const toSummary = (ctx: Context, row: QuoteRow & Pick<QuoteSummary, "other">): Q
   expiresAt: row.expiresAt.toISOString(),
   createdAt: row.createdAt.toISOString(),
 });
-
-export const listingsOf = (ctx: Context, lines: OfferedLine[]) =>
-  readListings(ctx, [...new Set(lines.map((line) => line.listingId))]);
 
 /** Prices and checks the lines just as the renter's cart would. */
 export const priceAsCart = (ctx: Context, renterId: string, lines: OfferedLine[], listings: ListingRow[]) =>
