@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { requiredText } from "@peer-rental/core/api";
 import { type ItemToPrice, MARKET_MILES, type Market, type PriceAdvice } from "@peer-rental/core/assistant";
 import type { Rates } from "@peer-rental/core/listings";
