@@ -17,9 +17,6 @@ export class MortalProcess {
   private pause?: { turnsLeft: number; meanwhile: () => Promise<void> };
   private lastTurn = Promise.resolve();
   private connection: Promise<DatabaseConnection>;
-  private statementNames = new Map<string, string>();
-  /** On PostgreSQL, planning costs more than running. */
-  preparesStatements = false;
   disconnect = () => {};
 
   wrap = (opened: Db): Db => {
@@ -85,18 +82,9 @@ export class MortalProcess {
     // PostgreSQL itself rolls back when a client dies.
     if (text !== "rollback") this.passPoint();
 
-    const statement = this.preparesStatements && parameters.length > 0 ? this.prepared(text) : text;
     const connection = await this.connection;
-    const { rows, numAffectedRows } = await connection.executeQuery<any>({
-      ...CompiledQuery.raw("", parameters),
-      sql: statement as string,
-    });
+    const { rows, numAffectedRows } = await connection.executeQuery<any>(CompiledQuery.raw(text, parameters));
     const command = text === "commit" ? rows[0]?.command : numAffectedRows !== undefined && "UPDATE";
     return { rows, command, rowCount: Number(numAffectedRows) };
-  }
-
-  private prepared(text: string) {
-    if (!this.statementNames.has(text)) this.statementNames.set(text, `s${this.statementNames.size}`);
-    return { name: this.statementNames.get(text), text };
   }
 }

@@ -89,7 +89,6 @@ export class World {
   async open() {
     const { server } = this;
     await server.start();
-    this.process.preparesStatements = Boolean(server.databaseUrl);
     await this.query("set synchronous_commit = off");
     // Other chores and the sockets move no money, and would take much of the run.
     await this.query("delete from jobs where kind not in ('payments.read-notices', 'requests.forget-keys')");
