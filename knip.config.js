@@ -5,7 +5,7 @@ export default {
   // Without it at the root, npm puts ESLint's older ajv where @hookform/resolvers looks for its own.
   ignoreDependencies: ["ajv"],
   workspaces: {
-    ".": { entry: ["scripts/*.js", "e2e/*.test.ts", "bench/**/*.ts"] },
+    ".": { entry: ["scripts/*.js", "e2e/*.test.ts", "bench/**/*.{js,ts}"] },
     core: { includeEntryExports: true },
     // A module's tables reach the compiler by declaration merging, with no import.
     server: { entry: ["src/cli.ts", "src/modules/*/tables.ts", "test/**/*.test.ts"] },
