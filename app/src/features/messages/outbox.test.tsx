@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { notFound } from "@peer-rental/core/api";
 import { messageRoutes } from "@peer-rental/core/messages";
 import { HEARTBEAT_MS } from "@peer-rental/core/realtime";
 
@@ -12,7 +13,8 @@ import { SAMPLE_USER, renderScreen } from "@/testing/render-screen";
 
 import { ConversationView } from "./components/conversation-view";
 import { LiveUpdates } from "./components/live-updates";
-import { useOutbox } from "./outbox";
+import { enqueue, useOutbox } from "./outbox";
+import { standInFor } from "./stand-in";
 
 const ID = "00000000-0000-7000-8000-0000000000c1";
 const WAITING = "Waiting for connection";
@@ -70,6 +72,27 @@ test("acceptance 10: offline, messages wait in storage, and then go one at a tim
   expect(sentTexts()).toEqual(["First", "Second"]);
   expect(screen.getAllByText(/· Sent/)).toHaveLength(2);
   expect(useOutbox.getState().queue).toEqual([]);
+});
+
+test("first questions written offline start their conversations, and one about a vanished listing is kept", async () => {
+  const [listingId, goneId] = [SAMPLE_USER.id, ID];
+  fakeApi.on(messageRoutes.start, ({ body }) => {
+    if (body.listingId === goneId) throw notFound("listing");
+    const empty = { bookingId: null, photo: null, lastMessage: null, unread: 0, readByOtherUpTo: null };
+    return { ...empty, id: ID, listingId, title: "Trailer", other: SAMPLE_USER };
+  });
+  await setReachable(false);
+  act(() => {
+    enqueue(standInFor({ listingId: goneId }), { text: "Still there?", photoUrls: [] });
+    enqueue(standInFor({ listingId }), { text: "Is it free?", photoUrls: [] });
+  });
+
+  await setReachable(true);
+  expect(fakeSocket.received).toMatchObject([{ conversationId: ID, text: "Is it free?" }]);
+  await acknowledge();
+  expect(useOutbox.getState().queue).toMatchObject([
+    { text: "Still there?", problem: expect.stringContaining("listing") },
+  ]);
 });
 
 test("a message that gets no answer goes again with the same clientId", async () => {
