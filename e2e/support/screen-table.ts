@@ -6,7 +6,7 @@ import { openSession, readUser } from "../../server/src/modules/accounts/index.t
 import { loadSampleData } from "../../server/src/sample/index.ts";
 import type { TestServer } from "../../server/test/support/server.ts";
 
-export const LONG_TITLE = "Heavy-duty galvanised 5×8 utility trailer with fold-down ramp and spare wheel";
+const LONG_TITLE = "Heavy-duty galvanised 5×8 utility trailer with fold-down ramp and spare wheel";
 const LONG_NAME = "with a very long double-barrelled family name";
 
 interface Visit {

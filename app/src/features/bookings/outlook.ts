@@ -82,7 +82,7 @@ function beforeHandover(booking: Booking, line: BookingLine): Outlook {
   const message = deadlines.freeCancellationUntil
     ? `You can cancel for a full refund until ${by(booking, deadlines.freeCancellationUntil)}.`
     : cancellation
-      ? `Cancelling now would refund ${formatCents(cancellation.refund)}.`
+      ? `Canceling now would refund ${formatCents(cancellation.refund)}.`
       : "The owner marks it handed over when you meet.";
   return { tone: "info", title, message };
 }
