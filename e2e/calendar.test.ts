@@ -195,27 +195,27 @@ describe.skipIf(!hasChromium)("the owner's calendar", () => {
   });
 
   test("the fleet scrolls both ways with its titles and dates in view, and goes to any date", async () => {
-const { owner, listings, blocksOf } = await ownerWith(...Array.from({ length: 24 }, (_, row) => `Item ${row + 1}`));
-const phone = await openPhone(owner, "/my-listings/fleet");
-await fleetDay(phone, "2027-05-04", "Item 1").hover();
-expect(await phone.text("Item 24").count()).toBe(0);
-await phone.page.mouse.wheel(26 * 44, 2000);
-await phone.see("Item 24");
-await fleetDay(phone, "2027-05-31", "Item 23").click();
-await fleetDay(phone, "2027-06-02", "Item 24").click();
-await phone.inspect("fleet-scrolled");
-await phone.tap("Block");
-await phone.see("Blocked May 31 – Jun 2 on 2 listings.");
-expect(await blocksOf(listings[23])).toEqual(["2027-05-31 2027-06-02"]);
+    const { owner, listings, blocksOf } = await ownerWith(...Array.from({ length: 24 }, (_, row) => `Item ${row + 1}`));
+    const phone = await openPhone(owner, "/my-listings/fleet");
+    await fleetDay(phone, "2027-05-04", "Item 1").hover();
+    expect(await phone.text("Item 24").count()).toBe(0);
+    await phone.page.mouse.wheel(26 * 44, 2000);
+    await phone.see("Item 24");
+    await fleetDay(phone, "2027-05-31", "Item 23").click();
+    await fleetDay(phone, "2027-06-02", "Item 24").click();
+    await phone.inspect("fleet-scrolled");
+    await phone.tap("Block");
+    await phone.see("Blocked May 31 – Jun 2 on 2 listings.");
+    expect(await blocksOf(listings[23])).toEqual(["2027-05-31 2027-06-02"]);
 
-await phone.tap(/Go to a date$/);
-await pickDays(phone, "2027-09-06");
-await expectState(fleetDay(phone, "2027-09-06", "Item 24"), "free");
-await phone.tap("Go to today");
-await expectState(fleetDay(phone, "2027-05-03"), "today, all listings");
-});
+    await phone.tap(/Go to a date$/);
+    await pickDays(phone, "2027-09-06");
+    await expectState(fleetDay(phone, "2027-09-06", "Item 24"), "free");
+    await phone.tap("Go to today");
+    await expectState(fleetDay(phone, "2027-05-03"), "today, all listings");
+  });
 
-test("rules reach several listings, and the others can take only what changed", async () => {
+  test("rules reach several listings, and the others can take only what changed", async () => {
     const { owner, listings, path } = await ownerWith("Trailer", "Saw");
     await owner.patch(`/listings/${listings[1].id}/rules`, { turnaroundHours: 12 });
     const phone = await openPhone(owner, path);

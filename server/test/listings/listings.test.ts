@@ -175,7 +175,8 @@ describe("turning off", () => {
   test("until a date, it comes back at that midnight in its own zone, unless turned off for good", async () => {
     const [back, stays, moved] = [await listed(), await listed(), await listed()];
     expect(pathsOf(await back.owner.try.patch(back.path, { offUntil: "2027-05-03" }))).toEqual(["offUntil"]);
-    for (const { owner, path } of [back, stays, moved]) await owner.patch(path, { active: false, offUntil: "2027-05-10" });
+    for (const { owner, path } of [back, stays, moved])
+      await owner.patch(path, { active: false, offUntil: "2027-05-10" });
     await back.owner.patch(back.path, { title: "Edited while off" });
     await stays.owner.patch(stays.path, { active: false });
     await moved.owner.patch(moved.path, { pickupZip: "80202" });

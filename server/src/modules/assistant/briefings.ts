@@ -86,14 +86,12 @@ export const BRIEFINGS: Record<Agent, (facts: Facts) => Answer> = {
         section("Out with renters now:", bookingsThatAre(facts, "active")),
         section("Handovers coming up:", bookingsThatAre(facts, "approved")),
       ],
-      facts.questions
-        .slice(0, MOST_POINTS)
-        .map(({ conversationId, from, about }) => ({
-          kind: "reply",
-          conversationId,
-          to: from,
-          text: `Hi ${from}, thanks for asking about the ${about}.`,
-        })),
+      facts.questions.slice(0, MOST_POINTS).map(({ conversationId, from, about }) => ({
+        kind: "reply",
+        conversationId,
+        to: from,
+        text: `Hi ${from}, thanks for asking about the ${about}.`,
+      })),
     ),
   pricing,
   service: (facts) =>

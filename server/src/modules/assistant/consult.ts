@@ -14,12 +14,10 @@ export async function consultModel<Answer>(ctx: Context, ownerId: string, ask: (
     .insertInto("modelUsage")
     .values({ ownerId, day, calls: 1 })
     .onConflict((conflict) =>
-      conflict
-        .column("ownerId")
-        .doUpdateSet({
-          day,
-          calls: sql`case when model_usage.day = excluded.day then model_usage.calls + 1 else 1 end`,
-        }),
+      conflict.column("ownerId").doUpdateSet({
+        day,
+        calls: sql`case when model_usage.day = excluded.day then model_usage.calls + 1 else 1 end`,
+      }),
     )
     .returning("calls")
     .executeTakeFirstOrThrow();
