@@ -38,7 +38,8 @@ const lineOf = (node) => (node ? [node, ...lineOf(node.parent)] : []);
 const stylesAround = (node) => lineOf(node).map(({ props }) => StyleSheet.flatten(props.style));
 const button = (name) => screen.getByRole("button", { name });
 const pressBack = () => act(async () => void DeviceEventEmitter.emit("hardwareBackPress"));
-const onAndroid = Platform.OS === "android" ? test : test.skip;
+// An iPhone has no back button, so there the test does not exist.
+const onAndroid = (name, body) => Platform.OS === "android" && test(name, body);
 
 async function openListing(link = "peerrental://app/messages/listing/7") {
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);
