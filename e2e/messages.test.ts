@@ -115,7 +115,8 @@ describe.skipIf(!hasChromium)("messages", () => {
     const { path } = await chat();
     const phone = await open(await server.user(), path);
     await phone.see("We couldn't find that conversation.");
-    expect(await phone.field("Message").count()).toBe(0);
+    // The socket's first frame makes the screen load again, and a loading conversation can be written in.
+    await expect.poll(() => phone.field("Message").count()).toBe(0);
     await phone.inspect("messages-not-found");
 
     await phone.page.evaluate(() => localStorage.removeItem("kept:/conversations"));

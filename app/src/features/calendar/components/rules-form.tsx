@@ -110,10 +110,11 @@ function Form({ listingId, saved }: { listingId: string; saved: RentalRules }) {
 }
 
 export function RulesForm({ listingId }: { listingId: string }) {
-  const query = useRules(listingId);
-  // The form takes its values once, so it must not start from a cached copy that is about to be replaced.
-  const fresh = { ...query, data: query.isFetchedAfterMount ? query.data : undefined };
-  return <Loaded query={fresh}>{(saved) => <Form listingId={listingId} saved={saved} />}</Loaded>;
+  return (
+    <Loaded fresh query={useRules(listingId)}>
+      {(saved) => <Form listingId={listingId} saved={saved} />}
+    </Loaded>
+  );
 }
 
 const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });

@@ -29,7 +29,7 @@ export function AddItem({ listingId, start, end }: { listingId: string; start?: 
   return (
     <Loaded query={listing}>
       {(loaded) => (
-        <Loaded query={projects}>
+        <Loaded fresh query={projects}>
           {([newest]) => (
             <ItemEditor
               listing={loaded}

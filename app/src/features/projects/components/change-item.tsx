@@ -15,7 +15,7 @@ export function ChangeItem({ listingId, projectId, itemId }: { listingId: string
   const backToProject = () => go.popTo("Project", { id: projectId });
 
   return (
-    <Loaded query={project}>
+    <Loaded fresh query={project}>
       {({ items }) => {
         const item = items.find(({ id }) => id === itemId);
         if (!item) {

@@ -19,7 +19,9 @@ import { useSaveStorefront } from "../api/save-storefront";
 import { StorefrontPreview } from "./storefront-preview";
 
 export const StorefrontEditor = () => (
-  <Loaded query={useOwnStorefront()}>{({ storefront }) => <StorefrontForm published={storefront} />}</Loaded>
+  <Loaded fresh query={useOwnStorefront()}>
+    {({ storefront }) => <StorefrontForm published={storefront} />}
+  </Loaded>
 );
 
 function StorefrontForm({ published }: { published: Storefront | null }) {

@@ -29,7 +29,7 @@ function FromBlank({ renderPriceAdvice }: ListingEditorProps) {
 function FromListing({ sourceId, id, renderPriceAdvice }: ListingEditorProps & { sourceId: string }) {
   const me = useMe();
   return (
-    <Loaded query={useListing(sourceId)}>
+    <Loaded fresh query={useListing(sourceId)}>
       {(source) =>
         source.ownerId === me.id ? (
           <ListingForm
