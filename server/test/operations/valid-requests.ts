@@ -1,3 +1,4 @@
+import { referenceOf } from "@peer-rental/core/text";
 import { addDays } from "@peer-rental/core/time";
 
 import { book, bringTo, orderFor } from "../support/bookings.ts";
@@ -76,6 +77,7 @@ const RECIPES: [RegExp, Recipe][] = [
     /\/users\/:id\/reinstate/,
     async (s) => (await s.admin.post(`/admin/users/${s.renter.id}/suspend`, { reason: "Spam." }), { id: s.renter.id }),
   ],
+  [/^GET \/admin\/bookings$/, async (s) => ({ reference: referenceOf(await s.rent("requested")) })],
   [/^POST \/listings$/, () => ({ trackerId: undefined })],
   [/\/users\/:id/, (s) => ({ id: s.owner.id })],
   [

@@ -9,7 +9,7 @@ const [firstSeed, steps, worlds] = [SIMULATION_SEED, SIMULATION_STEPS, SIMULATIO
 /** From this many steps in all, a run must also have reached the rare states. */
 const LONG_RUN = 25_000;
 
-describe.skipIf(steps)("a short run", () => {
+function shortRun() {
   // Any change to the server's statements moves the deaths and so makes another run, which may need more steps.
   test("keeps the money right through every kind of move and fault", { timeout: 600_000 }, async () => {
     const run = await simulate({ seed: firstSeed, steps: 300, mostSteps: 2000, reaching: MUST_REACH });
@@ -21,9 +21,9 @@ describe.skipIf(steps)("a short run", () => {
     const plan = { seed: firstSeed + 1, steps: 40, database: hasPostgres ? ("postgres" as const) : undefined };
     expect(await simulate(plan)).toEqual(await simulate(plan));
   });
-});
+}
 
-describe.runIf(steps)("a long run", { timeout: 0 }, () => {
+function longRun() {
   const totals: Record<string, number> = {};
 
   test.for(Array.from({ length: worlds }, (_, index) => firstSeed + index))("seed %i", async (seed) => {
@@ -36,4 +36,7 @@ describe.runIf(steps)("a long run", { timeout: 0 }, () => {
     console.log(Object.fromEntries(Object.entries(totals).sort()));
     expect(LONG_RUN_MUST_REACH.filter((what) => !totals[what])).toEqual([]);
   });
-});
+}
+
+if (steps) describe("a long run", { timeout: 0 }, longRun);
+else describe("a short run", shortRun);
