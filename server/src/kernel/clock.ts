@@ -1,3 +1,5 @@
+import { type LocalDate, dateOf } from "@peer-rental/core/time";
+
 export interface Clock {
   now(): Date;
 }
@@ -14,3 +16,5 @@ export class HoldableClock implements Clock {
 }
 
 export const after = (instant: Date, milliseconds: number): Date => new Date(instant.getTime() + milliseconds);
+
+export const utcToday = (clock: Clock): LocalDate => dateOf(clock.now().toISOString());

@@ -1,9 +1,9 @@
 import { type Page, type PageQuery, requiredText } from "@peer-rental/core/api";
 import type { Agent, AgentMessage } from "@peer-rental/core/assistant";
-import { dateOf } from "@peer-rental/core/time";
 
 import { pageById } from "../../db/paging.ts";
 import { jsonb } from "../../db/schema.ts";
+import { utcToday } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { AssistantModel, Prompt } from "../../providers/model/index.ts";
 import { type Answer, BRIEFINGS } from "./briefings.ts";
@@ -38,10 +38,7 @@ export async function askAgent(ctx: Context, ownerId: string, agent: Agent, text
   const { model } = ctx.providers;
 
   const recent = await pageChat(ctx, ownerId, agent, { limit: REMEMBERED_MESSAGES });
-  const prompt = promptFor(agent, facts, dateOf(ctx.clock.now().toISOString()), [
-    ...recent.items.toReversed(),
-    question,
-  ]);
+  const prompt = promptFor(agent, facts, utcToday(ctx.clock), [...recent.items.toReversed(), question]);
   const answer = model
     ? await consultModel(ctx, ownerId, () => askModel(model, prompt, facts))
     : BRIEFINGS[agent](facts);

@@ -3,13 +3,13 @@ import { z } from "zod";
 
 import { ApiError } from "@peer-rental/core/api";
 import { MAX_RATE, type Rates } from "@peer-rental/core/listings";
-import { dateOf } from "@peer-rental/core/time";
 
+import { utcToday } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 
 /** Spends one call of the owner's daily allowance on `ask`. However the model fails, the owner hears the same. */
 export async function consultModel<Answer>(ctx: Context, ownerId: string, ask: () => Promise<Answer>): Promise<Answer> {
-  const day = dateOf(ctx.clock.now().toISOString());
+  const day = utcToday(ctx.clock);
   const { calls } = await ctx.db
     .insertInto("modelUsage")
     .values({ ownerId, day, calls: 1 })

@@ -1,7 +1,7 @@
-import { HOUR_MS, type LocalDate, dateOf } from "@peer-rental/core/time";
+import { HOUR_MS, type LocalDate } from "@peer-rental/core/time";
 
 import { defineChore } from "../../jobs/job.ts";
-import type { Context } from "../../kernel/context.ts";
+import { utcToday } from "../../kernel/clock.ts";
 import { countListingView, listingViewed } from "../listings/index.ts";
 
 declare module "../../db/schema.ts" {
@@ -10,13 +10,11 @@ declare module "../../db/schema.ts" {
   }
 }
 
-const utcDay = (ctx: Context): LocalDate => dateOf(ctx.clock.now().toISOString());
-
 /** One person counts once a day, however often their app fetches the listing. */
 export const countViews = listingViewed.on(async (ctx, { listing, viewerId }) => {
   const firstToday = await ctx.db
     .insertInto("listingVisits")
-    .values({ day: utcDay(ctx), listingId: listing.id, viewerId })
+    .values({ day: utcToday(ctx.clock), listingId: listing.id, viewerId })
     .onConflict((conflict) => conflict.doNothing())
     .returning("day")
     .executeTakeFirst();
@@ -24,5 +22,5 @@ export const countViews = listingViewed.on(async (ctx, { listing, viewerId }) =>
 });
 
 export const forgetVisitors = defineChore("marketing.forget-visitors", HOUR_MS, async (ctx) => {
-  await ctx.db.deleteFrom("listingVisits").where("day", "<", utcDay(ctx)).execute();
+  await ctx.db.deleteFrom("listingVisits").where("day", "<", utcToday(ctx.clock)).execute();
 });
