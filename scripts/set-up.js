@@ -26,23 +26,13 @@ const SHARED_INPUTS = ["package-lock.json", "core/src", "scripts/set-up.js"];
 
 const buildServer = () =>
   whenChanged(
-    { label: "Building the server", inputs: [...SHARED_INPUTS, "package.json", "server/src"], output: "dist/server" },
-    async () => {
-      const { build } = await import("esbuild");
-      const { dependencies } = JSON.parse(fs.readFileSync(path.join(ROOT, "package.json"), "utf8"));
-      fs.rmSync(path.join(ROOT, "dist/server"), { recursive: true, force: true });
-      await build({
-        absWorkingDir: ROOT,
-        entryPoints: ["server/src/cli.ts"],
-        outdir: "dist/server",
-        bundle: true,
-        splitting: true,
-        platform: "node",
-        target: "node20",
-        format: "esm",
-        external: Object.keys(dependencies),
-      });
+    {
+      label: "Building the server",
+      inputs: [...SHARED_INPUTS, "package.json", "server/src", "scripts/bundle-server.js"],
+      output: "dist/server",
     },
+    // Loaded only now, because it needs the installed packages.
+    async () => (await import("./bundle-server.js")).bundleServer(),
   );
 
 /**
