@@ -1,7 +1,9 @@
 import type { FastifyInstance } from "fastify";
+import type { PostgresPool } from "kysely";
 import { type Logger, pino } from "pino";
 import { v7 as uuidv7 } from "uuid";
 
+import { queryBuilderOver } from "./db/database.ts";
 import { bringUpToDate, connectDatabase } from "./db/open.ts";
 import type { Db } from "./db/schema.ts";
 import { embeddedUpkeep } from "./db/upkeep.ts";
@@ -39,7 +41,7 @@ export interface Marketplace {
 /** Parts that a test may replace. */
 export interface Overrides {
   environment?: Record<string, string | undefined>;
-  db?: (opened: Db) => Db;
+  pool?: (opened: PostgresPool) => PostgresPool;
   clock?: Clock;
   newId?: () => string;
   log?: Logger;
@@ -58,7 +60,7 @@ export async function compose(place: Place, overrides: Overrides = {}): Promise<
     await database.close();
     throw error;
   });
-  const db = overrides.db?.(database.db) ?? database.db;
+  const db = overrides.pool ? queryBuilderOver(overrides.pool(database.pool)) : database.db;
 
   const clock = new HoldableClock(overrides.clock ?? systemClock);
   const newId = overrides.newId ?? (() => uuidv7());

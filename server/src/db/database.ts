@@ -1,10 +1,12 @@
 import { Kysely, PostgresDialect, type PostgresPool } from "kysely";
 
-import { RenamingCompiler, naming } from "./naming.ts";
+import { RenamingCompiler } from "./naming.ts";
 import type { Db } from "./schema.ts";
 
 export interface Database {
   db: Db;
+  /** What `db` runs its statements on. */
+  pool: PostgresPool;
   close(): Promise<void>;
 }
 
@@ -22,5 +24,5 @@ class RenamingDialect extends PostgresDialect {
   override createQueryCompiler = () => new RenamingCompiler();
 }
 
-export const queryBuilderOver = (pool: PostgresPool): Db =>
-  new Kysely({ dialect: new RenamingDialect({ pool }), plugins: [naming] });
+/** The pool gives rows whose columns already have their names in code. */
+export const queryBuilderOver = (pool: PostgresPool): Db => new Kysely({ dialect: new RenamingDialect({ pool }) });

@@ -56,6 +56,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     throw new StartupError(`Can't use the database in DATABASE_URL: ${error.message || error.code}`);
   });
 
-  const db = queryBuilderOver(withPreparedStatements(pool));
-  return { db, close: () => db.destroy() };
+  const prepared = withPreparedStatements(pool);
+  const db = queryBuilderOver(prepared);
+  return { db, pool: prepared, close: () => db.destroy() };
 }

@@ -1,20 +1,17 @@
-import { CamelCasePlugin } from "kysely";
-import { afterAll, expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 
 import { orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
+import { overhearing } from "../support/pool.ts";
 import { key, sceneForSuite } from "./scene.ts";
 
-const { server, day, goTo, item, money, payouts } = sceneForSuite();
-
-/** Every statement passes through the plugin, so this is a process that dies after so many of them. */
+/** A process that dies after so many statements. The database itself rolls back when a client dies. */
 let statementsLeft = Infinity;
-const { transformQuery } = CamelCasePlugin.prototype;
-const spy = vi.spyOn(CamelCasePlugin.prototype, "transformQuery").mockImplementation(function (query) {
-  if (statementsLeft-- <= 0) throw new Error("died");
-  return transformQuery.call(this, query);
+const { server, day, goTo, item, money, payouts } = sceneForSuite({
+  pool: overhearing((text) => {
+    if (text !== "rollback" && statementsLeft-- <= 0) throw new Error("died");
+  }),
 });
-afterAll(() => spy.mockRestore());
 
 /** Sends one request again and again, dying a little later each time, until it gets through. */
 async function postDying(user, path: string, body: unknown, stride: number, between: () => Promise<unknown>) {
@@ -23,7 +20,10 @@ async function postDying(user, path: string, body: unknown, stride: number, betw
     const answer = await user.try.post(path, body, key(path));
     statementsLeft = Infinity;
     expect(server.errors.splice(0).filter(({ err }: any) => err?.message !== "died")).toEqual([]);
-    if (answer.status === 200) return answer.body;
+    if (answer.status === 200) {
+      expect(life, `${path} never died`).toBeGreaterThan(stride);
+      return answer.body;
+    }
     expect([500, 504], JSON.stringify(answer.body)).toContain(answer.status);
     await between();
   }

@@ -1,8 +1,11 @@
+import { setImmediate as nextTurnOfLoop } from "node:timers/promises";
+
 import { sql } from "kysely";
 import pg from "pg";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
 import { queryBuilderOver } from "../../src/db/database.ts";
+import { defineInsert, defineQuery } from "../../src/db/statements.ts";
 import { MAX_STATEMENTS, withPreparedStatements } from "../../src/db/wire/connection.ts";
 import { rideAlong } from "../../src/db/wire/ride-along.ts";
 import { createDatabase } from "../support/postgres.ts";
@@ -10,9 +13,11 @@ import { hasPostgres } from "../support/server.ts";
 
 describe.skipIf(!hasPostgres)("a connection to PostgreSQL", () => {
   let db, database;
+  let roundTrips = 0;
   beforeAll(async () => {
     database = await createDatabase(process.env.TEST_POSTGRES_URL);
     const pool = new pg.Pool({ connectionString: database.url, max: 1 }).on("error", () => undefined);
+    pool.on("connect", (client) => client.connection.on("readyForQuery", () => roundTrips++));
     db = queryBuilderOver(withPreparedStatements(pool));
     await sql`create table shelves (shelf_number integer primary key)`.execute(db);
   });
@@ -21,7 +26,7 @@ describe.skipIf(!hasPostgres)("a connection to PostgreSQL", () => {
     await database.drop();
   });
 
-  const add = (db, shelfNumber: number) => rideAlong(db.insertInto("shelves").values({ shelfNumber }));
+  const add = (db, shelfNumber: number) => rideAlong(db.insertInto("shelves").values({ shelfNumber })).execute();
   const find = (db, shelfNumber: number) =>
     db.selectFrom("shelves").selectAll().where("shelfNumber", "=", shelfNumber).execute();
 
@@ -39,7 +44,7 @@ describe.skipIf(!hasPostgres)("a connection to PostgreSQL", () => {
   });
 
   test("loses the whole transaction if such a write fails, and can then run the statements that were skipped", async () => {
-    const remove = (db) => rideAlong(db.deleteFrom("shelves").where("shelfNumber", "=", 12));
+    const remove = (db) => rideAlong(db.deleteFrom("shelves").where("shelfNumber", "=", 12)).execute();
     const clashing = db.transaction().execute(async (db) => {
       for (const shelfNumber of [10, 11, 11]) await add(db, shelfNumber);
       await remove(db);
@@ -60,6 +65,51 @@ describe.skipIf(!hasPostgres)("a connection to PostgreSQL", () => {
     });
     await expect(careless).rejects.toThrow();
     expect(await find(db, 20)).toEqual([]);
+  });
+
+  const insertShelves = defineInsert("shelves", (insert) => insert.returningAll());
+  const findShelf = defineQuery((db, { shelfNumber }) =>
+    db.selectFrom("shelves").select("shelfNumber").where("shelfNumber", "=", shelfNumber),
+  );
+
+  test("sends statements that are begun together in one packet, in order, and gives each its own answer", async () => {
+    const before = roundTrips;
+    const answers = await db
+      .transaction()
+      .execute((db) =>
+        Promise.all([
+          findShelf(db, { shelfNumber: 40 }),
+          insertShelves(db, [{ shelfNumber: 40 }, { shelfNumber: 41 }]),
+          findShelf(db, { shelfNumber: 41 }),
+          insertShelves(db, [{ shelfNumber: 42 }]),
+        ]),
+      );
+    expect(answers.map((rows) => rows.map((row) => row.shelfNumber))).toEqual([[], [40, 41], [41], [42]]);
+    expect(roundTrips - before).toBe(2);
+  });
+
+  test("fails all the statements of a packet if one fails", async () => {
+    let outcomes;
+    const clashing = db.transaction().execute(async (db) => {
+      outcomes = await Promise.allSettled([50, 50, 51].map((shelfNumber) => insertShelves(db, [{ shelfNumber }])));
+    });
+    await expect(clashing).rejects.toThrow();
+    expect(outcomes.map(({ reason }) => reason.constraint)).toEqual(Array(3).fill("shelves_pkey"));
+    expect(await findShelf(db, { shelfNumber: 50 })).toEqual([]);
+  });
+
+  test.each([0, 1, 2, 5, 20])("keeps nothing of a branch that goes on %i steps into a failure", async (steps) => {
+    let branch;
+    const abandoned = db.transaction().execute(async (db) => {
+      branch = (async () => {
+        for (let shelfNumber = 60; ; shelfNumber++) await insertShelves(db, [{ shelfNumber }]);
+      })().catch((error) => error);
+      for (let step = 0; step < steps; step++) await nextTurnOfLoop();
+      throw new Error("abandoned");
+    });
+    await expect(abandoned).rejects.toThrow("abandoned");
+    expect((await branch).message).toMatch(/roll/);
+    expect(await db.selectFrom("shelves").selectAll().where("shelfNumber", ">=", 60).execute()).toEqual([]);
   });
 
   test("keeps a bounded number of statements", async () => {

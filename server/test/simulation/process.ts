@@ -1,9 +1,6 @@
 import { setImmediate as nextTurnOfLoop } from "node:timers/promises";
 
-import { CompiledQuery, type DatabaseConnection } from "kysely";
-
-import { queryBuilderOver } from "../../src/db/database.ts";
-import type { Db } from "../../src/db/schema.ts";
+import type { PostgresPool, PostgresPoolClient } from "kysely";
 
 export const DEATH = "The process died.";
 
@@ -16,17 +13,12 @@ export class MortalProcess {
   private pointsLeft = Infinity;
   private pause?: { turnsLeft: number; meanwhile: () => Promise<void> };
   private lastTurn = Promise.resolve();
-  private connection: Promise<DatabaseConnection>;
-  disconnect = () => {};
+  private connection: Promise<PostgresPoolClient>;
+  disconnect = async () => (await this.connection).release();
 
-  wrap = (opened: Db): Db => {
-    this.connection = new Promise((connected) => {
-      void opened.getExecutor().provideConnection((connection) => {
-        connected(connection);
-        return new Promise<void>((resolve) => (this.disconnect = resolve));
-      });
-    });
-    return queryBuilderOver({ connect: () => this.connect(), end: async () => {} } as never);
+  wrap = (opened: PostgresPool) => {
+    this.connection = opened.connect();
+    return { connect: () => this.connect(), end: async () => {} } as never;
   };
 
   passPoint(): void {
@@ -81,10 +73,6 @@ export class MortalProcess {
   private async query(text: string, parameters: unknown[]) {
     // PostgreSQL itself rolls back when a client dies.
     if (text !== "rollback") this.passPoint();
-
-    const connection = await this.connection;
-    const { rows, numAffectedRows } = await connection.executeQuery<any>(CompiledQuery.raw(text, parameters));
-    const command = text === "commit" ? rows[0]?.command : numAffectedRows !== undefined && "UPDATE";
-    return { rows, command, rowCount: Number(numAffectedRows) };
+    return (await this.connection).query(text, parameters);
   }
 }

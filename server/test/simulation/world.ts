@@ -79,7 +79,7 @@ export class World {
     let ids = 0;
     this.server = new TestServer({
       database,
-      db: this.process.wrap,
+      pool: this.process.wrap,
       clock: { now: () => new Date(START) },
       newId: () => `00000000-0000-7000-8000-${String(++ids).padStart(12, "0")}`,
       providers: ({ payments }) => ({ payments: this.provider.wrap(payments) }),

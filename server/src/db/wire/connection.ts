@@ -1,7 +1,8 @@
-import type { PostgresPool, PostgresPoolClient } from "kysely";
+import type { PostgresPool, PostgresPoolClient, UnknownRow } from "kysely";
 import type pg from "pg";
 import { prepareValue } from "pg/lib/utils.js";
 
+import { renameColumns } from "../naming.ts";
 import { RIDE_ALONG } from "./ride-along.ts";
 import { type Answer, type Call, type Statement, roundTrip } from "./round-trip.ts";
 
@@ -21,6 +22,7 @@ class Connection {
   private isInTransaction = false;
   /** A transaction's `begin`, and writes that ride along, until there is something to send them with. */
   private readonly waiting: Call[] = [];
+  private nextTrip: Promise<Answer[]> | undefined;
 
   constructor(private readonly client: pg.PoolClient) {}
 
@@ -28,18 +30,22 @@ class Connection {
     const isEnd = text === "commit" || text === "rollback";
     if (parameters.length === 0 && text !== "begin" && !isEnd) {
       // Such a text may hold several statements, which can't be prepared.
-      if (this.waiting.length > 0) await this.sendWaiting();
-      return this.client.query(text);
+      if (this.waiting.length > 0) await (this.nextTrip ??= this.sendSoon());
+      const { rows = [], ...result } = await this.client.query<UnknownRow>(text);
+      return { ...result, rows: renameColumns(rows) };
     }
 
     const values = parameters.map((parameter) => prepareValue(parameter));
-    this.waiting.push({ values, statement: this.statementFor(text, values.length <= MAX_KEPT_PARAMETERS) });
+    const count = this.waiting.push({
+      values,
+      statement: this.statementFor(text, values.length <= MAX_KEPT_PARAMETERS),
+    });
     this.isInTransaction ||= text === "begin";
     if (text === "begin" || (this.isInTransaction && text.endsWith(RIDE_ALONG))) return NO_ANSWER;
 
-    const answer = await this.sendWaiting();
+    const answers = await (this.nextTrip ??= this.sendSoon());
     if (isEnd) this.isInTransaction = false;
-    return answer;
+    return answers[count - 1];
   }
 
   release(isBroken?: boolean): void {
@@ -54,7 +60,14 @@ class Connection {
     return statement;
   }
 
-  private async sendWaiting(): Promise<Answer> {
+  /** Waits until every branch of the caller's work has had the chance to add a statement. */
+  private async sendSoon(): Promise<Answer[]> {
+    await new Promise((resolve) => process.nextTick(resolve));
+    this.nextTrip = undefined;
+    return this.sendWaiting();
+  }
+
+  private async sendWaiting(): Promise<Answer[]> {
     const calls = this.waiting.splice(0);
     const unparsed = calls.filter(({ statement }) => !statement.isParsed);
     try {

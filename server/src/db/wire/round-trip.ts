@@ -1,5 +1,7 @@
 import type pg from "pg";
 
+import { toCode } from "../naming.ts";
+
 type Row = Record<string, unknown>;
 
 /** What one connection knows of a statement. */
@@ -24,23 +26,22 @@ export interface Answer {
 }
 
 /**
- * Sends statements in one packet and gives the last one's answer. After an error PostgreSQL skips the rest. It plugs
+ * Sends statements in one packet and gives their answers. After an error PostgreSQL skips the rest. It plugs
  * into pg as `pg-cursor` does; unlike pg's own query, it asks for a statement's columns only the first time.
  */
 class RoundTrip implements pg.Submittable {
-  private position = 0;
   private rows: Row[] = [];
-  private answer: Answer = { command: "", rowCount: 0, rows: [] };
+  private readonly answers: Answer[] = [];
 
   constructor(
     private readonly client: pg.ClientBase,
     private readonly calls: Call[],
-    private readonly resolve: (answer: Answer) => void,
+    private readonly resolve: (answers: Answer[]) => void,
     readonly handleError: (error: Error) => void,
   ) {}
 
   private get statement(): Statement {
-    return (this.calls[this.position] as Call).statement;
+    return (this.calls[this.answers.length] as Call).statement;
   }
 
   submit(wire: pg.Connection): void {
@@ -58,11 +59,11 @@ class RoundTrip implements pg.Submittable {
   }
 
   handleRowDescription({ fields }: { fields: pg.FieldDef[] }): void {
-    this.statement.blankRow = Object.fromEntries(fields.map(({ name }) => [name, null]));
     this.statement.columns = fields.map(({ name, dataTypeID }) => ({
-      name,
+      name: toCode(name),
       parse: this.client.getTypeParser(dataTypeID) as (text: string) => unknown,
     }));
+    this.statement.blankRow = Object.fromEntries(this.statement.columns.map(({ name }) => [name, null]));
   }
 
   handleDataRow({ fields }: { fields: (string | null)[] }): void {
@@ -77,15 +78,14 @@ class RoundTrip implements pg.Submittable {
   /** The tag is like `UPDATE 2`, `INSERT 0 2` or `COMMIT`. */
   handleCommandComplete({ text: tag }: { text: string }): void {
     const words = tag.split(" ");
-    this.answer = { command: words[0] ?? "", rowCount: Number(words.at(-1)) || 0, rows: this.rows };
+    this.answers.push({ command: words[0] ?? "", rowCount: Number(words.at(-1)) || 0, rows: this.rows });
     this.rows = [];
-    this.position++;
   }
 
   handleReadyForQuery(): void {
-    this.resolve(this.answer);
+    this.resolve(this.answers);
   }
 }
 
-export const roundTrip = (client: pg.ClientBase, calls: Call[]): Promise<Answer> =>
+export const roundTrip = (client: pg.ClientBase, calls: Call[]): Promise<Answer[]> =>
   new Promise((resolve, reject) => void client.query(new RoundTrip(client, calls, resolve, reject)));

@@ -3,16 +3,17 @@ import { formatCents } from "@peer-rental/core/money";
 import { FEE_RATES } from "@peer-rental/core/pricing";
 import { HOUR_MS, describeSpan } from "@peer-rental/core/time";
 
+import { defineInsert } from "../../db/statements.ts";
 import { rideAlong } from "../../db/wire/ride-along.ts";
 import { schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
-import { lookupBy } from "../../kernel/rows.ts";
+import { firstOf, lookupBy } from "../../kernel/rows.ts";
 import { notify } from "../notices/index.ts";
 import type { OwnerGroup, PricedItem } from "../projects/index.ts";
 import { nextAppointments } from "./catch-up.ts";
 import { announceBooking, eventOf, noticeOf, titleOf } from "./history.ts";
-import { type BookingRecord } from "./records.ts";
+import { type BookingRecord, missingBooking } from "./records.ts";
 import type { BookingRow, LineRow } from "./tables.ts";
 import { PEOPLE, toBooking } from "./view.ts";
 
@@ -101,6 +102,10 @@ function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): Booking
   };
 }
 
+const insertBookings = defineInsert("bookings", (insert) => insert.returning("id").returning(PEOPLE));
+const insertLines = defineInsert("bookingLines", rideAlong);
+const insertEvents = defineInsert("bookingEvents", rideAlong);
+
 /** Makes a checkout's requests, with one statement a table however many there are, and shows them to the renter. */
 export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]): Promise<Booking[]> {
   const now = ctx.clock.now();
@@ -110,15 +115,12 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
     drafts.flatMap((draft) => draft.lines.filter((item) => item.listing.trackerId).map((item) => item.listingId)),
   );
 
-  const rows = await ctx.db
-    .insertInto("bookings")
-    .values(drafts.map((draft) => rowOf(draft, linesOf(draft.id), payer, now)))
-    .returningAll()
-    .returning(PEOPLE)
-    .execute();
-  await rideAlong(ctx.db.insertInto("bookingLines").values(lines));
+  const rows = drafts.map((draft) => rowOf(draft, linesOf(draft.id), payer, now));
+  const peopleOf = lookupBy("id", await insertBookings(ctx.db, rows));
+  await insertLines(ctx.db, lines);
   const bookings = rows.map((row) => ({
     ...row,
+    ...firstOf(peopleOf(row.id), missingBooking),
     lines: linesOf(row.id).map((line) => ({ ...line, tracked: tracked.has(line.listingId), lateElsewhere: false })),
     extensions: [],
   }));
@@ -126,7 +128,7 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
   const events = bookings.map(({ id }) =>
     eventOf(ctx, id, { kind: "requested", by: "renter", text: "The renter asked to book." }),
   );
-  await rideAlong(ctx.db.insertInto("bookingEvents").values(events));
+  await insertEvents(ctx.db, events);
   await schedule(ctx, ...bookings.flatMap(nextAppointments));
   await notify(ctx, ...bookings.map((booking) => noticeOf(booking, "owner", "New request", describeRequest(booking))));
   for (const booking of bookings) announceBooking(ctx, booking);

@@ -2,26 +2,36 @@ import { sql } from "kysely";
 
 import type { Interval, WallTime } from "@peer-rental/core/time";
 
-import { jsonb } from "../../db/schema.ts";
-import { listOf } from "../../db/schema.ts";
+import { type Db, type Operand, anyId, jsonb, listOf } from "../../db/schema.ts";
+import { type Slots, defineQuery } from "../../db/statements.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { BlockRow } from "./tables.ts";
 
-/**
- * Blocks that may matter within a window, which has no end if `until` is null. The offset makes the planner probe the
- * index once a listing: left to itself, it reads every owner's blocks in the window.
- */
-export function selectBlocks(ctx: Context, listingIds: string[], window: { from: WallTime; until: WallTime | null }) {
+/** It has no end if `until` is null. */
+interface Window {
+  from: Operand<WallTime>;
+  until: Operand<WallTime> | null;
+}
+
+/** The offset makes the planner probe the index once a listing: left to itself, it reads every owner's blocks in the window. */
+function selectWithin(db: Db, distinctIds: Operand<string[]>, { from, until }: Window) {
   const found = sql<BlockRow>`(
-    select found.* from unnest(${listOf([...new Set(listingIds)], "uuid")}) wanted (id), lateral (
+    select found.* from unnest(${listOf(distinctIds, "uuid")}) wanted (id), lateral (
       select * from blocks
-      where listing_id = wanted.id
-        and tsrange(starts, reach) && tsrange(${window.from}::timestamp, ${window.until}::timestamp)
+      where listing_id = wanted.id and tsrange(starts, reach) && tsrange(${from}::timestamp, ${until}::timestamp)
       offset 0
     ) found
   )`;
-  return ctx.db.selectFrom(found.as("blocks")).selectAll("blocks");
+  return db.selectFrom(found.as("blocks")).selectAll("blocks");
 }
+
+/** Blocks that may matter within a window. */
+export const selectBlocks = (ctx: Context, listingIds: string[], window: Window) =>
+  selectWithin(ctx.db, [...new Set(listingIds)], window);
+
+export const readBlocks = defineQuery((db, { distinctIds, from, until }: Slots<Interval & { distinctIds: string[] }>) =>
+  selectWithin(db, distinctIds, { from, until }),
+);
 
 export const RENTER_NAME = sql<string>`coalesce(nullif(users.display_name, ''), 'A renter')`.as("renterName");
 
@@ -66,8 +76,5 @@ export async function saveBlocks(ctx: Context, blocks: BlockRow[]): Promise<void
 
 export async function deleteBlocks(ctx: Context, column: "id" | "originId", ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  await ctx.db
-    .deleteFrom("blocks")
-    .where(column, "=", sql<string>`any(${ids}::uuid[])`)
-    .execute();
+  await ctx.db.deleteFrom("blocks").where(column, "=", anyId(ids)).execute();
 }

@@ -10,9 +10,9 @@ import {
 import { type Interval, type Span, type WallTime, overlaps, toInterval } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
-import { lookupBy } from "../../kernel/rows.ts";
+import { idsOf, lookupBy } from "../../kernel/rows.ts";
 import type { ListingRow } from "../listings/index.ts";
-import { selectBlocks } from "./blocks.ts";
+import { readBlocks } from "./blocks.ts";
 import { hullOf, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
 import { readRules } from "./rules.ts";
@@ -39,7 +39,7 @@ export async function readSchedules(
   listings: ListingRow[],
   spans: (Span & { listingId: string })[] = [],
 ): Promise<(listingId: string) => Schedule> {
-  const ids = listings.map(({ id }) => id);
+  const ids = [...new Set(idsOf(listings))];
   const rulesOf = await readRules(ctx, ids);
   const spansOf = lookupBy("listingId", spans);
   const outlines = listings.map((listing) => {
@@ -51,7 +51,7 @@ export async function readSchedules(
   const reaches = outlines.map(({ window, rules }) => widen(window, rules.turnaroundHours * 60));
   const blocksOf = lookupBy(
     "listingId",
-    ids.length === 0 ? [] : await selectBlocks(ctx, ids, hullOf(reaches)).execute(),
+    ids.length === 0 ? [] : await readBlocks(ctx.db, { distinctIds: ids, ...hullOf(reaches) }),
   );
   const schedules = new Map(outlines.map((outline) => [outline.listing.id, outline]));
   return (listingId) => {

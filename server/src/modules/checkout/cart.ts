@@ -4,9 +4,9 @@ import { sumOf } from "@peer-rental/core/pricing";
 
 import type { Context } from "../../kernel/context.ts";
 import { assertAmountShown, readDepositCard } from "../bookings/index.ts";
-import { readListings } from "../listings/index.ts";
+import { listingsOf } from "../listings/index.ts";
 import { type PaymentMethodRow, assertMayPay, defaultCard } from "../payments/index.ts";
-import { groupByOwner, priceItems, readProjectItems } from "../projects/index.ts";
+import { type ItemRow, groupByOwner, priceItems } from "../projects/index.ts";
 
 async function depositCardId(ctx: Context, renterId: string, method: PaymentMethodRow, chosenId: string | undefined) {
   if (chosenId) return (await readDepositCard(ctx, renterId, chosenId, "depositMethodId")).id;
@@ -15,21 +15,19 @@ async function depositCardId(ctx: Context, renterId: string, method: PaymentMeth
   return card.id;
 }
 
-/** Prices a locked project, and refuses it unless it can be booked for exactly what the renter was shown. */
-export async function checkCart(ctx: Context, renterId: string, order: Order) {
-  const items = await readProjectItems(ctx, order.projectId);
+/** Prices a locked project's items, and refuses them unless they can be booked for exactly what the renter was shown. */
+export async function checkCart(ctx: Context, renterId: string, order: Order, items: ItemRow[]) {
   if (items.length === 0)
     throw invalid("projectId", "This project has nothing left to book. Look in Bookings.", "cart_empty");
 
-  const listings = await readListings(
-    ctx,
-    items.map((item) => item.listingId),
-  );
+  const [listings, method] = await Promise.all([
+    listingsOf(ctx, items),
+    assertMayPay(ctx, renterId, order.paymentMethodId),
+  ]);
   const lines = await priceItems(ctx, renterId, items, listings);
   const problems = lines.flatMap(({ problem }, index) => (problem ? [{ path: `items.${index}`, ...problem }] : []));
   if (problems.length > 0) throw invalidFields(problems, problems[0]?.code);
 
-  const method = await assertMayPay(ctx, renterId, order.paymentMethodId);
   const bills = groupByOwner(lines);
   assertAmountShown("The total", sumOf(bills, "total"), order.expectedTotal);
   assertAmountShown("The deposit", sumOf(bills, "deposit"), order.expectedDeposit);

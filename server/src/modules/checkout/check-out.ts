@@ -3,9 +3,11 @@ import type { Booking } from "@peer-rental/core/bookings";
 import type { Order } from "@peer-rental/core/checkout";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
+import { type Slots, defineInsert, defineQuery } from "../../db/statements.ts";
 import { rideAlong } from "../../db/wire/ride-along.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import { CHECKOUT_REFERENCE, type Draft, createRequests, showBookings, titleOf } from "../bookings/index.ts";
 import {
   type Operation,
@@ -13,11 +15,12 @@ import {
   claimHolds,
   inPaymentTransaction,
   outcomeOf,
-  performOperations,
+  recordAnswers,
   recordHolds,
   releaseHolds,
+  sendOperations,
 } from "../payments/index.ts";
-import { lockProject, removeItems } from "../projects/index.ts";
+import { lockProject, readProjectItems, removeItems } from "../projects/index.ts";
 import { checkCart } from "./cart.ts";
 import type { CheckoutRow } from "./tables.ts";
 
@@ -31,16 +34,26 @@ interface Attempt {
   holds: Operation[];
 }
 
+const insertCheckouts = defineInsert("checkouts", rideAlong);
+
+/** The project's open checkout, and the booked one that came under this key. */
+const selectEarlier = defineQuery((db, { projectId, requestKey }: Slots<{ projectId: string; requestKey: string }>) =>
+  db
+    .selectFrom("checkouts")
+    .selectAll()
+    .where("projectId", "=", projectId)
+    .where((where) =>
+      where("status", "=", "open").or(where("status", "=", "booked").and(requestKey, "=", where.fn.any("requestKeys"))),
+    ),
+);
+
+const endIfOpen = defineQuery((db, { id, status }: Slots<Pick<CheckoutRow, "id" | "status">>) =>
+  db.updateTable("checkouts").set({ status }).where("id", "=", id).where("status", "=", "open").returning("id"),
+);
+
 /** Ends an open checkout, and says whether this call was the one that did. */
 async function close({ db }: Context, { id }: CheckoutRow, status: "booked" | "dropped"): Promise<boolean> {
-  const closed = await db
-    .updateTable("checkouts")
-    .set({ status })
-    .where("id", "=", id)
-    .where("status", "=", "open")
-    .returning("id")
-    .executeTakeFirst();
-  return closed !== undefined;
+  return (await endIfOpen(db, { id, status })).length > 0;
 }
 
 async function drop(ctx: Context, checkout: CheckoutRow): Promise<void> {
@@ -72,24 +85,20 @@ async function joinOrOpen(
     bookingIds: Array.from({ length: owners }, ctx.newId),
     createdAt: now,
   };
-  await rideAlong(ctx.db.insertInto("checkouts").values(checkout));
+  await insertCheckouts(ctx.db, [checkout]);
   return checkout;
 }
 
 async function begin(ctx: Context, renterId: string, order: Order, requestKey: string): Promise<Attempt | CheckoutRow> {
-  const { id: projectId } = await lockProject(ctx, renterId, order.projectId);
-  const earlier = await ctx.db
-    .selectFrom("checkouts")
-    .selectAll()
-    .where("projectId", "=", projectId)
-    .where((where) =>
-      where("status", "=", "open").or(where("status", "=", "booked").and("requestKeys", "@>", where.val([requestKey]))),
-    )
-    .execute();
+  const [{ id: projectId }, earlier, items] = await Promise.all([
+    lockProject(ctx, renterId, order.projectId),
+    selectEarlier(ctx.db, { projectId: order.projectId, requestKey }),
+    readProjectItems(ctx, order.projectId),
+  ]);
   const booked = earlier.find(({ status }) => status === "booked");
   if (booked) return booked;
 
-  const { bills, method, depositMethodId } = await checkCart(ctx, renterId, order);
+  const { bills, method, depositMethodId } = await checkCart(ctx, renterId, order, items);
   const fingerprint = JSON.stringify([
     method.id,
     bills.map(({ total, lines }) => [total, lines.map(({ id, start, end }) => [id, start, end])]),
@@ -123,17 +132,11 @@ async function begin(ctx: Context, renterId: string, order: Order, requestKey: s
 /** Gives null where the holds are gone. */
 async function finish(ctx: Context, { checkout, payer, drafts, holds }: Attempt): Promise<Booking[] | null> {
   const { renterId } = payer;
-  await lockProject(ctx, renterId, checkout.projectId);
   if (!(await close(ctx, checkout, "booked"))) {
     const madeByTwin = await showBookings(ctx, checkout.bookingIds, renterId);
     return madeByTwin.length > 0 ? madeByTwin : null;
   }
-  if (
-    !(await claimHolds(
-      ctx,
-      holds.map((hold) => hold.id),
-    ))
-  ) {
+  if (!(await claimHolds(ctx, idsOf(holds)))) {
     await ctx.db.updateTable("checkouts").set({ status: "dropped" }).where("id", "=", checkout.id).execute();
     return null;
   }
@@ -150,12 +153,15 @@ export async function checkOut(ctx: Context, renterId: string, order: Order, req
   const attempt = await inTransaction(ctx, (ctx) => begin(ctx, renterId, order, requestKey));
   if ("bookingIds" in attempt) return showBookings(ctx, attempt.bookingIds, renterId);
 
-  const holds = await performOperations(ctx, attempt.holds);
-  const refused = holds.find((hold) => outcomeOf(hold) === "declined");
-  if (refused) await inPaymentTransaction(ctx, (ctx) => drop(ctx, attempt.checkout));
-  for (const hold of refused ? [refused] : holds) assertSucceeded(hold);
-
-  const bookings = await inTransaction(ctx, (ctx) => finish(ctx, attempt));
+  const heard = await sendOperations(ctx, attempt.holds);
+  const { failed, bookings } = await inPaymentTransaction(ctx, async (ctx) => {
+    const [, holds] = await Promise.all([lockProject(ctx, renterId, order.projectId), recordAnswers(ctx, heard)]);
+    const refused = holds.find((hold) => outcomeOf(hold) === "declined");
+    if (refused) await drop(ctx, attempt.checkout);
+    const failed = refused ?? holds.find((hold) => outcomeOf(hold) === "unknown");
+    return { failed, bookings: failed ? null : await finish(ctx, attempt) };
+  });
+  if (failed) assertSucceeded(failed);
   if (!bookings) throw conflict("That order was interrupted, and nothing was charged. Please confirm it again.");
   return bookings;
 }

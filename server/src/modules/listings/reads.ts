@@ -1,14 +1,19 @@
 import { notFound } from "@peer-rental/core/api";
 
+import { type Db, anyId } from "../../db/schema.ts";
+import { type Slots, defineQuery } from "../../db/statements.ts";
 import type { Context } from "../../kernel/context.ts";
+import { firstOf } from "../../kernel/rows.ts";
 import type { ListingRow } from "./tables.ts";
 
-const selectListings = (ctx: Context) => ctx.db.selectFrom("listings").selectAll();
+type Ids = Slots<{ ids: string[] }>;
 
-export const readListing = (ctx: Context, id: string): Promise<ListingRow> =>
-  selectListings(ctx)
-    .where("id", "=", id)
-    .executeTakeFirstOrThrow(() => notFound("listing"));
+const selectListings = (db: Db, { ids }: Ids) => db.selectFrom("listings").selectAll().where("id", "=", anyId(ids));
+const read = defineQuery(selectListings);
+const lock = defineQuery((db, ids: Ids) => selectListings(db, ids).orderBy("id").forNoKeyUpdate());
+
+export const readListing = async (ctx: Context, id: string): Promise<ListingRow> =>
+  firstOf(await readListings(ctx, [id]), () => notFound("listing"));
 
 export async function readOwnListing(ctx: Context, ownerId: string, id: string): Promise<ListingRow> {
   const listing = await readListing(ctx, id);
@@ -17,7 +22,7 @@ export async function readOwnListing(ctx: Context, ownerId: string, id: string):
 }
 
 export const readListings = async (ctx: Context, ids: string[]): Promise<ListingRow[]> =>
-  ids.length === 0 ? [] : selectListings(ctx).where("id", "in", ids).execute();
+  ids.length === 0 ? [] : read(ctx.db, { ids });
 
 /** The listings that these lines name, each once. */
 export const listingsOf = (ctx: Context, lines: { listingId: string }[]): Promise<ListingRow[]> =>
@@ -28,4 +33,4 @@ export const listingsOf = (ctx: Context, lines: { listingId: string }[]): Promis
  * racing bookings from deadlocking.
  */
 export const lockListings = async (ctx: Context, ids: string[]): Promise<ListingRow[]> =>
-  ids.length === 0 ? [] : selectListings(ctx).where("id", "in", ids).orderBy("id").forNoKeyUpdate().execute();
+  ids.length === 0 ? [] : lock(ctx.db, { ids });

@@ -1,5 +1,6 @@
 import type { Notice } from "@peer-rental/core/notices";
 
+import { defineInsert } from "../../db/statements.ts";
 import { rideAlong } from "../../db/wire/ride-along.ts";
 import { schedule } from "../../jobs/job.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -7,6 +8,8 @@ import { announceChange } from "../../realtime/publish.ts";
 import { mailAppointment } from "./mail.ts";
 
 export type NewNotice = Pick<Notice, "tab" | "title" | "body" | "link"> & { userId: string };
+
+const insertNotices = defineInsert("notices", rideAlong);
 
 /** Tells users of something that needs them. Call it in the transaction that causes it, with all its notices at once. */
 export async function notify(ctx: Context, ...notices: NewNotice[]): Promise<void> {
@@ -21,7 +24,7 @@ export async function notify(ctx: Context, ...notices: NewNotice[]): Promise<voi
     link,
     createdAt,
   }));
-  await rideAlong(ctx.db.insertInto("notices").values(rows));
+  await insertNotices(ctx.db, rows);
   if (ctx.providers.mail) await schedule(ctx, ...rows.map(mailAppointment));
   announceChange(
     ctx,

@@ -5,6 +5,7 @@ import { appLink } from "@peer-rental/core/links";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import type { Debt } from "@peer-rental/core/payments";
 
+import type { Db, Operand } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag } from "../moderation/index.ts";
 import { notify } from "../notices/index.ts";
@@ -14,11 +15,11 @@ import type { DebtRow, Operation } from "./tables.ts";
 
 export const toDebt = (row: DebtRow): Debt => ({ ...row, createdAt: row.createdAt.toISOString() });
 
-export const unpaidDebts = (ctx: Context, userId: string) =>
-  ctx.db.selectFrom("debts").where("debts.userId", "=", userId).where("outstanding", ">", sql.lit(0));
+export const unpaidDebts = (db: Db, userId: Operand<string>) =>
+  db.selectFrom("debts").where("debts.userId", "=", userId).where("outstanding", ">", sql.lit(0));
 
 export async function listDebts(ctx: Context, userId: string): Promise<Debt[]> {
-  return (await unpaidDebts(ctx, userId).selectAll().orderBy("id").execute()).map(toDebt);
+  return (await unpaidDebts(ctx.db, userId).selectAll().orderBy("id").execute()).map(toDebt);
 }
 
 export const lockDebt = (ctx: Context, id: string): Promise<DebtRow> =>

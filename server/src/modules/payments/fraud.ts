@@ -5,6 +5,7 @@ import { type Cents, formatCents } from "@peer-rental/core/money";
 import { sumOf } from "@peer-rental/core/pricing";
 import { HOUR_MS, MINUTE_MS } from "@peer-rental/core/time";
 
+import type { Db, Operand } from "../../db/schema.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { raiseFlag } from "../moderation/index.ts";
@@ -17,15 +18,18 @@ const WAIT_AFTER_DECLINES_MS = 5 * MINUTE_MS;
 const suspect = (ctx: Context, userId: string, rule: string, reason: string) =>
   raiseFlag(ctx, { kind: "fraud", userId, rule, reason });
 
-/** The declines of the last hour. Deposits don't count, because the server tries those by itself. */
-export const recentDeclines = (ctx: Context, userId: string) =>
-  ctx.db
+export const declinesCountFrom = (ctx: Context): Date => after(ctx.clock.now(), -HOUR_MS);
+
+/** Deposits don't count, because the server tries those by itself. */
+export const selectDeclines = (db: Db, userId: Operand<string>, since: Operand<Date>) =>
+  db
     .selectFrom("paymentOperations")
-    .where((where) => where.and({ userId, kind: "hold" }))
+    .where("userId", "=", userId)
+    .where("kind", "=", "hold")
     // A literal, so that a prepared plan can use the partial index.
     .where("status", "=", sql.lit("declined"))
     .where("purpose", "!=", "deposit")
-    .where("createdAt", ">", after(ctx.clock.now(), -HOUR_MS))
+    .where("createdAt", ">", since)
     .select(({ fn }) => [fn.countAll<number>().as("declines"), fn.max<Date | null>("createdAt").as("lastDeclineAt")]);
 
 export function slowRepeatedDeclines(ctx: Context, recent: { declines: number; lastDeclineAt: Date | null }): void {
@@ -37,7 +41,7 @@ export function slowRepeatedDeclines(ctx: Context, recent: { declines: number; l
 }
 
 export async function screenDecline(ctx: Context, userId: string): Promise<void> {
-  const { declines } = await recentDeclines(ctx, userId).executeTakeFirstOrThrow();
+  const { declines } = await selectDeclines(ctx.db, userId, declinesCountFrom(ctx)).executeTakeFirstOrThrow();
   if (declines >= MANY_DECLINES)
     await suspect(ctx, userId, "declines", `${declines} payments were declined in an hour.`);
 }

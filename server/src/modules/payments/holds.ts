@@ -5,7 +5,8 @@ import type { Subject } from "@peer-rental/core/ledger";
 import type { Cents } from "@peer-rental/core/money";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
-import { listOf } from "../../db/schema.ts";
+import { anyId, listOf } from "../../db/schema.ts";
+import { type Slots, defineQuery } from "../../db/statements.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { lockMoney, subjectColumns } from "../ledger/index.ts";
@@ -77,27 +78,28 @@ export function recordCharge(ctx: Context, method: PaymentMethodRow, request: Pa
   });
 }
 
+const claimIfAllLive = defineQuery(
+  (_db, { holdIds, now }: Slots<{ holdIds: string[]; now: Date }>) => sql`
+    with live as (
+      select id from payment_operations
+      where id = ${anyId(holdIds)} and status = 'succeeded' and not releasing and (claim_by is null or claim_by > (select ${now}::timestamptz))
+      order by id for no key update
+    ), claimed as (
+      update payment_operations set claim_by = null
+      where id = any(array(select id from live)) and (select count(*) from live) = cardinality(${listOf(holdIds, "uuid")})
+      returning id
+    ), unscheduled as (
+      delete from jobs where kind = ${sql.lit(FOLLOW_UP.kind)} and subject = any(array(select id::text from claimed))
+    )
+    select id from claimed`,
+);
+
 /**
  * Keeps provisional holds: all of them, or none if one is no longer live. The deadline is checked here, so the answer
  * does not depend on whether the sweep has run.
  */
 export async function claimHolds(ctx: Context, holdIds: string[]): Promise<boolean> {
-  if (holdIds.length === 0) return true;
-  const { rows } = await sql`
-    with live as (
-      select id from payment_operations
-      where id = any(${listOf(holdIds, "uuid")}::uuid[]) and status = 'succeeded' and not releasing
-        and (claim_by is null or claim_by > ${ctx.clock.now()})
-      order by id for no key update
-    ), claimed as (
-      update payment_operations set claim_by = null
-      where id in (select id from live) and (select count(*) from live) = ${holdIds.length}
-      returning id
-    ), unscheduled as (
-      delete from jobs where kind = ${FOLLOW_UP.kind} and subject in (select id::text from claimed)
-    )
-    select id from claimed`.execute(ctx.db);
-  return rows.length === holdIds.length;
+  return (await claimIfAllLive(ctx.db, { holdIds, now: ctx.clock.now() })).length === holdIds.length;
 }
 
 /** Gives the hold's open or successful capture if it has one, and otherwise records a new one. */

@@ -17,7 +17,7 @@ export {
   recordOperation,
   subjectOperations,
 } from "./operations.ts";
-export { inPaymentTransaction, performOperations } from "./perform.ts";
+export { inPaymentTransaction, performOperations, recordAnswers, sendOperations } from "./perform.ts";
 export { recordRefund } from "./refunds.ts";
 export type { Operation, PaymentMethodRow } from "./tables.ts";
 

@@ -1,15 +1,18 @@
 import { ApiError, invalid } from "@peer-rental/core/api";
 import type { PaymentMethod } from "@peer-rental/core/payments";
 
+import type { Db, Operand } from "../../db/schema.ts";
+import { type Slots, defineQuery } from "../../db/statements.ts";
 import type { Context } from "../../kernel/context.ts";
+import { firstOf } from "../../kernel/rows.ts";
 import { unpaidDebts } from "./debts.ts";
-import { recentDeclines, slowRepeatedDeclines } from "./fraud.ts";
+import { declinesCountFrom, selectDeclines, slowRepeatedDeclines } from "./fraud.ts";
 import type { PaymentMethodRow } from "./tables.ts";
 
 const METHOD_FIELD = "paymentMethodId";
 
-export const savedMethods = (ctx: Context, userId: string) =>
-  ctx.db
+export const savedMethods = (db: Db, userId: Operand<string>) =>
+  db
     .selectFrom("paymentMethods")
     .selectAll("paymentMethods")
     .where("paymentMethods.userId", "=", userId)
@@ -17,7 +20,7 @@ export const savedMethods = (ctx: Context, userId: string) =>
 
 /** The default comes first, then the newest. */
 const orderedMethods = (ctx: Context, userId: string) =>
-  savedMethods(ctx, userId).orderBy("isDefault", "desc").orderBy("id", "desc");
+  savedMethods(ctx.db, userId).orderBy("isDefault", "desc").orderBy("id", "desc");
 
 export const listMethods = (ctx: Context, userId: string): Promise<PaymentMethodRow[]> =>
   orderedMethods(ctx, userId).execute();
@@ -46,20 +49,25 @@ export async function defaultCard(ctx: Context, userId: string): Promise<Payment
 }
 
 /** The lock keeps the method from being removed until the transaction has recorded what depends on it. */
-const usedMethod = (ctx: Context, userId: string, methodId: string) =>
-  savedMethods(ctx, userId).where("paymentMethods.id", "=", methodId).forKeyShare("paymentMethods");
+const usedMethod = (db: Db, userId: Operand<string>, methodId: Operand<string>) =>
+  savedMethods(db, userId).where("paymentMethods.id", "=", methodId).forKeyShare("paymentMethods");
 
 const notSaved = (path: string) => () => invalid(path, "Choose one of your saved payment methods.");
 
 export const readMethod = (ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) =>
-  usedMethod(ctx, userId, methodId).executeTakeFirstOrThrow(notSaved(path));
+  usedMethod(ctx.db, userId, methodId).executeTakeFirstOrThrow(notSaved(path));
+
+const readWithStanding = defineQuery(
+  (db, { userId, methodId, since }: Slots<{ userId: string; methodId: string; since: Date }>) =>
+    usedMethod(db, userId, methodId)
+      .crossJoin(selectDeclines(db, userId, since).as("recent"))
+      .select(({ exists }) => ["declines", "lastDeclineAt", exists(unpaidDebts(db, userId).select("id")).as("owes")]),
+);
 
 /** Gives the method, unless too many of the user's payments have just been declined. */
 export async function assertMayTry(ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) {
-  const method = await usedMethod(ctx, userId, methodId)
-    .crossJoin(recentDeclines(ctx, userId).as("recent"))
-    .select(({ exists }) => ["declines", "lastDeclineAt", exists(unpaidDebts(ctx, userId).select("id")).as("owes")])
-    .executeTakeFirstOrThrow(notSaved(path));
+  const found = await readWithStanding(ctx.db, { userId, methodId, since: declinesCountFrom(ctx) });
+  const method = firstOf(found, notSaved(path));
   slowRepeatedDeclines(ctx, method);
   return method;
 }

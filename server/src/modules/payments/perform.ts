@@ -18,25 +18,27 @@ export function inPaymentTransaction<T>(ctx: Context, work: (ctx: Context) => Pr
   });
 }
 
-/** Sends those that are still open, commits their outcomes together, and gives each as it then stands. */
-export async function performOperations(ctx: Context, operations: Operation[]): Promise<Operation[]> {
-  const heard = await Promise.all(
+/** Sends those that are still open. What is heard counts for nothing until `recordAnswers` has committed it. */
+export const sendOperations = (ctx: Context, operations: Operation[]): Promise<Heard[]> =>
+  Promise.all(
     operations.map(async (operation) => ({
       operation,
       verdict: operation.status === "open" ? await decide(ctx, operation) : ({ status: "waiting" } as const),
     })),
   );
-  return commit(ctx, heard);
-}
+
+export const performOperations = async (ctx: Context, operations: Operation[]): Promise<Operation[]> =>
+  recordAnswers(ctx, await sendOperations(ctx, operations));
 
 /** Asks the provider for news of an operation that it has already answered. It gives false if there was no answer. */
 export async function refresh(ctx: Context, operation: Operation): Promise<boolean> {
   const verdict = (await lookUp(ctx, operation)) ?? UNKNOWN;
-  await commit(ctx, [{ operation, verdict }]);
+  await recordAnswers(ctx, [{ operation, verdict }]);
   return verdict.status !== "unknown";
 }
 
-async function commit(ctx: Context, heard: Heard[]): Promise<Operation[]> {
+/** Writes the outcomes together, in the caller's transaction if there is one, and gives each operation as it then stands. */
+export async function recordAnswers(ctx: Context, heard: Heard[]): Promise<Operation[]> {
   const news = heard.filter(isNews);
   await lookAgainLater(
     ctx,

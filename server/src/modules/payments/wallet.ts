@@ -23,7 +23,7 @@ function changeWallet<T>(ctx: Context, userId: string, work: (ctx: Context) => P
 }
 
 const lockMethod = (ctx: Context, userId: string, id: string) =>
-  savedMethods(ctx, userId)
+  savedMethods(ctx.db, userId)
     .where("id", "=", id)
     .forUpdate()
     .executeTakeFirstOrThrow(() => notFound("payment method"));

@@ -3,6 +3,7 @@ import { accountDeleted } from "../accounts/index.ts";
 import { projectEndpoints } from "./endpoints.ts";
 
 export { type OwnerGroup, groupByOwner } from "./bills.ts";
+export type { ItemRow } from "./tables.ts";
 export { addQuotedItems, readProjectItems, removeItems } from "./items.ts";
 export { type PricedItem, priceItems } from "./problems.ts";
 export { lockProject } from "./projects.ts";

@@ -3,6 +3,8 @@ import type { Cents } from "@peer-rental/core/money";
 import { type ItemChoice, MAX_PROJECT_ITEMS } from "@peer-rental/core/projects";
 import type { Span } from "@peer-rental/core/time";
 
+import { anyId } from "../../db/schema.ts";
+import { type Slots, defineQuery } from "../../db/statements.ts";
 import { rideAlong } from "../../db/wire/ride-along.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { readUser } from "../accounts/index.ts";
@@ -13,10 +15,12 @@ import type { ItemRow, ProjectRow } from "./tables.ts";
 export type Delivery = Pick<ItemRow, "deliveryLabel" | "deliveryZip" | "deliveryAddress">;
 const PICKUP: Delivery = { deliveryLabel: null, deliveryZip: null, deliveryAddress: null };
 
-export const readProjectItems = async (ctx: Context, ...projectIds: string[]): Promise<ItemRow[]> =>
-  projectIds.length === 0
-    ? []
-    : ctx.db.selectFrom("projectItems").selectAll().where("projectId", "in", projectIds).orderBy("id").execute();
+const selectItems = defineQuery((db, { projectIds }: Slots<{ projectIds: string[] }>) =>
+  db.selectFrom("projectItems").selectAll().where("projectId", "=", anyId(projectIds)).orderBy("id"),
+);
+
+export const readProjectItems = (ctx: Context, ...projectIds: string[]): Promise<ItemRow[]> =>
+  selectItems(ctx.db, { projectIds });
 
 /** A delivery that names no place goes to the renter's home ZIP code. */
 export async function deliveryOf(ctx: Context, renterId: string, choice: ItemChoice): Promise<Delivery> {
@@ -111,8 +115,12 @@ export const changeItem = (ctx: Context, renterId: string, address: ItemAddress,
 export const removeItem = (ctx: Context, renterId: string, address: ItemAddress) =>
   editItem(ctx, renterId, address, (ctx, item) => removeItems(ctx, renterId, [item.id]));
 
+const deleteItems = defineQuery((db, { itemIds }: Slots<{ itemIds: string[] }>) =>
+  rideAlong(db.deleteFrom("projectItems").where("id", "=", anyId(itemIds))),
+);
+
 /** The caller has made sure that the items are this renter's. */
 export async function removeItems(ctx: Context, renterId: string, itemIds: string[]): Promise<void> {
-  await rideAlong(ctx.db.deleteFrom("projectItems").where("id", "in", itemIds));
+  await deleteItems(ctx.db, { itemIds });
   announceCartChange(ctx, renterId);
 }
