@@ -68,6 +68,28 @@ test("dates leave out what is blocked or only for sale, without shortening the p
   expect(await idsFound({ ...place, start: "2027-06-06", end: "2027-06-07" })).toEqual([blocked.id, free.id]);
 });
 
+test("a word is found whether it is among the cheapest, only among the dearest, or across a cell's edge", async () => {
+  const [here, across] = [
+    { lat: 44.55, lng: -93.25 },
+    { lat: 44.45, lng: -93.25 },
+  ];
+  const photos = [await uploadPhoto(owner)];
+  const list = async (place, title, rateDay) =>
+    (await createListing(owner, { ...at(place), title, rateDay, photos })).id;
+  const rakes = [];
+  for (let n = 0; n < 40; n++) rakes.push(await list(here, "Rake", 1000 + n));
+  const [cheapRake, cranes] = [
+    await list(across, "Rake", 500),
+    [await list(across, "Crane", 9000), await list(here, "Crane", 9500)],
+  ];
+  await owner.post(`/listings/${rakes[0]}/blocks`, { start: "2027-06-03", end: "2027-06-05" });
+
+  const found = (query) => idsFound({ ...here, limit: 2, ...query });
+  expect(await found({ q: "rake" })).toEqual([cheapRake, rakes[0]]);
+  expect(await found({ q: "rake", start: "2027-06-04", end: "2027-06-04" })).toEqual([cheapRake, rakes[1]]);
+  expect(await found({ q: "crane" })).toEqual(cranes);
+});
+
 describe("words", () => {
   const place = { lat: 45, lng: -110 };
   let id;
