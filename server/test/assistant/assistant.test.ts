@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from "vitest";
 
+import { askAgent } from "../../src/modules/assistant/agents.ts";
 import { times } from "../support/at-once.ts";
 import { book } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
@@ -90,6 +91,19 @@ describe("with no model", () => {
       text: expect.stringMatching(briefing),
       madeWithAi: false,
     });
+  });
+
+  test("a briefing is added to the chat without reading it", async () => {
+    const onChat = [];
+    const db = server.ctx.db.withPlugin({
+      transformQuery({ node }) {
+        if (JSON.stringify(node).includes("agentMessages")) onChat.push(node.kind);
+        return node;
+      },
+      transformResult: async ({ result }) => result,
+    });
+    await askAgent({ ...server.ctx, db }, world.owner.id, "sales", "Well?");
+    expect(onChat).toEqual(["InsertQueryNode"]);
   });
 });
 

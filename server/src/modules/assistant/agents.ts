@@ -37,11 +37,14 @@ export async function askAgent(ctx: Context, ownerId: string, agent: Agent, text
   const facts = await gatherFacts(ctx, ownerId);
   const { model } = ctx.providers;
 
-  const recent = await pageChat(ctx, ownerId, agent, { limit: REMEMBERED_MESSAGES });
-  const prompt = promptFor(agent, facts, utcToday(ctx.clock), [...recent.items.toReversed(), question]);
-  const answer = model
-    ? await consultModel(ctx, ownerId, () => askModel(model, prompt, facts))
-    : BRIEFINGS[agent](facts);
+  let answer: Answer;
+  if (model) {
+    const recent = await pageChat(ctx, ownerId, agent, { limit: REMEMBERED_MESSAGES });
+    const prompt = promptFor(agent, facts, utcToday(ctx.clock), [...recent.items.toReversed(), question]);
+    answer = await consultModel(ctx, ownerId, () => askModel(model, prompt, facts));
+  } else {
+    answer = BRIEFINGS[agent](facts);
+  }
 
   const reply: AgentMessage = { id: ctx.newId(), role: "agent", ...answer, madeWithAi: model !== null };
   await ctx.db
