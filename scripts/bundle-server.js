@@ -23,22 +23,20 @@ function withoutLeadingSpreads(code) {
   return cuts.map((cut, index) => code.slice(cut, cuts[index + 1])).join(" ...null,");
 }
 
-export async function bundleServer() {
-  const { dependencies } = JSON.parse(fs.readFileSync(path.join(ROOT, "package.json"), "utf8"));
-  const outdir = path.join(ROOT, "dist/server");
-  fs.rmSync(outdir, { recursive: true, force: true });
-  await build({
-    absWorkingDir: ROOT,
-    entryPoints: ["server/src/cli.ts"],
-    outdir,
-    bundle: true,
-    splitting: true,
-    platform: "node",
-    target: "node20",
-    format: "esm",
-    external: Object.keys(dependencies),
-  });
-  for (const file of fs.readdirSync(outdir).map((name) => path.join(outdir, name))) {
-    fs.writeFileSync(file, withoutLeadingSpreads(fs.readFileSync(file, "utf8")));
-  }
+const { dependencies } = JSON.parse(fs.readFileSync(path.join(ROOT, "package.json"), "utf8"));
+const outdir = path.join(ROOT, "dist/server");
+fs.rmSync(outdir, { recursive: true, force: true });
+await build({
+  absWorkingDir: ROOT,
+  entryPoints: ["server/src/cli.ts"],
+  outdir,
+  bundle: true,
+  splitting: true,
+  platform: "node",
+  target: "node20",
+  format: "esm",
+  external: Object.keys(dependencies),
+});
+for (const file of fs.readdirSync(outdir).map((name) => path.join(outdir, name))) {
+  fs.writeFileSync(file, withoutLeadingSpreads(fs.readFileSync(file, "utf8")));
 }

@@ -31,8 +31,18 @@ const buildServer = () =>
       inputs: [...SHARED_INPUTS, "package.json", "server/src", "scripts/bundle-server.js"],
       output: "dist/server",
     },
-    // Loaded only now, because it needs the installed packages.
-    async () => (await import("./bundle-server.js")).bundleServer(),
+    // In a process of its own, or a server started from here would keep the compilers in its memory.
+    () => run("node scripts/bundle-server.js"),
+  );
+
+export const buildBlankDatabase = () =>
+  whenChanged(
+    {
+      label: "Making the blank database",
+      inputs: ["package-lock.json", "scripts/blank-database.js"],
+      output: "dist/database",
+    },
+    () => run("node scripts/blank-database.js"),
   );
 
 /**
@@ -77,5 +87,6 @@ function compress(folder) {
 
 export async function build() {
   await buildServer();
+  await buildBlankDatabase();
   await buildWebApp();
 }

@@ -38,7 +38,7 @@ export async function restore(db: Db, settings: Settings, file: string, header: 
     await sql`set local idle_in_transaction_session_timeout = 0`.execute(transaction);
     await lockSchema(transaction);
     await refuseUsedPlace(transaction, settings);
-    fs.mkdirSync(media, { recursive: true });
+    fs.mkdirSync(media, { recursive: true, mode: 0o700 });
     try {
       await migrate(transaction, header.migrations);
       await loadRows(transaction, async (insert) => {

@@ -7,6 +7,8 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { compose } from "../../src/compose.ts";
 import { openEmbedded } from "../../src/db/embedded.ts";
 import { embeddedUpkeep } from "../../src/db/upkeep.ts";
+import { uploadPhoto } from "../support/media.ts";
+import { launchServer } from "../support/process.ts";
 import { WEB_DIR, makeTempFolder, serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite({ database: "embedded" });
@@ -51,6 +53,21 @@ test("a new database is on the disk before it is used", async () => {
   const lasting = [".", "..", ...files.filter((name) => !/pg_internal\.init|postmaster\.|pg_stat/.test(name))];
   expect(lasting.length).toBeGreaterThan(500);
   expect(lasting.filter((name) => !flushed.has(fs.statSync(path.join(folder, name)).ino))).toEqual([]);
+});
+
+test.runIf(process.platform === "linux")("a first start stays under 600 MB", async () => {
+  const dataDir = makeTempFolder();
+  const first = await launchServer(["serve", "--data", dataDir]);
+  onTestFinished(() => first.stop().then(() => fs.rmSync(dataDir, { recursive: true })));
+  const [, peakKb] = /VmHWM:\s+(\d+)/.exec(fs.readFileSync(`/proc/${first.child.pid}/status`, "utf8"));
+  expect(Number(peakKb) / 1024).toBeLessThan(600);
+});
+
+test("other accounts can open neither the database nor the photos, however open the data folder is", async () => {
+  await uploadPhoto(await server.user());
+  for (const folder of ["database", "media"]) {
+    expect(fs.statSync(path.join(server.dataDir, folder)).mode & 0o777).toBe(0o700);
+  }
 });
 
 test("its write-ahead log stays bounded while the clock is held", async () => {

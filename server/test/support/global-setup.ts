@@ -1,6 +1,8 @@
+import { buildBlankDatabase } from "../../../scripts/set-up.js";
 import { startPostgres } from "./postgres.ts";
 
 export default async function setUp() {
+  await buildBlankDatabase();
   if (process.env.TEST_POSTGRES_URL) return;
   const postgres = await startPostgres({ fsync: "off" });
   if (postgres) process.env.TEST_POSTGRES_URL = postgres.url;

@@ -14,7 +14,7 @@ const folderOf = (ctx: Context, id: string) => path.join(mediaFolder(ctx.setting
 const fileOf = (ctx: Context, id: string, size: PhotoSize) => path.join(folderOf(ctx, id), `${id}-${size}.jpg`);
 
 export async function writeFiles(ctx: Context, id: string, sizes: Record<PhotoSize, Buffer>): Promise<void> {
-  const isNewFolder = await fs.mkdir(folderOf(ctx, id), { recursive: true });
+  const isNewFolder = await fs.mkdir(folderOf(ctx, id), { recursive: true, mode: 0o700 });
   await Promise.all(
     Object.entries(sizes).map(([size, bytes]) =>
       fs.writeFile(fileOf(ctx, id, size as PhotoSize), bytes, { flush: true }),
