@@ -15,8 +15,14 @@ import type { ItemRow, ProjectRow } from "./tables.ts";
 export type Delivery = Pick<ItemRow, "deliveryLabel" | "deliveryZip" | "deliveryAddress">;
 const PICKUP: Delivery = { deliveryLabel: null, deliveryZip: null, deliveryAddress: null };
 
+// Ordered by id alone, a plan that is prepared while there are few carts reads every item of every cart.
 const selectItems = defineQuery((db, { projectIds }: Slots<{ projectIds: string[] }>) =>
-  db.selectFrom("projectItems").selectAll().where("projectId", "=", anyId(projectIds)).orderBy("id"),
+  db
+    .selectFrom("projectItems")
+    .selectAll()
+    .where("projectId", "=", anyId(projectIds))
+    .orderBy("projectId")
+    .orderBy("id"),
 );
 
 export const readProjectItems = (ctx: Context, ...projectIds: string[]): Promise<ItemRow[]> =>
