@@ -2,9 +2,10 @@ import { setImmediate as nextTurnOfLoop } from "node:timers/promises";
 
 import { sql } from "kysely";
 import pg from "pg";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
 import { queryBuilderOver } from "../../src/db/database.ts";
+import { lockNames } from "../../src/db/locks.ts";
 import { defineInsert, defineQuery } from "../../src/db/statements.ts";
 import { MAX_STATEMENTS, withPreparedStatements } from "../../src/db/wire/connection.ts";
 import { rideAlong } from "../../src/db/wire/ride-along.ts";
@@ -17,7 +18,9 @@ describe.skipIf(!hasPostgres)("a connection to PostgreSQL", () => {
   beforeAll(async () => {
     database = await createDatabase(process.env.TEST_POSTGRES_URL);
     const pool = new pg.Pool({ connectionString: database.url, max: 1 }).on("error", () => undefined);
-    pool.on("connect", (client) => client.connection.on("readyForQuery", () => roundTrips++));
+    pool.on("connect", (client) =>
+      client.on("error", () => undefined).connection.on("readyForQuery", () => roundTrips++),
+    );
     db = queryBuilderOver(withPreparedStatements(pool));
     await sql`create table shelves (shelf_number integer primary key)`.execute(db);
   });
@@ -110,6 +113,52 @@ describe.skipIf(!hasPostgres)("a connection to PostgreSQL", () => {
     await expect(abandoned).rejects.toThrow("abandoned");
     expect((await branch).message).toMatch(/roll/);
     expect(await db.selectFrom("shelves").selectAll().where("shelfNumber", ">=", 60).execute()).toEqual([]);
+  });
+
+  /** Another session, which has the lock on the name "shelves" until it commits. */
+  async function rivalWithLock() {
+    const rival = new pg.Client(database.url);
+    await rival.connect();
+    onTestFinished(() => rival.end());
+    await rival.query("begin; select pg_advisory_xact_lock(hashtextextended('shelves', 0))");
+    const waiters = "select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))";
+    async function untilWaitedFor() {
+      await expect.poll(async () => (await rival.query(waiters)).rows).toHaveLength(1);
+      return (await rival.query(waiters)).rows[0].pid;
+    }
+    return { rival, untilWaitedFor };
+  }
+
+  test.each([
+    ["prepared", 70, (db) => findShelf(db, { shelfNumber: 70 })],
+    ["bare", 71, async (db) => (await sql`select * from shelves where shelf_number = 71`.execute(db)).rows],
+  ])("has a lock before the %s statement after it, which sees what the last holder wrote", async (_, number, read) => {
+    const { rival, untilWaitedFor } = await rivalWithLock();
+    const reading = db.transaction().execute((db) => lockNames(db, ["shelves"]).then(() => read(db)));
+    await untilWaitedFor();
+    await rival.query(`insert into shelves values (${number}); commit`);
+    expect(await reading).toEqual([{ shelfNumber: number }]);
+  });
+
+  test("that is lost in the middle of a packet fails every statement, keeps none, and is replaced", async () => {
+    const { rival, untilWaitedFor } = await rivalWithLock();
+    let later, outcomes;
+    const cut = db.transaction().execute(async (db) => {
+      later = () => insertShelves(db, [{ shelfNumber: 82 }]);
+      outcomes = Promise.allSettled([
+        insertShelves(db, [{ shelfNumber: 80 }]),
+        lockNames(db, ["shelves"]).then(() => insertShelves(db, [{ shelfNumber: 81 }])),
+      ]);
+      await outcomes;
+    });
+    const failure = expect(cut).rejects.toThrow(/connection/i);
+    const pid = await untilWaitedFor();
+    const queued = expect(later()).rejects.toThrow(/connection/i);
+    await rival.query("select pg_terminate_backend($1)", [pid]);
+
+    await Promise.all([failure, queued]);
+    expect((await outcomes).map(({ status }) => status)).toEqual(["rejected", "rejected"]);
+    expect(await db.selectFrom("shelves").selectAll().where("shelfNumber", ">=", 80).execute()).toEqual([]);
   });
 
   test("keeps a bounded number of statements", async () => {
