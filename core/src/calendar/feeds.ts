@@ -3,7 +3,14 @@ import { z } from "zod";
 import { defineRoute, doneSchema, idParams, idSchema, instantSchema, typedText } from "../api/index.ts";
 
 export const MAX_FEED_BYTES = 5 * 1024 * 1024;
+export const MAX_FEED_EVENTS = 30_000;
+/** The characters in one event's lines about time. Its title and description don't count. */
+export const MAX_FEED_EVENT_LENGTH = 250_000;
+export const MAX_FEED_EVENT_RULES = 3;
+export const MAX_FEED_ZONES = 100;
+/** Within the listing's horizon. */
 export const MAX_FEED_OCCURRENCES = 20_000;
+export const MAX_FEED_OCCURRENCES_IN_ALL = 80_000;
 export const MAX_LINKED_CALENDARS = 10;
 export const FEED_READ_MINUTES = 15;
 

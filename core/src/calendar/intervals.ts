@@ -8,7 +8,7 @@ import {
   type WallTime,
   addDays,
   dateOf,
-  hasTime,
+  toMillis,
 } from "../time/index.ts";
 
 export const DAY_MINUTES = 24 * 60;
@@ -18,9 +18,6 @@ export const intervalSchema = z.object({ from: z.string(), until: z.string() });
 
 export const startOfDay = (date: LocalDate | WallTime): WallTime => `${dateOf(date)}T00:00`;
 export const timeOfDay = (time: WallTime): string => time.slice(-"00:00".length);
-
-// These run for every block and every candidate day, where a dayjs object each would cost ten times as much.
-const toMillis = (value: LocalDate | WallTime) => Date.parse(`${hasTime(value) ? value : startOfDay(value)}:00Z`);
 
 export const minutesBetween = (from: LocalDate | WallTime, to: LocalDate | WallTime): number =>
   (toMillis(to) - toMillis(from)) / MINUTE_MS;

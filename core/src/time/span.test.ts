@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { describeSpan, overlaps, spanSchema, toInterval } from "./span.ts";
+import { addDays, daysBetween } from "./wall-clock.ts";
 
 test.each([
   ["2027-06-03", "2027-06-03", "Jun 3"],
@@ -25,4 +26,9 @@ test("dates take their last day, and times stop at their end", () => {
   expect(clash("2027-06-03", "2027-06-05", "2027-06-06", "2027-06-08")).toBe(false);
   expect(clash("2027-06-03", "2027-06-05", "2027-06-05", "2027-06-07")).toBe(true);
   expect(clash("2027-06-03T09:00", "2027-06-03T12:00", "2027-06-03T12:00", "2027-06-03T15:00")).toBe(false);
+});
+
+test("days are counted across leap days, and from times as well as dates", () => {
+  expect([addDays("2028-02-28", 2), addDays("2027-01-01T23:30", -1)]).toEqual(["2028-03-01", "2026-12-31"]);
+  expect([daysBetween("2028-03-01", "2028-02-28"), daysBetween("2027-06-03", "2027-06-04T23:30")]).toEqual([-2, 1]);
 });

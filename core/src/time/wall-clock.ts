@@ -23,8 +23,14 @@ export const toWallTime = (moment: Dayjs): WallTime => moment.format(WALL_TIME_F
 
 export const hasTime = (value: LocalDate | WallTime): boolean => value.includes("T");
 export const dateOf = (value: LocalDate | WallTime): LocalDate => value.slice(0, DATE_FORMAT.length);
-export const addDays = (date: LocalDate, days: number): LocalDate => toLocalDate(wall(date).add(days, "day"));
-export const daysBetween = (from: LocalDate, to: LocalDate): number => wall(to).diff(wall(from), "day");
+
+// These run for every block and every candidate day, where a dayjs object each would cost ten times as much.
+export const toMillis = (value: LocalDate | WallTime): number =>
+  Date.parse(hasTime(value) ? `${value}:00Z` : `${value}T00:00:00Z`);
+export const addDays = (date: LocalDate, days: number): LocalDate =>
+  dateOf(new Date(toMillis(date) + days * DAY_MS).toISOString());
+export const daysBetween = (from: LocalDate, to: LocalDate): number =>
+  Math.trunc((toMillis(to) - toMillis(from)) / DAY_MS);
 
 /** `9:00 AM`. */
 export const describeTime = (time: WallTime): string => wall(time).format("h:mm A");

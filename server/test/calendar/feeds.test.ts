@@ -66,6 +66,19 @@ describe("an upload", () => {
     expect((await readCalendar(owner, id)).blocks).toMatchObject([{ ...days("06-04", "06-06"), reason: "imported" }]);
   });
 
+  test("of thousands of events rewrites only those that changed", async () => {
+    const hourlyFrom = (day) =>
+      calendarFile([`DTSTART:${day}T000000`, "DURATION:PT10M", "RRULE:FREQ=HOURLY;COUNT=2400"]);
+    const blocksAfter = async (day) => {
+      await importCalendar(owner, id, hourlyFrom(day));
+      return (await readCalendar(owner, id, "2027-06-01", "2027-12-31")).blocks;
+    };
+    const [before, after] = [await blocksAfter("20270601"), await blocksAfter("20270721")];
+    expect(after).toHaveLength(2400);
+    expect(after.slice(0, 1200)).toEqual(before.slice(1200));
+    expect(after.at(-1)).toMatchObject({ start: "2027-10-28T23:00", reason: "imported", note: "Uploaded file" });
+  });
+
   test("that is no calendar, too large or endless changes nothing", async () => {
     await importCalendar(owner, id, JUNE_STAY);
     const before = await sources();

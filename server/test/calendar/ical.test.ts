@@ -6,6 +6,7 @@ import { toSpan } from "@peer-rental/core/calendar";
 import { readBusyTimes } from "../../src/modules/calendar/ical/read.ts";
 import { UnreadableCalendar } from "../../src/modules/calendar/ical/unreadable.ts";
 import { calendarFile, stay } from "../support/calendar.ts";
+import { AWKWARD_FILES, tenYearExport } from "./awkward-files.ts";
 
 const CHICAGO = { timeZone: "America/Chicago", today: "2027-05-03", horizonDays: 365 };
 
@@ -112,6 +113,28 @@ describe.each(["Pacific/Kiritimati", "Pacific/Honolulu", "America/Santiago"])("r
       ["06-03"],
     ],
     ["a description with raw line breaks", [oneDay("DESCRIPTION:Guest", "arrives late", "End: noon")], ["06-03"]],
+    [
+      "faults in events that are over do no harm",
+      [zoned("Moon/Base", "20180603T0900", "20180603T1000"), stay("20180605", "20180603"), oneDay()],
+      ["06-03"],
+    ],
+    [
+      "a cancelled series takes its moved occurrences with it",
+      [oneDay("RRULE:FREQ=WEEKLY", "STATUS:CANCELLED"), stay("20270612", "20270613", "RECURRENCE-ID:20270610")],
+      [],
+    ],
+    [
+      "an extra date with a length of its own",
+      [morning("RDATE;VALUE=PERIOD:20270610T140000Z/PT2H,20270611T140000Z/20270611T143000Z")],
+      ["06-03T09:00 06-03T10:00", "06-10T09:00 06-10T11:00", "06-11T09:00 06-11T09:30"],
+    ],
+    [
+      "a zone that the file defines changes its clocks at the right minute",
+      [CUSTOM_ZONE, zoned("Customized Time Zone", "20280312T0159", "20280312T0300")],
+      ["2028-03-12T04:59 2028-03-12T05:00"],
+    ],
+    ["a repeat in lower case", [oneDay("rrule:freq=weekly;byday=th;count=2")], ["06-03", "06-10"]],
+    ["a description that looks like a line", [oneDay("DESCRIPTION:a\u2028STATUS:CANCELLED")], ["06-03"]],
     ["a repeat that never comes", [oneDay("RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30")], ["06-03"]],
   ])("%s", async (_name, events, expected) => {
     vi.stubEnv("TZ", zone);
@@ -141,12 +164,11 @@ test.each([
   [calendarFile(morning("RRULE:FREQ=DAILY;INTERVAL=999999999")), /repeat that we can't follow/],
   [calendarFile(morning("RRULE:FREQ=SECONDLY")), /At most 20,000/],
   [calendarFile(morning("RRULE:FREQ=MINUTELY")), /At most 20,000/],
-  [calendarFile(morning(...Array(4).fill("RRULE:FREQ=DAILY"))), /too many events or repeats/],
-  [calendarFile(morning(`EXDATE:${Array(5001).fill("20270603")}`)), /too many events or repeats/],
-  [calendarFile(morning("RRULE:FREQ=SECONDLY;COUNT=5;BYMONTH=2;BYMONTHDAY=30")), /At most 20,000/],
+  [calendarFile(morning(...Array(4).fill("RRULE:FREQ=DAILY"))), /than we can follow/],
+  [calendarFile(morning(`EXDATE:${Array(30_000).fill("20270603")}`)), /list of dates is too long/],
   [
     calendarFile(["DTSTART:20000101T000000Z", "DURATION:PT1S", "RRULE:FREQ=SECONDLY;COUNT=999999999"]),
-    /At most 20,000/,
+    /than we can follow/,
   ],
   [
     calendarFile(
@@ -164,6 +186,29 @@ test("20,000 occurrences within the horizon are taken, and one more is not", asy
     calendarFile(["DTSTART:20270601T000000Z", "DURATION:PT5M", `RRULE:FREQ=MINUTELY;INTERVAL=10;COUNT=${count}`]);
   expect((await readBusyTimes(every(20_000), { ...CHICAGO, timeZone: "UTC" })).intervals).toHaveLength(20_000);
   await expect(read(every(20_001))).rejects.toThrow(/At most 20,000/);
+});
+
+test("beyond the horizon, occurrences after the 20,000th become one block", async () => {
+  const hourly = calendarFile(["DTSTART:20270503T000000Z", "DURATION:PT5M", "RRULE:FREQ=HOURLY"]);
+  const { intervals } = await readBusyTimes(hourly, { ...CHICAGO, timeZone: "UTC" });
+  expect(intervals.slice(19_999)).toEqual([
+    { from: "2029-08-13T07:00", until: "2029-08-13T07:05" },
+    { from: "2029-08-13T08:00", until: "2030-05-03T00:05" },
+  ]);
+});
+
+test("a ten-year export gives its weekly meetings, less those removed", async () => {
+  const spans = await read(tenYearExport());
+  const on = (day) => spans.filter((span) => span.startsWith(day));
+  const meetings = (day) =>
+    [8, 10, 12, 14].map((hour) => [hour, hour + 1].map((h) => `${day}T${`${h}`.padStart(2, "0")}:00`).join(" "));
+  for (const day of ["05-03", "06-05", "06-14", "12-06"]) expect(on(day)).toEqual(meetings(day));
+  for (const day of ["05-09", "06-07", "06-12"]) expect(on(day)).toEqual([]);
+});
+
+test.each(AWKWARD_FILES)("a file with %s is read or refused", async (_name, make, expected) => {
+  if (expected instanceof RegExp) await expect(read(make())).rejects.toThrow(expected);
+  else expect(await read(make())).toHaveLength(expected);
 });
 
 test("any repeat rule ends, with times or with a refusal", async () => {

@@ -59,7 +59,7 @@ export const newBlock = (
   ...fields,
 });
 
-/** Adds blocks, or replaces those with the same ids. They go as one JSON value, as an import has thousands. */
+/** Adds blocks, or replaces those with the same ids. They go as one JSON value, as one edit may have thousands. */
 export async function saveBlocks(ctx: Context, blocks: BlockRow[]): Promise<void> {
   if (blocks.length === 0) return;
   await sql`

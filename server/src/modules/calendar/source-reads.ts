@@ -10,10 +10,10 @@ import { type Context, inTransaction } from "../../kernel/context.ts";
 import { FeedUnavailable } from "../../providers/feeds/index.ts";
 import { type ListingRow, lockListings, readListings } from "../listings/index.ts";
 import { notify } from "../notices/index.ts";
-import { deleteBlocks, newBlock, saveBlocks } from "./blocks.ts";
 import { readClashes } from "./clashes.ts";
 import type { BusyTimes } from "./ical/read.ts";
 import { UnreadableCalendar } from "./ical/unreadable.ts";
+import { syncImportedBlocks } from "./imported-blocks.ts";
 import { announceCalendars, nowAt } from "./own-listings.ts";
 import { readRules } from "./rules.ts";
 import type { SourceRow } from "./tables.ts";
@@ -47,14 +47,7 @@ export async function readSource(
 /** Puts these blocks in place of the source's old ones. The listing must be locked. */
 export async function replaceBlocks(ctx: Context, listing: ListingRow, source: SourceRow, intervals: Interval[]) {
   const fingerprint = createHash("sha256").update(JSON.stringify(intervals)).digest("base64url");
-  if (fingerprint !== source.fingerprint) {
-    const shared = { listingId: listing.id, reason: "imported", originId: source.id, note: source.name } as const;
-    await deleteBlocks(ctx, "originId", [source.id]);
-    await saveBlocks(
-      ctx,
-      intervals.map((interval) => newBlock({ ...shared, id: ctx.newId() }, interval)),
-    );
-  }
+  if (fingerprint !== source.fingerprint) await syncImportedBlocks(ctx, source, intervals);
 
   const clashes = await readClashes(ctx, [source.id]);
   const fresh = clashes.find(({ bookingId }) => !source.clashingBookings.includes(bookingId));

@@ -1,18 +1,13 @@
 import ICAL from "ical.js";
 
+import { MAX_FEED_EVENT_RULES } from "@peer-rental/core/calendar";
 import { DAY_MS } from "@peer-rental/core/time";
 
+import type { Effort } from "./effort.ts";
 import { type Component, type Property, propertiesOf, textOf } from "./parse.ts";
-import { UnreadableCalendar, tooManyOccurrences } from "./unreadable.ts";
-import { type ToInstant, UTC } from "./zones.ts";
-
-/** A date or a time as a file gives it. */
-export interface Stamp {
-  reading: number;
-  isDate: boolean;
-  /** Left out where the file names no zone. */
-  zone?: ToInstant;
-}
+import type { Rule } from "./repeat-days.ts";
+import { type Stamp, type ToInstant, readStamp } from "./stamps.ts";
+import { UnreadableCalendar, tooIntricate } from "./unreadable.ts";
 
 /** Days follow the wall clock, so one may have 23 or 25 hours. */
 export interface Length {
@@ -25,13 +20,14 @@ export interface CalendarEvent {
   sequence: number;
   cancelled: boolean;
   allDay: boolean;
-  /** Whether it takes its time. Google marks all-day events as free by default, so those always do. */
+  /** Whether it takes time that is still to come. Google marks all-day events as free by default, so those count. */
   blocks: boolean;
   start: number;
   zone: ToInstant;
   length: Length;
-  rules: object[];
-  extraStarts: { start: Stamp; length?: Length }[];
+  rules: Rule[];
+  /** One with a length of its own can `measure` it. */
+  extraStarts: { start: Stamp; measure?: () => Length }[];
   exceptions: Stamp[];
   /** The occurrence of its series that this event stands in for. */
   replaces?: Stamp;
@@ -43,19 +39,7 @@ interface Zones {
   local: ToInstant;
 }
 
-const STAMP = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z?))?$/;
-const MAX_VALUES_PER_EVENT = 5000;
-const MAX_RULES_PER_EVENT = 3;
-const EARLIEST_READING = Date.UTC(1600, 0);
-
-export function readStamp(value: unknown, zone?: ToInstant): Stamp {
-  const [, date, time, utc] = STAMP.exec(String(value)) ?? [];
-  const reading = Date.parse(`${date}T${time ?? "00:00:00"}Z`);
-  if (!(reading >= EARLIEST_READING) || new Date(Date.parse(`${date}`)).toISOString().slice(0, 10) !== date) {
-    throw new UnreadableCalendar(`That calendar has a date that we can't read: "${String(value).slice(0, 30)}".`);
-  }
-  return { reading, isDate: !time, zone: utc ? UTC : zone };
-}
+const NO_LENGTH: Length = { days: 0, milliseconds: 0 };
 
 function readDuration(text: string): Length {
   const { weeks, days, hours, minutes, seconds, isNegative } = ICAL.Duration.fromString(text);
@@ -73,15 +57,28 @@ function lengthBetween(start: Stamp, end: Stamp, zone: ToInstant, allDay: boolea
   return length;
 }
 
-export function readEvent(event: Component, zones: Zones): CalendarEvent | undefined {
-  const rules = propertiesOf(event, "rrule").map(([, , , rule]) => rule as object);
-  const valueCount = event[1].reduce((count, [, , , ...values]) => count + values.length, 0);
-  if (rules.length > MAX_RULES_PER_EVENT || valueCount > MAX_VALUES_PER_EVENT) throw tooManyOccurrences();
+function readExtraStart(value: unknown, ownZone: ToInstant | undefined, eventZone: ToInstant) {
+  if (!Array.isArray(value)) return { start: readStamp(value, ownZone) };
+  const [start, end] = [readStamp(value[0], ownZone), String(value[1])];
+  const measure = () =>
+    end.includes("P") ? readDuration(end) : lengthBetween(start, readStamp(end), start.zone ?? eventZone, false);
+  return { start, measure };
+}
 
+/** An event that ended before the reading `first` is not measured, so a fault in its zone or length does no harm. */
+export function readEvent(event: Component, zones: Zones, first: number, effort: Effort): CalendarEvent | undefined {
   const zoneOf = ([, { tzid }, type]: Property) => (tzid && type !== "date" ? zones.named(tzid) : undefined);
-  const stampsOf = (name: string) =>
-    propertiesOf(event, name).flatMap((line) => line.slice(3).map((value) => readStamp(value, zoneOf(line))));
-  const says = (name: string, value: string) => textOf(event, name).toUpperCase() === value;
+  function valuesOf<T>(name: string, read: (value: unknown, zone?: ToInstant) => T): T[] {
+    const values = [];
+    for (const line of propertiesOf(event, name)) {
+      const zone = zoneOf(line);
+      effort.spend("date", line.length - 3);
+      for (const value of line.slice(3)) values.push(read(value, zone));
+    }
+    return values;
+  }
+  const stampsOf = (name: string) => valuesOf(name, readStamp);
+  const says = (name: string, value: string) => textOf(event, name) === value;
 
   const [replaces] = stampsOf("recurrence-id");
   const cancelled = says("status", "CANCELLED");
@@ -96,27 +93,27 @@ export function readEvent(event: Component, zones: Zones): CalendarEvent | undef
 
   const allDay = start.isDate || (says("x-microsoft-cdo-alldayevent", "TRUE") && start.reading % DAY_MS === 0);
   const zone = start.zone ?? zones.local;
-  const [end] = stampsOf("dtend");
-  const length = end ? lengthBetween(start, end, zone, allDay) : readDuration(textOf(event, "duration") || "PT0S");
 
-  const extraStarts = propertiesOf(event, "rdate").flatMap((line) =>
-    line.slice(3).map((value) => {
-      if (!Array.isArray(value)) return { start: readStamp(value, zoneOf(line)) };
-      const [from, to] = [readStamp(value[0], zoneOf(line)), String(value[1])];
-      const length = to.includes("P") ? readDuration(to) : lengthBetween(from, readStamp(to), from.zone ?? zone, false);
-      return { start: from, length };
-    }),
-  );
+  // A moved occurrence stands alone, even where a program copies the series' rule into it.
+  const rules = replaces ? [] : propertiesOf(event, "rrule").map(([, , , rule]) => rule as Rule);
+  if (rules.length > MAX_FEED_EVENT_RULES) throw tooIntricate();
+  const extraStarts = replaces ? [] : valuesOf("rdate", (value, ownZone) => readExtraStart(value, ownZone, zone));
+
+  const [end] = stampsOf("dtend");
+  const isOver = end && Math.max(start.reading, end.reading) < first && rules.length + extraStarts.length === 0;
+  const blocks = !isOver && !cancelled && (allDay || !says("transp", "TRANSPARENT"));
+  const measure = () =>
+    end ? lengthBetween(start, end, zone, allDay) : readDuration(textOf(event, "duration") || "PT0S");
 
   return {
     uid: textOf(event, "uid"),
     sequence: Number(textOf(event, "sequence")) || 0,
     cancelled,
     allDay,
-    blocks: !cancelled && (allDay || !says("transp", "TRANSPARENT")),
+    blocks,
     start: start.reading,
     zone,
-    length,
+    length: blocks ? measure() : NO_LENGTH,
     rules,
     extraStarts,
     exceptions: stampsOf("exdate"),

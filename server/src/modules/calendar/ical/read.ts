@@ -1,22 +1,24 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-
 import { IANAZone } from "luxon";
 
-import { MAX_FEED_OCCURRENCES, MAX_HORIZON_DAYS, MAX_RENTAL_DAYS } from "@peer-rental/core/calendar";
+import {
+  MAX_FEED_OCCURRENCES,
+  MAX_FEED_OCCURRENCES_IN_ALL,
+  MAX_HORIZON_DAYS,
+  MAX_RENTAL_DAYS,
+} from "@peer-rental/core/calendar";
 import { DAY_MS, type Interval, type LocalDate, MINUTE_MS } from "@peer-rental/core/time";
 
-import { type CalendarEvent, type Length, type Stamp, readEvent } from "./events.ts";
-import { parseCalendar } from "./parse.ts";
-import { repeatsOf } from "./repeats.ts";
+import { Effort } from "./effort.ts";
+import { type CalendarEvent, readEvent } from "./events.ts";
+import { parseComponent, splitCalendar } from "./parse.ts";
+import { dayOf } from "./repeat-days.ts";
+import { type Occurrence, Revisions, ZONE_SPREAD_DAYS, occurrencesOf, spanOf } from "./series.ts";
 import { UnreadableCalendar, tooManyOccurrences } from "./unreadable.ts";
-import { type ToInstant, UTC, clockOf, zoneFinder } from "./zones.ts";
+import { clockOf, zoneFinder } from "./zones.ts";
 
 /** Repeats are followed as far as any rental could reach, so that raising the horizon uncovers nothing. */
 const REPEAT_DAYS = MAX_HORIZON_DAYS + MAX_RENTAL_DAYS + 1;
-const MAX_KEPT_OCCURRENCES = 4 * MAX_FEED_OCCURRENCES;
 const LATEST_READING = Date.UTC(2999, 0);
-const TURN_MS = 10;
-const MAX_WORK_MS = 10_000;
 
 export interface Place {
   timeZone: string;
@@ -42,77 +44,64 @@ export async function readBusyTimes(text: string, place: Place): Promise<BusyTim
 }
 
 async function collect(text: string, { timeZone, today, horizonDays }: Place): Promise<BusyTimes> {
-  const pace = pacer();
-  const first = Date.parse(today);
-  const [horizon, last] = [first + (horizonDays + 1) * DAY_MS, first + REPEAT_DAYS * DAY_MS];
-  const local = clockOf(IANAZone.create(timeZone));
+  const effort = new Effort();
+  const midnight = Date.parse(today);
+  const horizon = midnight + (horizonDays + 1) * DAY_MS;
+  const window = { first: midnight - ZONE_SPREAD_DAYS * DAY_MS, last: midnight + REPEAT_DAYS * DAY_MS };
+  const local = clockOf(IANAZone.create(timeZone), effort);
 
-  const calendar = parseCalendar(text);
-  const zones = { named: zoneFinder(calendar.zones, last), local: local.toInstant };
+  const calendar = await splitCalendar(text, effort);
+  const zones = { named: await zoneFinder(calendar.zones, window.last, effort), local: local.toInstant };
+  const revisions = new Revisions(effort);
   const events: CalendarEvent[] = [];
-  for (const component of calendar.events) {
-    await pace();
-    const event = readEvent(component, zones);
-    if (event) events.push(event);
+  for (const source of calendar.events) {
+    await effort.giveWay();
+    const event = readEvent(parseComponent(source), zones, window.first, effort);
+    if (event) revisions.note(event);
+    if (event?.blocks) events.push(event);
   }
 
-  const found = new Map<string, Interval>();
-  let [total, withinHorizon] = [0, 0];
-  for (const { event, isExcluded } of currentEvents(events)) {
-    for (const occurrence of occurrencesOf(event, first, last)) {
-      await pace();
-      if (occurrence.reading + spanOf(occurrence.length) < first - 2 * DAY_MS || isExcluded(occurrence)) continue;
+  const found: [from: number, until: number][] = [];
+  let withinHorizon = 0;
+  for (const event of events) {
+    await effort.giveWay();
+    if (!revisions.isCurrent(event)) continue;
+    const isExcluded = revisions.excluding(event);
+    for (const occurrence of occurrencesOf(event, window, effort)) {
+      await effort.giveWay();
+      if (!occurrence) continue;
+      effort.spend("occurrence");
+      if (isExcluded(occurrence)) continue;
       const [from, until] = event.allDay ? wholeDays(occurrence) : onLocalClock(occurrence, local.toReading);
-      if (until <= Math.max(from, first) || from >= LATEST_READING) continue;
+      if (until <= Math.max(from, midnight) || from >= LATEST_READING) continue;
 
-      if (from < horizon) withinHorizon++;
-      if (withinHorizon > MAX_FEED_OCCURRENCES || ++total > MAX_KEPT_OCCURRENCES) throw tooManyOccurrences();
-      const interval = { from: toWallTime(from), until: toWallTime(until) };
-      found.set(interval.from + interval.until, interval);
+      if (from < horizon && ++withinHorizon > MAX_FEED_OCCURRENCES) throw tooManyOccurrences();
+      if (found.push([from, Math.min(until, LATEST_READING)]) > MAX_FEED_OCCURRENCES_IN_ALL) throw tooManyOccurrences();
     }
   }
-  return {
-    eventCount: calendar.events.length,
-    intervals: [...found].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, interval]) => interval),
-  };
+  return { eventCount: calendar.events.length, intervals: await toIntervals(found, effort) };
 }
 
-/** Lets other requests in while a large file is read, and gives up on one that takes too long. */
-function pacer(): () => Promise<void> {
-  let [turnStarted, worked] = [performance.now(), 0];
-  return async () => {
-    const turn = performance.now() - turnStarted;
-    if (turn < TURN_MS) return;
-    worked += turn;
-    if (worked > MAX_WORK_MS) throw tooManyOccurrences();
-    await nextTurn();
-    turnStarted = performance.now();
-  };
-}
-
-interface Occurrence {
-  reading: number;
-  zone: ToInstant;
-  length: Length;
-}
-
-const spanOf = ({ days, milliseconds }: Length) => days * DAY_MS + milliseconds;
-const dayOf = (reading: number) => Math.floor(reading / DAY_MS);
-const toWallTime = (reading: number) => new Date(Math.min(reading, LATEST_READING)).toISOString().slice(0, 16);
-
-function* occurrencesOf(event: CalendarEvent, first: number, last: number): Generator<Occurrence> {
-  const { zone, length } = event;
-  yield { reading: event.start, zone, length };
-  for (const { start, length: ownLength = length } of event.extraStarts) {
-    const reading = start.isDate ? start.reading + event.start - dayOf(event.start) * DAY_MS : start.reading;
-    yield { reading, zone: start.zone ?? zone, length: ownLength };
+/**
+ * Storing a block costs far more than finding it, so any after the first `MAX_FEED_OCCURRENCES` become one. They all
+ * start beyond the horizon, and taking too much time there can't lead to a double booking.
+ */
+async function toIntervals(found: [number, number][], effort: Effort): Promise<Interval[]> {
+  const kept: [number, number][] = [];
+  for (const [from, until] of found.sort((a, b) => a[0] - b[0] || a[1] - b[1])) {
+    const previous = kept.at(-1);
+    if (previous && kept.length > MAX_FEED_OCCURRENCES) previous[1] = Math.max(previous[1], until);
+    else if (from !== previous?.[0] || until !== previous[1]) kept.push([from, until]);
   }
-  for (const rule of event.rules) {
-    for (const reading of repeatsOf(event, rule, first - spanOf(length) - 2 * DAY_MS, last)) {
-      if (reading !== event.start) yield { reading, zone, length };
-    }
+  const intervals: Interval[] = [];
+  for (const [from, until] of kept) {
+    await effort.giveWay();
+    intervals.push({ from: toWallTime(from), until: toWallTime(until) });
   }
+  return intervals;
 }
+
+const toWallTime = (reading: number) => new Date(reading).toISOString().slice(0, 16);
 
 /** The end date is exclusive, but an event is never shorter than its one day. */
 function wholeDays({ reading, length }: Occurrence): [number, number] {
@@ -131,37 +120,4 @@ function onLocalClock({ reading, zone, length }: Occurrence, toReading: (instant
   // While the clocks go back, an event can end at an earlier reading than it began.
   const until = toReading(end) > from ? toReading(end) : from + end - start;
   return [from, Math.ceil(until / MINUTE_MS) * MINUTE_MS];
-}
-
-/** The latest version of each event that takes time, with a test for its occurrences that were removed or moved. */
-function* currentEvents(events: CalendarEvent[]) {
-  const keyOf = ({ uid, replaces }: CalendarEvent) => `${replaces?.reading}:${uid}`;
-  const latest = new Map<string, number>();
-  const movedFrom = new Map<string, Stamp[]>();
-  for (const event of events.filter(({ uid }) => uid)) {
-    latest.set(keyOf(event), Math.max(event.sequence, latest.get(keyOf(event)) ?? 0));
-    const moved = movedFrom.get(event.uid) ?? [];
-    if (event.replaces) moved.push(event.replaces);
-    movedFrom.set(event.uid, moved);
-  }
-
-  const current = events.filter((event) => event.sequence >= (latest.get(keyOf(event)) ?? 0));
-  const cancelledSeries = new Set(current.flatMap((event) => (event.cancelled && !event.replaces ? event.uid : [])));
-  for (const event of current) {
-    if (!event.blocks || (event.replaces && cancelledSeries.has(event.uid))) continue;
-    // A moved occurrence stands alone, even where a program copies the series' rule into it.
-    if (event.replaces) yield { event: { ...event, rules: [], extraStarts: [] }, isExcluded: () => false };
-    else yield { event, isExcluded: excluding(event, [...event.exceptions, ...(movedFrom.get(event.uid) ?? [])]) };
-  }
-}
-
-function excluding(event: CalendarEvent, stamps: Stamp[]): (occurrence: Occurrence) => boolean {
-  const [days, instants] = [new Set<number>(), new Set<number>()];
-  for (const { reading, isDate, zone } of stamps) {
-    // Exchange names an all-day occurrence by its midnight, sometimes in UTC, which is then up to half a day off.
-    if (event.allDay) days.add(dayOf(zone === UTC ? reading + DAY_MS / 2 : reading));
-    else if (isDate) days.add(dayOf(reading));
-    else instants.add((zone ?? event.zone)(reading));
-  }
-  return ({ reading, zone }) => days.has(dayOf(reading)) || (instants.size > 0 && instants.has(zone(reading)));
 }

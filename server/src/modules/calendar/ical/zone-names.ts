@@ -30,7 +30,8 @@ const ZONES_BY_NAME = new Map(KNOWN_NAMES.map(([name, zone]) => [name.toLowerCas
 export function regionNamed(name: string): Zone | null {
   const places = name.replace(/^\([^)]*\)/, "").split(/[(),:;]/);
   const known = [name, ...places].map((place) => ZONES_BY_NAME.get(place.trim().toLowerCase())).find(Boolean);
-  const iana = IANAZone.isValidZone(name) ? name : known;
+  // Luxon keeps a formatter for each spelling, for good.
+  const iana = IANAZone.isValidZone(name) ? name.toLowerCase() : known;
   return iana ? IANAZone.create(iana) : null;
 }
 

@@ -1,91 +1,124 @@
 import ICAL from "ical.js";
 import type { Zone } from "luxon";
 
+import { MAX_FEED_ZONES, WEEK_MINUTES } from "@peer-rental/core/calendar";
 import { DAY_MS, MINUTE_MS } from "@peer-rental/core/time";
 
-import { type Component, propertiesOf, textOf } from "./parse.ts";
+import type { Effort } from "./effort.ts";
+import { type Component, parseComponent, propertiesOf, textOf, zoneNameIn } from "./parse.ts";
+import { type Rule, modulo } from "./repeat-days.ts";
+import { repeatsOf } from "./repeats.ts";
+import { type ToInstant, readStamp } from "./stamps.ts";
 import { UnreadableCalendar } from "./unreadable.ts";
 import { fixedZoneNamed, regionNamed } from "./zone-names.ts";
 
-// A reading of a wall clock is kept here as the milliseconds that it would be in UTC.
+/** Its offset is in minutes. */
+type Offsets = Pick<Zone, "offset">;
 
-/** Turns a reading of some zone's wall clock into an instant. */
-export type ToInstant = (reading: number) => number;
+const MAX_ZONE_CHANGES = 1000;
 
-export const UTC: ToInstant = (reading) => reading;
-
-const MAX_ZONES = 100;
-const MAX_ZONE_CHANGES = 300;
-
-/** Asking `Intl` for an offset is slow, so each day is asked about once unless the clocks change on it. */
-function offsetsOf(zone: Zone): (instant: number) => number {
-  const atMidnight = new Map<number, number>();
-  const onDay = (day: number) => {
-    const offset = atMidnight.get(day) ?? zone.offset(day * DAY_MS);
-    atMidnight.set(day, offset);
+/** Asking `Intl` for an offset is slow, so each week is asked about once, and searched if the clocks change in it. */
+function offsetsOf(zone: Offsets, effort: Effort): (instant: number) => number {
+  const known = new Map<number, number>();
+  function inMinute(minute: number): number {
+    let offset = known.get(minute);
+    if (offset === undefined) {
+      effort.spend("offset");
+      known.set(minute, (offset = zone.offset(minute * MINUTE_MS)));
+    }
     return offset;
-  };
+  }
   return (instant) => {
-    const day = Math.floor(instant / DAY_MS);
-    return (onDay(day) === onDay(day + 1) ? onDay(day) : zone.offset(instant)) * MINUTE_MS;
+    const minute = Math.floor(instant / MINUTE_MS);
+    let from = minute - modulo(minute, WEEK_MINUTES);
+    let until = from + WEEK_MINUTES;
+    while (until - from > 1 && inMinute(from) !== inMinute(until)) {
+      const middle = Math.floor((from + until) / 2);
+      if (minute < middle) until = middle;
+      else from = middle;
+    }
+    return inMinute(from) * MINUTE_MS;
   };
 }
 
 /** A time that the clocks skip or repeat is read with the offset from before the change, as RFC 5545 says. */
-export function clockOf(zone: Zone): { toInstant: ToInstant; toReading: (instant: number) => number } {
-  const offsetAt = offsetsOf(zone);
+export function clockOf(
+  zone: Offsets,
+  effort: Effort,
+): { toInstant: ToInstant; toReading: (instant: number) => number } {
+  const offsetAt = offsetsOf(zone, effort);
   return {
     toReading: (instant) => instant + offsetAt(instant),
     toInstant(reading) {
       const [before, after] = [offsetAt(reading - DAY_MS), offsetAt(reading + DAY_MS)];
       const fits = (offset: number) => offsetAt(reading - offset) === offset;
-      return reading - (fits(before) || !fits(after) ? before : after);
+      return reading - (before === after || fits(before) || !fits(after) ? before : after);
     },
   };
 }
 
-/** ical.js follows a zone's rules with no limit, so only the plain yearly ones that real programs write are let through. */
-function isTame([, , changes]: Component): boolean {
-  const rules = changes.flatMap((change) => propertiesOf(change, "rrule")).map(([, , , rule]) => rule as object);
-  const isPlain = (rule: object) =>
-    Object.entries(rule).every(([part, value]) =>
-      part === "freq"
-        ? value === "YEARLY"
-        : ["bymonth", "byday", "until", "wkst"].includes(part)
-          ? !Array.isArray(value)
-          : part === "interval" && value === 1,
-    );
-  return changes.length > 0 && changes.length <= MAX_ZONE_CHANGES && rules.length <= 10 && rules.every(isPlain);
+/** A zone as the file defines it, unless that is nothing like a real one. Its rules are followed from 1970 to `last`. */
+function definedZone([, , seasons]: Component, last: number, effort: Effort): Offsets | null {
+  const changes: { at: number; before: number; after: number }[] = [];
+  for (const season of seasons) {
+    const [begins, from, to] = [
+      textOf(season, "dtstart"),
+      textOf(season, "tzoffsetfrom"),
+      textOf(season, "tzoffsetto"),
+    ];
+    if (!begins || !from || !to) continue;
+    const [before, after] = [minutesOf(from), minutesOf(to)];
+    const start = readStamp(begins).reading;
+    const readings = [start, ...propertiesOf(season, "rdate").flatMap((line) => line.slice(3).map(readingOf))];
+    for (const [, , , rule] of propertiesOf(season, "rrule")) {
+      if ((rule as Rule).freq !== "YEARLY") return null;
+      const series = { start, zone: (reading: number) => reading - before * MINUTE_MS };
+      for (const inYear of repeatsOf(series, rule as Rule, { first: 0, last }, effort)) {
+        if (inYear.length > 1) return null;
+        readings.push(...inYear);
+      }
+    }
+    if (changes.length + readings.length > MAX_ZONE_CHANGES) return null;
+    changes.push(...readings.map((reading) => ({ at: reading - before * MINUTE_MS, before, after })));
+  }
+  const [earliest] = changes.sort((a, b) => a.at - b.at);
+  if (!earliest) return null;
+  return { offset: (instant) => changes.findLast(({ at }) => at <= instant)?.after ?? earliest.before };
 }
 
-function definedZone(definition: Component, lastReading: number): ToInstant {
-  const zone = new ICAL.Timezone(new ICAL.Component(definition));
-  return (reading) => {
-    const time = ICAL.Time.fromDateTimeString(new Date(Math.min(reading, lastReading)).toISOString().slice(0, 19));
-    return reading - zone.utcOffset(time) * 1000;
-  };
-}
+const readingOf = (value: unknown) => readStamp(value).reading;
+const minutesOf = (offset: string) => ICAL.UtcOffset.fromString(offset).toSeconds() / 60;
 
-/** Gives a lookup of the zones that a file's events name. It needn't be exact after `lastReading`. */
-export function zoneFinder(definitions: Component[], lastReading: number): (name: string) => ToInstant {
+/**
+ * Gives a lookup of the zones that a file's events name. It needn't be exact after `last`. A zone is found only once a
+ * time in it matters, so those of past events cost nothing.
+ */
+export async function zoneFinder(
+  sources: string[],
+  last: number,
+  effort: Effort,
+): Promise<(name: string) => ToInstant> {
+  const definitions = new Map<string, string>();
+  for (const source of sources.toReversed()) {
+    await effort.giveWay();
+    definitions.set(zoneNameIn(source), source);
+  }
   const found = new Map<string, ToInstant>();
 
   function find(name: string): ToInstant {
-    const region = regionNamed(name);
-    if (region) return clockOf(region).toInstant;
-
-    const definition = definitions.find((zone) => textOf(zone, "tzid") === name);
-    if (definition && isTame(definition)) return definedZone(definition, lastReading);
-
-    const fixed = fixedZoneNamed(name);
-    if (fixed) return clockOf(fixed).toInstant;
-    throw new UnreadableCalendar(`That calendar uses a time zone that we don't know: "${name.slice(0, 60)}".`);
+    if (found.size >= MAX_FEED_ZONES) {
+      throw new UnreadableCalendar(`That calendar uses more than ${MAX_FEED_ZONES} time zones.`);
+    }
+    effort.spend("zone");
+    const source = definitions.get(name);
+    const zone =
+      regionNamed(name) ?? (source ? definedZone(parseComponent(source), last, effort) : null) ?? fixedZoneNamed(name);
+    if (!zone)
+      throw new UnreadableCalendar(`That calendar uses a time zone that we don't know: "${name.slice(0, 60)}".`);
+    const { toInstant } = clockOf(zone, effort);
+    found.set(name, toInstant);
+    return toInstant;
   }
 
-  return (name) => {
-    if (found.size > MAX_ZONES) throw new UnreadableCalendar(`That calendar uses more than ${MAX_ZONES} time zones.`);
-    const zone = found.get(name) ?? find(name);
-    found.set(name, zone);
-    return zone;
-  };
+  return (name) => (reading) => (found.get(name) ?? find(name))(reading);
 }
