@@ -35,6 +35,15 @@ describe.skipIf(!hasChromium)("Explore", () => {
   const expectTitles = (phone, titles: string[]) =>
     expect.poll(() => titlesOn(phone), { timeout: 15_000 }).toEqual(titles);
 
+  function searchesOf({ page }) {
+    const searches = [];
+    page.on("request", (request) => {
+      const url = new URL(request.url());
+      if (isSearch(url)) searches.push(Object.fromEntries(url.searchParams));
+    });
+    return searches;
+  }
+
   test("without location it searches from the ZIP code, and every filter narrows it", async () => {
     const phone = await openPhone(renter, "/explore");
     await phone.see("Within 25 mi of Austin, TX");
@@ -65,13 +74,54 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await expectTitles(phone, ["Utility trailer"]);
   });
 
-  test("an empty search offers a wider radius", async () => {
+  test("a reload keeps the words, the filters and the map, and asks for nothing wider on the way", async () => {
+    const phone = await openPhone(renter, "/explore");
+    await phone.type("Search equipment", "saws");
+    await phone.tap("Tools");
+    await phone.tap("Filters");
+    await phone.tap("50");
+    await fillDates(phone, "Dates", "2027-06-04", "2027-06-06");
+    await phone.type("Highest daily rate", "35");
+    await phone.tap("Show results");
+    await expectTitles(phone, ["Table saw"]);
+
+    const searches = searchesOf(phone);
+    await phone.page.reload();
+    await phone.see("Within 50 mi", "Free Jun 4–6");
+    await expectTitles(phone, ["Table saw"]);
+    expect(await phone.field("Search equipment").inputValue()).toBe("saws");
+    const wanted = { q: "saws", category: "tools", radius: "50", maxPrice: "3500", start: "2027-06-04" };
+    expect(searches).toMatchObject(searches.map(() => wanted));
+    await phone.inspect("explore-reloaded");
+
+    await phone.tap("Show the map");
+    await phone.page.reload();
+    await phone.control("$30: Table saw").waitFor();
+  });
+
+  test.each(["{", '{"state":{"text":"saws","category":"boats"},"version":0}'])(
+    "the saved search %s gives way to a fresh one",
+    async (saved) => {
+      const phone = await openPhone(renter, "/projects");
+      await phone.page.evaluate((saved) => localStorage.setItem("explore:search", saved), saved);
+      await phone.goTo("/explore");
+      await expectTitles(phone, ["Mitre saw", "Table saw", "Utility trailer"]);
+    },
+  );
+
+  test("an empty search offers a wider radius, and after a reload its category is in view", async () => {
     const phone = await openPhone(renter, "/explore", { viewport: { width: 320, height: 640 } });
     await phone.tap("Heavy equipment");
     await phone.see("No equipment nearby yet — widen the radius.");
     await phone.inspect("explore-empty");
     await phone.tap("Search within 50 mi");
     await phone.see("Mini excavator", "40 mi away");
+
+    await phone.page.reload();
+    await phone.see("Mini excavator");
+    const chipEdge = () => phone.control("Heavy equipment").evaluate((chip) => chip.getBoundingClientRect().right);
+    await expect.poll(chipEdge).toBeLessThanOrEqual(320);
+    await phone.inspect("explore-kept-category");
   });
 
   test("pins lead to their listings, and gather as the map zooms out", async () => {
@@ -139,5 +189,35 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await phone.page.unrouteAll();
     await phone.seeNo("These are your last results.");
     await phone.see("Mitre saw");
+  });
+
+  // Last, because it moves the clock.
+  test("kept dates that have passed are set aside with a word of why, and the rest of the search stays", async () => {
+    const phone = await openPhone(renter, "/explore");
+    await phone.type("Search equipment", "saws");
+    await phone.tap("Filters");
+    await fillDates(phone, "Dates", "2027-05-04", "2027-05-06");
+    await phone.tap("Show results");
+    await phone.see("Free May 4–6");
+
+    await server.setClock("2027-05-04T19:00:00-05:00");
+    await phone.page.reload();
+    await phone.see("It may be too late for a pickup today.");
+    await phone.inspect("explore-too-late");
+
+    await phone.page.goto("about:blank");
+    await server.skip({ days: 1 });
+    const searches = searchesOf(phone);
+    await phone.goTo("/explore");
+    await phone.see("It is too late to book May 4–6, so this search is for any dates.");
+    await expectTitles(phone, ["Mitre saw", "Table saw"]);
+    expect(searches.filter(({ start }) => start)).toEqual([]);
+    await phone.inspect("explore-dates-passed");
+
+    await phone.tap("Filters");
+    await fillDates(phone, "Dates", "2027-06-04", "2027-06-06");
+    await phone.tap("Show results");
+    await phone.seeNo("It is too late");
+    await expectTitles(phone, ["Table saw"]);
   });
 });

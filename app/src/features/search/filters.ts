@@ -1,18 +1,24 @@
+import { z } from "zod";
+
 import type { Category } from "@peer-rental/core/listings";
-import { DEFAULT_RADIUS_MILES } from "@peer-rental/core/search";
+import { DEFAULT_RADIUS_MILES, checkPriceRange, priceRangeFields } from "@peer-rental/core/search";
+import { checkSpan, spanFields } from "@peer-rental/core/time";
 
 export const RADIUS_CHOICES = [5, 10, 25, 50, 100];
 
 /** What the filter sheet sets. */
-export interface Refinements {
-  radius: number;
-  minPrice?: number | null;
-  maxPrice?: number | null;
-  start?: string;
-  end?: string;
-  delivery?: boolean;
-  forSale?: boolean;
-}
+export const refinementsSchema = z
+  .object({
+    radius: z.number().refine((miles) => RADIUS_CHOICES.includes(miles)),
+    ...priceRangeFields,
+    start: spanFields.start.optional(),
+    end: spanFields.end.optional(),
+    delivery: z.boolean().optional(),
+    forSale: z.boolean().optional(),
+  })
+  .superRefine(checkPriceRange)
+  .superRefine(checkSpan);
+export type Refinements = z.output<typeof refinementsSchema>;
 
 export interface Filters extends Refinements {
   q?: string;

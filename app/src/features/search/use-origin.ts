@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { create } from "zustand";
 
 import type { Point } from "@peer-rental/core/places";
 
@@ -7,11 +6,11 @@ import { useMe } from "@/features/accounts/api/get-me";
 import { explainNoPosition } from "@/features/listings/explain-no-position";
 import { readDevicePosition } from "@/lib/location";
 
+import { useKeptSearch } from "./kept-search";
+
 export interface Origin extends Point {
   name: string;
 }
-
-const usePreference = create(() => ({ prefersHome: false }));
 
 /**
  * Where distances are measured from: the profile's ZIP code at once, and the device's position if and when that is
@@ -19,7 +18,7 @@ const usePreference = create(() => ({ prefersHome: false }));
  */
 export function useOrigin({ asks }: { asks: boolean }) {
   const { lat, lng, zip, city } = useMe();
-  const { prefersHome } = usePreference();
+  const prefersHome = useKeptSearch((search) => search.prefersHome);
   const { data: position, refetch } = useQuery({
     queryKey: ["device-position"],
     queryFn: () => readDevicePosition("rough"),
@@ -29,7 +28,7 @@ export function useOrigin({ asks }: { asks: boolean }) {
   });
 
   async function switchToDevice() {
-    usePreference.setState({ prefersHome: false });
+    useKeptSearch.setState({ prefersHome: false });
     const { data } = await refetch();
     if (typeof data === "string") explainNoPosition(data);
   }
@@ -40,7 +39,7 @@ export function useOrigin({ asks }: { asks: boolean }) {
     ? { ...position, name: "you" }
     : { lat: lat ?? 0, lng: lng ?? 0, name: city ?? "home" };
   const other = isAtDevice
-    ? { label: `Use ZIP ${zip}`, onPress: () => usePreference.setState({ prefersHome: true }) }
+    ? { label: `Use ZIP ${zip}`, onPress: () => void useKeptSearch.setState({ prefersHome: true }) }
     : { label: "Use my location", onPress: () => void switchToDevice() };
   return { origin, other };
 }

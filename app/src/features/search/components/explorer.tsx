@@ -1,54 +1,53 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import type { Category } from "@peer-rental/core/listings";
-import { MAX_SEARCH_LENGTH } from "@peer-rental/core/search";
 import { describeSpan } from "@peer-rental/core/time";
 
 import { HeaderShelf } from "@/components/screens/screen";
 import type { NothingHereProps } from "@/components/screens/states";
+import { Callout } from "@/components/ui/callout";
 import { IconAction } from "@/components/ui/icon-action";
 import { PillButton } from "@/components/ui/pill-button";
 import { SearchPill } from "@/components/ui/search-pill";
-import { Fill, Row } from "@/components/ui/stack";
+import { Column, Fill, Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
-import { useSearchText } from "@/hooks/use-search-text";
-import { GUTTER, useColors } from "@/lib/theme";
+import { GAP, GUTTER, useColors } from "@/lib/theme";
 
-import { NO_REFINEMENTS, RADIUS_CHOICES, countRefinements } from "../filters";
+import { RADIUS_CHOICES, countRefinements } from "../filters";
+import { useIsSearchRestored } from "../kept-search";
 import { useOrigin } from "../use-origin";
+import { useSearch } from "../use-search";
 import { CategoryChips } from "./category-chips";
 import { FilterSheet } from "./filter-sheet";
-import { Results } from "./results";
+import { Results, ResultsSkeleton } from "./results";
 
-export function Explorer() {
+function RestoredExplorer() {
   const { onHeader } = useColors();
   const { origin, other } = useOrigin({ asks: true });
-  const { text, setText, q } = useSearchText(MAX_SEARCH_LENGTH);
-  const [category, setCategory] = useState<Category>();
-  const [refinements, setRefinements] = useState(NO_REFINEMENTS);
-  const [asMap, setAsMap] = useState(false);
+  const { text, q, category, refinements, asMap, passed, startsToday, isCheckingDates, change } = useSearch();
   const [isFiltering, setIsFiltering] = useState(false);
 
   const { radius, start, end } = refinements;
   const count = countRefinements(refinements);
   const wider = RADIUS_CHOICES.find((miles) => miles > radius);
 
-  function clearFilters() {
-    setText("");
-    setCategory(undefined);
-    setRefinements({ radius });
-  }
+  const clearFilters = () => change({ text: "", category: undefined, refinements: { radius } });
 
   const isNarrowed = count > 0 || q !== undefined || category !== undefined;
   const dates = start && end && describeSpan({ start, end });
-  const hiddenBy = dates ? `What is booked on ${dates} is left out.` : "Your search and filters may be hiding some.";
+  const tooLate = startsToday ? " It may be too late for a pickup today." : "";
+  const hiddenBy = dates
+    ? `What is booked on ${dates} is left out.${tooLate}`
+    : "Your search and filters may be hiding some.";
   const empty: NothingHereProps = {
     icon: "map-search-outline",
     title: wider ? "No equipment nearby yet — widen the radius." : `No equipment within ${radius} mi yet.`,
     message: isNarrowed ? hiddenBy : undefined,
     action: wider
-      ? { label: `Search within ${wider} mi`, onPress: () => setRefinements({ ...refinements, radius: wider }) }
+      ? {
+          label: `Search within ${wider} mi`,
+          onPress: () => change({ refinements: { ...refinements, radius: wider } }),
+        }
       : other,
     otherAction: isNarrowed ? { label: "Clear filters", onPress: clearFilters } : undefined,
   };
@@ -56,16 +55,16 @@ export function Explorer() {
   return (
     <>
       <HeaderShelf>
-        <SearchPill label="Search equipment" value={text} onChange={setText} />
+        <SearchPill label="Search equipment" value={text} onChange={(typed) => change({ text: typed })} />
         <IconAction icon="filter" label="Filters" count={count} color={onHeader} onPress={() => setIsFiltering(true)} />
         <IconAction
           icon={asMap ? "view-list" : "map"}
           label={asMap ? "Show the list" : "Show the map"}
           color={onHeader}
-          onPress={() => setAsMap(!asMap)}
+          onPress={() => change({ asMap: !asMap })}
         />
       </HeaderShelf>
-      <CategoryChips value={category} onChange={setCategory} />
+      <CategoryChips value={category} onChange={(chosen) => change({ category: chosen })} />
       <Row gap={0} style={styles.scope}>
         <Fill>
           <Muted>
@@ -75,12 +74,34 @@ export function Explorer() {
         </Fill>
         <PillButton kind="text" {...other} style={styles.other} />
       </Row>
-      <Results origin={origin} filters={{ ...refinements, q, category }} asMap={asMap} empty={empty} />
+      {passed && (
+        <Column style={styles.notice}>
+          <Callout
+            icon="calendar-remove-outline"
+            message={`It is too late to book ${describeSpan(passed)}, so this search is for any dates.`}
+          />
+        </Column>
+      )}
+      {isCheckingDates ? (
+        <ResultsSkeleton />
+      ) : (
+        <Results origin={origin} filters={{ ...refinements, q, category }} asMap={asMap} empty={empty} />
+      )}
       {isFiltering && (
-        <FilterSheet value={refinements} onChange={setRefinements} onClose={() => setIsFiltering(false)} />
+        <FilterSheet
+          value={refinements}
+          onChange={(chosen) => change({ refinements: chosen })}
+          onClose={() => setIsFiltering(false)}
+        />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ scope: { paddingLeft: GUTTER }, other: { maxWidth: "50%" } });
+export const Explorer = () => (useIsSearchRestored() ? <RestoredExplorer /> : <ResultsSkeleton />);
+
+const styles = StyleSheet.create({
+  scope: { paddingLeft: GUTTER },
+  other: { maxWidth: "50%" },
+  notice: { paddingHorizontal: GUTTER, paddingBottom: GAP },
+});

@@ -1,9 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { z } from "zod";
-
-import { checkPriceRange, priceRangeFields } from "@peer-rental/core/search";
-
 import { DateRangeField } from "@/components/dates/date-fields";
 import { ButtonPair } from "@/components/ui/action-bar";
 import { ChoiceField } from "@/components/ui/form/choices";
@@ -13,20 +9,9 @@ import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
 import { Fill, Row } from "@/components/ui/stack";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { NO_REFINEMENTS, RADIUS_CHOICES, type Refinements } from "../filters";
+import { NO_REFINEMENTS, RADIUS_CHOICES, type Refinements, refinementsSchema } from "../filters";
 
 const RADII = RADIUS_CHOICES.map((value) => ({ value, label: String(value) }));
-
-const refinementsSchema = z
-  .object({
-    radius: z.number(),
-    ...priceRangeFields,
-    start: z.string().optional(),
-    end: z.string().optional(),
-    delivery: z.boolean().optional(),
-    forSale: z.boolean().optional(),
-  })
-  .superRefine(checkPriceRange);
 
 interface FilterSheetProps {
   value: Refinements;

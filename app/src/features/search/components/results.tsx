@@ -22,6 +22,8 @@ import type { Filters } from "../filters";
 import { useLastResults } from "../use-last-results";
 import { ResultsMap } from "./results-map";
 
+export const ResultsSkeleton = () => <CardSkeletons coverHeight={170} />;
+
 interface ResultsProps {
   origin: Point;
   filters: Filters;
@@ -81,7 +83,7 @@ export function Results({ origin, filters, asMap, empty }: ResultsProps) {
           key={JSON.stringify([origin, filters])}
           query={search}
           renderItem={card}
-          skeleton={<CardSkeletons coverHeight={170} />}
+          skeleton={<ResultsSkeleton />}
           empty={empty}
         />
       )}
