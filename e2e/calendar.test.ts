@@ -215,6 +215,52 @@ describe.skipIf(!hasChromium)("the owner's calendar", () => {
     await expectState(fleetDay(phone, "2027-05-03"), "today, all listings");
   });
 
+  test("the fleet marks each listing's weekdays without pickups or returns, which can still be selected", async () => {
+    const { owner, listings, id, path } = await ownerWith("Trailer", "Saw", "Kayak");
+    const phone = await openPhone(owner, "/my-listings/fleet");
+    const legend = "Closed for pickups and returns";
+    await expectState(fleetDay(phone, "2027-05-05", "Trailer"), "free");
+    expect(await phone.text(legend).count()).toBe(0);
+
+    await owner.post(`/listings/${id}/blocks`, { start: "2027-05-05", end: "2027-05-06", note: "Lent out" });
+    await owner.patch(`/listings/${id}/rules`, { handoverDays: [1, 2, 4, 5] });
+    await owner.patch(`/listings/${listings[2].id}/rules`, { handoverDays: [0, 5, 6] });
+    await expectState(fleetDay(phone, "2027-05-05", "Trailer"), "blocked: Lent out, no handovers");
+    await expectState(fleetDay(phone, "2027-05-05", "Saw"), "free");
+    await expectState(fleetDay(phone, "2027-05-05", "Kayak"), "free, no handovers");
+    await expectState(fleetDay(phone, "2027-05-07", "Kayak"), "free");
+    const struck = (number: string) =>
+      phone.page
+        .getByText(number, { exact: true })
+        .evaluateAll((texts) => texts.filter((text) => getComputedStyle(text).textDecorationLine !== "none").length);
+    expect([await struck("4"), await struck("5"), await struck("7")]).toEqual([1, 2, 0]);
+    await phone.see(legend);
+    await phone.inspect("fleet-closed-days");
+
+    await fleetDay(phone, "2027-05-05", "Kayak").click();
+    await expectState(fleetDay(phone, "2027-05-05", "Kayak"), "free, no handovers, selected");
+    await phone.inspect("fleet-closed-day-selected");
+    await phone.goTo(path);
+    await phone.see(legend);
+    await phone.inspect("calendar-closed-days");
+  });
+
+  test("in the fleet, removing a weekly block's repeats closes the sheet and drops the selection", async () => {
+    const { owner, listings, id, blocksOf } = await ownerWith("Trailer", "Saw");
+    const span = { start: "2027-05-05", end: "2027-05-05" };
+    await owner.post(`/listings/${id}/blocks`, { ...span, weekly: true });
+    await owner.post(`/listings/${listings[1].id}/blocks`, span);
+    const phone = await openPhone(owner, "/my-listings/fleet");
+    await fleetDay(phone, "2027-05-05", "Trailer").click();
+    await fleetDay(phone, "2027-05-05", "Saw").click();
+    await phone.tap("What is in the selection");
+    await phone.tap("Remove all repeats");
+    await phone.page.getByRole("dialog").waitFor({ state: "detached" });
+    await expectState(fleetDay(phone, "2027-05-05", "Trailer"), "free");
+    await expectState(fleetDay(phone, "2027-05-05", "Saw"), "blocked");
+    expect(await blocksOf()).toEqual([]);
+  });
+
   test("rules reach several listings, and the others can take only what changed", async () => {
     const { owner, listings, path } = await ownerWith("Trailer", "Saw");
     await owner.patch(`/listings/${listings[1].id}/rules`, { turnaroundHours: 12 });

@@ -107,3 +107,6 @@ function describeEntry({ kind, name, span, days, trouble }: Entry): string {
 
 /** What a screen reader says of a day or a time that holds these. */
 export const describeState = (entries: Entry[]): string => entries.map(describeEntry).join("; ") || "free";
+
+/** Adds to a day's state that its weekday has no pickups or returns. */
+export const withoutHandovers = (state: string): string => `${state}, no handovers`;

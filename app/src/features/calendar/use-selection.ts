@@ -5,11 +5,11 @@ import type { Selection } from "@/components/dates/selection";
 import type { CalendarEdits } from "./api/edit-calendar";
 
 /** A calendar's selection. `clear` gives a way to put it back after a refused edit, unless another was made since. */
-export function useSelection<Chosen extends Selection>({ dismissRefusal }: CalendarEdits) {
+export function useSelection<Chosen extends Selection>(edits: CalendarEdits) {
   const [selection, setSelection] = useState<Chosen | null>(null);
 
   function select(next: Chosen | null) {
-    dismissRefusal();
+    edits.dismissRefusal();
     // A drag reports every point that it passes, and most are in the same cell as the last.
     setSelection((current) => (JSON.stringify(current) === JSON.stringify(next) ? current : next));
   }
@@ -19,5 +19,10 @@ export function useSelection<Chosen extends Selection>({ dismissRefusal }: Calen
     return () => setSelection((current) => current ?? (selection && { ...selection, isOpen: false }));
   }
 
-  return { selection, select, clear };
+  function removeRepeats(blockId: string) {
+    select(null);
+    void edits.removeRepeats(blockId);
+  }
+
+  return { selection, select, clear, removeRepeats };
 }

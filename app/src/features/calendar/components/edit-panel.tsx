@@ -2,10 +2,11 @@ import { type ReactNode, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
-import type { BlockPlan } from "@peer-rental/core/calendar";
+import type { BlockPlan, RentalRules } from "@peer-rental/core/calendar";
 import { type Span, hasTime } from "@peer-rental/core/time";
 
 import { describeDays } from "@/components/dates/date-sheets";
+import { WEEK_LENGTH } from "@/components/dates/months";
 import type { Selection } from "@/components/dates/selection";
 import { IconAction } from "@/components/ui/icon-action";
 import { PillButton } from "@/components/ui/pill-button";
@@ -32,6 +33,8 @@ interface EditPanelProps {
   listingIds: string[];
   /** What the selection holds. */
   entries: Entry[];
+  /** The rules of each listing on show. */
+  rules: RentalRules[];
   /** Says how to select, while nothing is. */
   hint: string;
   /** Which listings are selected, where there is a choice. */
@@ -64,7 +67,8 @@ function Status({ edits: { drafts, report, undo }, hint }: Pick<EditPanelProps, 
 
 /** Pinned under a calendar: the legend and the last edit, or what can be done with the selection. */
 export function EditPanel(props: EditPanelProps) {
-  const { edits, selection, listingIds, entries, hint, scope, onClear, onShowEntries, renderServiceSheet } = props;
+  const { edits, selection, listingIds, entries, rules, hint, scope, onClear, onShowEntries, renderServiceSheet } =
+    props;
   const colors = useColors();
   const [sheet, setSheet] = useState<"block" | "service" | null>(null);
   const [refused, setRefused] = useState<BlockPlan>();
@@ -74,7 +78,7 @@ export function EditPanel(props: EditPanelProps) {
     return (
       <Column style={frame}>
         <Status edits={edits} hint={hint} />
-        <Legend />
+        <Legend hasClosedDays={rules.some(({ handoverDays }) => handoverDays.length < WEEK_LENGTH)} />
       </Column>
     );
   }
@@ -144,7 +148,7 @@ export function EditPanel(props: EditPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  // One height in both states, so that the first tap doesn't cover the day that is to be tapped next.
+  // No taller with a selection than without, so that the first tap doesn't cover the day that is to be tapped next.
   panel: { minHeight: 2 * TARGET + 3 * GAP + 1, paddingHorizontal: GUTTER, paddingVertical: GAP, borderTopWidth: 1 },
   head: { minHeight: TARGET },
   button: { flexGrow: 1, minWidth: "28%" },

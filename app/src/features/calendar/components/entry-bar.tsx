@@ -8,6 +8,7 @@ import { useColors } from "@/lib/theme";
 
 import { ENTRY_KINDS, type Entry, type EntryKind } from "../entries";
 import type { Bar } from "../lanes";
+import { StruckNumber } from "./closed-days";
 
 export const MARKS: Record<EntryKind, { icon: string; label: string }> = {
   booking: { icon: "account", label: "Booked" },
@@ -117,7 +118,12 @@ export function DayBars({ bars, hidden, columns, indent = 0, top, laneHeight }: 
   );
 }
 
-export function Swatch({ size = 18, ...entry }: Pick<Entry, "kind" | "trouble" | "block"> & { size?: number }) {
+const SWATCH_SIZE = 18;
+
+export function Swatch({
+  size = SWATCH_SIZE,
+  ...entry
+}: Pick<Entry, "kind" | "trouble" | "block"> & { size?: number }) {
   const { icon, ink, fill } = useMark(entry);
   return (
     <View style={[styles.swatch, fill, { width: size, height: size }]}>
@@ -126,7 +132,7 @@ export function Swatch({ size = 18, ...entry }: Pick<Entry, "kind" | "trouble" |
   );
 }
 
-export const Legend = () => (
+export const Legend = ({ hasClosedDays }: { hasClosedDays: boolean }) => (
   <Row wrap gap={4}>
     {ENTRY_KINDS.map((kind) => (
       <Row key={kind} gap={6} style={styles.key}>
@@ -134,6 +140,16 @@ export const Legend = () => (
         <Muted variant="bodySmall">{MARKS[kind].label}</Muted>
       </Row>
     ))}
+    {hasClosedDays && (
+      <Row gap={6} style={styles.phrase}>
+        <View style={styles.closed}>
+          <StruckNumber day={14} />
+        </View>
+        <Muted variant="bodySmall" style={styles.phrase}>
+          Closed for pickups and returns
+        </Muted>
+      </Row>
+    )}
   </Row>
 );
 
@@ -155,5 +171,7 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1, letterSpacing: 0 },
   more: { position: "absolute", textAlign: "right", fontSize: 10, letterSpacing: 0 },
   swatch: { borderRadius: 5, borderWidth: 1.5, alignItems: "center", justifyContent: "center" },
+  phrase: { flexShrink: 1 },
+  closed: { width: SWATCH_SIZE },
   key: { minWidth: "32%", paddingRight: 6 },
 });

@@ -154,10 +154,15 @@ export function EntrySheet({ title, entries, select, onRemoveRepeats, onClose }:
     if (isEmpty) onClose();
   }, [isEmpty, onClose]);
 
+  function removeRepeats(blockId: string) {
+    onClose();
+    onRemoveRepeats(blockId);
+  }
+
   return (
     <BottomSheet title={title} onClose={onClose} footer={select && <PillButton kind="outlined" {...select} />}>
       {shown.map((entry) => (
-        <EntryCard key={entry.key} entry={entry} onRemoveRepeats={onRemoveRepeats} onLeave={onClose} />
+        <EntryCard key={entry.key} entry={entry} onRemoveRepeats={removeRepeats} onLeave={onClose} />
       ))}
     </BottomSheet>
   );

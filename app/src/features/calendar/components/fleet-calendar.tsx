@@ -52,7 +52,7 @@ function Editor({ fleet, asked, isTurning, onAsk, renderServiceSheet }: EditorPr
 
   const { items, from, to, today, handovers, nextCursor } = fleet;
   const edits = useCalendarEdits();
-  const { selection, select, clear } = useSelection<FleetSelection>(edits);
+  const { selection, select, clear, removeRepeats } = useSelection<FleetSelection>(edits);
   const [opened, setOpened] = useState<FleetSelection | Concern | null>(null);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const table = useRef<TwoWayScrollHandle>(null);
@@ -134,21 +134,14 @@ function Editor({ fleet, asked, isTurning, onAsk, renderServiceSheet }: EditorPr
         {...{ edits, selection, renderServiceSheet }}
         listingIds={selection?.listingIds ?? []}
         entries={selection ? entriesIn(selection) : []}
+        rules={items.map((row) => row.rules)}
         hint={isTurning ? "Loading…" : "Tap two days, or two dates on top for every row."}
         scope={count === allIds.length && count > 1 ? `All ${count} listings` : countOf(count, "listing")}
         onClear={clear}
         onShowEntries={() => setOpened(selection)}
       />
       {opened && (
-        <EntrySheet
-          {...sheetContent(opened)}
-          onRemoveRepeats={(blockId) => {
-            clear();
-            setOpened(null);
-            void edits.removeRepeats(blockId);
-          }}
-          onClose={() => setOpened(null)}
-        />
+        <EntrySheet {...sheetContent(opened)} onRemoveRepeats={removeRepeats} onClose={() => setOpened(null)} />
       )}
       {isChoosingDate && (
         <DateSheet

@@ -5,13 +5,14 @@ import type { LocalDate } from "@peer-rental/core/time";
 
 import { arrowCell } from "@/components/dates/arrow-keys";
 
-import { type Entry, describeState, entriesOn } from "../entries";
+import { type Entry, describeState, entriesOn, withoutHandovers } from "../entries";
 import type { FleetCell } from "../fleet-selection";
 import { CLEAR_OF_HEADING, CLEAR_OF_TITLES, dayColumns } from "./fleet-geometry";
 
 export interface FleetDay {
   date: LocalDate;
   column: number;
+  weekday: number;
   /** As a screen reader says it. */
   name: string;
 }
@@ -40,6 +41,7 @@ interface FleetCellsProps {
   title: string;
   entries: Entry[];
   days: FleetDay[];
+  handoverDays: number[];
   /** The row's first cell, counted through the whole table. */
   firstPosition: number;
   firstSelected: number;
@@ -48,10 +50,11 @@ interface FleetCellsProps {
 }
 
 const Cells = memo(function Cells(props: FleetCellsProps) {
-  const { listingId, title, entries, days, firstPosition, firstSelected, lastSelected, onPress } = props;
-  return days.map(({ date, column, name }) => {
+  const { listingId, title, entries, days, handoverDays, firstPosition, firstSelected, lastSelected, onPress } = props;
+  return days.map(({ date, column, weekday, name }) => {
     const selected = firstSelected <= column && column <= lastSelected ? ", selected" : "";
-    const label = `${title}, ${name}, ${describeState(entriesOn(entries, date))}${selected}`;
+    const state = describeState(entriesOn(entries, date));
+    const label = `${title}, ${name}, ${handoverDays.includes(weekday) ? state : withoutHandovers(state)}${selected}`;
     return <Cell key={date} {...{ label, date, column, listingId, onPress }} position={firstPosition + column} />;
   });
 });

@@ -12,6 +12,7 @@ import { useColors } from "@/lib/theme";
 import { entriesOf } from "../entries";
 import type { FleetCell } from "../fleet-selection";
 import { layDays } from "../lanes";
+import { ClosedDays } from "./closed-days";
 import { DAY_LANES, DayBars } from "./entry-bar";
 import { FleetCells, type FleetDay } from "./fleet-cells";
 import { ROW_HEIGHT, TITLE_WIDTH, dayColumns } from "./fleet-geometry";
@@ -40,9 +41,10 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
   const colors = useColors();
   const entries = useMemo(() => entriesOf(row), [row]);
   const bars = useMemo(
-    () => <DayBars {...layDays(entries, from, to, DAY_LANES)} columns={dayCount} top={12} laneHeight={LANE_HEIGHT} />,
+    () => <DayBars {...layDays(entries, from, to, DAY_LANES)} columns={dayCount} top={14} laneHeight={LANE_HEIGHT} />,
     [entries, from, to, dayCount],
   );
+  const { handoverDays } = row.rules;
   const title = row.active ? row.title : `${row.title} (off)`;
 
   return (
@@ -91,11 +93,12 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
           ]}
         />
       )}
+      <ClosedDays days={days} handoverDays={handoverDays} />
       <View aria-hidden style={[dayColumns(0, dayCount), styles.overlay]}>
         {bars}
       </View>
       <FleetCells
-        {...{ title, entries, days, firstSelected, lastSelected }}
+        {...{ title, entries, days, handoverDays, firstSelected, lastSelected }}
         listingId={row.listingId}
         firstPosition={(index + 1) * dayCount}
         onPress={onPressCell}

@@ -42,7 +42,8 @@ export function FleetTable(props: FleetTableProps) {
   const [leadingRow, setLeadingRow] = useState(0);
 
   const allDays = useMemo(
-    () => datesFromTo(from, to).map((date, column) => ({ date, column, name: nameDay(date) })),
+    () =>
+      datesFromTo(from, to).map((date, column) => ({ date, column, weekday: weekdayOf(date), name: nameDay(date) })),
     [from, to],
   );
   const [firstRow, lastRow] = windowAt(leadingRow, (screen.height * 0.6) / ROW_HEIGHT);
@@ -54,14 +55,14 @@ export function FleetTable(props: FleetTableProps) {
 
   const ruling = useMemo(
     () =>
-      allDays.map(({ date, column }) => (
+      allDays.map(({ date, column, weekday }) => (
         <View
           key={date}
           style={[
             dayColumns(column),
             styles.column,
             { borderLeftColor: date === today ? colors.primary : colors.card },
-            WEEKEND.includes(weekdayOf(date)) && { backgroundColor: colors.card },
+            WEEKEND.includes(weekday) && { backgroundColor: colors.card },
           ]}
         />
       )),

@@ -44,7 +44,7 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
   const range = { start: days[0]?.date ?? today, end: days.at(-1)?.date ?? today };
 
   const edits = useCalendarEdits();
-  const { selection, select, clear } = useSelection<Selection>(edits);
+  const { selection, select, clear, removeRepeats } = useSelection<Selection>(edits);
   const [view, setView] = useState<"Month" | "Day">("Month");
   const [day, setDay] = useState(date ?? today);
   const [opened, setOpened] = useState<{ span: Span; isTapped: boolean } | Concern | null>(null);
@@ -148,20 +148,13 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
         {...{ edits, selection, renderServiceSheet }}
         listingIds={[id]}
         entries={selection ? entriesDuring(entries, selection) : []}
+        rules={[rules]}
         hint={`Tap the first and last ${view === "Day" ? "half hour" : "day"}, or hold and drag.`}
         onClear={clear}
         onShowEntries={() => selection && setOpened({ span: selection, isTapped: false })}
       />
       {opened && (
-        <EntrySheet
-          {...sheetContent(opened)}
-          onRemoveRepeats={(blockId) => {
-            clear();
-            setOpened(null);
-            void edits.removeRepeats(blockId);
-          }}
-          onClose={() => setOpened(null)}
-        />
+        <EntrySheet {...sheetContent(opened)} onRemoveRepeats={removeRepeats} onClose={() => setOpened(null)} />
       )}
     </>
   );

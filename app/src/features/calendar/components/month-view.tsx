@@ -6,7 +6,7 @@ import type { LocalDate, Span } from "@peer-rental/core/time";
 import { MonthScroller, type MonthScrollerHandle } from "@/components/dates/month-scroller";
 import { WEEK_LENGTH, type Week, monthOf } from "@/components/dates/months";
 
-import { type Entry, describeState, entriesOn } from "../entries";
+import { type Entry, describeState, entriesOn, withoutHandovers } from "../entries";
 import { layDays } from "../lanes";
 import { DAY_LANES, DayBars } from "./entry-bar";
 
@@ -32,7 +32,7 @@ export function MonthView({ entries, handoverDays, range, ...scroller }: MonthVi
       const isClosed = !handoverDays.includes(weekdayOf(date));
       const held = entriesOn(entries, date);
       const state = date < today && held.length === 0 ? "past" : describeState(held);
-      return { state: isClosed ? `${state}, no handovers` : state, faded: date < today || isClosed, struck: isClosed };
+      return { state: isClosed ? withoutHandovers(state) : state, faded: date < today || isClosed, struck: isClosed };
     },
     [entries, handoverDays, today],
   );
