@@ -3,10 +3,10 @@ import { afterAll, afterEach, beforeAll, describe, expect, test } from "vitest";
 import { SCREEN_PATHS, TAB_PATHS, appLink } from "@peer-rental/core/links";
 
 import { START, serverForSuite } from "../server/test/support/server.ts";
-import { gateApi } from "./support/api-gate.ts";
-import { hasChromium, launchChromium, openPhone } from "./support/browser.ts";
+import { failCall, gateApi } from "./support/api-gate.ts";
+import { hasChromium, launchChromium, openPhone, phonesForSuite } from "./support/browser.ts";
 import { layoutFaults, scaleText } from "./support/layout.ts";
-import { VISITS, stageSample } from "./support/screen-table.ts";
+import { ENTRY_STEPS, VISITS, stageSample } from "./support/screen-table.ts";
 
 const NO_SUCH_ID = "00000000-0000-7000-8000-000000000000";
 const PHONE = { width: 390, height: 844 };
@@ -38,6 +38,23 @@ async function expectFit(phone, name: string) {
 
 test("the table has every screen", () => {
   expect(Object.keys(VISITS).sort()).toEqual(Object.keys({ ...TAB_PATHS, ...SCREEN_PATHS }).sort());
+});
+
+describe.skipIf(!hasChromium)("signing in to a real server", () => {
+  const server = serverForSuite({ mode: "serve" });
+  const openSignedOut = phonesForSuite(server);
+
+  test("the screens that differ from the demo's fit", async () => {
+    const phone = await openSignedOut();
+    const [welcome, signIn] = ENTRY_STEPS;
+    await phone.control(welcome.leaveBy).waitFor();
+    await expectFit(phone, "real-Welcome");
+    await phone.tap(welcome.leaveBy);
+    for (const [label, text] of Object.entries(signIn.typed)) await phone.type(label, text);
+    await phone.tap(signIn.leaveBy);
+    await phone.control("Send a new code").waitFor();
+    await expectFit(phone, "real-Code");
+  });
 });
 
 describe.skipIf(!hasChromium)("every screen", () => {
@@ -103,6 +120,44 @@ describe.skipIf(!hasChromium)("every screen", () => {
 
     await page.context().setOffline(true);
     await phone.see("You’re offline").finally(() => page.context().setOffline(false));
+  });
+
+  test("each step of signing in fits: as it opens, with its fields refused, and when the server fails", async () => {
+    const phone = (phones.signedOut = await openPhone(browser, server.url));
+    for (const { name, shows, typed, leaveBy } of ENTRY_STEPS) {
+      await phone.see(shows);
+      await untilQuiet(phone);
+      await expectFit(phone, name);
+
+      if (typed) {
+        await phone.tap(leaveBy);
+        await phone.page.getByRole("alert").first().waitFor();
+        await expectFit(phone, `refused-${name}`);
+
+        for (const [label, text] of Object.entries(typed)) await phone.type(label, text);
+        await untilQuiet(phone);
+        await phone.page.route("**/{auth/*,me}", failCall, { times: 1 });
+        await phone.tap(leaveBy);
+        await phone.see("Something went wrong on our side.");
+        await expectFit(phone, `failed-${name}`);
+      }
+      await phone.tap(leaveBy);
+    }
+    await phone.field("Search equipment").waitFor();
+  });
+
+  test("the wait for the account fits, and so does its failure", async () => {
+    const phone = (phones.returning = await openPhone(browser, server.url, undefined, "/projects"));
+    await phone.page.evaluate((token) => localStorage.setItem("session-token", token), tokens.passerBy);
+    const held = new Promise((resolve) => void phone.page.route("**/me", resolve, { times: 1 }));
+    await phone.page.reload();
+    const call = await held;
+    await expectFit(phone, "Starting");
+    await failCall(call);
+    await phone.control("Try again").waitFor();
+    await expectFit(phone, "failed-Starting");
+    await phone.tap("Try again");
+    await phone.control("New project").waitFor();
   });
 
   test.for([

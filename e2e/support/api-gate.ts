@@ -1,8 +1,13 @@
+import type { Route } from "playwright-core";
+
 import type { TestServer } from "../../server/test/support/server.ts";
 
 /** What the app needs before it can show any screen. */
 const ALWAYS_ANSWERED = /^\/(me|health|app\/.*)$/;
 const FAILURE = JSON.stringify({ code: "internal", message: "Something went wrong on our side.", errors: [] });
+
+/** For `page.route`, to fail a call that the gate lets through. */
+export const failCall = (call: Route) => call.fulfill({ status: 500, contentType: "application/json", body: FAILURE });
 
 /** Stands in front of the API, to hold its calls or fail them. `page.route` would turn off the browser's cache. */
 export function gateApi({ marketplace: { http } }: TestServer) {

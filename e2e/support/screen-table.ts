@@ -95,8 +95,24 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   AuditLog: admin(),
 };
 
+const LONG_CONTACT = "sample.renter.with.a.long.address@a-neighbourhood-association.example.com";
+
+/** The screens before the tabs, in order. They have no address, so each is reached from the one before it. */
+export const ENTRY_STEPS = [
+  { name: "Welcome", shows: "This is the demo", leaveBy: "Sign in or join" },
+  { name: "SignIn", shows: "We’ll send you a code", typed: { "Email or phone": LONG_CONTACT }, leaveBy: "Send code" },
+  { name: "Code", shows: "Any code works", typed: { Code: "1" }, leaveBy: "Sign in" },
+  {
+    name: "ProfileSetup",
+    shows: "Set up your profile",
+    typed: { Name: `Sample renter ${LONG_NAME}`, "Home ZIP code": "78704" },
+    leaveBy: "Continue",
+  },
+];
+
 /** Loads the sample data, lengthens the names that most screens show, and finds the records that `VISITS` names. */
-export async function stageSample({ marketplace, ctx }: TestServer) {
+export async function stageSample(server: TestServer) {
+  const { marketplace, ctx } = server;
   await loadSampleData(marketplace);
   const run = async (query) => (await query.execute(ctx.db)).rows[0]?.id;
   const user = (role) => run(sql`select id from users where contact = ${`${role}@example.com`}`);
@@ -132,5 +148,7 @@ export async function stageSample({ marketplace, ctx }: TestServer) {
   const tokens = {};
   for (const [role, id] of Object.entries(users))
     tokens[role] = (await openSession(ctx, await readUser(ctx, id))).token;
+  // The calendars' legend is at its longest with a closed weekday.
+  await server.clientFor(tokens.owner).patch(`/listings/${listing}/rules`, { handoverDays: [0, 1, 2, 4, 5, 6] });
   return { ids, tokens };
 }
