@@ -8,7 +8,7 @@ import type { Mode } from "@peer-rental/core/system";
 import { StartupError } from "./startup-error.ts";
 
 const address = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `must look like ${example}` }).optional();
+  z.url({ protocol, error: `must look like ${example}`, abort: true }).optional();
 const WHOLE_NUMBER = "must be a whole number, 0 or more";
 const count = (fallback: number) =>
   z.coerce.number(WHOLE_NUMBER).int(WHOLE_NUMBER).min(0, WHOLE_NUMBER).default(fallback);
@@ -16,6 +16,7 @@ const secret = z
   .string()
   .regex(/^\S{24,}$/, "must be at least 24 characters long, with no spaces")
   .optional();
+export const DEFAULT_SENDER = "Peer Peer Equipment Rental <no-reply@localhost>";
 const SECONDS = `must be a number of seconds from 1 to ${MAX_MODEL_SECONDS}`;
 
 // Trusting every sender, or a count of hops, would let a caller who reaches the port choose their own address.
@@ -50,11 +51,11 @@ const environmentSchema = z
       .optional(),
     REQUESTS_PER_MINUTE: count(1200),
     METRICS_TOKEN: secret,
-    SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com"),
+    SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com, with the password percent-encoded"),
     MAIL_FROM: z
       .string()
       .regex(/^[^\r\n]+@[^\r\n]+$/, "must look like Rentals <no-reply@example.com>")
-      .default("Peer Peer Equipment Rental <no-reply@localhost>"),
+      .default(DEFAULT_SENDER),
     SMS_GATEWAY_URL: address(/^https?$/, "https://sms.example.com/send"),
     AI_BASE_URL: address(/^https?$/, "https://models.example.com/v1"),
     AI_MODEL: z.string().optional(),

@@ -22,6 +22,7 @@ export async function listen(marketplace: Marketplace, host: string, port: numbe
   function stop() {
     if (isStopping) return;
     isStopping = true;
+    marketplace.ctx.log.info("stopping");
     // Whatever is cut off is left as after a crash, which loses nothing that was confirmed.
     setTimeout(() => {
       marketplace.ctx.log.error("the work in hand did not finish in time");

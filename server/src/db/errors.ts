@@ -1,3 +1,31 @@
+import type { Logger } from "pino";
+
 /** True where PostgreSQL refused a write because of the named constraint. */
 export const broke = (error: unknown, constraint: string): boolean =>
   error instanceof Error && "constraint" in error && error.constraint === constraint;
+
+/**
+ * There was no connection to be had, or it was lost, perhaps just after a commit. It is no `ApiError`, because code that
+ * catches those takes them for an answer.
+ */
+export class DatabaseUnavailable extends Error {
+  constructor(reason?: string) {
+    super(`The database is unavailable: ${reason}`);
+  }
+}
+
+/** An outage is logged once, by the pool. */
+export function logUnlessOutage(log: Pick<Logger, "error">, err: unknown, message: string): void {
+  if (!(err instanceof DatabaseUnavailable)) log.error({ err }, message);
+}
+
+/** Under the 10 seconds after which Prometheus gives up on a scrape. */
+const PROBE_WITHIN_MS = 5000;
+
+/** For health and metrics, which must answer while the database is frozen or every connection is taken. */
+export function promptly<Answer>(query: Promise<Answer>): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const deadline = setTimeout(() => reject(new DatabaseUnavailable("no answer in time")), PROBE_WITHIN_MS);
+    query.finally(() => clearTimeout(deadline)).then(resolve, reject);
+  });
+}

@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 
 import { StartupError } from "../startup-error.ts";
 import { type Database, TYPE_PARSERS, queryBuilderOver } from "./database.ts";
+import { reportingOutages } from "./outages.ts";
 import { withPreparedStatements } from "./wire/connection.ts";
 
 export const POOL_SIZE = 16;
@@ -49,14 +50,17 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
   });
   // A dropped connection emits "error", which ends the process unless something listens. The pool listens only to idle ones.
   pool.on("error", () => undefined);
-  pool.on("connect", (client) => client.on("error", (err) => log.warn({ err }, "lost a database connection")));
+  pool.on("connect", (client) =>
+    client.on("error", ({ message }) => log.debug({ reason: message }, "lost a database connection")),
+  );
 
   await checkServer(pool).catch(async (error: NodeJS.ErrnoException) => {
     await pool.end();
-    throw new StartupError(`Can't use the database in DATABASE_URL: ${error.message || error.code}`);
+    const advice = error.code === "ERR_INVALID_URL" ? ". Percent-encode the password, as in %23 for #." : "";
+    throw new StartupError(`Can't use the database in DATABASE_URL: ${error.message || error.code}${advice}`);
   });
 
-  const prepared = withPreparedStatements(pool);
+  const prepared = reportingOutages(withPreparedStatements(pool), log);
   const db = queryBuilderOver(prepared);
   return { db, pool: prepared, close: () => db.destroy() };
 }

@@ -3,6 +3,15 @@ import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 
 import { ApiError, invalidFields } from "@peer-rental/core/api";
 
+import { DatabaseUnavailable } from "../db/errors.ts";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    movesMoney?: boolean;
+  }
+}
+
+const RETRY_AFTER_SECONDS = 10;
 const MAX_PROBLEMS_SHOWN = 50;
 const REFUSALS: Record<number, ApiError> = {
   404: new ApiError(404, "not_found", "There is nothing at that address."),
@@ -11,8 +20,19 @@ const REFUSALS: Record<number, ApiError> = {
 const UNREADABLE = new ApiError(422, "unreadable", "We couldn't read that request.");
 const UNEXPECTED = new ApiError(500, "unexpected", "Something went wrong on our side. Please try again.");
 
-function toApiError(error: FastifyError): ApiError {
+/** A connection can be lost after a commit and before its answer, so a write is never said to have failed. */
+function describeOutage({ method, routeOptions }: FastifyRequest): string {
+  if (routeOptions.config.movesMoney) {
+    return "The service is unavailable, so this isn't confirmed. Try again in a minute: nobody is charged twice.";
+  }
+  return method === "GET"
+    ? "The service is unavailable for now. Try again in a minute."
+    : "The service is unavailable, so this isn't confirmed. Try again in a minute.";
+}
+
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof DatabaseUnavailable) return new ApiError(503, "database_down", describeOutage(request));
   if (hasZodFastifySchemaValidationErrors(error)) {
     return invalidFields(
       error.validation.slice(0, MAX_PROBLEMS_SHOWN).map(({ instancePath, message = "That isn't valid." }) => ({
@@ -26,7 +46,8 @@ function toApiError(error: FastifyError): ApiError {
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = toApiError(error);
+  const refusal = toApiError(error, request);
+  if (error instanceof DatabaseUnavailable) void reply.header("retry-after", RETRY_AFTER_SECONDS);
   if (refusal === UNEXPECTED) request.log.error({ err: error }, "a request failed");
   void reply.status(refusal.status).type("application/json").header("cache-control", "no-store").send(refusal.body);
 }

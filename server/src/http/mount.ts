@@ -34,6 +34,7 @@ export function mountEndpoints(
       method: route.method,
       url: route.path,
       bodyLimit: route.bodyLimit,
+      config: { movesMoney: route.movesMoney },
       schema: describe(route),
       // Before the body is read, so that a stranger costs nothing and learns nothing.
       async onRequest(request) {
@@ -74,7 +75,8 @@ function describe({ topic, summary, access, movesMoney, params, query, body, con
     summary,
     security: access === "public" ? [] : [{ session: [] }],
     ...(movesMoney && {
-      description: "Send an `Idempotency-Key` header: a repeat with the same key takes effect once.",
+      description:
+        "Send an `Idempotency-Key` header: a repeat with the same key takes effect once. After a 5xx or no answer the outcome is unknown, so repeat it with that key.",
     }),
     ...(params && { params }),
     ...(query && { querystring: query }),

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 
 import { notFound, unauthorized } from "@peer-rental/core/api";
 
+import { promptly } from "../db/errors.ts";
 import type { Context } from "../kernel/context.ts";
 import { hashSecret } from "../kernel/secrets.ts";
 import { bearerToken } from "./mount.ts";
@@ -32,7 +33,6 @@ const histogramLines = (timings: Timings) => [
   ]),
 ];
 
-/** Gives nothing while the database is down, which is when the other figures are needed most. */
 function readJobGauges({ db, clock }: Context) {
   const now = clock.now();
   return db
@@ -41,12 +41,12 @@ function readJobGauges({ db, clock }: Context) {
       sql<number>`greatest(0, extract(epoch from ${now}::timestamptz - min(run_at)))`.as("lag"),
       sql<number>`count(*) filter (where attempts > 1)`.as("retrying"),
     ])
-    .executeTakeFirst()
-    .catch(() => undefined);
+    .executeTakeFirst();
 }
 
 async function gaugeLines(http: FastifyInstance, ctx: Context): Promise<string[]> {
-  const jobs = await readJobGauges(ctx);
+  // While the database is down, the other figures are needed most.
+  const jobs = await promptly(readJobGauges(ctx)).catch(() => undefined);
   const gauges = {
     process_resident_memory_bytes: process.memoryUsage.rss(),
     sockets_open: http.websocketServer.clients.size,

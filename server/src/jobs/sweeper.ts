@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { sql } from "kysely";
 
+import { logUnlessOutage } from "../db/errors.ts";
 import type { Tables } from "../db/schema.ts";
 import { type HoldableClock, after } from "../kernel/clock.ts";
 import type { Context } from "../kernel/context.ts";
@@ -90,7 +91,7 @@ export class Sweeper {
   private async repeat(work: () => Promise<void>): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {
-      await work().catch((err: unknown) => this.ctx.log.error({ err }, "a sweep failed"));
+      await work().catch((err: unknown) => logUnlessOutage(this.ctx.log, err, "a sweep failed"));
       await sleep(SWEEP_EVERY_MS, undefined, { signal }).catch(() => undefined);
     }
   }

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { ApiError, invalid } from "@peer-rental/core/api";
 import { AUTH_WITHIN_MS, CLOSE_CODES, MAX_FRAMES_PER_MINUTE, type ServerFrame } from "@peer-rental/core/realtime";
 
+import { logUnlessOutage } from "../db/errors.ts";
 import type { Actor, Authenticate } from "../kernel/actor.ts";
 import type { Context } from "../kernel/context.ts";
 import type { FrameHandler } from "./frames.ts";
@@ -101,7 +102,7 @@ export class Connection {
       .then(() => (this.checkExpiry() ? work() : undefined))
       .catch((err: unknown) => {
         // Going on to later frames would store them out of order. The app sends them again instead.
-        this.ctx.log.error({ err }, "a socket frame failed");
+        logUnlessOutage(this.ctx.log, err, "a socket frame failed");
         this.dismiss("serverFault");
       })
       .finally(() => {

@@ -7,7 +7,7 @@ import type { Context } from "../../kernel/context.ts";
 import { flushFolder } from "../../kernel/disk.ts";
 import type { Settings } from "../../settings.ts";
 
-export const mediaFolder = ({ dataDir }: Settings): string => path.join(dataDir, "media");
+export const mediaFolder = ({ dataDir }: Pick<Settings, "dataDir">): string => path.join(dataDir, "media");
 
 /** Ids end in random digits, which spread the files over 256 folders. */
 const folderOf = (ctx: Context, id: string) => path.join(mediaFolder(ctx.settings), id.slice(-2));
