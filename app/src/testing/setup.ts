@@ -1,7 +1,9 @@
 import { Platform } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
-import { setOnline } from "@/lib/network";
+import { cleanup } from "@testing-library/react-native";
+
+import { isOnline, setOnline } from "@/lib/network";
 import { queryClient } from "@/lib/query-client";
 
 import { fakeApi } from "./fake-api";
@@ -42,10 +44,21 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
+// It still prints. As in the browser tests, an error on the console also fails the test.
+const consoleError = jest.spyOn(console, "error");
+
 beforeEach(() => {
-  queryClient.clear();
   fakeApi.reset();
   fakeSocket.reset();
 });
 
-afterEach(() => setOnline(true));
+// In this order, because a screen that sees the connection return fetches again, after its test has ended.
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+  setOnline(true);
+  expect(consoleError.mock.calls.splice(0)).toEqual([]);
+});
+
+// Offline, the app keeps a timer to try the server again, and that would keep Jest's worker from exiting.
+afterAll(() => expect(isOnline()).toBe(true));
