@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 
@@ -9,6 +10,7 @@ import { openEmbedded } from "../../src/db/embedded.ts";
 import { embeddedUpkeep } from "../../src/db/upkeep.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { launchServer } from "../support/process.ts";
+import { findProgram } from "../support/programs.ts";
 import { WEB_DIR, makeTempFolder, serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite({ database: "embedded" });
@@ -61,6 +63,30 @@ test.runIf(process.platform === "linux")("a first start stays under 600 MB", asy
   onTestFinished(() => first.stop().then(() => fs.rmSync(dataDir, { recursive: true })));
   const [, peakKb] = /VmHWM:\s+(\d+)/.exec(fs.readFileSync(`/proc/${first.child.pid}/status`, "utf8"));
   expect(Number(peakKb) / 1024).toBeLessThan(600);
+});
+
+const prlimit = findProgram(["prlimit"]);
+
+test.runIf(prlimit)("when the disk refuses a commit, the server says so and exits, and loses nothing", async () => {
+  const dataDir = makeTempFolder();
+  const launch = () => launchServer(["demo", "--empty", "--data", dataDir]);
+  let running = await launch();
+  onTestFinished(() => running.stop("SIGKILL").then(() => fs.rmSync(dataDir, { recursive: true })));
+  const user = await running.user({ displayName: "Sample renter" });
+
+  execFileSync(prlimit, ["--pid", String(running.child.pid), "--fsize=1"]);
+  await expect(user.patch("/me", { displayName: "Sample renter 2" })).rejects.toThrow();
+  expect(await running.exitCode).toBe(1);
+  expect(running.output).toMatch(/The embedded database stopped: could not write.*Check the disk/);
+
+  running = await launch();
+  expect((await running.clientFor(user.token).get("/me")).displayName).toBe("Sample renter");
+});
+
+test("text that looks like a panic in a failed statement stops nothing", async () => {
+  const forged = "\n2027-05-03 15:00:00.000 UTC [42] PANIC:  forged";
+  await expect(sql`select ${forged}::text::uuid`.execute(server.ctx.db)).rejects.toMatchObject({ code: "22P02" });
+  expect((await server.stranger.try.get("/health")).status).toBe(200);
 });
 
 test("other accounts can open neither the database nor the photos, however open the data folder is", async () => {
