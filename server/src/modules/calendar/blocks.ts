@@ -43,6 +43,38 @@ export const selectNamedBlocks = (...args: Parameters<typeof selectBlocks>) =>
 
 export type NamedBlock = BlockRow & { renterName: string };
 
+const SHARED_COLUMNS = (
+  ["listingId", "reason", "originId", "weekly", "note", "renterId", "pickup", "due", "stage"] as const
+).map((column) => `blocks.${column}` as const);
+const toMinute = (timestamp: string) => timestamp.slice(0, "2027-06-03T09:00".length);
+
+/** In order. Decoding rows is most of the cost, so blocks that differ only in time, as an import's do, come as one row. */
+export async function readNamedBlocks(...args: Parameters<typeof selectBlocks>): Promise<NamedBlock[]> {
+  const groups = await selectBlocks(...args)
+    .leftJoin("users", "users.id", "blocks.renterId")
+    .clearSelect()
+    .select(SHARED_COLUMNS)
+    .select(RENTER_NAME)
+    .select(
+      sql<[string, string, string, string | null][]>`json_agg(json_build_array(blocks.id, starts, ends, reach))`.as(
+        "times",
+      ),
+    )
+    .groupBy([...SHARED_COLUMNS, "users.displayName"])
+    .execute();
+  return groups
+    .flatMap(({ times, ...shared }) =>
+      times.map(([id, starts, ends, reach]) => ({
+        id,
+        starts: toMinute(starts),
+        ends: toMinute(ends),
+        reach: reach && toMinute(reach),
+        ...shared,
+      })),
+    )
+    .sort((a, b) => ((a.starts === b.starts ? a.id < b.id : a.starts < b.starts) ? -1 : 1));
+}
+
 export const newBlock = (
   fields: Pick<BlockRow, "id" | "listingId" | "reason" | "originId"> & Partial<BlockRow>,
   { from, until }: Interval,

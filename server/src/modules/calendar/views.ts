@@ -23,7 +23,7 @@ import { pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { lookupBy } from "../../kernel/rows.ts";
 import { type ListingRow, readListing } from "../listings/index.ts";
-import { type NamedBlock, selectNamedBlocks } from "./blocks.ts";
+import { type NamedBlock, readNamedBlocks, selectNamedBlocks } from "./blocks.ts";
 import { readOpenRequests } from "./collisions.ts";
 import { hullOf, isOverdue, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
@@ -97,7 +97,7 @@ export async function readCalendar(
   const { from, to, window } = resolveRange(range, now, MAX_CALENDAR_DAYS);
   const bookable = bookableWindow(now, rules);
   const both = widen(hullOf([window, bookable]), rules.turnaroundHours * 60);
-  const shown = { listing, rules, now, window, blocks: await selectNamedBlocks(ctx, [listingId], both).execute() };
+  const shown = { listing, rules, now, window, blocks: await readNamedBlocks(ctx, [listingId], both) };
 
   return {
     listingId,
@@ -142,7 +142,7 @@ export async function readFleet(
 
   const rulesOf = await readRules(ctx, ids);
   const gapHours = Math.max(0, ...ids.map((id) => rulesOf(id).turnaroundHours));
-  const blocksOf = lookupBy("listingId", await selectNamedBlocks(ctx, ids, widen(window, gapHours * 60)).execute());
+  const blocksOf = lookupBy("listingId", await readNamedBlocks(ctx, ids, widen(window, gapHours * 60)));
   const requestsOf = lookupBy("listingId", await readOpenRequests(ctx, ids));
   // A day either side, as the listings may be in different zones.
   const aroundToday = toInterval({ start: addDays(today, -1), end: addDays(today, 1) });
