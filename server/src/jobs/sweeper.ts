@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from "node:timers/promises";
+import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promises";
 
 import { sql } from "kysely";
 
@@ -10,6 +10,8 @@ import { takingTurns } from "../kernel/turns.ts";
 import { type Job, schedule } from "./job.ts";
 
 const SWEEP_EVERY_MS = 1000;
+/** Deadlines that one process runs at once on PostgreSQL. Each takes a connection, and requests need the rest. */
+const LANES = 4;
 const CHORE_SUBJECT = "";
 
 /** Runs the jobs that are due by the injected clock. Any number of processes may sweep one database. */
@@ -51,9 +53,9 @@ export class Sweeper {
     const prompt = this.deadlines.filter((job) => !job.isSlow);
     const slow = this.deadlines.filter((job) => job.isSlow);
     this.loops = Promise.all([
-      this.repeat(() => this.inTurn(() => this.runDue(prompt))),
-      this.repeat(() => this.runDue(slow)),
-      this.repeat(() => this.runDue(this.chores)),
+      this.repeat(() => this.inTurn(() => this.runInLanes(prompt, this.ctx.settings.DATABASE_URL ? LANES : 1))),
+      this.repeat(() => this.runInLanes(slow, 1)),
+      this.repeat(() => this.runInLanes(this.chores, 1)),
     ]);
   }
 
@@ -91,7 +93,7 @@ export class Sweeper {
   private async repeat(work: () => Promise<void>): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {
-      await work().catch((err: unknown) => logUnlessOutage(this.ctx.log, err, "a sweep failed"));
+      await work();
       await sleep(SWEEP_EVERY_MS, undefined, { signal }).catch(() => undefined);
     }
   }
@@ -111,10 +113,30 @@ export class Sweeper {
     return (await this.dueBy(this.deadlines, until).select("runAt").executeTakeFirst())?.runAt;
   }
 
-  private async runDue(jobs: Job[]): Promise<void> {
+  /** Each job that is found opens another lane, up to `most`. Lanes share the work just as processes do. */
+  private async runInLanes(jobs: Job[], most: number): Promise<void> {
+    const lanes = new Set<Promise<unknown>>();
+    const onFound = () => {
+      if (lanes.size < most) openLane();
+      // The embedded database answers without leaving the event loop, so a backlog would let no request in.
+      return nextTurn();
+    };
+    const openLane = () => {
+      const lane: Promise<unknown> = this.runDue(jobs, onFound)
+        .catch((err: unknown) => logUnlessOutage(this.ctx.log, err, "a sweep failed"))
+        .finally(() => lanes.delete(lane));
+      lanes.add(lane);
+    };
+    openLane();
+    // This also visits the lanes that open while it waits.
+    for (const lane of lanes) await lane;
+  }
+
+  private async runDue(jobs: Job[], onFound?: () => Promise<void>): Promise<void> {
     while (!this.stopping.signal.aborted) {
       const claimed = await this.claim(jobs);
       if (!claimed) return;
+      await onFound?.();
       await this.run(claimed);
     }
   }
