@@ -19,7 +19,8 @@ function withFaults(provider) {
     if (fault === "never arrives") throw new Error("connection refused");
     const answer = await provider[name](call);
     if (fault === "arrives twice") await provider[name](call);
-    return fault === "answer lost" ? { status: "unknown" } : answer;
+    if (fault !== "answer lost") return answer;
+    return name === "lookUp" ? call.map(() => ({ status: "unknown" })) : { status: "unknown" };
   };
   const names = ["hold", "capture", "release", "refund", "payout", "lookUp"];
   return { ...provider, ...Object.fromEntries(names.map((name) => [name, faulty(name)])) };

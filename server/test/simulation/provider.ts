@@ -30,7 +30,7 @@ export class FaultyProvider {
     const calls = {
       ...books,
       ...Object.fromEntries(kinds.map((kind) => [kind, (call) => this.send(kind, call)])),
-      lookUp: (key: string) => this.lookUp(key),
+      lookUp: (keys: string[]) => this.lookUp(keys),
       notices: () => this.notices(),
     };
     const mortal =
@@ -77,9 +77,11 @@ export class FaultyProvider {
     return UNKNOWN;
   }
 
-  private async lookUp(key: string): Promise<Answer | null> {
-    if (this.weather === "outage" || (this.weather === "rough" && this.random.chance(0.1))) return UNKNOWN;
-    return this.declined.has(key) ? DECLINED : this.books.lookUp(key);
+  private async lookUp(keys: string[]): Promise<(Answer | null)[]> {
+    return (await this.books.lookUp(keys)).map((answer, index) => {
+      if (this.weather === "outage" || (this.weather === "rough" && this.random.chance(0.1))) return UNKNOWN;
+      return this.declined.has(keys[index]) ? DECLINED : answer;
+    });
   }
 
   private async notices() {

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { expect } from "vitest";
 
 import type { Context } from "../../src/kernel/context.ts";
-import { reconcile } from "../../src/modules/payments/reconcile.ts";
+import { reconcile } from "../../src/modules/payments/reconcile/index.ts";
 
 const MOVED = "('pending', 'succeeded', 'returned')";
 

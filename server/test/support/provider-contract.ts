@@ -36,7 +36,7 @@ export function providerContract(open: () => ProviderUnderTest) {
         const send = (key) => provider.payout({ key, ownerId: userId, instrumentId: bank.id, amount });
         return keyed(send, (await keyed(send)).key);
       },
-      statusOf: async ({ key }) => (await provider.lookUp(key))?.status,
+      statusOf: async ({ key }) => (await provider.lookUp([key]))[0]?.status,
       lines: async () => (await provider.statement({ userId })).items,
     };
   }
@@ -82,7 +82,17 @@ export function providerContract(open: () => ProviderUnderTest) {
     const held = await hold(1000);
     expect(held.status).toBe("unknown");
     expect(await statusOf(held)).toBe("succeeded");
-    expect(await provider.lookUp(randomUUID())).toBeNull();
+    expect(await provider.lookUp([randomUUID(), held.key])).toMatchObject([null, { status: "succeeded" }]);
+    expect(await provider.lookUp([])).toEqual([]);
+  });
+
+  test("the statement is in the order of the keys, and can be asked for some of them", async () => {
+    const { provider, hold, lines } = await customer();
+    const keys = Array.from({ length: 6 }, () => randomUUID()).sort();
+    for (const key of keys.toReversed()) await hold(1000, key);
+    expect((await lines()).map(({ key }) => key)).toEqual(keys);
+    const { items } = await provider.statement({ keys: [keys[4], randomUUID(), keys[1]] });
+    expect(items.map(({ key }) => key)).toEqual([keys[1], keys[4]]);
   });
 
   test("a hold ends once, and gives no more than it holds", async () => {

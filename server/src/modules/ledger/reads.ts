@@ -1,7 +1,7 @@
-import { sql } from "kysely";
+import { type Expression, sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
-import type { LedgerAccount, LedgerEntry, SubjectTotals } from "@peer-rental/core/ledger";
+import type { LedgerEntry, SubjectTotals } from "@peer-rental/core/ledger";
 import type { Cents } from "@peer-rental/core/money";
 
 import type { Context } from "../../kernel/context.ts";
@@ -51,12 +51,11 @@ export async function subjectEntries(ctx: Context, subjectId: string): Promise<L
 export const ownerPostings = (ctx: Context, ownerId: string) =>
   postingsWithEntries(ctx).where("holderId", "=", ownerId).where("account", "=", "owner_payable");
 
-/** Debits less credits, for each account that has been used. */
-export function trialBalance(ctx: Context): Promise<{ account: LedgerAccount; balance: Cents }[]> {
-  return ctx.db
+/** Debits less credits, for each account that the chosen entries use. */
+export const selectBalances = (ctx: Context, isChosen: Expression<boolean>) =>
+  ctx.db
     .selectFrom("ledgerPostings")
     .select(({ fn }) => ["account", fn.sum<Cents>("amount").as("balance")])
-    .groupBy("account")
-    .orderBy("account")
-    .execute();
-}
+    // As a join, this may be planned to read every posting.
+    .where("entryId", "=", sql<string>`any(array(select id from ledger_entries where ${isChosen}))`)
+    .groupBy("account");

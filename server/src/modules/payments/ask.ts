@@ -9,24 +9,30 @@ export type Verdict = Answer | { status: "dropped" } | { status: "waiting" };
 export const UNKNOWN = { status: "unknown" } as const;
 
 /** A call that throws may still have taken effect, so it is unknown like any timeout. */
-async function orUnknown<T>(ctx: Context, { id }: Operation, call: () => Promise<T>): Promise<T | Answer> {
+async function orUnknown<T>(ctx: Context, operationIds: string[], call: () => Promise<T>): Promise<T | typeof UNKNOWN> {
   if (ctx.db.isTransaction) throw new Error("The payment provider is never called inside a transaction.");
   try {
     return await call();
   } catch (err) {
-    ctx.log.warn({ err, operationId: id }, "the payment provider did not answer");
+    ctx.log.warn({ err, operationIds }, "the payment provider did not answer");
     return UNKNOWN;
   }
 }
 
-export const lookUp = (ctx: Context, operation: Operation): Promise<Answer | null> =>
-  orUnknown(ctx, operation, () => ctx.providers.payments.lookUp(operation.id));
+export async function lookUpAll(ctx: Context, operations: Operation[]): Promise<(Answer | null)[]> {
+  const keys = operations.map(({ id }) => id);
+  const answers = await orUnknown(ctx, keys, () => ctx.providers.payments.lookUp(keys));
+  return Array.isArray(answers) ? answers : keys.map(() => UNKNOWN);
+}
+
+export const lookUp = async (ctx: Context, operation: Operation): Promise<Answer | null> =>
+  (await lookUpAll(ctx, [operation]))[0] ?? null;
 
 /** A provider forgets idempotency keys in time, so only a fresh operation is sent without being looked up first. */
 export async function send(ctx: Context, operation: Operation): Promise<Answer> {
   const isFresh = ctx.clock.now().getTime() - operation.createdAt.getTime() < REQUEST_HEAD_START_MS;
   const known = isFresh ? null : await lookUp(ctx, operation);
-  return known ?? orUnknown(ctx, operation, () => call(ctx.providers.payments, operation));
+  return known ?? orUnknown(ctx, [operation.id], () => call(ctx.providers.payments, operation));
 }
 
 function call(provider: PaymentsProvider, operation: Operation): Promise<Answer> {

@@ -5,7 +5,8 @@ import { paymentHistory } from "./activity.ts";
 import { listDebts } from "./debts.ts";
 import { showMethods } from "./methods.ts";
 import { payDebt } from "./pay-debt.ts";
-import { providerTotals, reconcile } from "./reconcile.ts";
+import { reconcile } from "./reconcile/index.ts";
+import { providerTotals } from "./statement.ts";
 import { addMethod, chooseDefaultMethod, removeMethod } from "./wallet.ts";
 
 export const paymentEndpoints = [

@@ -1,10 +1,13 @@
-import { idSchema } from "@peer-rental/core/api";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
+import { anyId } from "../../db/schema.ts";
 import { defineChore, defineJob, schedule } from "../../jobs/job.ts";
+import type { Context } from "../../kernel/context.ts";
+import { UNKNOWN, lookUpAll } from "./ask.ts";
 import { releaseIfUnclaimed } from "./holds.ts";
-import { FOLLOW_UP, followUpOn, readOperation, selectOperations } from "./operations.ts";
-import { inPaymentTransaction, performOperations, refresh } from "./perform.ts";
+import { FOLLOW_UP, followUpOn, isOperationId, readOperation, selectOperations } from "./operations.ts";
+import { inPaymentTransaction, performOperations, recordAnswers, refresh } from "./perform.ts";
+import { type Heard, isNews } from "./settle.ts";
 
 /** Finishes what a timeout or a crash left open, and watches bank transfers until they can no longer come back. */
 export const followUp = defineJob(FOLLOW_UP.kind, async (ctx, id) => {
@@ -22,16 +25,34 @@ export const followUp = defineJob(FOLLOW_UP.kind, async (ctx, id) => {
   else if (hold.status === "succeeded") await schedule(ctx, followUpOn(hold, hold.claimBy));
 });
 
-/** A notice only says where to look. The state is always fetched afresh, so their order and number don't matter. */
+/** One that can't be settled now is left to its own job, which keeps trying, so that it holds up no other. */
+async function settleAlone(ctx: Context, news: Heard): Promise<void> {
+  try {
+    await recordAnswers(ctx, [news]);
+  } catch (err) {
+    await schedule(ctx, followUpOn(news.operation));
+    ctx.log.error({ err, operationId: news.operation.id }, "news of a payment was not settled and will be tried again");
+  }
+}
+
+/**
+ * A notice only says where to look. The state is always fetched afresh, so their order and number don't matter. A page
+ * of them takes one look-up, and only an operation that has changed takes a transaction.
+ */
 export const readNotices = defineChore("payments.read-notices", MINUTE_MS, async (ctx) => {
   const provider = ctx.providers.payments;
   for (let notices = await provider.notices(); notices.length > 0; notices = await provider.notices()) {
-    const ourKeys = notices.map(({ key }) => key).filter((key) => idSchema.safeParse(key).success);
-    const operations = ourKeys.length > 0 ? await selectOperations(ctx).where("id", "in", ourKeys).execute() : [];
-    const unanswered = new Set<string>();
-    for (const operation of operations) if (!(await refresh(ctx, operation))) unanswered.add(operation.id);
+    const ourKeys = notices.map(({ key }) => key).filter(isOperationId);
+    const operations = await selectOperations(ctx).where("id", "=", anyId(ourKeys)).orderBy("id").execute();
+    const answers = await lookUpAll(ctx, operations);
+    const heard = operations.map((operation, index) => ({ operation, verdict: answers[index] ?? UNKNOWN }));
+    for (const news of heard.filter(isNews)) await settleAlone(ctx, news);
 
-    await provider.acknowledge(notices.filter(({ key }) => !unanswered.has(key)).map(({ id }) => id));
-    if (unanswered.size > 0) return;
+    const unanswered = new Set(
+      heard.filter(({ verdict }) => verdict.status === "unknown").map(({ operation }) => operation.id),
+    );
+    const read = notices.filter(({ key }) => !unanswered.has(key));
+    if (read.length === 0) return;
+    await provider.acknowledge(read.map(({ id }) => id));
   }
 });

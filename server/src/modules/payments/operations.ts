@@ -1,4 +1,4 @@
-import { ApiError } from "@peer-rental/core/api";
+import { ApiError, idSchema } from "@peer-rental/core/api";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { defineInsert } from "../../db/statements.ts";
@@ -20,6 +20,9 @@ export const REQUEST_HEAD_START_MS = MINUTE_MS;
 /** Every operation has one job, which follows it until nothing more can happen to it. */
 export const FOLLOW_UP = { kind: "payments.follow-up" };
 export const followUpOn = ({ id }: { id: string }, at?: Date): Appointment => ({ job: FOLLOW_UP, subject: id, at });
+
+/** The provider may also know keys that were never ours, such as those of charges made in its own dashboard. */
+export const isOperationId = (key: string): boolean => idSchema.safeParse(key).data === key;
 
 export const selectOperations = (ctx: Context) => ctx.db.selectFrom("paymentOperations").selectAll();
 

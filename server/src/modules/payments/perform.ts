@@ -30,11 +30,10 @@ export const sendOperations = (ctx: Context, operations: Operation[]): Promise<H
 export const performOperations = async (ctx: Context, operations: Operation[]): Promise<Operation[]> =>
   recordAnswers(ctx, await sendOperations(ctx, operations));
 
-/** Asks the provider for news of an operation that it has already answered. It gives false if there was no answer. */
-export async function refresh(ctx: Context, operation: Operation): Promise<boolean> {
+/** Asks the provider for news of an operation that it has already answered. */
+export async function refresh(ctx: Context, operation: Operation): Promise<void> {
   const verdict = (await lookUp(ctx, operation)) ?? UNKNOWN;
   await recordAnswers(ctx, [{ operation, verdict }]);
-  return verdict.status !== "unknown";
 }
 
 /** Writes the outcomes together, in the caller's transaction if there is one, and gives each operation as it then stands. */

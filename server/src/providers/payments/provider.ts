@@ -37,6 +37,13 @@ export interface StatementLine {
   isHeld: boolean;
 }
 
+/** Asks for every line, for one user's, or for those with the given keys. */
+export interface StatementQuery {
+  userId?: string;
+  keys?: string[];
+  cursor?: string;
+}
+
 /**
  * A payment processor. Every money call takes our idempotency `key`: a repeat takes effect once, and a key reused for
  * something else is rejected. A hold or a capture is named by the key that made it. No amount is ever zero.
@@ -56,11 +63,11 @@ export interface PaymentsProvider {
   refund(call: { key: string; captureKey: string; amount: Cents }): Promise<Answer>;
   payout(call: { key: string; ownerId: string; instrumentId: string; amount: Cents }): Promise<Answer>;
 
-  /** Null if no call with this key has arrived. */
-  lookUp(key: string): Promise<Answer | null>;
+  /** An answer for each key, in their order. It is null if no call with that key has arrived. */
+  lookUp(keys: string[]): Promise<(Answer | null)[]>;
   /** Which operations have news. They come late, repeated and in any order, until they are acknowledged. */
   notices(): Promise<{ id: string; key: string }[]>;
   acknowledge(noticeIds: string[]): Promise<void>;
-  /** The provider's own record of every operation, or of one user's. */
-  statement(query: { userId?: string; cursor?: string }): Promise<Page<StatementLine>>;
+  /** The provider's own record of its operations. Those that we made come in the order of their keys. */
+  statement(query: StatementQuery): Promise<Page<StatementLine>>;
 }

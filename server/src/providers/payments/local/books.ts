@@ -26,6 +26,18 @@ interface OperationsTable {
 export type BookedOperation = Selectable<OperationsTable>;
 export type NewOperation = Insertable<OperationsTable>;
 
+export const STATE_COLUMNS = [
+  "key",
+  "kind",
+  "amount",
+  "refusal",
+  "expiresAt",
+  "settlesAt",
+  "returnsAt",
+  "ended",
+] as const;
+export type OperationState = Pick<BookedOperation, (typeof STATE_COLUMNS)[number]>;
+
 /** Kept out of the product's own `Tables`, so that no module can query them. */
 export type Books = Kysely<{
   providerInstruments: {
@@ -45,7 +57,7 @@ export const RETURN_WINDOW_MS = 2 * DAY_MS;
 export const countCall = { calls: sql<number>`provider_operations.calls + 1` };
 
 /** Settlements and returns are dated when an operation is booked, so its state is a function of the time. */
-export function answerAt(operation: BookedOperation, now: Date): Exclude<Answer, { status: "unknown" }> {
+export function answerAt(operation: OperationState, now: Date): Exclude<Answer, { status: "unknown" }> {
   const { refusal, kind, expiresAt, settlesAt, returnsAt } = operation;
   if (refusal) return { status: "declined", reason: refusal };
   if (returnsAt && returnsAt <= now) {

@@ -1,15 +1,19 @@
+import { sql } from "kysely";
+
 import { mapPage, toPage } from "../../../db/paging.ts";
-import type { Db } from "../../../db/schema.ts";
+import { type Db, listOf } from "../../../db/schema.ts";
 import type { Clock } from "../../../kernel/clock.ts";
 import type { PaymentsProvider, StatementLine } from "../provider.ts";
-import { type BookedOperation, type Books, answerAt } from "./books.ts";
+import { type Books, type OperationState, STATE_COLUMNS, answerAt } from "./books.ts";
 import { instrumentCalls } from "./instruments.ts";
 import { moneyCalls } from "./money.ts";
 
 const STATEMENT_PAGE = 1000;
 const NOTICES_AT_ONCE = 100;
 
-function toLine(operation: BookedOperation, now: Date): StatementLine {
+const anyKey = (keys: string[]) => sql<string>`any(${listOf(keys, "text")}::text[])`;
+
+function toLine(operation: OperationState, now: Date): StatementLine {
   const { key, kind, amount, refusal, ended, expiresAt } = operation;
   const isHeld = !refusal && !ended && expiresAt !== null && expiresAt > now;
   return { key, kind, amount, isHeld, status: answerAt(operation, now).status };
@@ -19,14 +23,16 @@ function toLine(operation: BookedOperation, now: Date): StatementLine {
 export function createLocalProvider(parts: { db: Db; clock: Clock; newId: () => string }): PaymentsProvider {
   const { clock, newId } = parts;
   const books = parts.db as unknown as Books;
+  const operations = books.selectFrom("providerOperations").select(STATE_COLUMNS);
 
   return {
     ...instrumentCalls(books, newId),
     ...moneyCalls(books, clock),
 
-    async lookUp(key) {
-      const row = await books.selectFrom("providerOperations").selectAll().where("key", "=", key).executeTakeFirst();
-      return row ? answerAt(row, clock.now()) : null;
+    async lookUp(keys) {
+      const rows = await operations.where("key", "=", anyKey(keys)).execute();
+      const answers = new Map(rows.map((row) => [row.key, answerAt(row, clock.now())]));
+      return keys.map((key) => answers.get(key) ?? null);
     },
 
     // Newest first, so that nothing comes to rely on their order.
@@ -43,9 +49,10 @@ export function createLocalProvider(parts: { db: Db; clock: Clock; newId: () => 
       if (noticeIds.length > 0) await books.deleteFrom("providerNotices").where("id", "in", noticeIds).execute();
     },
 
-    async statement({ userId, cursor = "" }) {
-      const all = books.selectFrom("providerOperations").selectAll().where("key", ">", cursor);
-      const rows = await (userId ? all.where("customerId", "=", userId) : all)
+    async statement({ userId, keys, cursor = "" }) {
+      const theirs = userId ? operations.where("customerId", "=", userId) : operations;
+      const rows = await (keys ? theirs.where("key", "=", anyKey(keys)) : theirs)
+        .where("key", ">", cursor)
         .orderBy("key")
         .limit(STATEMENT_PAGE + 1)
         .execute();
