@@ -20,4 +20,9 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join("|")})/)`],
 });
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  testTimeout: 60_000,
+  // A worker grows with each file. At 650 MB, a busy machine can't free it in the half second that Jest allows to exit.
+  workerIdleMemoryLimit: "256MB",
+};
