@@ -47,4 +47,5 @@ test("a 401 ends the session", async () => {
   renderScreen(<PayButton />);
   fireEvent.press(screen.getByRole("button", { name: "Pay" }));
   await waitFor(() => expect(useSession.getState().token).toBeNull());
+  expect(fakeApi.callsTo(pay)).toHaveLength(1);
 });

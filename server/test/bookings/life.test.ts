@@ -129,7 +129,7 @@ describe("approval", () => {
     const owner = await server.user({ owner: true });
     const renter = await server.user();
     const order = await orderFor(renter, [item(await createListing(owner))], await addMethod(renter, "card_timeout"));
-    await renter.try.post("/checkout", order);
+    expect((await renter.try.post("/checkout", order)).status).toBe(504);
     const path = `/bookings/${(await renter.post("/checkout", order)).bookings[0].id}`;
 
     expect((await owner.try.post(`${path}/approve`)).status).toBe(504);

@@ -24,6 +24,7 @@ describe.skipIf(!hasPostgres)("racing on PostgreSQL", () => {
     await renter.try.post("/checkout", order, key(keyOf(0)));
 
     expect(answers.filter(({ status }) => ![200, 422, 504].includes(status))).toEqual([]);
+    expect(answers.some(({ status }) => status === 504)).toBe(token === "card_timeout");
     expect((await renter.get("/bookings")).items).toHaveLength(1);
     expect((await money(renter)).held).toBe(14_160);
   });
@@ -61,13 +62,16 @@ describe.skipIf(!hasPostgres)("racing on PostgreSQL", () => {
   test("approve racing the expiry has one outcome, and the money matches it", async () => {
     const rentals = await times(6, () => rental());
     await goTo(1, "09:59");
-    const approvals = rentals.map(({ owner, path }) => owner.try.post(`${path}/approve`));
+    const approve = ({ owner, path }) => owner.try.post(`${path}/approve`);
+    const approvals = rentals.slice(0, 4).map(approve);
     await Promise.race(approvals);
     outrunSweep(1, "10:00");
-    await Promise.all([server.sweep(), ...approvals]);
+    approvals.push(...rentals.slice(4).map(approve));
+    const [, ...answers] = await Promise.all([server.sweep(), ...approvals]);
+    expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([200, 409]));
 
     for (const [index, { renter, path }] of rentals.entries()) {
-      const wasApproved = (await approvals[index]).status === 200;
+      const wasApproved = answers[index].status === 200;
       expect((await renter.get(path)).status).toBe(wasApproved ? "approved" : "expired");
       expect(await money(renter)).toMatchObject({ held: 0, captured: wasApproved ? 14_160 : 0 });
     }

@@ -89,9 +89,12 @@ describe("refuses, holding nothing,", () => {
 });
 
 describe("after a timeout", () => {
+  const timeOut = async (renter, order, headers?) =>
+    expect((await renter.try.post("/checkout", order, headers)).status).toBe(504);
+
   test("ten retries make one booking and one hold for each owner", async () => {
     const { renter, order, bookings } = await cart({ token: "card_timeout", listings: [{}, {}] });
-    expect((await renter.try.post("/checkout", order, key("k"))).status).toBe(504);
+    await timeOut(renter, order, key("k"));
     expect(await bookings()).toEqual([]);
 
     const answers = [];
@@ -103,7 +106,7 @@ describe("after a timeout", () => {
 
   test("the same cart under another key carries on with the same hold", async () => {
     const { renter, order, bookings } = await cart({ token: "card_timeout" });
-    await renter.try.post("/checkout", order, key("first"));
+    await timeOut(renter, order, key("first"));
     const second = await renter.post("/checkout", order, key("second"));
     expect(await renter.post("/checkout", order, key("first"))).toEqual(second);
     expect((await renter.try.post("/checkout", order, key("third"))).body.code).toBe("cart_empty");
@@ -113,7 +116,7 @@ describe("after a timeout", () => {
 
   test("another method replaces the unanswered hold at once", async () => {
     const { renter, order } = await cart({ token: "card_timeout" });
-    await renter.try.post("/checkout", order);
+    await timeOut(renter, order);
     await renter.post("/checkout", { ...order, paymentMethodId: await addMethod(renter) });
     await server.sweep();
     expect((await money(renter)).held).toBe(14_160);
@@ -121,7 +124,7 @@ describe("after a timeout", () => {
 
   test("a hold with no booking is released within 15 minutes", async () => {
     const { renter, order, bookings } = await cart({ token: "card_timeout" });
-    await renter.try.post("/checkout", order);
+    await timeOut(renter, order);
     expect((await money(renter)).held).toBe(14_160);
     await goTo(0, "10:15");
     expect([(await money(renter)).held, await bookings()]).toEqual([0, []]);
@@ -129,9 +132,9 @@ describe("after a timeout", () => {
 
   test("a much later retry starts afresh, even before the sweep has run", async () => {
     const { renter, order, bookings } = await cart({ token: "card_timeout" });
-    await renter.try.post("/checkout", order, key("k"));
+    await timeOut(renter, order, key("k"));
     outrunSweep(0, "11:00");
-    await renter.try.post("/checkout", order, key("k"));
+    await timeOut(renter, order, key("k"));
     await renter.post("/checkout", order, key("k"));
     await server.skip({ minutes: 15 });
     expect(await bookings()).toHaveLength(1);

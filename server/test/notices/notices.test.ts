@@ -44,10 +44,11 @@ const notice = (user, fields = {}) => ({
 test("a notice is pushed to its user, and is not kept if its cause is rolled back", async () => {
   const [user, other] = [await server.user(), await server.user()];
   const line = await openSocket(server, user);
-  await inTransaction(server.ctx, async (ctx) => {
+  const failing = inTransaction(server.ctx, async (ctx) => {
     await notify(ctx, notice(user, { title: "Never happened" }));
     throw new Error("rolled back");
-  }).catch(() => undefined);
+  });
+  await expect(failing).rejects.toThrow("rolled back");
   await notify(server.ctx, notice(user));
 
   expect(await line.received("changed")).toEqual([{ type: "changed", topics: ["notices"] }]);

@@ -7,7 +7,7 @@ import { errorBodySchema } from "@peer-rental/core/api";
 import { expectSoundBooks } from "../support/invariants.ts";
 import { createListing } from "../support/listings.ts";
 import { serverForSuite } from "../support/server.ts";
-import { BROKEN_BODIES, badValues, replaceAt } from "./bad-values.ts";
+import { BROKEN_BODIES, ODD_VALUES, badValues, replaceAt } from "./bad-values.ts";
 import { calendarWith } from "./town.ts";
 import { PARTNER_KEY, validRequest } from "./valid-requests.ts";
 
@@ -21,6 +21,8 @@ const DEVELOPERS_WORDS =
   /Invalid (input|option|string|ISO|[UG]UID|Date)|Too (big|small)|Unrecognized|\b(undefined|NaN|Infinity|null)\b|\[object|\.[jt]s:\d|e\+\d/;
 /** What a request that did take effect can cause in the next: its record is gone or has moved on. */
 const OVERTAKEN = [401, 403, 404, 409, 429];
+
+const valuesSent = new Set();
 
 function schemasOf({ parameters = [], requestBody }) {
   const schemas: Record<string, any> = {};
@@ -52,6 +54,7 @@ function* badRequests(route: string, type: string | undefined, schemas, valid) {
   for (const [part, schema] of Object.entries(schemas)) {
     for (const [trail, value] of badValues(schema, valid[part])) {
       if (part !== "body" && trail.length === 0) continue;
+      valuesSent.add(value);
       const label = `${[part, ...trail].join(".")} = ${JSON.stringify(value)?.slice(0, 40)}`;
       yield { label, type, change: (parts) => replaceAt(parts, [part, ...trail], value) };
     }
@@ -145,5 +148,6 @@ test(
       faults.push(...(await faultsOfRoute(route, operation, admin).catch((error) => [`${route}: ${error.message}`])));
     }
     expect(faults).toEqual([]);
+    if (!process.env.BAD_INPUT_ROUTES) expect(ODD_VALUES.filter((value) => !valuesSent.has(value))).toEqual([]);
   },
 );

@@ -25,6 +25,7 @@ const TIMES = [
 ];
 const INSTANTS = [...DAYS.map((day) => `${day}T23:59:59Z`), "2027-06-03T23:59:60Z", "2027-06-03T09:00:00+23:59"];
 const CURSORS = ["1", "NaN_x", ...["_", ".", ":"].map((joint) => `99999999999${joint}${IDS[3]}`), btoa('{"id":[]}')];
+export const ODD_VALUES = [TEXT, IDS, NUMBERS, DAYS, TIMES, INSTANTS, CURSORS].flat();
 
 /** The forms that a schema allows, with `null` left out. */
 export const formsOf = (schema: Schema): Schema[] =>
@@ -35,7 +36,8 @@ function oddValues({ type, format }: Schema, name: unknown, valid: any): unknown
   if (types.includes("number") || types.includes("integer")) return NUMBERS;
   if (types.includes("array")) return [Array(2).fill(valid?.[0]), Array(1001).fill(valid?.[0]), Array(50_000).fill(0)];
   if (format === "uuid") return IDS;
-  if (format === "date-time") return INSTANTS;
+  // The API document gives no format for an instant that also has a pattern.
+  if (/T[\d:.]+Z$/.test(valid)) return [...INSTANTS, ...TIMES, "a\0b"];
   if (/^\d{4}-\d\d-\d\d/.test(valid)) return [...DAYS, ...TIMES, "a\0b"];
   if (/^\d\d:\d\d$/.test(valid)) return ["24:00", "9:5", "00:00", "23:59", "a\0b"];
   if (name === "cursor") return [...CURSORS, "a\0b"];

@@ -20,7 +20,7 @@ const LANES = 4;
 const PATIENCE = { timeout: 180_000 + ROUNDS * 60_000 };
 
 /** With `crashDatabase` the server lives on through each round. Without it the server is killed and started again. */
-async function survive(environment: { DATABASE_URL?: string }, crashDatabase?: () => void) {
+async function survive(environment: { DATABASE_URL?: string }, crashDatabase?: () => Promise<void>) {
   const dataDir = makeTempFolder();
   const launch = () => launchServer(["demo", "--empty", "--data", dataDir], { environment });
   let server = await launch();
@@ -52,7 +52,7 @@ async function survive(environment: { DATABASE_URL?: string }, crashDatabase?: (
   for (let round = 0; round < ROUNDS; round++) {
     const lanes = await Promise.all(Array.from({ length: LANES }, newLane));
     const [firstOfRound, crashAfter] = [rentals.length, tally.confirmed + 2 + pick(12)];
-    let [hasCrashed, itIsTime] = [false, () => {}];
+    let [mayFail, hasCrashed, itIsTime] = [false, false, () => {}];
     const due = new Promise<void>((resolve) => (itIsTime = resolve));
     const load = {
       rentals,
@@ -63,15 +63,15 @@ async function survive(environment: { DATABASE_URL?: string }, crashDatabase?: (
     // Moving the clock makes the sweep pick up what earlier rounds left, so that it is caught half way too.
     const running = Promise.all(
       [skip(3), ...lanes.map((lane) => rentWithoutPause(lane, load))].map((work) =>
-        work.catch((error) => (hasCrashed ? undefined : Promise.reject(error))),
+        work.catch((error) => (mayFail ? undefined : Promise.reject(error))),
       ),
     );
 
     await Promise.race([due, running]);
     await sleep(pick(40));
+    mayFail = true;
+    await (crashDatabase ? crashDatabase() : server.stop("SIGKILL"));
     hasCrashed = true;
-    if (crashDatabase) crashDatabase();
-    else await server.stop("SIGKILL");
     await running;
     if (crashDatabase) await expect.poll(async () => (await stranger.try.get("/health")).status).toBe(200);
     else server = await launch();
@@ -84,6 +84,7 @@ async function survive(environment: { DATABASE_URL?: string }, crashDatabase?: (
     }
   }
 
+  expect(tally.retried + tally.abandoned, "requests that a crash cut off").toBeGreaterThan(0);
   await skip(60);
   await expectNothingLost(stranger, rentals);
   expect(await server.stop()).toBe(0);

@@ -80,6 +80,7 @@ describe("payouts", () => {
     expect(await statusesOf(owner)).toEqual(["failed"]);
     repeatedNotices = ["bounced", "bounced", "arrived"].map((id) => ({ id, key })).concat({ id: "x", key: "not ours" });
     await readNotices.run(server.ctx, "");
+    expect(repeatedNotices).toEqual([]);
 
     expect(await payoutsOf(owner)).toMatchObject([{ status: "failed", paidAt: null }]);
     expect(await owner.get("/payouts/summary")).toMatchObject({ balance: 10000, paid: 0 });
@@ -91,6 +92,8 @@ describe("payouts", () => {
     await earn(10000, { owner });
     await owner.put("/me/payout-account", { token: "bank_ok" });
     await server.skip({ days: 4 });
+    const { items: transfers } = await server.ctx.providers.payments.statement({ userId: owner.id });
+    expect(transfers).toHaveLength(2);
     expect(await paidOut(owner)).toBe(10000);
     expect(await owner.get("/me/payout-account")).toMatchObject({ status: "ready" });
   });

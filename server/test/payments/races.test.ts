@@ -12,10 +12,13 @@ import { openDeal } from "./harness.ts";
 
 /** What happens to each of the next provider calls. Once it is empty, they all work. */
 let faults: string[] = [];
+/** Each fault with the call that met it. */
+const faultsMet = new Set<string>();
 
 function withFaults(provider) {
   const faulty = (name: string) => async (call) => {
     const fault = faults.shift();
+    if (fault) faultsMet.add(`${name} ${fault}`);
     if (fault === "never arrives") throw new Error("connection refused");
     const answer = await provider[name](call);
     if (fault === "arrives twice") await provider[name](call);
@@ -44,13 +47,24 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
   });
 
   test("a capture racing a release has one outcome, and the money matches it", async () => {
-    await times(12, async () => {
+    const outcomes = await times(12, async (index) => {
       const deal = await openDeal(server);
       const hold = await deal.hold(5000);
-      const [capture] = await Promise.allSettled([deal.capture(hold), deal.release(hold)]);
+      // Started together, the capture always wins.
+      async function afterReads(count: number, move: (hold) => Promise<unknown>) {
+        for (let read = 0; read < count; read++) await deal.read(hold);
+        return move(hold);
+      }
+      const [capture, release] = await Promise.allSettled([
+        afterReads(index, deal.capture),
+        afterReads(4, deal.release),
+      ]);
+      expect(release.status).toBe("fulfilled");
       if (capture.status === "rejected") expect(capture.reason).toMatchObject({ status: 409 });
       expect(await deal.totals()).toMatchObject({ held: 0, captured: capture.status === "fulfilled" ? 5000 : 0 });
+      return capture.status;
     });
+    expect(new Set(outcomes)).toEqual(new Set(["fulfilled", "rejected"]));
     await expectSoundBooks(server);
   });
 
@@ -118,6 +132,8 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
       },
       sweep: () => server.sweep(),
     };
+    const FAULTS = ["never arrives", "answer lost", "arrives twice"];
+    const stepsDone = new Set<string>();
     const isRefusal = (error) => [409, 422].includes(error.status) || /^Can't (refund|earn)/.test(error.message);
     const round = fc.record({
       together: fc.array(fc.constantFrom(...Object.keys(STEPS)), { minLength: 2, maxLength: 4 }),
@@ -133,7 +149,7 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
         "bank_returned",
       ),
       bank: fc.constantFrom("bank_ok", "bank_closed", "bank_returned"),
-      calls: fc.array(fc.constantFrom("works", "never arrives", "answer lost", "arrives twice"), {
+      calls: fc.array(fc.constantFrom("works", ...FAULTS), {
         minLength: 25,
         maxLength: 25,
       }),
@@ -147,8 +163,10 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
       const hold = await deal.hold(5000);
       for (const { together, thenDays } of rounds) {
         const results = await Promise.allSettled(together.map((step) => STEPS[step](deal, hold)));
-        for (const result of results)
-          if (result.status === "rejected" && !isRefusal(result.reason)) throw result.reason;
+        for (const [index, result] of results.entries()) {
+          if (result.status === "fulfilled") stepsDone.add(together[index]);
+          else if (!isRefusal(result.reason)) throw result.reason;
+        }
         await server.skip({ days: thenDays });
         expect(await brokenInvariants(server.ctx, { atRest: false })).toEqual([]);
       }
@@ -156,6 +174,10 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
       await server.skip({ hours: 3 });
       expect(await brokenInvariants(server.ctx)).toEqual([]);
     });
+    faultsMet.clear();
     await fc.assert(property, { seed: 7, numRuns: Number(process.env.PAYMENT_STORIES ?? 12), endOnFailure: true });
+    expect(stepsDone).toEqual(new Set(Object.keys(STEPS)));
+    const expected = ["hold", "capture"].flatMap((call) => FAULTS.map((fault) => `${call} ${fault}`));
+    expect([...faultsMet]).toEqual(expect.arrayContaining(expected));
   });
 });

@@ -51,7 +51,10 @@ test("an outsider is refused on every record of two others, and nothing changes"
   const before = await fingerprint();
   for (const attempt of forbiddenAttempts(scene)) {
     const { status, body } = await send(scene.outsider.user, attempt);
-    const isRefusedAtField = status === 422 && body.errors.every(({ path }) => path.split(".")[0] === attempt.slipped);
+    const isRefusedAtField =
+      status === 422 &&
+      body.errors.length > 0 &&
+      body.errors.every(({ path }) => path.split(".")[0] === attempt.slipped);
     const refusals = attempt.status ? [attempt.status] : isRefusedAtField ? [422] : [403, 404];
     expect.soft(refusals, `${attempt.route} gave ${JSON.stringify(body)}`).toContain(status);
   }

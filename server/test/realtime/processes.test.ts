@@ -19,7 +19,7 @@ describe.skipIf(!hasPostgres)("three servers on one PostgreSQL", () => {
   });
   afterAll(async () => {
     for (const server of servers) await server.stop();
-    postgres.stop();
+    await postgres.stop();
   });
 
   const onEach = (user) => Promise.all(servers.map((server) => openSocket(server, user)));
@@ -55,7 +55,7 @@ describe.skipIf(!hasPostgres)("three servers on one PostgreSQL", () => {
     // No event tells of this, as if it had been lost in the crash.
     await servers[0].ctx.db.deleteFrom("sessions").where("userId", "=", leaver.id).execute();
 
-    postgres.crashAndRestart();
+    await postgres.crashAndRestart();
     for (const line of lines) await line.received("ready", 2);
     expect(await leaversLine.closeCode).toBe(4401);
 

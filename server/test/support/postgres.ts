@@ -1,5 +1,6 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
@@ -23,15 +24,17 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   const idOf = (flag: string) => Number(execFileSync("id", [flag, "nobody"]));
   const account = process.getuid?.() === 0 ? { uid: idOf("-u"), gid: idOf("-g") } : undefined;
   if (account) fs.chownSync(folder, account.uid, account.gid);
-  const call = (program: string, ...args: string[]) =>
-    execFileSync(path.join(path.dirname(initdb), program), ["-D", folder, ...args], {
-      cwd: folder,
-      stdio: "ignore",
-      ...account,
-    });
+  async function call(program: string, ...args: string[]) {
+    const options = { cwd: folder, stdio: "ignore", ...account } as const;
+    const [code] = await once(
+      spawn(path.join(path.dirname(initdb), program), ["-D", folder, ...args], options),
+      "exit",
+    );
+    if (code !== 0) throw new Error(`${program} ${args.join(" ")} failed.`);
+  }
 
   const port = await freePort();
-  call("initdb", "--username=postgres", "--auth=trust", "--encoding=UTF8", "--locale=C.UTF-8", "--no-sync");
+  await call("initdb", "--username=postgres", "--auth=trust", "--encoding=UTF8", "--locale=C.UTF-8", "--no-sync");
   const all = { port, listen_addresses: "127.0.0.1", unix_socket_directories: "", max_connections: 300, ...settings };
   fs.appendFileSync(
     path.join(folder, "postgresql.conf"),
@@ -40,14 +43,14 @@ export async function startPostgres(settings: Record<string, string> = {}) {
       .join(""),
   );
   const control = (...args: string[]) => call("pg_ctl", "--wait", "--log", path.join(folder, "log"), ...args);
-  control("start");
+  await control("start");
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     /** Stops it without a checkpoint, as a crash would, and starts it again. */
     crashAndRestart: () => control("restart", "--mode=immediate"),
-    stop() {
-      control("stop", "--mode=immediate");
+    async stop() {
+      await control("stop", "--mode=immediate");
       fs.rmSync(folder, { recursive: true });
     },
   };

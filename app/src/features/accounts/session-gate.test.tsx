@@ -78,6 +78,7 @@ test("a keychain that can't be read leads to Welcome", async () => {
   keychain.getItemAsync.mockRejectedValue(new Error("Could not decrypt"));
   launch();
   expect(await screen.findByText("Sign in or join")).toBeOnTheScreen();
+  expect(keychain.getItemAsync).toHaveBeenCalledWith("session-token");
 });
 
 if (Platform.OS === "android") {
@@ -85,6 +86,7 @@ if (Platform.OS === "android") {
     const listen = jest.spyOn(BackHandler, "addEventListener");
     launch();
     await tap("Sign in or join");
+    expect(screen.queryByText("Sign in or join")).toBeNull();
     act(() => void listen.mock.lastCall[1]());
     expect(screen.getByText("Sign in or join")).toBeOnTheScreen();
   });

@@ -98,6 +98,7 @@ test("first questions written offline start their conversations, and one about a
 test("a message that gets no answer goes again with the same clientId", async () => {
   await write("Anyone there?");
   await pass(11_000);
+  expect(sentTexts()).toEqual(["Anyone there?", "Anyone there?"]);
   const [first, second] = fakeSocket.received;
   expect(second).toEqual(first);
   await acknowledge();
@@ -119,6 +120,7 @@ test("a refused message says why, lets the next one past, and can be sent again"
 test("signing out empties the queue, so that the next user sends none of it", async () => {
   await setReachable(false);
   await write("Private");
+  expect(await AsyncStorage.getItem("outbox")).toContain("Private");
   screen.unmount();
   await switchSession(null);
   expect(useOutbox.getState().queue).toEqual([]);
