@@ -58,6 +58,7 @@ describe.skipIf(!hasChromium)("bookings on the owner's calendar", () => {
     const [first, second] = [await rent("requested", days("05-11", "05-13")), await rent("requested", days("05-20"))];
     const phone = await openPhone(owner, path);
     await phone.tap("2 requests");
+    await phone.see("May 11–13 · 3 days");
     await phone.inspect("calendar-requests");
     await phone.tap("Approve Sample renter, May 11–13");
     await phone.see("Sample renter is charged $141.60.");

@@ -81,6 +81,7 @@ describe.skipIf(!hasChromium)("linked calendars", () => {
     const read = () => server.stranger.try.get(new URL(address).pathname);
     expect((await read()).body).toContain("BEGIN:VCALENDAR");
 
+    await phone.see(address);
     await phone.tap("Replace the address of this listing");
     await phone.tap("Replace");
     await phone.seeNo(address);

@@ -69,6 +69,7 @@ describe.skipIf(!hasChromium)("by keyboard alone", () => {
     await addMethod(renter);
     const phone = await openPhone(renter);
 
+    await phone.see("Tile saw");
     await enter(phone, /^Search/, "auger");
     await phone.seeNo("Tile saw");
     await press(phone, /Post hole auger/);

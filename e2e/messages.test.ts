@@ -120,8 +120,10 @@ describe.skipIf(!hasChromium)("messages", () => {
     await phone.inspect("messages-not-found");
 
     await phone.page.evaluate(() => localStorage.removeItem("kept:/conversations"));
-    await phone.page.route("**/conversations*", () => undefined);
+    const stalled = [];
+    await phone.page.route("**/conversations*", (route) => void stalled.push(route));
     await phone.goTo("/messages");
+    await expect.poll(() => stalled.length).toBeGreaterThan(0);
     await phone.page.getByRole("progressbar", { name: "Loading" }).waitFor();
     await phone.inspect("messages-loading");
   });

@@ -91,6 +91,7 @@ describe.skipIf(!hasChromium)("support staff", () => {
     await renter.patch("/me", { displayName: "Sample deck builder" });
     await renter.post(`${path}/problem`, { description: "Nobody was home." });
     const admin = await openPhone(await server.user({ admin: true }), "/bookings/admin-search");
+    await admin.see("Sample admin");
     await admin.type("Name, email, phone or reference", "DECK");
     await admin.seeNo("Sample admin");
     await admin.inspect("moderation-search");
@@ -110,8 +111,10 @@ describe.skipIf(!hasChromium)("support staff", () => {
     const phone = await openPhone(await server.user(), "/bookings/admin");
     await phone.see("Only support staff can do that.");
     await phone.inspect("moderation-failed");
-    await phone.page.route("**/admin/identities*", () => undefined);
+    const stalled = [];
+    await phone.page.route("**/admin/identities*", (route) => void stalled.push(route));
     await phone.goTo("/bookings/identity-queue");
+    await expect.poll(() => stalled.length).toBeGreaterThan(0);
     await phone.page.getByRole("progressbar", { name: "Loading" }).last().waitFor();
     await phone.inspect("moderation-loading");
   });

@@ -126,6 +126,7 @@ describe.skipIf(!hasChromium)("an owner of fifteen items", () => {
   async function blockAHoliday() {
     await phone.tap("Fleet");
     await phone.tap(/May 2027/);
+    await phone.see("Go to a date");
     await pickDays(phone, "2027-07-03");
     await phone.seeNo("Go to a date");
     for (const date of ["2027-07-03", "2027-07-05"]) await fleetDay(phone, date).click();

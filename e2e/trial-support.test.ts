@@ -22,6 +22,7 @@ describe.skipIf(!hasChromium)("trial: support staff", () => {
   test("tell an owner why a payout is held, and find a renter's refund from their receipt", async () => {
     const phone = await startShift();
     await phone.tap(/Find a person or booking/);
+    await phone.see("Sample camera locker");
     await phone.type(SEARCH, " OWNER@Example.com");
     await phone.seeNo("Sample camera locker");
     await phone.tap(/Sample owner/);
@@ -50,6 +51,7 @@ describe.skipIf(!hasChromium)("trial: support staff", () => {
   test("clear the identity, claim and flag queues", async () => {
     const phone = await startShift();
     await phone.tap(/Identity queue/);
+    await phone.see("Sample renter 3");
     await phone.tap("Approve Sample Renter Three");
     await phone.tap("Verify");
     await phone.seeNo("Sample renter 3");
