@@ -80,7 +80,7 @@ test.skipIf(!hasPostgres)("a connection that is lost as the answers are written 
     const endWaiters = sql`select pg_terminate_backend(pid) from pg_locks
       where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
     await expect.poll(async () => (await endWaiters.execute(ctx.db)).rows).toHaveLength(1);
-    expect((await first).status).toBe(500);
+    expect((await first).status).toBe(503);
   });
   expect(server.errors.splice(0)).toHaveLength(1);
   expect(await outcome()).toEqual({ bookings: 0, held: order.expectedTotal });
