@@ -55,6 +55,9 @@ describe.skipIf(!hasChromium)("trial: a renter building a deck", () => {
 
   async function askOffline(phone: Phone, cable) {
     await phone.tap("Add more");
+    await phone.see("Free May 8–9");
+    await phone.tap("Filters, 1");
+    await phone.tap("Reset");
     await findListing(phone, "miter saws", SAW);
     await phone.see("Tap the pickup day.");
     cable.cut();
