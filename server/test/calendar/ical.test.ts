@@ -138,6 +138,7 @@ describe.each(["Pacific/Kiritimati", "Pacific/Honolulu", "America/Santiago"])("r
     ["a repeat that never comes", [oneDay("RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30")], ["06-03"]],
   ])("%s", async (_name, events, expected) => {
     vi.stubEnv("TZ", zone);
+    expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(zone);
     expect(await read(calendarFile(...events))).toEqual(expected);
   });
 });
@@ -149,7 +150,9 @@ test.each([
   ["blank lines and trailing spaces", (file) => file.replaceAll("\r\n", " \r\r\n\r\n")],
   ["two calendars in one file", (file) => calendarFile() + file],
 ])("%s change nothing", async (_name, rewrite) => {
-  expect(await read(rewrite(calendarFile(oneDay())))).toEqual(["06-03"]);
+  const file = calendarFile(oneDay());
+  expect(rewrite(file)).not.toBe(file);
+  expect(await read(rewrite(file))).toEqual(["06-03"]);
 });
 
 test.each([
