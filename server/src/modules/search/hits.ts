@@ -48,7 +48,7 @@ const hasWords = (words: Sql) =>
  * It takes that many from each cell and merges them. The centre's own cell goes first: what fills a page there sets a
  * ceiling on the price, so the other cells are hardly read.
  */
-export async function selectHits(ctx: Context, query: SearchQuery, stems: string[]): Promise<Sql> {
+export function selectHits(ctx: Context, query: SearchQuery, stems: string[]): Sql {
   const wanted = query.limit + 1;
 
   /** Words and dates are dear to check, so they are checked in order of price, and only until the page is full. */
@@ -69,7 +69,7 @@ export async function selectHits(ctx: Context, query: SearchQuery, stems: string
   }
 
   const home = cellOf(query);
-  const ceilingOf = (terms?: Parameters<typeof matchesIn>[1]) => sql<{ price: number }>`
+  const ceilingOf = (terms?: Parameters<typeof matchesIn>[1]) => sql`
     select price from (${matchesIn(sql`entry.cell = ${hidden(home, "integer")}`, terms)}) hit
     order by price offset ${sql.lit(wanted - 1)}`;
   const upTo = (ceiling: Sql) => sql`entry.cell = probe.cell and entry.price <= ${ceiling}`;
@@ -77,10 +77,11 @@ export async function selectHits(ctx: Context, query: SearchQuery, stems: string
   if (stems.length === 0) return inEveryCell(matchesIn(upTo(sql`coalesce((${ceilingOf()}), ${sql.lit(MAX_AMOUNT)})`)));
 
   const sample = { words: hidden(stemsInCell(home, stems), "tsquery"), readAtMost: wanted * COMMON_WITHIN_PAGES };
-  const [ceiling] = (await ceilingOf(sample).execute(ctx.db)).rows;
-  return inEveryCell(
-    ceiling
-      ? matchesIn(upTo(hidden(ceiling.price, "integer")), { words: sql`probe.words` })
-      : matchesIn(sql`entry.words @@ probe.words`),
-  );
+  const ceiling = sql`(select price from ceiling)`;
+  // One statement, so that the ceiling and the hits come from the same moment. Only one of the two halves runs.
+  return sql`
+    with ceiling as materialized (${ceilingOf(sample)})
+    select * from (${inEveryCell(matchesIn(upTo(ceiling), { words: sql`probe.words` }))}) common where ${ceiling} is not null
+    union all
+    select * from (${inEveryCell(matchesIn(sql`entry.words @@ probe.words`))}) rare where ${ceiling} is null`;
 }
