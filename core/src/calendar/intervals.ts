@@ -8,6 +8,7 @@ import {
   type WallTime,
   addDays,
   dateOf,
+  fromMillis,
   toMillis,
 } from "../time/index.ts";
 
@@ -23,7 +24,7 @@ export const minutesBetween = (from: LocalDate | WallTime, to: LocalDate | WallT
   (toMillis(to) - toMillis(from)) / MINUTE_MS;
 
 export const addMinutes = (time: LocalDate | WallTime, minutes: number): WallTime =>
-  new Date(toMillis(time) + minutes * MINUTE_MS).toISOString().slice(0, "2027-06-03T09:00".length);
+  fromMillis(toMillis(time) + minutes * MINUTE_MS);
 
 export const weekdayOf = (date: LocalDate | WallTime): number => new Date(toMillis(date)).getUTCDay();
 

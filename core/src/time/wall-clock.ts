@@ -27,8 +27,9 @@ export const dateOf = (value: LocalDate | WallTime): LocalDate => value.slice(0,
 // These run for every block and every candidate day, where a dayjs object each would cost ten times as much.
 export const toMillis = (value: LocalDate | WallTime): number =>
   Date.parse(hasTime(value) ? `${value}:00Z` : `${value}T00:00:00Z`);
-export const addDays = (date: LocalDate, days: number): LocalDate =>
-  dateOf(new Date(toMillis(date) + days * DAY_MS).toISOString());
+export const fromMillis = (milliseconds: number): WallTime =>
+  new Date(milliseconds).toISOString().slice(0, "2027-06-03T09:00".length);
+export const addDays = (date: LocalDate, days: number): LocalDate => dateOf(fromMillis(toMillis(date) + days * DAY_MS));
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
   Math.trunc((toMillis(to) - toMillis(from)) / DAY_MS);
 

@@ -6,7 +6,7 @@ import {
   MAX_HORIZON_DAYS,
   MAX_RENTAL_DAYS,
 } from "@peer-rental/core/calendar";
-import { DAY_MS, type Interval, type LocalDate, MINUTE_MS } from "@peer-rental/core/time";
+import { DAY_MS, type Interval, type LocalDate, MINUTE_MS, fromMillis } from "@peer-rental/core/time";
 
 import { Effort } from "./effort.ts";
 import { type CalendarEvent, readEvent } from "./events.ts";
@@ -96,12 +96,10 @@ async function toIntervals(found: [number, number][], effort: Effort): Promise<I
   const intervals: Interval[] = [];
   for (const [from, until] of kept) {
     await effort.giveWay();
-    intervals.push({ from: toWallTime(from), until: toWallTime(until) });
+    intervals.push({ from: fromMillis(from), until: fromMillis(until) });
   }
   return intervals;
 }
-
-const toWallTime = (reading: number) => new Date(reading).toISOString().slice(0, 16);
 
 /** The end date is exclusive, but an event is never shorter than its one day. */
 function wholeDays({ reading, length }: Occurrence): [number, number] {
