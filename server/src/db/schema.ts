@@ -13,12 +13,23 @@ export type Operand<T> = T | Expression<T>;
 /** A value for a `jsonb` column. Passed bare, an array would be sent as a PostgreSQL array. */
 export const jsonb = <T>(value: T): RawBuilder<T> => sql<T>`${JSON.stringify(value)}::text::jsonb`;
 
-/**
- * An array for `unnest` or `any`. The subquery hides its length from the planner, which otherwise finds a plan for this length
- * cheaper than the prepared one, and so plans the statement again at every run.
- */
-export const listOf = (values: Operand<readonly unknown[]>, type: "integer" | "text" | "uuid"): RawBuilder<unknown> =>
-  sql`(select ${values}::${sql.raw(type)}[])`;
+type ItemType = "integer" | "text" | "uuid";
 
-/** For `where(column, "=", …)`. Unlike `in`, it is the same SQL for any number of ids, even none. */
-export const anyId = (ids: Operand<string[]>): RawBuilder<string> => sql`any(${listOf(ids, "uuid")}::uuid[])`;
+/**
+ * A value that the subquery hides from the planner, which otherwise finds a plan for this value cheaper than the
+ * prepared one, and so plans the statement again at every run.
+ */
+export const hidden = (
+  value: unknown,
+  type: ItemType | `${ItemType}[]` | "timestamptz" | "tsquery",
+): RawBuilder<unknown> => sql`(select ${value}::${sql.raw(type)})`;
+
+/** An array for `unnest` or `any`, with its length hidden. */
+export const listOf = (values: Operand<readonly unknown[]>, type: ItemType): RawBuilder<unknown> =>
+  hidden(values, `${type}[]`);
+
+/** For `where(column, "=", …)`. Unlike `in`, it is the same SQL for any number of values, even none. */
+export const anyOf = (values: Operand<string[]>, type: "text" | "uuid"): RawBuilder<string> =>
+  sql`any(${listOf(values, type)}::${sql.raw(type)}[])`;
+
+export const anyId = (ids: Operand<string[]>): RawBuilder<string> => anyOf(ids, "uuid");

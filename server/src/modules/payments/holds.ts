@@ -5,7 +5,7 @@ import type { Subject } from "@peer-rental/core/ledger";
 import type { Cents } from "@peer-rental/core/money";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
-import { anyId, listOf } from "../../db/schema.ts";
+import { anyId, hidden, listOf } from "../../db/schema.ts";
 import { type Slots, defineQuery } from "../../db/statements.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
@@ -82,7 +82,7 @@ const claimIfAllLive = defineQuery(
   (_db, { holdIds, now }: Slots<{ holdIds: string[]; now: Date }>) => sql`
     with live as (
       select id from payment_operations
-      where id = ${anyId(holdIds)} and status = 'succeeded' and not releasing and (claim_by is null or claim_by > (select ${now}::timestamptz))
+      where id = ${anyId(holdIds)} and status = 'succeeded' and not releasing and (claim_by is null or claim_by > ${hidden(now, "timestamptz")})
       order by id for no key update
     ), claimed as (
       update payment_operations set claim_by = null

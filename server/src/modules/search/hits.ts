@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from "kysely";
 import { MAX_AMOUNT } from "@peer-rental/core/money";
 import type { SearchQuery } from "@peer-rental/core/search";
 
-import { type Operand, listOf } from "../../db/schema.ts";
+import { hidden, listOf } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { bookableDuring } from "../calendar/index.ts";
 import { cellOf, cellsAround, isWithin } from "./cells.ts";
@@ -36,9 +36,6 @@ export const isFreeAsAsked = (ctx: Context, { start, end }: SearchQuery): Sql =>
 // Counts are written into the text, since a prepared plan must know how few rows are wanted.
 const cheapestOf = (rows: Sql, count: number) => sql`${rows} order by price, listing_id limit ${sql.lit(count)}`;
 
-/** Hides a value from the planner, which would otherwise plan the statement again for each. */
-const hidden = (value: Operand<unknown>, type: "integer" | "tsquery") => sql`(select ${value}::${sql.raw(type)})`;
-
 const hasWords = (words: Sql) =>
   sql`(select own.words @@ ${words} from search_entries own where own.listing_id = entry.listing_id)`;
 
@@ -50,23 +47,23 @@ const hasWords = (words: Sql) =>
  */
 export function selectHits(ctx: Context, query: SearchQuery, stems: string[]): Sql {
   const wanted = query.limit + 1;
+  const isCandidate = sql`${isWithin(query, query.radius)} and ${filtersOf(query)}`;
+  const isFree = isFreeAsAsked(ctx, query);
 
   /** Words and dates are dear to check, so they are checked in order of price, and only until the page is full. */
   function matchesIn(source: Sql, { words, readAtMost }: { words?: Sql; readAtMost?: number } = {}) {
     const candidates = sql`
       select listing_id, price from search_entries entry
-      where ${source} and ${isWithin(query, query.radius)} and ${filtersOf(query)}
+      where ${source} and ${isCandidate}
       order by price, listing_id ${readAtMost ? sql`limit ${sql.lit(readAtMost)}` : sql`offset 0`}`;
-    const passes = allOf(words && hasWords(words), isFreeAsAsked(ctx, query));
+    const passes = allOf(words && hasWords(words), isFree);
     return cheapestOf(sql`select * from (${candidates}) entry where ${passes}`, wanted);
   }
 
-  function inEveryCell(matches: Sql) {
-    const cells = cellsAround(query, query.radius);
-    const words = listOf(stems.length > 0 ? cells.map((cell) => stemsInCell(cell, stems)) : [], "text");
-    const probes = sql`unnest(${listOf(cells, "integer")}, ${words}::tsquery[]) probe (cell, words)`;
-    return cheapestOf(sql`select hit.* from ${probes}, lateral (${matches}) hit`, wanted);
-  }
+  const cells = cellsAround(query, query.radius);
+  const wordsByCell = listOf(stems.length > 0 ? cells.map((cell) => stemsInCell(cell, stems)) : [], "text");
+  const probes = sql`unnest(${listOf(cells, "integer")}, ${wordsByCell}::tsquery[]) probe (cell, words)`;
+  const inEveryCell = (matches: Sql) => cheapestOf(sql`select hit.* from ${probes}, lateral (${matches}) hit`, wanted);
 
   const home = cellOf(query);
   const ceilingOf = (terms?: Parameters<typeof matchesIn>[1]) => sql`

@@ -1,7 +1,5 @@
-import { sql } from "kysely";
-
 import { mapPage, toPage } from "../../../db/paging.ts";
-import { type Db, listOf } from "../../../db/schema.ts";
+import { type Db, anyOf } from "../../../db/schema.ts";
 import type { Clock } from "../../../kernel/clock.ts";
 import type { PaymentsProvider, StatementLine } from "../provider.ts";
 import { type Books, type OperationState, STATE_COLUMNS, answerAt } from "./books.ts";
@@ -10,8 +8,6 @@ import { moneyCalls } from "./money.ts";
 
 const STATEMENT_PAGE = 1000;
 const NOTICES_AT_ONCE = 100;
-
-const anyKey = (keys: string[]) => sql<string>`any(${listOf(keys, "text")}::text[])`;
 
 function toLine(operation: OperationState, now: Date): StatementLine {
   const { key, kind, amount, refusal, ended, expiresAt } = operation;
@@ -30,7 +26,7 @@ export function createLocalProvider(parts: { db: Db; clock: Clock; newId: () => 
     ...moneyCalls(books, clock),
 
     async lookUp(keys) {
-      const rows = await operations.where("key", "=", anyKey(keys)).execute();
+      const rows = await operations.where("key", "=", anyOf(keys, "text")).execute();
       const answers = new Map(rows.map((row) => [row.key, answerAt(row, clock.now())]));
       return keys.map((key) => answers.get(key) ?? null);
     },
@@ -51,7 +47,7 @@ export function createLocalProvider(parts: { db: Db; clock: Clock; newId: () => 
 
     async statement({ userId, keys, cursor = "" }) {
       const theirs = userId ? operations.where("customerId", "=", userId) : operations;
-      const rows = await (keys ? theirs.where("key", "=", anyKey(keys)) : theirs)
+      const rows = await (keys ? theirs.where("key", "=", anyOf(keys, "text")) : theirs)
         .where("key", ">", cursor)
         .orderBy("key")
         .limit(STATEMENT_PAGE + 1)
