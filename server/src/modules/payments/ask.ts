@@ -1,4 +1,5 @@
 import type { Context } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import type { Answer, PaymentsProvider } from "../../providers/payments/index.ts";
 import { REQUEST_HEAD_START_MS } from "./operations.ts";
 import type { Operation } from "./tables.ts";
@@ -20,7 +21,7 @@ async function orUnknown<T>(ctx: Context, operationIds: string[], call: () => Pr
 }
 
 export async function lookUpAll(ctx: Context, operations: Operation[]): Promise<(Answer | null)[]> {
-  const keys = operations.map(({ id }) => id);
+  const keys = idsOf(operations);
   const answers = await orUnknown(ctx, keys, () => ctx.providers.payments.lookUp(keys));
   return Array.isArray(answers) ? answers : keys.map(() => UNKNOWN);
 }

@@ -40,6 +40,9 @@ export async function reconcile(ctx: Context): Promise<Reconciliation> {
   const cash = { key: "cash", subject: null, ours: formatCents(ledger.ledgerCash), theirs: formatCents(providerCash) };
   return {
     differences: [...(ledger.ledgerCash === providerCash ? [] : [cash]), ...differences].slice(0, MAX_DIFFERENCES),
-    ...{ ...counts, ...ledger, providerCash, checkedAt },
+    ...counts,
+    ...ledger,
+    providerCash,
+    checkedAt,
   };
 }
