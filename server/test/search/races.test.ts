@@ -1,23 +1,14 @@
 import { describe, expect, test } from "vitest";
 
 import { createListing } from "../support/listings.ts";
+import { overhearing } from "../support/pool.ts";
 import { AUSTIN, hasPostgres, serverForSuite } from "../support/server.ts";
 
 describe.skipIf(!hasPostgres)("a listing that is turned off during a search", () => {
   let beforeCards;
   const server = serverForSuite({
     database: "postgres",
-    pool: (pool) => ({
-      end: () => pool.end(),
-      async connect() {
-        const client = await pool.connect();
-        async function query(text, parameters) {
-          if (text.includes("select hit.price")) await beforeCards();
-          return client.query(text, parameters);
-        }
-        return { query, release: client.release.bind(client) };
-      },
-    }),
+    pool: overhearing((text) => text.includes("select hit.price") && beforeCards()),
   });
 
   test("does not end the results early", async () => {
