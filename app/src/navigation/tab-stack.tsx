@@ -6,7 +6,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import type { ScreenName, TabName } from "@peer-rental/core/links";
 
-import { useSeeTab } from "@/features/notices/api/see-tab";
+import { useSeeTab } from "@/features/notices/api/notices";
 import type { StackParams } from "@/hooks/use-go";
 
 import { Header } from "./header";

@@ -7,7 +7,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { TabName } from "@peer-rental/core/links";
 
 import { CountBadge } from "@/components/ui/count-badge";
-import { useTabCounts } from "@/features/notices/api/get-tab-counts";
+import { useTabCounts } from "@/features/notices/api/notices";
 import { TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 import type { TabParams } from "./linking";

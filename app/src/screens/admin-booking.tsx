@@ -1,6 +1,6 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { useAdminBooking } from "@/features/bookings/api/get-admin-booking";
+import { useAdminBooking } from "@/features/bookings/api/support";
 import { BookingFile } from "@/features/bookings/components/booking-file";
 import type { ScreenProps } from "@/hooks/use-go";
 

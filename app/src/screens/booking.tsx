@@ -1,7 +1,7 @@
 import { Screen } from "@/components/screens/screen";
 import { BookingDetail } from "@/features/bookings/components/booking-detail";
 import { LoadedBooking } from "@/features/bookings/components/open-move";
-import { useStartConversation } from "@/features/messages/api/start-conversation";
+import { useStartConversation } from "@/features/messages/api/conversations";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function BookingScreen({ route }: ScreenProps<"Booking">) {

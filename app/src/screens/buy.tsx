@@ -1,6 +1,6 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { useListing } from "@/features/listings/api/get-listing";
+import { useListing } from "@/features/listings/api/listings";
 import { PurchaseReview } from "@/features/sales/components/purchase-review";
 import type { ScreenProps } from "@/hooks/use-go";
 

@@ -1,9 +1,9 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
 import { NotYours } from "@/components/screens/states";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { RulesForm } from "@/features/calendar/components/rules-form";
-import { useListing } from "@/features/listings/api/get-listing";
+import { useListing } from "@/features/listings/api/listings";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function CalendarRulesScreen({ route }: ScreenProps<"CalendarRules">) {

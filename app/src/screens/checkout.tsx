@@ -1,7 +1,7 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
 import { OrderReview } from "@/features/checkout/components/order-review";
-import { useProject } from "@/features/projects/api/get-project";
+import { useProject } from "@/features/projects/api/projects";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function CheckoutScreen({ route }: ScreenProps<"Checkout">) {

@@ -1,6 +1,6 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { useClaimCase } from "@/features/claims/api/get-claim-case";
+import { useClaimCase } from "@/features/claims/api/claims";
 import { ClaimCaseFile } from "@/features/claims/components/claim-case";
 import type { ScreenProps } from "@/hooks/use-go";
 

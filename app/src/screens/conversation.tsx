@@ -2,7 +2,7 @@ import { useCallback } from "react";
 
 import { HeaderActions, Screen } from "@/components/screens/screen";
 import { IconAction } from "@/components/ui/icon-action";
-import { useConversation, useConversationId } from "@/features/messages/api/get-conversation";
+import { useConversation, useConversationId } from "@/features/messages/api/conversations";
 import { ConversationView } from "@/features/messages/components/conversation-view";
 import type { ScreenProps } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";

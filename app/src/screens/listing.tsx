@@ -3,7 +3,7 @@ import { spanSchema } from "@peer-rental/core/time";
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { useListing } from "@/features/listings/api/get-listing";
+import { useListing } from "@/features/listings/api/listings";
 import { ListingPage } from "@/features/search/components/listing-page";
 import { SharedPosition } from "@/features/tracking/components/shared-position";
 import type { ScreenProps } from "@/hooks/use-go";

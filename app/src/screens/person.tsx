@@ -1,6 +1,6 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { usePerson } from "@/features/accounts/api/get-person";
+import { usePerson } from "@/features/accounts/api/account";
 import { PersonPage } from "@/features/reviews/components/person-page";
 import type { ScreenProps } from "@/hooks/use-go";
 

@@ -1,6 +1,6 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { useProject } from "@/features/projects/api/get-project";
+import { useProject } from "@/features/projects/api/projects";
 import { Cart } from "@/features/projects/components/cart";
 import { ProjectMenu } from "@/features/projects/components/project-menu";
 import type { ScreenProps } from "@/hooks/use-go";

@@ -1,6 +1,6 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { useBooking } from "@/features/bookings/api/get-booking";
+import { useBooking } from "@/features/bookings/api/bookings";
 import { BookingReviews } from "@/features/reviews/components/booking-reviews";
 import type { ScreenProps } from "@/hooks/use-go";
 

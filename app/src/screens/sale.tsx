@@ -1,7 +1,7 @@
 import { Loaded } from "@/components/screens/loaded";
 import { Screen } from "@/components/screens/screen";
-import { useStartConversation } from "@/features/messages/api/start-conversation";
-import { useSale } from "@/features/sales/api/get-sale";
+import { useStartConversation } from "@/features/messages/api/conversations";
+import { useSale } from "@/features/sales/api/sales";
 import { SaleDetail } from "@/features/sales/components/sale-detail";
 import type { ScreenProps } from "@/hooks/use-go";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { Selection } from "@/components/dates/selection";
 
-import type { CalendarEdits } from "./api/edit-calendar";
+import type { CalendarEdits } from "./api/edits";
 
 /** A calendar's selection. `clear` gives a way to put it back after a refused edit, unless another was made since. */
 export function useSelection<Chosen extends Selection>(edits: CalendarEdits) {

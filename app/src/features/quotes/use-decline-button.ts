@@ -3,7 +3,7 @@ import type { Quote } from "@peer-rental/core/quotes";
 import { askToConfirm } from "@/components/ui/overlay/prompts";
 import type { PillButtonProps } from "@/components/ui/pill-button";
 
-import { useDeclineQuote } from "./api/decline-quote";
+import { useDeclineQuote } from "./api/quotes";
 import { isAskedOfMe } from "./components/quote-head";
 
 /** Whoever spoke last withdraws, and the other declines. */

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import type { Point } from "@peer-rental/core/places";
 
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { explainNoPosition } from "@/features/listings/explain-no-position";
 import { readDevicePosition } from "@/lib/location";
 

@@ -5,7 +5,7 @@ import { Portrait } from "@/components/ui/portrait";
 import { useGo } from "@/hooks/use-go";
 import { TARGET } from "@/lib/theme";
 
-import { useMeQuery } from "../api/get-me";
+import { useMeQuery } from "../api/account";
 
 export function AccountButton() {
   const go = useGo();

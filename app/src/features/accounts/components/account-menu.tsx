@@ -7,7 +7,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading, Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 
-import { useMe } from "../api/get-me";
+import { useMe } from "../api/account";
 import { AccountFace } from "./account-face";
 import { LeavingRows } from "./leaving-rows";
 

@@ -8,7 +8,7 @@ import { FormProblem } from "@/components/ui/form/form-problem";
 import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useSendCode } from "../api/send-code";
+import { useSendCode } from "../api/sessions";
 import { offerRetry } from "../offer-retry";
 import { EntryFrame } from "./entry-frame";
 

@@ -8,7 +8,7 @@ import { PhotosField } from "@/features/media/components/photos-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { GUTTER } from "@/lib/theme";
 
-import { useSubmitIdentity } from "../api/submit-identity";
+import { useSubmitIdentity } from "../api/identity";
 
 export function IdentityForm({ legalName }: { legalName: string }) {
   const { control, submit } = useSchemaForm(identityDocumentsSchema, {

@@ -6,8 +6,8 @@ import { Heading } from "@/components/ui/typography";
 import { messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
 
-import { useDeleteAccount } from "../api/delete-account";
-import { signOut, useSignOutEverywhere } from "../api/sign-out";
+import { useDeleteAccount } from "../api/account";
+import { signOut, useSignOutEverywhere } from "../api/sessions";
 
 const spinnerWhile = (isBusy: boolean) => isBusy && <ActivityIndicator aria-label="Working" />;
 

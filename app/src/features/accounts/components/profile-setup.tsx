@@ -3,7 +3,7 @@ import { appLink } from "@peer-rental/core/links";
 import { ToggleRow } from "@/components/ui/form/toggle";
 import { useFirstLink } from "@/lib/session";
 
-import { signOut } from "../api/sign-out";
+import { signOut } from "../api/sessions";
 import { EntryFrame } from "./entry-frame";
 import { ProfileForm } from "./profile-form";
 

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import { Loaded } from "@/components/screens/loaded";
 import { restoreSession, useSession } from "@/lib/session";
 
-import { useMeQuery } from "../api/get-me";
+import { useMeQuery } from "../api/account";
 import { EntryFrame } from "./entry-frame";
 import { ProfileSetup } from "./profile-setup";
 import { SignedOut } from "./signed-out";

@@ -9,7 +9,7 @@ import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { PillButton } from "@/components/ui/pill-button";
 import { Column } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
-import { useEditListing } from "@/features/listings/api/edit-listing";
+import { useEditListing } from "@/features/listings/api/listings";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";

@@ -6,7 +6,7 @@ import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useBookingMove } from "../api/booking-move";
+import { useBookingMove } from "../api/bookings";
 
 export function AdminRefundSheet({ file, onClose }: { file: AdminBooking; onClose: () => void }) {
   const { id } = file.booking;

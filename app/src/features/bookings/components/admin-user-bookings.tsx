@@ -5,7 +5,7 @@ import { Column } from "@/components/ui/stack";
 import { Heading, Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 
-import { useUserBookings } from "../api/get-user-bookings";
+import { useUserBookings } from "../api/support";
 import { BookingCard } from "./booking-card";
 
 export function AdminUserBookings({ userId }: { userId: string }) {

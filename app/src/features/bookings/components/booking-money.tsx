@@ -6,7 +6,7 @@ import { Loaded } from "@/components/screens/loaded";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { MoneyTimeline } from "@/features/payments/components/money-timeline";
 
-import { useReceipt } from "../api/get-receipt";
+import { useReceipt } from "../api/bookings";
 import { ReceiptRows } from "./receipt-rows";
 
 export const MovementsCard = ({ movements }: { movements: MoneyEvent[] }) =>

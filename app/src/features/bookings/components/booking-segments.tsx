@@ -14,7 +14,7 @@ import { LinkRow } from "@/components/ui/rows";
 import { useGo, useOpenLink } from "@/hooks/use-go";
 import { TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
-import { useBookings } from "../api/get-bookings";
+import { useBookings } from "../api/bookings";
 import { BookingCard } from "./booking-card";
 
 const Segments = createMaterialTopTabNavigator<Record<Segment, undefined>>();

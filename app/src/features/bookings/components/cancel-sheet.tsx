@@ -8,7 +8,7 @@ import { Callout } from "@/components/ui/callout";
 import { FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 
-import { useBookingMove } from "../api/booking-move";
+import { useBookingMove } from "../api/bookings";
 import { type MoveSheetProps, NoteSheet } from "./note-sheet";
 
 export function CancelSheet({ booking, onClose }: MoveSheetProps) {

@@ -2,7 +2,7 @@ import { Text } from "react-native-paper";
 
 import { MOVES, bookingRoutes } from "@peer-rental/core/bookings";
 
-import { useBookingMove } from "../api/booking-move";
+import { useBookingMove } from "../api/bookings";
 import { type MoveSheetProps, NoteSheet } from "./note-sheet";
 
 export function DeclineSheet({ booking, onClose }: MoveSheetProps) {

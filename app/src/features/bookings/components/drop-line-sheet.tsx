@@ -11,7 +11,7 @@ import { PillButton } from "@/components/ui/pill-button";
 import { ProblemText } from "@/components/ui/typography";
 import { messageOf } from "@/lib/api-client";
 
-import { useBookingMove } from "../api/booking-move";
+import { useBookingMove } from "../api/bookings";
 import type { MoveSheetProps } from "./note-sheet";
 
 export function DropLineSheet({ booking, onClose }: MoveSheetProps) {

@@ -4,7 +4,7 @@ import { Muted } from "@/components/ui/typography";
 import { PaySheet } from "@/features/payments/components/pay-sheet";
 import { messageOf } from "@/lib/api-client";
 
-import { useBookingMove } from "../api/booking-move";
+import { useBookingMove } from "../api/bookings";
 import type { MoveSheetProps } from "./note-sheet";
 
 /** Replaces a method that was refused, for the rental itself or for its deposit. */

@@ -6,7 +6,7 @@ import { Loaded } from "@/components/screens/loaded";
 import { NothingHere } from "@/components/screens/states";
 import { useGo } from "@/hooks/use-go";
 
-import { useBooking } from "../api/get-booking";
+import { useBooking } from "../api/bookings";
 
 interface MoveProps {
   action: BookingAction;

@@ -8,7 +8,7 @@ import { TextField } from "@/components/ui/form/text-field";
 import { PhotosField } from "@/features/media/components/photos-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useBookingMove } from "../api/booking-move";
+import { useBookingMove } from "../api/bookings";
 import { otherParty } from "../labels";
 import { useBackToBooking } from "./open-move";
 

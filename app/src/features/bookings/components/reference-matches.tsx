@@ -1,7 +1,7 @@
 import { PagedList } from "@/components/screens/paged-list";
 import { useGo } from "@/hooks/use-go";
 
-import { useBookingsByReference } from "../api/find-bookings";
+import { useBookingsByReference } from "../api/support";
 import { BookingCard } from "./booking-card";
 
 /** For support staff: the booking whose reference a caller has read out. */

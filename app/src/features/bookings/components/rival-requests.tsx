@@ -7,7 +7,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 
-import { useRivals } from "../api/get-rivals";
+import { useRivals } from "../api/bookings";
 import { earningOf } from "../outlook";
 
 export function RivalRequests({ booking }: { booking: Booking }) {

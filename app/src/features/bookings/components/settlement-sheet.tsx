@@ -18,7 +18,7 @@ import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useBookingMove } from "../api/booking-move";
+import { useBookingMove } from "../api/bookings";
 
 function effectOf(outcome: Settlement, { settlementRefunds, refundable }: AdminBooking): string {
   if (outcome === "nothing") return "The booking stands, and the owner is paid for it";

@@ -9,7 +9,7 @@ import { Loaded } from "@/components/screens/loaded";
 import { Column } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
 
-import { useAvailability } from "../api/get-availability";
+import { useAvailability } from "../api/calendars";
 import { renterLooks } from "../day-states";
 import { MonthSkeleton } from "../skeleton/month-skeleton";
 import { RulesSummary } from "./rules-summary";

@@ -14,7 +14,7 @@ import { Column, Fill, Row } from "@/components/ui/stack";
 import { Muted, ProblemText } from "@/components/ui/typography";
 import { GAP, GUTTER, TARGET, useColors } from "@/lib/theme";
 
-import type { CalendarEdits } from "../api/edit-calendar";
+import type { CalendarEdits } from "../api/edits";
 import type { Entry } from "../entries";
 import { BlockSheet } from "./block-sheet";
 import { Legend } from "./entry-bar";

@@ -20,8 +20,8 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 import { messageOf } from "@/lib/api-client";
 import { describeInstant } from "@/utils/instants";
 
-import { useAnnotateBlock } from "../api/annotate-block";
-import { useAnswerRequest } from "../api/answer-request";
+import { useAnnotateBlock } from "../api/calendars";
+import { useAnswerRequest } from "../api/requests";
 import type { Entry } from "../entries";
 import { MARKS, Swatch } from "./entry-bar";
 

@@ -10,7 +10,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { showToast } from "@/lib/toast";
 
-import { useReplaceFeedAddress } from "../api/replace-feed-address";
+import { useReplaceFeedAddress } from "../api/feeds";
 
 const SUBJECTS = { listing: "This listing", fleet: "All your listings" };
 

@@ -4,7 +4,7 @@ import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useLinkCalendar } from "../api/link-calendar";
+import { useLinkCalendar } from "../api/feeds";
 
 export function LinkSheet({ listingId, onClose }: { listingId: string; onClose: () => void }) {
   const link = useLinkCalendar();

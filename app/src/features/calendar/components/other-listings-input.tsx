@@ -11,7 +11,7 @@ import { PillButton } from "@/components/ui/pill-button";
 import { Muted } from "@/components/ui/typography";
 import { toggled } from "@/utils/toggled";
 
-import { useRentalListings } from "../api/get-rental-listings";
+import { useRentalListings } from "../api/calendars";
 
 interface OtherListingsProps {
   /** The listing that is being edited, and so is not offered. */

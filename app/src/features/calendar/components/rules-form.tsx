@@ -1,9 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-
 import { type RentalRules, checkRules, rentalRulesSchema } from "@peer-rental/core/calendar";
 import { countOf } from "@peer-rental/core/text";
-
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -15,11 +13,12 @@ import { Heading, Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
-
-import { useChangeRules } from "../api/change-rules";
-import { useRules } from "../api/get-rules";
+import { useChangeRules, useRules } from "../api/rules";
 import { OtherListingsInput } from "./other-listings-input";
 import { ClockField, HandoverDaysField } from "./rule-fields";
+
+
+
 
 const formSchema = rentalRulesSchema.superRefine(checkRules);
 

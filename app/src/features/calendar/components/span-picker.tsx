@@ -17,7 +17,7 @@ import { Column, Fill, Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
 import { TARGET } from "@/lib/theme";
 
-import { useAvailability } from "../api/get-availability";
+import { useAvailability } from "../api/calendars";
 import { renterLooks } from "../day-states";
 import { type Extending, type Picking, extensionRule, newRentalRule } from "../picking";
 import { MonthSkeleton } from "../skeleton/month-skeleton";

@@ -14,14 +14,14 @@ import { Callout } from "@/components/ui/callout";
 import { showOutcome } from "@/components/ui/overlay/prompts";
 import { FigureRow } from "@/components/ui/rows";
 import { ProblemText } from "@/components/ui/typography";
-import { useDebts } from "@/features/payments/api/list-debts";
+import { useDebts } from "@/features/payments/api/books";
 import { DebtCallout } from "@/features/payments/components/debt-callout";
 import { useCheckoutObstacle } from "@/features/projects/checkout-obstacle";
 import { useGo, useOpenLink } from "@/hooks/use-go";
 import { isOutcomeUnknown, isUnreachable, messageOf } from "@/lib/api-client";
 import { GAP } from "@/lib/theme";
 
-import { useCheckOut } from "../api/check-out";
+import { useCheckOut } from "../api/checkout";
 import { InvoiceCard } from "./invoice-card";
 import { OrderSheet } from "./order-sheet";
 import { OrderTerms } from "./order-terms";

@@ -5,7 +5,7 @@ import { formatCents } from "@peer-rental/core/money";
 import type { Project } from "@peer-rental/core/projects";
 
 import { Muted } from "@/components/ui/typography";
-import { usePaymentMethods } from "@/features/payments/api/list-methods";
+import { usePaymentMethods } from "@/features/payments/api/methods";
 import { MethodChooser } from "@/features/payments/components/method-chooser";
 import { PaySheet } from "@/features/payments/components/pay-sheet";
 

@@ -8,7 +8,7 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { FormProblem } from "@/components/ui/form/form-problem";
 import { TextField } from "@/components/ui/form/text-field";
 import { TintedCard } from "@/components/ui/tinted-card";
-import { useBookingMove } from "@/features/bookings/api/booking-move";
+import { useBookingMove } from "@/features/bookings/api/bookings";
 import { PhotosField } from "@/features/media/components/photos-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 

@@ -6,7 +6,7 @@ import { formatCents } from "@peer-rental/core/money";
 import { MoneyField } from "@/components/ui/form/number-fields";
 import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
-import { useBookingMove } from "@/features/bookings/api/booking-move";
+import { useBookingMove } from "@/features/bookings/api/bookings";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { WhoPays } from "./claim-record";

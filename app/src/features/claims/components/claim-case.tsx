@@ -12,7 +12,7 @@ import { LinkRow } from "@/components/ui/rows";
 import { Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
-import { useBookingMove } from "@/features/bookings/api/booking-move";
+import { useBookingMove } from "@/features/bookings/api/bookings";
 import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { ReasonSheet } from "@/features/moderation/components/reason-sheet";
 import { useGo } from "@/hooks/use-go";

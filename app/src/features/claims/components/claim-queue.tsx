@@ -8,7 +8,7 @@ import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { GUTTER } from "@/lib/theme";
 
-import { useClaimQueue } from "../api/get-claim-queue";
+import { useClaimQueue } from "../api/claims";
 import { ClaimHead } from "./claim-record";
 
 const VIEWS = [

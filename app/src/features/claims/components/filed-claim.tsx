@@ -8,10 +8,10 @@ import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
-import { useBookingMove } from "@/features/bookings/api/booking-move";
+import { useBookingMove } from "@/features/bookings/api/bookings";
 import { GAP } from "@/lib/theme";
 
-import { useClaim } from "../api/get-claim";
+import { useClaim } from "../api/claims";
 import { AnswerForm } from "./answer-form";
 import { ClaimForm } from "./claim-form";
 import { ClaimHead, ClaimRecord } from "./claim-record";

@@ -1,7 +1,7 @@
 import type { Booking } from "@peer-rental/core/bookings";
 import { claimRoutes } from "@peer-rental/core/claims";
 
-import { useBookingMove } from "@/features/bookings/api/booking-move";
+import { useBookingMove } from "@/features/bookings/api/bookings";
 import { OpenMove, useBackToBooking } from "@/features/bookings/components/open-move";
 import { describeInstant } from "@/utils/instants";
 

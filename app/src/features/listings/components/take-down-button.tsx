@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { PillButton } from "@/components/ui/pill-button";
 
-import { useListing } from "../api/get-listing";
+import { useListing } from "../api/listings";
 import { TakedownSheet, staffMoveFor } from "./takedown-sheet";
 
 /** For support staff. Once the listing is down, it restores it. */

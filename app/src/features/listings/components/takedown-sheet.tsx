@@ -2,7 +2,7 @@ import type { Listing } from "@peer-rental/core/listings";
 
 import { ReasonSheet } from "@/features/moderation/components/reason-sheet";
 
-import { useModerateListing } from "../api/moderate-listing";
+import { useModerateListing } from "../api/listings";
 
 const TAKE_DOWN = {
   route: "takeDown",

@@ -13,7 +13,7 @@ import { useGo, useOpenLink } from "@/hooks/use-go";
 import { GUTTER, useColors } from "@/lib/theme";
 import { describeInstant } from "@/utils/instants";
 
-import { useConversations } from "../api/list-conversations";
+import { useConversations } from "../api/conversations";
 import { useOutbox } from "../outbox";
 import { ConversationsSkeleton } from "../skeleton/conversations-skeleton";
 import { useUnsentLabel } from "./bubble";

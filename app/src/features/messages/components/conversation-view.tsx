@@ -1,25 +1,24 @@
 import { useMemo, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-
 import type { Conversation } from "@peer-rental/core/messages";
-
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { NothingHere } from "@/components/screens/states";
 import { Callout } from "@/components/ui/callout";
 import { PillButton } from "@/components/ui/pill-button";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { isOutcomeUnknown } from "@/lib/api-client";
 import { GAP } from "@/lib/theme";
-
-import { useHistory } from "../api/list-messages";
-import { useMarkRead } from "../api/mark-read";
+import { useHistory, useMarkRead } from "../api/messages";
 import { useOutbox } from "../outbox";
 import { isStandIn } from "../stand-in";
 import { type Entry, buildTranscript } from "../transcript";
 import { Bubble } from "./bubble";
 import { Composer } from "./composer";
 import { SubjectBar } from "./subject-bar";
+
+
+
 
 interface ConversationViewProps {
   id: string;

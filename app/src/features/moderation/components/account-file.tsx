@@ -5,12 +5,12 @@ import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { FactRow, LinkRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { useGo } from "@/hooks/use-go";
 import { describeDay } from "@/utils/instants";
 
-import { useAccountRecord } from "../api/get-account";
+import { useAccountRecord } from "../api/accounts";
 import { AccountSummary } from "./account-summary";
 import { SuspensionButton } from "./suspension-button";
 

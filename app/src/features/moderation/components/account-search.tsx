@@ -10,7 +10,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { useGo } from "@/hooks/use-go";
 import { useSearchText } from "@/hooks/use-search-text";
 
-import { useAccountSearch } from "../api/search-accounts";
+import { useAccountSearch } from "../api/accounts";
 import { AccountSummary } from "./account-summary";
 
 function Accounts({ q }: { q: string }) {

@@ -7,7 +7,7 @@ import { Tag } from "@/components/ui/tag";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { useGo } from "@/hooks/use-go";
 
-import { useQueueCounts } from "../api/get-queues";
+import { useQueueCounts } from "../api/flags";
 
 const QUEUES = [
   { key: "identities", screen: "IdentityQueue", icon: "card-account-details-outline", label: "Identity queue" },

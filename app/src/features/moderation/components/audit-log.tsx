@@ -6,7 +6,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { describeInstant } from "@/utils/instants";
 
-import { useAuditLog } from "../api/list-admin-actions";
+import { useAuditLog } from "../api/flags";
 import { SubjectLinks } from "./subject-links";
 
 /** With `userId`, only what was done about that user. */

@@ -11,7 +11,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { useGo } from "@/hooks/use-go";
 import { GUTTER } from "@/lib/theme";
 
-import { useFlags } from "../api/list-flags";
+import { useFlags } from "../api/flags";
 import { FlagHeading } from "./flag-heading";
 
 const STATUSES = [

@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { Text } from "react-native-paper";
-
 import type { WaitingIdentity } from "@peer-rental/core/moderation";
-
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { PagedList } from "@/components/screens/paged-list";
 import { ButtonPair } from "@/components/ui/action-bar";
@@ -14,11 +12,11 @@ import { Muted } from "@/components/ui/typography";
 import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { useGo } from "@/hooks/use-go";
 import { describeInstant } from "@/utils/instants";
-
-import { useApproveIdentity } from "../api/approve-identity";
-import { useWaitingIdentities } from "../api/list-identities";
-import { useRefuseIdentity } from "../api/refuse-identity";
+import { useApproveIdentity, useWaitingIdentities, useRefuseIdentity } from "../api/accounts";
 import { ReasonSheet } from "./reason-sheet";
+
+
+
 
 function IdentityCard({ check, onRefuse }: { check: WaitingIdentity; onRefuse: () => void }) {
   const { id, user, legalName } = check;

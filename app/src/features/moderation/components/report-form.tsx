@@ -11,7 +11,7 @@ import { showOutcome } from "@/components/ui/overlay/prompts";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useSendReport } from "../api/send-report";
+import { useSendReport } from "../api/flags";
 
 const PROMPTS = {
   listing: "Tell us if this listing is misleading, unsafe, stolen or not allowed.",

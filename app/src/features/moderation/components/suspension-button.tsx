@@ -4,7 +4,7 @@ import type { AccountRecord } from "@peer-rental/core/moderation";
 
 import { PillButton } from "@/components/ui/pill-button";
 
-import { useSetSuspension } from "../api/set-suspension";
+import { useSetSuspension } from "../api/accounts";
 import { ReasonSheet } from "./reason-sheet";
 
 const WORDS = {

@@ -2,7 +2,7 @@ import { IconAction } from "@/components/ui/icon-action";
 import { useGo } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
 
-import { useBadges } from "../api/get-badges";
+import { useBadges } from "../api/notices";
 
 export function InboxButton() {
   const go = useGo();

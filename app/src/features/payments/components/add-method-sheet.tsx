@@ -1,6 +1,6 @@
 import type { PaymentMethod } from "@peer-rental/core/payments";
 
-import { useAddMethod } from "../api/add-method";
+import { useAddMethod } from "../api/methods";
 import { type TokenOption, TokenSheet } from "./token-sheet";
 
 const OPTIONS: TokenOption[] = [

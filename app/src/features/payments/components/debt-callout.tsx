@@ -7,7 +7,7 @@ import { Callout } from "@/components/ui/callout";
 import { showOutcome } from "@/components/ui/overlay/prompts";
 import { messageOf } from "@/lib/api-client";
 
-import { usePayDebt } from "../api/pay-debt";
+import { usePayDebt } from "../api/books";
 import { PaySheet } from "./pay-sheet";
 
 export function DebtCallout({ debt: { id, title, reason, outstanding } }: { debt: Debt }) {

@@ -11,7 +11,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { describeInstant } from "@/utils/instants";
 
-import { useLedger } from "../api/get-ledger";
+import { useLedger } from "../api/books";
 
 const TOTALS: [keyof SubjectTotals, string][] = [
   ["charged", "Charged"],

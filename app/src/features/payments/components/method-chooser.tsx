@@ -7,7 +7,7 @@ import { ChoiceRow } from "@/components/ui/form/choices";
 import { Labelled } from "@/components/ui/form/labelled";
 import { PillButton } from "@/components/ui/pill-button";
 
-import { usePaymentMethods } from "../api/list-methods";
+import { usePaymentMethods } from "../api/methods";
 import { AddMethodSheet } from "./add-method-sheet";
 
 interface MethodChooserProps {

@@ -13,7 +13,7 @@ import { useGo } from "@/hooks/use-go";
 import { messageOf } from "@/lib/api-client";
 import { describeInstant } from "@/utils/instants";
 
-import { useReconciliation } from "../api/reconcile";
+import { useReconciliation } from "../api/books";
 import { AccountRow } from "./ledger-entries";
 
 function DifferenceCard({ difference: { key, subject, ours, theirs } }: { difference: Difference }) {

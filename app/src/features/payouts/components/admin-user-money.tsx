@@ -9,7 +9,7 @@ import { Muted, ProblemText } from "@/components/ui/typography";
 import { MoneyEventLine } from "@/features/payments/components/money-timeline";
 import { SubjectLink } from "@/features/payments/components/subject-link";
 
-import { useUserMoney } from "../api/get-user-money";
+import { useUserMoney } from "../api/payouts";
 import { PayoutLine, subjectOfPayout } from "./payout-line";
 import { UpcomingCard } from "./upcoming-card";
 

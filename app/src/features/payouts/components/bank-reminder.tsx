@@ -1,7 +1,7 @@
 import { Callout } from "@/components/ui/callout";
 import { useGo } from "@/hooks/use-go";
 
-import { usePayoutAccount } from "../api/get-account";
+import { usePayoutAccount } from "../api/payouts";
 import { BankAccount } from "./payout-account-card";
 
 /** Shows only while the owner can't be paid. */

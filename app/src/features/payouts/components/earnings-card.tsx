@@ -6,7 +6,7 @@ import { ColumnChart } from "@/components/charts/column-chart";
 import { PillButton } from "@/components/ui/pill-button";
 import { TintedCard } from "@/components/ui/tinted-card";
 
-import { useSaveStatement } from "../api/save-statement";
+import { useSaveStatement } from "../api/payouts";
 
 const inWholeDollars = (amount: Cents) => formatPrice(Math.round(amount / 100) * 100);
 

@@ -10,7 +10,7 @@ import { Column } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 
-import { useRemoveItem } from "../api/remove-item";
+import { useRemoveItem } from "../api/items";
 import { ItemLine } from "./item-line";
 
 const CHANGE_LABELS: Partial<Record<ItemProblemCode, string>> = {

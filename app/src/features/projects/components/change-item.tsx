@@ -1,10 +1,10 @@
 import { Loaded } from "@/components/screens/loaded";
 import { NothingHere } from "@/components/screens/states";
-import { useListing } from "@/features/listings/api/get-listing";
+import { useListing } from "@/features/listings/api/listings";
 import { useGo } from "@/hooks/use-go";
 
-import { useChangeItem } from "../api/change-item";
-import { useProject } from "../api/get-project";
+import { useChangeItem } from "../api/items";
+import { useProject } from "../api/projects";
 import { ItemEditor } from "./item-editor";
 
 export function ChangeItem({ listingId, projectId, itemId }: { listingId: string; projectId: string; itemId: string }) {

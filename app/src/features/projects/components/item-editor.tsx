@@ -15,12 +15,12 @@ import { FormProblem } from "@/components/ui/form/form-problem";
 import { FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted, ProblemText } from "@/components/ui/typography";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { SpanPicker } from "@/features/calendar/components/span-picker";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { messageOf } from "@/lib/api-client";
 
-import { useListingPrice } from "../api/get-price";
+import { useListingPrice } from "../api/items";
 import { type ItemValues, choiceToPrice, itemFormSchema } from "../item-form";
 import { DeliveryFields } from "./delivery-fields";
 import { FeeRows } from "./fee-rows";

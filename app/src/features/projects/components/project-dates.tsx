@@ -2,7 +2,7 @@ import { type LocalDate, type Span, describeSpan, hasTime } from "@peer-rental/c
 
 import { PillButton } from "@/components/ui/pill-button";
 
-import { useProjects } from "../api/get-projects";
+import { useProjects } from "../api/projects";
 
 interface ProjectDatesProps {
   projectId: string | null;

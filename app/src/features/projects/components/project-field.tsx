@@ -4,7 +4,7 @@ import { ChoiceField } from "@/components/ui/form/choices";
 import { TextField } from "@/components/ui/form/text-field";
 import { PillButton } from "@/components/ui/pill-button";
 
-import { useProjects } from "../api/get-projects";
+import { useProjects } from "../api/projects";
 import type { ItemValues } from "../item-form";
 
 export function ProjectField({ control }: { control: Control<ItemValues> }) {

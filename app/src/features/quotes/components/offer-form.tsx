@@ -17,10 +17,10 @@ import { PillButton } from "@/components/ui/pill-button";
 import { LinkRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading, Muted, ProblemText } from "@/components/ui/typography";
-import { useOwnListings } from "@/features/listings/api/get-own-listings";
+import { useOwnListings } from "@/features/listings/api/listings";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useSendQuote } from "../api/send-quote";
+import { useSendQuote } from "../api/quotes";
 import { useDeclineButton } from "../use-decline-button";
 import { OfferLine } from "./offer-line";
 import { QuoteHead } from "./quote-head";

@@ -7,7 +7,7 @@ import { FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { useGo, useOpenLink } from "@/hooks/use-go";
 
-import { useQuotes } from "../api/list-quotes";
+import { useQuotes } from "../api/quotes";
 import { QuoteHead } from "./quote-head";
 
 export function QuoteList() {

@@ -3,7 +3,7 @@ import { countOf } from "@peer-rental/core/text";
 import { LinkRow } from "@/components/ui/rows";
 import { useGo } from "@/hooks/use-go";
 
-import { useQuotes } from "../api/list-quotes";
+import { useQuotes } from "../api/quotes";
 import { isAskedOfMe } from "./quote-head";
 
 export function QuotesReminder() {

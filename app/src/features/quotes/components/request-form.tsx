@@ -13,7 +13,7 @@ import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useRequestQuote } from "../api/request-quote";
+import { useRequestQuote } from "../api/quotes";
 
 export function RequestForm({ owner }: { owner: Person }) {
   const go = useGo();

@@ -6,7 +6,7 @@ import { NothingHere } from "@/components/screens/states";
 import { ActionBar } from "@/components/ui/action-bar";
 import { useGo } from "@/hooks/use-go";
 
-import { useBookingReviews } from "../api/list-booking-reviews";
+import { useBookingReviews } from "../api/reviews";
 import { VerdictForm } from "./verdict-form";
 import { WrittenReview } from "./written-review";
 

@@ -7,9 +7,9 @@ import { PagedList } from "@/components/screens/paged-list";
 import { Fill, Row } from "@/components/ui/stack";
 import { StarsTag } from "@/components/ui/tag";
 import { Muted } from "@/components/ui/typography";
-import { useListing } from "@/features/listings/api/get-listing";
+import { useListing } from "@/features/listings/api/listings";
 
-import { useListingReviews } from "../api/list-listing-reviews";
+import { useListingReviews } from "../api/reviews";
 import { WrittenReview } from "./written-review";
 
 export function ListingReviews({ id }: { id: string }) {

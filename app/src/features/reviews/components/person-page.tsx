@@ -18,13 +18,13 @@ import { LinkRow } from "@/components/ui/rows";
 import { Column, Row } from "@/components/ui/stack";
 import { StarsTag, Tag } from "@/components/ui/tag";
 import { Heading, Muted } from "@/components/ui/typography";
-import { useMe } from "@/features/accounts/api/get-me";
-import { useOwnerListings } from "@/features/listings/api/get-owner-listings";
+import { useMe } from "@/features/accounts/api/account";
+import { useOwnerListings } from "@/features/listings/api/listings";
 import { useGo } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
 import { describeDay } from "@/utils/instants";
 
-import { usePersonReviews } from "../api/list-person-reviews";
+import { usePersonReviews } from "../api/reviews";
 import { WrittenReview } from "./written-review";
 
 type Profile = RouteOutput<typeof accountRoutes.person>;

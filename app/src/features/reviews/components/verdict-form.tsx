@@ -15,7 +15,7 @@ import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useWriteReview } from "../api/write-review";
+import { useWriteReview } from "../api/reviews";
 import { StarChooser } from "./stars";
 
 export function VerdictForm({ booking }: { booking: Booking }) {

@@ -17,7 +17,7 @@ import { ItemLine } from "@/features/projects/components/item-line";
 import { useGo } from "@/hooks/use-go";
 import { messageOf } from "@/lib/api-client";
 
-import { useBuyItem } from "../api/buy-item";
+import { useBuyItem } from "../api/sales";
 
 export function PurchaseReview({ listing }: { listing: Listing }) {
   const go = useGo();

@@ -8,7 +8,7 @@ import { Tag } from "@/components/ui/tag";
 import { TintedCard } from "@/components/ui/tinted-card";
 import type { Tone } from "@/components/ui/tone";
 import { Muted } from "@/components/ui/typography";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { ItemLine } from "@/features/projects/components/item-line";
 import { describeDay } from "@/utils/instants";
 

@@ -10,12 +10,12 @@ import { askToConfirm } from "@/components/ui/overlay/prompts";
 import { PillButton, type PillButtonProps } from "@/components/ui/pill-button";
 import { FactRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { ReasonSheet } from "@/features/moderation/components/reason-sheet";
 import { MoneyTimeline } from "@/features/payments/components/money-timeline";
 import { describeInstant } from "@/utils/instants";
 
-import { useSaleMove } from "../api/sale-move";
+import { useSaleMove } from "../api/sales";
 import { SaleCard } from "./sale-card";
 
 function outlookOf({ status, problem, payoutAt }: Sale): string | null {

@@ -3,7 +3,7 @@ import { appLink } from "@peer-rental/core/links";
 import { PagedList } from "@/components/screens/paged-list";
 import { useGo, useOpenLink } from "@/hooks/use-go";
 
-import { useSales } from "../api/get-sales";
+import { useSales } from "../api/sales";
 import { SaleCard } from "./sale-card";
 
 export function SaleList() {

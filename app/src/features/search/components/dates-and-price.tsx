@@ -6,7 +6,7 @@ import { Loaded } from "@/components/screens/loaded";
 import { FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { SpanPicker } from "@/features/calendar/components/span-picker";
-import { useListingPrice } from "@/features/projects/api/get-price";
+import { useListingPrice } from "@/features/projects/api/items";
 import { FeeRows } from "@/features/projects/components/fee-rows";
 
 interface DatesAndPriceProps {

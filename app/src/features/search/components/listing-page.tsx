@@ -9,14 +9,14 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { Heading } from "@/components/ui/typography";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { AvailabilityMonth } from "@/features/calendar/components/availability-month";
 import { ListingIntro } from "@/features/listings/components/detail/listing-intro";
 import { ListingMenu } from "@/features/listings/components/detail/listing-menu";
 import { OffNotice } from "@/features/listings/components/detail/off-notice";
 import { PickupCard } from "@/features/listings/components/detail/pickup-card";
 import { RatesCard } from "@/features/listings/components/detail/rates-card";
-import { useStartConversation } from "@/features/messages/api/start-conversation";
+import { useStartConversation } from "@/features/messages/api/conversations";
 import { useGo } from "@/hooks/use-go";
 
 import { useOrigin } from "../use-origin";

@@ -17,7 +17,7 @@ import { useGo } from "@/hooks/use-go";
 import { isUnreachable } from "@/lib/api-client";
 import { GAP } from "@/lib/theme";
 
-import { useSearchListings } from "../api/search-listings";
+import { useSearchListings } from "../api/search";
 import type { Filters } from "../filters";
 import { useLastResults } from "../use-last-results";
 import { ResultsMap } from "./results-map";

@@ -10,7 +10,7 @@ import { ChoiceChips } from "@/components/ui/form/choices";
 import { Column } from "@/components/ui/stack";
 import { GUTTER } from "@/lib/theme";
 
-import { type RecordView, useServiceRecords } from "../api/list-records";
+import { type RecordView, useServiceRecords } from "../api/records";
 import { ItemInput } from "./item-input";
 import { RecordCard } from "./record-card";
 import { RecordSheet } from "./record-sheet";

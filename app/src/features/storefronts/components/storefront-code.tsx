@@ -15,7 +15,7 @@ import { useGo } from "@/hooks/use-go";
 import { absoluteUrl } from "@/lib/server-address";
 import { showToast } from "@/lib/toast";
 
-import { useOwnStorefront } from "../api/get-storefront";
+import { useOwnStorefront } from "../api/storefront";
 
 // Many desktop browsers have no share sheet.
 const sharing = (url: string) =>

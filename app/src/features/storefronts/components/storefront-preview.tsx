@@ -6,8 +6,8 @@ import { Portrait } from "@/components/ui/portrait";
 import { Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
-import { useMe } from "@/features/accounts/api/get-me";
-import { useOwnerListings } from "@/features/listings/api/get-owner-listings";
+import { useMe } from "@/features/accounts/api/account";
+import { useOwnerListings } from "@/features/listings/api/listings";
 import { TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 const SHOWN_LISTINGS = 3;

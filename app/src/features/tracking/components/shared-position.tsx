@@ -4,7 +4,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { describeInstant } from "@/utils/instants";
 
-import { useSharedPosition } from "../api/get-shared-position";
+import { useSharedPosition } from "../api/tracking";
 
 /** Tells a renter that an item is tracked, and shows where it is if its owner allows that. */
 export function SharedPosition({ listingId }: { listingId: string }) {

@@ -1,5 +1,4 @@
 import { type TrackedItem, trackerSettingsSchema } from "@peer-rental/core/tracking";
-
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { NumberField } from "@/components/ui/form/number-fields";
@@ -7,12 +6,12 @@ import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { ToggleField } from "@/components/ui/form/toggle";
 import { FigureRow } from "@/components/ui/rows";
 import { Heading, Muted } from "@/components/ui/typography";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { describeInstant } from "@/utils/instants";
+import { useConfigureTracker, useTrail } from "../api/tracking";
 
-import { useConfigureTracker } from "../api/configure-tracker";
-import { useTrail } from "../api/get-trail";
+
 
 export function TrackerSheet({ item, onClose }: { item: TrackedItem; onClose: () => void }) {
   const me = useMe();

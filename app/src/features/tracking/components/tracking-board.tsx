@@ -16,7 +16,7 @@ import { useGo } from "@/hooks/use-go";
 import { useServerNow } from "@/hooks/use-server-now";
 import { describeInstant } from "@/utils/instants";
 
-import { useTrackedItems } from "../api/get-tracked-items";
+import { useTrackedItems } from "../api/tracking";
 import { TrackerSheet } from "./tracker-sheet";
 
 const PIN_LETTERS = 14;

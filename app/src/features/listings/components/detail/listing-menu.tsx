@@ -4,7 +4,7 @@ import type { Listing } from "@peer-rental/core/listings";
 
 import { HeaderActions } from "@/components/screens/screen";
 import { type MenuChoice, MoreMenu } from "@/components/ui/overlay/more-menu";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 import { useGo } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
 

@@ -9,7 +9,7 @@ import { MoneyField } from "@/components/ui/form/number-fields";
 import { ToggleField } from "@/components/ui/form/toggle";
 import { Fill, Row } from "@/components/ui/stack";
 import { Heading } from "@/components/ui/typography";
-import { useMe } from "@/features/accounts/api/get-me";
+import { useMe } from "@/features/accounts/api/account";
 
 import type { EditorForm } from "./form-values";
 

@@ -2,7 +2,7 @@ import { useWatch } from "react-hook-form";
 
 import type { Point } from "@peer-rental/core/places";
 
-import { useZipPlace } from "@/features/accounts/api/look-up-zip";
+import { useZipPlace } from "@/features/accounts/api/account";
 
 import type { EditorForm } from "./form-values";
 

@@ -16,7 +16,7 @@ import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { GAP } from "@/lib/theme";
 
-import { useEditListing } from "../../api/edit-listing";
+import { useEditListing } from "../../api/listings";
 import { describeOff } from "../../labels";
 
 export function OwnListingCard({ listing }: { listing: Listing }) {

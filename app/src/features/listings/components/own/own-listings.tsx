@@ -11,7 +11,7 @@ import { Column } from "@/components/ui/stack";
 import { useGo } from "@/hooks/use-go";
 import { useSearchText } from "@/hooks/use-search-text";
 
-import { useOwnListings } from "../../api/get-own-listings";
+import { useOwnListings } from "../../api/listings";
 import { OwnListingCard } from "./own-listing-card";
 import { OwnerTools } from "./owner-tools";
 

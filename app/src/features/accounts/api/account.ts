@@ -1,0 +1,47 @@
+import { accountRoutes } from "@peer-rental/core/accounts";
+import { useApiQuery, apiQueryOptions } from "@/hooks/use-api-query";
+import { keepOnDevice } from "@/lib/kept-queries";
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { queryClient } from "@/lib/query-client";
+import { leaveSession } from "@/lib/session";
+import { placeRoutes, zipSchema } from "@peer-rental/core/places";
+
+
+keepOnDevice(accountRoutes.me);
+
+export const useMeQuery = () => useApiQuery(accountRoutes.me, {}, { staleTime: 60_000 });
+
+/** The signed-in user. For use inside `SessionGate`, which has loaded them. */
+export function useMe() {
+  const { data } = useMeQuery();
+  if (!data) throw new Error("useMe was called outside SessionGate");
+  return data;
+}
+
+
+
+export const usePerson = (id: string) => useApiQuery(accountRoutes.person, { params: { id } });
+
+
+
+export const useSaveProfile = () =>
+  useApiMutation(accountRoutes.saveProfile, {
+    quiet: true,
+    refreshes: ["listings", "search"],
+    onSuccess: (me) => queryClient.setQueryData(apiQueryOptions(accountRoutes.me, {}).queryKey, me),
+  });
+
+
+
+export const useDeleteAccount = () => useApiMutation(accountRoutes.remove, { quiet: true, onSuccess: leaveSession });
+
+
+
+export function useZipPlace(typed: string) {
+  const zip = zipSchema.safeParse(typed).data;
+  return useApiQuery(
+    placeRoutes.lookUp,
+    { params: { zip: zip ?? "" } },
+    { enabled: Boolean(zip), staleTime: Infinity },
+  );
+}

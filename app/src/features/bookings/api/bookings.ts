@@ -1,0 +1,40 @@
+import { type Segment, bookingRoutes, type Booking } from "@peer-rental/core/bookings";
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
+import type { Route, Topic } from "@peer-rental/core/api";
+import { useApiMutation } from "@/hooks/use-api-mutation";
+
+
+export const useBookings = (segment: Segment) => useApiPages(bookingRoutes.list, { query: { segment } });
+
+
+
+export const useBooking = (id: string) => useApiQuery(bookingRoutes.read, { params: { id } });
+
+
+
+export const useReceipt = (id: string) => useApiQuery(bookingRoutes.receipt, { params: { id } });
+
+
+
+/** The requests that approving this one would decline. Undefined unless the viewer may approve it. */
+export function useRivals({ id, actions }: Booking) {
+  const enabled = actions.includes("approve");
+  const { data } = useApiQuery(bookingRoutes.rivals, { params: { id } }, { enabled });
+  return enabled ? data : undefined;
+}
+
+
+
+export const useExtensionPrice = (id: string, newEnd: string | undefined, lineId: string | undefined) =>
+  useApiQuery(
+    bookingRoutes.priceExtension,
+    { params: { id }, query: { newEnd: newEnd ?? "", lineId } },
+    { enabled: newEnd !== undefined },
+  );
+
+
+
+const TOUCHED: Topic[] = ["bookings", "calendar", "claims", "moderation", "payments", "payouts", "projects"];
+
+/** A move can shift dates and money at once, so all of that is fetched again. The caller shows any failure. */
+export const useBookingMove = <R extends Route>(route: R) => useApiMutation(route, { refreshes: TOUCHED, quiet: true });

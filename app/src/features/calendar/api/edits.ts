@@ -1,0 +1,110 @@
+import { useState } from "react";
+import { type BlockPlan, type CalendarEdit, blockRoutes } from "@peer-rental/core/calendar";
+import { countOf } from "@peer-rental/core/text";
+import { type Span, describeSpan } from "@peer-rental/core/time";
+import { showOutcome } from "@/components/ui/overlay/prompts";
+import { callApi, messageOf } from "@/lib/api-client";
+import { refreshTopics } from "@/lib/query-client";
+import type { Draft } from "../drafts";
+import { confirmDeclines } from "./requests";
+
+
+
+
+/** What became of the last edit. */
+export interface EditReport {
+  message: string;
+  isRefusal?: boolean;
+  editId?: string | null;
+}
+
+function reportSkipped({ skipped }: CalendarEdit, title: string, summary: string) {
+  if (skipped.length === 0) return;
+  void showOutcome({
+    icon: "alert-outline",
+    title,
+    message: [summary, ...skipped.map((listing) => `${listing.title}: ${listing.reason}`)].join("\n\n"),
+  });
+}
+
+/**
+ * Edits are drafts drawn over the server's calendar, which is never changed in the cache. Dropping a draft is then a
+ * whole rollback, and news from another device can arrive at any moment. Each action says whether it took effect.
+ */
+export function useCalendarEdits() {
+  const [drafts, setDrafts] = useState<Draft[]>([]);
+  const [report, setReport] = useState<EditReport | null>(null);
+
+  async function attempt(send: () => Promise<EditReport | null>, draft?: Draft): Promise<boolean> {
+    setReport(null);
+    if (draft) setDrafts((current) => [...current, draft]);
+    try {
+      const outcome = await send();
+      // The draft stays until the real thing has come, or the calendar would blink.
+      if (outcome) await refreshTopics(["calendar"]);
+      setReport(outcome);
+      return outcome !== null;
+    } catch (error) {
+      setReport({ message: messageOf(error), isRefusal: true });
+      void refreshTopics(["calendar"]);
+      return false;
+    } finally {
+      setDrafts((current) => current.filter((other) => other !== draft));
+    }
+  }
+
+  const onListings = ({ changed }: CalendarEdit, asked: string[]) =>
+    asked.length > 1 ? ` on ${countOf(changed.length, "listing")}` : "";
+
+  const block = (listingIds: string[], plan: BlockPlan) =>
+    attempt(
+      async () => {
+        const [id, ...others] = listingIds;
+        if (!(await confirmDeclines({ ...plan, listingIds }))) return null;
+        const edit = await (id && others.length === 0
+          ? callApi(blockRoutes.add, { params: { id }, body: plan })
+          : callApi(blockRoutes.addMany, { body: { ...plan, listingIds } }));
+        const when = describeSpan(plan) + (plan.weekly ? " every week" : "");
+        const wereAllSkipped = edit.skipped.length === listingIds.length;
+        const message = wereAllSkipped ? "Nothing was blocked." : `Blocked ${when}${onListings(edit, listingIds)}.`;
+        reportSkipped(edit, `${countOf(edit.skipped.length, "listing")} skipped`, message);
+        return { message, editId: edit.editId };
+      },
+      { listingIds, span: plan, plan },
+    );
+
+  const free = (listingIds: string[], { start, end }: Span) =>
+    attempt(
+      async () => {
+        const edit = await callApi(blockRoutes.freeMany, { body: { start, end, listingIds } });
+        const message = `Freed ${describeSpan({ start, end })}${onListings(edit, listingIds)}.`;
+        reportSkipped(edit, "Some dates are still taken", "Only your own blocks were freed.");
+        return { message, editId: edit.editId };
+      },
+      { listingIds, span: { start, end } },
+    );
+
+  const removeRepeats = (id: string) =>
+    attempt(async () => {
+      const { editId } = await callApi(blockRoutes.remove, { params: { id } });
+      return { message: "Removed the weekly block.", editId };
+    });
+
+  const undo = (id: string) =>
+    attempt(async () => {
+      await callApi(blockRoutes.undo, { params: { id } });
+      return { message: "Undone." };
+    });
+
+  return {
+    drafts,
+    report,
+    block,
+    free,
+    removeRepeats,
+    undo,
+    dismissRefusal: () => report?.isRefusal && setReport(null),
+  };
+}
+
+export type CalendarEdits = ReturnType<typeof useCalendarEdits>;

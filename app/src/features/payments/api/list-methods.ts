@@ -1,5 +1,0 @@
-import { paymentRoutes } from "@peer-rental/core/payments";
-
-import { useApiQuery } from "@/hooks/use-api-query";
-
-export const usePaymentMethods = () => useApiQuery(paymentRoutes.listMethods, {});

@@ -1,5 +1,0 @@
-import { projectRoutes } from "@peer-rental/core/projects";
-
-import { useApiMutation } from "@/hooks/use-api-mutation";
-
-export const useChangeItem = () => useApiMutation(projectRoutes.changeItem, { quiet: true });
