@@ -1,16 +1,16 @@
 import { useState } from "react";
+
 import { type Booking, type BookingAction, MOVES, bookingRoutes, isOpenExtension } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
 import { countOf } from "@peer-rental/core/text";
 import { describeSpan, describeWhen } from "@peer-rental/core/time";
+
 import { type Prompt, askToConfirm, showOutcome } from "@/components/ui/overlay/prompts";
 import { isOutcomeUnknown, messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
+
 import { useBookingMove, useRivals } from "./api/bookings";
 import { earningOf } from "./outlook";
-
-
-
 
 /** The moves that need no more than a yes. `pending` is the one under way. */
 export function useConfirmedMoves(booking: Booking) {

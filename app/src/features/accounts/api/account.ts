@@ -1,11 +1,11 @@
 import { accountRoutes } from "@peer-rental/core/accounts";
-import { useApiQuery, apiQueryOptions } from "@/hooks/use-api-query";
-import { keepOnDevice } from "@/lib/kept-queries";
-import { useApiMutation } from "@/hooks/use-api-mutation";
-import { queryClient } from "@/lib/query-client";
-import { leaveSession } from "@/lib/session";
 import { placeRoutes, zipSchema } from "@peer-rental/core/places";
 
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { apiQueryOptions, useApiQuery } from "@/hooks/use-api-query";
+import { keepOnDevice } from "@/lib/kept-queries";
+import { queryClient } from "@/lib/query-client";
+import { leaveSession } from "@/lib/session";
 
 keepOnDevice(accountRoutes.me);
 
@@ -18,11 +18,7 @@ export function useMe() {
   return data;
 }
 
-
-
 export const usePerson = (id: string) => useApiQuery(accountRoutes.person, { params: { id } });
-
-
 
 export const useSaveProfile = () =>
   useApiMutation(accountRoutes.saveProfile, {
@@ -31,11 +27,7 @@ export const useSaveProfile = () =>
     onSuccess: (me) => queryClient.setQueryData(apiQueryOptions(accountRoutes.me, {}).queryKey, me),
   });
 
-
-
 export const useDeleteAccount = () => useApiMutation(accountRoutes.remove, { quiet: true, onSuccess: leaveSession });
-
-
 
 export function useZipPlace(typed: string) {
   const zip = zipSchema.safeParse(typed).data;

@@ -1,5 +1,7 @@
 import { Text } from "react-native-paper";
+
 import { CODE_DIGITS, CODE_MINUTES, type CodeSent, describeContact, signInRoutes } from "@peer-rental/core/accounts";
+
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { FormProblem } from "@/components/ui/form/form-problem";
@@ -7,12 +9,10 @@ import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
-import { useSendCode, useRedeemCode } from "../api/sessions";
+
+import { useRedeemCode, useSendCode } from "../api/sessions";
 import { offerRetry } from "../offer-retry";
 import { EntryFrame } from "./entry-frame";
-
-
-
 
 const whereToLook = (channel: CodeSent["channel"], contact: string) =>
   ({

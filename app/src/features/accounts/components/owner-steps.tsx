@@ -11,8 +11,8 @@ import { Heading } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { useServerStatus } from "@/hooks/use-server-status";
 
-import { useIdentityCheck } from "../api/identity";
 import { useMe } from "../api/account";
+import { useIdentityCheck } from "../api/identity";
 import { IdentityForm } from "./identity-form";
 
 const NOBODY_REVIEWS =

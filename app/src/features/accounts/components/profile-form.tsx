@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
+
 import { profileSchema } from "@peer-rental/core/accounts";
+
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { FormProblem } from "@/components/ui/form/form-problem";
@@ -11,10 +13,8 @@ import { Portrait } from "@/components/ui/portrait";
 import { Fill, Row } from "@/components/ui/stack";
 import { PhotoButtons } from "@/features/media/components/photo-buttons";
 import { useSchemaForm } from "@/hooks/use-schema-form";
-import { useMe, useZipPlace, useSaveProfile } from "../api/account";
 
-
-
+import { useMe, useSaveProfile, useZipPlace } from "../api/account";
 
 interface ProfileFormProps {
   saveLabel: string;

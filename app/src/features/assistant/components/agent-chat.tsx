@@ -1,6 +1,8 @@
 import { FlatList, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
+
 import { type Agent, type AgentMessage, questionSchema } from "@peer-rental/core/assistant";
+
 import { Loaded } from "@/components/screens/loaded";
 import { HeaderActions } from "@/components/screens/screen";
 import { ScrollBody } from "@/components/screens/scroll-body";
@@ -14,13 +16,11 @@ import { Column } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { GAP, GUTTER, useColors } from "@/lib/theme";
-import { useAskAgent, useClearAgentHistory, useAgentHistory } from "../api/assistant";
+
+import { useAgentHistory, useAskAgent, useClearAgentHistory } from "../api/assistant";
 import { AGENT_PROFILES } from "../profiles";
 import { DraftCard } from "./draft-card";
 import { SourceTag } from "./source-tag";
-
-
-
 
 export function AgentChat({ agent }: { agent: Agent }) {
   const { icon, job, opener } = AGENT_PROFILES[agent];

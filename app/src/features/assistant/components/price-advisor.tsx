@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { Text } from "react-native-paper";
+
 import { type ItemToPrice, MARKET_DAYS, MARKET_MILES, type Market } from "@peer-rental/core/assistant";
 import { type Rates, priceLine } from "@peer-rental/core/listings";
 import { formatPrice } from "@peer-rental/core/money";
 import { countOf } from "@peer-rental/core/text";
+
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { ButtonPair } from "@/components/ui/action-bar";
@@ -15,11 +17,9 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
+
 import { useMarket, useSuggestPrice } from "../api/assistant";
 import { SourceTag } from "./source-tag";
-
-
-
 
 interface PriceAdvisorProps {
   /** Undefined until the listing has a category. */

@@ -1,20 +1,14 @@
-import { type Segment, bookingRoutes, type Booking } from "@peer-rental/core/bookings";
-import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 import type { Route, Topic } from "@peer-rental/core/api";
-import { useApiMutation } from "@/hooks/use-api-mutation";
+import { type Booking, type Segment, bookingRoutes } from "@peer-rental/core/bookings";
 
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 
 export const useBookings = (segment: Segment) => useApiPages(bookingRoutes.list, { query: { segment } });
 
-
-
 export const useBooking = (id: string) => useApiQuery(bookingRoutes.read, { params: { id } });
 
-
-
 export const useReceipt = (id: string) => useApiQuery(bookingRoutes.receipt, { params: { id } });
-
-
 
 /** The requests that approving this one would decline. Undefined unless the viewer may approve it. */
 export function useRivals({ id, actions }: Booking) {
@@ -23,16 +17,12 @@ export function useRivals({ id, actions }: Booking) {
   return enabled ? data : undefined;
 }
 
-
-
 export const useExtensionPrice = (id: string, newEnd: string | undefined, lineId: string | undefined) =>
   useApiQuery(
     bookingRoutes.priceExtension,
     { params: { id }, query: { newEnd: newEnd ?? "", lineId } },
     { enabled: newEnd !== undefined },
   );
-
-
 
 const TOUCHED: Topic[] = ["bookings", "calendar", "claims", "moderation", "payments", "payouts", "projects"];
 

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from "react";
+
 import { type Booking, type BookingLine, bookingRoutes, isOpenExtension } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
 import { priceSpan } from "@peer-rental/core/pricing";
 import { type Span, describeWhen } from "@peer-rental/core/time";
+
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
@@ -15,11 +17,9 @@ import { MethodChooser } from "@/features/payments/components/method-chooser";
 import { FeeRows } from "@/features/projects/components/fee-rows";
 import { ItemLine } from "@/features/projects/components/item-line";
 import { messageOf } from "@/lib/api-client";
+
 import { useBookingMove, useExtensionPrice } from "../api/bookings";
 import { useBackToBooking } from "./open-move";
-
-
-
 
 interface NewEndPickerProps {
   booking: Booking;

@@ -1,18 +1,18 @@
-import { calendarRoutes, blockRoutes } from "@peer-rental/core/calendar";
-import { useApiQuery } from "@/hooks/use-api-query";
-import { addMonths, firstDayOf, lastDayOf, monthOf } from "@/components/dates/months";
-import { useServerStatus } from "@/hooks/use-server-status";
-import { keepPreviousData } from "@tanstack/react-query";
 import { useEffect } from "react";
+
+import { keepPreviousData } from "@tanstack/react-query";
+
+import { blockRoutes, calendarRoutes } from "@peer-rental/core/calendar";
+
+import { addMonths, firstDayOf, lastDayOf, monthOf } from "@/components/dates/months";
 import { useOwnListings } from "@/features/listings/api/listings";
 import { useApiMutation } from "@/hooks/use-api-mutation";
-
+import { useApiQuery } from "@/hooks/use-api-query";
+import { useServerStatus } from "@/hooks/use-server-status";
 
 /** What a renter may know of a listing's calendar. A booking that they are `extending` is left out of it. */
 export const useAvailability = (id: string, extending?: string) =>
   useApiQuery(calendarRoutes.listing, { params: { id }, query: { extending } });
-
-
 
 const MONTHS_BACK = 6;
 const MONTHS_AHEAD = 24;
@@ -28,13 +28,8 @@ export function useOwnerCalendar(id: string) {
   return month ? calendar : { ...status, data: undefined };
 }
 
-
-
-
 export const useFleet = (query: { from?: string; cursor?: string }) =>
   useApiQuery(calendarRoutes.fleet, { query }, { placeholderData: keepPreviousData });
-
-
 
 /** All the owner's listings that are for rent. It has no data until the last page has come, so that "all" means all. */
 export function useRentalListings() {
@@ -45,7 +40,5 @@ export function useRentalListings() {
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
   return { ...query, data: hasNextPage ? undefined : data?.filter(({ forRent }) => forRent) };
 }
-
-
 
 export const useAnnotateBlock = () => useApiMutation(blockRoutes.annotate, { quiet: true });

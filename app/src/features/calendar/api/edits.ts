@@ -1,15 +1,15 @@
 import { useState } from "react";
+
 import { type BlockPlan, type CalendarEdit, blockRoutes } from "@peer-rental/core/calendar";
 import { countOf } from "@peer-rental/core/text";
 import { type Span, describeSpan } from "@peer-rental/core/time";
+
 import { showOutcome } from "@/components/ui/overlay/prompts";
 import { callApi, messageOf } from "@/lib/api-client";
 import { refreshTopics } from "@/lib/query-client";
+
 import type { Draft } from "../drafts";
 import { confirmDeclines } from "./requests";
-
-
-
 
 /** What became of the last edit. */
 export interface EditReport {

@@ -1,41 +1,27 @@
-import { feedRoutes, MAX_FEED_BYTES } from "@peer-rental/core/calendar";
-import { useApiQuery } from "@/hooks/use-api-query";
-import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useMutation } from "@tanstack/react-query";
 import { getDocumentAsync } from "expo-document-picker";
-import { invalid } from "@peer-rental/core/api";
-import { readPickedFile } from "./read-picked-file";
 
+import { invalid } from "@peer-rental/core/api";
+import { MAX_FEED_BYTES, feedRoutes } from "@peer-rental/core/calendar";
+
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useApiQuery } from "@/hooks/use-api-query";
+
+import { readPickedFile } from "./read-picked-file";
 
 export const useFeedAddresses = (id: string) => useApiQuery(feedRoutes.addresses, { params: { id } });
 
-
-
 export const useReplaceFeedAddress = () => useApiMutation(feedRoutes.replaceAddress);
-
-
 
 export const useCalendarSources = (id: string) => useApiQuery(feedRoutes.sources, { params: { id } });
 
-
-
 export const useLinkCalendar = () => useApiMutation(feedRoutes.link, { quiet: true, timeoutMs: 45_000 });
-
-
 
 export const useRefreshSource = () => useApiMutation(feedRoutes.refresh, { timeoutMs: 45_000 });
 
-
-
 export const useConfirmEmptySource = () => useApiMutation(feedRoutes.confirmEmpty);
 
-
-
 export const useUnlinkSource = () => useApiMutation(feedRoutes.unlink);
-
-
-
-
 
 /** Asks for a file and imports it. Any type can be picked, as phones seldom know an `.ics` file for a calendar. */
 export function useUploadCalendar(id: string) {

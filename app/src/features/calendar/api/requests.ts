@@ -1,15 +1,16 @@
+import { useMutation } from "@tanstack/react-query";
+
 import type { RouteInput } from "@peer-rental/core/api";
-import { blockRoutes, type OpenRequest } from "@peer-rental/core/calendar";
+import { bookingRoutes } from "@peer-rental/core/bookings";
+import { type OpenRequest, blockRoutes } from "@peer-rental/core/calendar";
+import { formatPrice } from "@peer-rental/core/money";
 import { countOf } from "@peer-rental/core/text";
 import { describeSpan } from "@peer-rental/core/time";
-import { askToConfirm } from "@/components/ui/overlay/prompts";
-import { callApi } from "@/lib/api-client";
-import { useMutation } from "@tanstack/react-query";
-import { bookingRoutes } from "@peer-rental/core/bookings";
-import { formatPrice } from "@peer-rental/core/money";
-import { useApiMutation } from "@/hooks/use-api-mutation";
-import { showToast } from "@/lib/toast";
 
+import { askToConfirm } from "@/components/ui/overlay/prompts";
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { callApi } from "@/lib/api-client";
+import { showToast } from "@/lib/toast";
 
 /**
  * Warns if taking this time would decline requests, and says whether to go on.
@@ -30,9 +31,6 @@ export async function confirmDeclines(body: RouteInput<typeof blockRoutes.previe
     destructive: true,
   });
 }
-
-
-
 
 /** An answer covers the whole booking, which can hold more items than the calendar shows, so it is read out first. */
 export function useAnswerRequest({ bookingId, renterName }: OpenRequest) {

@@ -16,8 +16,8 @@ import { useGo } from "@/hooks/use-go";
 import { useStableCallback } from "@/hooks/use-stable-callback";
 import { toggled } from "@/utils/toggled";
 
-import { useCalendarEdits } from "../api/edits";
 import { useFleet } from "../api/calendars";
+import { useCalendarEdits } from "../api/edits";
 import { withDrafts } from "../drafts";
 import { entriesDuring, entriesOf, opensOnTap } from "../entries";
 import { type FleetCell, type FleetSelection, dragFleetCells, tapFleetCell } from "../fleet-selection";

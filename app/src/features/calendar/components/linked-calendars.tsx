@@ -1,16 +1,16 @@
 import { useState } from "react";
+
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Column } from "@/components/ui/stack";
 import { Heading, Muted, ProblemText } from "@/components/ui/typography";
 import { messageOf } from "@/lib/api-client";
-import { useFeedAddresses, useCalendarSources, useUploadCalendar } from "../api/feeds";
+
+import { useCalendarSources, useFeedAddresses, useUploadCalendar } from "../api/feeds";
 import { FeedAddressCard } from "./feed-address-card";
 import { LinkSheet } from "./link-sheet";
 import { SourceCard } from "./source-card";
-
-
 
 export function LinkedCalendars({ listingId }: { listingId: string }) {
   const sources = useCalendarSources(listingId);

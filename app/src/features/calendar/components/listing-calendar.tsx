@@ -15,8 +15,8 @@ import { Tag } from "@/components/ui/tag";
 import { useGo } from "@/hooks/use-go";
 import { useStableCallback } from "@/hooks/use-stable-callback";
 
-import { useCalendarEdits } from "../api/edits";
 import { useOwnerCalendar } from "../api/calendars";
+import { useCalendarEdits } from "../api/edits";
 import { withDrafts } from "../drafts";
 import { entriesDuring, entriesOf, opensOnTap } from "../entries";
 import { MonthSkeleton } from "../skeleton/month-skeleton";

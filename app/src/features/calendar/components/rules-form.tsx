@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+
 import { type RentalRules, checkRules, rentalRulesSchema } from "@peer-rental/core/calendar";
 import { countOf } from "@peer-rental/core/text";
+
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -13,12 +15,10 @@ import { Heading, Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
+
 import { useChangeRules, useRules } from "../api/rules";
 import { OtherListingsInput } from "./other-listings-input";
 import { ClockField, HandoverDaysField } from "./rule-fields";
-
-
-
 
 const formSchema = rentalRulesSchema.superRefine(checkRules);
 

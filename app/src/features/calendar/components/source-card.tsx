@@ -1,7 +1,9 @@
 import { Icon, Text } from "react-native-paper";
+
 import { type CalendarSource, FEED_READ_MINUTES } from "@peer-rental/core/calendar";
 import { countOf } from "@peer-rental/core/text";
 import { describeSpan } from "@peer-rental/core/time";
+
 import { ButtonPair } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { askToConfirm } from "@/components/ui/overlay/prompts";
@@ -12,10 +14,8 @@ import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
 import { describeInstant } from "@/utils/instants";
+
 import { useConfirmEmptySource, useRefreshSource, useUnlinkSource } from "../api/feeds";
-
-
-
 
 export function SourceCard({ source }: { source: CalendarSource }) {
   const { id, kind, name, lastReadAt, blockCount, warning, awaitsConfirmation, clashes } = source;

@@ -1,13 +1,9 @@
-import { claimRoutes, adminClaimRoutes } from "@peer-rental/core/claims";
-import { useApiQuery, useApiPages } from "@/hooks/use-api-query";
+import { adminClaimRoutes, claimRoutes } from "@peer-rental/core/claims";
 
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 
 export const useClaim = (bookingId: string) => useApiQuery(claimRoutes.ofBooking, { params: { id: bookingId } });
 
-
-
 export const useClaimQueue = (decided: boolean) => useApiPages(adminClaimRoutes.queue, { query: { decided } });
-
-
 
 export const useClaimCase = (id: string) => useApiQuery(adminClaimRoutes.read, { params: { id } });

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { NothingHere } from "@/components/screens/states";
-import { useIdentityCheck } from "@/features/accounts/api/identity";
 import { useMe } from "@/features/accounts/api/account";
+import { useIdentityCheck } from "@/features/accounts/api/identity";
 import { useGo } from "@/hooks/use-go";
 
 const STAGES = {

@@ -1,6 +1,8 @@
 import { View } from "react-native";
 import { Text } from "react-native-paper";
+
 import { BADGE, type ListingPerformance, type Promotion } from "@peer-rental/core/marketing";
+
 import { PagedList } from "@/components/screens/paged-list";
 import { BarRow } from "@/components/ui/bar-row";
 import { ToggleRow } from "@/components/ui/form/toggle";
@@ -10,11 +12,9 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading, Muted } from "@/components/ui/typography";
 import { StorefrontCode } from "@/features/storefronts/components/storefront-code";
 import { useGo } from "@/hooks/use-go";
+
 import { useListingPerformance, usePromoteListing } from "../api/marketing";
 import { GUIDES } from "../guides";
-
-
-
 
 export function MarketingBoard() {
   const go = useGo();

@@ -1,24 +1,22 @@
-import { messageRoutes, type Conversation, type ConversationSubject } from "@peer-rental/core/messages";
-import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
-import { keepOnDevice } from "@/lib/kept-queries";
 import { useEffect } from "react";
-import { useIsOnline } from "@/lib/network";
-import { useOutbox } from "../outbox";
-import { isStandIn, openStandIn, standInFor } from "../stand-in";
+
+import { type Conversation, type ConversationSubject, messageRoutes } from "@peer-rental/core/messages";
+
 import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 import { useGo } from "@/hooks/use-go";
 import { isUnreachable, messageOf } from "@/lib/api-client";
+import { keepOnDevice } from "@/lib/kept-queries";
+import { useIsOnline } from "@/lib/network";
 import { showToast } from "@/lib/toast";
 
+import { useOutbox } from "../outbox";
+import { isStandIn, openStandIn, standInFor } from "../stand-in";
 
 // So that a conversation with queued messages can be opened after an offline start.
 keepOnDevice(messageRoutes.list);
 
 export const useConversations = ({ enabled = true } = {}) => useApiPages(messageRoutes.list, {}, { enabled });
-
-
-
-
 
 /** Swaps a stand-in for the real id once the server can be reached. */
 export function useConversationId(openedAs: string): string {
@@ -36,9 +34,6 @@ export function useConversation(id: string): Conversation | undefined {
   const listed = useConversations({ enabled: false }).data?.find((conversation) => conversation.id === id);
   return useApiQuery(messageRoutes.get, { params: { id } }, { enabled: !isStandIn(id) }).data ?? listed;
 }
-
-
-
 
 /** `start` opens the conversation about a listing or a booking, which it makes if there is none. */
 export function useStartConversation() {

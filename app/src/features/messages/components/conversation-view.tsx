@@ -1,6 +1,8 @@
 import { useMemo, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+
 import type { Conversation } from "@peer-rental/core/messages";
+
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { NothingHere } from "@/components/screens/states";
@@ -9,6 +11,7 @@ import { PillButton } from "@/components/ui/pill-button";
 import { useMe } from "@/features/accounts/api/account";
 import { isOutcomeUnknown } from "@/lib/api-client";
 import { GAP } from "@/lib/theme";
+
 import { useHistory, useMarkRead } from "../api/messages";
 import { useOutbox } from "../outbox";
 import { isStandIn } from "../stand-in";
@@ -16,9 +19,6 @@ import { type Entry, buildTranscript } from "../transcript";
 import { Bubble } from "./bubble";
 import { Composer } from "./composer";
 import { SubjectBar } from "./subject-bar";
-
-
-
 
 interface ConversationViewProps {
   id: string;

@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
+
 import { type Flag, needsSettling } from "@peer-rental/core/moderation";
+
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
@@ -10,13 +12,11 @@ import { Callout } from "@/components/ui/callout";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
+
 import { useCloseFlag, useFlag } from "../api/flags";
 import { FlagHeading } from "./flag-heading";
 import { ReasonSheet } from "./reason-sheet";
 import { AccountLink, SubjectLinks } from "./subject-links";
-
-
-
 
 function FlagActions({ flag }: { flag: Flag }) {
   const { id, bookingId } = flag;

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { Text } from "react-native-paper";
+
 import type { WaitingIdentity } from "@peer-rental/core/moderation";
+
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { PagedList } from "@/components/screens/paged-list";
 import { ButtonPair } from "@/components/ui/action-bar";
@@ -12,11 +14,9 @@ import { Muted } from "@/components/ui/typography";
 import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { useGo } from "@/hooks/use-go";
 import { describeInstant } from "@/utils/instants";
-import { useApproveIdentity, useWaitingIdentities, useRefuseIdentity } from "../api/accounts";
+
+import { useApproveIdentity, useRefuseIdentity, useWaitingIdentities } from "../api/accounts";
 import { ReasonSheet } from "./reason-sheet";
-
-
-
 
 function IdentityCard({ check, onRefuse }: { check: WaitingIdentity; onRefuse: () => void }) {
   const { id, user, legalName } = check;

@@ -1,33 +1,22 @@
-import { noticeRoutes, type TabCounts } from "@peer-rental/core/notices";
-import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
-import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useEffect } from "react";
-import type { TabName } from "@peer-rental/core/links";
-import { useIsWatched } from "@/hooks/use-is-watched";
 
+import type { TabName } from "@peer-rental/core/links";
+import { type TabCounts, noticeRoutes } from "@peer-rental/core/notices";
+
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
+import { useIsWatched } from "@/hooks/use-is-watched";
 
 export const useNotices = () => useApiPages(noticeRoutes.list, {});
 
-
-
 export const useReadNotice = () => useApiMutation(noticeRoutes.read, { quiet: true });
 
-
-
 export const useReadAllNotices = () => useApiMutation(noticeRoutes.readAll);
-
-
 
 /** The socket says when these change, so mounting another header doesn't ask again. */
 export const useBadges = () => useApiQuery(noticeRoutes.badges, {}, { staleTime: 60_000 });
 
-
-
 export const useTabCounts = (): TabCounts => useBadges().data?.tabs ?? {};
-
-
-
-
 
 /** Takes a tab's notices off its badge while someone is looking at that tab. */
 export function useSeeTab(tab: TabName): void {

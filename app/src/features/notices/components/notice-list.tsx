@@ -1,5 +1,7 @@
 import { Text } from "react-native-paper";
+
 import type { Notice } from "@peer-rental/core/notices";
+
 import { PagedList } from "@/components/screens/paged-list";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Fill, Row } from "@/components/ui/stack";
@@ -8,10 +10,8 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useOpenLink } from "@/hooks/use-go";
 import { describeInstant } from "@/utils/instants";
+
 import { useBadges, useNotices, useReadAllNotices, useReadNotice } from "../api/notices";
-
-
-
 
 const NoticeCard = ({ notice, onPress }: { notice: Notice; onPress: () => void }) => (
   <TintedCard onPress={onPress}>

@@ -1,23 +1,15 @@
-import { paymentRoutes } from "@peer-rental/core/payments";
-import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
-import { useApiMutation } from "@/hooks/use-api-mutation";
 import { ledgerRoutes } from "@peer-rental/core/ledger";
+import { paymentRoutes } from "@peer-rental/core/payments";
 
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 
 export const usePaymentHistory = () => useApiPages(paymentRoutes.history, {});
 
-
-
 export const useDebts = () => useApiQuery(paymentRoutes.listDebts, {});
-
-
 
 export const usePayDebt = () => useApiMutation(paymentRoutes.payDebt, { quiet: true });
 
-
-
 export const useLedger = (id: string) => useApiQuery(ledgerRoutes.entries, { params: { id } });
-
-
 
 export const useReconciliation = () => useApiQuery(paymentRoutes.reconcile, {});

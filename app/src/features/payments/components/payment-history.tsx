@@ -1,11 +1,11 @@
 import { PagedList } from "@/components/screens/paged-list";
 import { Column } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
+
 import { useDebts, usePaymentHistory } from "../api/books";
 import { DebtCallout } from "./debt-callout";
 import { MoneyEventLine } from "./money-timeline";
 import { useOpenSubject } from "./use-open-subject";
-
 
 export function PaymentHistory() {
   const debts = useDebts().data?.items ?? [];

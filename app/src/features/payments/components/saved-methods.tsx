@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { Icon, Text } from "react-native-paper";
+
 import type { PaymentMethod } from "@peer-rental/core/payments";
+
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
@@ -14,11 +16,9 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted, ProblemText } from "@/components/ui/typography";
 import { messageOf } from "@/lib/api-client";
 import { GAP, useColors } from "@/lib/theme";
+
 import { useChooseDefault, usePaymentMethods, useRemoveMethod } from "../api/methods";
 import { AddMethodSheet } from "./add-method-sheet";
-
-
-
 
 function MethodCard({ method: { id, kind, label, isDefault } }: { method: PaymentMethod }) {
   const chooseDefault = useChooseDefault();

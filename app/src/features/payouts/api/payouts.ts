@@ -1,29 +1,21 @@
-import { payoutRoutes } from "@peer-rental/core/payouts";
-import { useApiQuery, useApiPages } from "@/hooks/use-api-query";
-import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useMutation } from "@tanstack/react-query";
+
+import { payoutRoutes } from "@peer-rental/core/payouts";
+
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 import { callApi, messageOf } from "@/lib/api-client";
 import { saveFile } from "@/lib/save-file";
 import { showToast } from "@/lib/toast";
 
-
 export const usePayoutAccount = () => useApiQuery(payoutRoutes.account, {});
-
-
 
 export const useSetPayoutAccount = (onSuccess: () => void) =>
   useApiMutation(payoutRoutes.setAccount, { quiet: true, refreshes: ["accounts"], onSuccess });
 
-
-
 export const usePayoutSummary = () => useApiQuery(payoutRoutes.summary, {});
 
-
-
 export const usePayouts = () => useApiPages(payoutRoutes.list, {});
-
-
-
 
 const BYTE_ORDER_MARK = "\uFEFF";
 
@@ -35,7 +27,5 @@ async function saveStatement(year: number): Promise<void> {
 
 export const useSaveStatement = () =>
   useMutation({ mutationFn: saveStatement, onError: (error) => showToast(messageOf(error)) });
-
-
 
 export const useUserMoney = (id: string) => useApiQuery(payoutRoutes.userMoney, { params: { id } });

@@ -1,5 +1,7 @@
 import { useState } from "react";
+
 import type { PayoutAccount } from "@peer-rental/core/payouts";
+
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { Callout } from "@/components/ui/callout";
@@ -10,10 +12,8 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { type TokenOption, TokenSheet } from "@/features/payments/components/token-sheet";
 import { showToast } from "@/lib/toast";
+
 import { usePayoutAccount, useSetPayoutAccount } from "../api/payouts";
-
-
-
 
 const OPTIONS: TokenOption[] = [
   { token: "bank_ok", label: "Checking account", note: "Transfers arrive in two days" },

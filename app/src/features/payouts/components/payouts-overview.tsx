@@ -1,7 +1,9 @@
 import { Text } from "react-native-paper";
+
 import { formatCents } from "@peer-rental/core/money";
 import type { Payout, PayoutSummary } from "@peer-rental/core/payouts";
 import { sumOf } from "@peer-rental/core/pricing";
+
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { PagedList } from "@/components/screens/paged-list";
@@ -11,14 +13,12 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading, Muted } from "@/components/ui/typography";
 import { useOpenSubject } from "@/features/payments/components/use-open-subject";
 import { GUTTER } from "@/lib/theme";
+
 import { usePayoutSummary, usePayouts } from "../api/payouts";
 import { EarningsCard } from "./earnings-card";
 import { BankAccount } from "./payout-account-card";
 import { PayoutLine, subjectOfPayout } from "./payout-line";
 import { UpcomingCard } from "./upcoming-card";
-
-
-
 
 const BalanceCard = ({ summary: { balance, inTransit, paid, upcoming } }: { summary: PayoutSummary }) => (
   <TintedCard title="Balance">

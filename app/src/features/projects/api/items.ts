@@ -1,7 +1,7 @@
 import { type ItemChoice, projectRoutes } from "@peer-rental/core/projects";
-import { useApiQuery } from "@/hooks/use-api-query";
-import { useApiMutation } from "@/hooks/use-api-mutation";
 
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useApiQuery } from "@/hooks/use-api-query";
 
 /** Asks nothing until there is a choice to price. */
 export const useListingPrice = (id: string, choice: ItemChoice | null | undefined) =>
@@ -11,14 +11,8 @@ export const useListingPrice = (id: string, choice: ItemChoice | null | undefine
     { enabled: Boolean(choice) },
   );
 
-
-
 export const useAddItem = () => useApiMutation(projectRoutes.addItem, { quiet: true });
 
-
-
 export const useChangeItem = () => useApiMutation(projectRoutes.changeItem, { quiet: true });
-
-
 
 export const useRemoveItem = () => useApiMutation(projectRoutes.removeItem);

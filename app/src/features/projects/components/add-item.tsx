@@ -1,14 +1,14 @@
 import { useRef } from "react";
+
 import { spanSchema } from "@peer-rental/core/time";
+
 import { Loaded } from "@/components/screens/loaded";
 import { useListing } from "@/features/listings/api/listings";
 import { useGo } from "@/hooks/use-go";
+
 import { useAddItem } from "../api/items";
 import { useCreateProject, useProjects } from "../api/projects";
 import { ItemEditor } from "./item-editor";
-
-
-
 
 export function AddItem({ listingId, start, end }: { listingId: string; start?: string; end?: string }) {
   const go = useGo();

@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
+
 import { formatCents } from "@peer-rental/core/money";
 import type { ProjectSummary } from "@peer-rental/core/projects";
 import { countOf } from "@peer-rental/core/text";
+
 import { PagedList } from "@/components/screens/paged-list";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Photo } from "@/components/ui/photo";
@@ -11,11 +13,9 @@ import { Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
+
 import { useCreateProject, useProjects } from "../api/projects";
 import { NameSheet } from "./name-sheet";
-
-
-
 
 const PHOTOS_SHOWN = 4;
 

@@ -1,15 +1,15 @@
 import { useState } from "react";
+
 import type { Project } from "@peer-rental/core/projects";
+
 import { HeaderActions } from "@/components/screens/screen";
 import { MoreMenu } from "@/components/ui/overlay/more-menu";
 import { askToConfirm } from "@/components/ui/overlay/prompts";
 import { useGo } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
+
 import { useDeleteProject, useRenameProject } from "../api/projects";
 import { NameSheet } from "./name-sheet";
-
-
-
 
 export function ProjectMenu({ project }: { project: Project }) {
   const go = useGo();

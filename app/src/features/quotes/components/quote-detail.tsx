@@ -1,8 +1,10 @@
 import { Fragment } from "react";
 import { Divider, Text } from "react-native-paper";
+
 import { formatCents } from "@peer-rental/core/money";
 import { type Quote, isOpenQuote } from "@peer-rental/core/quotes";
 import { describeSpan } from "@peer-rental/core/time";
+
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -13,13 +15,11 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { ProblemText } from "@/components/ui/typography";
 import { FeeRows } from "@/features/projects/components/fee-rows";
 import { useGo } from "@/hooks/use-go";
+
 import { useAcceptQuote, useQuote } from "../api/quotes";
 import { useDeclineButton } from "../use-decline-button";
 import { OfferForm } from "./offer-form";
 import { QuoteHead, isAskedOfMe } from "./quote-head";
-
-
-
 
 const Offer = ({ quote }: { quote: Quote }) => (
   <TintedCard title="The quote">

@@ -1,6 +1,8 @@
 import { Text } from "react-native-paper";
+
 import type { ServiceRecord } from "@peer-rental/core/service";
 import { dateOf, describeSpan, wall } from "@peer-rental/core/time";
+
 import { ButtonPair } from "@/components/ui/action-bar";
 import { MoreMenu } from "@/components/ui/overlay/more-menu";
 import { askToConfirm } from "@/components/ui/overlay/prompts";
@@ -11,10 +13,8 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { describeDay } from "@/utils/instants";
+
 import { useFinishRecord, useRemoveRecord } from "../api/records";
-
-
-
 
 const STATUS_TAGS = {
   scheduled: { label: "Scheduled", tone: "info" },

@@ -1,19 +1,19 @@
 import { Controller } from "react-hook-form";
+
 import { z } from "zod";
+
 import { type ServiceRecord, servicePlanSchema } from "@peer-rental/core/service";
 import { type Span, describeSpan } from "@peer-rental/core/time";
+
 import { DateRangeField } from "@/components/dates/date-fields";
 import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { confirmDeclines } from "@/features/calendar/api/requests";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
+
 import { useChangeRecord, useScheduleRecord } from "../api/records";
 import { ItemInput } from "./item-input";
-
-
-
-
 
 const formSchema = servicePlanSchema.safeExtend({ listingId: z.string().min(1, "Choose an item.") });
 

@@ -1,10 +1,8 @@
 import { storefrontRoutes } from "@peer-rental/core/storefronts";
-import { useApiQuery } from "@/hooks/use-api-query";
-import { useApiMutation } from "@/hooks/use-api-mutation";
 
+import { useApiMutation } from "@/hooks/use-api-mutation";
+import { useApiQuery } from "@/hooks/use-api-query";
 
 export const useOwnStorefront = () => useApiQuery(storefrontRoutes.own, {});
-
-
 
 export const useSaveStorefront = () => useApiMutation(storefrontRoutes.save, { quiet: true });

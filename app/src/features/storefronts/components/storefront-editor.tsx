@@ -1,6 +1,8 @@
 import { useController } from "react-hook-form";
 import { Linking } from "react-native";
+
 import { type Storefront, storefrontEntrySchema } from "@peer-rental/core/storefronts";
+
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -11,11 +13,9 @@ import { PillButton } from "@/components/ui/pill-button";
 import { PhotoButtons } from "@/features/media/components/photo-buttons";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
+
 import { useOwnStorefront, useSaveStorefront } from "../api/storefront";
 import { StorefrontPreview } from "./storefront-preview";
-
-
-
 
 export const StorefrontEditor = () => (
   <Loaded fresh query={useOwnStorefront()}>

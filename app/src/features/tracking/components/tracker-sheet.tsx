@@ -1,4 +1,5 @@
 import { type TrackedItem, trackerSettingsSchema } from "@peer-rental/core/tracking";
+
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { NumberField } from "@/components/ui/form/number-fields";
@@ -9,9 +10,8 @@ import { Heading, Muted } from "@/components/ui/typography";
 import { useMe } from "@/features/accounts/api/account";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { describeInstant } from "@/utils/instants";
+
 import { useConfigureTracker, useTrail } from "../api/tracking";
-
-
 
 export function TrackerSheet({ item, onClose }: { item: TrackedItem; onClose: () => void }) {
   const me = useMe();

@@ -1,11 +1,11 @@
 import { Loaded } from "@/components/screens/loaded";
 import { NotYours } from "@/components/screens/states";
 import { useMe } from "@/features/accounts/api/account";
+
 import { useListing, useOwnListings } from "../../api/listings";
 import { blankValues, valuesOf } from "./form-values";
 import { ListingForm } from "./listing-form";
 import type { RenderPriceAdvice } from "./price-fields";
-
 
 interface ListingEditorProps {
   id?: string;

@@ -1,5 +1,13 @@
 import { useState } from "react";
-import { CONDITION_LABELS, type ListingEntry, MAX_LISTING_PHOTOS, conditionSchema, listingEntrySchema } from "@peer-rental/core/listings";
+
+import {
+  CONDITION_LABELS,
+  type ListingEntry,
+  MAX_LISTING_PHOTOS,
+  conditionSchema,
+  listingEntrySchema,
+} from "@peer-rental/core/listings";
+
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { ChoiceField } from "@/components/ui/form/choices";
@@ -12,6 +20,7 @@ import { PhotosField } from "@/features/media/components/photos-field";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
+
 import { useCreateListing, useEditListing } from "../../api/listings";
 import { CATEGORY_CHOICES } from "../../labels";
 import { DeliveryFields } from "./delivery-fields";
@@ -19,9 +28,6 @@ import { type FormValues, type StartingValues, changesFrom, withoutHiddenPrices 
 import { PickupFields } from "./pickup-fields";
 import { PriceFields, type RenderPriceAdvice } from "./price-fields";
 import { usePickupPoint } from "./use-pickup-point";
-
-
-
 
 const CONDITION_CHOICES = conditionSchema.options.map((value) => ({ value, label: CONDITION_LABELS[value] }));
 
