@@ -1,18 +1,9 @@
 import { sql } from "kysely";
 
 import { type Db, listOf } from "./schema.ts";
-import { type Slots, defineQuery } from "./statements.ts";
-import { RIDING_ALONG } from "./wire/ride-along.ts";
 
-const takeLocks = defineQuery(
-  (_db, { names }: Slots<{ names: string[] }>) =>
-    sql`select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest(${listOf(names, "text")}) name ${RIDING_ALONG}`,
-);
-
-/**
- * Locks names that need no row of their own, from the transaction's next statement until it ends. They are taken in
- * order, so two callers can't deadlock.
- */
+/** Locks names that have no row of their own until the transaction ends. They are taken in order, to avoid deadlocks. */
 export async function lockNames(db: Db, names: string[]): Promise<void> {
-  await takeLocks(db, { names: [...new Set(names)].sort() });
+  const sorted = listOf([...new Set(names)].sort(), "text");
+  await sql`select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest(${sorted}) name`.execute(db);
 }

@@ -1,4 +1,4 @@
-import { type Expression, type Kysely, type RawBuilder, sql } from "kysely";
+import { type Kysely, type RawBuilder, sql } from "kysely";
 
 /** Every table. Each module adds its own by declaration merging, in its `tables.ts`. Columns are camelCase here. */
 export interface Tables {
@@ -6,9 +6,6 @@ export interface Tables {
 }
 
 export type Db = Kysely<Tables>;
-
-/** A value, or SQL that gives one. */
-export type Operand<T> = T | Expression<T>;
 
 /** A value for a `jsonb` column. Passed bare, an array would be sent as a PostgreSQL array. */
 export const jsonb = <T>(value: T): RawBuilder<T> => sql<T>`${JSON.stringify(value)}::text::jsonb`;
@@ -25,11 +22,10 @@ export const hidden = (
 ): RawBuilder<unknown> => sql`(select ${value}::${sql.raw(type)})`;
 
 /** An array for `unnest` or `any`, with its length hidden. */
-export const listOf = (values: Operand<readonly unknown[]>, type: ItemType): RawBuilder<unknown> =>
-  hidden(values, `${type}[]`);
+export const listOf = (values: readonly unknown[], type: ItemType): RawBuilder<unknown> => hidden(values, `${type}[]`);
 
 /** For `where(column, "=", …)`. Unlike `in`, it is the same SQL for any number of values, even none. */
-export const anyOf = (values: Operand<string[]>, type: "text" | "uuid"): RawBuilder<string> =>
+export const anyOf = (values: string[], type: "text" | "uuid"): RawBuilder<string> =>
   sql`any(${listOf(values, type)}::${sql.raw(type)}[])`;
 
-export const anyId = (ids: Operand<string[]>): RawBuilder<string> => anyOf(ids, "uuid");
+export const anyId = (ids: string[]): RawBuilder<string> => anyOf(ids, "uuid");

@@ -6,7 +6,7 @@ import { type Generated, sql } from "kysely";
 import { invalid } from "@peer-rental/core/api";
 import { DAY_MS, HOUR_MS } from "@peer-rental/core/time";
 
-import { type Slots, defineInsert, defineQuery } from "../db/statements.ts";
+import { jsonb } from "../db/schema.ts";
 import { defineChore } from "../jobs/job.ts";
 import type { Actor } from "../kernel/actor.ts";
 import { after } from "../kernel/clock.ts";
@@ -21,19 +21,6 @@ declare module "../db/schema.ts" {
 const HEADER = "idempotency-key";
 const MAX_KEY_LENGTH = 200;
 const KEPT_FOR_MS = 7 * DAY_MS;
-
-const claimKey = defineInsert("requestKeys", (insert) =>
-  insert
-    .onConflict((conflict) => conflict.column("key").doUpdateSet({ key: sql`excluded.key` }))
-    .returning(["fingerprint", "response"]),
-);
-
-const keepResponse = defineQuery((db, { key, json }: Slots<{ key: string; json: string }>) =>
-  db
-    .updateTable("requestKeys")
-    .set({ response: sql`${json}::text::jsonb` })
-    .where("key", "=", key),
-);
 
 /**
  * Answers a repeated request with its first success. After a refusal, a timeout or a crash, or while the first is
@@ -54,14 +41,23 @@ export async function oncePerKey(
   const fingerprint = createHash("sha256")
     .update(JSON.stringify([request.method, request.url, request.body]))
     .digest("base64url");
-  const [first] = await claimKey(ctx.db, [{ key, fingerprint, createdAt: ctx.clock.now() }]);
-  if (first?.fingerprint !== fingerprint) {
+  const first = await ctx.db
+    .insertInto("requestKeys")
+    .values({ key, fingerprint, createdAt: ctx.clock.now() })
+    .onConflict((conflict) => conflict.column("key").doUpdateSet({ key: sql`excluded.key` }))
+    .returning(["fingerprint", "response"])
+    .executeTakeFirstOrThrow();
+  if (first.fingerprint !== fingerprint) {
     throw invalid(HEADER, "That Idempotency-Key was already used for a different request.", "key_reused");
   }
   if (first.response !== null) return first.response;
 
   const response = await run(key);
-  await keepResponse(ctx.db, { key, json: JSON.stringify(response) });
+  await ctx.db
+    .updateTable("requestKeys")
+    .set({ response: jsonb(response) })
+    .where("key", "=", key)
+    .execute();
   return response;
 }
 

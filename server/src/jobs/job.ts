@@ -1,7 +1,6 @@
 import { sql } from "kysely";
 
-import { defineInsert } from "../db/statements.ts";
-import { rideAlong } from "../db/wire/ride-along.ts";
+import { anyOf } from "../db/schema.ts";
 import type { Context } from "../kernel/context.ts";
 
 declare module "../db/schema.ts" {
@@ -39,23 +38,19 @@ export interface Appointment {
   at?: Date;
 }
 
-const putJobs = defineInsert("jobs", (insert) =>
-  insert
+/** Call this in the transaction that causes the work. A job that is already set for the subject is moved. */
+export async function schedule(ctx: Context, ...appointments: Appointment[]): Promise<void> {
+  if (appointments.length === 0) return;
+  const now = ctx.clock.now();
+  await ctx.db
+    .insertInto("jobs")
+    .values(appointments.map(({ job, subject, at = now }) => ({ kind: job.kind, subject, runAt: at, attempts: 0 })))
     .onConflict((conflict) =>
       conflict.columns(["kind", "subject"]).doUpdateSet({ runAt: sql`excluded.run_at`, attempts: 0 }),
     )
-    .$call(rideAlong),
-);
-
-/** Call this in the transaction that causes the work. A job that is already set for the subject is moved. */
-export async function schedule(ctx: Context, ...appointments: Appointment[]): Promise<void> {
-  const now = ctx.clock.now();
-  await putJobs(
-    ctx.db,
-    appointments.map(({ job, subject, at = now }) => ({ kind: job.kind, subject, runAt: at, attempts: 0 })),
-  );
+    .execute();
 }
 
-export async function unschedule(ctx: Context, job: Pick<Job, "kind">, subject: string): Promise<void> {
-  await rideAlong(ctx.db.deleteFrom("jobs").where("kind", "=", job.kind).where("subject", "=", subject)).execute();
+export async function unschedule(ctx: Context, job: Pick<Job, "kind">, ...subjects: string[]): Promise<void> {
+  await ctx.db.deleteFrom("jobs").where("kind", "=", job.kind).where("subject", "=", anyOf(subjects, "text")).execute();
 }

@@ -3,7 +3,6 @@ import type pg from "pg";
 import { prepareValue } from "pg/lib/utils.js";
 
 import { renameColumns } from "../naming.ts";
-import { RIDE_ALONG } from "./ride-along.ts";
 import { type Answer, type Call, type Statement, roundTrip } from "./round-trip.ts";
 
 /** A statement's text varies with the length of its lists, so a connection that has prepared this many is replaced. */
@@ -41,7 +40,7 @@ class Connection {
       statement: this.statementFor(text, values.length <= MAX_KEPT_PARAMETERS),
     });
     this.isInTransaction ||= text === "begin";
-    if (text === "begin" || (this.isInTransaction && text.endsWith(RIDE_ALONG))) return NO_ANSWER;
+    if (text === "begin") return NO_ANSWER;
 
     const answers = await (this.nextTrip ??= this.sendSoon());
     if (isEnd) this.isInTransaction = false;

@@ -6,7 +6,6 @@ import type { Session } from "@peer-rental/core/accounts";
 import { DAY_MS, HOUR_MS } from "@peer-rental/core/time";
 
 import { listOf } from "../../db/schema.ts";
-import { type Slots, defineQuery } from "../../db/statements.ts";
 import { defineChore } from "../../jobs/job.ts";
 import type { Actor, Authenticate } from "../../kernel/actor.ts";
 import { after } from "../../kernel/clock.ts";
@@ -30,20 +29,16 @@ export async function openSession(ctx: Context, user: UserRow): Promise<Session>
   return { token, user: toUser(user) };
 }
 
-// A sign-in that raced a suspension or a deletion can leave a session behind.
-const selectActors = defineQuery(
-  (_db, { tokenHashes, now }: Slots<{ tokenHashes: string[]; now: Date }>) => sql<Actor & { tokenHash: string }>`
+async function findActors({ db, clock }: Context, tokenHashes: string[]): Promise<Map<string, Actor>> {
+  // The user is checked too, because a sign-in that raced a suspension or a deletion can leave a session behind.
+  const { rows } = await sql<Actor & { tokenHash: string }>`
     select found.* from unnest(${listOf(tokenHashes, "text")}) wanted, lateral (
       select token_hash, users.id, is_admin, sessions.id as session_id, expires_at
       from sessions join users on users.id = user_id
       where token_hash = wanted and suspended_at is null and deleted_at is null
-        and (expires_at is null or expires_at > ${now})
+        and (expires_at is null or expires_at > ${clock.now()})
       limit 1
-    ) found`,
-);
-
-async function findActors(ctx: Context, tokenHashes: string[]): Promise<Map<string, Actor>> {
-  const rows = await selectActors(ctx.db, { tokenHashes, now: ctx.clock.now() });
+    ) found`.execute(db);
   return new Map(rows.map(({ tokenHash, ...actor }) => [tokenHash, actor]));
 }
 

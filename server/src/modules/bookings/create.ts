@@ -3,8 +3,6 @@ import { formatCents } from "@peer-rental/core/money";
 import { FEE_RATES } from "@peer-rental/core/pricing";
 import { HOUR_MS, describeSpan } from "@peer-rental/core/time";
 
-import { defineInsert } from "../../db/statements.ts";
-import { rideAlong } from "../../db/wire/ride-along.ts";
 import { schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -102,10 +100,6 @@ function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): Booking
   };
 }
 
-const insertBookings = defineInsert("bookings", (insert) => insert.returning("id").returning(PEOPLE));
-const insertLines = defineInsert("bookingLines", rideAlong);
-const insertEvents = defineInsert("bookingEvents", rideAlong);
-
 /** Makes a checkout's requests, with one statement a table however many there are, and shows them to the renter. */
 export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]): Promise<Booking[]> {
   const now = ctx.clock.now();
@@ -116,8 +110,11 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
   );
 
   const rows = drafts.map((draft) => rowOf(draft, linesOf(draft.id), payer, now));
-  const peopleOf = lookupBy("id", await insertBookings(ctx.db, rows));
-  await insertLines(ctx.db, lines);
+  const peopleOf = lookupBy(
+    "id",
+    await ctx.db.insertInto("bookings").values(rows).returning("id").returning(PEOPLE).execute(),
+  );
+  await ctx.db.insertInto("bookingLines").values(lines).execute();
   const bookings = rows.map((row) => ({
     ...row,
     ...firstOf(peopleOf(row.id), missingBooking),
@@ -128,7 +125,7 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
   const events = bookings.map(({ id }) =>
     eventOf(ctx, id, { kind: "requested", by: "renter", text: "The renter asked to book." }),
   );
-  await insertEvents(ctx.db, events);
+  await ctx.db.insertInto("bookingEvents").values(events).execute();
   await schedule(ctx, ...bookings.flatMap(nextAppointments));
   await notify(ctx, ...bookings.map((booking) => noticeOf(booking, "owner", "New request", describeRequest(booking))));
   for (const booking of bookings) announceBooking(ctx, booking);

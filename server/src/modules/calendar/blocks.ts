@@ -2,21 +2,21 @@ import { sql } from "kysely";
 
 import type { Interval, WallTime } from "@peer-rental/core/time";
 
-import { type Db, type Operand, anyId, jsonb, listOf } from "../../db/schema.ts";
-import { type Slots, defineQuery } from "../../db/statements.ts";
+import { anyId, jsonb, listOf } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { BlockRow } from "./tables.ts";
 
 /** It has no end if `until` is null. */
 interface Window {
-  from: Operand<WallTime>;
-  until: Operand<WallTime> | null;
+  from: WallTime;
+  until: WallTime | null;
 }
 
-/** The offset makes the planner probe the index once a listing: left to itself, it reads every owner's blocks in the window. */
-function selectWithin(db: Db, distinctIds: Operand<string[]>, { from, until }: Window) {
+/** Blocks that may matter within a window. */
+export function selectBlocks({ db }: Context, listingIds: string[], { from, until }: Window) {
+  // The offset makes the planner probe the index once a listing. Otherwise it reads every owner's blocks in the window.
   const found = sql<BlockRow>`(
-    select found.* from unnest(${listOf(distinctIds, "uuid")}) wanted (id), lateral (
+    select found.* from unnest(${listOf([...new Set(listingIds)], "uuid")}) wanted (id), lateral (
       select * from blocks
       where listing_id = wanted.id and tsrange(starts, reach) && tsrange(${from}::timestamp, ${until}::timestamp)
       offset 0
@@ -24,14 +24,6 @@ function selectWithin(db: Db, distinctIds: Operand<string[]>, { from, until }: W
   )`;
   return db.selectFrom(found.as("blocks")).selectAll("blocks");
 }
-
-/** Blocks that may matter within a window. */
-export const selectBlocks = (ctx: Context, listingIds: string[], window: Window) =>
-  selectWithin(ctx.db, [...new Set(listingIds)], window);
-
-export const readBlocks = defineQuery((db, { distinctIds, from, until }: Slots<Interval & { distinctIds: string[] }>) =>
-  selectWithin(db, distinctIds, { from, until }),
-);
 
 export const RENTER_NAME = sql<string>`coalesce(nullif(users.display_name, ''), 'A renter')`.as("renterName");
 

@@ -2,18 +2,13 @@ import { invalidFields } from "@peer-rental/core/api";
 import { DEFAULT_RULES, type RentalRules, ruleConflicts } from "@peer-rental/core/calendar";
 
 import { anyId } from "../../db/schema.ts";
-import { type Slots, defineQuery } from "../../db/statements.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { listingCopied } from "../listings/index.ts";
 import { announceCalendars, lockOwnListings } from "./own-listings.ts";
 
-const selectRules = defineQuery((db, { listingIds }: Slots<{ listingIds: string[] }>) =>
-  db.selectFrom("rentalRules").selectAll().where("listingId", "=", anyId(listingIds)),
-);
-
 /** Gives a lookup of each listing's rules. */
 export async function readRules(ctx: Context, listingIds: string[]): Promise<(listingId: string) => RentalRules> {
-  const rows = await selectRules(ctx.db, { listingIds });
+  const rows = await ctx.db.selectFrom("rentalRules").selectAll().where("listingId", "=", anyId(listingIds)).execute();
   const rules = new Map(rows.map(({ listingId, ...fields }) => [listingId, fields]));
   return (listingId) => rules.get(listingId) ?? DEFAULT_RULES;
 }

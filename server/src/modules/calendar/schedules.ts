@@ -12,7 +12,7 @@ import { type Interval, type Span, type WallTime, overlaps, toInterval } from "@
 import type { Context } from "../../kernel/context.ts";
 import { idsOf, lookupBy } from "../../kernel/rows.ts";
 import type { ListingRow } from "../listings/index.ts";
-import { readBlocks } from "./blocks.ts";
+import { selectBlocks } from "./blocks.ts";
 import { hullOf, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
 import { readRules } from "./rules.ts";
@@ -51,7 +51,7 @@ export async function readSchedules(
   const reaches = outlines.map(({ window, rules }) => widen(window, rules.turnaroundHours * 60));
   const blocksOf = lookupBy(
     "listingId",
-    ids.length === 0 ? [] : await readBlocks(ctx.db, { distinctIds: ids, ...hullOf(reaches) }),
+    ids.length === 0 ? [] : await selectBlocks(ctx, ids, hullOf(reaches)).execute(),
   );
   const schedules = new Map(outlines.map((outline) => [outline.listing.id, outline]));
   return (listingId) => {

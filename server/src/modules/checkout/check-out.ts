@@ -3,8 +3,6 @@ import type { Booking } from "@peer-rental/core/bookings";
 import type { Order } from "@peer-rental/core/checkout";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
-import { type Slots, defineInsert, defineQuery } from "../../db/statements.ts";
-import { rideAlong } from "../../db/wire/ride-along.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { idsOf } from "../../kernel/rows.ts";
@@ -34,26 +32,28 @@ interface Attempt {
   holds: Operation[];
 }
 
-const insertCheckouts = defineInsert("checkouts", rideAlong);
-
 /** The project's open checkout, and the booked one that came under this key. */
-const selectEarlier = defineQuery((db, { projectId, requestKey }: Slots<{ projectId: string; requestKey: string }>) =>
+const readEarlier = ({ db }: Context, projectId: string, requestKey: string): Promise<CheckoutRow[]> =>
   db
     .selectFrom("checkouts")
     .selectAll()
     .where("projectId", "=", projectId)
     .where((where) =>
-      where("status", "=", "open").or(where("status", "=", "booked").and(requestKey, "=", where.fn.any("requestKeys"))),
-    ),
-);
-
-const endIfOpen = defineQuery((db, { id, status }: Slots<Pick<CheckoutRow, "id" | "status">>) =>
-  db.updateTable("checkouts").set({ status }).where("id", "=", id).where("status", "=", "open").returning("id"),
-);
+      where("status", "=", "open").or(
+        where("status", "=", "booked").and(where.val(requestKey), "=", where.fn.any("requestKeys")),
+      ),
+    )
+    .execute();
 
 /** Ends an open checkout, and says whether this call was the one that did. */
 async function close({ db }: Context, { id }: CheckoutRow, status: "booked" | "dropped"): Promise<boolean> {
-  return (await endIfOpen(db, { id, status })).length > 0;
+  const closed = await db
+    .updateTable("checkouts")
+    .set({ status })
+    .where("id", "=", id)
+    .where("status", "=", "open")
+    .executeTakeFirst();
+  return closed.numUpdatedRows > 0;
 }
 
 async function drop(ctx: Context, checkout: CheckoutRow): Promise<void> {
@@ -85,14 +85,14 @@ async function joinOrOpen(
     bookingIds: Array.from({ length: owners }, ctx.newId),
     createdAt: now,
   };
-  await insertCheckouts(ctx.db, [checkout]);
+  await ctx.db.insertInto("checkouts").values(checkout).execute();
   return checkout;
 }
 
 async function begin(ctx: Context, renterId: string, order: Order, requestKey: string): Promise<Attempt | CheckoutRow> {
   const [{ id: projectId }, earlier, items] = await Promise.all([
     lockProject(ctx, renterId, order.projectId),
-    selectEarlier(ctx.db, { projectId: order.projectId, requestKey }),
+    readEarlier(ctx, order.projectId, requestKey),
     readProjectItems(ctx, order.projectId),
   ]);
   const booked = earlier.find(({ status }) => status === "booked");

@@ -1,16 +1,12 @@
 import { notFound } from "@peer-rental/core/api";
 
-import { type Db, anyId } from "../../db/schema.ts";
-import { type Slots, defineQuery } from "../../db/statements.ts";
+import { anyId } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { firstOf } from "../../kernel/rows.ts";
 import type { ListingRow } from "./tables.ts";
 
-type Ids = Slots<{ ids: string[] }>;
-
-const selectListings = (db: Db, { ids }: Ids) => db.selectFrom("listings").selectAll().where("id", "=", anyId(ids));
-const read = defineQuery(selectListings);
-const lock = defineQuery((db, ids: Ids) => selectListings(db, ids).orderBy("id").forNoKeyUpdate());
+const selectListings = ({ db }: Context, ids: string[]) =>
+  db.selectFrom("listings").selectAll().where("id", "=", anyId(ids));
 
 export const readListing = async (ctx: Context, id: string): Promise<ListingRow> =>
   firstOf(await readListings(ctx, [id]), () => notFound("listing"));
@@ -22,7 +18,7 @@ export async function readOwnListing(ctx: Context, ownerId: string, id: string):
 }
 
 export const readListings = async (ctx: Context, ids: string[]): Promise<ListingRow[]> =>
-  ids.length === 0 ? [] : read(ctx.db, { ids });
+  ids.length === 0 ? [] : selectListings(ctx, ids).execute();
 
 /** The listings that these lines name, each once. */
 export const listingsOf = (ctx: Context, lines: { listingId: string }[]): Promise<ListingRow[]> =>
@@ -33,4 +29,4 @@ export const listingsOf = (ctx: Context, lines: { listingId: string }[]): Promis
  * racing bookings from deadlocking.
  */
 export const lockListings = async (ctx: Context, ids: string[]): Promise<ListingRow[]> =>
-  ids.length === 0 ? [] : lock(ctx.db, { ids });
+  ids.length === 0 ? [] : selectListings(ctx, ids).orderBy("id").forNoKeyUpdate().execute();

@@ -1,15 +1,11 @@
 import type { Notice } from "@peer-rental/core/notices";
 
-import { defineInsert } from "../../db/statements.ts";
-import { rideAlong } from "../../db/wire/ride-along.ts";
 import { schedule } from "../../jobs/job.ts";
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { mailAppointment } from "./mail.ts";
 
 export type NewNotice = Pick<Notice, "tab" | "title" | "body" | "link"> & { userId: string };
-
-const insertNotices = defineInsert("notices", rideAlong);
 
 /** Tells users of something that needs them. Call it in the transaction that causes it, with all its notices at once. */
 export async function notify(ctx: Context, ...notices: NewNotice[]): Promise<void> {
@@ -24,7 +20,7 @@ export async function notify(ctx: Context, ...notices: NewNotice[]): Promise<voi
     link,
     createdAt,
   }));
-  await insertNotices(ctx.db, rows);
+  await ctx.db.insertInto("notices").values(rows).execute();
   if (ctx.providers.mail) await schedule(ctx, ...rows.map(mailAppointment));
   announceChange(
     ctx,

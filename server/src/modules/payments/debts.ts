@@ -5,7 +5,7 @@ import { appLink } from "@peer-rental/core/links";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import type { Debt } from "@peer-rental/core/payments";
 
-import type { Db, Operand } from "../../db/schema.ts";
+import type { Db } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag } from "../moderation/index.ts";
 import { notify } from "../notices/index.ts";
@@ -15,7 +15,7 @@ import type { DebtRow, Operation } from "./tables.ts";
 
 export const toDebt = (row: DebtRow): Debt => ({ ...row, createdAt: row.createdAt.toISOString() });
 
-export const unpaidDebts = (db: Db, userId: Operand<string>) =>
+export const unpaidDebts = (db: Db, userId: string) =>
   db.selectFrom("debts").where("debts.userId", "=", userId).where("outstanding", ">", sql.lit(0));
 
 export async function listDebts(ctx: Context, userId: string): Promise<Debt[]> {

@@ -5,7 +5,7 @@ import { type Cents, formatCents } from "@peer-rental/core/money";
 import { sumOf } from "@peer-rental/core/pricing";
 import { HOUR_MS, MINUTE_MS } from "@peer-rental/core/time";
 
-import type { Db, Operand } from "../../db/schema.ts";
+import type { Db } from "../../db/schema.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { raiseFlag } from "../moderation/index.ts";
@@ -21,7 +21,7 @@ const suspect = (ctx: Context, userId: string, rule: string, reason: string) =>
 export const declinesCountFrom = (ctx: Context): Date => after(ctx.clock.now(), -HOUR_MS);
 
 /** Deposits don't count, because the server tries those by itself. */
-export const selectDeclines = (db: Db, userId: Operand<string>, since: Operand<Date>) =>
+export const selectDeclines = (db: Db, userId: string, since: Date) =>
   db
     .selectFrom("paymentOperations")
     .where("userId", "=", userId)

@@ -5,8 +5,8 @@ import type { Subject } from "@peer-rental/core/ledger";
 import type { Cents } from "@peer-rental/core/money";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
-import { anyId, hidden, listOf } from "../../db/schema.ts";
-import { type Slots, defineQuery } from "../../db/statements.ts";
+import { anyId, hidden } from "../../db/schema.ts";
+import { unschedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { lockMoney, subjectColumns } from "../ledger/index.ts";
@@ -78,28 +78,24 @@ export function recordCharge(ctx: Context, method: PaymentMethodRow, request: Pa
   });
 }
 
-const claimIfAllLive = defineQuery(
-  (_db, { holdIds, now }: Slots<{ holdIds: string[]; now: Date }>) => sql`
-    with live as (
-      select id from payment_operations
-      where id = ${anyId(holdIds)} and status = 'succeeded' and not releasing and (claim_by is null or claim_by > ${hidden(now, "timestamptz")})
-      order by id for no key update
-    ), claimed as (
-      update payment_operations set claim_by = null
-      where id = any(array(select id from live)) and (select count(*) from live) = cardinality(${listOf(holdIds, "uuid")})
-      returning id
-    ), unscheduled as (
-      delete from jobs where kind = ${sql.lit(FOLLOW_UP.kind)} and subject = any(array(select id::text from claimed))
-    )
-    select id from claimed`,
-);
-
 /**
  * Keeps provisional holds: all of them, or none if one is no longer live. The deadline is checked here, so the answer
  * does not depend on whether the sweep has run.
  */
 export async function claimHolds(ctx: Context, holdIds: string[]): Promise<boolean> {
-  return (await claimIfAllLive(ctx.db, { holdIds, now: ctx.clock.now() })).length === holdIds.length;
+  const { rows: claimed } = await sql`
+    with live as (
+      select id from payment_operations
+      where id = ${anyId(holdIds)} and status = 'succeeded' and not releasing
+        and (claim_by is null or claim_by > ${hidden(ctx.clock.now(), "timestamptz")})
+      order by id for no key update
+    )
+    update payment_operations set claim_by = null
+    where id = any(array(select id from live)) and (select count(*) from live) = ${holdIds.length}
+    returning id`.execute(ctx.db);
+  if (claimed.length < holdIds.length) return false;
+  await unschedule(ctx, FOLLOW_UP, ...holdIds);
+  return true;
 }
 
 /** Gives the hold's open or successful capture if it has one, and otherwise records a new one. */

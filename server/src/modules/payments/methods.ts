@@ -1,17 +1,15 @@
 import { ApiError, invalid } from "@peer-rental/core/api";
 import type { PaymentMethod } from "@peer-rental/core/payments";
 
-import type { Db, Operand } from "../../db/schema.ts";
-import { type Slots, defineQuery } from "../../db/statements.ts";
+import type { Db } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
-import { firstOf } from "../../kernel/rows.ts";
 import { unpaidDebts } from "./debts.ts";
 import { declinesCountFrom, selectDeclines, slowRepeatedDeclines } from "./fraud.ts";
 import type { PaymentMethodRow } from "./tables.ts";
 
 const METHOD_FIELD = "paymentMethodId";
 
-export const savedMethods = (db: Db, userId: Operand<string>) =>
+export const savedMethods = (db: Db, userId: string) =>
   db
     .selectFrom("paymentMethods")
     .selectAll("paymentMethods")
@@ -49,7 +47,7 @@ export async function defaultCard(ctx: Context, userId: string): Promise<Payment
 }
 
 /** The lock keeps the method from being removed until the transaction has recorded what depends on it. */
-const usedMethod = (db: Db, userId: Operand<string>, methodId: Operand<string>) =>
+const usedMethod = (db: Db, userId: string, methodId: string) =>
   savedMethods(db, userId).where("paymentMethods.id", "=", methodId).forKeyShare("paymentMethods");
 
 const notSaved = (path: string) => () => invalid(path, "Choose one of your saved payment methods.");
@@ -57,17 +55,12 @@ const notSaved = (path: string) => () => invalid(path, "Choose one of your saved
 export const readMethod = (ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) =>
   usedMethod(ctx.db, userId, methodId).executeTakeFirstOrThrow(notSaved(path));
 
-const readWithStanding = defineQuery(
-  (db, { userId, methodId, since }: Slots<{ userId: string; methodId: string; since: Date }>) =>
-    usedMethod(db, userId, methodId)
-      .crossJoin(selectDeclines(db, userId, since).as("recent"))
-      .select(({ exists }) => ["declines", "lastDeclineAt", exists(unpaidDebts(db, userId).select("id")).as("owes")]),
-);
-
 /** Gives the method, unless too many of the user's payments have just been declined. */
 export async function assertMayTry(ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) {
-  const found = await readWithStanding(ctx.db, { userId, methodId, since: declinesCountFrom(ctx) });
-  const method = firstOf(found, notSaved(path));
+  const method = await usedMethod(ctx.db, userId, methodId)
+    .crossJoin(selectDeclines(ctx.db, userId, declinesCountFrom(ctx)).as("recent"))
+    .select(({ exists }) => ["declines", "lastDeclineAt", exists(unpaidDebts(ctx.db, userId).select("id")).as("owes")])
+    .executeTakeFirstOrThrow(notSaved(path));
   slowRepeatedDeclines(ctx, method);
   return method;
 }

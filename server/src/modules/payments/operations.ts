@@ -1,7 +1,6 @@
 import { ApiError, idSchema } from "@peer-rental/core/api";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
-import { defineInsert } from "../../db/statements.ts";
 import { type Appointment, schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -32,17 +31,17 @@ export const readOperation = (ctx: Context, id: string): Promise<Operation> =>
 export const subjectOperations = (ctx: Context, subjectId: string): Promise<Operation[]> =>
   selectOperations(ctx).where("subjectId", "=", subjectId).orderBy("id").execute();
 
-const insertUnlessKnown = defineInsert("paymentOperations", (insert) =>
-  insert
-    .onConflict((conflict) => conflict.column("key").doUpdateSet(({ ref }) => ({ key: ref("excluded.key") })))
-    .returningAll(),
-);
-
 /** Records operations with their jobs, in the order given. A key that is known gives what was recorded under it. */
 export async function recordOperations(ctx: Context, wanted: NewOperation[], sendAt?: Date): Promise<Operation[]> {
+  if (wanted.length === 0) return [];
   const createdAt = ctx.clock.now();
   const rows = wanted.map((operation) => ({ ...operation, id: ctx.newId(), createdAt }));
-  const stored = await insertUnlessKnown(ctx.db, rows);
+  const stored = await ctx.db
+    .insertInto("paymentOperations")
+    .values(rows)
+    .onConflict((conflict) => conflict.column("key").doUpdateSet(({ ref }) => ({ key: ref("excluded.key") })))
+    .returningAll()
+    .execute();
 
   const newIds = new Set(rows.map((row) => row.id));
   const dueAt = ({ kind }: Operation) =>

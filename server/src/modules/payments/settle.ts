@@ -1,7 +1,6 @@
 import { formatCents } from "@peer-rental/core/money";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@peer-rental/core/time";
 
-import { type Slots, defineQuery } from "../../db/statements.ts";
 import { schedule, unschedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -78,31 +77,23 @@ export async function settle(ctx: Context, news: Heard[]): Promise<Operation[]> 
   return changes.map(({ operation }) => operation);
 }
 
-type Outcome = Pick<Operation, "id" | "status" | "reason" | "expiresAt" | "expectedAt">;
-
-const moveOn = defineQuery(
-  (db, { id, from, status, reason, expiresAt, expectedAt }: Slots<Outcome & { from: OperationStatus }>) =>
-    db
-      .updateTable("paymentOperations")
-      .set({ status, reason, expiresAt, expectedAt })
-      .where("id", "=", id)
-      .where("status", "=", from)
-      .returningAll(),
-);
-
 async function advance(ctx: Context, heard: Heard): Promise<{ operation: Operation; from?: OperationStatus }> {
   const { operation: before, verdict } = heard;
   const status = nextStatus(before, verdict);
   if (!status) return { operation: before };
 
-  const [operation] = await moveOn(ctx.db, {
-    id: before.id,
-    from: before.status,
-    status,
-    reason: verdict.status === "declined" ? verdict.reason : null,
-    expiresAt: (verdict.status === "succeeded" && verdict.expiresAt) || before.expiresAt,
-    expectedAt: (verdict.status === "pending" && verdict.checkAt) || before.expectedAt,
-  });
+  const operation = await ctx.db
+    .updateTable("paymentOperations")
+    .set({
+      status,
+      reason: verdict.status === "declined" ? verdict.reason : null,
+      expiresAt: (verdict.status === "succeeded" && verdict.expiresAt) || before.expiresAt,
+      expectedAt: (verdict.status === "pending" && verdict.checkAt) || before.expectedAt,
+    })
+    .where("id", "=", before.id)
+    .where("status", "=", before.status)
+    .returningAll()
+    .executeTakeFirst();
   if (!operation) return advance(ctx, { operation: await readOperation(ctx, before.id), verdict });
 
   const entry = entryFor(operation, before.status);

@@ -4,8 +4,6 @@ import { type ItemChoice, MAX_PROJECT_ITEMS } from "@peer-rental/core/projects";
 import type { Span } from "@peer-rental/core/time";
 
 import { anyId } from "../../db/schema.ts";
-import { type Slots, defineQuery } from "../../db/statements.ts";
-import { rideAlong } from "../../db/wire/ride-along.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { readUser } from "../accounts/index.ts";
 import { readListing } from "../listings/index.ts";
@@ -16,17 +14,14 @@ export type Delivery = Pick<ItemRow, "deliveryLabel" | "deliveryZip" | "delivery
 const PICKUP: Delivery = { deliveryLabel: null, deliveryZip: null, deliveryAddress: null };
 
 // Ordered by id alone, a plan that is prepared while there are few carts reads every item of every cart.
-const selectItems = defineQuery((db, { projectIds }: Slots<{ projectIds: string[] }>) =>
+export const readProjectItems = ({ db }: Context, ...projectIds: string[]): Promise<ItemRow[]> =>
   db
     .selectFrom("projectItems")
     .selectAll()
     .where("projectId", "=", anyId(projectIds))
     .orderBy("projectId")
-    .orderBy("id"),
-);
-
-export const readProjectItems = (ctx: Context, ...projectIds: string[]): Promise<ItemRow[]> =>
-  selectItems(ctx.db, { projectIds });
+    .orderBy("id")
+    .execute();
 
 /** A delivery that names no place goes to the renter's home ZIP code. */
 export async function deliveryOf(ctx: Context, renterId: string, choice: ItemChoice): Promise<Delivery> {
@@ -121,12 +116,8 @@ export const changeItem = (ctx: Context, renterId: string, address: ItemAddress,
 export const removeItem = (ctx: Context, renterId: string, address: ItemAddress) =>
   editItem(ctx, renterId, address, (ctx, item) => removeItems(ctx, renterId, [item.id]));
 
-const deleteItems = defineQuery((db, { itemIds }: Slots<{ itemIds: string[] }>) =>
-  rideAlong(db.deleteFrom("projectItems").where("id", "=", anyId(itemIds))),
-);
-
 /** The caller has made sure that the items are this renter's. */
 export async function removeItems(ctx: Context, renterId: string, itemIds: string[]): Promise<void> {
-  await deleteItems(ctx.db, { itemIds });
+  await ctx.db.deleteFrom("projectItems").where("id", "=", anyId(itemIds)).execute();
   announceCartChange(ctx, renterId);
 }

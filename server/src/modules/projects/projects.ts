@@ -1,27 +1,20 @@
 import { notFound } from "@peer-rental/core/api";
 
-import type { Db } from "../../db/schema.ts";
-import { type Slots, defineQuery } from "../../db/statements.ts";
 import type { Context } from "../../kernel/context.ts";
-import { firstOf } from "../../kernel/rows.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import type { ProjectRow } from "./tables.ts";
 
 const missing = () => notFound("project");
 
-type Ownership = Slots<{ renterId: string; id: string }>;
-
-const selectOwn = (db: Db, { renterId, id }: Ownership) =>
+const selectOwn = ({ db }: Context, renterId: string, id: string) =>
   db.selectFrom("projects").selectAll().where("id", "=", id).where("renterId", "=", renterId);
-const readOwn = defineQuery(selectOwn);
-const lockOwn = defineQuery((db, ownership: Ownership) => selectOwn(db, ownership).forNoKeyUpdate());
 
-export const readProject = async (ctx: Context, renterId: string, id: string): Promise<ProjectRow> =>
-  firstOf(await readOwn(ctx.db, { renterId, id }), missing);
+export const readProject = (ctx: Context, renterId: string, id: string): Promise<ProjectRow> =>
+  selectOwn(ctx, renterId, id).executeTakeFirstOrThrow(missing);
 
 /** Every change to a cart takes this lock, so its items stand still until the transaction ends. */
-export const lockProject = async (ctx: Context, renterId: string, id: string): Promise<ProjectRow> =>
-  firstOf(await lockOwn(ctx.db, { renterId, id }), missing);
+export const lockProject = (ctx: Context, renterId: string, id: string): Promise<ProjectRow> =>
+  selectOwn(ctx, renterId, id).forNoKeyUpdate().executeTakeFirstOrThrow(missing);
 
 export const announceCartChange = (ctx: Context, renterId: string) => announceChange(ctx, [renterId], ["projects"]);
 

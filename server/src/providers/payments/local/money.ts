@@ -2,7 +2,6 @@ import { sql } from "kysely";
 
 import { DAY_MS } from "@peer-rental/core/time";
 
-import { type Slots, defineQuery } from "../../../db/statements.ts";
 import { type Clock, after } from "../../../kernel/clock.ts";
 import type { Answer, OperationKind, PaymentsProvider } from "../provider.ts";
 import {
@@ -67,28 +66,25 @@ async function book(books: Books, operation: NewOperation): Promise<BookedOperat
 
 interface HoldTerms extends Pick<NewOperation, "key" | "request" | "amount"> {
   instrumentId: string;
-  isRefusedAmount: boolean;
   lapsesAt: Date;
 }
 
-/** One statement, because every checkout makes this call. */
-const bookHold = defineQuery(
-  (
-    _books: Books,
-    { key, request, instrumentId, amount, isRefusedAmount, lapsesAt }: Slots<HoldTerms>,
-  ) => sql<BookedOperation>`
+/** One statement, because every checkout makes this call. It gives nothing if there is no such payment method. */
+async function bookHold(books: Books, { key, request, instrumentId, amount, lapsesAt }: HoldTerms) {
+  const { rows } = await sql<BookedOperation>`
     insert into provider_operations (key, request, kind, customer_id, token, amount, refusal, expires_at)
     select ${key}, ${request}, 'hold', customer_id, token, ${amount},
       case
         when removed then 'That payment method was removed.'
         when token = 'bank_closed' then 'That bank account is closed.'
-        when token = 'card_declined' or ${isRefusedAmount} then 'The bank declined the payment.'
+        when token = 'card_declined' or ${amount === DECLINED_AMOUNT} then 'The bank declined the payment.'
       end,
       case when token like 'card%' then ${lapsesAt}::timestamptz end
     from provider_instruments where id = ${instrumentId} and not is_for_payouts
     on conflict (key) do update set calls = ${countCall.calls}
-    returning *`,
-);
+    returning *`.execute(books);
+  return rows[0];
+}
 
 export function moneyCalls(books: Books, clock: Clock): Pick<PaymentsProvider, OperationKind> {
   /** Books an operation that draws on a hold or a capture, with that one locked. */
@@ -122,15 +118,7 @@ export function moneyCalls(books: Books, clock: Clock): Pick<PaymentsProvider, O
       assertSendable(amount);
       const request = JSON.stringify(["hold", instrumentId, amount]);
       const now = clock.now();
-      const isRefusedAmount = amount === DECLINED_AMOUNT;
-      const [booked] = await bookHold(books, {
-        key,
-        request,
-        instrumentId,
-        amount,
-        isRefusedAmount,
-        lapsesAt: after(now, HOLD_LIFE_MS),
-      });
+      const booked = await bookHold(books, { key, request, instrumentId, amount, lapsesAt: after(now, HOLD_LIFE_MS) });
       if (!booked) throw new Error(`There is no payment method ${instrumentId}.`);
       return replyTo(request, booked, now);
     },
