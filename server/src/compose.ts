@@ -120,7 +120,7 @@ function chooseProviders({ settings, ...parts }: Pick<Context, "db" | "clock" | 
   return {
     payments: createLocalProvider(parts),
     feeds: createFeedFetcher(),
-    mail: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : null,
+    mail: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings) : null,
     sms: settings.SMS_GATEWAY_URL ? createSmsGateway(settings.SMS_GATEWAY_URL) : null,
     model: createAssistantModel(settings),
     terminal: (line) => console.log(line),

@@ -3,7 +3,7 @@ import path from "node:path";
 import { z } from "zod";
 
 import { MAX_MODEL_SECONDS } from "@peer-rental/core/assistant";
-import type { Mode } from "@peer-rental/core/system";
+import { DEFAULT_MARKETPLACE_NAME, type Mode } from "@peer-rental/core/system";
 
 import { StartupError } from "./startup-error.ts";
 
@@ -16,7 +16,11 @@ const secret = z
   .string()
   .regex(/^\S{24,}$/, "must be at least 24 characters long, with no spaces")
   .optional();
-export const DEFAULT_SENDER = "Peer Peer Equipment Rental <no-reply@localhost>";
+const line = (maxLength: number) =>
+  z
+    .string()
+    .max(maxLength, `must be at most ${maxLength} characters long`)
+    .regex(/^\P{Control}+$/u, "must be one line of text");
 const SECONDS = `must be a number of seconds from 1 to ${MAX_MODEL_SECONDS}`;
 
 // Trusting every sender, or a count of hops, would let a caller who reaches the port choose their own address.
@@ -32,6 +36,8 @@ const listsProxies = (text: string) =>
 
 const environmentSchema = z
   .object({
+    MARKETPLACE_NAME: line(60).default(DEFAULT_MARKETPLACE_NAME),
+    SUPPORT_CONTACT: line(200).optional(),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
@@ -55,7 +61,7 @@ const environmentSchema = z
     MAIL_FROM: z
       .string()
       .regex(/^[^\r\n]+@[^\r\n]+$/, "must look like Rentals <no-reply@example.com>")
-      .default(DEFAULT_SENDER),
+      .optional(),
     SMS_GATEWAY_URL: address(/^https?$/, "https://sms.example.com/send"),
     AI_BASE_URL: address(/^https?$/, "https://models.example.com/v1"),
     AI_MODEL: z.string().optional(),

@@ -1,12 +1,12 @@
 import { z } from "zod";
 
-import { idSchema, instantSchema, requiredText } from "../api/index.ts";
+import { idSchema, instantSchema, requiredLine } from "../api/index.ts";
 import { photoUrlSchema } from "../media/index.ts";
 
 export const MAX_IDENTITY_PHOTOS = 3;
 
 export const identityDocumentsSchema = z.object({
-  legalName: requiredText("Your legal name", 120),
+  legalName: requiredLine("Your legal name", 120),
   photos: z
     .array(photoUrlSchema)
     .min(1, "Add a photo of your ID.")

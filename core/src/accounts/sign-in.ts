@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineRoute, doneSchema, requiredText } from "../api/index.ts";
+import { defineRoute, doneSchema, requiredLine } from "../api/index.ts";
 import { sessionSchema } from "./user.ts";
 
 export const CODE_DIGITS = 6;
@@ -12,7 +12,7 @@ export const MAX_CODES_PER_DAY = 15;
 export const MAX_CODES_PER_ADDRESS_HOUR = 100;
 
 /** As it was typed. The server, which alone has the phone number library, puts it in its one stored form. */
-const contactSchema = requiredText("Your email or phone number", 254);
+const contactSchema = requiredLine("Your email or phone number", 254);
 
 const codeSentSchema = z.object({
   contact: z.string(),
@@ -37,7 +37,7 @@ export const signInRoutes = {
     topic: "accounts",
     summary: "Trade a code for a session. The first time, this makes the account",
     access: "public",
-    body: z.object({ contact: contactSchema, code: requiredText("The code", 40) }),
+    body: z.object({ contact: contactSchema, code: requiredLine("The code", 40) }),
     response: sessionSchema,
   }),
   signOut: defineRoute({

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idSchema, instantSchema, requiredText } from "../api/index.ts";
+import { idSchema, instantSchema, requiredLine } from "../api/index.ts";
 import { photoUrlSchema } from "../media/index.ts";
 import { zipSchema } from "../places/index.ts";
 
@@ -35,8 +35,7 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
 export const profileSchema = z.object({
-  // A name goes into headings and mail subjects, so it is kept to one line.
-  displayName: requiredText("Your name", 60).overwrite((name) => name.replace(/\s+/g, " ")),
+  displayName: requiredLine("Your name", 60).overwrite((name) => name.replace(/\s+/g, " ")),
   avatarUrl: photoUrlSchema.nullable(),
   zip: zipSchema,
 });

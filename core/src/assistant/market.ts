@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineRoute, typedText } from "../api/index.ts";
+import { defineRoute, typedLine } from "../api/index.ts";
 import { MAX_TITLE_LENGTH, categorySchema, ratesSchema } from "../listings/index.ts";
 import { centsSchema } from "../money/index.ts";
 import { latitudeSchema, longitudeSchema } from "../places/index.ts";
@@ -29,7 +29,7 @@ export type Market = z.infer<typeof marketSchema>;
 
 const itemSchema = z.object({
   category: categorySchema,
-  title: typedText("The title", MAX_TITLE_LENGTH).default(""),
+  title: typedLine("The title", MAX_TITLE_LENGTH).default(""),
   lat: latitudeSchema,
   lng: longitudeSchema,
 });

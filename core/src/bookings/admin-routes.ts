@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineRoute, idParams, pageOf, pageQuery, requiredText } from "../api/index.ts";
+import { defineRoute, idParams, pageOf, pageQuery, requiredLine } from "../api/index.ts";
 import { reasonSchema } from "../moderation/index.ts";
 import { centsSchema, enteredCents } from "../money/index.ts";
 import { moneyEventSchema } from "../payments/index.ts";
@@ -48,7 +48,7 @@ export const adminBookingRoutes = {
     topic: "bookings",
     summary: "Find bookings by the reference on their receipt",
     access: "admin",
-    query: pageQuery.extend({ reference: requiredText("The reference", 8) }),
+    query: pageQuery.extend({ reference: requiredLine("The reference", 8) }),
     response: pageOf(bookingSchema),
   }),
   ofUser: defineRoute({

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineRoute, doneSchema, idParams, idSchema, instantSchema, typedText } from "../api/index.ts";
+import { defineRoute, doneSchema, idParams, idSchema, instantSchema, typedLine } from "../api/index.ts";
 
 export const MAX_FEED_BYTES = 5 * 1024 * 1024;
 export const MAX_FEED_EVENTS = 30_000;
@@ -35,11 +35,11 @@ export type CalendarSource = z.infer<typeof calendarSourceSchema>;
 const ADDRESS_MESSAGE = "Paste an address that starts with https:// or webcal://.";
 
 export const calendarLinkSchema = z.object({
-  url: typedText("The address", 2000)
+  url: typedLine("The address", 2000)
     .overwrite((url) => url.replace(/^webcals?:/i, "https:"))
     .pipe(z.url({ protocol: /^https$/, error: ADDRESS_MESSAGE })),
   /** Left empty, it is named after its host. */
-  name: typedText("The name", 60).default(""),
+  name: typedLine("The name", 60).default(""),
 });
 
 const feedAddressesSchema = z.object({ listing: z.string(), fleet: z.string() });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { type FieldProblem, idSchema, requiredText, typedText } from "../api/index.ts";
+import { type FieldProblem, idSchema, requiredLine, typedLine, typedText } from "../api/index.ts";
 import { photoUrlSchema } from "../media/index.ts";
 import { enteredCents } from "../money/index.ts";
 import { latitudeSchema, longitudeSchema, zipSchema } from "../places/index.ts";
@@ -18,7 +18,7 @@ export const MAX_RATE = 5_000_000;
 const rate = (label: string, min: number) => enteredCents(label, { min, max: MAX_RATE });
 
 const deliveryEntrySchema = z.object({
-  label: requiredText("The delivery name", 40),
+  label: requiredLine("The delivery name", 40),
   maxMiles: z
     .number("Enter the distance in miles.")
     .positive("The distance must be more than 0 miles.")
@@ -27,7 +27,7 @@ const deliveryEntrySchema = z.object({
 });
 
 const entrySchema = z.object({
-  title: requiredText("The title", MAX_TITLE_LENGTH),
+  title: requiredLine("The title", MAX_TITLE_LENGTH),
   category: categorySchema,
   description: typedText("The description", MAX_DESCRIPTION_LENGTH).nullish(),
   condition: conditionSchema.nullish(),
@@ -42,7 +42,7 @@ const entrySchema = z.object({
   deposit: rate("The deposit", 0).nullish(),
   forSale: z.boolean().nullish(),
   salePrice: enteredCents("The sale price", { min: 1 }).nullish(),
-  pickupAddress: requiredText("The pickup address", 200),
+  pickupAddress: requiredLine("The pickup address", 200),
   /** Places the listing at the ZIP code's centre, unless a point is given too. */
   pickupZip: zipSchema.nullish(),
   pickupLat: latitudeSchema.nullish(),
@@ -51,7 +51,7 @@ const entrySchema = z.object({
     .array(deliveryEntrySchema)
     .max(MAX_DELIVERY_OPTIONS, `A listing holds at most ${MAX_DELIVERY_OPTIONS} delivery options.`)
     .nullish(),
-  trackerId: typedText("The tracker ID", 64).nullish(),
+  trackerId: typedLine("The tracker ID", 64).nullish(),
   active: z.boolean().nullish(),
   /** Turns the listing off until this date, when it comes back by itself. */
   offUntil: localDateSchema.nullish(),

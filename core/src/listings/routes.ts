@@ -1,4 +1,4 @@
-import { defineRoute, idParams, pageOf, pageQuery, typedText } from "../api/index.ts";
+import { defineRoute, idParams, pageOf, pageQuery, typedLine } from "../api/index.ts";
 import { reasonBody } from "../moderation/index.ts";
 import { MAX_TITLE_LENGTH, listingChangesSchema, listingEntrySchema } from "./entry.ts";
 import { listingSchema } from "./listing.ts";
@@ -34,7 +34,7 @@ export const listingRoutes = {
     path: "/me/listings",
     topic: "listings",
     summary: "Your own listings, on or off, newest first",
-    query: pageQuery.extend({ q: typedText("The search", MAX_TITLE_LENGTH).optional() }),
+    query: pageQuery.extend({ q: typedLine("The search", MAX_TITLE_LENGTH).optional() }),
     response: pageOf(listingSchema),
   }),
   ofOwner: defineRoute({

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { identityCheckSchema, personSchema, userSchema } from "../accounts/index.ts";
-import { defineRoute, doneSchema, idParams, idSchema, pageOf, pageQuery, typedText } from "../api/index.ts";
+import { defineRoute, doneSchema, idParams, idSchema, pageOf, pageQuery, typedLine } from "../api/index.ts";
 import { adminActionSchema, flagSchema, reasonSchema } from "./flags.ts";
 
 /** Reports by one user that support staff have not yet closed. */
@@ -87,7 +87,7 @@ export const moderationRoutes = {
     method: "GET",
     path: "/admin/users",
     summary: "Find users by name, email address, phone number or id",
-    query: pageQuery.extend({ q: typedText("The search", MAX_ACCOUNT_SEARCH_LENGTH).default("") }),
+    query: pageQuery.extend({ q: typedLine("The search", MAX_ACCOUNT_SEARCH_LENGTH).default("") }),
     response: pageOf(accountRecordSchema),
   }),
   account: defineRoute({

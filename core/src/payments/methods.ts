@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idSchema, requiredText } from "../api/index.ts";
+import { idSchema, requiredLine } from "../api/index.ts";
 
 export const MAX_PAYMENT_METHODS = 50;
 
@@ -18,7 +18,7 @@ export const paymentMethodSchema = z.object({
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
 /** What the provider's sheet gives in place of a card or account number. */
-export const providerTokenBody = z.object({ token: requiredText("A card or bank account", 200) });
+export const providerTokenBody = z.object({ token: requiredLine("A card or bank account", 200) });
 
 /** The local provider's sheet offers these, and takes nothing else. */
 export const TEST_TOKENS = [

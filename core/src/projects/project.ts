@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { personSchema } from "../accounts/index.ts";
-import { idSchema, requiredText, typedText } from "../api/index.ts";
+import { idSchema, requiredLine, typedLine } from "../api/index.ts";
 import { centsSchema } from "../money/index.ts";
 import { zipSchema } from "../places/index.ts";
 import { totalsSchema } from "../pricing/index.ts";
@@ -11,12 +11,12 @@ export const MAX_PROJECT_ITEMS = 50;
 const MAX_PROJECT_NAME = 80;
 export const MAX_ADDRESS = 200;
 
-export const projectNameSchema = z.object({ name: requiredText("Project name", MAX_PROJECT_NAME) });
+export const projectNameSchema = z.object({ name: requiredLine("Project name", MAX_PROJECT_NAME) });
 
 const deliveryFields = {
-  deliveryLabel: typedText("Delivery option", 100).nullish(),
+  deliveryLabel: typedLine("Delivery option", 100).nullish(),
   deliveryZip: zipSchema.nullish(),
-  deliveryAddress: typedText("Delivery address", MAX_ADDRESS).nullish(),
+  deliveryAddress: typedLine("Delivery address", MAX_ADDRESS).nullish(),
 };
 
 /** When an item is wanted, and how it gets there. Without `deliveryLabel` it is picked up. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineRoute, pageOf, pageQuery, queryFlag, typedText } from "../api/index.ts";
+import { defineRoute, pageOf, pageQuery, queryFlag, typedLine } from "../api/index.ts";
 import { categorySchema, listingSummarySchema } from "../listings/index.ts";
 import { enteredCents } from "../money/index.ts";
 import { latitudeSchema, longitudeSchema } from "../places/index.ts";
@@ -45,7 +45,7 @@ const searchQuerySchema = z
         .max(MAX_RADIUS_MILES, RADIUS_HINT)
         .default(DEFAULT_RADIUS_MILES),
     ).default(DEFAULT_RADIUS_MILES),
-    q: typedText("A search", MAX_SEARCH_LENGTH).optional(),
+    q: typedLine("A search", MAX_SEARCH_LENGTH).optional(),
     category: categorySchema.optional(),
     minPrice: inQuery(priceRangeFields.minPrice).optional(),
     maxPrice: inQuery(priceRangeFields.maxPrice).optional(),

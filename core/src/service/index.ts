@@ -8,7 +8,7 @@ import {
   instantSchema,
   pageOf,
   pageQuery,
-  requiredText,
+  requiredLine,
   typedText,
 } from "../api/index.ts";
 import { checkSpan, spanFields } from "../time/index.ts";
@@ -27,7 +27,7 @@ const serviceRecordSchema = z.object({
 });
 export type ServiceRecord = z.infer<typeof serviceRecordSchema>;
 
-const titleSchema = requiredText("The title", 80);
+const titleSchema = requiredLine("The title", 80);
 const notesSchema = typedText("The notes", 2000);
 
 export const servicePlanSchema = z

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineRoute, idSchema, pageQuery, typedText } from "../api/index.ts";
+import { defineRoute, idSchema, pageQuery, typedLine, typedText } from "../api/index.ts";
 import { photoUrlSchema } from "../media/index.ts";
 
 const SLUG_SHAPE = "Use 3 to 40 letters, digits and hyphens, like oak-hill-trailers.";
@@ -46,7 +46,7 @@ const publicPage = {
   method: "GET",
   topic: "storefronts",
   access: "public",
-  params: z.object({ slug: typedText("The address", 100) }),
+  params: z.object({ slug: typedLine("The address", 100) }),
   response: z.unknown(),
 } as const;
 const HTML = "text/html; charset=utf-8";

@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { defineRoute, instantSchema } from "../api/index.ts";
 
+export const DEFAULT_MARKETPLACE_NAME = "Peer Peer Equipment Rental";
+
 export const modeSchema = z.enum(["demo", "serve"]);
 export type Mode = z.infer<typeof modeSchema>;
 

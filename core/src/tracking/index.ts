@@ -8,7 +8,7 @@ import {
   instantSchema,
   pageOf,
   pageQuery,
-  requiredText,
+  requiredLine,
 } from "../api/index.ts";
 import { latitudeSchema, longitudeSchema } from "../places/index.ts";
 import { MINUTE_MS } from "../time/index.ts";
@@ -23,7 +23,7 @@ const positionSchema = z.object({ lat: z.number(), lng: z.number(), at: instantS
 export type Position = z.infer<typeof positionSchema>;
 
 const pingSchema = z.object({
-  trackerId: requiredText("The tracker ID", 64),
+  trackerId: requiredLine("The tracker ID", 64),
   lat: latitudeSchema,
   lng: longitudeSchema,
   at: z.iso.datetime({ offset: true }).regex(/^2\d{3}/, "Use a year from 2000 to 2999."),

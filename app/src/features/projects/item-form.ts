@@ -1,11 +1,11 @@
 import { z } from "zod";
 
-import { requiredText } from "@peer-rental/core/api";
+import { requiredLine } from "@peer-rental/core/api";
 import { zipSchema } from "@peer-rental/core/places";
 import { type ItemChoice, MAX_ADDRESS, projectNameSchema } from "@peer-rental/core/projects";
 
 const destinationSchema = z.object({
-  deliveryAddress: requiredText("Street address", MAX_ADDRESS),
+  deliveryAddress: requiredLine("Street address", MAX_ADDRESS),
   deliveryZip: zipSchema,
 });
 

@@ -21,8 +21,8 @@ export async function sendCode(ctx: Context, typedContact: string, address: stri
   return { contact, channel };
 }
 
-async function deliver({ providers }: Context, to: string, code: string): Promise<CodeSent["channel"]> {
-  const text = `${code} is your Peer Peer Equipment Rental code. It works for ${CODE_MINUTES} minutes. Don't share it.`;
+async function deliver({ providers, settings }: Context, to: string, code: string): Promise<CodeSent["channel"]> {
+  const text = `${code} is your ${settings.MARKETPLACE_NAME} code. It works for ${CODE_MINUTES} minutes. Don't share it.`;
   if (isEmail(to) && providers.mail) {
     await providers.mail.send({ to, subject: "Your sign-in code", text });
     return "email";

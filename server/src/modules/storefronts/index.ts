@@ -28,7 +28,12 @@ export const storefrontsModule: Module = {
       const shop = await findShop(ctx, params.slug);
       void reply.status(shop ? 200 : 404);
       return shop
-        ? storefrontPage(shop, await readShelves(ctx, shop.ownerId, query.cursor), publicOrigin(ctx, request))
+        ? storefrontPage(
+            shop,
+            await readShelves(ctx, shop.ownerId, query.cursor),
+            publicOrigin(ctx, request),
+            ctx.settings.MARKETPLACE_NAME,
+          )
         : MISSING_PAGE;
     }),
     endpoint(storefrontRoutes.flyer, async (ctx, { params, request, reply }) => {

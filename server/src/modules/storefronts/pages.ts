@@ -8,8 +8,6 @@ import { markup } from "../../web/markup.ts";
 import { page } from "./layout.ts";
 import type { Shelves, Shop } from "./showcase.ts";
 
-const SITE_NAME = "Peer Peer Equipment Rental";
-
 type Item = Shelves["featured"][number];
 
 const card = (item: Item) => markup`
@@ -26,7 +24,7 @@ const card = (item: Item) => markup`
 const shelf = (heading: string, items: Item[]) =>
   items.length > 0 && markup`<h2>${heading}</h2><ul class="shelf">${items.map(card)}</ul>`;
 
-export function storefrontPage(shop: Shop, { featured, others }: Shelves, origin: string): string {
+export function storefrontPage(shop: Shop, { featured, others }: Shelves, origin: string, siteName: string): string {
   const title = `${shop.displayName} · Equipment to rent`;
   const summary = shop.bio || `Rent equipment from ${shop.displayName} in ${shop.city}.`;
   const path = storefrontPaths(shop.slug).page;
@@ -36,7 +34,7 @@ export function storefrontPage(shop: Shop, { featured, others }: Shelves, origin
 <meta name="description" content="${summary}">
 <link rel="canonical" href="${origin}${path}">
 <meta property="og:type" content="website">
-<meta property="og:site_name" content="${SITE_NAME}">
+<meta property="og:site_name" content="${siteName}">
 <meta property="og:title" content="${title}">
 <meta property="og:description" content="${summary}">
 <meta property="og:url" content="${origin}${path}">
@@ -58,7 +56,7 @@ ${picture && markup`<meta property="og:image" content="${origin}${picture}"><met
   ${featured.length + others.items.length === 0 && markup`<p class="muted">Nothing is listed just now. Check back soon.</p>`}
   ${others.nextCursor && markup`<a class="button" rel="next" href="${path}?cursor=${others.nextCursor}">See more</a>`}
 </main>
-<footer class="muted">Booked and paid through ${SITE_NAME}, with every rental covered by its protection plan.</footer>`;
+<footer class="muted">Booked and paid through ${siteName}, with every rental covered by its protection plan.</footer>`;
 
   return page(title, body, linkPreview);
 }
