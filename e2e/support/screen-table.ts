@@ -92,6 +92,8 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   AdminUser: admin("owner"),
   AdminBooking: admin("active"),
   Reconciliation: admin(),
+  TaxRates: admin(),
+  TaxReport: admin(),
   AuditLog: admin(),
 };
 

@@ -69,5 +69,7 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   AdminUser: lazy(() => import("@/screens/admin-user")),
   AdminBooking: lazy(() => import("@/screens/admin-booking")),
   Reconciliation: lazy(() => import("@/screens/reconciliation")),
+  TaxRates: lazy(() => import("@/screens/tax-rates")),
+  TaxReport: lazy(() => import("@/screens/tax-report")),
   AuditLog: lazy(() => import("@/screens/audit-log")),
 };

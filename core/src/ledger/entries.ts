@@ -14,6 +14,7 @@ export const ACCOUNT_LABELS = {
   owner_payable: "Owner payable",
   refunds_payable: "Refunds payable",
   fee_income: "Fee income",
+  tax_payable: "Sales tax payable",
   platform_costs: "Platform costs",
 } as const;
 export type LedgerAccount = keyof typeof ACCOUNT_LABELS;
@@ -27,6 +28,7 @@ export const ENTRY_LABELS = {
   refund_sent: "Refund sent",
   refund_returned: "Refund came back",
   refund_offset: "Refund set against a debt",
+  tax: "Sales tax",
   earning: "Earned",
   payout_sent: "Payout sent",
   payout_returned: "Payout came back",
@@ -43,13 +45,14 @@ export const ledgerEntrySchema = z.object({
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
-/** `charged + platformAdded = refunded + ownerShare + fees + unearned`, always. */
+/** `charged + platformAdded = refunded + ownerShare + fees + tax + unearned`, always. */
 export const subjectTotalsSchema = z.object({
   charged: centsSchema,
   platformAdded: centsSchema,
   refunded: centsSchema,
   ownerShare: centsSchema,
   fees: centsSchema,
+  tax: centsSchema,
   unearned: centsSchema,
 });
 export type SubjectTotals = z.infer<typeof subjectTotalsSchema>;

@@ -72,6 +72,8 @@ export const SCREEN_PATHS = {
   AdminUser: "admin-user/:id",
   AdminBooking: "admin-booking/:id",
   Reconciliation: "reconciliation",
+  TaxRates: "tax-rates",
+  TaxReport: "tax-report",
   AuditLog: "audit-log",
 } as const;
 export type ScreenName = keyof typeof SCREEN_PATHS;

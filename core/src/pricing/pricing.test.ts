@@ -72,7 +72,7 @@ describe("a booking's bill", () => {
     [1005, 101, 80, 1186],
     [56_496, 5650, 4520, 66_666],
   ])("adds fees to a subtotal of %i", (subtotal, serviceFee, protectionFee, total) => {
-    expect(billOf(subtotal)).toEqual({ subtotal, serviceFee, protectionFee, deliveryFee: 0, total });
+    expect(billOf(subtotal)).toEqual({ subtotal, serviceFee, protectionFee, deliveryFee: 0, tax: 0, total });
   });
 
   it("rounds each fee once, and takes none on delivery", () => {

@@ -15,46 +15,79 @@ export const totalsSchema = z.object({
   serviceFee: centsSchema,
   protectionFee: centsSchema,
   deliveryFee: centsSchema,
+  /** Sales tax on the subtotal and the delivery fee. */
+  tax: centsSchema,
   total: centsSchema,
 });
 export type Totals = z.infer<typeof totalsSchema>;
 
-const percentHalfUp = (amount: Cents, percent: number): Cents => Math.floor((amount * percent + 50) / 100);
+export interface BillLine extends Pick<Totals, "subtotal" | "deliveryFee"> {
+  /** The sales tax rate at its pickup place, to three decimals. */
+  taxPercent?: number;
+}
+
+/** What a bill depends on besides its lines. */
+export interface BillTerms extends FeeRates {
+  /** What the owner has taken off the subtotal. */
+  discount?: Cents;
+}
+
+/** Worked in thousandths of a percent, so that no binary fraction decides a half cent. */
+export const percentHalfUp = (amount: Cents, percent: number): Cents =>
+  Math.floor((amount * Math.round(percent * 1000) + 50_000) / 100_000);
 
 export const sumOf = <Key extends string>(items: Record<Key, Cents>[], key: Key): Cents =>
   items.reduce((sum, item) => sum + item[key], 0);
 
+/** Splits an amount in proportion to the items' `key`. Rounding the running total makes the parts add up exactly. */
+function apportion<Key extends string, Item extends Record<Key, Cents>>(amount: Cents, items: Item[], key: Key) {
+  const whole = sumOf(items, key) || 1;
+  let counted = 0;
+  const shareSoFar = () => Math.round(amount * (counted / whole));
+  return items.map((item) => {
+    const before = shareSoFar();
+    counted += item[key];
+    return { item, share: shareSoFar() - before };
+  });
+}
+
+/** Each line with its taxable amount and its part of the tax. The tax is rounded once for each rate. */
+export function taxLines<Line extends BillLine>(lines: Line[], discount: Cents = 0) {
+  const taxed = apportion(Math.min(discount, sumOf(lines, "subtotal")), lines, "subtotal").map(({ item, share }) => ({
+    ...item,
+    taxable: item.subtotal - share + item.deliveryFee,
+  }));
+  return [...new Set(lines.map((line) => line.taxPercent))].flatMap((percent) => {
+    const atRate = taxed.filter((line) => line.taxPercent === percent);
+    const tax = percentHalfUp(sumOf(atRate, "taxable"), percent ?? 0);
+    return apportion(tax, atRate, "taxable").map(({ item, share }) => ({ ...item, tax: share }));
+  });
+}
+
 /** One booking's bill. Each fee is taken on the whole subtotal, so it is rounded once. */
-export function priceBooking(lines: Pick<Totals, "subtotal" | "deliveryFee">[], fees: FeeRates = FEE_RATES): Totals {
-  const subtotal = sumOf(lines, "subtotal");
+export function priceBooking(lines: BillLine[], { discount = 0, ...fees }: BillTerms = FEE_RATES): Totals {
+  const subtotal = Math.max(0, sumOf(lines, "subtotal") - discount);
   const deliveryFee = sumOf(lines, "deliveryFee");
   const serviceFee = percentHalfUp(subtotal, fees.servicePercent);
   const protectionFee = percentHalfUp(subtotal, fees.protectionPercent);
-  return {
-    subtotal,
-    serviceFee,
-    protectionFee,
-    deliveryFee,
-    total: subtotal + serviceFee + protectionFee + deliveryFee,
-  };
+  const tax = sumOf(taxLines(lines, discount), "tax");
+  const total = subtotal + serviceFee + protectionFee + deliveryFee + tax;
+  return { subtotal, serviceFee, protectionFee, deliveryFee, tax, total };
 }
 
-/**
- * What a bill moves by when its subtotal or delivery fee does: up for an extension, down (in negative amounts) for a
- * dropped line. Pricing both bills whole makes many small changes cost the same as one large one.
- */
-export function priceChange(
+/** What each part of a bill moves by. Pricing both bills whole makes many small changes cost the same as one large one. */
+export const billDifference = (before: Totals, after: Totals): Totals => ({
+  subtotal: after.subtotal - before.subtotal,
+  serviceFee: after.serviceFee - before.serviceFee,
+  protectionFee: after.protectionFee - before.protectionFee,
+  deliveryFee: after.deliveryFee - before.deliveryFee,
+  tax: after.tax - before.tax,
+  total: after.total - before.total,
+});
+
+/** What a bill moves by when its subtotal or delivery fee does. */
+export const priceChange = (
   booked: Pick<Totals, "subtotal" | "deliveryFee">,
   { subtotal, deliveryFee = 0 }: { subtotal: Cents; deliveryFee?: Cents },
   fees: FeeRates = FEE_RATES,
-): Totals {
-  const before = priceBooking([booked], fees);
-  const after = priceBooking([booked, { subtotal, deliveryFee }], fees);
-  return {
-    subtotal,
-    serviceFee: after.serviceFee - before.serviceFee,
-    protectionFee: after.protectionFee - before.protectionFee,
-    deliveryFee,
-    total: after.total - before.total,
-  };
-}
+): Totals => billDifference(priceBooking([booked], fees), priceBooking([booked, { subtotal, deliveryFee }], fees));

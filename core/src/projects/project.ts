@@ -36,7 +36,7 @@ const verdictFields = {
   problemCode: itemProblemCodeSchema.nullable(),
 };
 
-export const listingPriceSchema = totalsSchema.extend(verdictFields);
+export const listingPriceSchema = totalsSchema.extend({ ...verdictFields, taxPercent: z.number() });
 export type ListingPrice = z.infer<typeof listingPriceSchema>;
 
 const cartItemSchema = z.object({

@@ -23,6 +23,7 @@ import { searchModule } from "./search/index.ts";
 import { serviceModule } from "./service/index.ts";
 import { storefrontsModule } from "./storefronts/index.ts";
 import { systemModule } from "./system/index.ts";
+import { taxModule } from "./tax/index.ts";
 import { trackingModule } from "./tracking/index.ts";
 
 /** Lowest first. A module imports only those before it, and reaches those after it through hooks. */
@@ -38,6 +39,7 @@ export const MODULES: Module[] = [
   searchModule,
   serviceModule,
   ledgerModule,
+  taxModule,
   paymentsModule,
   payoutsModule,
   projectsModule,

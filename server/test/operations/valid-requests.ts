@@ -123,6 +123,7 @@ const RECIPES: [RegExp, Recipe][] = [
     / \/service-records\/:id/,
     (s) => idOf(s.owner.post(`/listings/${s.listing.id}/service-records`, { title: "Hubs", ...s.span })),
   ],
+  [/\/tax-r/, () => ({ place: "IL", cursor: "AK", month: "2027-06" })],
   [/\/payout-account/, () => ({ token: "bank_ok" })],
   [/\/payment-methods\/:id/, (s) => ({ as: s.renter, id: s.card })],
   [

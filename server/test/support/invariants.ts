@@ -19,15 +19,21 @@ const ALWAYS = {
   "2: a hold ended twice": `
     select parent_id from payment_operations where kind in ('capture', 'release') and status in ${MOVED}
     group by 1 having count(*) > 1`,
-  "3: charges and platform money are not refunds, the owner's share, fees and unearned money": `
+  "3: charges and platform money are not refunds, the owner's share, fees, tax and unearned money": `
     select subject_id, sum(amount) from (
       select subject_id, amount from payment_operations
         where kind = 'capture' and purpose <> 'debt' and status in ${MOVED}
       union all select subject_id, -amount from payment_operations where kind = 'refund' and replaces_id is null
       union all select subject_id, -amount from payouts
       union all select subject_id, amount from ledger_postings join ledger_entries on id = entry_id
-        where account in ('platform_costs', 'fee_income', 'unearned')
+        where account in ('platform_costs', 'fee_income', 'tax_payable', 'unearned')
     ) flows group by 1 having sum(amount) <> 0`,
+  "3: the tax account differs from the tax by place, or is overdrawn": `
+    select subject_id from (
+      select subject_id, tax as by_place, 0 as posted from tax_movements
+      union all select subject_id, 0, -amount from ledger_postings join ledger_entries on id = entry_id
+        where account = 'tax_payable'
+    ) tax group by 1 having sum(by_place) <> sum(posted) or sum(posted) < 0`,
   "5: a payout has two transfers": `
     select reference from payment_operations where kind = 'payout' and status in ('open', 'pending', 'succeeded')
     group by 1 having count(*) > 1`,

@@ -4,6 +4,7 @@ import { accountEndpoints } from "./endpoints.ts";
 import { avatarOnShow } from "./profile.ts";
 import { forgetExpiredSessions } from "./sessions.ts";
 
+export { homeZoneOf } from "./home-zone.ts";
 export { accountDeleted, accountSuspended, deletionBlockers } from "./hooks.ts";
 export { decideIdentity, latestIdentityCheck, toIdentityCheck } from "./identity.ts";
 export { assertOwner } from "./ownership.ts";

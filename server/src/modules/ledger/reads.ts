@@ -20,10 +20,23 @@ export function subjectTotals(ctx: Context, subjectId: string): Promise<SubjectT
       creditsWhere("kind = 'refund' and account = 'refunds_payable'").as("refunded"),
       creditsWhere("kind = 'earning' and account = 'owner_payable'").as("ownerShare"),
       creditsWhere("account = 'fee_income'").as("fees"),
+      creditsWhere("account = 'tax_payable'").as("tax"),
       creditsWhere("account = 'unearned'").as("unearned"),
     ])
     .where("subjectId", "=", subjectId)
     .executeTakeFirstOrThrow();
+}
+
+/** The share of a subject's bill, from 0 to 1, that support has refunded at the platform's cost. */
+export async function supportRefundShare(ctx: Context, subjectId: string): Promise<number> {
+  const { refunded, billed } = await postingsWithEntries(ctx)
+    .select([
+      sumWhere("kind = 'refund' and account = 'platform_costs'").as("refunded"),
+      creditsWhere("kind in ('charge', 'refund') and account = 'unearned'").as("billed"),
+    ])
+    .where("subjectId", "=", subjectId)
+    .executeTakeFirstOrThrow();
+  return refunded > 0 ? Math.min(1, refunded / billed) : 0;
 }
 
 export async function subjectEntries(ctx: Context, subjectId: string): Promise<LedgerEntry[]> {

@@ -8,6 +8,7 @@ import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { credit, debit, isPosted, lockMoney, postEntry, subjectOf, subjectTotals } from "../ledger/index.ts";
+import { releaseRefundedTax } from "../tax/index.ts";
 import { lockDebt, reduceDebt, standingPayment } from "./debts.ts";
 import { flagPayment } from "./flags.ts";
 import {
@@ -87,6 +88,7 @@ export function recordRefund(ctx: Context, request: RefundRequest): Promise<Cent
         credit("platform_costs", amount - refunded),
       ],
     });
+    await releaseRefundedTax(ctx, subject);
     await recordOperations(ctx, refunds);
     if (payerId) announceChange(ctx, [payerId], ["payments"]);
     return refunded;

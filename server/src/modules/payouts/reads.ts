@@ -10,7 +10,7 @@ import type { Context } from "../../kernel/context.ts";
 import { wallTimeAt } from "../../kernel/zones.ts";
 import { ownerPostings } from "../ledger/index.ts";
 import { readPayoutAccount } from "./account.ts";
-import { homeZoneOf } from "./home-zone.ts";
+import { homeZoneOf } from "../accounts/index.ts";
 import { upcomingEarnings } from "./hooks.ts";
 
 const MONTHS_CHARTED = 6;

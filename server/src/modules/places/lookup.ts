@@ -16,9 +16,11 @@ async function readTable() {
   return new Map(table.split("\n").map((line) => [line.split("\t", 2)[1], line]));
 }
 
+export const zipTable = () => (linesByZip ??= readTable());
+
 /** Finds a ZIP code in the bundled table, or refuses it at the field `path`. */
 export async function placeOfZip(zip: string, path = "zip"): Promise<Place> {
-  const line = (await (linesByZip ??= readTable())).get(zip);
+  const line = (await zipTable()).get(zip);
   if (!line) throw invalid(path, `We don't know the ZIP code ${zip}. Check it, or use one nearby.`);
   const [, , town, , state, , , , , lat, lng] = line.split("\t");
   return { zip, city: `${town}, ${state}`, lat: Number(lat), lng: Number(lng) };

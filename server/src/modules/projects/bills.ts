@@ -9,12 +9,13 @@ import {
 } from "@peer-rental/core/pricing";
 
 import type { ListingRow } from "../listings/index.ts";
+import type { TaxTerms } from "../tax/index.ts";
 import type { ItemRow } from "./tables.ts";
 
 /** All of an item that its price depends on. */
 export type Wish = Omit<ItemRow, "id" | "projectId">;
 
-export interface Cost extends SpanPrice {
+export interface Cost extends SpanPrice, TaxTerms {
   listing: ListingRow;
   deliveryFee: Cents;
   deposit: Cents;
@@ -23,7 +24,7 @@ export interface Cost extends SpanPrice {
 export const optionOf = ({ deliveryLabel }: Wish, listing: ListingRow) =>
   deliveryLabel === null ? undefined : findDeliveryOption(listing.deliveryOptions, deliveryLabel);
 
-export function withCosts<Item extends Wish>(items: Item[], listings: ListingRow[]): (Item & Cost)[] {
+export function withCosts<Item extends Wish>(items: Item[], listings: (ListingRow & TaxTerms)[]): (Item & Cost)[] {
   const listingById = new Map(listings.map((listing) => [listing.id, listing]));
   return items.map((item) => {
     const listing = listingById.get(item.listingId);
@@ -36,6 +37,8 @@ export function withCosts<Item extends Wish>(items: Item[], listings: ListingRow
       deliveryLabel: option?.label ?? item.deliveryLabel,
       deliveryFee: option?.fee ?? 0,
       deposit: listing.deposit,
+      taxPlace: listing.taxPlace,
+      taxPercent: listing.taxPercent,
     };
   });
 }

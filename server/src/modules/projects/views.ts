@@ -6,6 +6,7 @@ import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { type ListingRow, listingsOf, readListing } from "../listings/index.ts";
+import { withTaxRates } from "../tax/index.ts";
 import { groupByOwner, withCosts } from "./bills.ts";
 import { deliveryOf, readProjectItems } from "./items.ts";
 import { type ItemProblem, priceItems } from "./problems.ts";
@@ -41,6 +42,7 @@ export async function showProject(ctx: Context, project: ProjectRow): Promise<Pr
     serviceFee: sumOf(groups, "serviceFee"),
     protectionFee: sumOf(groups, "protectionFee"),
     deliveryFee: sumOf(groups, "deliveryFee"),
+    tax: sumOf(groups, "tax"),
     total: sumOf(groups, "total"),
     deposit: sumOf(groups, "deposit"),
   };
@@ -49,7 +51,7 @@ export async function showProject(ctx: Context, project: ProjectRow): Promise<Pr
 export async function listProjects(ctx: Context, renterId: string, query: PageQuery): Promise<Page<ProjectSummary>> {
   const page = await pageById(ctx.db.selectFrom("projects").selectAll().where("renterId", "=", renterId), query);
   const items = await readProjectItems(ctx, ...page.items.map((project) => project.id));
-  const all = withCosts(items, await listingsOf(ctx, items));
+  const all = withCosts(items, await withTaxRates(ctx, await listingsOf(ctx, items)));
   return mapPage(page, (project) => {
     const lines = all.filter((line) => line.projectId === project.id);
     return {

@@ -23,6 +23,7 @@ const RECORDS = [
     note: "See where their money is",
   },
   { screen: "Reconciliation", icon: "scale-balance", label: "Reconciliation", note: "The ledger against the provider" },
+  { screen: "TaxRates", icon: "percent-outline", label: "Sales tax", note: "Rates, and the monthly report" },
   { screen: "AuditLog", icon: "history", label: "Audit log", note: "What admins did, and why" },
 ] as const;
 

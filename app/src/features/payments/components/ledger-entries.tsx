@@ -19,6 +19,7 @@ const TOTALS: [keyof SubjectTotals, string][] = [
   ["refunded", "Refunded"],
   ["ownerShare", "Owner's share"],
   ["fees", "Fees"],
+  ["tax", "Sales tax"],
   ["unearned", "Not earned yet"],
 ];
 

@@ -17,6 +17,7 @@ export const FeeRows = ({ totals, rates = FEE_RATES, totalLabel = "Total" }: Fee
     <FigureRow label={`Service fee (${rates.servicePercent}%)`} value={formatCents(totals.serviceFee)} />
     <FigureRow label={`Protection plan (${rates.protectionPercent}%)`} value={formatCents(totals.protectionFee)} />
     {totals.deliveryFee > 0 && <FigureRow label="Delivery" value={formatCents(totals.deliveryFee)} />}
+    {totals.tax > 0 && <FigureRow label="Sales tax" value={formatCents(totals.tax)} />}
     <Divider />
     <FigureRow strong label={totalLabel} value={formatCents(totals.total)} />
     {totals.deposit ? (

@@ -39,11 +39,11 @@ interface ItemEditorProps {
 
 function withQuote(price: ListingPrice, item: CartItem): ListingPrice {
   const { subtotal, chargedAs, reason } = item;
-  return { ...price, ...priceBooking([{ subtotal, deliveryFee: price.deliveryFee }]), chargedAs, reason };
+  return { ...price, ...priceBooking([{ ...price, subtotal }]), chargedAs, reason };
 }
 
-const smallPrintOf = ({ reason, deposit }: ListingPrice) =>
-  [reason, "Fees included", deposit > 0 && `${formatPrice(deposit)} deposit held`].filter(Boolean).join(" · ");
+const smallPrintOf = ({ reason, deposit, tax }: ListingPrice) =>
+  [reason, tax > 0 ? "Fees and tax included" : "Fees included", deposit > 0 && `${formatPrice(deposit)} deposit held`].filter(Boolean).join(" · ");
 
 export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEditorProps) {
   const homeZip = useMe().zip;
