@@ -13,7 +13,11 @@ const setRates = (rates: Record<string, number>) =>
 const priceOf = (listing) => renter.get(`/listings/${listing.id}/price?start=2027-06-03&end=2027-06-05`);
 
 beforeAll(async () => {
-  [admin, owner, renter] = [await server.user({ admin: true }), await server.user({ owner: true }), await server.user()];
+  [admin, owner, renter] = [
+    await server.user({ admin: true }),
+    await server.user({ owner: true }),
+    await server.user(),
+  ];
 });
 beforeEach(() => setRates({}));
 

@@ -8,9 +8,9 @@ import { wall } from "@peer-rental/core/time";
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { wallTimeAt } from "../../kernel/zones.ts";
+import { homeZoneOf } from "../accounts/index.ts";
 import { ownerPostings } from "../ledger/index.ts";
 import { readPayoutAccount } from "./account.ts";
-import { homeZoneOf } from "../accounts/index.ts";
 import { upcomingEarnings } from "./hooks.ts";
 
 const MONTHS_CHARTED = 6;

@@ -8,8 +8,8 @@ import { dateOf } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import { toInstant, wallTimeAt } from "../../kernel/zones.ts";
-import { ownerPostings } from "../ledger/index.ts";
 import { homeZoneOf } from "../accounts/index.ts";
+import { ownerPostings } from "../ledger/index.ts";
 
 /** Each event has a column of its own, so that the sum of "Earned" is the year's income whatever a bank sent back. */
 const EVENTS: { kind: EntryKind; name: string; column: string }[] = [

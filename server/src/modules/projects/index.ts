@@ -7,6 +7,7 @@ export type { ItemRow } from "./tables.ts";
 export { addQuotedItems, readProjectItems, removeItems } from "./items.ts";
 export { type PricedItem, priceItems } from "./problems.ts";
 export { lockProject } from "./projects.ts";
+export { totalsFor } from "./views.ts";
 
 export const projectsModule: Module = {
   endpoints: projectEndpoints,

@@ -1,6 +1,8 @@
 import { type Page, type PageQuery, invalid } from "@peer-rental/core/api";
+import type { Cents } from "@peer-rental/core/money";
 import { priceBooking, sumOf } from "@peer-rental/core/pricing";
 import type { ItemChoice, ListingPrice, Project, ProjectSummary } from "@peer-rental/core/projects";
+import type { Span } from "@peer-rental/core/time";
 
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -60,6 +62,14 @@ export async function listProjects(ctx: Context, renterId: string, query: PageQu
       total: sumOf(groupByOwner(lines), "total"),
     };
   });
+}
+
+/** What each listing costs for a span, picked up, with fees and tax: the total that its price route would give. */
+export async function totalsFor(ctx: Context, listings: ListingRow[], span: Span): Promise<Map<string, Cents>> {
+  const pickedUp = { deliveryLabel: null, deliveryZip: null, deliveryAddress: null, quotedPrice: null };
+  const wishes = listings.map(({ id }) => ({ ...span, ...pickedUp, listingId: id }));
+  const lines = withCosts(wishes, await withTaxRates(ctx, listings));
+  return new Map(lines.map((line) => [line.listingId, priceBooking([line]).total]));
 }
 
 /** Dates that are taken still have a price. A delivery that isn't offered has none, so it is refused. */

@@ -48,13 +48,18 @@ const changeRates = (ctx: Context, adminId: string, action: string, change: (ctx
 
 export async function replaceRates(ctx: Context, adminId: string, rates: TaxRate[]): Promise<void> {
   await assertKnownOnce(rates, (index) => `rates.${index}.place`);
-  await changeRates(ctx, adminId, `Replaced the sales tax rates with ${countOf(rates.length, "rate")}`, async ({ db }) => {
-    await db.deleteFrom("taxRates").execute();
-    await sql`
+  await changeRates(
+    ctx,
+    adminId,
+    `Replaced the sales tax rates with ${countOf(rates.length, "rate")}`,
+    async ({ db }) => {
+      await db.deleteFrom("taxRates").execute();
+      await sql`
       insert into tax_rates (place, percent)
       select * from json_to_recordset(${JSON.stringify(rates)}::text::json) rate (place text, percent double precision)
     `.execute(db);
-  });
+    },
+  );
 }
 
 export async function setRate(ctx: Context, adminId: string, rate: TaxRate): Promise<void> {

@@ -43,7 +43,9 @@ function withQuote(price: ListingPrice, item: CartItem): ListingPrice {
 }
 
 const smallPrintOf = ({ reason, deposit, tax }: ListingPrice) =>
-  [reason, tax > 0 ? "Fees and tax included" : "Fees included", deposit > 0 && `${formatPrice(deposit)} deposit held`].filter(Boolean).join(" · ");
+  [reason, tax > 0 ? "Fees and tax included" : "Fees included", deposit > 0 && `${formatPrice(deposit)} deposit held`]
+    .filter(Boolean)
+    .join(" · ");
 
 export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEditorProps) {
   const homeZip = useMe().zip;
