@@ -4,7 +4,7 @@ import { type Logger, pino } from "pino";
 import { v7 as uuidv7 } from "uuid";
 
 import { queryBuilderOver } from "./db/database.ts";
-import { bringUpToDate, connectDatabase } from "./db/open.ts";
+import { connectDatabase, openDatabase } from "./db/open.ts";
 import type { Db } from "./db/schema.ts";
 import { embeddedUpkeep } from "./db/upkeep.ts";
 import { createHttp } from "./http/create-http.ts";
@@ -55,11 +55,7 @@ const systemClock: Clock = { now: () => new Date() };
 /** The one place that chooses the database, the clock and the providers. It neither listens nor starts the sweep. */
 export async function compose(place: Place, overrides: Overrides = {}): Promise<Marketplace> {
   const { settings, log } = readEnvironment(place, overrides);
-  const database = await connectDatabase(settings, log);
-  await bringUpToDate(database.db, settings.mode).catch(async (error: unknown) => {
-    await database.close();
-    throw error;
-  });
+  const database = await openDatabase(settings, log);
   const db = overrides.pool ? queryBuilderOver(overrides.pool(database.pool)) : database.db;
 
   const clock = new HoldableClock(overrides.clock ?? systemClock);

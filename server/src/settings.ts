@@ -42,6 +42,7 @@ const environmentSchema = z
       .string()
       .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
       .optional(),
+    DATABASE_TIMEOUT_SECONDS: count(10).pipe(z.number().max(3600, "must be at most 3600")),
     PUBLIC_URL: address(/^https?$/, "https://rent.example.com").refine(
       (url) => !url || /^\w+:\/\/[^/?#]+\/?$/.test(url),
       "must have no path, as the server needs a host name to itself",

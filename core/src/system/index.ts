@@ -12,7 +12,7 @@ export const systemRoutes = {
     method: "GET",
     path: "/health",
     topic: "system",
-    summary: "Check that the server and its database answer",
+    summary: "Check that the server and its database answer, and have room to save",
     access: "public",
     response: z.object({ mode: modeSchema, now: instantSchema }),
   }),

@@ -10,16 +10,26 @@ class Naming extends CamelCasePlugin {
 }
 
 const naming = new Naming();
-export const { toCode } = naming;
 
-export function renameColumns(rows: UnknownRow[]): UnknownRow[] {
-  const columns = Object.keys(rows[0] ?? {}).map((name) => ({ name, key: toCode(name) }));
-  const blank = Object.fromEntries(columns.map(({ key }) => [key, null]));
-  return rows.map((stored) => {
-    const row: UnknownRow = { ...blank };
-    for (const { name, key } of columns) row[key] = stored[name];
+/** What both drivers give when asked for rows as arrays. */
+export interface RawResult {
+  command?: string;
+  rowCount?: number | null;
+  fields: { name: string }[];
+  rows: unknown[][];
+}
+
+/** Makes each row an object whose keys are the columns' names in code. */
+export function toResult({ command, rowCount, fields, rows }: RawResult) {
+  const keys = fields.map(({ name }) => naming.toCode(name));
+  // Copies of one object share a shape, which V8 reads faster than objects that grow key by key.
+  const blank: UnknownRow = Object.fromEntries(keys.map((key) => [key, null]));
+  function toRow(values: unknown[]) {
+    const row = { ...blank };
+    keys.forEach((key, index) => (row[key] = values[index]));
     return row;
-  });
+  }
+  return { command, rowCount: rowCount ?? 0, rows: rows.map(toRow) };
 }
 
 export class RenamingCompiler extends PostgresQueryCompiler {

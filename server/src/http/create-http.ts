@@ -14,9 +14,10 @@ import { drainOnClose } from "./draining.ts";
 import type { Endpoint } from "./endpoint.ts";
 import { sendError } from "./errors.ts";
 import { guard } from "./guards.ts";
+import { serveMetrics } from "./metrics.ts";
 import { mountEndpoints } from "./mount.ts";
-import { observe } from "./observe.ts";
 import { serveReference } from "./reference.ts";
+import { logRequests } from "./request-log.ts";
 import { serializerCompiler } from "./serialize.ts";
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -49,7 +50,8 @@ export async function createHttp(ctx: Context, { endpoints, frames, authenticate
 
   await http.register(multipart);
   await guard(http, ctx.settings);
-  observe(http, ctx);
+  logRequests(http);
+  if (ctx.settings.METRICS_TOKEN) serveMetrics(http, ctx, ctx.settings.METRICS_TOKEN);
   await serveReference(http);
   await serveSocket(http, ctx, authenticate, frames);
   await serveWebApp(http, ctx.settings.webDir);

@@ -19,13 +19,11 @@ import { hasPostgres, serverForSuite } from "../support/server.ts";
 
 const METRICS_TOKEN = "sample-metrics-token-0123456789";
 
-function serverBehindLine(options = {}) {
+function serverBehindLine(options = {}, settings = {}) {
   const line = databaseLineForSuite();
   const logged: { level: number; msg: string }[] = [];
   const server = serverForSuite({
-    // So that it makes no database on the shared server. The address below is what it opens.
-    database: "embedded",
-    environment: Object.assign(line.environment, { METRICS_TOKEN }),
+    environment: Object.assign(line.environment, { METRICS_TOKEN }, settings),
     log: pino({ level: "error" }, { write: (entry) => logged.push(JSON.parse(entry)) }),
     ...options,
   });
@@ -34,7 +32,7 @@ function serverBehindLine(options = {}) {
 }
 
 describe.skipIf(!hasPostgres)("while PostgreSQL is out of reach", () => {
-  const { line, server, logged } = serverBehindLine({ sweeping: true });
+  const { line, server, logged } = serverBehindLine({ sweeping: true }, { DATABASE_TIMEOUT_SECONDS: "3" });
 
   test("requests get a 503 that says what to do, the log gets one line, and nobody is signed out", async () => {
     const user = await server.user();
@@ -60,6 +58,23 @@ describe.skipIf(!hasPostgres)("while PostgreSQL is out of reach", () => {
     // Long enough for each of the sweep's loops to fail.
     await sleep(1500);
     expect(logged.map(({ msg }) => msg)).toEqual(["the database is unavailable"]);
+
+    line.mend();
+    expect((await user.get("/me")).id).toBe(user.id);
+  });
+
+  test("a frozen PostgreSQL gives a 503, in a transaction or outside one, and the server recovers by itself", async () => {
+    const user = await server.user();
+    let calls;
+    const transaction = server.ctx.db.transaction().execute((db) => {
+      line.freeze();
+      calls = ["/me", "/health"].map((path) => user.try.get(path));
+      return sql`select 1`.execute(db);
+    });
+    await expect(transaction).rejects.toThrow(/is unavailable/);
+    for (const answer of await Promise.all(calls)) {
+      expect(answer).toMatchObject({ status: 503, body: { code: "database_down" } });
+    }
 
     line.mend();
     expect((await user.get("/me")).id).toBe(user.id);

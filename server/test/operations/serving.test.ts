@@ -34,6 +34,7 @@ describe("settings", () => {
     ["LOG_LEVEL", "loud"],
     ...["true", "1", "localhost", "0.0.0.0/0", "10.0.0.5,"].map((value) => ["TRUST_PROXY", value]),
     ...["-1", "1.5", "many"].map((value) => ["REQUESTS_PER_MINUTE", value]),
+    ...["-1", "9999999"].map((value) => ["DATABASE_TIMEOUT_SECONDS", value]),
     ["METRICS_TOKEN", "hunter2"],
     ["SMTP_URL", "mail.example.com"],
     ["MAIL_FROM", "Rentals"],

@@ -10,10 +10,12 @@ import { hasPostgres, serverForSuite } from "../support/server.ts";
 
 /** PostgreSQL settles on a prepared plan after five runs. */
 const RUNS_TO_SETTLE = 6;
-const COPIES = 1000;
+const COPIES = 5000;
 
-async function indexEntriesRead({ db }, table: string): Promise<number> {
-  const { rows } = await sql`select sum(pg_stat_get_xact_tuples_returned(indexrelid)) as entries
+/** Rows and index entries that this transaction has read. */
+async function entriesRead({ db }, table: string): Promise<number> {
+  const { rows } = await sql`
+    select pg_stat_get_xact_tuples_returned(${table}::regclass) + sum(pg_stat_get_xact_tuples_returned(indexrelid)) as entries
     from pg_index where indrelid = ${table}::regclass`.execute(db);
   return rows[0].entries;
 }
@@ -27,34 +29,40 @@ describe.skipIf(!hasPostgres)("a plan that was prepared while its table was smal
     const extension = await renter.post(`${path}/extensions`, { newEnd: "2027-06-06" });
     await owner.post(`/extensions/${extension.id}/decline`);
     const cart = await fillCart(renter, [{ listingId: listing.id }]);
-    return { renterId: renter.id, bookingId: booking.id, projectId: cart.id };
+    return { renterId: renter.id, booking_id: booking.id, project_id: cart.id };
   }
   beforeAll(async () => {
     [wanted, other] = [await rentalAndCart(), await rentalAndCart()];
   });
 
-  const readCart = (ctx) => readProjectItems(ctx, wanted.projectId);
-  const readBooking = (ctx) => showBookings(ctx, [wanted.bookingId], wanted.renterId);
+  const readCart = (ctx) => readProjectItems(ctx, wanted.project_id);
+  const readBooking = (ctx) => showBookings(ctx, [wanted.booking_id], wanted.renterId);
 
   test.each([
-    ["project_items", "projectId", readCart],
-    ["booking_lines", "bookingId", readBooking],
-    ["booking_events", "bookingId", readBooking],
-    ["extensions", "bookingId", readBooking],
-  ])("reads little of %s once it has grown", (table, parent, read) =>
+    ["project_items", "project_id", readCart],
+    ["booking_lines", "booking_id", readBooking],
+    ["booking_events", "booking_id", readBooking],
+    ["extensions", "booking_id", readBooking],
+  ])("reads little of %s once it has grown and been analysed", (table, parent, read) =>
     inTransaction(server.ctx, async (ctx) => {
       const name = sql.table(table);
       await sql`analyze ${name}`.execute(ctx.db);
       for (let run = 0; run < RUNS_TO_SETTLE; run++) await read(ctx);
+      // The copies belong to parents that don't exist, so foreign keys must not be checked.
+      await sql`set local session_replication_role = replica`.execute(ctx.db);
       const { numAffectedRows } = await sql`
         insert into ${name} select copy.* from ${name} original, generate_series(1, ${COPIES}) number,
-          jsonb_populate_record(original, jsonb_build_object('id', md5(original.id::text || number))) copy
+          jsonb_populate_record(original, jsonb_build_object(
+            'id', md5(original.id::text || number), ${sql.lit(parent)}, md5(number::text)
+          )) copy
         where original.${sql.ref(parent)} = ${other[parent]}`.execute(ctx.db);
       expect(numAffectedRows).toBeGreaterThanOrEqual(COPIES);
+      // Autovacuum does this within a minute, and PostgreSQL then plans the statement again.
+      await sql`analyze ${name}`.execute(ctx.db);
 
-      const before = await indexEntriesRead(ctx, table);
+      const before = await entriesRead(ctx, table);
       expect(await read(ctx)).toHaveLength(1);
-      const entries = (await indexEntriesRead(ctx, table)) - before;
+      const entries = (await entriesRead(ctx, table)) - before;
       expect(entries).toBeGreaterThan(0);
       expect(entries).toBeLessThan(20);
     }),

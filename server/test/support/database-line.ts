@@ -14,6 +14,7 @@ export function databaseLineForSuite() {
   const sockets = new Set<net.Socket>();
   let database: Awaited<ReturnType<typeof createDatabase>>;
   let isCut = false;
+  let isFrozen = false;
   let answersLeft = Infinity;
 
   const proxy = net.createServer({ noDelay: true }, (server) => {
@@ -28,7 +29,11 @@ export function databaseLineForSuite() {
     server.once("data", (greeting) => (isBus = greeting.includes("peer_rental_events")));
     server.on("close", () => postgres.destroy()).pipe(postgres);
     postgres.on("close", () => server.end());
-    postgres.on("data", (answer) => (isBus || answersLeft-- !== 0 ? server.write(answer) : server.destroy()));
+    postgres.on("data", (answer) => {
+      if (isFrozen && !isBus) return;
+      if (isBus || answersLeft-- !== 0) server.write(answer);
+      else server.destroy();
+    });
   });
 
   beforeAll(async () => {
@@ -47,11 +52,13 @@ export function databaseLineForSuite() {
       isCut = true;
       for (const socket of sockets) socket.destroy();
     },
+    /** Connections stay open, and no answer comes. */
+    freeze: () => void (isFrozen = true),
     /** After `count` more answers, PostgreSQL does what it is asked, and the connection drops before it can say so. */
     loseAnswerAfter: (count: number) => void (answersLeft = count),
     hasLostAnswer: () => answersLeft < 0,
     mend() {
-      isCut = false;
+      isCut = isFrozen = false;
       answersLeft = Infinity;
     },
   };

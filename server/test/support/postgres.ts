@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from "node:child_process";
+import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import fs from "node:fs";
@@ -7,7 +7,7 @@ import path from "node:path";
 
 import pg from "pg";
 
-import { findProgram, freePort } from "./programs.ts";
+import { findProgram, freePort, unprivilegedAccount } from "./programs.ts";
 
 const DEBIAN_ROOT = "/usr/lib/postgresql";
 
@@ -20,9 +20,7 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   if (!initdb) return undefined;
 
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "peer-rental-pg-"));
-  // PostgreSQL refuses to run as root.
-  const idOf = (flag: string) => Number(execFileSync("id", [flag, "nobody"]));
-  const account = process.getuid?.() === 0 ? { uid: idOf("-u"), gid: idOf("-g") } : undefined;
+  const account = unprivilegedAccount();
   if (account) fs.chownSync(folder, account.uid, account.gid);
   async function call(program: string, ...args: string[]) {
     const options = { cwd: folder, stdio: "ignore", ...account } as const;

@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import net from "node:net";
 import path from "node:path";
@@ -8,6 +9,12 @@ export function findProgram(names: string[], extraFolders: string[] = []): strin
   const found = folders.flatMap((folder) => names.map((name) => path.resolve(folder, name))).find(fs.existsSync);
   if (!found && process.env.REQUIRE_ALL_SUITES) throw new Error(`${names[0]} is not installed, and no suite may skip.`);
   return found;
+}
+
+/** PostgreSQL and PgBouncer refuse to run as root, so root runs them as nobody. */
+export function unprivilegedAccount() {
+  const idOf = (flag: string) => Number(execFileSync("id", [flag, "nobody"]));
+  return process.getuid?.() === 0 ? { uid: idOf("-u"), gid: idOf("-g") } : undefined;
 }
 
 export async function freePort(): Promise<number> {

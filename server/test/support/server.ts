@@ -47,7 +47,8 @@ export class TestServer {
 
   async start() {
     this.dataDir = makeTempFolder();
-    if ((this.options.database ?? process.env.TEST_DATABASE) === "postgres") {
+    const { database = process.env.TEST_DATABASE, environment } = this.options;
+    if (database === "postgres" && !environment?.DATABASE_URL) {
       ({ url: this.databaseUrl, drop: this.dropDatabase } = await createDatabase(process.env.TEST_POSTGRES_URL));
     }
     await this.open(0);
