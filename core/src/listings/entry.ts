@@ -4,7 +4,7 @@ import { type FieldProblem, idSchema, requiredLine, typedLine, typedText } from 
 import { photoUrlSchema } from "../media/index.ts";
 import { enteredCents } from "../money/index.ts";
 import { latitudeSchema, longitudeSchema, zipSchema } from "../places/index.ts";
-import { localDateSchema } from "../time/index.ts";
+import { byWeekday, localDateSchema, withoutBlanks } from "../time/index.ts";
 import { categorySchema, conditionSchema } from "./listing.ts";
 
 export const MAX_TITLE_LENGTH = 80;
@@ -16,6 +16,11 @@ const MAX_DELIVERY_MILES = 500;
 export const MAX_RATE = 5_000_000;
 
 const rate = (label: string, min: number) => enteredCents(label, { min, max: MAX_RATE });
+
+export const dayPriceSchema = rate("The price", 1);
+
+/** Replaces all the weekday prices. A weekday that is left out, or null, has the usual day rate. */
+export const weekdayRatesEntrySchema = byWeekday(dayPriceSchema).nullable();
 
 const deliveryEntrySchema = z.object({
   label: requiredLine("The delivery name", 40),
@@ -39,6 +44,8 @@ const entrySchema = z.object({
   rateHour: rate("The hourly rate", 1).nullish(),
   rateDay: rate("The daily rate", 0).nullish(),
   rateWeek: rate("The weekly rate", 1).nullish(),
+  rateMonth: rate("The monthly rate", 1).nullish(),
+  weekdayRates: weekdayRatesEntrySchema.optional(),
   deposit: rate("The deposit", 0).nullish(),
   forSale: z.boolean().nullish(),
   salePrice: enteredCents("The sale price", { min: 1 }).nullish(),
@@ -66,6 +73,8 @@ export const termsOf = (entry: Partial<ListingEntry>) => ({
   rateHour: entry.rateHour ?? null,
   rateDay: entry.rateDay ?? 0,
   rateWeek: entry.rateWeek ?? null,
+  rateMonth: entry.rateMonth ?? null,
+  weekdayRates: withoutBlanks(entry.weekdayRates),
   deposit: entry.deposit ?? 0,
   forSale: entry.forSale ?? entry.salePrice != null,
   salePrice: entry.salePrice ?? null,

@@ -32,6 +32,13 @@ export const ratesSchema = z.object({
 });
 export type Rates = z.infer<typeof ratesSchema>;
 
+/** With the rate for 28 days, and the day rates of weekdays that have their own. 0 is Sunday. */
+export const listedRatesSchema = ratesSchema.extend({
+  rateMonth: centsSchema.nullable(),
+  weekdayRates: z.record(z.string(), centsSchema),
+});
+export type ListedRates = z.infer<typeof listedRatesSchema>;
+
 /** What a card shows. */
 export const listingSummarySchema = ratesSchema.extend({
   id: idSchema,
@@ -62,6 +69,7 @@ const ownerOnlySchema = z.object({
 });
 
 export const listingSchema = listingSummarySchema.extend({
+  ...listedRatesSchema.shape,
   ...ownerOnlySchema.partial().shape,
   description: z.string(),
   condition: conditionSchema,

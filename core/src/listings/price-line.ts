@@ -1,7 +1,7 @@
 import { type Cents, formatPrice } from "../money/index.ts";
 import type { Rates } from "./listing.ts";
 
-type Offer = Rates & { forRent: boolean; forSale?: boolean; salePrice?: Cents | null };
+type Offer = Rates & { rateMonth?: Cents | null; forRent: boolean; forSale?: boolean; salePrice?: Cents | null };
 
 /** `$40/day`, or the sale price of an item that is only for sale. */
 export const leadPrice = ({ forRent, rateDay, salePrice }: Offer): string =>
@@ -9,10 +9,11 @@ export const leadPrice = ({ forRent, rateDay, salePrice }: Offer): string =>
 
 /** `$40/day · $200/week · $900 to buy`. */
 export function priceLine(offer: Offer): string {
-  const { forRent, forSale, rateHour, rateWeek, salePrice } = offer;
+  const { forRent, forSale, rateHour, rateWeek, rateMonth, salePrice } = offer;
   const others = [
     rateHour && `${formatPrice(rateHour)}/hour`,
     rateWeek && `${formatPrice(rateWeek)}/week`,
+    rateMonth && `${formatPrice(rateMonth)}/month`,
     forSale && salePrice && `${formatPrice(salePrice)} to buy`,
   ];
   return [leadPrice(offer), ...(forRent ? others : [])].filter(Boolean).join(" · ");

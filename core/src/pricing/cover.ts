@@ -1,87 +1,102 @@
-import type { Rates } from "../listings/index.ts";
 import type { Cents } from "../money/index.ts";
-import { countOf } from "../text/index.ts";
-import { type Span, toInterval, wall } from "../time/index.ts";
+import { HOUR_MS, type LocalDate, type Span, addDays, dateOf, toInterval, toMillis } from "../time/index.ts";
+import { type Tariff, dayPriceOn, pricesWithin } from "./tariff.ts";
 
-const DAY_HOURS = 24;
-const WEEK_HOURS = 7 * DAY_HOURS;
+export const DAY_HOURS = 24;
+export const MONTH_DAYS = 28;
+export const UNIT_DAYS = { month: MONTH_DAYS, week: 7 };
+export type LongUnit = keyof typeof UNIT_DAYS;
 
-interface Units {
-  weeks: number;
-  days: number;
+/** Twenty-four hours of a rental, or what is left at its end. It has the price of the date on which it starts. */
+export interface Period {
+  date: LocalDate;
   hours: number;
+  price: Cents;
 }
 
-export interface SpanPrice {
+/** How one period is paid for. `extra` is what a period inside a week or a month costs above the usual day rate. */
+export interface Charge extends Period {
+  by: "hour" | "day" | "extra";
+  amount: Cents;
+}
+
+/** The cheapest way to pay for a span. */
+export interface Cover {
   subtotal: Cents;
-  /** What is charged for: `1 week and 3 days`. */
-  chargedAs: string;
-  /** Why that is more time than was asked for, where it is: `A week is cheaper than 4 days`. */
-  reason: string | null;
+  /** The weeks and months, each with the hours of it that are rented. */
+  units: { unit: LongUnit; rate: Cents; hours: number }[];
+  charges: Charge[];
 }
 
-function hoursIn(span: Span): number {
+function periodsOf(tariff: Tariff, span: Span): Period[] {
   const { from, until } = toInterval(span);
-  return Math.ceil(wall(until).diff(wall(from), "minute") / 60);
+  const length = Math.ceil((toMillis(until) - toMillis(from)) / HOUR_MS);
+  const narrowed = { ...tariff, datePrices: pricesWithin(tariff.datePrices, span) };
+  return Array.from({ length: Math.ceil(length / DAY_HOURS) }, (_, index) => {
+    const date = addDays(dateOf(from), index);
+    return { date, hours: Math.min(DAY_HOURS, length - index * DAY_HOURS), price: dayPriceOn(narrowed, date) };
+  });
 }
 
-/** A whole unit either always beats the smaller ones or never does, so only three counts can be the cheapest. */
-const countsWorthTrying = (hours: number, unitHours: number) => [
-  Math.floor(hours / unitHours),
-  Math.ceil(hours / unitHours),
-  0,
-];
-
-/** The closest fit comes first, so that it wins a tie. */
-function coversOf(rates: Rates, length: number): Units[] {
-  return (rates.rateWeek === null ? [0] : countsWorthTrying(length, WEEK_HOURS))
-    .flatMap((weeks) => {
-      const rest = Math.max(0, length - weeks * WEEK_HOURS);
-      return countsWorthTrying(rest, DAY_HOURS).map((days) => ({
-        weeks,
-        days,
-        hours: Math.max(0, rest - days * DAY_HOURS),
-      }));
-    })
-    .filter(({ hours }) => hours === 0 || rates.rateHour !== null);
+/** The hourly rate is always open to a period. On a tie, the closer fit wins. */
+function orByTheHour({ rateHour }: Tariff, period: Period, by: Charge["by"], amount: Cents): Charge {
+  const hourly = period.hours * (rateHour ?? Infinity);
+  const wins = hourly < amount || (hourly === amount && by === "day" && period.hours < DAY_HOURS);
+  return wins ? { ...period, by: "hour", amount: hourly } : { ...period, by, amount };
 }
 
-const costOf = ({ weeks, days, hours }: Units, rates: Rates): Cents =>
-  weeks * (rates.rateWeek ?? 0) + days * rates.rateDay + hours * (rates.rateHour ?? 0);
-
-function describeUnits({ weeks, days, hours }: Units): string {
-  return Object.entries({ week: weeks, day: days, hour: hours })
-    .filter(([, count]) => count > 0)
-    .map(([unit, count]) => countOf(count, unit))
-    .join(", ")
-    .replace(/, ([^,]+)$/, " and $1");
+interface Step {
+  /** Of this period and all that follow it. */
+  cost: Cents;
+  /** The week or month that starts with this period, if one does. */
+  opens?: { unit: LongUnit; rate: Cents };
 }
 
-function explain({ weeks, days, hours }: Units, length: number, rates: Rates): string | null {
-  const spare = weeks * WEEK_HOURS + days * DAY_HOURS + hours - length;
-  if (spare === 0) return null;
+/**
+ * Works back from the last period. A period never costs more inside a week or a month than outside, so each of those
+ * runs for as long as it can, and a period has three choices: to be paid for alone, or to open either.
+ */
+function cheapestSteps(tariff: Tariff, alone: Charge[], inside: Charge[]): Step[] {
+  const count = alone.length;
+  const extrasBefore = [0];
+  for (const { amount } of inside) extrasBefore.push((extrasBefore.at(-1) ?? 0) + amount);
 
-  const used = (days > 0 ? DAY_HOURS : WEEK_HOURS) - spare;
-  const part = describeUnits({ weeks: 0, days: Math.floor(used / DAY_HOURS), hours: used % DAY_HOURS });
-  if (days === 0) return `A week is cheaper than ${part}`;
-  return rates.rateHour === null ? "Part of a day counts as a day" : `A day is cheaper than ${part}`;
+  const steps: Step[] = Array.from({ length: count + 1 }, () => ({ cost: 0 }));
+  const costFrom = (index: number) => steps[index]?.cost ?? 0;
+  const offers = [
+    { unit: "week", rate: tariff.rateWeek },
+    { unit: "month", rate: tariff.rateMonth },
+  ] as const;
+
+  for (let index = count - 1; index >= 0; index--) {
+    let best: Step = { cost: (alone[index]?.amount ?? 0) + costFrom(index + 1) };
+    for (const { unit, rate } of offers) {
+      if (rate === null) continue;
+      const next = Math.min(count, index + UNIT_DAYS[unit]);
+      const cost = rate + (extrasBefore[next] ?? 0) - (extrasBefore[index] ?? 0) + costFrom(next);
+      const isUsedUp = alone[index + UNIT_DAYS[unit] - 1]?.hours === DAY_HOURS;
+      if (cost < best.cost || (cost === best.cost && isUsedUp)) best = { cost, opens: { unit, rate } };
+    }
+    steps[index] = best;
+  }
+  return steps;
 }
 
-/** The cheapest set of weeks, days and hours that covers a span. Hours are read off the wall clock and rounded up. */
-export function priceSpan(rates: Rates, span: Span): SpanPrice {
-  const length = hoursIn(span);
-  const cover = coversOf(rates, length).reduce((best, next) =>
-    costOf(next, rates) < costOf(best, rates) ? next : best,
+export function cheapestCover(tariff: Tariff, span: Span): Cover {
+  const periods = periodsOf(tariff, span);
+  const alone = periods.map((period) => orByTheHour(tariff, period, "day", period.price));
+  const inside = periods.map((period) =>
+    orByTheHour(tariff, period, "extra", Math.max(0, period.price - tariff.rateDay)),
   );
-  return { subtotal: costOf(cover, rates), chargedAs: describeUnits(cover), reason: explain(cover, length, rates) };
-}
+  const steps = cheapestSteps(tariff, alone, inside);
 
-/** A line's price: the owner's quoted one where there is one, and otherwise by the rates. */
-export function priceLine(rates: Rates, span: Span, quotedPrice: Cents | null = null): SpanPrice {
-  if (quotedPrice === null) return priceSpan(rates, span);
-  return { subtotal: quotedPrice, chargedAs: "Quoted price", reason: null };
+  const cover: Cover = { subtotal: steps[0]?.cost ?? 0, units: [], charges: [] };
+  for (let index = 0; index < periods.length;) {
+    const opens = steps[index]?.opens;
+    const charges = opens ? inside.slice(index, index + UNIT_DAYS[opens.unit]) : alone.slice(index, index + 1);
+    if (opens) cover.units.push({ ...opens, hours: charges.reduce((sum, { hours }) => sum + hours, 0) });
+    cover.charges.push(...charges.filter(({ amount }) => amount > 0 || !opens));
+    index += charges.length;
+  }
+  return cover;
 }
-
-/** What moving a line's end adds to its subtotal, quoted or not. It is never negative, and can be zero. */
-export const extraSubtotal = (rates: Rates, { start, end }: Span, newEnd: Span["end"]): Cents =>
-  priceSpan(rates, { start, end: newEnd }).subtotal - priceSpan(rates, { start, end }).subtotal;

@@ -4,15 +4,18 @@ import { describe, expect, it } from "vitest";
 import { toWallTime, wall } from "../time/index.ts";
 import { deliveryRangeProblem, extraSubtotal, priceBooking, priceChange, priceLine, priceSpan } from "./index.ts";
 
-const RATES = { rateHour: 800, rateDay: 4000, rateWeek: 15_000 };
+const PLAIN = { rateMonth: null, weekdayRates: {}, datePrices: [] };
+const RATES = { ...PLAIN, rateHour: 800, rateDay: 4000, rateWeek: 15_000 };
 const JUNE_3_TO_5 = { start: "2027-06-03", end: "2027-06-05" };
 const SEEDED = { seed: 20270603, numRuns: 500 };
 
-const anyRates = fc.record({
-  rateHour: fc.option(fc.integer({ min: 1, max: 3000 }), { freq: 3 }),
-  rateDay: fc.integer({ min: 1, max: 30_000 }),
-  rateWeek: fc.option(fc.integer({ min: 1, max: 200_000 }), { freq: 3 }),
-});
+const anyRates = fc
+  .record({
+    rateHour: fc.option(fc.integer({ min: 1, max: 3000 }), { freq: 3 }),
+    rateDay: fc.integer({ min: 1, max: 30_000 }),
+    rateWeek: fc.option(fc.integer({ min: 1, max: 200_000 }), { freq: 3 }),
+  })
+  .map((rates) => ({ ...PLAIN, ...rates }));
 const anyHours = fc.integer({ min: 1, max: 900 });
 const lasting = (hours: number) => ({
   start: "2027-06-03T09:00",

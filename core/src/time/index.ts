@@ -1,2 +1,3 @@
 export * from "./span.ts";
 export * from "./wall-clock.ts";
+export * from "./weekdays.ts";

@@ -118,6 +118,13 @@ const RECIPES: [RegExp, Recipe][] = [
       return { id: (await s.owner.get(`/listings/${s.listing.id}/calendar`)).blocks[0].id };
     },
   ],
+  [/\/calendar\/prices$/, () => ({ percentMore: undefined })],
+  [
+    /\/calendar\/prices\/:id/,
+    async (s) => ({
+      id: (await s.owner.post(`/listings/${s.listing.id}/prices`, { ...s.span, rateDay: 5500 })).editId,
+    }),
+  ],
   [/\/calendar\/import/, (s) => ({ wholeBody: calendarWith(s.span.start) })],
   [
     / \/service-records\/:id/,

@@ -23,7 +23,7 @@ const on = (record: { id: string }, prefix: string, routes: Record<string, unkno
     return { route: `${method} ${prefix}${suffix}`, params: { id: record.id }, body: body ?? undefined };
   });
 
-function onOwnersRecords({ listing, block, editId, source, service, notice }: Scene): Attempt[] {
+function onOwnersRecords({ listing, block, editId, priceEditId, source, service, notice }: Scene): Attempt[] {
   const listingIds = [listing.id];
   return [
     ...on(listing, "/listings/:id", {
@@ -31,6 +31,7 @@ function onOwnersRecords({ listing, block, editId, source, service, notice }: Sc
       "PATCH /rules": { noticeHours: 1 },
       "POST /blocks": span,
       "POST /blocks/free": span,
+      "POST /prices": { ...span, rateDay: 100 },
       "GET /calendar/sources": null,
       "POST /calendar/sources": { url: "https://feeds.example/a.ics" },
       "POST /calendar/import": CALENDAR_FILE,
@@ -48,6 +49,8 @@ function onOwnersRecords({ listing, block, editId, source, service, notice }: Sc
       route: `POST /calendar/blocks${end}`,
       body: { listingIds, ...span },
     })),
+    { route: "POST /calendar/prices", body: { listingIds, ...span, rateDay: 100 } },
+    { route: "POST /calendar/prices/:id/undo", params: { id: priceEditId }, status: 409 },
     { route: "POST /calendar/edits/:id/undo", params: { id: editId }, status: 409 },
     { route: "POST /notices/:id/read", params: { id: notice.id }, status: 200 },
   ];

@@ -34,6 +34,7 @@ async function equipOwner(server: TestServer, owner: TestUser) {
   return {
     listing,
     editId,
+    priceEditId: (await owner.post(`${path}/prices`, { ...days("12-25"), rateDay: 9000 })).editId,
     block,
     source: (await importCalendar(owner, listing.id, CALENDAR_FILE)).body,
     service: await owner.post(`${path}/service-records`, { title: SECRETS.serviceTitle, ...days("06-14") }),

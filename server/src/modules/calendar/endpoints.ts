@@ -1,8 +1,9 @@
-import { blockRoutes, calendarRoutes, rulesRoutes } from "@peer-rental/core/calendar";
+import { blockRoutes, calendarRoutes, priceRoutes, rulesRoutes } from "@peer-rental/core/calendar";
 
 import { endpoint } from "../../http/endpoint.ts";
 import { readListing } from "../listings/index.ts";
 import { assertNoneSkipped } from "./collisions.ts";
+import { setPrices, undoPrices } from "./date-prices.ts";
 import { addBlocks, annotateBlock, freeBlocks, previewBlocks, removeBlock, undoEdit } from "./edits.ts";
 import { changeRules, readRules } from "./rules.ts";
 import { readCalendar, readFleet } from "./views.ts";
@@ -22,6 +23,10 @@ export const calendarEndpoints = [
     await changeRules(ctx, user.id, listingIds, changes);
     return { changed: listingIds };
   }),
+
+  endpoint(priceRoutes.set, (ctx, { user, params, body }) => setPrices(ctx, user.id, [params.id], body)),
+  endpoint(priceRoutes.setMany, (ctx, { user, body }) => setPrices(ctx, user.id, body.listingIds, body)),
+  endpoint(priceRoutes.undo, (ctx, { user, params }) => undoPrices(ctx, user.id, params.id)),
 
   endpoint(blockRoutes.add, async (ctx, { user, params, body }) => {
     const edit = await addBlocks(ctx, user.id, [params.id], body);

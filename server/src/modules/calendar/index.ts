@@ -7,6 +7,7 @@ import { readLinkedCalendars } from "./source-reads.ts";
 
 export { bookableDuring } from "./bookable-during.ts";
 export { type RentalLine, type SpanVerdict, checkAvailability, checkExtensions, findClashes } from "./checks.ts";
+export { readTariffs } from "./date-prices.ts";
 export { openRequests, requestsBlocked } from "./hooks.ts";
 export { lockOwnListing, nowAt } from "./own-listings.ts";
 export { extendDates, freeDates, markPickedUp, markReturned, resetEnds, takeDates } from "./rentals.ts";

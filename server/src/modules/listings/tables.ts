@@ -14,6 +14,8 @@ interface ListingsTable {
   rateHour: number | null;
   rateDay: number;
   rateWeek: number | null;
+  rateMonth: number | null;
+  weekdayRates: Record<string, number>;
   deposit: number;
   salePrice: number | null;
   forRent: boolean;

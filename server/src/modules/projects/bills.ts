@@ -1,15 +1,21 @@
+import { earlier, later } from "@peer-rental/core/calendar";
 import type { Cents } from "@peer-rental/core/money";
 import {
   type SpanPrice,
+  type Tariff,
   type Totals,
   findDeliveryOption,
   priceBooking,
   priceLine,
+  pricesWithin,
   sumOf,
+  toTariff,
 } from "@peer-rental/core/pricing";
 
+import type { Context } from "../../kernel/context.ts";
+import { readTariffs } from "../calendar/index.ts";
 import type { ListingRow } from "../listings/index.ts";
-import type { TaxTerms } from "../tax/index.ts";
+import { type TaxTerms, withTaxRates } from "../tax/index.ts";
 import type { ItemRow } from "./tables.ts";
 
 /** All of an item that its price depends on. */
@@ -17,6 +23,8 @@ export type Wish = Omit<ItemRow, "id" | "projectId">;
 
 export interface Cost extends SpanPrice, TaxTerms {
   listing: ListingRow;
+  /** With the prices of the item's own dates only, which its booking keeps. */
+  tariff: Tariff;
   deliveryFee: Cents;
   deposit: Cents;
 }
@@ -24,16 +32,28 @@ export interface Cost extends SpanPrice, TaxTerms {
 export const optionOf = ({ deliveryLabel }: Wish, listing: ListingRow) =>
   deliveryLabel === null ? undefined : findDeliveryOption(listing.deliveryOptions, deliveryLabel);
 
-export function withCosts<Item extends Wish>(items: Item[], listings: (ListingRow & TaxTerms)[]): (Item & Cost)[] {
-  const listingById = new Map(listings.map((listing) => [listing.id, listing]));
+export async function withCosts<Item extends Wish>(
+  ctx: Context,
+  items: Item[],
+  listings: ListingRow[],
+): Promise<(Item & Cost)[]> {
+  if (items.length === 0) return [];
+  const dates = {
+    start: items.map(({ start }) => start).reduce(earlier),
+    end: items.map(({ end }) => end).reduce(later),
+  };
+  const [tariffOf, taxed] = await Promise.all([readTariffs(ctx, listings, dates), withTaxRates(ctx, listings)]);
+  const listingById = new Map(taxed.map((listing) => [listing.id, listing]));
   return items.map((item) => {
     const listing = listingById.get(item.listingId);
     if (!listing) throw new Error(`Listing ${item.listingId} was not read with its cart`);
     const option = optionOf(item, listing);
+    const tariff = toTariff(listing, pricesWithin(tariffOf(listing.id).datePrices, item));
     return {
       ...item,
-      ...priceLine(listing, item, item.quotedPrice),
+      ...priceLine(tariff, item, item.quotedPrice),
       listing,
+      tariff,
       deliveryLabel: option?.label ?? item.deliveryLabel,
       deliveryFee: option?.fee ?? 0,
       deposit: listing.deposit,

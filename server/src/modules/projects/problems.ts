@@ -7,7 +7,6 @@ import type { Context } from "../../kernel/context.ts";
 import { type SpanVerdict, checkAvailability } from "../calendar/index.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { placeOfZip } from "../places/index.ts";
-import { withTaxRates } from "../tax/index.ts";
 import { type Cost, type Wish, optionOf, withCosts } from "./bills.ts";
 import type { ItemRow } from "./tables.ts";
 
@@ -66,7 +65,7 @@ export async function priceItems<Item extends Wish>(
   if (items.length === 0) return [];
   const verdicts = await checkAvailability(ctx, listings, items);
   return Promise.all(
-    withCosts(items, await withTaxRates(ctx, listings)).map(async (line, position) => {
+    (await withCosts(ctx, items, listings)).map(async (line, position) => {
       const { refusal, ...times } = verdicts[position] as SpanVerdict;
       const datesProblem = refusal && { code: "dates_unavailable" as const, message: refusal.message };
       const deliveryProblem = await deliveryProblemOf(line);

@@ -8,7 +8,6 @@ import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { type ListingRow, listingsOf, readListing } from "../listings/index.ts";
-import { withTaxRates } from "../tax/index.ts";
 import { groupByOwner, withCosts } from "./bills.ts";
 import { deliveryOf, readProjectItems } from "./items.ts";
 import { type ItemProblem, priceItems } from "./problems.ts";
@@ -53,7 +52,7 @@ export async function showProject(ctx: Context, project: ProjectRow): Promise<Pr
 export async function listProjects(ctx: Context, renterId: string, query: PageQuery): Promise<Page<ProjectSummary>> {
   const page = await pageById(ctx.db.selectFrom("projects").selectAll().where("renterId", "=", renterId), query);
   const items = await readProjectItems(ctx, ...page.items.map((project) => project.id));
-  const all = withCosts(items, await withTaxRates(ctx, await listingsOf(ctx, items)));
+  const all = await withCosts(ctx, items, await listingsOf(ctx, items));
   return mapPage(page, (project) => {
     const lines = all.filter((line) => line.projectId === project.id);
     return {
@@ -68,7 +67,7 @@ export async function listProjects(ctx: Context, renterId: string, query: PageQu
 export async function totalsFor(ctx: Context, listings: ListingRow[], span: Span): Promise<Map<string, Cents>> {
   const pickedUp = { deliveryLabel: null, deliveryZip: null, deliveryAddress: null, quotedPrice: null };
   const wishes = listings.map(({ id }) => ({ ...span, ...pickedUp, listingId: id }));
-  const lines = withCosts(wishes, await withTaxRates(ctx, listings));
+  const lines = await withCosts(ctx, wishes, listings);
   return new Map(lines.map((line) => [line.listingId, priceBooking([line]).total]));
 }
 
