@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ApiError, defineRoute, doneSchema } from "@peer-rental/core/api";
 
 import { PillButton } from "@/components/ui/pill-button";
-import { useSession } from "@/lib/session";
+import { callApi } from "@/lib/api-client";
+import { switchSession, useSession } from "@/lib/session";
 import { fakeApi } from "@/testing/fake-api";
 import { renderScreen } from "@/testing/render-screen";
 
@@ -18,8 +20,8 @@ const pay = defineRoute({
   response: doneSchema,
 });
 
-function PayButton() {
-  const { mutate } = useApiMutation(pay);
+function PayButton({ onPaid = () => {} }) {
+  const { mutate } = useApiMutation(pay, { onSuccess: onPaid });
   return <PillButton label="Pay" onPress={() => mutate({})} />;
 }
 
@@ -48,4 +50,35 @@ test("a 401 ends the session", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Pay" }));
   await waitFor(() => expect(useSession.getState().token).toBeNull());
   expect(fakeApi.callsTo(pay)).toHaveLength(1);
+});
+
+test("the key outlives the screen and the app's memory", async () => {
+  fakeApi.on(pay, () => Promise.reject(new ApiError(504, "unknown", "The bank didn't answer.")));
+  await expect(callApi(pay, {})).rejects.toThrow("The bank didn't answer.");
+  const [name] = await AsyncStorage.getAllKeys();
+  expect(await AsyncStorage.getItem(name)).toBe(keysSent()[0]);
+
+  await switchSession("test-token");
+  await AsyncStorage.setItem(name, "stored-before-the-restart");
+  fakeApi.on(pay, () => Promise.reject(new ApiError(429, "slow_down", "Too many requests.")));
+  await expect(callApi(pay, {})).rejects.toThrow("Too many requests.");
+  fakeApi.on(pay, () => ({}));
+  await callApi(pay, {});
+  expect(keysSent().slice(1)).toEqual(["stored-before-the-restart", "stored-before-the-restart"]);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test("a double tap acts once, and a later tap acts again", async () => {
+  const onPaid = jest.fn();
+  fakeApi.on(pay, () => ({}));
+  renderScreen(<PayButton onPaid={onPaid} />);
+  fireEvent.press(screen.getByRole("button", { name: "Pay" }));
+  fireEvent.press(screen.getByRole("button", { name: "Pay" }));
+  await waitFor(() => expect(onPaid).toHaveBeenCalled());
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  expect([onPaid.mock.calls.length, keysSent().length]).toEqual([1, 1]);
+
+  fireEvent.press(screen.getByRole("button", { name: "Pay" }));
+  await waitFor(() => expect(onPaid).toHaveBeenCalledTimes(2));
+  expect(new Set(keysSent()).size).toBe(2);
 });

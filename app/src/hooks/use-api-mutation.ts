@@ -1,13 +1,15 @@
 import { useRef } from "react";
 
-import { type UseMutationResult, useMutation } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
+import { type UseMutationResult, hashKey, useMutation } from "@tanstack/react-query";
 
 import type { Route, RouteInput, RouteOutput, Topic } from "@peer-rental/core/api";
 
 import { callApi, isOutcomeUnknown, messageOf } from "@/lib/api-client";
 import { refreshTopics } from "@/lib/query-client";
 import { showToast } from "@/lib/toast";
+import { joinOrStart } from "@/utils/join-or-start";
+
+import { useStableCallback } from "./use-stable-callback";
 
 interface MutationTuning<R extends Route> {
   /** Topics to fetch again besides the route's own. */
@@ -22,19 +24,10 @@ export function useApiMutation<R extends Route>(
   route: R,
   { refreshes = [], quiet = false, timeoutMs, onSuccess }: MutationTuning<R> = {},
 ): UseMutationResult<RouteOutput<R>, Error, RouteInput<R>> {
-  // A request keeps its key until the server has said yes or no, so a double tap or a retry moves money once.
-  const undecided = useRef(new Map<string, string>());
-
-  async function send(input: RouteInput<R>) {
-    if (!route.movesMoney) return callApi(route, input, { timeoutMs });
-    const request = JSON.stringify(input);
-    const idempotencyKey = undecided.current.get(request) ?? randomUUID();
-    undecided.current.set(request, idempotencyKey);
-    return callApi(route, input, { timeoutMs, idempotencyKey });
-  }
+  const inFlight = useRef(new Map<string, Promise<RouteOutput<R>>>());
 
   const mutation: UseMutationResult<RouteOutput<R>, Error, RouteInput<R>> = useMutation({
-    mutationFn: send,
+    mutationFn: (input) => callApi(route, input, { timeoutMs }),
     onSuccess: (output, input) => onSuccess?.(output, input),
     onError(error, input) {
       if (quiet) return;
@@ -44,11 +37,18 @@ export function useApiMutation<R extends Route>(
       );
     },
     // A refusal often means that the screen is out of date, so it refreshes too.
-    onSettled(_output, error, input) {
-      if (isOutcomeUnknown(error)) return;
-      undecided.current.delete(JSON.stringify(input));
-      void refreshTopics([route.topic, ...refreshes]);
+    onSettled(_output, error) {
+      if (!isOutcomeUnknown(error)) void refreshTopics([route.topic, ...refreshes]);
     },
   });
-  return mutation;
+
+  // A second tap can land before the button is drawn as busy. It joins the first, so that `onSuccess` runs once too.
+  const mutateAsync: typeof mutation.mutateAsync = useStableCallback((...call) => {
+    const start = () => mutation.mutateAsync(...call);
+    return route.method === "POST" ? joinOrStart(inFlight.current, hashKey([call[0]]), start) : start();
+  });
+  const mutate: typeof mutation.mutate = useStableCallback(
+    (...call) => void mutateAsync(...call).catch(() => undefined),
+  );
+  return { ...mutation, mutate, mutateAsync };
 }

@@ -16,7 +16,7 @@ export const apiQueryOptions = <R extends Route>(route: R, input: RouteInput<R>)
   // eslint-disable-next-line @tanstack/query/exhaustive-deps -- the topic and the path stand for the route
   queryOptions({
     queryKey: [route.topic, route.path, input] as readonly unknown[],
-    queryFn: ({ signal }): Promise<RouteOutput<R>> => callApi(route, input, { signal }),
+    queryFn: ({ signal }): Promise<RouteOutput<R>> => callApi(route, input, { signal, isRead: true }),
   });
 
 type QueryTuning<Data> = Pick<UseQueryOptions<Data>, "enabled" | "staleTime" | "placeholderData">;
@@ -37,7 +37,9 @@ export const useApiPages = <R extends Route>(
     queryKey: [route.topic, route.path, input, "pages"],
     queryFn: ({ pageParam, signal }) => {
       const query = { ...(input as { query?: object }).query, cursor: pageParam };
-      return callApi(route, { ...(input as object), query } as RouteInput<R>, { signal }) as Promise<Page<ItemOf<R>>>;
+      return callApi(route, { ...(input as object), query } as RouteInput<R>, { signal, isRead: true }) as Promise<
+        Page<ItemOf<R>>
+      >;
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,

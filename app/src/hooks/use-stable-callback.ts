@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from "react";
 
 /** An event handler that sees the latest state but keeps its identity, so that memoised children don't redraw. */
-export function useStableCallback<Args extends unknown[]>(handler: (...args: Args) => void) {
+export function useStableCallback<Args extends unknown[], Result>(handler: (...args: Args) => Result) {
   const latest = useRef(handler);
   useLayoutEffect(() => {
     latest.current = handler;

@@ -2,13 +2,16 @@ import { type AxiosAdapter, create, isAxiosError } from "axios";
 
 import {
   ApiError,
+  REPLAYED_HEADER,
   type Route,
   type RouteInput,
   type RouteOutput,
   errorBodySchema,
   fillPath,
+  takesRequestKey,
 } from "@peer-rental/core/api";
 
+import { withRequestKey } from "./request-keys";
 import { SERVER_URL } from "./server-address";
 import { switchSession, useSession } from "./session";
 import { showToast } from "./toast";
@@ -24,7 +27,10 @@ export function replaceTransport(adapter: AxiosAdapter): void {
 }
 
 export interface CallOptions {
-  idempotencyKey?: string;
+  /** Set for a POST that only asks a question, so that it never gets an earlier answer. */
+  isRead?: boolean;
+  /** A session to use in place of the current one. */
+  token?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
   /** The body of a route that takes a file. */
@@ -32,14 +38,28 @@ export interface CallOptions {
   onProgress?: (fraction: number) => void;
 }
 
-/** Calls one route. Every failure is an `ApiError` whose message can be shown. */
-export async function callApi<R extends Route>(
+/**
+ * Calls one route. Every failure is an `ApiError` whose message can be shown. An action takes effect once, however often
+ * it is tapped or retried before the server's answer arrives.
+ */
+export function callApi<R extends Route>(
   route: R,
   input: RouteInput<R>,
   options: CallOptions = {},
 ): Promise<RouteOutput<R>> {
+  // A file is too large to name a key by. A second copy replaces the first, or is attached to nothing and pruned.
+  if (!takesRequestKey(route) || route.consumes || options.isRead) return send(route, input, options);
+  return withRequestKey([route.path, input], (key) => send(route, input, options, key), isUndecided);
+}
+
+async function send<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options: CallOptions,
+  requestKey?: string,
+): Promise<RouteOutput<R>> {
   const { params, query, body } = input as { params?: Record<string, unknown>; query?: unknown; body?: unknown };
-  const { token } = useSession.getState();
+  const token = options.token ?? useSession.getState().token;
   try {
     const response = await http.request<RouteOutput<R>>({
       method: route.method,
@@ -49,12 +69,13 @@ export async function callApi<R extends Route>(
       headers: {
         Authorization: token ? `Bearer ${token}` : undefined,
         "Content-Type": route.consumes ?? (body === undefined ? false : "application/json"),
-        "Idempotency-Key": options.idempotencyKey,
+        "Idempotency-Key": requestKey,
       },
       signal: options.signal,
       timeout: options.timeoutMs ?? TIMEOUT_MS,
       onUploadProgress: options.onProgress && (({ progress = 0 }) => options.onProgress?.(progress)),
     });
+    if (response.headers[REPLAYED_HEADER]) showToast("Your earlier try had gone through, so it wasn’t done twice.");
     return response.data;
   } catch (failure) {
     const error = toApiError(failure);
@@ -86,6 +107,10 @@ export const isUnreachable = (error: unknown): boolean => error instanceof ApiEr
 /** True where the request may or may not have taken effect, so that a retry must carry the same key. */
 export const isOutcomeUnknown = (error: unknown): boolean =>
   isUnreachable(error) || (error instanceof ApiError && error.status >= 500);
+
+/** A rate limit refuses a retry before the server has looked at what became of the first try. */
+const isUndecided = (error: unknown): boolean =>
+  isOutcomeUnknown(error) || (error instanceof ApiError && error.status === 429);
 
 export const messageOf = (error: unknown): string =>
   error instanceof ApiError ? error.message : "Something went wrong. Please try again.";

@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup } from "@testing-library/react-native";
 
 import { isOnline, setOnline } from "@/lib/network";
@@ -26,7 +27,10 @@ jest.mock("react-content-loader/native", () => ({
   Circle: () => null,
   Rect: () => null,
 }));
-jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
+jest.mock("expo-crypto", () => ({
+  randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
+  getRandomValues: (array) => jest.requireActual("node:crypto").getRandomValues(array),
+}));
 jest.mock("expo-secure-store", () => ({
   getItemAsync: jest.fn(async () => null),
   setItemAsync: jest.fn(),
@@ -53,10 +57,11 @@ beforeEach(() => {
 });
 
 // In this order, because a screen that sees the connection return fetches again, after its test has ended.
-afterEach(() => {
+afterEach(async () => {
   cleanup();
   queryClient.clear();
   setOnline(true);
+  await AsyncStorage.clear();
   expect(consoleError.mock.calls.splice(0)).toEqual([]);
 });
 

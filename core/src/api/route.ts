@@ -37,7 +37,7 @@ export interface Route {
   summary: string;
   /** Left out, the route needs a session. */
   access?: "public" | "admin";
-  /** Honours `Idempotency-Key`, which the app then always sends. */
+  /** It asks the payment provider, so it takes several transactions and gets a `requestKey` to join them. */
   movesMoney?: true;
   params?: z.ZodObject;
   query?: z.ZodType;
@@ -50,6 +50,13 @@ export interface Route {
 }
 
 export const defineRoute = <const R extends Route>(route: R): R => route;
+
+/** Whether a route honours `Idempotency-Key`. Keys belong to a user, so a public route has none. */
+export const takesRequestKey = ({ method, access, movesMoney }: Route): boolean =>
+  access !== "public" && (method === "POST" || movesMoney === true);
+
+/** Set on an answer that was stored for an earlier request with the same `Idempotency-Key`. */
+export const REPLAYED_HEADER = "idempotent-replayed";
 
 type Part = "params" | "query" | "body";
 type Sent<R, P extends Part> =

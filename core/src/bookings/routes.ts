@@ -150,6 +150,7 @@ export const bookingRoutes = {
     path: "/extensions/:id/decline",
     topic: "bookings",
     summary: "Decline an extension",
+    movesMoney: true,
     params: idParams,
     response: extensionSchema,
   }),

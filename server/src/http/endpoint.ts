@@ -18,9 +18,16 @@ export type Call<R extends Route> = RouteRequest<R> & {
 export interface Endpoint {
   route: Route;
   handle: (ctx: Context, call: never) => unknown;
+  isSlow?: true;
 }
 
-/** Joins a contract to the code that fulfils it. A route with `produces` gives its content, or the reply that it sent. */
+/** Runs a request's writes in one transaction, at most once for its key. What they give is the request's answer. */
+export type CommitOnce<Answer> = (work: (ctx: Context) => Promise<Answer>) => Promise<Answer>;
+
+/**
+ * Joins a contract to the code that fulfils it. A route with `produces` gives its content, or the reply that it sent.
+ * A signed-in POST that moves no money runs in one transaction, so a refusal undoes all that it wrote.
+ */
 export const endpoint = <R extends Route>(
   route: R,
   handle: (
@@ -28,3 +35,12 @@ export const endpoint = <R extends Route>(
     call: Call<R>,
   ) => R extends { produces: string } ? unknown : RouteOutput<R> | Promise<RouteOutput<R>>,
 ): Endpoint => ({ route, handle });
+
+/**
+ * For a POST that can't be one transaction, because it waits for a provider or a file, or must keep a write when it
+ * refuses. If it makes a record, it does that last, through `commitOnce`.
+ */
+export const slowEndpoint = <R extends Route>(
+  route: R,
+  handle: (ctx: Context, call: Call<R> & { commitOnce: CommitOnce<RouteOutput<R>> }) => Promise<RouteOutput<R>>,
+): Endpoint => ({ route, handle, isSlow: true });

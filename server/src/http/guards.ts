@@ -2,6 +2,7 @@ import cors from "@fastify/cors";
 import type { FastifyInstance } from "fastify";
 import helmet from "helmet";
 
+import { REPLAYED_HEADER } from "@peer-rental/core/api";
 import { forbidden } from "@peer-rental/core/api";
 
 import type { Settings } from "../settings.ts";
@@ -38,7 +39,11 @@ export async function guard(http: FastifyInstance, settings: Settings): Promise<
       done(LOCAL_HOST.test(request.headers.host ?? "") ? undefined : forbidden("The demo answers only on localhost.")),
     );
     // For the Expo development server, which serves the web app from another local port.
-    await http.register(cors, { origin: LOCAL_ORIGIN, methods: ["GET", "POST", "PUT", "PATCH", "DELETE"] });
+    await http.register(cors, {
+      origin: LOCAL_ORIGIN,
+      methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+      exposedHeaders: [REPLAYED_HEADER],
+    });
   } else if (settings.REQUESTS_PER_MINUTE > 0) {
     await limitRates(http, settings.REQUESTS_PER_MINUTE);
   }

@@ -1,11 +1,11 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
-import { type Route, errorBodySchema, forbidden, unauthorized } from "@peer-rental/core/api";
+import { type Route, errorBodySchema, forbidden, takesRequestKey, unauthorized } from "@peer-rental/core/api";
 
 import type { Actor, Authenticate } from "../kernel/actor.ts";
 import type { Context } from "../kernel/context.ts";
 import type { Endpoint } from "./endpoint.ts";
-import { oncePerKey } from "./idempotency.ts";
+import { handleOnce } from "./idempotency.ts";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -29,7 +29,8 @@ export function mountEndpoints(
     return token ? authenticate(token) : undefined;
   }
 
-  for (const { route, handle } of endpoints) {
+  for (const endpoint of endpoints) {
+    const { route, handle } = endpoint;
     http.route({
       method: route.method,
       url: route.path,
@@ -50,18 +51,10 @@ export function mountEndpoints(
       },
       async handler(request, reply) {
         const { params, query, body, actor: user } = request;
-        const run = async (requestKey?: string) =>
-          handle(ctx, {
-            params,
-            query,
-            body,
-            user,
-            requestKey,
-            identify: () => actorOf(request),
-            request,
-            reply,
-          } as never);
-        const result = await (route.movesMoney && user ? oncePerKey(ctx, user, request, run) : run());
+        const call = { params, query, body, user, identify: () => actorOf(request), request, reply };
+        const result = await (user && takesRequestKey(route)
+          ? handleOnce(ctx, endpoint, { ...call, user })
+          : handle(ctx, call as never));
         if (route.produces && !reply.sent && !reply.hasHeader("content-type")) void reply.type(route.produces);
         return result;
       },
@@ -69,12 +62,13 @@ export function mountEndpoints(
   }
 }
 
-function describe({ topic, summary, access, movesMoney, params, query, body, consumes, produces, response }: Route) {
+function describe(route: Route) {
+  const { topic, summary, access, params, query, body, consumes, produces, response } = route;
   return {
     tags: [topic],
     summary,
     security: access === "public" ? [] : [{ session: [] }],
-    ...(movesMoney && {
+    ...(takesRequestKey(route) && {
       description:
         "Send an `Idempotency-Key` header: a repeat with the same key takes effect once. After a 5xx or no answer the outcome is unknown, so repeat it with that key.",
     }),

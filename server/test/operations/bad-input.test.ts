@@ -7,6 +7,7 @@ import { errorBodySchema } from "@peer-rental/core/api";
 import { expectSoundBooks } from "../support/invariants.ts";
 import { createListing } from "../support/listings.ts";
 import { serverForSuite } from "../support/server.ts";
+import { listOperations, schemasOf } from "./api-document.ts";
 import { BROKEN_BODIES, ODD_VALUES, badValues, replaceAt } from "./bad-values.ts";
 import { calendarWith } from "./town.ts";
 import { PARTNER_KEY, validRequest } from "./valid-requests.ts";
@@ -23,17 +24,6 @@ const DEVELOPERS_WORDS =
 const OVERTAKEN = [401, 403, 404, 409, 429];
 
 const valuesSent = new Set();
-
-function schemasOf({ parameters = [], requestBody }) {
-  const schemas: Record<string, any> = {};
-  for (const { in: part, name, required, schema } of parameters) {
-    schemas[part] ??= { type: "object", properties: {}, required: [] };
-    schemas[part].properties[name] = schema;
-    if (required) schemas[part].required.push(name);
-  }
-  const [[type, content] = []] = Object.entries<any>(requestBody?.content ?? {});
-  return { type, schemas: { ...schemas, ...(content && { body: content.schema }) } };
-}
 
 // Half of a surrogate pair has no UTF-8 form, so it goes as the bytes that a careless encoder would write.
 const inUrl = (value: unknown) => String(value).split("\ud800").map(encodeURIComponent).join("%ED%A0%80");
@@ -130,12 +120,7 @@ test(
   { timeout: 1_200_000 },
   async () => {
     const admin = await server.user({ admin: true });
-    const { paths } = await server.stranger.get("/openapi.json");
-    const operations = Object.entries<any>(paths).flatMap(([path, methods]) =>
-      Object.entries(methods).map(
-        ([method, operation]) => [`${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ":$1")}`, operation] as const,
-      ),
-    );
+    const operations = await listOperations(server);
     expect(operations.length).toBeGreaterThan(150);
 
     const faults = [];

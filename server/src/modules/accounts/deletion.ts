@@ -1,5 +1,6 @@
 import { conflict } from "@peer-rental/core/api";
 
+import { forgetAnswersTo } from "../../http/idempotency.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { erasePersonalPhotos } from "../media/index.ts";
 import { accountDeleted, deletionBlockers } from "./hooks.ts";
@@ -30,6 +31,7 @@ export const deleteAccount = (ctx: Context, userId: string): Promise<void> =>
     await refuseIfBlocked(ctx, userId);
     await accountDeleted.run(ctx, { userId });
     await ctx.db.deleteFrom("identityChecks").where("userId", "=", userId).execute();
+    await forgetAnswersTo(ctx, userId);
     await erasePersonalPhotos(ctx, userId);
     await updateUser(ctx, userId, { ...NAMELESS, deletedAt: ctx.clock.now() });
     // The locks above waited for any booking that was being made, so it can be seen now.

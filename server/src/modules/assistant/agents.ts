@@ -3,6 +3,7 @@ import type { Agent, AgentMessage } from "@peer-rental/core/assistant";
 
 import { pageById } from "../../db/paging.ts";
 import { jsonb } from "../../db/schema.ts";
+import type { CommitOnce } from "../../http/endpoint.ts";
 import { utcToday } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { AssistantModel, Prompt } from "../../providers/model/index.ts";
@@ -32,7 +33,13 @@ async function askModel(model: AssistantModel, prompt: Prompt, facts: Facts): Pr
 }
 
 /** The question is kept only together with its answer, so after a failure it can simply be sent again. */
-export async function askAgent(ctx: Context, ownerId: string, agent: Agent, text: string): Promise<AgentMessage> {
+export async function askAgent(
+  ctx: Context,
+  ownerId: string,
+  agent: Agent,
+  text: string,
+  commitOnce: CommitOnce<AgentMessage>,
+): Promise<AgentMessage> {
   const question: AgentMessage = { id: ctx.newId(), role: "owner", text, drafts: [], madeWithAi: false };
   const facts = await gatherFacts(ctx, ownerId);
   const { model } = ctx.providers;
@@ -47,9 +54,11 @@ export async function askAgent(ctx: Context, ownerId: string, agent: Agent, text
   }
 
   const reply: AgentMessage = { id: ctx.newId(), role: "agent", ...answer, madeWithAi: model !== null };
-  await ctx.db
-    .insertInto("agentMessages")
-    .values([question, reply].map((message) => ({ ...message, ownerId, agent, drafts: jsonb(message.drafts) })))
-    .execute();
-  return reply;
+  return commitOnce(async ({ db }) => {
+    await db
+      .insertInto("agentMessages")
+      .values([question, reply].map((message) => ({ ...message, ownerId, agent, drafts: jsonb(message.drafts) })))
+      .execute();
+    return reply;
+  });
 }

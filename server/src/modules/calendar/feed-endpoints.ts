@@ -1,6 +1,6 @@
 import { feedRoutes } from "@peer-rental/core/calendar";
 
-import { endpoint } from "../../http/endpoint.ts";
+import { endpoint, slowEndpoint } from "../../http/endpoint.ts";
 import { publicOrigin } from "../../http/public-url.ts";
 import { dropAddress, readAddresses, writeFeed } from "./feeds-out.ts";
 import { confirmEmpty, linkCalendar, listSources, refreshSource, removeSource, uploadCalendar } from "./sources.ts";
@@ -10,9 +10,11 @@ export const feedEndpoints = [
     items: await listSources(ctx, user.id, params.id),
     nextCursor: null,
   })),
-  endpoint(feedRoutes.upload, (ctx, { user, params, body }) => uploadCalendar(ctx, user.id, params.id, body)),
-  endpoint(feedRoutes.link, (ctx, { user, params, body }) => linkCalendar(ctx, user.id, params.id, body)),
-  endpoint(feedRoutes.refresh, (ctx, { user, params }) => refreshSource(ctx, user.id, params.id)),
+  slowEndpoint(feedRoutes.upload, (ctx, { user, params, body }) => uploadCalendar(ctx, user.id, params.id, body)),
+  slowEndpoint(feedRoutes.link, (ctx, { user, params, body, commitOnce }) =>
+    linkCalendar(ctx, user.id, params.id, body, commitOnce),
+  ),
+  slowEndpoint(feedRoutes.refresh, (ctx, { user, params }) => refreshSource(ctx, user.id, params.id)),
   endpoint(feedRoutes.confirmEmpty, (ctx, { user, params }) => confirmEmpty(ctx, user.id, params.id)),
   endpoint(feedRoutes.unlink, async (ctx, { user, params }) => {
     await removeSource(ctx, user.id, params.id);

@@ -1,6 +1,7 @@
 import { conflict, invalid, notFound } from "@peer-rental/core/api";
 import { type CalendarSource, MAX_LINKED_CALENDARS } from "@peer-rental/core/calendar";
 
+import type { CommitOnce } from "../../http/endpoint.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { lockListings, readListing, readOwnListing } from "../listings/index.ts";
 import { deleteBlocks } from "./blocks.ts";
@@ -82,6 +83,7 @@ export async function linkCalendar(
   ownerId: string,
   listingId: string,
   link: { url: string; name: string },
+  commitOnce: CommitOnce<CalendarSource>,
 ) {
   const listing = await readOwnListing(ctx, ownerId, listingId);
   const { href: url, hostname, pathname } = new URL(link.url);
@@ -90,7 +92,7 @@ export async function linkCalendar(
   const reading = await readSource(ctx, listing, { url });
   if ("failure" in reading) throw invalid("url", reading.failure, "unreadable_calendar");
 
-  return inTransaction(ctx, async (ctx) => {
+  return commitOnce(async (ctx) => {
     await lockListings(ctx, [listingId]);
     await assertCanLink(ctx, listingId, url);
     const source = await addSource(ctx, { listingId, name: link.name || hostname, url });

@@ -1,13 +1,13 @@
 import { notFound } from "@peer-rental/core/api";
 import { mediaRoutes } from "@peer-rental/core/media";
 
-import { endpoint } from "../../http/endpoint.ts";
+import { endpoint, slowEndpoint } from "../../http/endpoint.ts";
 import { readFile } from "./files.ts";
 import { admitViewer, storePhoto } from "./photos.ts";
 import { withUpload } from "./upload.ts";
 
 export const mediaEndpoints = [
-  endpoint(mediaRoutes.upload, async (ctx, { user, request }) => ({
+  slowEndpoint(mediaRoutes.upload, async (ctx, { user, request }) => ({
     url: await withUpload(request, (file) => storePhoto(ctx, user.id, file)),
   })),
   endpoint(mediaRoutes.open, async (ctx, { params, query, identify, reply }) => {

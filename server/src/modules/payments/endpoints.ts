@@ -1,20 +1,23 @@
 import { paymentRoutes } from "@peer-rental/core/payments";
 
-import { endpoint } from "../../http/endpoint.ts";
+import { endpoint, slowEndpoint } from "../../http/endpoint.ts";
 import { paymentHistory } from "./activity.ts";
 import { listDebts } from "./debts.ts";
 import { showMethods } from "./methods.ts";
 import { payDebt } from "./pay-debt.ts";
 import { reconcile } from "./reconcile/index.ts";
 import { providerTotals } from "./statement.ts";
-import { addMethod, chooseDefaultMethod, removeMethod } from "./wallet.ts";
+import { chooseDefaultMethod, registerInstrument, removeMethod, saveMethod } from "./wallet.ts";
 
 export const paymentEndpoints = [
   endpoint(paymentRoutes.listMethods, async (ctx, { user }) => ({
     items: await showMethods(ctx, user.id),
     nextCursor: null,
   })),
-  endpoint(paymentRoutes.addMethod, (ctx, { user, body }) => addMethod(ctx, user.id, body.token)),
+  slowEndpoint(paymentRoutes.addMethod, async (ctx, { user, body, commitOnce }) => {
+    const instrument = await registerInstrument(ctx, user.id, body.token);
+    return commitOnce((ctx) => saveMethod(ctx, user.id, instrument));
+  }),
   endpoint(paymentRoutes.chooseDefault, async (ctx, { user, params }) => {
     await chooseDefaultMethod(ctx, user.id, params.id);
     return {};

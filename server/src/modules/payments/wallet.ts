@@ -4,6 +4,7 @@ import { MAX_PAYMENT_METHODS } from "@peer-rental/core/payments";
 import { lockNames } from "../../db/locks.ts";
 import { defineJob, schedule } from "../../jobs/job.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
+import type { Instrument } from "../../providers/payments/index.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { updateUser } from "../accounts/index.ts";
 import { listDebts } from "./debts.ts";
@@ -28,13 +29,17 @@ const lockMethod = (ctx: Context, userId: string, id: string) =>
     .forUpdate()
     .executeTakeFirstOrThrow(() => notFound("payment method"));
 
-export async function addMethod(ctx: Context, userId: string, token: string): Promise<PaymentMethodRow> {
+/** Has the provider turn a token into a card or a bank account that can be charged. */
+export async function registerInstrument(ctx: Context, userId: string, token: string): Promise<Instrument> {
   if ((await listMethods(ctx, userId)).length >= MAX_PAYMENT_METHODS) {
     throw invalid("token", `You can save up to ${MAX_PAYMENT_METHODS} payment methods. Remove one first.`);
   }
   const { instrument, refusal } = await ctx.providers.payments.addMethod(userId, token);
   if (!instrument) throw invalid("token", refusal);
+  return instrument;
+}
 
+export function saveMethod(ctx: Context, userId: string, instrument: Instrument): Promise<PaymentMethodRow> {
   const { id: instrumentId, customerId, kind, label, fingerprint } = instrument;
   return changeWallet(ctx, userId, async (ctx) => {
     const isDefault = (await listMethods(ctx, userId)).length === 0;
