@@ -97,16 +97,16 @@ export function handleOnce(
     return answer;
   }
 
-  if (route.movesMoney) {
-    return replayOr(ctx, (ctx) => handle(ctx, { ...call, requestKey: keyed?.key ?? ctx.newId() } as never));
-  }
-
   const commitOnce: CommitOnce<unknown> = (work) =>
     inTransaction(ctx, (ctx) => replayOr({ ...ctx, providers: barProviders(ctx.providers) }, work));
-  const run = () =>
-    isSlow
-      ? replayOr(ctx, (ctx) => handle(ctx, { ...call, commitOnce } as never))
-      : commitOnce(async (ctx) => handle(ctx, call as never));
+
+  function run() {
+    if (!route.movesMoney && !isSlow) return commitOnce(async (ctx) => handle(ctx, call as never));
+    const requestKey = route.movesMoney && (keyed?.key ?? ctx.newId());
+    return replayOr(ctx, (ctx) =>
+      handle(ctx, (requestKey ? { ...call, requestKey } : { ...call, commitOnce }) as never),
+    );
+  }
   return keyed ? afterTwins(keyed.key, run) : run();
 }
 

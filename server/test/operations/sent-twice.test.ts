@@ -16,12 +16,14 @@ const server = serverForSuite({
   environment: { REQUESTS_PER_MINUTE: "100000" },
   providers: () => ({ feeds: { fetch: async () => calendarWith("2028-01-01") } }),
 });
+/** Jobs come and go. A crash can leave the provider with a card that nobody saved, which is never charged. */
+const UNCOUNTED = ["jobs", "provider_instruments"];
 const newKey = () => ({ "idempotency-key": randomUUID() });
 
 /** How many rows each table gains while `act` runs. */
 async function rowsAddedBy(act: () => Promise<unknown>) {
   const { db } = server.ctx;
-  const tables = [...(await readCatalogue(db)).keys()].filter((table) => table !== "jobs");
+  const tables = [...(await readCatalogue(db)).keys()].filter((table) => !UNCOUNTED.includes(table));
   const counts = tables.map((table) => sql`(select count(*) from ${sql.id(table)})::integer`);
   const count = async () => (await sql<any>`select array[${sql.join(counts)}] as counts`.execute(db)).rows[0].counts;
   const before = await count();

@@ -43,7 +43,7 @@ async function setStage(server: TestServer, admin) {
 type Stage = Awaited<ReturnType<typeof setStage>>;
 
 /** `as` is who asks, and the rest are values by field name. */
-type Recipe = (stage: Stage) => Promise<Record<string, unknown>> | Record<string, unknown>;
+type Recipe = (stage: Stage, route: string) => Promise<Record<string, unknown>> | Record<string, unknown>;
 
 const booking =
   (
@@ -125,6 +125,23 @@ const RECIPES: [RegExp, Recipe][] = [
       id: (await s.owner.post(`/listings/${s.listing.id}/prices`, { ...s.span, rateDay: 5500 })).editId,
     }),
   ],
+  [
+    /\/calendar\/edits\/:id/,
+    async (s) => ({ id: (await s.owner.post(`/listings/${s.listing.id}/blocks`, s.span)).editId }),
+  ],
+  [
+    /\/confirm-empty/,
+    async (s) => {
+      const upload = (file: string) =>
+        s.owner.post(`/listings/${s.listing.id}/calendar/import`, file, { "content-type": "text/calendar" });
+      await upload(calendarWith(s.span.start));
+      return idOf(upload("BEGIN:VCALENDAR\r\nVERSION:2.0\r\nEND:VCALENDAR"));
+    },
+  ],
+  [
+    /\/calendar\/sources\/:id/,
+    (s) => idOf(s.owner.post(`/listings/${s.listing.id}/calendar/sources`, { url: s.values.url })),
+  ],
   [/\/calendar\/import/, (s) => ({ wholeBody: calendarWith(s.span.start) })],
   [
     / \/service-records\/:id/,
@@ -180,7 +197,7 @@ const RECIPES: [RegExp, Recipe][] = [
   ],
   [
     /\/(deposit-card|waive-deposit)$/,
-    async (s) => {
+    async (s, route) => {
       await s.owner.patch(`/listings/${s.listing.id}`, { deposit: 5000 });
       const depositMethodId = await addMethod(s.renter, "card_declined");
       const { bookings } = await s.renter.post("/checkout", {
@@ -189,7 +206,7 @@ const RECIPES: [RegExp, Recipe][] = [
       });
       await bringTo("approved", s.owner, bookings[0]);
       await s.owner.try.post(`/bookings/${bookings[0].id}/handover`);
-      return { as: s.renter, id: bookings[0].id };
+      return { as: route.endsWith("waive-deposit") ? s.owner : s.renter, id: bookings[0].id };
     },
   ],
   [
@@ -220,6 +237,14 @@ const RECIPES: [RegExp, Recipe][] = [
     booking("active", "owner", (s, path) => idOf(s.renter.post(`${path}/extensions`, { newEnd: s.day(7) }))),
   ],
   [/POST \/quotes$/, (s) => ({ as: s.renter })],
+  [
+    /\/quotes\/:id\/accept/,
+    async (s) => {
+      const { id } = await quote(s);
+      await s.owner.post(`/quotes/${id}/send`, { lines: [{ ...s.item, price: 5000 }] });
+      return { as: s.renter, id };
+    },
+  ],
   [/\/quotes\/:id/, quote],
   [
     /\/conversations\/:id/,
@@ -252,7 +277,7 @@ function sampleOf(schema, values: Record<string, unknown>) {
 /** A request that the route accepts, on records made for it. */
 export async function validRequest(server: TestServer, admin, route: string, schemas: Record<string, object>) {
   const stage = await setStage(server, admin);
-  const made = await RECIPES.find(([pattern]) => pattern.test(route))?.[1](stage);
+  const made = await RECIPES.find(([pattern]) => pattern.test(route))?.[1](stage, route);
   const { as = stage.owner, wholeBody, ...values }: any = { ...stage.values, ...made };
   const parts = Object.entries(schemas).map(([part, schema]) => [part, sampleOf(schema, values)]);
   return {

@@ -57,11 +57,11 @@ export const extensionEndpoints = [
     return extension;
   }),
 
-  endpoint(routes.declineExtension, async (ctx, { user, params: { id } }) => {
+  endpoint(routes.declineExtension, async (ctx, { user, params: { id }, requestKey }) => {
     const params = { id: (await readExtension(ctx, id)).bookingId };
     await makeMove(
       ctx,
-      { user, params },
+      { user, params, requestKey },
       {
         action: "declineExtension",
         make: (ctx, booking) => declineExtension(ctx, booking, waitingExtension(booking, id)),
