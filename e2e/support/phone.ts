@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 
 import axe from "axe-core";
 import type { Page } from "playwright-core";
+import { expect } from "vitest";
 
 type Name = string | RegExp;
 const TAPPABLE = ["button", "tab", "link", "radio", "checkbox", "switch"] as const;
@@ -54,6 +55,20 @@ export class Phone {
 
   async see(...texts: Name[]) {
     for (const text of texts) await this.text(text).first().waitFor();
+  }
+
+  /** Waits until the text can be read without scrolling: whole, inside the viewport, and under nothing else. */
+  async seeRefusal(text: Name) {
+    await this.see(text);
+    const isInView = () =>
+      this.text(text).evaluateAll((nodes) =>
+        nodes.some((node) => {
+          const { left, right, top, bottom } = node.getBoundingClientRect();
+          // A point outside the viewport has no element at all.
+          return [top + 2, bottom - 2].every((y) => node.contains(document.elementFromPoint((left + right) / 2, y)));
+        }),
+      );
+    await expect.poll(isInView, { message: `"${text}" is out of view or covered`, timeout: 10_000 }).toBe(true);
   }
 
   seeNo(text: Name) {

@@ -18,7 +18,7 @@ interface CardSkeletonsProps {
 export function CardSkeletons({ count = 3, lines = 3, coverHeight = 0 }: CardSkeletonsProps) {
   const colors = useColors();
   return (
-    <Column role="progressbar" aria-label="Loading" style={styles.list}>
+    <Column accessible role="progressbar" aria-label="Loading" style={styles.list}>
       {Array.from({ length: count }, (_, position) => `card-${position}`).map((card) => (
         <View key={card} aria-hidden style={[styles.card, { backgroundColor: colors.card }]}>
           <ContentLoader

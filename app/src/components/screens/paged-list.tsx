@@ -44,7 +44,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   const footer = query.isFetchingNextPage ? (
-    <ActivityIndicator aria-label="Loading more" style={styles.footer} />
+    <ActivityIndicator accessible aria-label="Loading more" style={styles.footer} />
   ) : query.hasNextPage ? (
     <PillButton kind="text" label="Load more" onPress={loadMore} style={styles.footer} />
   ) : null;

@@ -9,6 +9,7 @@ import { ApiError } from "@peer-rental/core/api";
 import { PillButton, type PillButtonProps } from "@/components/ui/pill-button";
 import { Column } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { isUnreachable, messageOf } from "@/lib/api-client";
 import { useColors } from "@/lib/theme";
 
@@ -44,6 +45,7 @@ export const NotYours = ({ message }: { message: string }) => (
 );
 
 export function LoadFailed({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  useAnnouncement(messageOf(error));
   const status = error instanceof ApiError && error.status;
   if (status === 403) return <NotYours message={messageOf(error)} />;
   const isBrokenLink = error instanceof ApiError && error.errors[0]?.path === "id";

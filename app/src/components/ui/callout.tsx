@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Icon, Text } from "react-native-paper";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { RADIUS } from "@/lib/theme";
 
 import { PillButton, type PillButtonProps } from "./pill-button";
@@ -26,6 +27,7 @@ interface CalloutProps {
 /** Something that the reader should know here, with what they can do about it. */
 export function Callout({ message, title, tone = "info", icon = ICONS[tone], action }: CalloutProps) {
   const { background, text } = useTone(tone);
+  useAnnouncement(tone === "danger" ? [title, message].filter(Boolean).join(". ") : undefined);
   return (
     <Column role={tone === "danger" ? "alert" : undefined} style={[styles.callout, { backgroundColor: background }]}>
       <Row gap={12}>

@@ -35,6 +35,7 @@ export function Photo({ url, label = "", thumbnail, fit = "cover", style }: Phot
     <Image
       source={source}
       recyclingKey={url}
+      accessible={label !== ""}
       accessibilityLabel={label}
       contentFit={fit}
       style={[{ backgroundColor }, style]}

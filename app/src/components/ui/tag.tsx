@@ -20,6 +20,7 @@ export function Tag({ label, tone = "info", icon, spokenLabel }: TagProps) {
     <Row
       gap={4}
       role={spokenLabel ? "img" : undefined}
+      accessible={Boolean(spokenLabel)}
       aria-label={spokenLabel}
       style={[styles.tag, { backgroundColor: background }]}
     >

@@ -1,6 +1,11 @@
+import { Children } from "react";
+import { View } from "react-native";
 import { Text, type TextProps } from "react-native-paper";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/lib/theme";
+
+import { useShownProblem } from "./problems-in-view";
 
 export const Muted = ({ style, ...props }: TextProps<never>) => (
   <Text variant="bodyMedium" {...props} style={[{ color: useColors().muted }, style]} />
@@ -16,6 +21,22 @@ export const Heading = ({ style, ...props }: TextProps<never>) => (
   />
 );
 
-export const ProblemText = ({ style, ...props }: TextProps<never>) => (
-  <Text variant="bodyMedium" role="alert" {...props} style={[{ color: useColors().error }, style]} />
-);
+interface ProblemTextProps extends TextProps<never> {
+  /** It speaks for the other problems, so it doesn't count as one of them. */
+  isSummary?: boolean;
+}
+
+/** Why something was refused. When it appears, it is scrolled into view and read out. */
+export function ProblemText({ style, isSummary = false, ...props }: ProblemTextProps) {
+  const text = Children.toArray(props.children)
+    .filter((child) => typeof child !== "object")
+    .join("");
+  const node = useShownProblem(text, isSummary);
+  const color = useColors().error;
+  useAnnouncement(text);
+  return (
+    <View ref={node} collapsable={false} style={{ flexShrink: 1 }}>
+      <Text variant="bodyMedium" role="alert" {...props} style={[{ color }, style]} />
+    </View>
+  );
+}

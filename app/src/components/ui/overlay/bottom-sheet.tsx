@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, GAP, GUTTER, useColors } from "@/lib/theme";
 
 import { IconAction } from "../icon-action";
+import { ScrollerContext, useProblemScroller } from "../problems-in-view";
 import { Fill, Row } from "../stack";
 import { ModalLayer } from "./modal-layer";
 import { Scrim } from "./scrim";
@@ -24,6 +25,7 @@ interface BottomSheetProps {
 export function BottomSheet({ title, onClose, children, eyebrow, footer }: BottomSheetProps) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const { scroller, scrollProps } = useProblemScroller<ScrollView>();
   return (
     <ModalLayer label={title} onClose={onClose}>
       <View style={styles.stage}>
@@ -38,10 +40,19 @@ export function BottomSheet({ title, onClose, children, eyebrow, footer }: Botto
             </Fill>
             <IconAction icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-            {children}
+          <ScrollView
+            {...scrollProps}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.section}
+          >
+            <ScrollerContext value={scroller}>{children}</ScrollerContext>
           </ScrollView>
-          {footer ? <View style={styles.section}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.section}>
+              <ScrollerContext value={null}>{footer}</ScrollerContext>
+            </View>
+          ) : null}
         </View>
       </View>
     </ModalLayer>

@@ -3,6 +3,7 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { COLUMN_WIDTH, GAP, GUTTER, RADIUS, useColors } from "@/lib/theme";
 import type { ToastAction } from "@/lib/toast";
 
@@ -14,6 +15,7 @@ type PlainToastProps = ToastConfigParams<{ action?: ToastAction }>;
 
 function PlainToast({ text1, props: { action }, isVisible, hide }: PlainToastProps) {
   const colors = useColors();
+  useAnnouncement(isVisible ? [text1, action?.label].filter(Boolean).join(" ") : undefined);
   // A hidden toast is only moved off screen, where a screen reader would still find it.
   if (!isVisible) return null;
   return (

@@ -9,7 +9,7 @@ import { showToast } from "@/lib/toast";
 import { useDeleteAccount } from "../api/account";
 import { signOut, useSignOutEverywhere } from "../api/sessions";
 
-const spinnerWhile = (isBusy: boolean) => isBusy && <ActivityIndicator aria-label="Working" />;
+const spinnerWhile = (isBusy: boolean) => isBusy && <ActivityIndicator accessible aria-label="Working" />;
 
 export function LeavingRows() {
   const signOutEverywhere = useSignOutEverywhere();

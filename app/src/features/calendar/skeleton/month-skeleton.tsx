@@ -10,7 +10,7 @@ const DAYS = Array.from({ length: 5 * WEEK_LENGTH }, (_, day) => day);
 export function MonthSkeleton() {
   const colors = useColors();
   return (
-    <View role="progressbar" aria-label="Loading the calendar">
+    <View accessible role="progressbar" aria-label="Loading the calendar">
       <View aria-hidden>
         <ContentLoader
           width="100%"

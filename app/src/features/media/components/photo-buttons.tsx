@@ -13,6 +13,7 @@ export function UploadProgress({ progress }: { progress: number | null }) {
   const percent = Math.round(progress * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Uploading photos"
       aria-valuenow={percent}

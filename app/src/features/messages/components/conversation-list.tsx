@@ -46,7 +46,7 @@ function ConversationRow({ conversation }: { conversation: Conversation }) {
               {unsentLabel ?? lastWords}
             </Muted>
             {unread > 0 && (
-              <View role="img" aria-label={`${unread} unread`}>
+              <View accessible role="img" aria-label={`${unread} unread`}>
                 <CountBadge>{unread}</CountBadge>
               </View>
             )}

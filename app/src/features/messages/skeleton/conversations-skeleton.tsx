@@ -10,7 +10,7 @@ const ROW_TOPS = [0, 1, 2, 3].map((row) => row * ROW_HEIGHT);
 export function ConversationsSkeleton() {
   const colors = useColors();
   return (
-    <View role="progressbar" aria-label="Loading">
+    <View accessible role="progressbar" aria-label="Loading">
       <View aria-hidden>
         <ContentLoader
           width="100%"

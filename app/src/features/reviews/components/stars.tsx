@@ -16,7 +16,7 @@ const Star = ({ isLit, size }: { isLit: boolean; size: number }) => (
 );
 
 export const Stars = ({ stars }: { stars: number }) => (
-  <Row gap={0} role="img" aria-label={`${stars} out of ${MAX_STARS} stars`}>
+  <Row gap={0} accessible role="img" aria-label={`${stars} out of ${MAX_STARS} stars`}>
     {SCALE.map((step) => (
       <Star key={step} isLit={step <= stars} size={18} />
     ))}
