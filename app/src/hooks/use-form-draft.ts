@@ -39,7 +39,7 @@ export function useFormDraft<Input extends FieldValues, Output>(
       const kept = keptOf(getValues());
       if (isEmpty(kept)) setState("none");
       void (isEmpty(kept) ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, JSON.stringify(kept)));
-    }
+    };
 
     void readDraft(key).then((saved) => {
       if (!isOpen) return;

@@ -32,6 +32,13 @@ export const ratesSchema = z.object({
 });
 export type Rates = z.infer<typeof ratesSchema>;
 
+/** The rates once a proposal is applied. One that the proposal leaves out stays as it is. */
+export const ratesAfter = (current: Rates, proposal: Rates): Rates => ({
+  rateHour: proposal.rateHour ?? current.rateHour,
+  rateDay: proposal.rateDay,
+  rateWeek: proposal.rateWeek ?? current.rateWeek,
+});
+
 /** With the rate for 28 days, and the day rates of weekdays that have their own. 0 is Sunday. */
 export const listedRatesSchema = ratesSchema.extend({
   rateMonth: centsSchema.nullable(),

@@ -91,7 +91,7 @@ export const trackingRoutes = {
     topic: "tracking",
     summary: "Set a listing's geofence, and whether its position is shown",
     params: idParams,
-    body: trackerSettingsSchema,
+    body: trackerSettingsSchema.partial(),
     response: doneSchema,
   }),
   position: defineRoute({

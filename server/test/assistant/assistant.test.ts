@@ -102,7 +102,8 @@ describe("with no model", () => {
       },
       transformResult: async ({ result }) => result,
     });
-    await askAgent({ ...server.ctx, db }, world.owner.id, "sales", "Well?");
+    const ctx = { ...server.ctx, db };
+    await askAgent(ctx, world.owner.id, "sales", "Well?", (work) => work(ctx));
     expect(onChat).toEqual(["InsertQueryNode"]);
   });
 });

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { requiredText } from "@peer-rental/core/api";
 import type { Agent, AgentDraft, AgentMessage } from "@peer-rental/core/assistant";
+import { ratesAfter } from "@peer-rental/core/listings";
 
 import type { Prompt, Tools } from "../../providers/model/index.ts";
 import { QUOTING_RULE, dollarRatesSchema, quoted, toRates } from "./consult.ts";
@@ -74,5 +75,12 @@ export function toDraft(
   }
   const proposal = newRatesSchema.parse(input);
   const listing = facts.listings.find(({ id }) => id === proposal.listingId);
-  return listing && { kind: "rates", listingId: listing.id, title: listing.title, rates: toRates(proposal) };
+  return (
+    listing && {
+      kind: "rates",
+      listingId: listing.id,
+      title: listing.title,
+      rates: ratesAfter(listing, toRates(proposal)),
+    }
+  );
 }

@@ -33,7 +33,12 @@ async function followListing(ctx: Context, before: ListingRow | null, after: Lis
   const { trackerId } = after;
   if (trackerId === (before?.trackerId ?? null)) return;
 
-  await ctx.db.deleteFrom("trackers").where("listingId", "=", after.id).execute();
+  // The settings belong to the item, so a new device takes them over.
+  const settings = await ctx.db
+    .deleteFrom("trackers")
+    .where("listingId", "=", after.id)
+    .returning(["geofenceMiles", "shared"])
+    .executeTakeFirst();
   if (trackerId) {
     await refuseIfClaimed(ctx, after.ownerId, trackerId);
     await ctx.db
@@ -44,6 +49,7 @@ async function followListing(ctx: Context, before: ListingRow | null, after: Lis
         trackerId,
         attachedAt: ctx.clock.now(),
         geofenceMiles: DEFAULT_GEOFENCE_MILES,
+        ...settings,
       })
       .execute();
   }

@@ -40,7 +40,7 @@ export function configureTracker(
   ctx: Context,
   ownerId: string,
   listingId: string,
-  settings: TrackerSettings,
+  settings: Partial<TrackerSettings>,
 ): Promise<void> {
   return inTransaction(ctx, async (ctx) => {
     const tracker = await selectOwn(ctx, ownerId, listingId)

@@ -35,7 +35,7 @@ export function ProfileForm({ saveLabel, cancelLabel, onCancel, onSaved, childre
   const { field: avatar, fieldState: avatarState } = useController({ control, name: "avatarUrl" });
   const [displayName, zip] = useWatch({ control, name: ["displayName", "zip"] });
   const place = useZipPlace(zip).data;
-  const save = submit((body) => saveProfile.mutateAsync({ body }).then(onSaved));
+  const save = submit((_profile, body) => saveProfile.mutateAsync({ body }).then(onSaved));
 
   return (
     <>

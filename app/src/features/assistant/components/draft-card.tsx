@@ -2,17 +2,20 @@ import { useState } from "react";
 import { Divider, Text } from "react-native-paper";
 
 import type { AgentDraft } from "@peer-rental/core/assistant";
-import { listingChangesSchema, priceLine } from "@peer-rental/core/listings";
+import { type Rates, listingChangesSchema, priceLine, ratesAfter } from "@peer-rental/core/listings";
 
+import { CardSkeletons } from "@/components/screens/card-skeletons";
+import { Loaded } from "@/components/screens/loaded";
 import { MoneyField } from "@/components/ui/form/number-fields";
 import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { PillButton } from "@/components/ui/pill-button";
 import { Column } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
-import { useEditListing } from "@/features/listings/api/listings";
+import { useEditListing, useListing } from "@/features/listings/api/listings";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
+import { changedFields } from "@/utils/changed-fields";
 
 type RatesDraft = Extract<AgentDraft, { kind: "rates" }>;
 
@@ -43,18 +46,31 @@ export function DraftCard({ draft }: { draft: AgentDraft }) {
             spokenLabel={`Edit and apply to ${draft.title}`}
             onPress={() => setIsEditing(true)}
           />
-          {isEditing && <RatesSheet draft={draft} onClose={() => setIsEditing(false)} />}
+          {isEditing && <RatesEditor draft={draft} onClose={() => setIsEditing(false)} />}
         </>
       )}
     </Column>
   );
 }
 
-function RatesSheet({ draft, onClose }: { draft: RatesDraft; onClose: () => void }) {
+interface RatesEditorProps {
+  draft: RatesDraft;
+  onClose: () => void;
+}
+
+function RatesEditor(props: RatesEditorProps) {
+  return (
+    <Loaded fresh query={useListing(props.draft.listingId)} skeleton={<CardSkeletons count={1} lines={1} />}>
+      {(listing) => <RatesSheet {...props} current={listing} />}
+    </Loaded>
+  );
+}
+
+function RatesSheet({ draft, current, onClose }: RatesEditorProps & { current: Rates }) {
   const editing = useEditListing({ quiet: true });
-  const { control, submit } = useSchemaForm(listingChangesSchema, { defaultValues: draft.rates });
-  const apply = submit(async (body) => {
-    await editing.mutateAsync({ params: { id: draft.listingId }, body });
+  const { control, submit } = useSchemaForm(listingChangesSchema, { defaultValues: ratesAfter(current, draft.rates) });
+  const apply = submit(async (rates) => {
+    await editing.mutateAsync({ params: { id: draft.listingId }, body: changedFields(current, rates) });
     showToast(`${draft.title} has its new rates.`);
     onClose();
   });

@@ -27,11 +27,6 @@ const SHARING = [
   { value: true, label: "Only what I changed" },
 ];
 
-const changesFrom = (saved: RentalRules, rules: RentalRules): Partial<RentalRules> =>
-  Object.fromEntries(
-    Object.entries(rules).filter(([name, rule]) => String(rule) !== String(saved[name as keyof RentalRules])),
-  );
-
 function Form({ listingId, saved }: { listingId: string; saved: RentalRules }) {
   const go = useGo();
   const change = useChangeRules();
@@ -42,9 +37,10 @@ function Form({ listingId, saved }: { listingId: string; saved: RentalRules }) {
     draft: `rules:${listingId}`,
   });
 
-  const save = submit(async (rules) => {
+  const save = submit(async (rules, changes) => {
     const listingIds = [listingId, ...otherIds];
-    await change.mutateAsync({ body: { ...(onlyChanges ? changesFrom(saved, rules) : rules), listingIds } });
+    const sharesAll = otherIds.length > 0 && !onlyChanges;
+    await change.mutateAsync({ body: { ...(sharesAll ? rules : changes), listingIds } });
     showToast(otherIds.length > 0 ? `Rules saved for ${countOf(listingIds.length, "listing")}.` : "Rules saved.");
     go.goBack();
   });

@@ -29,7 +29,7 @@ const linesFor = (text: string) =>
 
 interface ComposerProps {
   conversationId: string;
-  /** Text to start from. Nothing is sent until the user sends it. */
+  /** Text to start from, which goes below anything already typed. Nothing is sent until the user sends it. */
   suggestion?: string;
   onSuggestionTaken: () => void;
   onSend: () => void;
@@ -40,17 +40,21 @@ export function Composer({ conversationId, suggestion, onSuggestionTaken, onSend
   const { pick, progress } = usePhotoPicker();
   // Fixed, so that what is being typed stays when a stand-in gives way to the real conversation.
   const [draft] = useState(`message:${conversationId}`);
-  const { control, submit, reset, setValue } = useSchemaForm(messageContentSchema, { defaultValues: BLANK, draft });
+  const { control, submit, reset, getValues, setValue, isDraftRead } = useSchemaForm(messageContentSchema, {
+    defaultValues: BLANK,
+    draft,
+  });
   const { field: words, fieldState } = useController({ control, name: "text" });
   const { field: photos } = useController({ control, name: "photoUrls" });
   const [text, photoUrls] = [words.value ?? "", photos.value ?? []];
   const room = progress === null ? MAX_MESSAGE_PHOTOS - photoUrls.length : 0;
 
   useEffect(() => {
-    if (!suggestion) return;
-    setValue("text", suggestion);
+    if (!suggestion || !isDraftRead) return;
+    const typed = getValues("text")?.trimEnd() ?? "";
+    if (!typed.includes(suggestion)) setValue("text", typed ? `${typed}\n\n${suggestion}` : suggestion);
     onSuggestionTaken();
-  }, [suggestion, setValue, onSuggestionTaken]);
+  }, [suggestion, isDraftRead, getValues, setValue, onSuggestionTaken]);
 
   const addPhotos = (source: PhotoSource) =>
     void pick(source, room).then((urls) => photos.onChange([...photoUrls, ...urls]));

@@ -51,6 +51,7 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
   const homeZip = useMe().zip;
   const { control, setValue, submit, formState } = useSchemaForm(itemFormSchema, {
     draft: ["item", item?.id ?? listing.id, projectId, span?.start, span?.end].join(":"),
+    notKept: ["span"],
     defaultValues: {
       span,
       projectId,

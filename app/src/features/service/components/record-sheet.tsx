@@ -36,11 +36,14 @@ export function RecordSheet({ record, listingId, span, onSaved, onClose }: Recor
   });
   const isDone = record?.status === "done";
 
-  const save = submit(async ({ listingId: id, title, notes, ...dates }) => {
+  const save = submit(async ({ listingId: id, title, notes, ...dates }, changes) => {
     const takesDates = dates.start !== record?.start || dates.end !== record.end;
-    if (takesDates && !(await confirmDeclines({ ...dates, listingIds: [id] }))) return;
+    if (takesDates && !(await confirmDeclines({ ...dates, listingIds: [id] }))) return false;
     await (record
-      ? change.mutateAsync({ params: { id: record.id }, body: { title, notes, ...(takesDates && dates) } })
+      ? change.mutateAsync({
+          params: { id: record.id },
+          body: { title: changes.title, notes: changes.notes, ...(takesDates && dates) },
+        })
       : schedule.mutateAsync({ params: { id }, body: { title, notes, ...dates } }));
     showToast(takesDates ? `${describeSpan(dates)} is blocked for service.` : "Saved.");
     onClose();

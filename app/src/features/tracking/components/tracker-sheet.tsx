@@ -19,7 +19,7 @@ export function TrackerSheet({ item, onClose }: { item: TrackedItem; onClose: ()
   const { control, submit } = useSchemaForm(trackerSettingsSchema, {
     defaultValues: { geofenceMiles: item.geofenceMiles, shared: item.shared },
   });
-  const save = submit((body) => configure.mutateAsync({ params: { id: item.id }, body }).then(onClose));
+  const save = submit((_settings, body) => configure.mutateAsync({ params: { id: item.id }, body }).then(onClose));
 
   return (
     <SubmitSheet title={item.title} onClose={onClose} control={control} button={{ label: "Save", onPress: save }}>

@@ -43,22 +43,26 @@ export function valuesOf(listing: Listing): StartingValues {
   };
 }
 
+const NOT_FOR_RENT = { forRent: false, rateHour: null, rateDay: null, rateWeek: null, deposit: null };
+const NOT_FOR_SALE = { forSale: false, salePrice: null };
+
 /** Prices that the form has put out of sight are not saved. */
 export const withoutHiddenPrices = (entry: ListingEntry): ListingEntry => ({
   ...entry,
-  ...(!entry.forRent && { rateHour: null, rateDay: null, rateWeek: null, deposit: null }),
-  ...(!entry.forSale && { salePrice: null }),
+  ...(!entry.forRent && NOT_FOR_RENT),
+  ...(!entry.forSale && NOT_FOR_SALE),
 });
 
 /** Only what the owner altered, so that a save doesn't undo what another device or an agent's draft has changed since. */
-export function changesFrom(start: StartingValues, entry: ListingEntry): ListingChanges {
-  const changes: ListingChanges = Object.fromEntries(
-    Object.entries(entry).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(start[name as keyof FormValues]),
-    ),
-  );
+export function changesToSend(entry: ListingEntry, changes: ListingChanges): ListingChanges {
+  const { forRent, forSale, pickupZip, pickupLat, pickupLng } = entry;
   // These three say where it is together: a new ZIP code alone would drop the marked point.
-  const { pickupZip, pickupLat, pickupLng } = entry;
   const hasMoved = "pickupZip" in changes || "pickupLat" in changes || "pickupLng" in changes;
-  return hasMoved ? { ...changes, pickupZip, pickupLat, pickupLng } : changes;
+  const touches = (prices: object) => Object.keys(prices).some((name) => name in changes);
+  return {
+    ...changes,
+    ...(hasMoved && { pickupZip, pickupLat, pickupLng }),
+    ...(!forRent && touches(NOT_FOR_RENT) && NOT_FOR_RENT),
+    ...(!forSale && touches(NOT_FOR_SALE) && NOT_FOR_SALE),
+  };
 }

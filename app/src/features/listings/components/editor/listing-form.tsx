@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import {
   CONDITION_LABELS,
   type ListingEntry,
@@ -24,7 +22,7 @@ import { showToast } from "@/lib/toast";
 import { useCreateListing, useEditListing } from "../../api/listings";
 import { CATEGORY_CHOICES } from "../../labels";
 import { DeliveryFields } from "./delivery-fields";
-import { type FormValues, type StartingValues, changesFrom, withoutHiddenPrices } from "./form-values";
+import { type FormValues, type StartingValues, changesToSend, withoutHiddenPrices } from "./form-values";
 import { PickupFields } from "./pickup-fields";
 import { PriceFields, type RenderPriceAdvice } from "./price-fields";
 import { usePickupPoint } from "./use-pickup-point";
@@ -45,17 +43,15 @@ export function ListingForm({ id, copyOf, start, draft, renderPriceAdvice }: Lis
   const go = useGo();
   const create = useCreateListing();
   const edit = useEditListing({ quiet: true });
-  const [opening] = useState(start);
-  const form = useSchemaForm<FormValues, ListingEntry>(listingEntrySchema, { defaultValues: opening, draft });
+  const form = useSchemaForm<FormValues, ListingEntry>(listingEntrySchema, { defaultValues: start, draft });
   const { control, formState } = form;
-  const { isDirty, isSubmitting } = formState;
+  const { isSubmitting } = formState;
   const pickup = usePickupPoint(control);
 
-  const save = form.submit(async (entry) => {
-    const body = withoutHiddenPrices(entry);
+  const save = form.submit(async (entry, changes) => {
     const saved = await (id
-      ? edit.mutateAsync({ params: { id }, body: changesFrom(opening, body) })
-      : create.mutateAsync({ body: { ...body, copyOf } }));
+      ? edit.mutateAsync({ params: { id }, body: changesToSend(entry, changes) })
+      : create.mutateAsync({ body: { ...withoutHiddenPrices(entry), copyOf } }));
     go.goBack();
     if (id) showToast("Listing saved.");
     else
@@ -67,7 +63,11 @@ export function ListingForm({ id, copyOf, start, draft, renderPriceAdvice }: Lis
 
   async function discard() {
     const question = { title: "Discard what you entered?", message: "This can't be undone.", destructive: true };
-    if (isDirty && !(await askToConfirm({ ...question, confirmLabel: "Discard", cancelLabel: "Keep editing" }))) return;
+    if (
+      form.hasChanges() &&
+      !(await askToConfirm({ ...question, confirmLabel: "Discard", cancelLabel: "Keep editing" }))
+    )
+      return;
     await form.discardDraft();
     go.goBack();
   }
@@ -118,7 +118,6 @@ export function ListingForm({ id, copyOf, start, draft, renderPriceAdvice }: Lis
         secondary={{ label: "Cancel", onPress: () => void discard() }}
         primary={{ label: id ? "Save" : "Publish", busy: isSubmitting, onPress: save }}
       >
-        {id && isDirty ? <Muted variant="bodySmall">You have unsaved changes.</Muted> : null}
         <FormProblem control={control} />
       </ActionBar>
     </>

@@ -40,7 +40,8 @@ export function PriceFields({ form: { control, setValue, formState }, point, ren
   const item = category && lat !== null && lng !== null ? { category, title, lat, lng } : undefined;
 
   function apply(rates: Rates) {
-    for (const name of RATES) setValue(name, rates[name], { shouldDirty: true, shouldValidate: true });
+    // A rate that the advice leaves out stays as it is.
+    for (const name of RATES) if (rates[name]) setValue(name, rates[name], { shouldValidate: true });
   }
 
   // A field with a problem stays in sight, so that it can be mended.
