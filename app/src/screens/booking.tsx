@@ -1,6 +1,6 @@
 import { Screen } from "@/components/screens/screen";
 import { BookingDetail } from "@/features/bookings/components/booking-detail";
-import { LoadedBooking } from "@/features/bookings/components/open-move";
+import { LoadedBooking } from "@/features/bookings/components/open-action";
 import { useStartConversation } from "@/features/messages/api/conversations";
 import type { ScreenProps } from "@/hooks/use-go";
 

@@ -1,5 +1,5 @@
 import { Screen } from "@/components/screens/screen";
-import { LoadedBooking } from "@/features/bookings/components/open-move";
+import { LoadedBooking } from "@/features/bookings/components/open-action";
 import { FiledClaim } from "@/features/claims/components/filed-claim";
 import { DamageClaim, LossClaim } from "@/features/claims/components/new-claim";
 import type { ScreenProps } from "@/hooks/use-go";

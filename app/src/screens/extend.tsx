@@ -1,6 +1,6 @@
 import { Screen } from "@/components/screens/screen";
 import { ExtensionForm } from "@/features/bookings/components/extension-form";
-import { LoadedBooking, OpenMove } from "@/features/bookings/components/open-move";
+import { LoadedBooking, OpenAction } from "@/features/bookings/components/open-action";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function ExtendScreen({ route }: ScreenProps<"Extend">) {
@@ -8,9 +8,9 @@ export default function ExtendScreen({ route }: ScreenProps<"Extend">) {
     <Screen title="Extend the rental">
       <LoadedBooking id={route.params.id}>
         {(booking) => (
-          <OpenMove action="extend" booking={booking}>
+          <OpenAction action="extend" booking={booking}>
             <ExtensionForm booking={booking} />
-          </OpenMove>
+          </OpenAction>
         )}
       </LoadedBooking>
     </Screen>

@@ -1,6 +1,6 @@
 import { Screen } from "@/components/screens/screen";
 import { ConditionForm } from "@/features/bookings/components/condition-form";
-import { LoadedBooking, OpenMove } from "@/features/bookings/components/open-move";
+import { LoadedBooking, OpenAction } from "@/features/bookings/components/open-action";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function HandoverScreen({ route }: ScreenProps<"Handover">) {
@@ -8,9 +8,9 @@ export default function HandoverScreen({ route }: ScreenProps<"Handover">) {
     <Screen title="Handover">
       <LoadedBooking id={route.params.id}>
         {(booking) => (
-          <OpenMove action="handover" booking={booking}>
+          <OpenAction action="handover" booking={booking}>
             <ConditionForm action="handover" booking={booking} />
-          </OpenMove>
+          </OpenAction>
         )}
       </LoadedBooking>
     </Screen>

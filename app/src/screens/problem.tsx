@@ -1,5 +1,5 @@
 import { Screen } from "@/components/screens/screen";
-import { LoadedBooking, OpenMove } from "@/features/bookings/components/open-move";
+import { LoadedBooking, OpenAction } from "@/features/bookings/components/open-action";
 import { ProblemForm } from "@/features/bookings/components/problem-form";
 import type { ScreenProps } from "@/hooks/use-go";
 
@@ -8,9 +8,9 @@ export default function ProblemScreen({ route }: ScreenProps<"Problem">) {
     <Screen title="Report a problem">
       <LoadedBooking id={route.params.id}>
         {(booking) => (
-          <OpenMove action="reportProblem" booking={booking}>
+          <OpenAction action="reportProblem" booking={booking}>
             <ProblemForm booking={booking} />
-          </OpenMove>
+          </OpenAction>
         )}
       </LoadedBooking>
     </Screen>

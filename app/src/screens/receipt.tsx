@@ -1,6 +1,6 @@
 import { Screen } from "@/components/screens/screen";
 import { BookingReceipt } from "@/features/bookings/components/booking-receipt";
-import { LoadedBooking } from "@/features/bookings/components/open-move";
+import { LoadedBooking } from "@/features/bookings/components/open-action";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function ReceiptScreen({ route }: ScreenProps<"Receipt">) {

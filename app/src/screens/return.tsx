@@ -1,6 +1,6 @@
 import { Screen } from "@/components/screens/screen";
 import { ConditionForm } from "@/features/bookings/components/condition-form";
-import { LoadedBooking, OpenMove } from "@/features/bookings/components/open-move";
+import { LoadedBooking, OpenAction } from "@/features/bookings/components/open-action";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function ReturnScreen({ route }: ScreenProps<"Return">) {
@@ -10,9 +10,9 @@ export default function ReturnScreen({ route }: ScreenProps<"Return">) {
         {(booking) => {
           const action = booking.side === "owner" ? "return" : "reportReturned";
           return (
-            <OpenMove action={action} booking={booking}>
+            <OpenAction action={action} booking={booking}>
               <ConditionForm action={action} booking={booking} />
-            </OpenMove>
+            </OpenAction>
           );
         }}
       </LoadedBooking>

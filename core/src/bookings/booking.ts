@@ -6,7 +6,7 @@ import { ratesSchema } from "../listings/index.ts";
 import { centsSchema } from "../money/index.ts";
 import { totalsSchema } from "../pricing/index.ts";
 
-const BOOKING_STATUSES = [
+export const BOOKING_STATUSES = [
   "requested",
   "approved",
   "active",
@@ -18,9 +18,21 @@ const BOOKING_STATUSES = [
 ] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
+export const STATUS_SENTENCES: Record<BookingStatus, string> = {
+  requested: "This booking hasn't been approved yet.",
+  approved: "This booking is approved and hasn't been handed over.",
+  active: "This rental is under way.",
+  returned: "This rental has been returned.",
+  completed: "This booking is complete.",
+  expired: "This request has expired.",
+  declined: "This request was declined.",
+  cancelled: "This booking was cancelled.",
+};
+
 export const sideSchema = z.enum(["renter", "owner"]);
 export type Side = z.infer<typeof sideSchema>;
 
+/** The actions that a booking offers to its renter and owner, the most pressing first. */
 export const BOOKING_ACTIONS = [
   "approve",
   "decline",
@@ -207,6 +219,8 @@ export const bookingSchema = totalsSchema.extend({
   deadlines: deadlinesSchema,
   /** What the viewer may do now, the most pressing first. */
   actions: z.array(z.enum(BOOKING_ACTIONS)),
+  /** Why an action is closed to the viewer, where the status alone doesn't explain it. */
+  refusals: z.partialRecord(z.enum(BOOKING_ACTIONS), z.string()).optional(),
   /** What the viewer's cancelling now would do. Send `refund` back as `expectedRefund`. */
   cancellation: z
     .object({ refund: centsSchema, ownerShare: centsSchema, late: z.boolean(), explanation: z.string() })
@@ -224,3 +238,7 @@ export const isOpenClaim = (claim: Pick<ClaimSummary, "status"> | null): boolean
 
 export const isOpenExtension = ({ status }: Pick<Extension, "status">): boolean =>
   status === "requested" || status === "confirming";
+
+/** A booking's name, from its lines: `Utility trailer`, or `Utility trailer and 2 more`. */
+export const titleOf = ([first, ...rest]: { title: string }[]): string =>
+  `${first?.title}${rest.length > 0 ? ` and ${rest.length} more` : ""}`;

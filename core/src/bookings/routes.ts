@@ -20,7 +20,7 @@ export const evidencePhotosSchema = z
   .array(photoUrlSchema, "Photos must be a list.")
   .max(MAX_CONDITION_PHOTOS, `Add at most ${MAX_CONDITION_PHOTOS} photos.`);
 
-/** Left out, every line that the move applies to. */
+/** Left out, every line that the action applies to. */
 export const lineIdsSchema = z.array(idSchema).min(1, "Choose at least one item.").max(MAX_NAMED_LINES).optional();
 
 const noteSchema = typedText("The note", MAX_NOTE_LENGTH).optional();
@@ -39,7 +39,7 @@ export const problemReportSchema = z.object({
 /** Without `lineId`, it takes the lines that end last. */
 const extensionRequestSchema = z.object({ newEnd: dateOrWallTimeSchema, lineId: idSchema.optional() });
 
-const move = <const Name extends string, Body extends z.ZodType>(name: Name, summary: string, body: Body) =>
+const action = <const Name extends string, Body extends z.ZodType>(name: Name, summary: string, body: Body) =>
   defineRoute({
     method: "POST",
     path: `/bookings/:id/${name}`,
@@ -88,30 +88,30 @@ export const bookingRoutes = {
     response: z.object({ count: z.int(), /** The oldest few. */ rivals: z.array(bookingSchema) }),
   }),
 
-  approve: move("approve", "Approve a request, which charges the renter", nothing),
-  decline: move("decline", "Decline a request", z.object({ note: noteSchema })),
-  cancel: move(
+  approve: action("approve", "Approve a request, which charges the renter", nothing),
+  decline: action("decline", "Decline a request", z.object({ note: noteSchema })),
+  cancel: action(
     "cancel",
     "Withdraw a request or cancel a booking",
     z.object({ expectedRefund: shownCents("The expected refund").optional(), note: noteSchema }),
   ),
-  changeMethod: move("payment-method", "Give another method after a failed payment", methodChoice),
-  changeDepositCard: move("deposit-card", "Give another card after a declined deposit", methodChoice),
-  waiveDeposit: move("waive-deposit", "Go ahead without a declined deposit", nothing),
-  handover: move("handover", "Mark items handed over", conditionReportSchema),
-  return: move("return", "Mark items returned", conditionReportSchema),
-  reportReturned: move("report-returned", "Say, as the renter, that items are back", conditionReportSchema),
-  dropLine: move(
+  changeMethod: action("payment-method", "Give another method after a failed payment", methodChoice),
+  changeDepositCard: action("deposit-card", "Give another card after a declined deposit", methodChoice),
+  waiveDeposit: action("waive-deposit", "Go ahead without a declined deposit", nothing),
+  handover: action("handover", "Mark items handed over", conditionReportSchema),
+  return: action("return", "Mark items returned", conditionReportSchema),
+  reportReturned: action("report-returned", "Say, as the renter, that items are back", conditionReportSchema),
+  dropLine: action(
     "drop-line",
     "Drop and refund an item that was never collected",
     z.object({ lineId: idSchema, expectedRefund: shownCents("The expected refund").optional() }),
   ),
-  billLateTime: move(
+  billLateTime: action(
     "bill-late-time",
     "Charge the renter for overdue time",
     z.object({ expectedAmount: shownCents("The expected amount").optional() }),
   ),
-  reportProblem: move("problem", "Ask support to step in, which holds the payout", problemReportSchema),
+  reportProblem: action("problem", "Ask support to step in, which holds the payout", problemReportSchema),
 
   priceExtension: defineRoute({
     method: "GET",

@@ -14,7 +14,8 @@ export const SALE_HOLD_HOURS = 48;
 const saleStatusSchema = z.enum(["confirming", "paid", "handed_over", "refunded"]);
 export type SaleStatus = z.infer<typeof saleStatusSchema>;
 
-const saleActionSchema = z.enum(["handover", "cancel", "report", "settle"]);
+export const SALE_ACTIONS = ["handover", "cancel", "report", "settle"] as const;
+const saleActionSchema = z.enum(SALE_ACTIONS);
 export type SaleAction = z.infer<typeof saleActionSchema>;
 
 const saleSummarySchema = z.object({
@@ -44,11 +45,11 @@ const saleSchema = saleSummarySchema.extend({
 });
 export type Sale = z.infer<typeof saleSchema>;
 
-const move = { method: "POST", topic: "sales", movesMoney: true, params: idParams, response: saleSchema } as const;
+const action = { method: "POST", topic: "sales", movesMoney: true, params: idParams, response: saleSchema } as const;
 
 export const saleRoutes = {
   buy: defineRoute({
-    ...move,
+    ...action,
     path: "/listings/:id/buy",
     summary: "Buy an item. Its price is charged at once, with no fees",
     body: z.object({ paymentMethodId: idSchema, expectedTotal: shownCents("The expected total") }),
@@ -69,20 +70,20 @@ export const saleRoutes = {
     params: idParams,
     response: saleSchema,
   }),
-  handover: defineRoute({ ...move, path: "/sales/:id/handover", summary: "Mark a sold item handed over" }),
+  handover: defineRoute({ ...action, path: "/sales/:id/handover", summary: "Mark a sold item handed over" }),
   cancel: defineRoute({
-    ...move,
+    ...action,
     path: "/sales/:id/cancel",
     summary: "Cancel a sale before the handover, for a full refund",
   }),
   report: defineRoute({
-    ...move,
+    ...action,
     path: "/sales/:id/problem",
     summary: "Ask support to step in, which holds the payout",
     body: reasonBody,
   }),
   settle: defineRoute({
-    ...move,
+    ...action,
     path: "/admin/sales/:id/settle",
     access: "admin",
     summary: "Settle a reported sale by refunding the buyer or paying the seller",

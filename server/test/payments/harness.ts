@@ -26,7 +26,13 @@ export async function openDeal(server: TestServer, parties: Parties = {}) {
     purpose: "rental" as const,
     ...{ subject, amount, title, payeeId: owner.id, ...fields },
   });
-  const perform = <T>(work: (ctx) => Promise<T>) => payments.inPaymentTransaction(server.ctx, work);
+  async function perform<T>(work: (ctx) => Promise<T>) {
+    let result: T;
+    const record = (ctx) => payments.operationsRecordedBy(ctx, subject.id, async () => (result = await work(ctx)));
+    await payments.performOperations(server.ctx, await inTransaction(server.ctx, record));
+    return result;
+  }
+  const send = async (operations) => (await payments.performOperations(server.ctx, operations))[0];
   const read = ({ id }) => payments.readOperation(server.ctx, id);
 
   return {
@@ -34,11 +40,11 @@ export async function openDeal(server: TestServer, parties: Parties = {}) {
     /** Commits the record and stops there, as a process that dies would. */
     recordOnly: <T>(work: (ctx) => Promise<T>) => inTransaction(server.ctx, work),
     hold: async (amount: number, fields = {}) =>
-      read((await perform((ctx) => payments.recordHolds(ctx, method, [request(amount, fields)])))[0]),
+      send(await payments.recordHolds(server.ctx, method, [request(amount, fields)])),
     charge: async (amount: number, fields = {}) =>
-      read(await perform((ctx) => payments.recordCharge(ctx, method, request(amount, fields)))),
-    capture: async ({ id }, terms?) => read(await perform((ctx) => payments.recordCapture(ctx, id, terms))),
-    release: ({ id }) => perform((ctx) => payments.recordRelease(ctx, id)),
+      send([await payments.recordCharge(server.ctx, method, request(amount, fields))]),
+    capture: async ({ id }, terms?) => send([await payments.recordCapture(server.ctx, id, terms)]),
+    release: ({ id }) => payments.recordRelease(server.ctx, id).then(send),
     refund: (amount: number, fields = {}) =>
       perform((ctx) =>
         payments.recordRefund(ctx, { key: randomUUID(), subject, amount, reason: "Cancelled", ...fields }),

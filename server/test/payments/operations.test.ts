@@ -24,7 +24,7 @@ describe("holds", () => {
     await deal.earn(12000);
     expect(await subjectTotals(server.ctx, deal.subject.id)).toEqual({
       ...{ charged: 14160, ownerShare: 12000, fees: 2160 },
-      ...{ platformAdded: 0, refunded: 0, unearned: 0 },
+      ...{ platformAdded: 0, refunded: 0, tax: 0, unearned: 0 },
     });
     await server.skip({ days: 2 });
     expect((await providerTotals(server, deal.owner)).paidOut).toBe(12000);
@@ -68,7 +68,7 @@ describe("holds", () => {
   test("what is recorded inside another module's transaction is sent when that commits, and not if it fails", async () => {
     const deal = await openDeal(server);
     const { id } = await deal.hold(5000);
-    const release = (ctx) => payments.inPaymentTransaction(ctx, (ctx) => payments.recordRelease(ctx, id));
+    const release = async (ctx) => payments.performAfterCommit(ctx, await payments.recordRelease(ctx, id));
     const failing = inTransaction(server.ctx, (ctx) => release(ctx).then(() => Promise.reject(new Error("refused"))));
     await expect(failing).rejects.toThrow("refused");
     expect((await deal.totals()).held).toBe(5000);
@@ -181,7 +181,7 @@ describe("bank debits", () => {
     return deal.payer.try.post(`/debts/${id}/pay`, body);
   };
 
-  test("a refund and a payout are recorded at once and sent when the debit has settled", async () => {
+  test("a refund and a payout are recorded at once and sent when the debit has cleared", async () => {
     await server.setClock("2027-08-05T15:00:00Z");
     const deal = await openDeal(server, { token: "bank_ok" });
     const hold = await deal.hold(1186);

@@ -39,7 +39,7 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
     const hold = await deal.hold(5000);
     const capture = await deal.recordOnly((ctx) => payments.recordCapture(ctx, hold.id));
     const told = [];
-    const ctx = { ...server.ctx, listeners: new Map([[payments.operationsSettled, [(_, ops) => told.push(...ops)]]]) };
+    const ctx = { ...server.ctx, listeners: new Map([[payments.outcomesRecorded, [(_, ops) => told.push(...ops)]]]) };
     await times(5, () => Promise.all([payments.performOperations(ctx, [capture]), followUp.run(ctx, capture.id)]));
     expect(told).toMatchObject([{ id: capture.id, status: "succeeded" }]);
     expect((await subjectTotals(server.ctx, deal.subject.id)).charged).toBe(5000);

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 
-import { BOOKING_ACTIONS, type BookingAction, MOVES, type Side, isOpenClaim } from "@peer-rental/core/bookings";
+import { BOOKING_ACTIONS, type BookingAction, type Side, isOpenClaim } from "@peer-rental/core/bookings";
 import { HOUR_MS, addDays } from "@peer-rental/core/time";
 
+import { BOOKING_TABLE } from "../../src/modules/bookings/table.ts";
 import type { Deal, Ruling } from "./model.ts";
 import type { Weights } from "./random.ts";
 import type { Call, World } from "./world.ts";
@@ -72,7 +73,7 @@ export function callFor(world: World, deal: Deal, booking: any, move: Move): Cal
   const [name, body] = requestFor(world, deal, booking, move);
   const extension = move.endsWith("Extension") && (booking.extensions.at(-1) ?? deal);
   const path = extension ? `/extensions/${extension.id}/${name}` : `/bookings/${deal.id}/${name}`;
-  const isBarred = deal.isOver || !MOVES[move].by.includes(booking.side);
+  const isBarred = deal.isOver || !BOOKING_TABLE.actions[move].by.includes(booking.side);
   return {
     by: deal[booking.side],
     path,

@@ -13,7 +13,7 @@ test.each([
   expect(arrangeActions({ side, actions: [...actions] })).toMatchObject({ primary, secondary });
 });
 
-test("every open move is offered exactly once", () => {
+test("every open action is offered exactly once", () => {
   const { primary, secondary, rest } = arrangeActions({ side: "owner", actions: [...BOOKING_ACTIONS] });
   expect([primary, secondary, ...rest].sort()).toEqual([...BOOKING_ACTIONS].sort());
 });

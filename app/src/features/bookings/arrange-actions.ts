@@ -23,7 +23,7 @@ const SECONDING: BookingAction[] = [
   "extend",
 ];
 
-/** Two of the open moves get a button. The rest go in the menu. */
+/** Two of the open actions get a button. The rest go in the menu. */
 export function arrangeActions({ actions, side }: Pick<Booking, "actions" | "side">) {
   const primary = LEADING.find((action) => actions.includes(action));
   const secondary = SECONDING.find(

@@ -5,9 +5,8 @@ import {
   type ClaimStatus,
   type DepositState,
   type LineStatus,
-  MOVES,
+  titleOf,
 } from "@peer-rental/core/bookings";
-import { countOf } from "@peer-rental/core/text";
 
 import type { Tone } from "@/components/ui/tone";
 
@@ -58,13 +57,30 @@ export const DEPOSIT_NOTES: Record<DepositState, string> = {
   released: "Released",
 };
 
-/** `Utility trailer`, or `Utility trailer and 2 more items`. */
-export function titleOf({ lines }: Booking): string {
-  const [first, ...others] = lines.filter((line) => line.status !== "dropped");
-  return `${first?.title ?? "Booking"}${others.length > 0 ? ` and ${countOf(others.length, "more item")}` : ""}`;
-}
+export const headingOf = ({ lines }: Booking): string => titleOf(lines.filter((line) => line.status !== "dropped"));
 
 export const otherParty = ({ side, owner, renter }: Booking) => (side === "owner" ? renter : owner);
 
+export const ACTION_LABELS: Record<BookingAction, string> = {
+  approve: "Approve",
+  decline: "Decline",
+  changeMethod: "Use another payment method",
+  changeDepositCard: "Use another card for the deposit",
+  waiveDeposit: "Waive the deposit",
+  handover: "Mark handed over",
+  return: "Mark returned",
+  reportReturned: "I returned it",
+  approveExtension: "Approve extension",
+  declineExtension: "Decline extension",
+  extend: "Request extension",
+  billLateTime: "Bill the late time",
+  reportLost: "Report lost",
+  fileClaim: "File a claim",
+  review: "Write a review",
+  dropLine: "Drop an uncollected item",
+  cancel: "Cancel booking",
+  reportProblem: "Report a problem",
+};
+
 export const labelOf = (action: BookingAction, { status }: Booking): string =>
-  action === "cancel" && status === "requested" ? "Withdraw request" : MOVES[action].label;
+  action === "cancel" && status === "requested" ? "Withdraw request" : ACTION_LABELS[action];

@@ -11,43 +11,28 @@ import {
   recordHolds,
   recordRelease,
 } from "../payments/index.ts";
-import { clashingRequestIds, giveBackDates, takeBookedDates } from "./dates.ts";
-import { turnAway } from "./endings.ts";
+import { giveBackDates } from "./dates.ts";
 import { noticeOf, recordEvent } from "./history.ts";
-import { type BookingRecord, lockRecords, save, subjectOf } from "./records.ts";
+import { type BookingRecord, save, subjectOf } from "./records.ts";
 
-/** Call this once a booking has taken more time for good. */
-export const declineClashingRequests = async (ctx: Context, booking: BookingRecord) =>
-  turnAway(ctx, await lockRecords(ctx, await clashingRequestIds(ctx, booking)), "These dates are no longer free.");
-
-/** The dates come first, so that nobody is charged for dates that they don't get. */
-export async function approve(ctx: Context, booking: BookingRecord): Promise<void> {
-  await takeBookedDates(ctx, booking);
+/** A booking whose total is zero has no hold, and is paid at once. */
+export async function chargeRenter(ctx: Context, booking: BookingRecord): Promise<void> {
   if (!booking.holdId) return confirmApproval(ctx, booking);
   const capture = await recordCapture(ctx, booking.holdId);
   await save(ctx, booking, { paymentState: "confirming", captureId: capture.id });
 }
 
-async function confirmApproval(ctx: Context, booking: BookingRecord): Promise<void> {
-  await save(ctx, booking, {
-    status: "approved",
-    paymentState: "paid",
-    captureId: null,
-    refundable: booking.total,
-    remindAt: null,
-  });
+export async function confirmApproval(ctx: Context, booking: BookingRecord): Promise<void> {
+  await save(ctx, booking, { paymentState: "paid", captureId: null, refundable: booking.total, remindAt: null });
   await recordEvent(ctx, booking, {
     kind: "approved",
     by: "owner",
     text: `The owner approved, and the renter was charged ${formatCents(booking.total)}.`,
     tell: { renter: "Request approved" },
   });
-  await declineClashingRequests(ctx, booking);
 }
 
-export async function applyCapture(ctx: Context, booking: BookingRecord, capture: Operation): Promise<void> {
-  if (outcomeOf(capture) === "succeeded") return confirmApproval(ctx, booking);
-
+export async function askForAnotherMethod(ctx: Context, booking: BookingRecord, capture: Operation): Promise<void> {
   await giveBackDates(ctx, booking.lines);
   await save(ctx, booking, {
     paymentState: "failed",
@@ -61,8 +46,12 @@ export async function applyCapture(ctx: Context, booking: BookingRecord, capture
   });
 }
 
-export async function changeMethod(ctx: Context, booking: BookingRecord, methodId: string): Promise<void> {
-  const method = await assertMayPay(ctx, booking.renterId, methodId);
+export async function changeMethod(
+  ctx: Context,
+  booking: BookingRecord,
+  { paymentMethodId }: { paymentMethodId: string },
+): Promise<void> {
+  const method = await assertMayPay(ctx, booking.renterId, paymentMethodId);
   if (booking.nextHoldId) await recordRelease(ctx, booking.nextHoldId);
   const [hold] = await recordHolds(ctx, method, [
     {

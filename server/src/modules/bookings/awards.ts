@@ -2,14 +2,11 @@ import { shareClaim } from "@peer-rental/core/claims";
 import type { Cents } from "@peer-rental/core/money";
 
 import type { Context } from "../../kernel/context.ts";
-import { defineHook } from "../../kernel/hooks.ts";
 import { type Operation, isLiveHold, outcomeOf, readOperation, recordCapture } from "../payments/index.ts";
 import { payOwner } from "../payouts/index.ts";
+import { readClaim, saveClaim } from "./claim-records.ts";
 import { endDeposit } from "./deposits.ts";
 import { type BookingRecord, save, subjectOf } from "./records.ts";
-
-/** Runs once an approved claim's payout has been made, when it is known what the deposit paid. */
-export const awardMade = defineHook<{ booking: BookingRecord; fromDeposit: Cents; fromPlan: Cents }>();
 
 export async function depositHeld(
   ctx: Context,
@@ -53,5 +50,6 @@ async function payAward(ctx: Context, booking: BookingRecord, amount: Cents, cap
     fromPlan: shares.fromPlan,
     fees: 0,
   });
-  await awardMade.run(ctx, { booking, ...shares });
+  const { decision } = await readClaim(ctx, { bookingId: booking.id });
+  if (decision) await saveClaim(ctx, booking, { decision: { ...decision, ...shares } });
 }

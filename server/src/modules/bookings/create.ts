@@ -1,4 +1,4 @@
-import { ANSWER_WITHIN_MS, type Booking } from "@peer-rental/core/bookings";
+import { ANSWER_WITHIN_MS, type Booking, titleOf } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
 import { FEE_RATES } from "@peer-rental/core/pricing";
 import { HOUR_MS, describeSpan } from "@peer-rental/core/time";
@@ -9,9 +9,9 @@ import type { Context } from "../../kernel/context.ts";
 import { firstOf, lookupBy } from "../../kernel/rows.ts";
 import { notify } from "../notices/index.ts";
 import type { OwnerGroup, PricedItem } from "../projects/index.ts";
-import { nextAppointments } from "./catch-up.ts";
-import { announceBooking, eventOf, noticeOf, titleOf } from "./history.ts";
+import { announceBooking, eventOf, noticeOf } from "./history.ts";
 import { type BookingRecord, missingBooking } from "./records.ts";
+import { bookingLife } from "./table.ts";
 import type { BookingRow, LineRow } from "./tables.ts";
 import { PEOPLE, toBooking } from "./view.ts";
 
@@ -126,7 +126,7 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
     eventOf(ctx, id, { kind: "requested", by: "renter", text: "The renter asked to book." }),
   );
   await ctx.db.insertInto("bookingEvents").values(events).execute();
-  await schedule(ctx, ...bookings.flatMap(nextAppointments));
+  await schedule(ctx, ...bookings.flatMap(bookingLife.appointments));
   await notify(ctx, ...bookings.map((booking) => noticeOf(booking, "owner", "New request", describeRequest(booking))));
   for (const booking of bookings) announceBooking(ctx, booking);
 

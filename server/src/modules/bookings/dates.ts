@@ -56,6 +56,11 @@ export const selectRequestedLines = (ctx: Context, listingIds: string[]) =>
     .where("line.dueAt", ">=", ctx.clock.now())
     .where("bookings.status", "=", "requested");
 
+export async function requestIdsFor(ctx: Context, listingIds: string[]): Promise<string[]> {
+  const lines = await selectRequestedLines(ctx, listingIds).select("line.bookingId").execute();
+  return lines.map((line) => line.bookingId);
+}
+
 interface NewEnd {
   line: LineRow;
   newEnd: string;

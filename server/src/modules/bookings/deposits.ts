@@ -53,8 +53,15 @@ export async function holdDeposit(ctx: Context, booking: BookingRecord): Promise
   await (card ? holdOn(ctx, booking, card) : refuseDeposit(ctx, booking, "The card was removed."));
 }
 
-export const changeDepositCard = async (ctx: Context, booking: BookingRecord, methodId: string) =>
-  holdOn(ctx, booking, await readDepositCard(ctx, booking.renterId, methodId, "paymentMethodId"));
+interface CardChoice {
+  paymentMethodId: string;
+}
+
+export const changeDepositCard = async (ctx: Context, booking: BookingRecord, { paymentMethodId }: CardChoice) =>
+  holdOn(ctx, booking, await readDepositCard(ctx, booking.renterId, paymentMethodId, "paymentMethodId"));
+
+export const isPlacingOn = ({ depositState, depositMethodId }: BookingRecord, { paymentMethodId }: CardChoice) =>
+  depositState === "placing" && depositMethodId === paymentMethodId;
 
 /** A day before it lapses, but never so soon that a short-lived hold would be renewed without end. */
 const renewalTime = (lapsesAt: Date, now: Date): Date =>

@@ -1,7 +1,7 @@
 import {
   type Booking,
+  type BookingStatus,
   type Side,
-  isLateCancellation,
   splitForCancellation,
   splitForCompletion,
 } from "@peer-rental/core/bookings";
@@ -9,13 +9,13 @@ import { type Cents, formatCents } from "@peer-rental/core/money";
 
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag } from "../moderation/index.ts";
-import { inPaymentTransaction, recordRefund, releaseHolds } from "../payments/index.ts";
+import { recordRefund, releaseHolds } from "../payments/index.ts";
 import { payOwner } from "../payouts/index.ts";
 import { giveBackDates } from "./dates.ts";
-import { assertAmountShown, factsOf } from "./facts.ts";
+import { assertAmountShown, isLateCancellation } from "./facts.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
 import { type BookingRecord, linesIn, openExtension, save, saveExtension, saveLines, subjectOf } from "./records.ts";
-import type { BookingRow, EventRow } from "./tables.ts";
+import type { EventRow } from "./tables.ts";
 
 /** The part that support has already refunded is not refunded again. Gives what the renter gets. */
 export async function refund(
@@ -42,7 +42,7 @@ export function previewCancellation(
   if (booking.status === "requested") {
     return { refund: 0, ownerShare: 0, late: false, explanation: "Nothing has been charged. The hold is released." };
   }
-  const late = isLateCancellation(factsOf(booking, side, now), side);
+  const late = isLateCancellation(booking, side, now);
   const { refund, ownerShare } = cancellationSplit(booking, late);
   const explanation = late
     ? "Pickup is 48 hours away or less, so half the subtotal is refunded. Fees and delivery are not."
@@ -51,19 +51,18 @@ export function previewCancellation(
 }
 
 /** Every way out passes through here, so that none leaves a hold, an extension or a flag behind. */
-async function close(ctx: Context, booking: BookingRecord, changes: Partial<BookingRow>): Promise<void> {
+async function close(ctx: Context, booking: BookingRecord, ending: BookingStatus): Promise<void> {
   await releaseHolds(ctx, booking.id);
   const extension = openExtension(booking);
   if (extension) await saveExtension(ctx, extension, { status: "expired" });
 
   const bookingId = booking.id;
-  const resolution = `The booking is ${changes.status}.`;
+  const resolution = `The booking is ${ending}.`;
   if (booking.disputed) await closeFlag(ctx, { kind: "dispute", bookingId, resolution });
   if (booking.depositState === "declined") await closeFlag(ctx, { kind: "deposit", bookingId, resolution });
 
   const depositIsOver = ["waived", "captured"].includes(booking.depositState);
   await save(ctx, booking, {
-    ...changes,
     ...(!depositIsOver && { depositState: booking.depositHoldId ? "released" : "none" }),
     disputed: false,
     nextHoldId: null,
@@ -74,42 +73,35 @@ async function close(ctx: Context, booking: BookingRecord, changes: Partial<Book
 }
 
 interface RequestEnding extends Partial<Pick<EventRow, "by" | "note">> {
-  status: "declined" | "expired" | "cancelled";
+  kind: "declined" | "expired" | "cancelled";
   text: string;
   tell: Partial<Record<Side, string>>;
 }
 
-async function endRequest(ctx: Context, booking: BookingRecord, { status, text, ...event }: RequestEnding) {
-  await close(ctx, booking, { status, paymentState: "released", paymentProblem: null });
-  await recordEvent(ctx, booking, { ...event, kind: status, text: `${text} Nothing was charged.` });
+async function endRequest(ctx: Context, booking: BookingRecord, { text, ...event }: RequestEnding) {
+  await close(ctx, booking, event.kind);
+  await save(ctx, booking, { paymentState: "released", paymentProblem: null });
+  await recordEvent(ctx, booking, { ...event, text: `${text} Nothing was charged.` });
 }
 
 export const expireRequest = (ctx: Context, booking: BookingRecord) =>
   endRequest(ctx, booking, {
-    status: "expired",
+    kind: "expired",
     text: "The request wasn't approved in time.",
     tell: both("Request expired"),
   });
 
-export const declineRequest = (ctx: Context, booking: BookingRecord, note?: string) =>
+export const declineRequest = (ctx: Context, booking: BookingRecord, { note }: { note?: string }) =>
   endRequest(ctx, booking, {
-    status: "declined",
+    kind: "declined",
     by: "owner",
     note,
     text: "The owner declined the request.",
     tell: { renter: "Request declined" },
   });
 
-/** Declines those that are still open. One whose payment is being confirmed already has its dates. */
-export function turnAway(ctx: Context, bookings: BookingRecord[], text: string): Promise<void> {
-  return inPaymentTransaction(ctx, async (ctx) => {
-    for (const booking of bookings) {
-      if (booking.status !== "requested" || booking.paymentState === "confirming") continue;
-      if (ctx.clock.now() >= booking.expiresAt) await expireRequest(ctx, booking);
-      else await endRequest(ctx, booking, { status: "declined", text, tell: { renter: "Request declined" } });
-    }
-  });
-}
+export const turnAwayRequest = (ctx: Context, booking: BookingRecord, { reason }: { reason: string }) =>
+  endRequest(ctx, booking, { kind: "declined", text: reason, tell: { renter: "Request declined" } });
 
 const earn = (ctx: Context, booking: BookingRecord, reason: "rental" | "cancellation", amount: Cents) =>
   payOwner(ctx, {
@@ -130,7 +122,7 @@ export async function cancelPaidBooking(
   const who = by === "admin" ? "support" : `the ${by}`;
   await giveBackDates(ctx, booking.lines);
   await saveLines(ctx, linesIn(booking, "out", "reported"), { status: "returned", backAt: ctx.clock.now() });
-  await close(ctx, booking, { status: "cancelled" });
+  await close(ctx, booking, "cancelled");
   const refunded = await refund(ctx, booking, { amount: split.refund, reason: `Cancelled by ${who}` });
   await earn(ctx, booking, "cancellation", split.ownerShare);
 
@@ -147,12 +139,11 @@ export async function cancelPaidBooking(
 export async function cancel(
   ctx: Context,
   booking: BookingRecord,
-  by: Side,
-  { expectedRefund, note }: { expectedRefund?: Cents; note?: string },
+  { by, expectedRefund, note }: { by: Side; expectedRefund?: Cents; note?: string },
 ): Promise<void> {
   if (booking.status === "requested") {
     const text = "The renter withdrew the request.";
-    return endRequest(ctx, booking, { status: "cancelled", by, note, text, tell: { owner: "Request withdrawn" } });
+    return endRequest(ctx, booking, { kind: "cancelled", by, note, text, tell: { owner: "Request withdrawn" } });
   }
   const { refund, late } = previewCancellation(booking, by, ctx.clock.now());
   assertAmountShown("The refund", refund, expectedRefund);
@@ -161,7 +152,7 @@ export async function cancel(
 
 export async function complete(ctx: Context, booking: BookingRecord): Promise<void> {
   const { ownerShare } = splitForCompletion(booking);
-  await close(ctx, booking, { status: "completed" });
+  await close(ctx, booking, "completed");
   await earn(ctx, booking, "rental", ownerShare);
   const deposit = booking.depositState === "released" ? " The deposit is released." : "";
   await recordEvent(ctx, booking, {

@@ -8,10 +8,9 @@ import { jsonb } from "../../db/schema.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { toInstant } from "../../kernel/zones.ts";
-import { type Operation, assertMayPay, outcomeOf, readMethod, recordCharge } from "../payments/index.ts";
-import { declineClashingRequests } from "./approval.ts";
+import { assertMayPay, readMethod, recordCharge } from "../payments/index.ts";
 import { assertExtendable, moveEnds, restoreEnds } from "./dates.ts";
-import { assertAmountShown, changeOf, chooseLines, priceOfChanges, unpaidLateTime } from "./facts.ts";
+import { assertAmountShown, changeOf, chooseLines, priceOfChanges } from "./facts.ts";
 import { recordEvent } from "./history.ts";
 import { reprice, returnReminderTime } from "./lines.ts";
 import {
@@ -36,7 +35,7 @@ const changedLines = (booking: BookingRecord, changes: LineChange[]) =>
     booking.lines.filter((line) => line.id === change.lineId).map((line) => ({ ...change, line })),
   );
 
-const describeEnd = ({ changes }: ExtensionRow) => describeWhen(changes[0]?.newEnd ?? "");
+export const describeEnd = ({ changes }: ExtensionRow) => describeWhen(changes[0]?.newEnd ?? "");
 
 function linesToExtend(booking: BookingRecord, lineId: string | undefined): Line[] {
   const candidates = linesIn(booking, "waiting", "out");
@@ -61,7 +60,7 @@ export async function planExtension(
   return lines.map((line) => changeOf(line, newEnd));
 }
 
-async function addExtension(
+export async function addExtension(
   ctx: Context,
   booking: BookingRecord,
   fields: Pick<ExtensionRow, "kind" | "changes" | "methodId">,
@@ -111,14 +110,20 @@ export async function requestExtension(
   });
 }
 
-export function waitingExtension(booking: BookingRecord, id: string): ExtensionRow {
+interface Named {
+  extensionId: string;
+}
+
+function waitingExtension(booking: BookingRecord, { extensionId }: Named): ExtensionRow {
   const extension = openExtension(booking);
-  if (extension?.id !== id) throw conflict("That extension is no longer waiting for an answer.");
+  if (extension?.id !== extensionId) throw conflict("That extension is no longer waiting for an answer.");
   return extension;
 }
 
-async function charge(ctx: Context, booking: BookingRecord, extension: ExtensionRow): Promise<void> {
-  if (extension.amount === 0) return confirmExtension(ctx, booking, extension);
+export const isBeingCharged = ({ extensions }: BookingRecord, { extensionId }: Named): boolean =>
+  extensions.some(({ id, status }) => id === extensionId && status === "confirming");
+
+export async function chargeExtension(ctx: Context, booking: BookingRecord, extension: ExtensionRow): Promise<void> {
   const method = await readMethod(ctx, booking.renterId, extension.methodId);
   const operation = await recordCharge(ctx, method, {
     key: `extension:${ctx.newId()}`,
@@ -131,22 +136,10 @@ async function charge(ctx: Context, booking: BookingRecord, extension: Extension
   await saveExtension(ctx, extension, { status: "confirming", chargeId: operation.id, paymentProblem: null });
 }
 
-export async function approveExtension(ctx: Context, booking: BookingRecord, extension: ExtensionRow): Promise<void> {
+export async function approveExtension(ctx: Context, booking: BookingRecord, named: Named): Promise<void> {
+  const extension = waitingExtension(booking, named);
   await moveEnds(ctx, changedLines(booking, extension.changes));
-  await charge(ctx, booking, extension);
-}
-
-export async function billLateTime(
-  ctx: Context,
-  booking: BookingRecord,
-  expectedAmount: Cents | undefined,
-): Promise<void> {
-  const changes = unpaidLateTime(booking, ctx.clock.now());
-  await charge(
-    ctx,
-    booking,
-    await addExtension(ctx, booking, { kind: "late", changes, methodId: booking.methodId }, expectedAmount),
-  );
+  await (extension.amount > 0 ? chargeExtension(ctx, booking, extension) : confirmExtension(ctx, booking));
 }
 
 function newDue(line: Line, end: string, now: Date) {
@@ -156,59 +149,46 @@ function newDue(line: Line, end: string, now: Date) {
   return { end, dueTime, dueAt, remindAt, markedOverdue: false };
 }
 
-async function confirmExtension(ctx: Context, booking: BookingRecord, extension: ExtensionRow): Promise<void> {
-  const isAsked = extension.kind === "asked";
+export async function addPaidTime(ctx: Context, booking: BookingRecord, extension: ExtensionRow): Promise<void> {
   for (const { line, newEnd, subtotal } of changedLines(booking, extension.changes)) {
     await saveLines(ctx, [line], {
       subtotal: line.subtotal + subtotal,
       paidThrough: newEnd > line.paidThrough ? newEnd : line.paidThrough,
-      ...(isAsked && newDue(line, newEnd, ctx.clock.now())),
+      ...(extension.kind === "asked" && newDue(line, newEnd, ctx.clock.now())),
     });
   }
   await saveExtension(ctx, extension, { status: "approved" });
   await reprice(ctx, booking, { refundable: booking.refundable + extension.amount });
+}
 
-  const charged = `The renter was charged ${formatCents(extension.amount)}.`;
-  if (!isAsked) {
-    const text = `The owner billed the late time up to ${describeEnd(extension)}. ${charged}`;
-    return recordEvent(ctx, booking, {
-      kind: "lateTimeBilled",
-      by: "owner",
-      text,
-      tell: { renter: "Late time charged" },
-    });
-  }
+export async function confirmExtension(ctx: Context, booking: BookingRecord): Promise<void> {
+  const extension = openExtension(booking);
+  if (!extension) return;
+  await addPaidTime(ctx, booking, extension);
+  const cost =
+    extension.amount > 0 ? `The renter was charged ${formatCents(extension.amount)}.` : "It costs nothing more.";
   await recordEvent(ctx, booking, {
     kind: "extensionApproved",
     by: "owner",
-    text: `Extended to ${describeEnd(extension)}. ${extension.amount > 0 ? charged : "It costs nothing more."}`,
+    text: `Extended to ${describeEnd(extension)}. ${cost}`,
     tell: { renter: "Extension approved" },
   });
-  await declineClashingRequests(ctx, booking);
 }
 
-export async function applyExtensionCharge(ctx: Context, booking: BookingRecord, operation: Operation): Promise<void> {
+export async function reopenExtension(ctx: Context, booking: BookingRecord): Promise<void> {
   const extension = openExtension(booking);
   if (!extension) return;
-  if (outcomeOf(operation) === "succeeded") return confirmExtension(ctx, booking, extension);
-
-  const isAsked = extension.kind === "asked";
-  if (isAsked) await restoreEnds(ctx, changedLines(booking, extension.changes));
-  await saveExtension(ctx, extension, {
-    status: isAsked ? "requested" : "declined",
-    paymentProblem: "The payment was declined.",
-  });
+  await restoreEnds(ctx, changedLines(booking, extension.changes));
+  await saveExtension(ctx, extension, { status: "requested", paymentProblem: "The payment was declined." });
   await recordEvent(ctx, booking, {
     kind: "paymentFailed",
-    text: isAsked
-      ? "The extension's payment was declined, so the dates stay as they were. The renter can ask again with another method."
-      : `The ${formatCents(extension.amount)} charge for the late time was declined.`,
+    text: "The extension's payment was declined, so the dates stay as they were. The renter can ask again with another method.",
     tell: { renter: "Payment declined" },
   });
 }
 
-export async function declineExtension(ctx: Context, booking: BookingRecord, extension: ExtensionRow): Promise<void> {
-  await saveExtension(ctx, extension, { status: "declined" });
+export async function declineExtension(ctx: Context, booking: BookingRecord, named: Named): Promise<void> {
+  await saveExtension(ctx, waitingExtension(booking, named), { status: "declined" });
   await recordEvent(ctx, booking, {
     kind: "extensionDeclined",
     by: "owner",

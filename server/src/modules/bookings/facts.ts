@@ -1,17 +1,14 @@
-import { ApiError, conflict, forbidden, invalid } from "@peer-rental/core/api";
+import { ApiError, conflict, invalid } from "@peer-rental/core/api";
 import {
-  type BookingAction,
-  type BookingFacts,
   CLAIM_WINDOW_MS,
   DEPOSIT_LEAD_MS,
+  type Deadlines,
   FREE_CANCELLATION_MS,
   LOST_AFTER_MS,
-  MOVES,
   OVERDUE_GRACE_MS,
   RETURN_STANDS_AFTER_MS,
-  type Side,
   endCovering,
-  moveRefusal,
+  isOpenClaim,
 } from "@peer-rental/core/bookings";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import { type Totals, extraSubtotal, priceChange, sumOf } from "@peer-rental/core/pricing";
@@ -19,13 +16,33 @@ import { type Totals, extraSubtotal, priceChange, sumOf } from "@peer-rental/cor
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { wallTimeAt } from "../../kernel/zones.ts";
-import { type BookingRecord, type Line, firstPickup, isUnderWay, linesIn } from "./records.ts";
+import {
+  type BookingRecord,
+  type Line,
+  chargeInFlight,
+  firstPickup,
+  isUnderWay,
+  keptLines,
+  lastDue,
+  linesIn,
+} from "./records.ts";
 import type { LineChange } from "./tables.ts";
 
 export const overdueAt = (line: Line): Date => after(line.dueAt, OVERDUE_GRACE_MS);
 
+export const unmarkedOverdueAt = (line: Line): Date | null =>
+  line.status === "out" && !line.markedOverdue ? overdueAt(line) : null;
+
+export const remindAt = (line: Line): Date | null => line.remindAt;
+
 export const returnStandsAt = ({ status, backAt }: Line): Date | null =>
   status === "reported" && backAt ? after(backAt, RETURN_STANDS_AFTER_MS) : null;
+
+export const answerBy = ({ status, expiresAt }: BookingRecord): Date | null =>
+  status === "requested" ? expiresAt : null;
+
+export const uncollectedAt = (booking: BookingRecord): Date | null =>
+  linesIn(booking, "waiting").length > 0 ? lastDue(keptLines(booking)).dueAt : null;
 
 export const claimBy = ({ status, returnedAt }: BookingRecord): Date | null =>
   status === "returned" && returnedAt ? after(returnedAt, CLAIM_WINDOW_MS) : null;
@@ -33,8 +50,29 @@ export const claimBy = ({ status, returnedAt }: BookingRecord): Date | null =>
 export const depositHoldAt = (booking: BookingRecord): Date | null =>
   booking.depositState === "scheduled" ? after(firstPickup(booking).pickupAt, -DEPOSIT_LEAD_MS) : null;
 
-export const earliest = (instants: (Date | null)[]): Date | null =>
-  instants.reduce((first, next) => (next && (!first || next < first) ? next : first), null);
+/** The earliest of the lines' deadlines. */
+export const firstOfLines =
+  (deadlineOf: (line: Line) => Date | null) =>
+  ({ lines }: BookingRecord): Date | null =>
+    lines.map(deadlineOf).reduce((first, next) => (next && (!first || next < first) ? next : first), null);
+
+const freeCancellationUntil = (booking: BookingRecord): Date =>
+  after(firstPickup(booking).pickupAt, -FREE_CANCELLATION_MS);
+
+/** Whether a cancellation by this side, now, costs the renter the late share. */
+export const isLateCancellation = (booking: BookingRecord, by: string, now: Date): boolean =>
+  by === "renter" &&
+  booking.status === "approved" &&
+  now >= freeCancellationUntil(booking) &&
+  !booking.lines.some((line) => line.lateElsewhere);
+
+export const isPaid = ({ paymentState }: BookingRecord): boolean => paymentState === "paid";
+
+export const awaitsPayment = (booking: BookingRecord): boolean => Boolean(booking.captureId ?? chargeInFlight(booking));
+
+/** Whether anything keeps the booking from completing. */
+export const hasOpenBusiness = (booking: BookingRecord): boolean =>
+  booking.disputed || isOpenClaim(booking.claim) || booking.award !== null || awaitsPayment(booking);
 
 /** Time that is already paid for, as billed late time, adds nothing. */
 export const changeOf = (line: Line, newEnd: string): LineChange => ({
@@ -64,37 +102,24 @@ export function lineFacts(booking: BookingRecord, line: Line, now: Date) {
   };
 }
 
-export function factsOf(booking: BookingRecord, side: Side | null, now: Date): BookingFacts {
-  const { status, paymentState, depositState, claim, disputed, extensions } = booking;
-  const text = (instant: Date | null) => instant?.toISOString() ?? null;
-  const freeUntil = after(firstPickup(booking).pickupAt, -FREE_CANCELLATION_MS);
-  const lateTime = status === "active" || status === "returned" ? unpaidLateTime(booking, now) : [];
-  return {
-    status,
-    paymentState,
-    depositState,
-    claim,
-    disputed,
-    extensions,
-    lines: booking.lines.map((line) => lineFacts(booking, line, now)),
-    reviewed: side !== null && booking.reviewedBy.includes(side),
-    lateTimeAmount: lateTime.length > 0 ? priceOfChanges(booking, lateTime).total : null,
-    deadlines: {
-      answerBy: text(status === "requested" ? booking.expiresAt : null),
-      freeCancellationUntil: text(
-        (status === "requested" || status === "approved") && now < freeUntil ? freeUntil : null,
-      ),
-      depositHoldAt: text(depositHoldAt(booking)),
-      returnStandsAt: text(status === "active" ? earliest(booking.lines.map(returnStandsAt)) : null),
-      claimBy: text(claimBy(booking)),
-    },
-    now: now.toISOString(),
-  };
+export function lateTimeAmount(booking: BookingRecord, now: Date): Cents | null {
+  const lateTime = booking.status === "active" || booking.status === "returned" ? unpaidLateTime(booking, now) : [];
+  return lateTime.length > 0 ? priceOfChanges(booking, lateTime).total : null;
 }
 
-export function assertMove(ctx: Context, booking: BookingRecord, action: BookingAction, side: Side): void {
-  const refusal = moveRefusal(action, factsOf(booking, side, ctx.clock.now()), side);
-  if (refusal) throw MOVES[action].by.includes(side) ? conflict(refusal) : forbidden(refusal);
+export function deadlinesOf(booking: BookingRecord, now: Date): Deadlines {
+  const { status } = booking;
+  const text = (instant: Date | null) => instant?.toISOString() ?? null;
+  const freeUntil = freeCancellationUntil(booking);
+  return {
+    answerBy: text(answerBy(booking)),
+    freeCancellationUntil: text(
+      (status === "requested" || status === "approved") && now < freeUntil ? freeUntil : null,
+    ),
+    depositHoldAt: text(depositHoldAt(booking)),
+    returnStandsAt: text(status === "active" ? firstOfLines(returnStandsAt)(booking) : null),
+    claimBy: text(claimBy(booking)),
+  };
 }
 
 export function assertAmountShown(what: string, amount: Cents, shown: Cents | undefined): void {
@@ -108,7 +133,7 @@ export function assertAmountShown(what: string, amount: Cents, shown: Cents | un
 export const paymentUnconfirmed = () =>
   new ApiError(504, "payment_unknown", "The payment provider hasn't answered yet. Try again: nobody is charged twice.");
 
-/** The lines that a request names, or all that the move applies to. */
+/** The lines that a request names, or all that the action applies to. */
 export function chooseLines(candidates: Line[], lineIds: string[] | undefined, path = "lineIds"): Line[] {
   if (!lineIds) return candidates;
   const chosen = candidates.filter((line) => lineIds.includes(line.id));

@@ -1,16 +1,15 @@
+import { titleOf } from "@peer-rental/core/bookings";
 import { describeWhen } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import { setListingActive } from "../listings/index.ts";
 import { notify } from "../notices/index.ts";
-import { declineClashingRequests } from "./approval.ts";
 import { markBack, markOut, rehearseMarkOut } from "./dates.ts";
 import { holdDeposit } from "./deposits.ts";
-import { chooseLines, lineFacts, overdueAt, paymentUnconfirmed, returnStandsAt } from "./facts.ts";
-import { both, noticeOf, recordEvent, titleOf } from "./history.ts";
-import { lapseExtension, returnIfAllBack, returnReminderTime } from "./lines.ts";
-import { type BookingRecord, type Line, lastDue, linesIn, save, saveLines } from "./records.ts";
-import { declineRequestsFor } from "./services.ts";
+import { chooseLines, lineFacts, paymentUnconfirmed, remindAt, returnStandsAt, unmarkedOverdueAt } from "./facts.ts";
+import { both, noticeOf, recordEvent } from "./history.ts";
+import { lapseExtension, noteIfAllBack, returnReminderTime } from "./lines.ts";
+import { type BookingRecord, type Line, lastDue, linesIn, saveLines } from "./records.ts";
 
 interface ConditionReport {
   lineIds?: string[];
@@ -23,8 +22,8 @@ function linesToHandOver(ctx: Context, booking: BookingRecord, lineIds: string[]
   return chooseLines(inTime, lineIds);
 }
 
-/** The first half of a handover: the deposit is placed only for one that can go ahead. */
-export async function prepareHandover(
+/** A handover ahead of time needs the deposit now. It is placed only if the handover could go ahead. */
+export async function holdDepositEarly(
   ctx: Context,
   booking: BookingRecord,
   { lineIds }: ConditionReport,
@@ -45,7 +44,6 @@ export async function handOver(
   for (const line of lines) {
     await saveLines(ctx, [line], { status: "out", remindAt: returnReminderTime(line.dueAt, ctx.clock.now()) });
   }
-  await save(ctx, booking, { status: "active" });
   await recordEvent(ctx, booking, {
     ...report,
     kind: "handedOver",
@@ -53,7 +51,6 @@ export async function handOver(
     text: `${titleOf(lines)} handed over, due back ${describeWhen(lastDue(lines).dueTime)}.`,
     tell: { renter: "Handed over" },
   });
-  await declineClashingRequests(ctx, booking);
 }
 
 /** Late time stops at the renter's word where they gave it, and otherwise at `at`. */
@@ -72,7 +69,7 @@ export async function takeBack(
   );
   await saveLines(ctx, lines, { status, remindAt: null });
   await markBack(ctx, lines);
-  await returnIfAllBack(ctx, booking, at);
+  await noteIfAllBack(ctx, booking, at);
 }
 
 export async function markReturned(
@@ -121,29 +118,27 @@ export async function letReturnStand(ctx: Context, booking: BookingRecord, at: D
   });
 }
 
-export async function markLost(ctx: Context, booking: BookingRecord, lineIds: string[] | undefined): Promise<void> {
+export async function markLost(
+  ctx: Context,
+  booking: BookingRecord,
+  { lineIds }: { lineIds?: string[] },
+): Promise<void> {
   const now = ctx.clock.now();
   const lines = chooseLines(
     booking.lines.filter((line) => lineFacts(booking, line, now).mayBeLost),
     lineIds,
   );
   await takeBack(ctx, booking, lines, "lost", now);
-  for (const { listingId } of lines) {
-    await setListingActive(ctx, listingId, false);
-    await declineRequestsFor(ctx, listingId, "The item is no longer available.");
-  }
+  for (const { listingId } of lines) await setListingActive(ctx, listingId, false);
   await recordEvent(ctx, booking, { kind: "lost", by: "owner", text: `The owner reported ${titleOf(lines)} lost.` });
 }
 
 export async function remindOfReturn(ctx: Context, booking: BookingRecord, at: Date): Promise<void> {
-  const lines = dueBy(booking.lines, (line) => line.remindAt, at);
+  const lines = dueBy(booking.lines, remindAt, at);
   await saveLines(ctx, lines, { remindAt: null });
   const body = `Bring ${titleOf(lines)} back by ${describeWhen(lastDue(lines).dueTime)}, or ask for an extension.`;
   await notify(ctx, noticeOf(booking, "renter", "Due back soon", body));
 }
-
-export const unmarkedOverdueAt = (line: Line): Date | null =>
-  line.status === "out" && !line.markedOverdue ? overdueAt(line) : null;
 
 export async function markOverdue(ctx: Context, booking: BookingRecord, at: Date): Promise<void> {
   const lines = dueBy(booking.lines, unmarkedOverdueAt, at);

@@ -5,7 +5,7 @@ import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { attachPhotos } from "../media/index.ts";
 import { type NewNotice, notify } from "../notices/index.ts";
-import { type Parties, partyIds } from "./records.ts";
+import { type BookingRecord, type Parties, partyIds, save } from "./records.ts";
 import type { BookingRow, EventRow } from "./tables.ts";
 
 type Heading = Parties & Pick<BookingRow, "id" | "title">;
@@ -18,11 +18,6 @@ type Happening = Pick<EventRow, "kind" | "text"> &
 
 export const both = (title: string): Record<Side, string> => ({ renter: title, owner: title });
 export const otherThan = (side: Side, title: string) => ({ [side === "renter" ? "owner" : "renter"]: title });
-
-/** `Utility trailer`, or `Utility trailer and 2 more`. */
-export function titleOf([first, ...rest]: { title: string }[]): string {
-  return `${first?.title}${rest.length > 0 ? ` and ${rest.length} more` : ""}`;
-}
 
 export const noticeOf = (booking: Heading, side: Side, title: string, body: string): NewNotice => ({
   userId: booking[`${side}Id`],
@@ -69,3 +64,6 @@ export async function recordEvent(ctx: Context, booking: Heading, happening: Hap
 
 export const announceBooking = (ctx: Context, booking: Parties) =>
   announceChange(ctx, partyIds(booking), ["bookings", "calendar", "payouts"]);
+
+export const noteReview = (ctx: Context, booking: BookingRecord, { by }: { by: Side }) =>
+  save(ctx, booking, { reviewedBy: [...booking.reviewedBy, by] });

@@ -1,4 +1,4 @@
-import { refundForDroppedLine } from "@peer-rental/core/bookings";
+import { refundForDroppedLine, titleOf } from "@peer-rental/core/bookings";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import { priceBooking, sumOf } from "@peer-rental/core/pricing";
 import { DAY_MS } from "@peer-rental/core/time";
@@ -10,10 +10,11 @@ import { giveBackDates } from "./dates.ts";
 import { shrinkDeposit } from "./deposits.ts";
 import { refund } from "./endings.ts";
 import { assertAmountShown, chooseLines } from "./facts.ts";
-import { recordEvent, titleOf } from "./history.ts";
+import { recordEvent } from "./history.ts";
 import {
   type BookingRecord,
   type Line,
+  isAllBack,
   keptLines,
   linesIn,
   openExtension,
@@ -51,9 +52,8 @@ export async function lapseExtension(
 }
 
 /** The claim window opens once nothing is left to hand over or to bring back. */
-export async function returnIfAllBack(ctx: Context, booking: BookingRecord, returnedAt: Date): Promise<void> {
-  if (linesIn(booking, "waiting", "out", "reported").length > 0) return;
-  await save(ctx, booking, { status: "returned", returnedAt });
+export async function noteIfAllBack(ctx: Context, booking: BookingRecord, returnedAt: Date): Promise<void> {
+  if (isAllBack(booking)) await save(ctx, booking, { returnedAt });
 }
 
 export async function dropLine(
@@ -79,5 +79,5 @@ export async function dropLine(
     text: `${titleOf(lines)} wasn't collected and was dropped. The renter is refunded ${formatCents(refunded)}.`,
     tell: { renter: "Item dropped" },
   });
-  await returnIfAllBack(ctx, booking, ctx.clock.now());
+  await noteIfAllBack(ctx, booking, ctx.clock.now());
 }

@@ -3,21 +3,24 @@ import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { defineJob, schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
-import type { Context } from "../../kernel/context.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
 import { accountDeleted, accountSuspended, deletionBlockers } from "../accounts/index.ts";
 import { openRequests, requestsBlocked } from "../calendar/index.ts";
 import { addressViewers, listingChanged, removedPhotos } from "../listings/index.ts";
 import { waitingCounts } from "../notices/index.ts";
-import { type Operation, methodDependents, operationsSettled, operationsSettling } from "../payments/index.ts";
+import {
+  type Operation,
+  methodDependents,
+  outcomesComing,
+  outcomesRecorded,
+  performAfterCommit,
+} from "../payments/index.ts";
 import { upcomingEarnings } from "../payouts/index.ts";
-import { advanceAll } from "./catch-up.ts";
-import { changeBooking } from "./changing.ts";
 import { selectRequestedLines } from "./dates.ts";
-import { referToSupport } from "./disputes.ts";
-import { turnAway } from "./endings.ts";
 import { claimBy } from "./facts.ts";
-import { isUnderWay, keptLines, lastDue, lockBookings, lockRecords, subjectOf, withParts } from "./records.ts";
+import { keptLines, lastDue, lockBooking, lockBookings, subjectOf, withParts } from "./records.ts";
 import { selectLines } from "./services.ts";
+import { bookingLife, turnAway } from "./table.ts";
 import { ADDRESS_STATUSES, awaiting, involving } from "./view.ts";
 
 export const CHECKOUT_REFERENCE = "checkout";
@@ -41,19 +44,25 @@ const bookingsAwaiting = (operations: Operation[]): string[] => [
 /** A job, because the suspension's own transaction has not locked the listings that these bookings need. */
 export const suspensionJob = defineJob("bookings.suspension", async (ctx, userId) => {
   for (const { id } of await selectOpen(ctx).select("id").$call(involving(userId)).execute()) {
-    await changeBooking(ctx, id, async (ctx, booking) => {
-      if (booking.captureId)
+    await inTransaction(ctx, async (ctx) => {
+      const booking = await lockBooking(ctx, id);
+      const reason = "One of the two accounts was suspended.";
+      if (booking.captureId) {
         await schedule(ctx, { job: suspensionJob, subject: userId, at: after(ctx.clock.now(), 5 * MINUTE_MS) });
-      await turnAway(ctx, [booking], "One of the two accounts was suspended.");
-      if (isUnderWay(booking) && !booking.disputed)
-        await referToSupport(ctx, booking, "One of the two accounts was suspended.");
+      }
+      performAfterCommit(ctx, await bookingLife.runIfOpen(ctx, booking, "referToSupport", { by: "system", reason }));
+      await turnAway(ctx, [id], reason);
     });
   }
 });
 
 const paymentListeners = [
-  operationsSettling.on(async (ctx, operations) => void (await lockBookings(ctx, bookingsAwaiting(operations)))),
-  operationsSettled.on((ctx, operations) => advanceAll(ctx, bookingsAwaiting(operations))),
+  outcomesComing.on(async (ctx, operations) => void (await lockBookings(ctx, bookingsAwaiting(operations)))),
+  outcomesRecorded.on(async (ctx, operations) => {
+    for (const { id } of await lockBookings(ctx, bookingsAwaiting(operations))) {
+      performAfterCommit(ctx, await bookingLife.catchUp(ctx, id));
+    }
+  }),
 
   methodDependents.on(async (ctx, { methodId }) => {
     const booking = await selectOpen(ctx)
@@ -130,8 +139,8 @@ const listingListeners = [
     return lines.map((line) => ({ ...line, expiresAt: line.expiresAt.toISOString() }));
   }),
 
-  requestsBlocked.on(async (ctx, { bookingIds }) =>
-    turnAway(ctx, await lockRecords(ctx, bookingIds), "The owner isn't offering these dates any more."),
+  requestsBlocked.on((ctx, { bookingIds }) =>
+    turnAway(ctx, bookingIds, "The owner isn't offering these dates any more."),
   ),
 ];
 
@@ -164,10 +173,10 @@ const accountListeners = [
       .execute();
   }),
   accountDeleted.on(async ({ db }, { userId }) => {
-    const forget = (role: "renterId" | "ownerId") =>
+    const forget = (column: "renterId" | "ownerId") =>
       db
         .updateTable("bookingLines")
-        .where("bookingId", "in", db.selectFrom("bookings").select("id").where(role, "=", userId));
+        .where("bookingId", "in", db.selectFrom("bookings").select("id").where(column, "=", userId));
     await forget("renterId").set({ deliveryAddress: null }).execute();
     await forget("ownerId").set({ pickup: null }).execute();
   }),

@@ -5,7 +5,7 @@ import { type LineStatus, OVERDUE_GRACE_MS, type Side, isOpenExtension } from "@
 
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
-import { idsOf, lookupBy } from "../../kernel/rows.ts";
+import { firstOf, idsOf, lookupBy } from "../../kernel/rows.ts";
 import { lockListings } from "../listings/index.ts";
 import type { BookingRow, ExtensionRow, LineRow } from "./tables.ts";
 
@@ -81,6 +81,16 @@ export async function lockBookings(ctx: Context, ids: string[]): Promise<Booking
   );
 }
 
+export const lockBooking = async (ctx: Context, id: string): Promise<BookingRecord> =>
+  firstOf(await lockBookings(ctx, [id]), missingBooking);
+
+export const readParties = (ctx: Context, bookingId: string) =>
+  ctx.db
+    .selectFrom("bookings")
+    .select(["renterId", "ownerId", "listingId", "title"])
+    .where("id", "=", bookingId)
+    .executeTakeFirstOrThrow(missingBooking);
+
 export async function save(ctx: Context, booking: BookingRecord, changes: Partial<BookingRow>): Promise<void> {
   Object.assign(booking, changes);
   await ctx.db.updateTable("bookings").set(changes).where("id", "=", booking.id).execute();
@@ -113,6 +123,16 @@ export const lastDue = (lines: Line[]): Line => lines.reduce((last, line) => (li
 
 export const openExtension = ({ extensions }: BookingRecord): ExtensionRow | undefined =>
   extensions.find(isOpenExtension);
+
+/** The id of the unanswered charge for an extension or for late time, if there is one. */
+export function chargeInFlight(booking: BookingRecord, kind?: ExtensionRow["kind"]): string | null {
+  const extension = openExtension(booking);
+  return extension?.status === "confirming" && (!kind || extension.kind === kind) ? extension.chargeId : null;
+}
+
+/** Whether nothing is left to hand over or to bring back. */
+export const isAllBack = (booking: BookingRecord): boolean =>
+  linesIn(booking, "waiting", "out", "reported").length === 0;
 
 export const isUnderWay = ({ status }: Pick<BookingRow, "status">): boolean =>
   status === "approved" || status === "active";

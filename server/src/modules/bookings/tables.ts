@@ -9,6 +9,7 @@ import type {
   PaymentState,
   Side,
 } from "@peer-rental/core/bookings";
+import type { Claim } from "@peer-rental/core/claims";
 import type { Rates } from "@peer-rental/core/listings";
 import type { Cents } from "@peer-rental/core/money";
 import type { FeeRates, Totals } from "@peer-rental/core/pricing";
@@ -99,11 +100,19 @@ export interface ExtensionRow extends Pick<
   expiresAt: Date;
 }
 
+export interface ClaimRow extends Pick<
+  Claim,
+  "id" | "bookingId" | "status" | "amount" | "description" | "photos" | "answer" | "answerPhotos" | "decision"
+> {
+  createdAt: Date;
+}
+
 declare module "../../db/schema.ts" {
   interface Tables {
     bookings: BookingRow;
     bookingLines: LineRow;
     bookingEvents: EventRow;
     extensions: ExtensionRow;
+    claims: ClaimRow;
   }
 }

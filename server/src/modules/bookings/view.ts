@@ -1,16 +1,35 @@
 import type { SelectQueryBuilder } from "kysely";
 
 import type { Person } from "@peer-rental/core/accounts";
-import { type Booking, type Extension, openMoves, refundForDroppedLine } from "@peer-rental/core/bookings";
+import {
+  type AdminBooking,
+  BOOKING_ACTIONS,
+  type Booking,
+  type Extension,
+  STATUS_SENTENCES,
+  type Side,
+  refundForDroppedLine,
+} from "@peer-rental/core/bookings";
 
 import type { Tables } from "../../db/schema.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { idsOf, lookupBy } from "../../kernel/rows.ts";
 import { personIn } from "../accounts/index.ts";
-import { previewCancellation } from "./endings.ts";
-import { factsOf, lineFacts } from "./facts.ts";
-import { type BookingRecord, firstPickup, keptLines, lastDue, missingBooking, sideIn, withParts } from "./records.ts";
+import { moneyTimeline } from "../payments/index.ts";
+import { cancellationSplit, previewCancellation } from "./endings.ts";
+import { deadlinesOf, lateTimeAmount, lineFacts } from "./facts.ts";
+import {
+  type BookingRecord,
+  firstPickup,
+  keptLines,
+  lastDue,
+  missingBooking,
+  readRecord,
+  sideIn,
+  withParts,
+} from "./records.ts";
+import { BOOKING_TABLE, bookingLife } from "./table.ts";
 import type { BookingRow, EventRow, ExtensionRow } from "./tables.ts";
 
 type People = Record<"renter" | "owner", Person>;
@@ -27,10 +46,21 @@ export const toExtension = (row: ExtensionRow): Extension => ({
   expiresAt: row.expiresAt.toISOString(),
 });
 
+function choicesOf(booking: BookingRecord, side: Side | null, now: Date) {
+  const actions: Booking["actions"] = [];
+  const refusals: Booking["refusals"] = {};
+  for (const action of BOOKING_ACTIONS) {
+    if (!side || !BOOKING_TABLE.actions[action].by.some((by) => by === side)) continue;
+    const refusal = bookingLife.refusal(action, booking, side, now);
+    if (!refusal) actions.push(action);
+    else if (refusal !== STATUS_SENTENCES[booking.status]) refusals[action] = refusal;
+  }
+  return { actions, refusals };
+}
+
 export function toBooking(booking: BookingRecord & People, events: EventRow[], viewerId: string, now: Date): Booking {
   const side = sideIn(booking, viewerId);
-  const facts = factsOf(booking, side, now);
-  const actions = side ? openMoves(facts, side) : [];
+  const { actions, refusals } = choicesOf(booking, side, now);
   const seesPickup =
     side === "owner" || (side === "renter" && ADDRESS_STATUSES.some((status) => status === booking.status));
   const lines = booking.lines.map((line) => ({
@@ -46,9 +76,13 @@ export function toBooking(booking: BookingRecord & People, events: EventRow[], v
   }));
   return {
     ...booking,
-    ...facts,
     side,
     actions,
+    refusals,
+    reviewed: side !== null && booking.reviewedBy.includes(side),
+    lateTimeAmount: lateTimeAmount(booking, now),
+    deadlines: deadlinesOf(booking, now),
+    now: now.toISOString(),
     lines,
     start: firstPickup(booking).start,
     end: lastDue(keptLines(booking)).end,
@@ -113,4 +147,19 @@ export async function showBooking(
   const [booking] = await showBookings(ctx, [id], viewer.id);
   if (!booking || !(booking.side || anyone)) throw missingBooking();
   return booking;
+}
+
+export async function showToAdmin(ctx: Context, id: string, admin: Actor): Promise<AdminBooking> {
+  const record = await readRecord(ctx, id);
+  return {
+    booking: await showBooking(ctx, id, admin, { anyone: true }),
+    refundable: record.refundable,
+    movements: await moneyTimeline(ctx, id, "admin"),
+    settlementRefunds: record.disputed
+      ? {
+          lateCancellation: cancellationSplit(record, true).refund,
+          ownerCancellation: cancellationSplit(record, false).refund,
+        }
+      : null,
+  };
 }

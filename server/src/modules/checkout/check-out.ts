@@ -1,18 +1,18 @@
 import { conflict } from "@peer-rental/core/api";
-import type { Booking } from "@peer-rental/core/bookings";
+import { type Booking, titleOf } from "@peer-rental/core/bookings";
 import type { Order } from "@peer-rental/core/checkout";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { idsOf } from "../../kernel/rows.ts";
-import { CHECKOUT_REFERENCE, type Draft, createRequests, showBookings, titleOf } from "../bookings/index.ts";
+import { CHECKOUT_REFERENCE, type Draft, createRequests, showBookings } from "../bookings/index.ts";
 import {
   type Operation,
   assertSucceeded,
   claimHolds,
-  inPaymentTransaction,
   outcomeOf,
+  performAfterCommit,
   recordAnswers,
   recordHolds,
   releaseHolds,
@@ -58,7 +58,7 @@ async function close({ db }: Context, { id }: CheckoutRow, status: "booked" | "d
 
 async function drop(ctx: Context, checkout: CheckoutRow): Promise<void> {
   if (!(await close(ctx, checkout, "dropped"))) return;
-  for (const bookingId of checkout.bookingIds) await releaseHolds(ctx, bookingId);
+  for (const bookingId of checkout.bookingIds) performAfterCommit(ctx, await releaseHolds(ctx, bookingId));
 }
 
 /** The project's open checkout if it is for this same order, whatever key it came under, and otherwise a new one. */
@@ -154,7 +154,7 @@ export async function checkOut(ctx: Context, renterId: string, order: Order, req
   if ("bookingIds" in attempt) return showBookings(ctx, attempt.bookingIds, renterId);
 
   const heard = await sendOperations(ctx, attempt.holds);
-  const { failed, bookings } = await inPaymentTransaction(ctx, async (ctx) => {
+  const { failed, bookings } = await inTransaction(ctx, async (ctx) => {
     const [, holds] = await Promise.all([lockProject(ctx, renterId, order.projectId), recordAnswers(ctx, heard)]);
     const refused = holds.find((hold) => outcomeOf(hold) === "declined");
     if (refused) await drop(ctx, attempt.checkout);

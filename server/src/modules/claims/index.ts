@@ -1,62 +1,58 @@
 import { adminClaimRoutes, claimRoutes } from "@peer-rental/core/claims";
 
 import { endpoint } from "../../http/endpoint.ts";
+import type { Context } from "../../kernel/context.ts";
 import type { Module } from "../../kernel/module.ts";
-import { awardMade, makeMove, markLost } from "../bookings/index.ts";
+import { type ActionCall, act, actAsAdmin, readClaim } from "../bookings/index.ts";
 import { waitingClaims } from "../moderation/index.ts";
-import { answerClaim, decideClaim, editClaim, fileClaim, noteShares } from "./claims.ts";
 import { followPayout, transferListener } from "./payout.ts";
 import { countOpenClaims, listClaims, showCase, showClaim } from "./reads.ts";
 
+/** Turns a call that names a claim into one that names its booking. */
+const onBooking = async (ctx: Context, call: ActionCall): Promise<ActionCall> => ({
+  ...call,
+  params: { id: (await readClaim(ctx, call.params)).bookingId },
+});
+
 const endpoints = [
   endpoint(claimRoutes.file, async (ctx, call) => {
-    await makeMove(ctx, call, { action: "fileClaim", make: (ctx, booking) => fileClaim(ctx, booking, call.body) });
+    await act(ctx, call, "fileClaim", call.body);
     return showClaim(ctx, { bookingId: call.params.id }, call.user);
   }),
 
   endpoint(claimRoutes.reportLost, async (ctx, call) => {
-    await makeMove(ctx, call, {
-      action: "reportLost",
-      async make(ctx, booking) {
-        await markLost(ctx, booking, call.body.lineIds);
-        if (!booking.claim) await fileClaim(ctx, booking, call.body);
-      },
-    });
+    await act(ctx, call, "reportLost", call.body);
     return showClaim(ctx, { bookingId: call.params.id }, call.user);
   }),
 
   endpoint(claimRoutes.ofBooking, (ctx, { user, params }) => showClaim(ctx, { bookingId: params.id }, user)),
 
-  endpoint(claimRoutes.edit, async (ctx, { user, params, body }) => {
-    await editClaim(ctx, params.id, user, body);
-    return showClaim(ctx, params, user);
+  endpoint(claimRoutes.edit, async (ctx, call) => {
+    await act(ctx, await onBooking(ctx, call), "editClaim", call.body);
+    return showClaim(ctx, call.params, call.user);
   }),
 
-  endpoint(claimRoutes.answer, async (ctx, { user, params, body }) => {
-    await answerClaim(ctx, params.id, user, body);
-    return showClaim(ctx, params, user);
+  endpoint(claimRoutes.answer, async (ctx, call) => {
+    await act(ctx, await onBooking(ctx, call), "answerClaim", call.body);
+    return showClaim(ctx, call.params, call.user);
   }),
 
   endpoint(adminClaimRoutes.queue, (ctx, { user, query }) => listClaims(ctx, query, user)),
   endpoint(adminClaimRoutes.read, (ctx, { user, params }) => showCase(ctx, params.id, user)),
 
-  endpoint(adminClaimRoutes.approve, async (ctx, { user: admin, params, body, requestKey }) => {
-    await decideClaim(ctx, { ...params, ...body, admin, requestKey });
-    return showClaim(ctx, params, admin);
+  endpoint(adminClaimRoutes.approve, async (ctx, call) => {
+    await actAsAdmin(ctx, await onBooking(ctx, call), "decideClaim", call.body);
+    return showClaim(ctx, call.params, call.user);
   }),
 
-  endpoint(adminClaimRoutes.deny, async (ctx, { user: admin, params, body, requestKey }) => {
-    await decideClaim(ctx, { ...params, ...body, amount: 0, admin, requestKey });
-    return showClaim(ctx, params, admin);
+  endpoint(adminClaimRoutes.deny, async (ctx, call) => {
+    await actAsAdmin(ctx, await onBooking(ctx, call), "decideClaim", { ...call.body, amount: 0 });
+    return showClaim(ctx, call.params, call.user);
   }),
 ];
 
 export const claimsModule: Module = {
   endpoints,
   jobs: [followPayout],
-  listeners: [
-    transferListener,
-    waitingClaims.on(countOpenClaims),
-    awardMade.on((ctx, { booking, ...shares }) => noteShares(ctx, booking, shares)),
-  ],
+  listeners: [transferListener, waitingClaims.on(countOpenClaims)],
 };

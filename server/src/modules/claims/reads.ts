@@ -5,18 +5,10 @@ import { mapPage, pageById } from "../../db/paging.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { PEOPLE, depositHeld, readRecord, sideIn } from "../bookings/index.ts";
-import type { ClaimRow } from "./tables.ts";
 
 type Address = { id: string } | { bookingId: string };
 
 const missing = () => notFound("claim");
-
-export const readClaim = ({ db }: Context, address: Address): Promise<ClaimRow> =>
-  db
-    .selectFrom("claims")
-    .selectAll()
-    .where((where) => where.and(address))
-    .executeTakeFirstOrThrow(missing);
 
 const selectClaims = ({ db }: Context) =>
   db

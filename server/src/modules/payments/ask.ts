@@ -4,7 +4,7 @@ import type { Answer, PaymentsProvider } from "../../providers/payments/index.ts
 import { REQUEST_HEAD_START_MS } from "./operations.ts";
 import type { Operation } from "./tables.ts";
 
-/** The provider's answer, or ours where there is no call to make: it is needless, or waits for a debit to settle. */
+/** The provider's answer, or ours where there is no call to make: it is needless, or waits for a debit to clear. */
 export type Verdict = Answer | { status: "dropped" } | { status: "waiting" };
 
 export const UNKNOWN = { status: "unknown" } as const;

@@ -14,7 +14,6 @@ import { screenOrder } from "./fraud.ts";
 import {
   FOLLOW_UP,
   drawnOn,
-  performAfterCommit,
   readOperation,
   recordOperation,
   recordOperations,
@@ -69,11 +68,11 @@ export function recordCharge(ctx: Context, method: PaymentMethodRow, request: Pa
   return inTransaction(ctx, async (ctx) => {
     await lockMoney(ctx, [request.subject.id]);
     await screenOrder(ctx, method, [request]);
-    // The capture performs its hold, so the hold is not collected to be performed beside it.
-    const hold = await recordOperation(
-      { ...ctx, recordedOperations: undefined },
-      { ...toHold(ctx, method, request), key: `${request.key}/hold`, isCharge: true },
-    );
+    const hold = await recordOperation(ctx, {
+      ...toHold(ctx, method, request),
+      key: `${request.key}/hold`,
+      isCharge: true,
+    });
     return recordOperation(ctx, { ...drawnOn(hold), key: request.key, kind: "capture", isCharge: true });
   });
 }
@@ -110,10 +109,7 @@ export function recordCapture(
     const drawn = (await subjectOperations(ctx, hold.subjectId)).filter(({ parentId }) => parentId === holdId);
 
     const standing = drawn.find(({ kind, status }) => kind === "capture" && status !== "declined");
-    if (standing) {
-      performAfterCommit(ctx, [standing]);
-      return standing;
-    }
+    if (standing) return standing;
     if (drawn.some(({ kind }) => kind === "release")) throw conflict("The hold for this payment has been released.");
 
     const { amount = hold.amount, purpose = hold.purpose, reference = hold.reference } = terms;
@@ -124,9 +120,9 @@ export function recordCapture(
 }
 
 /** Safe on a hold in any state, any number of times. Behind an unanswered capture, the capture's outcome decides. */
-export async function recordRelease(ctx: Context, ...holdIds: string[]): Promise<void> {
-  if (holdIds.length === 0) return;
-  await inTransaction(ctx, async (ctx) => {
+export async function recordRelease(ctx: Context, ...holdIds: string[]): Promise<Operation[]> {
+  if (holdIds.length === 0) return [];
+  return inTransaction(ctx, async (ctx) => {
     const holds = await selectOperations(ctx).where("id", "in", holdIds).execute();
     await lockMoney(
       ctx,
@@ -141,28 +137,28 @@ export async function recordRelease(ctx: Context, ...holdIds: string[]): Promise
       .where("endedAt", "is", null)
       .returningAll()
       .execute();
-    await recordOperations(
+    return recordOperations(
       ctx,
       unended.map((hold) => ({ ...drawnOn(hold), key: `${hold.id}/release`, kind: "release" })),
     );
   });
 }
 
-export async function releaseHolds(ctx: Context, subjectId: string, purpose?: Purpose): Promise<void> {
+export async function releaseHolds(ctx: Context, subjectId: string, purpose?: Purpose): Promise<Operation[]> {
   const holds = (await subjectOperations(ctx, subjectId)).filter(
     (hold) => hold.kind === "hold" && !hold.endedAt && (!purpose || hold.purpose === purpose),
   );
-  await recordRelease(ctx, ...holds.map((hold) => hold.id));
+  return recordRelease(ctx, ...holds.map((hold) => hold.id));
 }
 
 /** Looks again under the row's lock, because a claim may have come since the sweep read it. */
-export function releaseIfUnclaimed(ctx: Context, hold: Operation): Promise<void> {
+export function releaseIfUnclaimed(ctx: Context, hold: Operation): Promise<Operation[]> {
   return inTransaction(ctx, async (ctx) => {
     await lockMoney(ctx, [hold.subjectId]);
     const { claimBy } = await selectOperations(ctx)
       .where("id", "=", hold.id)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
-    if (claimBy) await recordRelease(ctx, hold.id);
+    return claimBy ? recordRelease(ctx, hold.id) : [];
   });
 }

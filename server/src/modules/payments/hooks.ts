@@ -2,15 +2,15 @@ import { defineHook } from "../../kernel/hooks.ts";
 import type { Operation } from "./tables.ts";
 
 /** Runs first in the transaction that commits the outcome of holds and captures, for a listener to take its locks. */
-export const operationsSettling = defineHook<Operation[]>();
+export const outcomesComing = defineHook<Operation[]>();
 
 /**
  * Runs exactly once for each hold and capture, in the transaction that commits its outcome. A listener that throws
  * rolls the outcome back, so one that no longer wants the money records a release or a refund instead.
  */
-export const operationsSettled = defineHook<Operation[]>();
+export const outcomesRecorded = defineHook<Operation[]>();
 
-/** A bank debit is no longer pending: it settled or came back. */
+/** A bank debit is no longer pending: it cleared or came back. */
 export const debitEnded = defineHook<{ subjectId: string }>();
 
 /** A payout's transfer was accepted, arrived, was refused or came back. */

@@ -7,17 +7,18 @@ import { detachRemovedMethods, markRemoved, paymentsBlockingDeletion } from "./w
 export { moneyTimeline, paymentHistory } from "./activity.ts";
 export { listDebts } from "./debts.ts";
 export { claimHolds, recordCapture, recordCharge, recordHolds, recordRelease, releaseHolds } from "./holds.ts";
-export { debitEnded, methodDependents, operationsSettled, operationsSettling, transferChanged } from "./hooks.ts";
+export { debitEnded, methodDependents, outcomesComing, outcomesRecorded, transferChanged } from "./hooks.ts";
 export { assertMayPay, defaultCard, readMethod, showMethods } from "./methods.ts";
 export {
   assertSucceeded,
   isLiveHold,
+  operationsRecordedBy,
   outcomeOf,
   readOperation,
   recordOperation,
   subjectOperations,
 } from "./operations.ts";
-export { inPaymentTransaction, performOperations, recordAnswers, sendOperations } from "./perform.ts";
+export { performAfterCommit, performOperations, recordAnswers, sendOperations } from "./perform.ts";
 export { recordRefund } from "./refunds.ts";
 export type { Operation, PaymentMethodRow } from "./tables.ts";
 

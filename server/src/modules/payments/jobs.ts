@@ -6,8 +6,8 @@ import type { Context } from "../../kernel/context.ts";
 import { UNKNOWN, lookUpAll } from "./ask.ts";
 import { releaseIfUnclaimed } from "./holds.ts";
 import { FOLLOW_UP, followUpOn, isOperationId, readOperation, selectOperations } from "./operations.ts";
-import { inPaymentTransaction, performOperations, recordAnswers, refresh } from "./perform.ts";
-import { type Heard, isNews } from "./settle.ts";
+import { type Heard, isNews } from "./outcomes.ts";
+import { performOperations, recordAnswers, refresh } from "./perform.ts";
 
 /** Finishes what a timeout or a crash left open, and watches bank transfers until they can no longer come back. */
 export const followUp = defineJob(FOLLOW_UP.kind, async (ctx, id) => {
@@ -21,17 +21,20 @@ export const followUp = defineJob(FOLLOW_UP.kind, async (ctx, id) => {
   if (!found.claimBy) return;
   const hold = await readOperation(ctx, id);
   if (!hold.claimBy || hold.releasing || hold.status === "declined") return;
-  if (hold.claimBy <= ctx.clock.now()) await inPaymentTransaction(ctx, (ctx) => releaseIfUnclaimed(ctx, hold));
+  if (hold.claimBy <= ctx.clock.now()) await performOperations(ctx, await releaseIfUnclaimed(ctx, hold));
   else if (hold.status === "succeeded") await schedule(ctx, followUpOn(hold, hold.claimBy));
 });
 
-/** One that can't be settled now is left to its own job, which keeps trying, so that it holds up no other. */
-async function settleAlone(ctx: Context, news: Heard): Promise<void> {
+/** One that can't be recorded now is left to its own job, which keeps trying, so that it holds up no other. */
+async function recordAlone(ctx: Context, news: Heard): Promise<void> {
   try {
     await recordAnswers(ctx, [news]);
   } catch (err) {
     await schedule(ctx, followUpOn(news.operation));
-    ctx.log.error({ err, operationId: news.operation.id }, "news of a payment was not settled and will be tried again");
+    ctx.log.error(
+      { err, operationId: news.operation.id },
+      "news of a payment was not recorded and will be tried again",
+    );
   }
 }
 
@@ -46,7 +49,7 @@ export const readNotices = defineChore("payments.read-notices", MINUTE_MS, async
     const operations = await selectOperations(ctx).where("id", "=", anyId(ourKeys)).orderBy("id").execute();
     const answers = await lookUpAll(ctx, operations);
     const heard = operations.map((operation, index) => ({ operation, verdict: answers[index] ?? UNKNOWN }));
-    for (const news of heard.filter(isNews)) await settleAlone(ctx, news);
+    for (const news of heard.filter(isNews)) await recordAlone(ctx, news);
 
     const unanswered = new Set(
       heard.filter(({ verdict }) => verdict.status === "unknown").map(({ operation }) => operation.id),

@@ -6,13 +6,6 @@ import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { NewOperation, Operation } from "./tables.ts";
 
-declare module "../../kernel/context.ts" {
-  interface Context {
-    /** Collects the operations that a transaction records, for whoever performs them once it has committed. */
-    readonly recordedOperations?: Map<string, Operation>;
-  }
-}
-
 /** How long the sweep leaves a hold or a capture to the request that recorded it. */
 export const REQUEST_HEAD_START_MS = MINUTE_MS;
 
@@ -47,7 +40,6 @@ export async function recordOperations(ctx: Context, wanted: NewOperation[], sen
   const dueAt = ({ kind }: Operation) =>
     sendAt ?? (kind === "hold" || kind === "capture" ? after(createdAt, REQUEST_HEAD_START_MS) : createdAt);
   await schedule(ctx, ...stored.filter(({ id }) => newIds.has(id)).map((row) => followUpOn(row, dueAt(row))));
-  if (!sendAt) performAfterCommit(ctx, stored);
 
   const byKey = new Map(stored.map((row) => [row.key, row]));
   return wanted.flatMap(({ key }) => byKey.get(key) ?? []);
@@ -58,8 +50,22 @@ export async function recordOperation(ctx: Context, wanted: NewOperation, sendAt
   return operation as Operation;
 }
 
-export function performAfterCommit(ctx: Context, operations: Operation[]): void {
-  for (const operation of operations) ctx.recordedOperations?.set(operation.id, operation);
+/** Runs `work`, and gives the operations that it recorded for the subject. Ids grow with time, which tells them apart. */
+export async function operationsRecordedBy(
+  ctx: Context,
+  subjectId: string,
+  work: () => Promise<unknown>,
+): Promise<Operation[]> {
+  const before = ctx.newId();
+  await work();
+  const recorded = await selectOperations(ctx)
+    .where("subjectId", "=", subjectId)
+    .where("id", ">", before)
+    .where("status", "=", "open")
+    .orderBy("id")
+    .execute();
+  // A charge's capture sends its own hold first.
+  return recorded.filter(({ kind, isCharge }) => kind !== "hold" || !isCharge);
 }
 
 /** What a capture, a release or a refund takes over from the operation that it draws on. */

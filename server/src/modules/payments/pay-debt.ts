@@ -2,13 +2,13 @@ import { conflict, invalid, notFound } from "@peer-rental/core/api";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import type { Debt } from "@peer-rental/core/payments";
 
-import type { Context } from "../../kernel/context.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
 import { lockMoney } from "../ledger/index.ts";
 import { lockDebt, standingPayment, toDebt } from "./debts.ts";
 import { recordCharge } from "./holds.ts";
 import { assertMayTry } from "./methods.ts";
-import { assertSucceeded, performAfterCommit, readOperation } from "./operations.ts";
-import { inPaymentTransaction } from "./perform.ts";
+import { assertSucceeded } from "./operations.ts";
+import { performOperations } from "./perform.ts";
 
 interface DebtPayment {
   userId: string;
@@ -20,15 +20,12 @@ interface DebtPayment {
 /** A debt has one payment at a time, so a second tap, under any key and with any card, carries on with the first. */
 export async function payDebt(ctx: Context, request: DebtPayment): Promise<Debt> {
   const { userId, debtId, paymentMethodId, expectedTotal } = request;
-  const { debt, payment } = await inPaymentTransaction(ctx, async (ctx) => {
+  const { debt, payment } = await inTransaction(ctx, async (ctx) => {
     await lockMoney(ctx, [debtId]);
     const debt = await lockDebt(ctx, debtId);
     if (debt.userId !== userId) throw notFound("debt");
     const standing = await standingPayment(ctx, debt);
-    if (standing) {
-      performAfterCommit(ctx, [standing]);
-      return { debt, payment: standing };
-    }
+    if (standing) return { debt, payment: standing };
 
     if (debt.outstanding === 0) throw conflict("There is nothing left to pay.");
     if (debt.outstanding !== expectedTotal) {
@@ -46,6 +43,6 @@ export async function payDebt(ctx: Context, request: DebtPayment): Promise<Debt>
     await ctx.db.updateTable("debts").set({ paymentId: payment.id }).where("id", "=", debtId).execute();
     return { debt, payment };
   });
-  assertSucceeded(await readOperation(ctx, payment.id));
+  for (const charge of await performOperations(ctx, [payment])) assertSucceeded(charge);
   return toDebt({ ...debt, outstanding: 0 });
 }

@@ -1,22 +1,8 @@
 import { type Context, afterCommit, inTransaction } from "../../kernel/context.ts";
 import { UNKNOWN, type Verdict, lookUp, send } from "./ask.ts";
 import { outcomeOf, readOperation, subjectOperations } from "./operations.ts";
-import { type Heard, isNews, lookAgainLater, settle } from "./settle.ts";
+import { type Heard, isNews, lookAgainLater, writeOutcomes } from "./outcomes.ts";
 import type { Operation } from "./tables.ts";
-
-/**
- * Runs `work` in a transaction, or in the caller's, and once that has committed performs every operation that `work`
- * recorded.
- */
-export function inPaymentTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
-  if (ctx.recordedOperations) return work(ctx);
-  return inTransaction(ctx, async (ctx) => {
-    const recordedOperations = new Map<string, Operation>();
-    const result = await work({ ...ctx, recordedOperations });
-    afterCommit(ctx, (ctx) => performOperations(ctx, [...recordedOperations.values()]));
-    return result;
-  });
-}
 
 /** Sends those that are still open. What is heard counts for nothing until `recordAnswers` has committed it. */
 export const sendOperations = (ctx: Context, operations: Operation[]): Promise<Heard[]> =>
@@ -29,6 +15,12 @@ export const sendOperations = (ctx: Context, operations: Operation[]): Promise<H
 
 export const performOperations = async (ctx: Context, operations: Operation[]): Promise<Operation[]> =>
   recordAnswers(ctx, await sendOperations(ctx, operations));
+
+/** For operations that the caller's transaction has recorded, since the provider is never called inside one. */
+export function performAfterCommit(ctx: Context, operations: Operation[]): void {
+  if (!ctx.db.isTransaction) throw new Error("Outside a transaction, use performOperations.");
+  afterCommit(ctx, (ctx) => performOperations(ctx, operations));
+}
 
 /** Asks the provider for news of an operation that it has already answered. */
 export async function refresh(ctx: Context, operation: Operation): Promise<void> {
@@ -43,8 +35,12 @@ export async function recordAnswers(ctx: Context, heard: Heard[]): Promise<Opera
     ctx,
     heard.filter((item) => !isNews(item)),
   );
-  const settled = news.length > 0 ? await inPaymentTransaction(ctx, (ctx) => settle(ctx, news)) : [];
-  return heard.map(({ operation }) => settled.find(({ id }) => id === operation.id) ?? operation);
+  if (news.length === 0) return heard.map(({ operation }) => operation);
+  return inTransaction(ctx, async (ctx) => {
+    const { updated, toSend } = await writeOutcomes(ctx, news);
+    performAfterCommit(ctx, toSend);
+    return heard.map(({ operation }) => updated.find(({ id }) => id === operation.id) ?? operation);
+  });
 }
 
 async function answered(ctx: Context, operation: Operation): Promise<Operation> {

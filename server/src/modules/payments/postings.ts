@@ -13,7 +13,7 @@ function captureMovement({ status, amount, userId, purpose, subjectId }: Operati
     const postings = [debit("cash", amount), credit("receivable", amount, userId)];
     return { kind: "debit_settled", postings } satisfies Movement;
   }
-  // A debit that fails before it settles is receivable already.
+  // A debit that fails before it clears is receivable already.
   if (from === "pending") return null;
   const postings = [debit("receivable", amount, userId), credit("cash", amount)];
   return { kind: "debit_returned", postings } satisfies Movement;

@@ -14,7 +14,6 @@ import { flagPayment } from "./flags.ts";
 import {
   drawnOn,
   outcomeOf,
-  performAfterCommit,
   readOperation,
   recordOperation,
   recordOperations,
@@ -55,7 +54,6 @@ export function recordRefund(ctx: Context, request: RefundRequest): Promise<Cent
     const operations = await subjectOperations(ctx, subject.id);
     if (await isPosted(ctx, key)) {
       const made = firstRefunds(operations).filter(({ reference }) => reference === key);
-      performAfterCommit(ctx, made);
       return sumOf(made, "amount");
     }
 
@@ -97,9 +95,9 @@ export function recordRefund(ctx: Context, request: RefundRequest): Promise<Cent
 
 /**
  * Finds another way for a refund that did not go through. If its charge came back, the refund comes off that debt, or
- * goes to the card that paid the debt. Otherwise it is flagged and tried again the next day.
+ * goes to the card that paid the debt. Otherwise it is flagged and tried again the next day. It gives what to send now.
  */
-export async function rerouteRefund(ctx: Context, refund: Operation): Promise<void> {
+export async function rerouteRefund(ctx: Context, refund: Operation): Promise<Operation[]> {
   const charge = await readOperation(ctx, refund.parentId as string);
   const { subjectType, subjectId, purpose, amount, title, note, reference } = refund;
   const tryAgainOn = (target: Operation): NewOperation => ({
@@ -114,15 +112,12 @@ export async function rerouteRefund(ctx: Context, refund: Operation): Promise<vo
   if (!debtId) {
     await flagPayment(ctx, refund, "payment", `A refund of ${formatCents(amount)} failed. ${refund.reason}`);
     await recordOperation(ctx, tryAgainOn(charge), after(ctx.clock.now(), DAY_MS));
-    return;
+    return [];
   }
 
   const debt = await lockDebt(ctx, debtId);
   const payment = await standingPayment(ctx, debt);
-  if (payment) {
-    await recordOperation(ctx, tryAgainOn(payment));
-    return;
-  }
+  if (payment) return [await recordOperation(ctx, tryAgainOn(payment))];
   await ctx.db.updateTable("paymentOperations").set({ status: "dropped" }).where("id", "=", refund.id).execute();
   await postEntry(ctx, {
     key: `${refund.id}/offset`,
@@ -132,4 +127,5 @@ export async function rerouteRefund(ctx: Context, refund: Operation): Promise<vo
     postings: [debit("refunds_payable", amount, refund.userId), credit("receivable", amount, refund.userId)],
   });
   await reduceDebt(ctx, debtId, amount);
+  return [];
 }

@@ -41,7 +41,7 @@ interface OperationsTable extends SubjectColumns {
   /** A hold that nothing has claimed by then is released. */
   claimBy: Date | null;
   expiresAt: Date | null;
-  /** When a pending operation should settle. */
+  /** When a pending operation should clear. */
   expectedAt: Date | null;
   /** A hold whose release has been recorded. */
   releasing: Generated<boolean>;

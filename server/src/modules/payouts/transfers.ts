@@ -3,11 +3,11 @@ import { formatCents } from "@peer-rental/core/money";
 
 import { lockNames } from "../../db/locks.ts";
 import { defineJob, schedule } from "../../jobs/job.ts";
-import type { Context } from "../../kernel/context.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { raiseFlag } from "../moderation/index.ts";
 import { type NewNotice, notify } from "../notices/index.ts";
-import { type Operation, inPaymentTransaction, recordOperation, subjectOperations } from "../payments/index.ts";
+import { type Operation, performAfterCommit, recordOperation, subjectOperations } from "../payments/index.ts";
 import type { PayoutRow } from "./tables.ts";
 
 /** Guards an owner's bank details and the state of all their payouts. It comes after the lock on a subject's money. */
@@ -24,7 +24,7 @@ const tellOwner = (ctx: Context, userId: string, notice: Pick<NewNotice, "title"
 
 /** Does nothing while the payout must wait. Whatever ends the wait schedules this again. */
 export const sendPayout = defineJob("payouts.send", (ctx, id) =>
-  inPaymentTransaction(ctx, async (ctx) => {
+  inTransaction(ctx, async (ctx) => {
     await lockOwner(ctx, (await readPayout(ctx, id)).ownerId);
     const { ownerId, transferId, subjectType, subjectId, amount, title } = await readPayout(ctx, id);
     const account = await findAccount(ctx, ownerId);
@@ -47,6 +47,7 @@ export const sendPayout = defineJob("payouts.send", (ctx, id) =>
       ...{ subjectType, subjectId, amount, title },
     });
     await ctx.db.updateTable("payouts").set({ transferId: transfer.id }).where("id", "=", id).execute();
+    performAfterCommit(ctx, [transfer]);
   }),
 );
 

@@ -1,21 +1,21 @@
 import { conflict, invalid } from "@peer-rental/core/api";
-import { formatCents } from "@peer-rental/core/money";
 
 import { type Context, inTransaction } from "../../kernel/context.ts";
-import { assertAmountShown, declineRequestsFor, hasBookingUnderWay } from "../bookings/index.ts";
+import { assertAmountShown, hasBookingUnderWay } from "../bookings/index.ts";
 import { type ListingRow, lockListings, readListing, setListingSold } from "../listings/index.ts";
 import {
   type Operation,
   assertMayPay,
   assertSucceeded,
-  operationsSettled,
-  operationsSettling,
-  outcomeOf,
+  outcomesComing,
+  outcomesRecorded,
+  performAfterCommit,
   performOperations,
   readOperation,
   recordCharge,
 } from "../payments/index.ts";
-import { type SaleRow, lockSale, saveSale, selectSales, subjectOf, tell } from "./records.ts";
+import { type SaleRow, lockSale, saveSale, selectSales, subjectOf } from "./records.ts";
+import { saleLife } from "./table.ts";
 
 interface Purchase {
   buyerId: string;
@@ -99,38 +99,13 @@ export async function buy(ctx: Context, purchase: Purchase): Promise<string> {
   return sale.id;
 }
 
-async function conclude(ctx: Context, charge: Operation): Promise<void> {
-  const sale = await lockSale(ctx, charge.subjectId);
-  if (outcomeOf(charge) === "declined") {
-    await saveSale(ctx, sale, { status: "declined", pickupAddress: null });
-    await setListingSold(ctx, sale.listingId, false);
-    return;
-  }
-  await saveSale(ctx, sale, { status: "paid" });
-  await declineRequestsFor(ctx, sale.listingId, "The item has been sold.");
-  await tell(
-    ctx,
-    sale,
-    [sale.ownerId],
-    `${sale.title} is sold`,
-    `The buyer has paid ${formatCents(sale.price)}. Agree a time for the handover.`,
-  );
-  await tell(
-    ctx,
-    sale,
-    [sale.buyerId],
-    `You bought ${sale.title}`,
-    "Your payment went through. Message the seller to collect it.",
-  );
-}
-
 const ofSales = (operations: Operation[]) => operations.filter(({ purpose }) => purpose === "sale");
 
 export const chargeListeners = [
-  operationsSettling.on(async (ctx, operations) => {
+  outcomesComing.on(async (ctx, operations) => {
     for (const { subjectId } of ofSales(operations)) await lockSale(ctx, subjectId);
   }),
-  operationsSettled.on(async (ctx, operations) => {
-    for (const charge of ofSales(operations)) await conclude(ctx, charge);
+  outcomesRecorded.on(async (ctx, operations) => {
+    for (const { subjectId } of ofSales(operations)) performAfterCommit(ctx, await saleLife.catchUp(ctx, subjectId));
   }),
 ];

@@ -5,24 +5,31 @@ import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { Module } from "../../kernel/module.ts";
 import { deletionBlockers } from "../accounts/index.ts";
+import type { BodyOf } from "../lifecycle/index.ts";
 import { listingChanged, removedPhotos } from "../listings/index.ts";
+import { performOperations } from "../payments/index.ts";
 import { upcomingEarnings } from "../payouts/index.ts";
 import { buy, chargeListeners } from "./buying.ts";
-import { type Move, cancel, handOver, payOutJob, reportProblem, settle } from "./moves.ts";
-import { IS_OPEN, involving, selectSales, subjectOf } from "./records.ts";
+import { IS_OPEN, involving, readSale, selectSales, sideOf, subjectOf } from "./records.ts";
+import { type SALE_TABLE, saleLife } from "./table.ts";
 import { pageSales, showSale } from "./view.ts";
 
 export { readOwnSale } from "./records.ts";
 
-const thenShow =
-  <Body>(make: (ctx: Context, move: Move, body: Body) => Promise<void>) =>
-  async (
-    ctx: Context,
-    { user, params, requestKey, body }: { user: Actor; params: { id: string }; requestKey: string; body?: Body },
-  ) => {
-    await make(ctx, { saleId: params.id, user, requestKey }, body as Body);
-    return showSale(ctx, user, params.id);
-  };
+type Actions = (typeof SALE_TABLE)["actions"];
+
+/** Takes an action, sends the payment operations that it leads to, and answers with the sale. */
+async function act<Name extends keyof Actions>(
+  ctx: Context,
+  { user, params: { id }, requestKey }: { user: Actor; params: { id: string }; requestKey: string },
+  name: Name,
+  body: BodyOf<Actions[Name]>,
+) {
+  const by = sideOf(await readSale(ctx, id), user);
+  const request = { ...body, by, admin: user, requestKey } as never;
+  await performOperations(ctx, await saleLife.run(ctx, id, name, request));
+  return showSale(ctx, user, id);
+}
 
 export const salesModule: Module = {
   endpoints: [
@@ -31,12 +38,14 @@ export const salesModule: Module = {
     ),
     endpoint(saleRoutes.list, (ctx, { user, query }) => pageSales(ctx, user.id, query)),
     endpoint(saleRoutes.read, (ctx, { user, params }) => showSale(ctx, user, params.id)),
-    endpoint(saleRoutes.handover, thenShow(handOver)),
-    endpoint(saleRoutes.cancel, thenShow(cancel)),
-    endpoint(saleRoutes.report, thenShow(reportProblem)),
-    endpoint(saleRoutes.settle, thenShow(settle)),
+    endpoint(saleRoutes.handover, (ctx, call) => act(ctx, call, "handover", {})),
+    endpoint(saleRoutes.cancel, (ctx, call) => act(ctx, call, "cancel", {})),
+    endpoint(saleRoutes.report, (ctx, call) => act(ctx, call, "report", call.body)),
+    endpoint(saleRoutes.settle, (ctx, call) =>
+      act(ctx, call, call.body.outcome === "refund" ? "settleAsRefund" : "settle", call.body),
+    ),
   ],
-  jobs: [payOutJob],
+  jobs: [saleLife.job],
   listeners: [
     ...chargeListeners,
     listingChanged.on(async ({ db }, change) => {

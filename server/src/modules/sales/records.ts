@@ -4,6 +4,7 @@ import { notFound } from "@peer-rental/core/api";
 import { appLink } from "@peer-rental/core/links";
 import type { SaleStatus } from "@peer-rental/core/sales";
 
+import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { lockListings } from "../listings/index.ts";
@@ -43,16 +44,31 @@ export const missingSale = () => notFound("sale");
 export const readOwnSale = (ctx: Context, userId: string, id: string): Promise<SaleRow> =>
   selectSales(ctx).where("id", "=", id).where(involving(userId)).executeTakeFirstOrThrow(missingSale);
 
+export const readSale = (ctx: Context, id: string): Promise<SaleRow> =>
+  selectSales(ctx).where("id", "=", id).executeTakeFirstOrThrow(missingSale);
+
 /** A sale changes only under its listing's lock. */
 export async function lockSale(ctx: Context, id: string): Promise<SaleRow> {
-  const read = () => selectSales(ctx).where("id", "=", id).executeTakeFirstOrThrow(missingSale);
-  await lockListings(ctx, [(await read()).listingId]);
-  return read();
+  await lockListings(ctx, [(await readSale(ctx, id)).listingId]);
+  return readSale(ctx, id);
 }
 
 export async function saveSale(ctx: Context, sale: SaleRow, changes: Partial<SaleRow>): Promise<void> {
+  Object.assign(sale, changes);
   await ctx.db.updateTable("sales").set(changes).where("id", "=", sale.id).execute();
-  announceChange(ctx, [sale.buyerId, sale.ownerId], ["sales", "payouts"]);
+}
+
+export const announceSale = (ctx: Context, { buyerId, ownerId }: SaleRow) =>
+  announceChange(ctx, [buyerId, ownerId], ["sales", "payouts"]);
+
+export type SaleSide = "buyer" | "owner" | "admin";
+
+/** An admin who is a party to the sale acts only as that party. To anyone else, the sale does not exist. */
+export function sideOf(sale: SaleRow, user: Actor): SaleSide {
+  if (user.id === sale.buyerId) return "buyer";
+  if (user.id === sale.ownerId) return "owner";
+  if (user.isAdmin) return "admin";
+  throw missingSale();
 }
 
 export const tell = (ctx: Context, { id }: SaleRow, userIds: string[], title: string, body: string): Promise<void> =>

@@ -1,13 +1,13 @@
 import type { Page, PageQuery } from "@peer-rental/core/api";
-import type { Sale, SaleStatus, SaleSummary } from "@peer-rental/core/sales";
+import { SALE_ACTIONS, type Sale, type SaleStatus, type SaleSummary } from "@peer-rental/core/sales";
 
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { moneyTimeline } from "../payments/index.ts";
-import { actionsFor, roleIn } from "./moves.ts";
-import { type SaleRow, involving, missingSale, selectSales } from "./records.ts";
+import { type SaleRow, involving, missingSale, selectSales, sideOf } from "./records.ts";
+import { saleLife } from "./table.ts";
 
 const selectShown = (ctx: Context) =>
   selectSales(ctx)
@@ -27,11 +27,11 @@ export async function pageSales(ctx: Context, userId: string, query: PageQuery):
 
 export async function showSale(ctx: Context, user: Actor, id: string): Promise<Sale> {
   const row = await selectShown(ctx).where("id", "=", id).executeTakeFirstOrThrow(missingSale);
-  const role = roleIn(row, user);
+  const side = sideOf(row, user);
   return {
     ...toSummary(row),
-    pickupAddress: row.status === "paid" && role !== "admin" ? row.pickupAddress : null,
-    actions: actionsFor(ctx, row, role),
-    money: await moneyTimeline(ctx, id, role === "buyer" ? "payer" : role),
+    pickupAddress: row.status === "paid" && side !== "admin" ? row.pickupAddress : null,
+    actions: SALE_ACTIONS.filter((action) => !saleLife.refusal(action, row, side, ctx.clock.now())),
+    money: await moneyTimeline(ctx, id, side === "buyer" ? "payer" : side),
   };
 }

@@ -26,5 +26,6 @@ export const useExtensionPrice = (id: string, newEnd: string | undefined, lineId
 
 const TOUCHED: Topic[] = ["bookings", "calendar", "claims", "moderation", "payments", "payouts", "projects"];
 
-/** A move can shift dates and money at once, so all of that is fetched again. The caller shows any failure. */
-export const useBookingMove = <R extends Route>(route: R) => useApiMutation(route, { refreshes: TOUCHED, quiet: true });
+/** An action can shift dates and money at once, so all of that is fetched again. The caller shows any failure. */
+export const useBookingAction = <R extends Route>(route: R) =>
+  useApiMutation(route, { refreshes: TOUCHED, quiet: true });

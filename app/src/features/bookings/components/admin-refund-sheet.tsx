@@ -6,11 +6,11 @@ import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useBookingMove } from "../api/bookings";
+import { useBookingAction } from "../api/bookings";
 
 export function AdminRefundSheet({ file, onClose }: { file: AdminBooking; onClose: () => void }) {
   const { id } = file.booking;
-  const refund = useBookingMove(adminBookingRoutes.refund);
+  const refund = useBookingAction(adminBookingRoutes.refund);
   const { control, submit } = useSchemaForm(adminRefundSchema, {
     draft: `refund:${id}`,
     defaultValues: { reason: "" },

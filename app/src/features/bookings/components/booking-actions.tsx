@@ -10,7 +10,7 @@ import { useColors } from "@/lib/theme";
 
 import { arrangeActions } from "../arrange-actions";
 import { labelOf } from "../labels";
-import { useConfirmedMoves } from "../use-confirmed-moves";
+import { useConfirmedActions } from "../use-confirmed-actions";
 import { CancelSheet } from "./cancel-sheet";
 import { DeclineSheet } from "./decline-sheet";
 import { DropLineSheet } from "./drop-line-sheet";
@@ -40,14 +40,14 @@ const ICONS: Partial<Record<BookingAction, string>> = {
 export function BookingActions({ booking }: { booking: Booking }) {
   const go = useGo();
   const colors = useColors();
-  const { moves, pending } = useConfirmedMoves(booking);
+  const { handlers, pending } = useConfirmedActions(booking);
   const [opened, setOpened] = useState<BookingAction>();
   const { primary, secondary, rest } = arrangeActions(booking);
   const { id } = booking;
 
   function start(action: BookingAction) {
     const screen = SCREENS[action];
-    const confirm = moves[action];
+    const confirm = handlers[action];
     if (screen) go.navigate(screen, action === "reportLost" ? { id, lost: "true" } : { id });
     else if (confirm) confirm();
     else setOpened(action);
@@ -55,7 +55,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
 
   const control = (action: BookingAction) => ({ label: labelOf(action, booking), onPress: () => start(action) });
   const button = (action?: BookingAction) => action && { ...control(action), busy: pending === action };
-  // A sheet goes by itself when its move does, as when the other side gets there first.
+  // A sheet goes by itself when its action does, as when the other side gets there first.
   // While the bank is asked about a new deposit card, its sheet stays to show the answer.
   const isAskingBank = opened === "changeDepositCard" && booking.depositState === "placing";
   if (opened && !booking.actions.includes(opened) && !isAskingBank) setOpened(undefined);

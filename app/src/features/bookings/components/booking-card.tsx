@@ -11,7 +11,7 @@ import { Muted } from "@/components/ui/typography";
 import { ItemLine } from "@/features/projects/components/item-line";
 import { useColors } from "@/lib/theme";
 
-import { badgeOf, otherParty, titleOf } from "../labels";
+import { badgeOf, headingOf, otherParty } from "../labels";
 import { earningOf, nextStep, sideIssues } from "../outlook";
 
 const ROLES = { renter: "You rent", owner: "You rent out" };
@@ -27,7 +27,7 @@ export function BookingCard({ booking, onPress }: { booking: Booking; onPress: (
       <PersonLine person={otherParty(booking)}>
         <Tag {...badgeOf(booking)} />
       </PersonLine>
-      <ItemLine title={titleOf(booking)} photo={lines[0]?.photo}>
+      <ItemLine title={headingOf(booking)} photo={lines[0]?.photo}>
         <Muted>{describeSpan(booking)}</Muted>
         <Muted>
           {side ? ROLES[side] : `To ${booking.renter.displayName}`}

@@ -12,7 +12,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { GAP } from "@/lib/theme";
 import { describeDay } from "@/utils/instants";
 
-import { badgeOf, titleOf } from "../labels";
+import { badgeOf, headingOf } from "../labels";
 import { BookingMoney } from "./booking-money";
 
 export const BookingReceipt = ({ booking }: { booking: Booking }) => (
@@ -26,7 +26,7 @@ export const BookingReceipt = ({ booking }: { booking: Booking }) => (
       </Row>
       <FigureRow label="Reference" value={referenceOf(booking)} />
       <FigureRow label="Requested" value={describeDay(booking.createdAt)} />
-      <FigureRow label="Equipment" value={titleOf(booking)} />
+      <FigureRow label="Equipment" value={headingOf(booking)} />
       <FigureRow label="Dates" value={describeSpan(booking)} />
       <FigureRow label="Owner" value={booking.owner.displayName} />
       <FigureRow label="Renter" value={booking.renter.displayName} />

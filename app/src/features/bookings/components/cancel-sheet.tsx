@@ -8,11 +8,11 @@ import { Callout } from "@/components/ui/callout";
 import { FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 
-import { useBookingMove } from "../api/bookings";
+import { useBookingAction } from "../api/bookings";
 import { type MoveSheetProps, NoteSheet } from "./note-sheet";
 
 export function CancelSheet({ booking, onClose }: MoveSheetProps) {
-  const cancel = useBookingMove(bookingRoutes.cancel);
+  const cancel = useBookingAction(bookingRoutes.cancel);
   // The refund can change under the finger. A new one has to be accepted before it can be sent.
   const [accepted, setAccepted] = useState({ status: booking.status, refund: booking.cancellation?.refund ?? 0 });
   if (!booking.cancellation) return null;

@@ -2,7 +2,6 @@ import {
   type Booking,
   type LineStatus,
   MAX_CONDITION_PHOTOS,
-  MOVES,
   bookingRoutes,
   conditionReportSchema,
 } from "@peer-rental/core/bookings";
@@ -16,9 +15,10 @@ import { TextField } from "@/components/ui/form/text-field";
 import { PhotosField } from "@/features/media/components/photos-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useBookingMove } from "../api/bookings";
+import { useBookingAction } from "../api/bookings";
+import { ACTION_LABELS } from "../labels";
 import { LineChoices } from "./line-choices";
-import { useBackToBooking } from "./open-move";
+import { useBackToBooking } from "./open-action";
 
 type Exchange = "handover" | "return" | "reportReturned";
 
@@ -45,7 +45,7 @@ export function ConditionForm({ booking, action }: { booking: Booking; action: E
   const { id, deposit, depositState } = booking;
   const { from, question, terms } = EXCHANGES[action];
   const backToBooking = useBackToBooking(id);
-  const move = useBookingMove(bookingRoutes[action]);
+  const mutation = useBookingAction(bookingRoutes[action]);
   const lines = booking.lines.filter((line) => from.includes(line.status) && !line.missed);
   const lineIds = lines.map((line) => line.id);
   const { control, submit, formState } = useSchemaForm(conditionReportSchema, {
@@ -70,9 +70,9 @@ export function ConditionForm({ booking, action }: { booking: Booking; action: E
       </ScrollBody>
       <ActionBar
         primary={{
-          label: MOVES[action].label,
+          label: ACTION_LABELS[action],
           busy: formState.isSubmitting,
-          onPress: submit((body) => move.mutateAsync({ params: { id }, body }).then(backToBooking)),
+          onPress: submit((body) => mutation.mutateAsync({ params: { id }, body }).then(backToBooking)),
         }}
       >
         <FormProblem control={control} />

@@ -1,12 +1,12 @@
 import { Text } from "react-native-paper";
 
-import { MOVES, bookingRoutes } from "@peer-rental/core/bookings";
+import { bookingRoutes } from "@peer-rental/core/bookings";
 
-import { useBookingMove } from "../api/bookings";
+import { useBookingAction } from "../api/bookings";
 import { type MoveSheetProps, NoteSheet } from "./note-sheet";
 
 export function DeclineSheet({ booking, onClose }: MoveSheetProps) {
-  const decline = useBookingMove(bookingRoutes.decline);
+  const decline = useBookingAction(bookingRoutes.decline);
   return (
     <NoteSheet
       booking={booking}
@@ -15,7 +15,7 @@ export function DeclineSheet({ booking, onClose }: MoveSheetProps) {
       onSend={(note) => decline.mutateAsync({ params: { id: booking.id }, body: { note } })}
       onClose={onClose}
     >
-      <Text variant="bodyLarge">{MOVES.decline.money}</Text>
+      <Text variant="bodyLarge">The hold is released. Nothing is charged.</Text>
     </NoteSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { MOVES, bookingRoutes } from "@peer-rental/core/bookings";
+import { bookingRoutes } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
 
 import { ChoiceRow } from "@/components/ui/form/choices";
@@ -11,11 +11,12 @@ import { PillButton } from "@/components/ui/pill-button";
 import { ProblemText } from "@/components/ui/typography";
 import { messageOf } from "@/lib/api-client";
 
-import { useBookingMove } from "../api/bookings";
+import { useBookingAction } from "../api/bookings";
+import { ACTION_LABELS } from "../labels";
 import type { MoveSheetProps } from "./note-sheet";
 
 export function DropLineSheet({ booking, onClose }: MoveSheetProps) {
-  const drop = useBookingMove(bookingRoutes.dropLine);
+  const drop = useBookingAction(bookingRoutes.dropLine);
   const [chosenId, setChosenId] = useState<string>();
   const lines = booking.lines.flatMap(({ id, title, dropRefund }) =>
     dropRefund === null ? [] : [{ id, title, dropRefund }],
@@ -30,7 +31,7 @@ export function DropLineSheet({ booking, onClose }: MoveSheetProps) {
 
   return (
     <BottomSheet
-      title={MOVES.dropLine.label}
+      title={ACTION_LABELS.dropLine}
       onClose={onClose}
       footer={
         <PillButton

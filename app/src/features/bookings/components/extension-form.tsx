@@ -18,8 +18,8 @@ import { FeeRows } from "@/features/projects/components/fee-rows";
 import { ItemLine } from "@/features/projects/components/item-line";
 import { messageOf } from "@/lib/api-client";
 
-import { useBookingMove, useExtensionPrice } from "../api/bookings";
-import { useBackToBooking } from "./open-move";
+import { useBookingAction, useExtensionPrice } from "../api/bookings";
+import { useBackToBooking } from "./open-action";
 
 interface NewEndPickerProps {
   booking: Booking;
@@ -40,7 +40,7 @@ function NewEndPicker({ booking, line, lineId, children }: NewEndPickerProps) {
   );
   const [paymentMethodId, setPaymentMethodId] = useState<string>();
   const backToBooking = useBackToBooking(booking.id);
-  const extend = useBookingMove(bookingRoutes.extend);
+  const extend = useBookingAction(bookingRoutes.extend);
   const pricing = useExtensionPrice(booking.id, span?.end, lineId);
   const price = pricing.data;
   const error = extend.error ?? pricing.error;

@@ -9,7 +9,7 @@ import { Labelled } from "@/components/ui/form/labelled";
 import { Muted } from "@/components/ui/typography";
 import { ItemLine } from "@/features/projects/components/item-line";
 
-/** Which of a booking's items a move is about. With only one, there is nothing to choose. */
+/** Which of a booking's lines an action is about. With only one, there is nothing to choose. */
 export function LineChoices<Values extends FieldValues, Output>({
   control,
   name,

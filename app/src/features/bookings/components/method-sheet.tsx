@@ -1,10 +1,10 @@
-import { MOVES, bookingRoutes } from "@peer-rental/core/bookings";
+import { bookingRoutes } from "@peer-rental/core/bookings";
 
 import { Muted } from "@/components/ui/typography";
 import { PaySheet } from "@/features/payments/components/pay-sheet";
 import { messageOf } from "@/lib/api-client";
 
-import { useBookingMove } from "../api/bookings";
+import { useBookingAction } from "../api/bookings";
 import type { MoveSheetProps } from "./note-sheet";
 
 /** Replaces a method that was refused, for the rental itself or for its deposit. */
@@ -13,7 +13,7 @@ export function MethodSheet({
   action,
   onClose,
 }: MoveSheetProps & { action: "changeMethod" | "changeDepositCard" }) {
-  const change = useBookingMove(bookingRoutes[action]);
+  const change = useBookingAction(bookingRoutes[action]);
   const isDeposit = action === "changeDepositCard";
   return (
     <PaySheet
@@ -29,7 +29,11 @@ export function MethodSheet({
       }
       onClose={onClose}
     >
-      <Muted>{MOVES[action].money}</Muted>
+      <Muted>
+        {action === "changeMethod"
+          ? "The total is held on the new method."
+          : "The deposit goes on hold on this card. It is not charged."}
+      </Muted>
     </PaySheet>
   );
 }

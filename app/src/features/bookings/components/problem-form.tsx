@@ -8,14 +8,14 @@ import { TextField } from "@/components/ui/form/text-field";
 import { PhotosField } from "@/features/media/components/photos-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useBookingMove } from "../api/bookings";
+import { useBookingAction } from "../api/bookings";
 import { otherParty } from "../labels";
-import { useBackToBooking } from "./open-move";
+import { useBackToBooking } from "./open-action";
 
 export function ProblemForm({ booking }: { booking: Booking }) {
   const { id } = booking;
   const backToBooking = useBackToBooking(id);
-  const report = useBookingMove(bookingRoutes.reportProblem);
+  const report = useBookingAction(bookingRoutes.reportProblem);
   const { control, submit, formState } = useSchemaForm(problemReportSchema, {
     draft: `problem:${id}`,
     defaultValues: { description: "", photos: [] },

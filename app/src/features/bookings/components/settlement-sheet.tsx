@@ -18,7 +18,7 @@ import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { useBookingMove } from "../api/bookings";
+import { useBookingAction } from "../api/bookings";
 
 function effectOf(outcome: Settlement, { settlementRefunds, refundable }: AdminBooking): string {
   if (outcome === "nothing") return "The booking stands, and the owner is paid for it";
@@ -28,7 +28,7 @@ function effectOf(outcome: Settlement, { settlementRefunds, refundable }: AdminB
 
 export function SettlementSheet({ file, onClose }: { file: AdminBooking; onClose: () => void }) {
   const { id } = file.booking;
-  const settle = useBookingMove(adminBookingRoutes.settle);
+  const settle = useBookingAction(adminBookingRoutes.settle);
   const { control, submit, setValue } = useSchemaForm(settlementSchema, {
     draft: `settlement:${id}`,
     defaultValues: { amount: null, reason: "" },

@@ -1,5 +1,5 @@
 import { checkoutRoutes } from "@peer-rental/core/checkout";
 
-import { useBookingMove } from "@/features/bookings/api/bookings";
+import { useBookingAction } from "@/features/bookings/api/bookings";
 
-export const useCheckOut = () => useBookingMove(checkoutRoutes.checkOut);
+export const useCheckOut = () => useBookingAction(checkoutRoutes.checkOut);

@@ -8,12 +8,12 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { FormProblem } from "@/components/ui/form/form-problem";
 import { TextField } from "@/components/ui/form/text-field";
 import { TintedCard } from "@/components/ui/tinted-card";
-import { useBookingMove } from "@/features/bookings/api/bookings";
+import { useBookingAction } from "@/features/bookings/api/bookings";
 import { PhotosField } from "@/features/media/components/photos-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
 export function AnswerForm({ claim, onDone }: { claim: Claim; onDone: () => void }) {
-  const answer = useBookingMove(claimRoutes.answer);
+  const answer = useBookingAction(claimRoutes.answer);
   const { control, submit, formState } = useSchemaForm(claimAnswerSchema, {
     draft: `claim-answer:${claim.id}`,
     defaultValues: { answer: claim.answer ?? "", photos: claim.answerPhotos },

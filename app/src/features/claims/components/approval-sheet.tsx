@@ -6,13 +6,13 @@ import { formatCents } from "@peer-rental/core/money";
 import { MoneyField } from "@/components/ui/form/number-fields";
 import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
-import { useBookingMove } from "@/features/bookings/api/bookings";
+import { useBookingAction } from "@/features/bookings/api/bookings";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { WhoPays } from "./claim-record";
 
 export function ApprovalSheet({ claim, onClose }: { claim: ClaimCase; onClose: () => void }) {
-  const approve = useBookingMove(adminClaimRoutes.approve);
+  const approve = useBookingAction(adminClaimRoutes.approve);
   const { control, submit } = useSchemaForm(claimApprovalSchema, {
     draft: `claim-approval:${claim.id}`,
     defaultValues: { amount: claim.amount, reason: "" },

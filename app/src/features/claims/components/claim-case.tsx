@@ -12,7 +12,7 @@ import { LinkRow } from "@/components/ui/rows";
 import { Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
-import { useBookingMove } from "@/features/bookings/api/bookings";
+import { useBookingAction } from "@/features/bookings/api/bookings";
 import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { ReasonSheet } from "@/features/moderation/components/reason-sheet";
 import { useGo } from "@/hooks/use-go";
@@ -36,7 +36,7 @@ function PhotoColumn({ moment, urls }: { moment: string; urls: string[] }) {
 
 export function ClaimCaseFile({ claim }: { claim: ClaimCase }) {
   const go = useGo();
-  const deny = useBookingMove(adminClaimRoutes.deny);
+  const deny = useBookingAction(adminClaimRoutes.deny);
   const [sheet, setSheet] = useState<"approve" | "deny">();
   const close = () => setSheet(undefined);
   const isOpen = isOpenClaim(claim);

@@ -8,7 +8,7 @@ import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
-import { useBookingMove } from "@/features/bookings/api/bookings";
+import { useBookingAction } from "@/features/bookings/api/bookings";
 import { GAP } from "@/lib/theme";
 
 import { useClaim } from "../api/claims";
@@ -27,7 +27,7 @@ function stakesFor({ side, deposit, depositState }: Booking): string {
 }
 
 function ClaimStanding({ booking, claim }: { booking: Booking; claim: Claim }) {
-  const edit = useBookingMove(claimRoutes.edit);
+  const edit = useBookingAction(claimRoutes.edit);
   const [isWriting, setIsWriting] = useState(false);
   const stopWriting = () => setIsWriting(false);
   const isOwner = booking.side === "owner";

@@ -1,8 +1,8 @@
 import type { Booking } from "@peer-rental/core/bookings";
 import { claimRoutes } from "@peer-rental/core/claims";
 
-import { useBookingMove } from "@/features/bookings/api/bookings";
-import { OpenMove, useBackToBooking } from "@/features/bookings/components/open-move";
+import { useBookingAction } from "@/features/bookings/api/bookings";
+import { OpenAction, useBackToBooking } from "@/features/bookings/components/open-action";
 import { describeInstant } from "@/utils/instants";
 
 import { ClaimForm } from "./claim-form";
@@ -13,9 +13,9 @@ const WHO_PAYS =
 export function DamageClaim({ booking }: { booking: Booking }) {
   const { id, deadlines } = booking;
   const backToBooking = useBackToBooking(id);
-  const file = useBookingMove(claimRoutes.file);
+  const file = useBookingAction(claimRoutes.file);
   return (
-    <OpenMove action="fileClaim" booking={booking}>
+    <OpenAction action="fileClaim" booking={booking}>
       <ClaimForm
         bookingId={id}
         terms={deadlines.claimBy ? `File by ${describeInstant(deadlines.claimBy)}. ${WHO_PAYS}` : WHO_PAYS}
@@ -23,16 +23,16 @@ export function DamageClaim({ booking }: { booking: Booking }) {
         onSend={(body) => file.mutateAsync({ params: { id }, body })}
         onCancel={backToBooking}
       />
-    </OpenMove>
+    </OpenAction>
   );
 }
 
 export function LossClaim({ booking }: { booking: Booking }) {
   const { id, lines } = booking;
   const backToBooking = useBackToBooking(id);
-  const report = useBookingMove(claimRoutes.reportLost);
+  const report = useBookingAction(claimRoutes.reportLost);
   return (
-    <OpenMove action="reportLost" booking={booking}>
+    <OpenAction action="reportLost" booking={booking}>
       <ClaimForm
         bookingId={id}
         terms={`This ends the item's rental, turns its listing off and opens a claim. ${WHO_PAYS}`}
@@ -41,6 +41,6 @@ export function LossClaim({ booking }: { booking: Booking }) {
         onSend={(body) => report.mutateAsync({ params: { id }, body }).then(backToBooking)}
         onCancel={backToBooking}
       />
-    </OpenMove>
+    </OpenAction>
   );
 }

@@ -10,5 +10,5 @@ export const useSale = (id: string) => useApiQuery(saleRoutes.read, { params: { 
 export const useBuyItem = () =>
   useApiMutation(saleRoutes.buy, { quiet: true, refreshes: ["listings", "search", "payments"] });
 
-export const useSaleMove = <Action extends SaleAction>(action: Action, { quiet = false } = {}) =>
+export const useSaleAction = <Action extends SaleAction>(action: Action, { quiet = false } = {}) =>
   useApiMutation(saleRoutes[action], { quiet, refreshes: ["listings", "search", "payments", "payouts", "moderation"] });

@@ -15,7 +15,7 @@ import { ReasonSheet } from "@/features/moderation/components/reason-sheet";
 import { MoneyTimeline } from "@/features/payments/components/money-timeline";
 import { describeInstant } from "@/utils/instants";
 
-import { useSaleMove } from "../api/sales";
+import { useSaleAction } from "../api/sales";
 import { SaleCard } from "./sale-card";
 
 function outlookOf({ status, problem, payoutAt }: Sale): string | null {
@@ -50,8 +50,8 @@ export function SaleDetail({ sale, messaging }: { sale: Sale; messaging: Pick<Pi
 
 function SaleActions({ sale }: { sale: Sale }) {
   const [sheet, setSheet] = useState<"report" | "refund" | "pay">();
-  const [handover, cancel] = [useSaleMove("handover"), useSaleMove("cancel")];
-  const [report, settle] = [useSaleMove("report", { quiet: true }), useSaleMove("settle", { quiet: true })];
+  const [handover, cancel] = [useSaleAction("handover"), useSaleAction("cancel")];
+  const [report, settle] = [useSaleAction("report", { quiet: true }), useSaleAction("settle", { quiet: true })];
   const params = { id: sale.id };
   const price = formatCents(sale.price);
   const close = () => setSheet(undefined);

@@ -11,7 +11,7 @@ import { openDebt, reduceDebt } from "./debts.ts";
 import { flagPayment } from "./flags.ts";
 import { screenDecline } from "./fraud.ts";
 import { recordRelease } from "./holds.ts";
-import { debitEnded, operationsSettled, operationsSettling, transferChanged } from "./hooks.ts";
+import { debitEnded, outcomesComing, outcomesRecorded, transferChanged } from "./hooks.ts";
 import { FOLLOW_UP, followUpOn, readOperation, selectOperations } from "./operations.ts";
 import { entryFor } from "./postings.ts";
 import { rerouteRefund } from "./refunds.ts";
@@ -59,10 +59,13 @@ export function lookAgainLater(ctx: Context, unchanged: Heard[]): Promise<void> 
  * Writes what the provider said, in the caller's transaction: the new statuses, their ledger entries and all that
  * follows. Requests, retries, the sweep and notices all end here, and of those that race only one makes each change.
  */
-export async function settle(ctx: Context, news: Heard[]): Promise<Operation[]> {
+export async function writeOutcomes(
+  ctx: Context,
+  news: Heard[],
+): Promise<{ updated: Operation[]; toSend: Operation[] }> {
   const operations = news.map(({ operation }) => operation);
   const awaited = operations.filter((operation) => operation.status === "open" && concernsCaller(operation));
-  if (awaited.length > 0) await operationsSettling.run(ctx, awaited);
+  if (awaited.length > 0) await outcomesComing.run(ctx, awaited);
   await lockMoney(
     ctx,
     operations.map(({ subjectId }) => subjectId),
@@ -73,11 +76,17 @@ export async function settle(ctx: Context, news: Heard[]): Promise<Operation[]> 
   const answered = changes.flatMap(({ operation, from }) =>
     from === "open" && concernsCaller(operation) ? [operation] : [],
   );
-  if (answered.length > 0) await operationsSettled.run(ctx, answered);
-  return changes.map(({ operation }) => operation);
+  if (answered.length > 0) await outcomesRecorded.run(ctx, answered);
+  return { updated: changes.map(({ operation }) => operation), toSend: changes.flatMap(({ toSend }) => toSend ?? []) };
 }
 
-async function advance(ctx: Context, heard: Heard): Promise<{ operation: Operation; from?: OperationStatus }> {
+interface Change {
+  operation: Operation;
+  from?: OperationStatus;
+  toSend?: Operation[];
+}
+
+async function advance(ctx: Context, heard: Heard): Promise<Change> {
   const { operation: before, verdict } = heard;
   const status = nextStatus(before, verdict);
   if (!status) return { operation: before };
@@ -104,9 +113,9 @@ async function advance(ctx: Context, heard: Heard): Promise<{ operation: Operati
   // A provisional hold keeps its job, which releases it if nothing claims it.
   else if (!operation.claimBy) await unschedule(ctx, FOLLOW_UP, operation.id);
 
-  await CONSEQUENCES[operation.kind](ctx, operation, before.status);
+  const toSend = await CONSEQUENCES[operation.kind](ctx, operation, before.status);
   announceChange(ctx, [operation.userId], ["payments"]);
-  return { operation, from: before.status };
+  return { operation, from: before.status, toSend };
 }
 
 async function endHold(ctx: Context, { parentId }: Operation, endedBy: "capture" | "release"): Promise<void> {
@@ -117,7 +126,8 @@ async function endHold(ctx: Context, { parentId }: Operation, endedBy: "capture"
     .execute();
 }
 
-type Consequence = (ctx: Context, operation: Operation, from: OperationStatus) => Promise<unknown>;
+/** It gives any operations that it has recorded and that should be sent now. */
+type Consequence = (ctx: Context, operation: Operation, from: OperationStatus) => Promise<Operation[] | undefined>;
 
 const CONSEQUENCES: Record<Operation["kind"], Consequence> = {
   async hold(ctx, { status, userId }) {
@@ -126,10 +136,7 @@ const CONSEQUENCES: Record<Operation["kind"], Consequence> = {
 
   async capture(ctx, capture, from) {
     const { id, status, subjectId } = capture;
-    if (status === "declined") {
-      if (capture.isCharge) await recordRelease(ctx, capture.parentId as string);
-      return;
-    }
+    if (status === "declined") return capture.isCharge ? recordRelease(ctx, capture.parentId as string) : [];
     if (from === "open") {
       await endHold(ctx, capture, "capture");
       if (capture.purpose === "debt") await reduceDebt(ctx, subjectId, capture.amount);
@@ -152,8 +159,10 @@ const CONSEQUENCES: Record<Operation["kind"], Consequence> = {
   },
 
   async refund(ctx, refund) {
-    if (refund.status === "declined" || refund.status === "returned") await rerouteRefund(ctx, refund);
+    if (refund.status === "declined" || refund.status === "returned") return rerouteRefund(ctx, refund);
   },
 
-  payout: (ctx, transfer) => transferChanged.run(ctx, transfer),
+  async payout(ctx, transfer) {
+    await transferChanged.run(ctx, transfer);
+  },
 };

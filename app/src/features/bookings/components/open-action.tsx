@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { type Booking, type BookingAction, moveRefusal } from "@peer-rental/core/bookings";
+import { type Booking, type BookingAction, STATUS_SENTENCES } from "@peer-rental/core/bookings";
 
 import { Loaded } from "@/components/screens/loaded";
 import { NothingHere } from "@/components/screens/states";
@@ -8,14 +8,14 @@ import { useGo } from "@/hooks/use-go";
 
 import { useBooking } from "../api/bookings";
 
-interface MoveProps {
+interface Props {
   action: BookingAction;
   booking: Booking;
   children: ReactNode;
 }
 
-/** Shows a move's form, or why the move is closed. A form that has been shown stays, so nothing typed vanishes. */
-export function OpenMove({ action, booking, children }: MoveProps) {
+/** Shows an action's form, or why the action is closed. A form that has been shown stays, so nothing typed vanishes. */
+export function OpenAction({ action, booking, children }: Props) {
   const backToBooking = useBackToBooking(booking.id);
   const isOpen = booking.actions.includes(action);
   const [wasOpen, setWasOpen] = useState(isOpen);
@@ -25,7 +25,7 @@ export function OpenMove({ action, booking, children }: MoveProps) {
     <NothingHere
       icon="calendar-lock-outline"
       title="That can't be done now"
-      message={(booking.side && moveRefusal(action, booking, booking.side)) ?? undefined}
+      message={booking.refusals?.[action] ?? STATUS_SENTENCES[booking.status]}
       action={{ label: "Open the booking", onPress: backToBooking }}
     />
   );

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { type Booking, type BookingAction, MOVES, bookingRoutes, isOpenExtension } from "@peer-rental/core/bookings";
+import { type Booking, type BookingAction, bookingRoutes, isOpenExtension } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
 import { countOf } from "@peer-rental/core/text";
 import { describeSpan, describeWhen } from "@peer-rental/core/time";
@@ -9,16 +9,17 @@ import { type Prompt, askToConfirm, showOutcome } from "@/components/ui/overlay/
 import { isOutcomeUnknown, messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
 
-import { useBookingMove, useRivals } from "./api/bookings";
+import { useBookingAction, useRivals } from "./api/bookings";
+import { ACTION_LABELS } from "./labels";
 import { earningOf } from "./outlook";
 
-/** The moves that need no more than a yes. `pending` is the one under way. */
-export function useConfirmedMoves(booking: Booking) {
-  const approve = useBookingMove(bookingRoutes.approve).mutateAsync;
-  const waiveDeposit = useBookingMove(bookingRoutes.waiveDeposit).mutateAsync;
-  const billLateTime = useBookingMove(bookingRoutes.billLateTime).mutateAsync;
-  const approveExtension = useBookingMove(bookingRoutes.approveExtension).mutateAsync;
-  const declineExtension = useBookingMove(bookingRoutes.declineExtension).mutateAsync;
+/** The actions that need no more than a yes. `pending` is the one under way. */
+export function useConfirmedActions(booking: Booking) {
+  const approve = useBookingAction(bookingRoutes.approve).mutateAsync;
+  const waiveDeposit = useBookingAction(bookingRoutes.waiveDeposit).mutateAsync;
+  const billLateTime = useBookingAction(bookingRoutes.billLateTime).mutateAsync;
+  const approveExtension = useBookingAction(bookingRoutes.approveExtension).mutateAsync;
+  const declineExtension = useBookingAction(bookingRoutes.declineExtension).mutateAsync;
   const [pending, setPending] = useState<BookingAction>();
 
   async function attempt(action: BookingAction, question: Prompt, send: () => Promise<unknown>, done: string) {
@@ -48,7 +49,7 @@ export function useConfirmedMoves(booking: Booking) {
 
   const confirmed =
     (action: BookingAction, title: string, message: string, send: () => Promise<unknown>, done: string) => () =>
-      void attempt(action, { title, message, confirmLabel: MOVES[action].label }, send, done);
+      void attempt(action, { title, message, confirmLabel: ACTION_LABELS[action] }, send, done);
 
   const params = { id: booking.id };
   const renter = booking.renter.displayName;
@@ -57,7 +58,7 @@ export function useConfirmedMoves(booking: Booking) {
   const clashes = useRivals(booking)?.count;
   const turnedAway = clashes ? ` This declines ${countOf(clashes, "other request")} for these dates.` : "";
 
-  const moves: Partial<Record<BookingAction, () => void>> = {
+  const handlers: Partial<Record<BookingAction, () => void>> = {
     approve: confirmed(
       "approve",
       `Approve ${describeSpan(booking)}?`,
@@ -74,7 +75,7 @@ export function useConfirmedMoves(booking: Booking) {
     ),
   };
   if (lateTimeAmount !== null) {
-    moves.billLateTime = confirmed(
+    handlers.billLateTime = confirmed(
       "billLateTime",
       `Bill ${formatCents(lateTimeAmount)}?`,
       `${renter} is charged for the late time at the booked rates, fees included.`,
@@ -84,7 +85,7 @@ export function useConfirmedMoves(booking: Booking) {
   }
   if (extension) {
     const request = { params: { id: extension.id } };
-    moves.approveExtension = confirmed(
+    handlers.approveExtension = confirmed(
       "approveExtension",
       `Extend to ${describeWhen(extension.newEnd)}?`,
       extension.amount > 0
@@ -93,7 +94,7 @@ export function useConfirmedMoves(booking: Booking) {
       () => approveExtension(request),
       "Extension approved",
     );
-    moves.declineExtension = confirmed(
+    handlers.declineExtension = confirmed(
       "declineExtension",
       "Decline the extension?",
       "The rental ends as booked, and nothing more is charged.",
@@ -101,5 +102,5 @@ export function useConfirmedMoves(booking: Booking) {
       "Extension declined",
     );
   }
-  return { moves, pending };
+  return { handlers, pending };
 }

@@ -1,0 +1,87 @@
+import { type Side, isOpenClaim } from "@peer-rental/core/bookings";
+
+import type { Guard } from "../lifecycle/index.ts";
+import { awaitsPayment, isLateCancellation, lineFacts, unpaidLateTime } from "./facts.ts";
+import { type BookingRecord, keptLines, linesIn, openExtension } from "./records.ts";
+
+/** Who takes an action. `system` is another part of the server, such as the calendar. */
+export type Taker = Side | "admin" | "system";
+
+type BookingGuard = Guard<BookingRecord, Taker>;
+
+export const noPaymentInFlight: BookingGuard = (booking) =>
+  awaitsPayment(booking) && "A payment for this booking is still being confirmed. Try again in a few minutes.";
+
+export const noAwardInFlight: BookingGuard = ({ award }) =>
+  award !== null && "A claim's payment is still being confirmed. Try again in a few minutes.";
+
+export const paymentWorks: BookingGuard = ({ paymentState }) =>
+  paymentState === "failed" && "The renter's payment failed. You can approve once they give another method.";
+
+export const paymentHasFailed: BookingGuard = ({ paymentState }) =>
+  paymentState !== "failed" && "This request's payment is in order.";
+
+export const depositWasDeclined: BookingGuard = ({ depositState }) =>
+  depositState !== "declined" && "The deposit is in order.";
+
+export const depositAllowsHandover: BookingGuard = ({ status, depositState }) =>
+  status === "approved" &&
+  depositState === "declined" &&
+  "The deposit was declined. Wait for the renter to give another card, or waive it.";
+
+export const somethingWaits: BookingGuard = (booking) =>
+  linesIn(booking, "waiting").length === 0 && "Everything has been handed over.";
+
+export const timeIsLeft: BookingGuard = (booking, { now }) =>
+  linesIn(booking, "waiting").every((line) => now >= line.dueAt) &&
+  "The rental's time has passed, so it can't be handed over.";
+
+export const hasOtherLines: BookingGuard = (booking) =>
+  keptLines(booking).length === 1 && "This is the only item. Cancel the booking instead.";
+
+export const somethingIsUnconfirmed: BookingGuard = (booking) =>
+  linesIn(booking, "out", "reported").length === 0 && "Nothing is with the renter.";
+
+export const somethingIsOut: BookingGuard = (booking) => linesIn(booking, "out").length === 0 && "Nothing is with you.";
+
+export const somethingMayBeLost: BookingGuard = (booking, { now }) =>
+  !booking.lines.some((line) => lineFacts(booking, line, now).mayBeLost) &&
+  "An item can be reported lost once it is 72 hours overdue.";
+
+export const somethingCanBeExtended: BookingGuard = (booking) =>
+  linesIn(booking, "waiting", "out").length === 0 && "Everything has been returned.";
+
+export const extensionWaits: BookingGuard = (booking) =>
+  !openExtension(booking) && "No extension is waiting for an answer.";
+
+/** One whose payment was declined may be replaced. */
+export const noExtensionWaits: BookingGuard = (booking) =>
+  openExtension(booking)?.paymentProblem === null && "An extension is already waiting for an answer.";
+
+export const extensionIsAnswered: BookingGuard = (booking) =>
+  openExtension(booking)?.status === "requested" && "Answer the renter's extension request first.";
+
+export const lateTimeIsUnpaid: BookingGuard = (booking, { now }) =>
+  unpaidLateTime(booking, now).length === 0 && "There is no unpaid late time.";
+
+export const ownerDeclinesInstead: BookingGuard = ({ status }, { by }) =>
+  by === "owner" && status === "requested" && "Decline the request instead.";
+
+export const supportDecidesLateRefund: BookingGuard = (booking, { by, now }) =>
+  booking.disputed &&
+  isLateCancellation(booking, by, now) &&
+  "Support is looking into this booking and will settle the refund.";
+
+export const noProblemIsOpen: BookingGuard = ({ disputed }) =>
+  disputed && "Support is already looking into this booking.";
+
+export const problemIsOpen: BookingGuard = ({ disputed }) => !disputed && "This booking has no open problem.";
+
+export const noClaimYet: BookingGuard = ({ claim }) => claim !== null && "This booking already has a claim.";
+
+export const claimIsOpen: BookingGuard = ({ claim }) => !isOpenClaim(claim) && "This claim has already been decided.";
+
+export const noClaimIsOpen: BookingGuard = ({ claim }) => isOpenClaim(claim) && "Decide this booking's claim first.";
+
+export const notYetReviewed: BookingGuard = ({ reviewedBy }, { by }) =>
+  reviewedBy.some((side) => side === by) && "You have already reviewed this booking.";

@@ -1,0 +1,335 @@
+import { BOOKING_STATUSES, STATUS_SENTENCES } from "@peer-rental/core/bookings";
+
+import type { Context } from "../../kernel/context.ts";
+import { type Table, defineLifecycle } from "../lifecycle/index.ts";
+import { performAfterCommit } from "../payments/index.ts";
+import * as approval from "./approval.ts";
+import { applyAwardCapture } from "./awards.ts";
+import * as claims from "./claims.ts";
+import { clashingRequestIds, requestIdsFor, takeBookedDates } from "./dates.ts";
+import * as deposits from "./deposits.ts";
+import * as disputes from "./disputes.ts";
+import * as endings from "./endings.ts";
+import * as extensions from "./extensions.ts";
+import * as facts from "./facts.ts";
+import * as guards from "./guards.ts";
+import * as handovers from "./handovers.ts";
+import { announceBooking, noteReview } from "./history.ts";
+import * as lateTime from "./late-time.ts";
+import { dropLine, lapseExtension } from "./lines.ts";
+import {
+  type BookingRecord,
+  chargeInFlight,
+  isAllBack,
+  linesIn,
+  lockBooking,
+  lockRecords,
+  openExtension,
+  save,
+} from "./records.ts";
+
+const OWNER = ["owner"] as const;
+const RENTER = ["renter"] as const;
+const EITHER = ["renter", "owner"] as const;
+const ADMIN = ["admin"] as const;
+const SYSTEM = ["system"] as const;
+
+const UNDER_WAY = ["approved", "active"] as const;
+const HANDED_OVER = ["active", "returned"] as const;
+const PAID_AND_OPEN = ["approved", "active", "returned"] as const;
+
+const HANDOVER_GUARDS = [guards.somethingWaits, guards.timeIsLeft, guards.depositAllowsHandover] as const;
+const SETTLEMENT_GUARDS = [guards.problemIsOpen, guards.noPaymentInFlight, guards.noAwardInFlight] as const;
+
+/** A booking's whole life. Nothing else changes its status. The diagram in docs/bookings.md is drawn from this. */
+export const BOOKING_TABLE = {
+  actions: {
+    // The request
+    approve: {
+      by: OWNER,
+      from: ["requested"],
+      to: "approved",
+      once: facts.isPaid,
+      until: facts.answerBy,
+      guards: [guards.paymentWorks],
+      hasBegun: ({ paymentState }) => paymentState === "confirming" || paymentState === "failed",
+      // The dates come first, so that nobody is charged for dates that they don't get.
+      effects: [takeBookedDates, approval.chargeRenter, turnAwayRivalsIfPaid],
+    },
+    decline: {
+      by: OWNER,
+      from: ["requested"],
+      to: "declined",
+      until: facts.answerBy,
+      guards: [guards.noPaymentInFlight],
+      effects: [endings.declineRequest],
+    },
+    turnAway: { by: SYSTEM, from: ["requested"], to: "declined", effects: [endings.turnAwayRequest] },
+    changeMethod: {
+      by: RENTER,
+      from: ["requested"],
+      until: facts.answerBy,
+      guards: [guards.paymentHasFailed],
+      effects: [approval.changeMethod],
+    },
+    cancel: {
+      by: EITHER,
+      from: ["requested", "approved"],
+      to: "cancelled",
+      guards: [guards.ownerDeclinesInstead, guards.supportDecidesLateRefund, guards.noPaymentInFlight],
+      effects: [endings.cancel],
+    },
+
+    // The deposit
+    changeDepositCard: {
+      by: RENTER,
+      from: PAID_AND_OPEN,
+      guards: [guards.depositWasDeclined],
+      hasBegun: deposits.isPlacingOn,
+      effects: [deposits.changeDepositCard],
+    },
+    waiveDeposit: { by: OWNER, from: UNDER_WAY, guards: [guards.depositWasDeclined], effects: [deposits.waiveDeposit] },
+
+    // Out and back
+    prepareHandover: { by: OWNER, from: UNDER_WAY, guards: HANDOVER_GUARDS, effects: [handovers.holdDepositEarly] },
+    handover: {
+      by: OWNER,
+      from: UNDER_WAY,
+      to: "active",
+      guards: HANDOVER_GUARDS,
+      effects: [handovers.handOver, turnAwayRivals],
+    },
+    dropLine: {
+      by: OWNER,
+      from: UNDER_WAY,
+      to: "returned",
+      once: isAllBack,
+      guards: [guards.somethingWaits, guards.hasOtherLines, guards.noPaymentInFlight],
+      effects: [dropLine],
+    },
+    reportReturned: {
+      by: RENTER,
+      from: ["active"],
+      guards: [guards.noProblemIsOpen, guards.somethingIsOut],
+      effects: [handovers.reportReturned],
+    },
+    return: {
+      by: OWNER,
+      from: ["active"],
+      to: "returned",
+      once: isAllBack,
+      guards: [guards.noPaymentInFlight, guards.somethingIsUnconfirmed],
+      effects: [handovers.markReturned],
+    },
+    reportLost: {
+      by: OWNER,
+      from: ["active"],
+      to: "returned",
+      once: isAllBack,
+      guards: [guards.somethingMayBeLost, guards.noPaymentInFlight],
+      effects: [handovers.markLost, turnAwayFromLostItems, claims.fileClaim],
+    },
+
+    // More time
+    extend: {
+      by: RENTER,
+      from: UNDER_WAY,
+      guards: [guards.noExtensionWaits, guards.somethingCanBeExtended],
+      effects: [extensions.requestExtension],
+    },
+    approveExtension: {
+      by: OWNER,
+      from: UNDER_WAY,
+      guards: [guards.extensionWaits],
+      hasBegun: extensions.isBeingCharged,
+      effects: [extensions.approveExtension, turnAwayRivalsIfPaid],
+    },
+    declineExtension: {
+      by: OWNER,
+      from: UNDER_WAY,
+      guards: [guards.noPaymentInFlight, guards.extensionWaits],
+      effects: [extensions.declineExtension],
+    },
+    billLateTime: {
+      by: OWNER,
+      from: HANDED_OVER,
+      until: facts.claimBy,
+      guards: [guards.extensionIsAnswered, guards.noPaymentInFlight, guards.lateTimeIsUnpaid],
+      hasBegun: (booking) => openExtension(booking)?.kind === "late",
+      effects: [lateTime.billLateTime],
+    },
+
+    // Claims
+    fileClaim: {
+      by: OWNER,
+      from: ["returned"],
+      until: facts.claimBy,
+      guards: [guards.noClaimYet],
+      effects: [claims.fileClaim],
+    },
+    editClaim: { by: OWNER, from: HANDED_OVER, guards: [guards.claimIsOpen], effects: [claims.editClaim] },
+    answerClaim: { by: RENTER, from: HANDED_OVER, guards: [guards.claimIsOpen], effects: [claims.answerClaim] },
+    decideClaim: { by: ADMIN, from: HANDED_OVER, guards: [guards.claimIsOpen], effects: [claims.decideClaim] },
+    followClaimPayout: { by: SYSTEM, from: BOOKING_STATUSES, effects: [claims.followPayout] },
+
+    // Problems
+    reportProblem: {
+      by: EITHER,
+      from: PAID_AND_OPEN,
+      guards: [guards.noProblemIsOpen],
+      effects: [disputes.reportProblem],
+    },
+    referToSupport: {
+      by: SYSTEM,
+      from: UNDER_WAY,
+      guards: [guards.noProblemIsOpen],
+      effects: [disputes.referToSupport],
+    },
+    settle: {
+      by: ADMIN,
+      from: PAID_AND_OPEN,
+      to: "returned",
+      once: isAllBack,
+      guards: SETTLEMENT_GUARDS,
+      effects: [disputes.closeProblem, disputes.letBookingStand],
+    },
+    settleAsCancellation: {
+      by: ADMIN,
+      from: PAID_AND_OPEN,
+      to: "cancelled",
+      guards: [...SETTLEMENT_GUARDS, guards.noClaimIsOpen],
+      effects: [disputes.closeProblem, disputes.cancelBySupport],
+    },
+    refund: { by: ADMIN, from: BOOKING_STATUSES, effects: [disputes.refundAtOurCost] },
+
+    review: { by: EITHER, from: ["completed"], guards: [guards.notYetReviewed], effects: [noteReview] },
+  },
+
+  answers: {
+    paymentTaken: {
+      awaits: ({ captureId }) => captureId,
+      outcome: "succeeded",
+      from: ["requested"],
+      to: "approved",
+      effects: [approval.confirmApproval, turnAwayRivals],
+    },
+    paymentDeclined: {
+      awaits: ({ captureId }) => captureId,
+      outcome: "declined",
+      from: ["requested"],
+      effects: [approval.askForAnotherMethod],
+    },
+    newHoldAnswered: { awaits: ({ nextHoldId }) => nextHoldId, from: ["requested"], effects: [approval.applyNewHold] },
+    depositAnswered: {
+      awaits: ({ nextDepositHoldId }) => nextDepositHoldId,
+      from: PAID_AND_OPEN,
+      effects: [deposits.applyDepositHold],
+    },
+    extensionPaid: {
+      awaits: (booking) => chargeInFlight(booking, "asked"),
+      outcome: "succeeded",
+      from: UNDER_WAY,
+      effects: [extensions.confirmExtension, turnAwayRivals],
+    },
+    extensionUnpaid: {
+      awaits: (booking) => chargeInFlight(booking, "asked"),
+      outcome: "declined",
+      from: UNDER_WAY,
+      effects: [extensions.reopenExtension],
+    },
+    lateTimeAnswered: {
+      awaits: (booking) => chargeInFlight(booking, "late"),
+      from: HANDED_OVER,
+      effects: [lateTime.applyLateTimeCharge],
+    },
+    awardAnswered: { awaits: ({ award }) => award?.captureId, from: HANDED_OVER, effects: [applyAwardCapture] },
+  },
+
+  deadlines: {
+    remindOfRequest: {
+      at: ({ remindAt }) => remindAt,
+      unless: facts.awaitsPayment,
+      from: ["requested"],
+      effects: [approval.remindOfRequest],
+    },
+    expire: {
+      at: facts.answerBy,
+      unless: facts.awaitsPayment,
+      from: ["requested"],
+      to: "expired",
+      effects: [endings.expireRequest],
+    },
+    complete: {
+      at: facts.claimBy,
+      unless: facts.hasOpenBusiness,
+      from: ["returned"],
+      to: "completed",
+      effects: [endings.complete],
+    },
+    holdDeposit: { at: facts.depositHoldAt, from: UNDER_WAY, effects: [deposits.holdDeposit] },
+    renewDeposit: {
+      at: ({ depositRenewsAt }) => depositRenewsAt,
+      from: PAID_AND_OPEN,
+      effects: [deposits.holdDeposit],
+    },
+    lapseExtension: {
+      at: (booking) => openExtension(booking)?.expiresAt ?? null,
+      unless: facts.awaitsPayment,
+      from: PAID_AND_OPEN,
+      effects: [(ctx, booking) => lapseExtension(ctx, booking)],
+    },
+    remindOfReturn: { at: facts.firstOfLines(facts.remindAt), from: ["active"], effects: [handovers.remindOfReturn] },
+    markOverdue: {
+      at: facts.firstOfLines(facts.unmarkedOverdueAt),
+      from: ["active"],
+      effects: [handovers.markOverdue],
+    },
+    letReturnStand: {
+      at: facts.firstOfLines(facts.returnStandsAt),
+      unless: facts.awaitsPayment,
+      from: ["active"],
+      to: "returned",
+      once: isAllBack,
+      effects: [handovers.letReturnStand],
+    },
+    referUncollected: {
+      at: facts.uncollectedAt,
+      unless: (booking) => booking.disputed || facts.awaitsPayment(booking),
+      from: UNDER_WAY,
+      effects: [disputes.referUncollected],
+    },
+  },
+} as const satisfies Table<BookingRecord, guards.Taker>;
+
+export const bookingLife = defineLifecycle<BookingRecord, guards.Taker, typeof BOOKING_TABLE>(BOOKING_TABLE, {
+  jobKind: "bookings.catch-up",
+  lock: lockBooking,
+  save,
+  announce: announceBooking,
+  sideNames: { renter: "the renter", owner: "the owner", admin: "support", system: "the marketplace" },
+  statusRefusals: STATUS_SENTENCES,
+});
+
+// These effects take an action on other bookings, so they need the table and live beside it.
+
+/** Declines the requests that are still open. One whose payment is being confirmed already has its dates. */
+export async function turnAway(ctx: Context, bookingIds: string[], reason: string): Promise<void> {
+  for (const booking of await lockRecords(ctx, bookingIds)) {
+    if (booking.status !== "requested" || facts.awaitsPayment(booking)) continue;
+    performAfterCommit(ctx, await bookingLife.runIfOpen(ctx, booking, "turnAway", { by: "system", reason }));
+  }
+}
+
+async function turnAwayRivals(ctx: Context, booking: BookingRecord): Promise<void> {
+  await turnAway(ctx, await clashingRequestIds(ctx, booking), "These dates are no longer free.");
+}
+
+/** Dates are taken for good only once they are paid for. Where there is a charge, its answer turns the rivals away. */
+async function turnAwayRivalsIfPaid(ctx: Context, booking: BookingRecord): Promise<void> {
+  if (!facts.awaitsPayment(booking)) await turnAwayRivals(ctx, booking);
+}
+
+async function turnAwayFromLostItems(ctx: Context, booking: BookingRecord): Promise<void> {
+  const listingIds = linesIn(booking, "lost").map((line) => line.listingId);
+  await turnAway(ctx, await requestIdsFor(ctx, listingIds), "The item is no longer available.");
+}

@@ -1,0 +1,2 @@
+export { defineLifecycle } from "./runner.ts";
+export type { BodyOf, Guard, Table } from "./table.ts";
