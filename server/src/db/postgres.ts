@@ -53,7 +53,6 @@ export async function openPostgres(url: string, log: Logger, timeoutMs = 0): Pro
     types,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits this, though its types don't say so.
     async onConnect(client) {
       // A dropped connection emits "error", which ends the process unless something listens.
       client.on("error", ({ message }) => log.debug({ reason: message }, "lost a database connection"));
