@@ -39,7 +39,7 @@ export const buildBlankDatabase = () =>
   whenChanged(
     {
       label: "Making the blank database",
-      inputs: ["package-lock.json", "scripts/blank-database.js"],
+      inputs: ["node_modules/@electric-sql/pglite/package.json", "scripts/blank-database.js"],
       output: "dist/database",
     },
     () => run("node scripts/blank-database.js"),

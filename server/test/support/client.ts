@@ -7,7 +7,7 @@ type Verbs = Record<(typeof METHODS)[number], Send>;
  * Calls the API over HTTP as one user. `client.post(…)` gives the body and throws on a refusal;
  * `client.try.post(…)` gives `{ status, body, headers }` whatever happens.
  */
-export function createClient(baseUrl: () => string, token?: string) {
+export function createClient(baseUrl: () => string, token?: string, usualHeaders = {}) {
   async function send(method: string, path: string, body?: unknown, headers = {}) {
     const isJson =
       body !== undefined && typeof body !== "string" && !(body instanceof FormData) && !Buffer.isBuffer(body);
@@ -18,6 +18,7 @@ export function createClient(baseUrl: () => string, token?: string) {
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { "content-type": "application/json" }),
+        ...usualHeaders,
         ...headers,
       },
     });
