@@ -21,12 +21,14 @@ import {
   checkNotice,
   checkOffer,
   checkShortest,
+  checkTaken,
+  checkUnits,
   lastStartDate,
   rentalTimes,
 } from "./obstacles.ts";
 import type { RentalRules } from "./rules.ts";
 
-export { type Availability, type RentalTimes, lastStartDate, rentalTimes } from "./obstacles.ts";
+export { type Availability, type RentalTimes, type TakenTime, lastStartDate, rentalTimes } from "./obstacles.ts";
 
 /** The step between the times that are offered to a renter. */
 export const SLOT_MINUTES = 30;
@@ -73,10 +75,13 @@ export const whyNotFree = (availability: Availability, span: Span, times: Rental
 export const extendedDue = (due: WallTime, newEnd: Span["end"]): WallTime =>
   hasTime(newEnd) ? newEnd : `${newEnd}T${timeOfDay(due)}`;
 
-/** Why a rental can't run on to `newEnd`. The availability must leave the rental itself out. */
+/**
+ * Why a rental can't run on to `newEnd`. The availability must leave the rental itself out. Until handover it may
+ * change units, and so needs one that is free for its whole length.
+ */
 export function whyNotExtendable(
   availability: Availability,
-  rental: Span & Pick<RentalTimes, "due">,
+  rental: Span & Pick<RentalTimes, "due"> & Partial<RentalTimes>,
   newEnd: Span["end"],
 ): Refusal | null {
   const longer = { start: rental.start, end: newEnd };
@@ -84,9 +89,12 @@ export function whyNotExtendable(
   if (problem) return { code: "bad_span", message: problem, nextFree: null };
 
   const added = { from: toInterval(rental).until, until: toInterval(longer).until };
+  const due = extendedDue(rental.due, newEnd);
+  const pickup = rental.pickup ?? rentalTimes(availability.rules, rental).pickup;
   const obstacle =
     checkLongest(availability, longer) ??
-    checkFree(availability, added, { from: rental.due, until: extendedDue(rental.due, newEnd) }) ??
+    checkTaken(availability.rules, availability, added, { from: rental.due, until: due }) ??
+    checkUnits(availability, toInterval(longer), { from: pickup, until: due }) ??
     checkHandover(availability.rules, newEnd, "Return");
   return obstacle ? { code: obstacle.code, message: obstacle.explain(), nextFree: null } : null;
 }
@@ -102,6 +110,7 @@ function findNextFree(availability: Availability, wanted: Span): Span | null {
   const length = minutesBetween(wanted.start, wanted.end);
   let span = wanted;
   for (let tries = 0; tries < MAX_TRIES; tries++) {
+    if (availability.knownUntil && toInterval(span).until > availability.knownUntil) return null;
     const obstacle = obstacleTo(availability, span);
     if (!obstacle) return span;
     if (LASTING.includes(obstacle.code)) return null;

@@ -4,12 +4,14 @@ import { defineRoute, idParams, idSchema, instantSchema, typedText } from "../ap
 import { type Span, checkSpan, dateOf, localDateSchema, spanFields, toInterval } from "../time/index.ts";
 import { WEEK_MINUTES, minutesBetween } from "./intervals.ts";
 import { listingIdsSchema } from "./rules.ts";
+import { unitLabelSchema, unitTroubleSchema } from "./units.ts";
 
 const MAX_BLOCK_NOTE_LENGTH = 200;
+const MAX_UNITS_AT_ONCE = 2000;
 /** The owner's own blocks that are still to come. A weekly one counts once. */
 export const MAX_BLOCKS_PER_LISTING = 5000;
 
-const blockReasonSchema = z.enum(["owner", "booking", "service", "imported"]);
+const blockReasonSchema = z.enum(["owner", "booking", "service", "imported", "lost"]);
 export type BlockReason = z.infer<typeof blockReasonSchema>;
 
 const rentalStageSchema = z.enum(["reserved", "out", "overdue", "returned"]);
@@ -19,6 +21,8 @@ export type RentalStage = z.infer<typeof rentalStageSchema>;
 export const blockSchema = z.object({
   id: idSchema,
   listingId: idSchema,
+  /** Null if it takes every unit. */
+  unitId: idSchema.nullable(),
   start: z.string(),
   end: z.string(),
   reason: blockReasonSchema,
@@ -27,7 +31,16 @@ export const blockSchema = z.object({
   weekly: z.boolean(),
   serviceId: idSchema.optional(),
   booking: z
-    .object({ id: idSchema, renterName: z.string(), stage: rentalStageSchema, pickup: z.string(), due: z.string() })
+    .object({
+      id: idSchema,
+      renterName: z.string(),
+      stage: rentalStageSchema,
+      pickup: z.string(),
+      due: z.string(),
+      /** Set for a rental made elsewhere, which `id` then names. */
+      outside: z.literal(true).optional(),
+      trouble: unitTroubleSchema.optional(),
+    })
     .optional(),
   /** An imported event and a booking that want the same time are both marked. */
   clash: z.boolean(),
@@ -52,6 +65,8 @@ const blockFields = {
   weekly: z.boolean().default(false),
   /** The last day on which a weekly block may start. Left out, it never ends. */
   repeatUntil: localDateSchema.nullish(),
+  /** Moves rentals that are in the way to other free units, where the block would otherwise be refused. */
+  moveRentals: z.boolean().optional(),
 };
 export type BlockPlan = z.output<z.ZodObject<typeof blockFields>>;
 
@@ -71,8 +86,26 @@ export function fitsInWeek(span: Span): boolean {
   return minutesBetween(from, until) < WEEK_MINUTES;
 }
 
-export const blockPlanSchema = z.object(blockFields).superRefine(checkBlockPlan);
-const fleetBlockPlanSchema = z.object({ ...blockFields, listingIds: listingIdsSchema }).superRefine(checkBlockPlan);
+/** With no unit named, an edit takes them all. */
+const listingTarget = { unitId: idSchema.nullish() };
+const fleetTarget = {
+  listingIds: listingIdsSchema,
+  /** A listing that has any of these units is edited on them only. */
+  unitIds: z.array(idSchema).max(MAX_UNITS_AT_ONCE, `Choose at most ${MAX_UNITS_AT_ONCE} units at once.`).optional(),
+};
+
+export const blockPlanSchema = z.object({ ...blockFields, ...listingTarget }).superRefine(checkBlockPlan);
+const fleetBlockPlanSchema = z.object({ ...blockFields, ...fleetTarget }).superRefine(checkBlockPlan);
+
+const rentalMoveSchema = z.object({
+  /** The booking's line, or the rental made elsewhere. */
+  id: idSchema,
+  renterName: z.string(),
+  start: z.string(),
+  end: z.string(),
+  to: unitLabelSchema,
+});
+export type RentalMove = z.infer<typeof rentalMoveSchema>;
 
 const skippedSchema = z.object({ listingId: idSchema, title: z.string(), reason: z.string() });
 export type SkippedListing = z.infer<typeof skippedSchema>;
@@ -84,8 +117,13 @@ const calendarEditSchema = z.object({
   skipped: z.array(skippedSchema),
   /** Requests that the edit declined. Undo does not bring them back. */
   declined: z.array(openRequestSchema),
+  /** Rentals that went to other units to make room. Undo leaves them there. */
+  moved: z.array(rentalMoveSchema).optional(),
 });
 export type CalendarEdit = z.infer<typeof calendarEditSchema>;
+
+const editPreviewSchema = calendarEditSchema.pick({ skipped: true, declined: true, moved: true });
+export type EditPreview = z.infer<typeof editPreviewSchema>;
 
 export const blockRoutes = {
   add: defineRoute({
@@ -103,7 +141,7 @@ export const blockRoutes = {
     topic: "calendar",
     summary: "Free days or hours of the owner's own blocks. Bookings, service and imported events stay",
     params: idParams,
-    body: z.object(spanFields).superRefine(checkSpan),
+    body: z.object({ ...spanFields, ...listingTarget }).superRefine(checkSpan),
     response: calendarEditSchema,
   }),
   addMany: defineRoute({
@@ -119,7 +157,7 @@ export const blockRoutes = {
     path: "/calendar/blocks/free",
     topic: "calendar",
     summary: "Free the same time on several listings",
-    body: z.object({ ...spanFields, listingIds: listingIdsSchema }).superRefine(checkSpan),
+    body: z.object({ ...spanFields, ...fleetTarget }).superRefine(checkSpan),
     response: calendarEditSchema,
   }),
   preview: defineRoute({
@@ -128,7 +166,7 @@ export const blockRoutes = {
     topic: "calendar",
     summary: "Say which listings a block would skip and which requests it would decline, changing nothing",
     body: fleetBlockPlanSchema,
-    response: calendarEditSchema.pick({ skipped: true, declined: true }),
+    response: editPreviewSchema,
   }),
   annotate: defineRoute({
     method: "PATCH",
@@ -146,6 +184,14 @@ export const blockRoutes = {
     summary: "Remove one of the owner's own blocks, with all its repeats",
     params: idParams,
     response: calendarEditSchema,
+  }),
+  previewUndo: defineRoute({
+    method: "GET",
+    path: "/calendar/edits/:id/undo",
+    topic: "calendar",
+    summary: "Say which requests undoing the owner's last edit would decline, changing nothing",
+    params: idParams,
+    response: editPreviewSchema,
   }),
   undo: defineRoute({
     method: "POST",

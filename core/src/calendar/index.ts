@@ -4,5 +4,8 @@ export * from "./days.ts";
 export * from "./feeds.ts";
 export * from "./intervals.ts";
 export * from "./prices.ts";
+export * from "./placing.ts";
+export * from "./repeats.ts";
 export * from "./rules.ts";
+export * from "./units.ts";
 export * from "./views.ts";

@@ -59,15 +59,20 @@ export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   return merged;
 }
 
-/** The first of some merged intervals that overlaps `wanted`. */
-export function firstOverlap(merged: readonly Interval[], wanted: Interval): Interval | undefined {
+/** The position of the first of some merged intervals that ends after `time`, or their number if none does. */
+export function firstEndingAfter(merged: readonly Interval[], time: WallTime): number {
   let [low, high] = [0, merged.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((merged[middle] as Interval).until <= wanted.from) low = middle + 1;
+    if ((merged[middle] as Interval).until <= time) low = middle + 1;
     else high = middle;
   }
-  const found = merged[low];
+  return low;
+}
+
+/** The first of some merged intervals that overlaps `wanted`. */
+export function firstOverlap(merged: readonly Interval[], wanted: Interval): Interval | undefined {
+  const found = merged[firstEndingAfter(merged, wanted.from)];
   return found && found.from < wanted.until ? found : undefined;
 }
 

@@ -26,6 +26,14 @@ import {
 } from "./intervals.ts";
 import { type RentalRules, rentalRulesSchema } from "./rules.ts";
 
+const takenTimeSchema = z.object({
+  /** Taken time, merged. */
+  busy: z.array(intervalSchema),
+  /** Rentals widened by the turnaround, merged. No other rental may be out during these. */
+  turnarounds: z.array(intervalSchema),
+});
+export type TakenTime = z.infer<typeof takenTimeSchema>;
+
 /** All that decides whether a span can be booked. It says nothing of who or why, so a renter may have it. */
 export const availabilitySchema = z.object({
   /** On the listing's wall clock. */
@@ -34,12 +42,14 @@ export const availabilitySchema = z.object({
   offered: z.boolean(),
   hourly: z.boolean(),
   rules: rentalRulesSchema,
-  /** Taken time, merged. */
-  busy: z.array(intervalSchema),
-  /** Rentals widened by the turnaround, merged. No other rental may be out during these. */
-  turnarounds: z.array(intervalSchema),
+  ...takenTimeSchema.shape,
+  /** With several units, `busy` holds only what takes them all, and this holds what takes each one. */
+  units: z.array(takenTimeSchema).optional(),
 });
-export type Availability = z.infer<typeof availabilitySchema>;
+export interface Availability extends z.infer<typeof availabilitySchema> {
+  /** Set where blocks were read only up to this time, so that no later span is offered as free. */
+  knownUntil?: WallTime;
+}
 
 export interface RentalTimes {
   pickup: WallTime;
@@ -131,18 +141,32 @@ const describeTaken = (taken: Interval) =>
   describeSpan(minutesBetween(taken.from, taken.until) >= DAY_MINUTES ? daysTouched(taken) : toSpan(taken));
 
 /** `taken` is the time that a rental keeps from others, and `out` the part of it when the item is away. */
-export function checkFree(availability: Availability, taken: Interval, out: Interval): Obstacle | undefined {
+export function checkTaken(rules: RentalRules, time: TakenTime, taken: Interval, out: Interval): Obstacle | undefined {
   // Every kind of block reads as "Booked": that an owner is away is none of a stranger's business.
-  const busy = firstOverlap(availability.busy, taken);
+  const busy = firstOverlap(time.busy, taken);
   if (busy) return { code: "taken", explain: () => `Booked ${describeTaken(busy)}.`, clearsAt: busy.until };
 
-  const turnaround = firstOverlap(availability.turnarounds, out);
-  const gap = countOf(availability.rules.turnaroundHours, "hour");
+  const turnaround = firstOverlap(time.turnarounds, out);
   return (
     turnaround && {
       code: "turnaround",
-      explain: () => `The owner needs ${gap} between rentals.`,
+      explain: () => `The owner needs ${countOf(rules.turnaroundHours, "hour")} between rentals.`,
       clearsAt: turnaround.until,
     }
   );
 }
+
+/** One unit must be free for the whole time. If none is, the obstacle lasts until the first of them clears. */
+export function checkUnits({ rules, units = [] }: Availability, taken: Interval, out: Interval): Obstacle | undefined {
+  let soonest: Obstacle | undefined;
+  for (const unit of units) {
+    const obstacle = checkTaken(rules, unit, taken, out);
+    if (!obstacle) return undefined;
+    if (!soonest || (obstacle.clearsAt ?? "") < (soonest.clearsAt ?? "")) soonest = obstacle;
+  }
+  const explain = () => `Booked: none of the ${units.length} is free for all of ${describeTaken(taken)}.`;
+  return soonest?.code === "taken" ? { ...soonest, explain } : soonest;
+}
+
+export const checkFree = (availability: Availability, taken: Interval, out: Interval): Obstacle | undefined =>
+  checkTaken(availability.rules, availability, taken, out) ?? checkUnits(availability, taken, out);

@@ -1,12 +1,14 @@
 import { z } from "zod";
 
 import { defineRoute, idParams, idSchema } from "../api/index.ts";
+import { categorySchema } from "../listings/index.ts";
 import { daysBetween, localDateSchema } from "../time/index.ts";
 import { blockSchema, openRequestSchema } from "./blocks.ts";
 import { calendarDaySchema } from "./days.ts";
 import { intervalSchema } from "./intervals.ts";
 import { availabilitySchema } from "./obstacles.ts";
 import { rentalRulesSchema } from "./rules.ts";
+import { unitLabelSchema } from "./units.ts";
 
 export const MAX_CALENDAR_DAYS = 1200;
 export const MAX_FLEET_DAYS = 190;
@@ -22,10 +24,11 @@ export function rangeProblem(from: string, to: string, maxDays: number): string 
 }
 
 const ownerFields = {
+  units: z.array(unitLabelSchema),
   blocks: z.array(blockSchema),
   requests: z.array(openRequestSchema),
-  /** The gaps kept before and after rentals. */
-  turnarounds: z.array(intervalSchema),
+  /** The gaps kept before and after rentals. With several units, each names its own. */
+  turnarounds: z.array(intervalSchema.extend({ unitId: idSchema.optional() })),
 };
 
 const listingCalendarSchema = z
@@ -43,6 +46,7 @@ export type ListingCalendar = z.infer<typeof listingCalendarSchema>;
 const fleetRowSchema = z.object({
   listingId: idSchema,
   title: z.string(),
+  category: categorySchema,
   photo: z.string().nullable(),
   active: z.boolean(),
   hourly: z.boolean(),

@@ -12,6 +12,8 @@ const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_LISTING_PHOTOS = 12;
 export const MAX_DELIVERY_OPTIONS = 6;
 const MAX_DELIVERY_MILES = 500;
+const MAX_QUANTITY = 100;
+const QUANTITY_MESSAGE = `Enter a whole number from 1 to ${MAX_QUANTITY}.`;
 /** $50,000, for a rate, a deposit or a delivery fee. */
 export const MAX_RATE = 5_000_000;
 
@@ -40,6 +42,8 @@ const entrySchema = z.object({
     .array(photoUrlSchema, "Add at least one photo.")
     .min(1, "Add at least one photo.")
     .max(MAX_LISTING_PHOTOS, `A listing holds at most ${MAX_LISTING_PHOTOS} photos.`),
+  /** How many identical units the listing stands for. */
+  quantity: z.int(QUANTITY_MESSAGE).min(1, QUANTITY_MESSAGE).max(MAX_QUANTITY, QUANTITY_MESSAGE).nullish(),
   forRent: z.boolean().nullish(),
   rateHour: rate("The hourly rate", 1).nullish(),
   rateDay: rate("The daily rate", 0).nullish(),
@@ -69,6 +73,7 @@ export type ListingEntry = z.output<typeof entrySchema>;
 export const termsOf = (entry: Partial<ListingEntry>) => ({
   description: entry.description ?? "",
   condition: entry.condition ?? "good",
+  quantity: entry.quantity ?? 1,
   forRent: entry.forRent ?? true,
   rateHour: entry.rateHour ?? null,
   rateDay: entry.rateDay ?? 0,
@@ -84,7 +89,7 @@ export const termsOf = (entry: Partial<ListingEntry>) => ({
 
 /** The rules that span several fields. They hold for a new listing, and for a listing after any edit. */
 export function entryProblems(entry: Partial<ListingEntry>): FieldProblem[] {
-  const { forRent, forSale, rateDay, salePrice, deliveryOptions } = termsOf(entry);
+  const { quantity, forRent, forSale, rateDay, salePrice, deliveryOptions } = termsOf(entry);
   const labels = deliveryOptions.map(({ label }) => label.toLowerCase());
   const repeated = labels.findIndex((label, index) => labels.indexOf(label) < index);
   const hasPoint = entry.pickupLat != null && entry.pickupLng != null;
@@ -93,6 +98,8 @@ export function entryProblems(entry: Partial<ListingEntry>): FieldProblem[] {
   return [
     !forRent && !forSale && { path: "forRent", message: "Offer it for rent, for sale, or both." },
     forRent && rateDay === 0 && { path: "rateDay", message: "Enter a daily rate." },
+    forSale &&
+      quantity > 1 && { path: "quantity", message: "Several units can only be rented. List one apart to sell it." },
     forSale && salePrice === null && { path: "salePrice", message: "Enter a sale price." },
     repeated >= 0 && { path: `deliveryOptions.${repeated}.label`, message: "Give each delivery option its own name." },
     hasHalfPoint && { path: "pickupLat", message: "Give both the latitude and the longitude." },

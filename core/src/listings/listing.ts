@@ -80,6 +80,7 @@ export const listingSchema = listingSummarySchema.extend({
   ...ownerOnlySchema.partial().shape,
   description: z.string(),
   condition: conditionSchema,
+  quantity: z.int(),
   /** Only for the owner and for a renter with an approved booking. */
   pickupAddress: z.string().optional(),
   timeZone: z.string(),

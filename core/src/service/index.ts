@@ -17,6 +17,10 @@ const serviceRecordSchema = z.object({
   id: idSchema,
   listingId: idSchema,
   listingTitle: z.string(),
+  /** Null if the work takes every unit. */
+  unitId: idSchema.nullable(),
+  /** Null too for a listing of one item. */
+  unitName: z.string().nullable(),
   title: z.string(),
   start: z.string(),
   end: z.string(),
@@ -30,8 +34,15 @@ export type ServiceRecord = z.infer<typeof serviceRecordSchema>;
 const titleSchema = requiredLine("The title", 80);
 const notesSchema = typedText("The notes", 2000);
 
+const unitFields = {
+  /** With no unit named, the work takes them all. */
+  unitId: idSchema.nullish(),
+  /** Moves rentals that are in the way to other free units, where the work would otherwise be refused. */
+  moveRentals: z.boolean().optional(),
+};
+
 export const servicePlanSchema = z
-  .object({ title: titleSchema, ...spanFields, notes: notesSchema.default("") })
+  .object({ title: titleSchema, ...spanFields, notes: notesSchema.default(""), ...unitFields })
   .superRefine(checkSpan);
 export type ServicePlan = z.output<typeof servicePlanSchema>;
 
@@ -68,7 +79,7 @@ export const serviceRoutes = {
     summary: "Change a service record. New dates move its block",
     params: idParams,
     body: z
-      .object({ title: titleSchema, ...spanFields, notes: notesSchema })
+      .object({ title: titleSchema, ...spanFields, notes: notesSchema, ...unitFields })
       .partial()
       .superRefine(checkSpan),
     response: serviceRecordSchema,

@@ -5,7 +5,14 @@ import { expect, test } from "vitest";
 import { isBookable, whyNotBookable } from "@peer-rental/core/calendar";
 
 import { addBlocks, freeBlocks } from "../../src/modules/calendar/edits.ts";
-import { bookableDuring, checkAvailability, markPickedUp, takeDates } from "../../src/modules/calendar/index.ts";
+import {
+  bookableDuring,
+  checkAvailability,
+  markPickedUp,
+  readUnits,
+  readUnitsOfLines,
+  takeDates,
+} from "../../src/modules/calendar/index.ts";
 import { changeRules } from "../../src/modules/calendar/rules.ts";
 import { readCalendar } from "../../src/modules/calendar/views.ts";
 import { readListings } from "../../src/modules/listings/index.ts";
@@ -35,6 +42,7 @@ const mostly = (usual, other) =>
   fc.oneof({ arbitrary: fc.constant(usual), weight: 2 }, { arbitrary: other, weight: 1 });
 
 const scenario = fc.record({
+  quantity: fc.constantFrom(1, 2, 3),
   hourly: mostly(true, fc.boolean()),
   opens: fc.integer({ min: 5, max: 10 }),
   closes: fc.integer({ min: 15, max: 23 }),
@@ -50,22 +58,30 @@ const scenario = fc.record({
     fc.record({
       kind: fc.constantFrom("book", "book", "hand over", "block", "weekly", "free", "free"),
       span: anySpan,
+      unit: fc.option(fc.nat(2), { freq: 4 }),
       weeks: fc.option(fc.nat(3), { freq: 2 }),
     }),
-    { minLength: 2, maxLength: 7 },
+    { minLength: 4, maxLength: 14, size: "max" },
   ),
   now: fc.tuple(fc.nat(8), fc.integer({ min: 4, max: 23 })).map(([day, hour]) => day * 24 + hour),
   wanted: fc.array(anySpan, { minLength: 30, maxLength: 30 }),
 });
 
 class Model {
-  blocked = new Set<number>();
+  /** The blocked hours of each unit. */
+  blocked: Set<number>[];
   rentals = [];
 
   constructor(
     readonly setting,
     readonly firstWeekday: number,
-  ) {}
+  ) {
+    this.blocked = this.units.map(() => new Set());
+  }
+
+  get units() {
+    return range(0, this.setting.quantity);
+  }
 
   timesOf({ byDay, from, until }) {
     return byDay ? [from + this.setting.opens, until - 24 + this.setting.closes] : [from, until];
@@ -77,21 +93,23 @@ class Model {
   }
 
   /** Each rental's taken hours, and the hours when no other may be out. */
-  rentalsAt(now) {
+  rentalsAt(now, unit) {
     const gap = this.setting.rules.turnaroundHours;
-    return this.rentals.map(({ span, handedOver }) => {
-      const [pickup, due] = this.timesOf(span);
-      const overdue = handedOver && due < now;
-      return {
-        taken: range(span.from, overdue ? Math.max(span.until, (dayOf(now) + 1) * 24) : span.until),
-        kept: gap ? range(pickup - gap, (overdue ? now : due) + gap) : [],
-      };
-    });
+    return this.rentals
+      .filter((rental) => rental.unit === unit)
+      .map(({ span, handedOver }) => {
+        const [pickup, due] = this.timesOf(span);
+        const overdue = handedOver && due < now;
+        return {
+          taken: range(span.from, overdue ? Math.max(span.until, (dayOf(now) + 1) * 24) : span.until),
+          kept: gap ? range(pickup - gap, (overdue ? now : due) + gap) : [],
+        };
+      });
   }
 
-  isFree(span, now) {
-    const rentals = this.rentalsAt(now);
-    const isTaken = (hour) => this.blocked.has(hour) || rentals.some(({ taken }) => taken.includes(hour));
+  isFree(span, now, unit) {
+    const rentals = this.rentalsAt(now, unit);
+    const isTaken = (hour) => this.blocked[unit].has(hour) || rentals.some(({ taken }) => taken.includes(hour));
     const isKept = (hour) => rentals.some(({ kept }) => kept.includes(hour));
     return !range(span.from, span.until).some(isTaken) && !range(...this.timesOf(span)).some(isKept);
   }
@@ -110,14 +128,19 @@ class Model {
       dayOf(pickup) <= dayOf(now) + rules.horizonDays &&
       isOpen(pickup) &&
       isOpen(due) &&
-      this.isFree(span, now)
+      this.units.some((unit) => this.isFree(span, now, unit))
     );
   }
 
   stateOf(day) {
+    const states = this.units.map((unit) => this.stateOn(day, unit));
+    return ["free", "partial", "blocked"].find((state) => states.includes(state));
+  }
+
+  stateOn(day, unit) {
     const { opens, closes, now } = this.setting;
-    const rentals = this.rentalsAt(now);
-    const isTaken = (hour) => this.blocked.has(hour) || rentals.some(({ taken }) => taken.includes(hour));
+    const rentals = this.rentalsAt(now, unit);
+    const isTaken = (hour) => this.blocked[unit].has(hour) || rentals.some(({ taken }) => taken.includes(hour));
     const isGone = (hour) => isTaken(hour) || rentals.some(({ kept }) => kept.includes(hour));
     const opening = range(day * 24 + opens, day * 24 + closes);
     if (opening.every(isGone)) return "blocked";
@@ -150,30 +173,42 @@ test.each([
   async function apply(model: Model, listings, edit) {
     const [{ id: listingId }, ctx, span] = [listings[0], at(0), written(edit.span)];
     const hours = model.hoursOf(edit);
+    const allIds = (await readUnits(ctx, [listingId]))(listingId).map(({ id }) => id);
+    const units = edit.unit === null ? model.units : [edit.unit % allIds.length];
+    const unitIds = edit.unit === null ? [] : units.map((unit) => allIds[unit]);
     if (edit.kind === "free") {
-      await freeBlocks(ctx, owner.id, [listingId], span);
-      for (const hour of hours) model.blocked.delete(hour);
+      await freeBlocks(ctx, owner.id, [listingId], { ...span, unitIds });
+      for (const unit of units) for (const hour of hours) model.blocked[unit].delete(hour);
     } else if (edit.kind === "block" || edit.kind === "weekly") {
       const repeatUntil = edit.weeks === null ? null : dateAt(edit.span.from + edit.weeks * 168);
-      const plan = { ...span, note: "", weekly: edit.kind === "weekly", repeatUntil };
+      const plan = { ...span, note: "", weekly: edit.kind === "weekly", repeatUntil, unitIds };
       const { skipped } = await addBlocks(ctx, owner.id, [listingId], plan);
-      const overBooking = model.rentalsAt(0).some(({ taken }) => hours.some((hour) => taken.includes(hour)));
+      const overBooking = units
+        .flatMap((unit) => model.rentalsAt(0, unit))
+        .some(({ taken }) => hours.some((hour) => taken.includes(hour)));
       expect(skipped.length > 0).toBe(overBooking);
-      if (!overBooking) for (const hour of hours) model.blocked.add(hour);
+      if (!overBooking) for (const unit of units) for (const hour of hours) model.blocked[unit].add(hour);
     } else {
       const [pickup, due] = model.timesOf(edit.span);
       const line = { id: ctx.newId(), listingId, ...span, pickup: timeAt(pickup), due: timeAt(due) };
       const taking = takeDates(ctx, listings, { id: ctx.newId(), renterId: owner.id }, [line]);
-      if (!model.isFree(edit.span, 0)) return expect(taking).rejects.toMatchObject({ status: 422 });
+      const free = model.units.filter((unit) => model.isFree(edit.span, 0, unit));
+      if (free.length === 0) return expect(taking).rejects.toMatchObject({ status: 422 });
       await taking;
+      const unit = allIds.indexOf((await readUnitsOfLines(ctx, [line.id])).get(line.id).unitId);
+      expect(free).toContain(unit);
       const handedOver = edit.kind === "hand over";
       if (handedOver) await markPickedUp(at(pickup), listings, [line.id]);
-      model.rentals.push({ span: edit.span, handedOver });
+      model.rentals.push({ span: edit.span, handedOver, unit });
     }
   }
 
   const agrees = fc.asyncProperty(scenario, async (setting) => {
-    const { id } = await createListing(owner, { photos, rateHour: setting.hourly ? 800 : null });
+    const { id } = await createListing(owner, {
+      photos,
+      quantity: setting.quantity,
+      rateHour: setting.hourly ? 800 : null,
+    });
     const [pickupTime, returnTime] = [setting.opens, setting.closes].map((hour) => timeAt(hour).slice(11));
     await changeRules(at(0), owner.id, [id], { ...setting.rules, pickupTime, returnTime });
     const listings = await readListings(server.ctx, [id]);

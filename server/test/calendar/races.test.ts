@@ -35,6 +35,23 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
     }
   });
 
+  test("200 racing approvals for 6 units give 6 winners on 6 units", async () => {
+    const owner = await server.user({ owner: true });
+    const { id } = await createListing(owner, { quantity: 6 });
+    const rivals = await Promise.all(range(200).map(() => request(id, days("06-03", "06-05"))));
+    const answers = await Promise.all(rivals.map(({ booking }) => owner.try.post(`/bookings/${booking.id}/approve`)));
+    await expectSoundBooks(server);
+
+    expect(answers.filter(({ status }) => ![200, 409, 422].includes(status))).toEqual([]);
+    expect(answers.filter(({ status }) => status === 200)).toHaveLength(6);
+    const { blocks, requests } = await readCalendar(owner, id);
+    expect([blocks.length, new Set(blocks.map(({ unitId }) => unitId)).size, requests.length]).toEqual([6, 6, 0]);
+    const totals = await Promise.all(rivals.map(({ renter }) => providerTotals(server, renter)));
+    expect(totals.map(({ captured, held }) => captured + held)).toEqual(
+      answers.map(({ status }) => (status === 200 ? 14_160 : 0)),
+    );
+  });
+
   test("200 racing approvals, extensions and blocks leave no overlap, no failure and no loser charged", async () => {
     const owner = await server.user({ owner: true });
     const { id } = await createListing(owner);

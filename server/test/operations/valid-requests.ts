@@ -142,6 +142,18 @@ const RECIPES: [RegExp, Recipe][] = [
     /\/calendar\/sources\/:id/,
     (s) => idOf(s.owner.post(`/listings/${s.listing.id}/calendar/sources`, { url: s.values.url })),
   ],
+  [
+    /\/calendar\/edits\/:id/,
+    async (s) => ({ id: (await s.owner.post(`/listings/${s.listing.id}/blocks`, s.span)).editId }),
+  ],
+  [
+    /\/units\/:id|\/calendar\/rentals\/:id/,
+    async (s, route) => {
+      await s.owner.patch(`/listings/${s.listing.id}`, { quantity: 2, forSale: false });
+      const unitId = (await s.owner.get(`/listings/${s.listing.id}/units`)).items[1].id;
+      return { id: route.includes("/rentals/") ? (await s.rent("approved")).lines[0].id : unitId, unitId };
+    },
+  ],
   [/\/calendar\/import/, (s) => ({ wholeBody: calendarWith(s.span.start) })],
   [
     / \/service-records\/:id/,

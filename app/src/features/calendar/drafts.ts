@@ -52,7 +52,16 @@ function applyDraft<S extends Schedule>(schedule: S, draft: Draft, lastDay: Loca
   const added = plan
     ? intervals.map((interval): Block => {
         const { note, weekly } = plan;
-        return { ...toSpan(interval), id: "draft", listingId, reason: "owner", note, weekly, clash: false };
+        return {
+          ...toSpan(interval),
+          id: "draft",
+          listingId,
+          unitId: null,
+          reason: "owner",
+          note,
+          weekly,
+          clash: false,
+        };
       })
     : [];
   return { ...schedule, blocks: [...intervals.reduce(without, schedule.blocks), ...added] };

@@ -22,7 +22,7 @@ import {
 export type Schedule = Pick<FleetRow, "listingId" | "title" | "rules" | "blocks" | "requests" | "turnarounds">;
 
 /** Where there is no room for all, the earlier kind is drawn. */
-export const ENTRY_KINDS = ["booking", "request", "service", "imported", "owner", "turnaround"] as const;
+export const ENTRY_KINDS = ["booking", "request", "service", "imported", "lost", "owner", "turnaround"] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 /** Anything that is drawn on a calendar. */
@@ -94,6 +94,7 @@ const PHRASES: Record<EntryKind, (name: string) => string> = {
   request: (name) => `requested by ${name}`,
   service: (name) => `service: ${name}`,
   imported: (name) => `imported from ${name}`,
+  lost: () => "lost",
   owner: (name) => (name ? `blocked: ${name}` : "blocked"),
   turnaround: () => "turnaround",
 };

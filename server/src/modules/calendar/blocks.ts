@@ -2,7 +2,7 @@ import { sql } from "kysely";
 
 import type { Interval, WallTime } from "@peer-rental/core/time";
 
-import { anyId, jsonb, listOf } from "../../db/schema.ts";
+import { anyId, hidden, jsonb, listOf } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { BlockRow } from "./tables.ts";
 
@@ -25,7 +25,12 @@ export function selectBlocks({ db }: Context, listingIds: string[], { from, unti
   return db.selectFrom(found.as("blocks")).selectAll("blocks");
 }
 
-export const RENTER_NAME = sql<string>`coalesce(nullif(users.display_name, ''), 'A renter')`.as("renterName");
+/** A rental made elsewhere has no renter's account, and keeps the customer's name as its note. */
+export const renterNameOf = (block: string) =>
+  sql<string>`coalesce(nullif(users.display_name, ''), nullif(${sql.ref(`${block}.note`)}, ''), 'A renter')`.as(
+    "renterName",
+  );
+const RENTER_NAME = renterNameOf("blocks");
 
 export const selectNamedBlocks = (...args: Parameters<typeof selectBlocks>) =>
   selectBlocks(...args)
@@ -36,7 +41,7 @@ export const selectNamedBlocks = (...args: Parameters<typeof selectBlocks>) =>
 export type NamedBlock = BlockRow & { renterName: string };
 
 const SHARED_COLUMNS = (
-  ["listingId", "reason", "originId", "weekly", "note", "renterId", "pickup", "due", "stage"] as const
+  ["listingId", "unitId", "reason", "originId", "weekly", "note", "renterId", "pickup", "due", "stage"] as const
 ).map((column) => `blocks.${column}` as const);
 const toMinute = (timestamp: string) => timestamp.slice(0, "2027-06-03T09:00".length);
 
@@ -67,10 +72,31 @@ export async function readNamedBlocks(...args: Parameters<typeof selectBlocks>):
     .sort((a, b) => ((a.starts === b.starts ? a.id < b.id : a.starts < b.starts) ? -1 : 1));
 }
 
+/** The blocks that bear on each listing's own window. A `limit` is for each listing, and leaves out any of them. */
+export function readBlocksWithin(ctx: Context, windows: (Interval & { listingId: string })[], limit: number | null) {
+  const column = (name: "listingId" | "from" | "until") => windows.map((window) => window[name]);
+  const found = sql<BlockRow>`(
+    select found.*
+    from unnest(
+      ${listOf(column("listingId"), "uuid")}, ${listOf(column("from"), "text")}, ${listOf(column("until"), "text")}
+    ) wanted (id, starts, ends), lateral (
+      select * from blocks
+      where listing_id = wanted.id
+        and tsrange(blocks.starts, reach) && tsrange(wanted.starts::timestamp, wanted.ends::timestamp)
+      limit ${hidden(limit, "integer")}
+    ) found
+  )`;
+  return ctx.db.selectFrom(found.as("blocks")).selectAll("blocks").execute();
+}
+
+export const readBlocksById = async (ctx: Context, ids: string[]): Promise<BlockRow[]> =>
+  ids.length === 0 ? [] : ctx.db.selectFrom("blocks").selectAll().where("id", "=", anyId(ids)).execute();
+
 export const newBlock = (
   fields: Pick<BlockRow, "id" | "listingId" | "reason" | "originId"> & Partial<BlockRow>,
   { from, until }: Interval,
 ): BlockRow => ({
+  unitId: null,
   starts: from,
   ends: until,
   reach: until,
@@ -87,14 +113,17 @@ export const newBlock = (
 export async function saveBlocks(ctx: Context, blocks: BlockRow[]): Promise<void> {
   if (blocks.length === 0) return;
   await sql`
-    insert into blocks (id, listing_id, reason, origin_id, starts, ends, reach, weekly, note, renter_id, pickup, due, stage)
+    insert into blocks
+      (id, listing_id, unit_id, reason, origin_id, starts, ends, reach, weekly, note, renter_id, pickup, due, stage)
     select * from jsonb_to_recordset(${jsonb(blocks)}) as given (
-      id uuid, "listingId" uuid, reason text, "originId" uuid, starts timestamp, ends timestamp, reach timestamp,
-      weekly boolean, note text, "renterId" uuid, pickup timestamp, due timestamp, stage text
+      id uuid, "listingId" uuid, "unitId" uuid, reason text, "originId" uuid, starts timestamp, ends timestamp,
+      reach timestamp, weekly boolean, note text, "renterId" uuid, pickup timestamp, due timestamp, stage text
     )
     on conflict (id) do update set
-      (starts, ends, reach, note, pickup, due, stage) =
-      (excluded.starts, excluded.ends, excluded.reach, excluded.note, excluded.pickup, excluded.due, excluded.stage)
+      (listing_id, unit_id, starts, ends, reach, note, pickup, due, stage) = (
+        excluded.listing_id, excluded.unit_id, excluded.starts, excluded.ends, excluded.reach, excluded.note,
+        excluded.pickup, excluded.due, excluded.stage
+      )
   `.execute(ctx.db);
 }
 

@@ -57,8 +57,10 @@ export function bookableDuring(ctx: Context, listingIdColumn: string, span: Span
       and ${startDate} <= terms.now::date + terms.horizon_days
       and terms.handover_days @> array[${weekdayOf(span.start)}::int, ${weekdayOf(span.end)}::int]
       and ${suitsTheHours}
-      and not exists (
-        select from blocks block
+      and (
+        -- A block without a unit takes them all. A removed unit has no blocks left but its past rentals.
+        select count(block.unit_id) = count(*) and count(distinct block.unit_id) < item.quantity
+        from blocks block
         where block.listing_id = item.id
           and tsrange(block.starts, block.reach) && tsrange(${from} - terms.gap, ${until} + terms.gap)
           and (
@@ -71,9 +73,9 @@ export function bookableDuring(ctx: Context, listingIdColumn: string, span: Span
             or terms.gap > '0' and block.pickup - terms.gap < ${due}
               and ${pickup} < case when ${overdue} then terms.now else block.due end + terms.gap
           )
-        offset 0
+          and (block.stage is distinct from 'returned' or not (select removed from units where id = block.unit_id))
       )
-    -- Each offset stops the planner from turning a probe for one listing into a join over all of them.
+    -- The offset stops the planner from turning a probe for one listing into a join over all of them.
     offset 0
   )`;
 }

@@ -1,31 +1,24 @@
 import {
   type Availability,
   type Refusal,
+  type Rental,
   type RentalTimes,
-  extendedDue,
-  isBookable,
-  mergeIntervals,
+  freeUnits,
+  placeTogether,
   rentalTimes,
   whyNotBookable,
-  whyNotExtendable,
-  whyNotFree,
-  widen,
 } from "@peer-rental/core/calendar";
-import { type Span, describeSpan, toInterval } from "@peer-rental/core/time";
+import { describeSpan } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
+import { lookupBy } from "../../kernel/rows.ts";
 import { toInstant } from "../../kernel/zones.ts";
 import type { ListingRow } from "../listings/index.ts";
-import { readSchedules, toAvailability } from "./schedules.ts";
+import { hullOf } from "./occurrences.ts";
+import { type Schedule, type WantedSpan, bookableWindow, readSchedules, toAvailability } from "./schedules.ts";
 
-interface WantedSpan extends Span {
-  listingId: string;
-}
-
-/** A booking's line, with the pickup and due times that it was given when requested. */
-export interface RentalLine extends WantedSpan, RentalTimes {
-  id: string;
-}
+/** Enough blocks to settle almost any question, and few enough that a cart of crowded calendars holds nobody up. */
+const QUICK_READ_BLOCKS = 500;
 
 export interface SpanVerdict extends RentalTimes {
   pickupAt: Date;
@@ -33,91 +26,69 @@ export interface SpanVerdict extends RentalTimes {
   refusal: Refusal | null;
 }
 
-/** The same availability, once one more rental has its time. */
-function withRental(availability: Availability, rental: Span & RentalTimes): Availability {
-  const gap = availability.rules.turnaroundHours * 60;
-  const turnaround = gap > 0 ? [widen({ from: rental.pickup, until: rental.due }, gap)] : [];
-  return {
-    ...availability,
-    busy: mergeIntervals([...availability.busy, toInterval(rental)]),
-    turnarounds: mergeIntervals([...availability.turnarounds, ...turnaround]),
-  };
+function crowdedOut({ units }: Availability, rental: Rental, free: number): Refusal {
+  const message = units
+    ? `Only ${free} ${free === 1 ? "is" : "are"} free for ${describeSpan(rental)}, and your other items take ${free === 1 ? "it" : "them"}.`
+    : `${describeSpan(rental)} is too close to your other dates for this item.`;
+  return { code: "taken", message, nextFree: null };
+}
+
+/** Judges one listing's spans as one order: each needs a unit beside those before it. */
+function judgeOrder(schedule: Schedule, availability: Availability, spans: WantedSpan[]): SpanVerdict[] {
+  const { rules, listing } = schedule;
+  const accepted: (Rental & { choices: number[] })[] = [];
+  return spans.map((span) => {
+    const times = rentalTimes(rules, span);
+    let refusal = whyNotBookable(availability, span);
+    if (!refusal) {
+      const rental = { ...span, ...times, choices: freeUnits(availability, { ...span, ...times }) };
+      if (placeTogether(rules.turnaroundHours, [...accepted, rental])) accepted.push(rental);
+      else refusal = crowdedOut(availability, rental, rental.choices.length);
+    }
+    const [pickupAt, dueAt] = [toInstant(times.pickup, listing.timeZone), toInstant(times.due, listing.timeZone)];
+    return { ...times, pickupAt, dueAt, refusal };
+  });
+}
+
+const isWhole = ({ blocks }: Schedule) => blocks.length < QUICK_READ_BLOCKS;
+const isRefused = ({ refusal }: SpanVerdict) => refusal !== null;
+
+/** Reads more of a listing's calendar only if the first read can't give the whole answer. */
+async function judgeListing(ctx: Context, schedule: Schedule, spans: WantedSpan[]): Promise<SpanVerdict[]> {
+  const { listing } = schedule;
+  const judge = (read: Schedule) => judgeOrder(read, toAvailability(read), spans);
+
+  if (!isWhole(schedule)) {
+    // More blocks can't free a span that these refuse. They could take any other, so none is offered in its place.
+    const verdicts = judgeOrder(schedule, { ...toAvailability(schedule), knownUntil: schedule.window.from }, spans);
+    return verdicts.every(isRefused) ? verdicts : judge((await readSchedules(ctx, [listing], spans))(listing.id));
+  }
+
+  const verdicts = judge(schedule);
+  if (!verdicts.some(isRefused)) return verdicts;
+  // A refusal names the next free dates, which may be far off.
+  const ahead = await readSchedules(ctx, [listing], spans, {
+    around: (wanted, outline) => hullOf([wanted, bookableWindow(outline)]),
+    limit: QUICK_READ_BLOCKS,
+  });
+  return isWhole(ahead(listing.id)) ? judge(ahead(listing.id)) : verdicts;
 }
 
 /**
- * Whether a renter may request each span, in two queries whatever their number. The spans are one order, so a line is
- * refused if it collides with an earlier one.
+ * Whether a renter may request each span. The spans are one order, so a line is refused if earlier ones leave it no
+ * unit. An order that can be booked takes three queries, whatever its size.
  */
 export async function checkAvailability(
   ctx: Context,
   listings: ListingRow[],
   spans: WantedSpan[],
 ): Promise<SpanVerdict[]> {
-  const scheduleOf = await readSchedules(ctx, listings);
-  const known = new Map<string, { alone: Availability; withOrder: Availability }>();
-
-  return spans.map((span) => {
-    const schedule = scheduleOf(span.listingId);
-    const alone = known.get(span.listingId)?.alone ?? toAvailability(schedule);
-    const withOrder = known.get(span.listingId)?.withOrder ?? alone;
-    const times = rentalTimes(schedule.rules, span);
-
-    let refusal = whyNotBookable(withOrder, span);
-    if (refusal && isBookable(alone, span)) {
-      refusal = { ...refusal, message: `${describeSpan(span)} is too close to your other dates for this item.` };
-    }
-    known.set(span.listingId, { alone, withOrder: refusal ? withOrder : withRental(withOrder, { ...span, ...times }) });
-
-    const { timeZone } = schedule.listing;
-    return { ...times, pickupAt: toInstant(times.pickup, timeZone), dueAt: toInstant(times.due, timeZone), refusal };
-  });
-}
-
-/** For requests already made, each taken by itself: whether its time is still free. */
-export async function findClashes(
-  ctx: Context,
-  listings: ListingRow[],
-  lines: RentalLine[],
-  /** Rentals to count as approved, though they aren't yet. */
-  supposed: RentalLine[] = [],
-): Promise<(Refusal | null)[]> {
-  if (lines.length === 0) return [];
-  const scheduleOf = await readSchedules(ctx, listings, lines);
-  const lineIds = new Set(lines.map(({ id }) => id));
-  const known = new Map<string, Availability>();
-
-  return lines.map((line) => {
-    const availability =
-      known.get(line.listingId) ??
-      supposed
-        .filter(({ listingId }) => listingId === line.listingId)
-        .reduce(
-          withRental,
-          toAvailability(scheduleOf(line.listingId), (block) => !lineIds.has(block.id)),
-        );
-    known.set(line.listingId, availability);
-    return whyNotFree(availability, line, line);
-  });
-}
-
-export interface Lengthening extends Omit<RentalLine, "pickup"> {
-  newEnd: Span["end"];
-}
-
-/** Whether each line may run on to its `newEnd`, and when it would then be due. */
-export async function checkExtensions(
-  ctx: Context,
-  listings: ListingRow[],
-  lines: Lengthening[],
-): Promise<Pick<SpanVerdict, "due" | "dueAt" | "refusal">[]> {
-  const longer = lines.map(({ listingId, start, newEnd }) => ({ listingId, start, end: newEnd }));
-  const scheduleOf = await readSchedules(ctx, listings, [...lines, ...longer]);
-
-  return lines.map((line) => {
-    const schedule = scheduleOf(line.listingId);
-    const others = toAvailability(schedule, (block) => block.id !== line.id);
-    const due = extendedDue(line.due, line.newEnd);
-    const refusal = whyNotExtendable(others, line, line.newEnd);
-    return { due, dueAt: toInstant(due, schedule.listing.timeZone), refusal };
-  });
+  const scheduleOf = await readSchedules(ctx, listings, spans, { limit: QUICK_READ_BLOCKS });
+  const spansOf = lookupBy("listingId", spans);
+  const verdicts = new Map<string, SpanVerdict[]>();
+  for (const { listingId } of spans) {
+    if (!verdicts.has(listingId))
+      verdicts.set(listingId, await judgeListing(ctx, scheduleOf(listingId), spansOf(listingId)));
+  }
+  return spans.map(({ listingId }) => verdicts.get(listingId)?.shift() as SpanVerdict);
 }

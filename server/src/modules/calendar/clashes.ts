@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
 import type { Context } from "../../kernel/context.ts";
-import { RENTER_NAME } from "./blocks.ts";
+import { renterNameOf } from "./blocks.ts";
 import { spanOf } from "./describe.ts";
 
 /** The bookings still to come, or under way, that an event from one of these sources overlaps. */
@@ -10,14 +10,21 @@ export async function readClashes(ctx: Context, sourceIds: string[]) {
   const rows = await ctx.db
     .selectFrom("calendarSources as source")
     .innerJoin("blocks as rental", "rental.listingId", "source.listingId")
-    .innerJoin("users", "users.id", "rental.renterId")
-    .select(["source.id as sourceId", "rental.originId as bookingId", "rental.starts", "rental.ends", RENTER_NAME])
+    .leftJoin("users", "users.id", "rental.renterId")
+    .select([
+      "source.id as sourceId",
+      "rental.originId as bookingId",
+      "rental.starts",
+      "rental.ends",
+      renterNameOf("rental"),
+    ])
     .where("source.id", "in", sourceIds)
     .where("rental.stage", "in", ["reserved", "out"])
     .where(
       sql<boolean>`exists (
         select from blocks event
         where event.listing_id = rental.listing_id and event.origin_id = source.id
+          and coalesce(event.unit_id = rental.unit_id, true)
           and tsrange(event.starts, event.reach) && tsrange(rental.starts, rental.ends)
       )`,
     )

@@ -1,12 +1,19 @@
-import { blockRoutes, calendarRoutes, priceRoutes, rulesRoutes } from "@peer-rental/core/calendar";
+import { blockRoutes, calendarRoutes, priceRoutes, rulesRoutes, unitRoutes } from "@peer-rental/core/calendar";
 
 import { endpoint } from "../../http/endpoint.ts";
 import { readListing } from "../listings/index.ts";
 import { assertNoneSkipped } from "./collisions.ts";
 import { setPrices, undoPrices } from "./date-prices.ts";
-import { addBlocks, annotateBlock, freeBlocks, previewBlocks, removeBlock, undoEdit } from "./edits.ts";
+import { addBlocks, annotateBlock, freeBlocks, previewBlocks, previewUndo, removeBlock, undoEdit } from "./edits.ts";
+import { changeUnit, listUnits, removeUnit } from "./quantity.ts";
 import { changeRules, readRules } from "./rules.ts";
+import { listFreeUnits, moveRental } from "./unit-moves.ts";
 import { readCalendar, readFleet } from "./views.ts";
+
+const onUnit = <Body extends { unitId?: string | null }>(body: Body) => ({
+  ...body,
+  unitIds: body.unitId ? [body.unitId] : [],
+});
 
 export const calendarEndpoints = [
   endpoint(calendarRoutes.listing, (ctx, { user, params, query }) => readCalendar(ctx, user.id, params.id, query)),
@@ -29,15 +36,31 @@ export const calendarEndpoints = [
   endpoint(priceRoutes.undo, (ctx, { user, params }) => undoPrices(ctx, user.id, params.id)),
 
   endpoint(blockRoutes.add, async (ctx, { user, params, body }) => {
-    const edit = await addBlocks(ctx, user.id, [params.id], body);
+    const edit = await addBlocks(ctx, user.id, [params.id], onUnit(body));
     assertNoneSkipped(edit.skipped);
     return edit;
   }),
-  endpoint(blockRoutes.free, (ctx, { user, params, body }) => freeBlocks(ctx, user.id, [params.id], body)),
+  endpoint(blockRoutes.free, (ctx, { user, params, body }) => freeBlocks(ctx, user.id, [params.id], onUnit(body))),
   endpoint(blockRoutes.addMany, (ctx, { user, body }) => addBlocks(ctx, user.id, body.listingIds, body)),
   endpoint(blockRoutes.freeMany, (ctx, { user, body }) => freeBlocks(ctx, user.id, body.listingIds, body)),
   endpoint(blockRoutes.preview, (ctx, { user, body }) => previewBlocks(ctx, user.id, body.listingIds, body)),
   endpoint(blockRoutes.annotate, (ctx, { user, params, body }) => annotateBlock(ctx, user.id, params.id, body.note)),
   endpoint(blockRoutes.remove, (ctx, { user, params }) => removeBlock(ctx, user.id, params.id)),
+  endpoint(blockRoutes.previewUndo, (ctx, { user, params }) => previewUndo(ctx, user.id, params.id)),
   endpoint(blockRoutes.undo, (ctx, { user, params }) => undoEdit(ctx, user.id, params.id)),
+
+  endpoint(unitRoutes.list, async (ctx, { user, params }) => ({
+    items: await listUnits(ctx, user.id, params.id),
+    nextCursor: null,
+  })),
+  endpoint(unitRoutes.change, (ctx, { user, params, body }) => changeUnit(ctx, user.id, params.id, body)),
+  endpoint(unitRoutes.remove, async (ctx, { user, params }) => {
+    await removeUnit(ctx, user.id, params.id);
+    return {};
+  }),
+  endpoint(unitRoutes.choices, async (ctx, { user, params }) => ({
+    items: await listFreeUnits(ctx, user.id, params.id),
+    nextCursor: null,
+  })),
+  endpoint(unitRoutes.move, (ctx, { user, params, body }) => moveRental(ctx, user.id, params.id, body.unitId)),
 ];

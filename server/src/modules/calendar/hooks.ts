@@ -1,9 +1,11 @@
-import type { OpenRequest } from "@peer-rental/core/calendar";
+import type { OpenRequest, RentalTimes } from "@peer-rental/core/calendar";
 
 import { defineHook } from "../../kernel/hooks.ts";
 
+export type RequestedLine = OpenRequest & Partial<RentalTimes>;
+
 /** Asks for the lines, on these listings, of bookings that wait for the owner's answer. */
-export const openRequests = defineHook<{ listingIds: string[] }, OpenRequest[]>();
+export const openRequests = defineHook<{ listingIds: string[] }, RequestedLine[]>();
 
 /** The owner blocked time that these requests want, so they must be declined. The blocked listings are locked. */
 export const requestsBlocked = defineHook<{ bookingIds: string[] }>();

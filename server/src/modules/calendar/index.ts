@@ -2,12 +2,17 @@ import type { Module } from "../../kernel/module.ts";
 import { calendarEndpoints } from "./endpoints.ts";
 import { eraseCalendars } from "./erase.ts";
 import { feedEndpoints } from "./feed-endpoints.ts";
+import { followQuantity } from "./quantity.ts";
 import { copyRules } from "./rules.ts";
 import { readLinkedCalendars } from "./source-reads.ts";
 
 export { bookableDuring } from "./bookable-during.ts";
-export { type RentalLine, type SpanVerdict, checkAvailability, checkExtensions, findClashes } from "./checks.ts";
 export { readTariffs } from "./date-prices.ts";
+export { type SpanVerdict, checkAvailability } from "./checks.ts";
+export { findHolders, markLost } from "./custody.ts";
+export { checkExtensions } from "./lengthening.ts";
+export { type RentalLine, findClashes } from "./lines.ts";
+export { chosenUnitId, readUnits, readUnitsOfLines } from "./units.ts";
 export { openRequests, requestsBlocked } from "./hooks.ts";
 export { lockOwnListing, nowAt } from "./own-listings.ts";
 export { extendDates, freeDates, markPickedUp, markReturned, resetEnds, takeDates } from "./rentals.ts";
@@ -16,5 +21,5 @@ export { blockForService, freeFromService, reviseServiceBlock } from "./service-
 export const calendarModule: Module = {
   endpoints: [...calendarEndpoints, ...feedEndpoints],
   jobs: [readLinkedCalendars],
-  listeners: [copyRules, eraseCalendars],
+  listeners: [followQuantity, copyRules, eraseCalendars],
 };

@@ -3,7 +3,7 @@ import { type Span, toInterval } from "@peer-rental/core/time";
 import type { Context } from "../../kernel/context.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { deleteBlocks, newBlock, saveBlocks } from "./blocks.ts";
-import { assertNoneSkipped, declineRequests, findCollisions } from "./collisions.ts";
+import { assertNoneSkipped, findCollisions, makeRoom } from "./collisions.ts";
 import { announceCalendars } from "./own-listings.ts";
 import type { BlockRow } from "./tables.ts";
 
@@ -11,12 +11,21 @@ import type { BlockRow } from "./tables.ts";
 export async function blockForService(
   ctx: Context,
   listing: ListingRow,
-  { id, title, ...span }: Span & { id: string; title: string },
+  {
+    id,
+    title,
+    unitId,
+    moveRentals,
+    ...span
+  }: Span & { id: string; title: string; unitId: string | null; moveRentals?: boolean },
 ): Promise<void> {
-  const block = newBlock({ id, listingId: listing.id, reason: "service", originId: id, note: title }, toInterval(span));
-  const { skipped, declined } = await findCollisions(ctx, [listing], [block]);
-  assertNoneSkipped(skipped);
-  await declineRequests(ctx, declined);
+  const block = newBlock(
+    { id, listingId: listing.id, unitId, reason: "service", originId: id, note: title, reach: null },
+    toInterval(span),
+  );
+  const collisions = await findCollisions(ctx, [listing], [block], { moveRentals });
+  assertNoneSkipped(collisions.skipped);
+  await makeRoom(ctx, collisions);
   await saveBlocks(ctx, [block]);
   announceCalendars(ctx, [listing]);
 }

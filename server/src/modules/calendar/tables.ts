@@ -7,6 +7,8 @@ export interface BlockRow {
   /** For a booking, the id of its line. */
   id: string;
   listingId: string;
+  /** Null if it takes every unit. A rental always has one. */
+  unitId: string | null;
   reason: BlockReason;
   /** The booking, service record or imported calendar behind it. The pieces of a weekly block share one too. */
   originId: string;
@@ -15,7 +17,7 @@ export interface BlockRow {
   ends: WallTime;
   /**
    * When it stops mattering: its end, the end of its last repeat, or a late return. Null while that is unknown, as for
-   * an endless repeat or an item that is out. One index on `starts` to `reach` thus finds every kind of block.
+   * an endless repeat, an item that is out or service that isn't done. One index on `starts` to `reach` thus finds every kind of block.
    */
   reach: WallTime | null;
   weekly: boolean;
@@ -26,9 +28,22 @@ export interface BlockRow {
   stage: "reserved" | "out" | "returned" | null;
 }
 
+interface UnitsTable {
+  /** A listing's first unit has the listing's id. */
+  id: string;
+  listingId: string;
+  /** Its place among the listing's units. A number is never used twice. */
+  number: number;
+  name: string;
+  /** A removed unit stays for the sake of its past rentals and service. */
+  removed: Generated<boolean>;
+}
+
 interface CalendarSourcesTable {
   id: string;
   listingId: string;
+  /** Null if its events take every unit. */
+  unitId: string | null;
   name: string;
   /** Null for the listing's one upload. */
   url: string | null;
@@ -48,6 +63,7 @@ declare module "../../db/schema.ts" {
   interface Tables {
     /** A listing without a row has the default rules. */
     rentalRules: RentalRules & { listingId: string };
+    units: UnitsTable;
     blocks: BlockRow;
     /** Each owner's last edit, kept for undo. */
     calendarEdits: { ownerId: string; id: string; added: BlockRow[]; removed: BlockRow[] };

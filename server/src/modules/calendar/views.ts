@@ -1,4 +1,6 @@
-import { invalid } from "@peer-rental/core/api";
+import { sql } from "kysely";
+
+import { invalid, notFound } from "@peer-rental/core/api";
 import {
   type Block,
   DEFAULT_CALENDAR_DAYS,
@@ -10,6 +12,7 @@ import {
   MAX_FLEET_DAYS,
   MAX_FLEET_LISTINGS,
   type OpenRequest,
+  type UnitTrouble,
   dayStates,
   firstOverlap,
   mergeIntervals,
@@ -21,14 +24,15 @@ import { type Interval, type WallTime, addDays, dateOf, overlaps, toInterval } f
 
 import { pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
-import { lookupBy } from "../../kernel/rows.ts";
+import { firstOf, idsOf, lookupBy } from "../../kernel/rows.ts";
 import { type ListingRow, readListing } from "../listings/index.ts";
 import { type NamedBlock, readNamedBlocks, selectNamedBlocks } from "./blocks.ts";
 import { readOpenRequests } from "./collisions.ts";
-import { hullOf, isOverdue, occurrencesIn, timeOut } from "./occurrences.ts";
+import { hullOf, isLive, isOverdue, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
-import { readRules } from "./rules.ts";
-import { type Schedule, bookableWindow, toAvailability } from "./schedules.ts";
+import { type Schedule, bookableWindow, onUnits, readOutlines, toAvailability, withoutBlocks } from "./schedules.ts";
+import type { BlockRow } from "./tables.ts";
+import { troubleWith } from "./trouble.ts";
 
 function resolveRange(range: DayRange, now: WallTime, maxDays: number) {
   const from = range.from ?? dateOf(now);
@@ -40,32 +44,46 @@ function resolveRange(range: DayRange, now: WallTime, maxDays: number) {
 
 type NamedSchedule = Omit<Schedule, "blocks"> & { blocks: NamedBlock[] };
 
-function toBlock(block: NamedBlock, taken: Interval, now: WallTime, clash: boolean): Block {
-  const { id, listingId, reason, note, weekly, originId, renterName, stage, pickup, due } = block;
+function toBlock(block: NamedBlock, taken: Interval, now: WallTime, clash: boolean, trouble?: UnitTrouble): Block {
+  const { id, listingId, unitId, reason, weekly, originId, renterId, renterName, stage, pickup, due } = block;
   return {
     id,
     listingId,
+    unitId,
     ...toSpan(taken),
     reason,
-    note,
+    note: stage ? "" : block.note,
     weekly,
     clash,
     serviceId: reason === "service" ? originId : undefined,
     booking:
       stage && pickup && due
-        ? { id: originId, renterName, stage: isOverdue(block, now) ? "overdue" : stage, pickup, due }
+        ? {
+            id: originId,
+            renterName,
+            stage: isOverdue(block, now) ? "overdue" : stage,
+            pickup,
+            due,
+            outside: renterId ? undefined : true,
+            trouble,
+          }
         : undefined,
   };
 }
 
-function ownersView({ rules, now, window, blocks }: NamedSchedule, requests: OpenRequest[]) {
-  const timeOf = (wanted: NamedBlock[]) => mergeIntervals(wanted.flatMap((block) => occurrencesIn(block, window, now)));
-  const isLive = ({ stage }: NamedBlock) => stage === "reserved" || stage === "out";
-  const imported = timeOf(blocks.filter(({ reason }) => reason === "imported"));
-  const booked = timeOf(blocks.filter(isLive));
-  const rivalsOf = (block: NamedBlock) => (block.reason === "imported" ? booked : isLive(block) ? imported : []);
+/** Gives a test of whether some time, on a unit or on them all, is taken by any of these blocks. */
+function overlapTest(blocks: BlockRow[], { window, now }: Pick<Schedule, "window" | "now">) {
+  const timeOf = (wanted: BlockRow[]) => mergeIntervals(wanted.flatMap((block) => occurrencesIn(block, window, now)));
+  const blocksOn = lookupBy("unitId", blocks);
+  const timeOn = new Map([...new Set(blocks.map(({ unitId }) => unitId))].map((id) => [id, timeOf(blocksOn(id))]));
+  return (unitId: string | null, taken: Interval) =>
+    (unitId ? [timeOn.get(unitId), timeOn.get(null)] : [...timeOn.values()]).some(
+      (time) => time && firstOverlap(time, taken),
+    );
+}
 
-  const gaps = blocks.flatMap((block) => {
+function turnaroundsOf(rentals: BlockRow[], { rules, now, window }: NamedSchedule): Interval[] {
+  const gaps = rentals.flatMap((block) => {
     const out = timeOut(block, now);
     if (!out || rules.turnaroundHours === 0) return [];
     const { from, until } = widen(out, rules.turnaroundHours * 60);
@@ -74,15 +92,38 @@ function ownersView({ rules, now, window, blocks }: NamedSchedule, requests: Ope
       { from: out.until, until },
     ];
   });
+  return mergeIntervals(gaps).filter((gap) => overlaps(gap, window));
+}
+
+function ownersView(schedule: NamedSchedule, requests: OpenRequest[]) {
+  const { now, window, blocks, units } = schedule;
+  const isImported = ({ reason }: BlockRow) => reason === "imported";
+  const meetsImported = overlapTest(blocks.filter(isImported), schedule);
+  const meetsRental = overlapTest(blocks.filter(isLive), schedule);
+  const clashes = (block: BlockRow, taken: Interval) =>
+    isImported(block) ? meetsRental(block.unitId, taken) : isLive(block) && meetsImported(block.unitId, taken);
+
+  const blocksOn = lookupBy("unitId", blocks);
+  const hasSeveral = units.length > 1;
+  const troubleOf = (block: BlockRow) => (hasSeveral ? troubleWith(block, blocksOn(block.unitId), now) : undefined);
   return {
+    units,
     blocks: blocks.flatMap((block) =>
       occurrencesIn(block, window, now).map((taken) =>
-        toBlock(block, taken, now, Boolean(firstOverlap(rivalsOf(block), taken))),
+        toBlock(block, taken, now, clashes(block, taken), troubleOf(block)),
       ),
     ),
     requests: requests.filter((request) => overlaps(toInterval(request), window)),
-    turnarounds: mergeIntervals(gaps).filter((gap) => overlaps(gap, window)),
+    turnarounds: units.flatMap(({ id }) =>
+      turnaroundsOf(blocksOn(id), schedule).map((gap) => (hasSeveral ? { ...gap, unitId: id } : gap)),
+    ),
   };
+}
+
+/** The schedule that a rental's new dates must fit: without the rental itself, and on its own unit once it is out. */
+function forChanging(schedule: Schedule, rentals: BlockRow[]): Schedule {
+  const outOn = rentals.find(({ stage }) => stage === "out")?.unitId;
+  return onUnits(withoutBlocks(schedule, idsOf(rentals)), ({ id }) => !outOn || id === outOn);
 }
 
 export async function readCalendar(
@@ -93,22 +134,22 @@ export async function readCalendar(
 ): Promise<ListingCalendar> {
   const listing = await readListing(ctx, listingId);
   const isOwner = viewerId === listing.ownerId;
-  const [rules, now] = [(await readRules(ctx, [listingId]))(listingId), nowAt(ctx, listing)];
-  const { from, to, window } = resolveRange(range, now, MAX_CALENDAR_DAYS);
-  const bookable = bookableWindow(now, rules);
-  const both = widen(hullOf([window, bookable]), rules.turnaroundHours * 60);
-  const shown = { listing, rules, now, window, blocks: await readNamedBlocks(ctx, [listingId], both) };
+  const outline = firstOf(await readOutlines(ctx, [listing]), () => notFound("listing"));
+  const { from, to, window } = resolveRange(range, outline.now, MAX_CALENDAR_DAYS);
+  const bookable = bookableWindow(outline);
+  const both = widen(hullOf([window, bookable]), outline.rules.turnaroundHours * 60);
+  const shown = { ...outline, window, blocks: await readNamedBlocks(ctx, [listingId], both) };
+  const changing = shown.blocks.filter(
+    ({ id, originId, stage, renterId }) =>
+      stage && (id === extending || originId === extending) && (isOwner || renterId === viewerId),
+  );
 
   return {
     listingId,
     title: isOwner || listing.takedownReason === null ? listing.title : "",
     timeZone: listing.timeZone,
     days: dayStates(toAvailability(shown), from, to),
-    availability: toAvailability(
-      { ...shown, window: bookable },
-      ({ id, originId, renterId }) =>
-        !((id === extending || originId === extending) && (isOwner || renterId === viewerId)),
-    ),
+    availability: toAvailability(forChanging({ ...shown, window: bookable }, changing)),
     ...(isOwner && ownersView(shown, await readOpenRequests(ctx, [listingId]))),
   };
 }
@@ -134,14 +175,23 @@ export async function readFleet(
   ownerId: string,
   { cursor, ...range }: DayRange & { cursor?: string },
 ): Promise<Fleet> {
-  const rentals = ctx.db.selectFrom("listings").selectAll().where("ownerId", "=", ownerId).where("forRent", "=", true);
+  const rentals = ctx.db
+    .selectFrom("listings")
+    .selectAll()
+    .where("ownerId", "=", ownerId)
+    .where(
+      // A listing that is no longer for rent keeps its row until its last rental is back.
+      sql<boolean>`(for_rent or exists (
+        select from blocks where listing_id = listings.id and stage in ('reserved', 'out') offset 0
+      ))`,
+    );
   const page = await pageById(rentals, { cursor, limit: MAX_FLEET_LISTINGS }, { oldestFirst: true });
   const ids = page.items.map(({ id }) => id);
   const today = dateOf(nowAt(ctx, page.items[0] ?? { timeZone: "UTC" }));
   const { from, to, window } = resolveRange(range, today, MAX_FLEET_DAYS);
 
-  const rulesOf = await readRules(ctx, ids);
-  const gapHours = Math.max(0, ...ids.map((id) => rulesOf(id).turnaroundHours));
+  const outlines = await readOutlines(ctx, page.items);
+  const gapHours = Math.max(0, ...outlines.map(({ rules }) => rules.turnaroundHours));
   const blocksOf = lookupBy("listingId", await readNamedBlocks(ctx, ids, widen(window, gapHours * 60)));
   const requestsOf = lookupBy("listingId", await readOpenRequests(ctx, ids));
   // A day either side, as the listings may be in different zones.
@@ -151,12 +201,21 @@ export async function readFleet(
     await selectNamedBlocks(ctx, ids, aroundToday).where("reason", "=", "booking").execute(),
   );
 
-  const rows = page.items.map((listing) => {
-    const { id, title, photos, active, rateHour } = listing;
-    const [rules, now] = [rulesOf(id), nowAt(ctx, listing)];
-    const view = ownersView({ listing, rules, now, window, blocks: blocksOf(id) }, requestsOf(id));
+  const rows = outlines.map((outline) => {
+    const { listing, rules, now } = outline;
+    const { id, title, category, photos, active, rateHour } = listing;
+    const view = ownersView({ ...outline, window, blocks: blocksOf(id) }, requestsOf(id));
     return {
-      item: { listingId: id, title, photo: photos[0] ?? null, active, hourly: rateHour !== null, rules, ...view },
+      item: {
+        listingId: id,
+        title,
+        category,
+        photo: photos[0] ?? null,
+        active,
+        hourly: rateHour !== null,
+        rules,
+        ...view,
+      },
       handovers: currentOf(id).flatMap((rental) => handoversOf(listing, rental, now)),
     };
   });

@@ -11,6 +11,7 @@ interface ListingsTable {
   description: string;
   condition: Condition;
   photos: string[];
+  quantity: Generated<number>;
   rateHour: number | null;
   rateDay: number;
   rateWeek: number | null;

@@ -13,11 +13,15 @@ const selectRecords = (ctx: Context, ownerId: string) =>
   ctx.db
     .selectFrom("serviceRecords as record")
     .innerJoin("listings", "listings.id", "record.listingId")
+    .leftJoin("units", (join) => join.onRef("units.id", "=", "record.unitId").on("listings.quantity", ">", 1))
     .selectAll("record")
-    .select(["listings.title as listingTitle", "listings.timeZone"])
+    .select(["listings.title as listingTitle", "listings.timeZone", "units.name as unitName"])
     .where("record.ownerId", "=", ownerId);
 
-function toRecord(ctx: Context, row: ServiceRow & { listingTitle: string; timeZone: string }): ServiceRecord {
+function toRecord(
+  ctx: Context,
+  row: ServiceRow & Pick<ServiceRecord, "listingTitle" | "unitName"> & { timeZone: string },
+): ServiceRecord {
   const [now, { from, until }] = [nowAt(ctx, row), toInterval(row)];
   const status = row.doneAt ? "done" : now < from ? "scheduled" : now < until ? "due" : "overdue";
   return { ...row, status, doneAt: row.doneAt?.toISOString() ?? null };

@@ -5,18 +5,37 @@ import { toInterval } from "@peer-rental/core/time";
 
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
-import { blockForService, freeFromService, lockOwnListing, nowAt, reviseServiceBlock } from "../calendar/index.ts";
+import {
+  blockForService,
+  chosenUnitId,
+  freeFromService,
+  lockOwnListing,
+  nowAt,
+  readUnits,
+  reviseServiceBlock,
+} from "../calendar/index.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { readServiceRecord } from "./reads.ts";
 
-export const scheduleService = (ctx: Context, ownerId: string, listingId: string, plan: ServicePlan) =>
+/** Work on a listing's only item belongs to that unit, so that it doesn't take units that are added later. */
+async function unitToService(ctx: Context, { id, quantity }: ListingRow, unitId?: string | null) {
+  return unitId || quantity > 1 ? chosenUnitId(ctx, id, unitId) : ((await readUnits(ctx, [id]))(id)[0]?.id ?? null);
+}
+
+export const scheduleService = (
+  ctx: Context,
+  ownerId: string,
+  listingId: string,
+  { moveRentals, ...plan }: ServicePlan,
+) =>
   inTransaction(ctx, async (ctx) => {
     const listing = await lockOwnListing(ctx, ownerId, listingId);
     const id = ctx.newId();
-    await blockForService(ctx, listing, { id, ...plan });
+    const unitId = await unitToService(ctx, listing, plan.unitId);
+    await blockForService(ctx, listing, { id, ...plan, unitId, moveRentals });
     await ctx.db
       .insertInto("serviceRecords")
-      .values({ id, listingId, ownerId, ...plan })
+      .values({ id, listingId, ownerId, ...plan, unitId })
       .execute();
     announceChange(ctx, [ownerId], ["service"]);
     return readServiceRecord(ctx, ownerId, id);
@@ -38,12 +57,13 @@ const withRecord = <T>(
 export const changeServiceRecord = (ctx: Context, ownerId: string, id: string, changes: Partial<ServicePlan>) =>
   withRecord(ctx, ownerId, id, async (ctx, record, listing) => {
     const { title, start, end, notes } = { ...record, ...changes };
-    const moved = start !== record.start || end !== record.end;
+    const unitId = changes.unitId === undefined ? record.unitId : await unitToService(ctx, listing, changes.unitId);
+    const moved = start !== record.start || end !== record.end || unitId !== record.unitId;
     if (moved && record.doneAt) throw conflict("This service is done, so its dates can't change.");
 
-    if (moved) await blockForService(ctx, listing, { id, title, start, end });
+    if (moved) await blockForService(ctx, listing, { id, title, start, end, unitId, moveRentals: changes.moveRentals });
     else await reviseServiceBlock(ctx, listing, id, { note: title });
-    await ctx.db.updateTable("serviceRecords").set({ title, start, end, notes }).where("id", "=", id).execute();
+    await ctx.db.updateTable("serviceRecords").set({ title, start, end, notes, unitId }).where("id", "=", id).execute();
     return readServiceRecord(ctx, ownerId, id);
   });
 

@@ -15,6 +15,7 @@ export const MARKS: Record<EntryKind, { icon: string; label: string }> = {
   request: { icon: "help", label: "Request" },
   service: { icon: "wrench", label: "Service" },
   imported: { icon: "link-variant", label: "Imported" },
+  lost: { icon: "map-marker-question", label: "Lost" },
   owner: { icon: "cancel", label: "Blocked" },
   turnaround: { icon: "timer-sand", label: "Turnaround" },
 };
@@ -30,6 +31,7 @@ function useMark({ kind, trouble, block }: Pick<Entry, "kind" | "trouble" | "blo
           request: [colors.background, colors.primary, colors.primary],
           service: [colors.tertiaryContainer, colors.onTertiaryContainer],
           imported: [colors.successContainer, colors.onSuccessContainer],
+          lost: [colors.errorContainer, colors.onErrorContainer],
           owner: [colors.outlineVariant, colors.onSurface],
           turnaround: [colors.background, colors.muted, colors.outline],
         } as const
@@ -134,7 +136,7 @@ export function Swatch({
 
 export const Legend = ({ hasClosedDays }: { hasClosedDays: boolean }) => (
   <Row wrap gap={4}>
-    {ENTRY_KINDS.map((kind) => (
+    {ENTRY_KINDS.filter((kind) => kind !== "lost").map((kind) => (
       <Row key={kind} gap={6} style={styles.key}>
         <Swatch kind={kind} />
         <Muted variant="bodySmall">{MARKS[kind].label}</Muted>
