@@ -19,6 +19,9 @@ const slugSchema = z
   )
   .regex(/^[a-z0-9][a-z0-9-]{1,38}[a-z0-9]$/, SLUG_SHAPE);
 
+/** A storefront keeps every address that it has had, so their number is limited. */
+export const MAX_STOREFRONT_ADDRESSES = 20;
+
 export const storefrontEntrySchema = z.object({
   slug: slugSchema,
   bio: typedText("The bio", 600).default(""),
@@ -70,7 +73,7 @@ export const storefrontRoutes = {
   page: defineRoute({
     ...publicPage,
     path: "/s/:slug",
-    summary: "An owner's public page",
+    summary: "An owner's public page. An earlier address redirects to the present one",
     query: pageQuery.pick({ cursor: true }),
     produces: HTML,
   }),

@@ -76,3 +76,19 @@ test("a person counts as one view a day, and the owner as none", async () => {
   await visitor.get(`/listings/${id}`);
   expect((await owner.get("/marketing/listings")).items).toMatchObject([{ id, views: 2, bookings: 0 }]);
 });
+
+test("an old address leads to the new one, and no rival can take it", async () => {
+  const [owner, rival] = [await server.user({ owner: true }), await server.user({ owner: true })];
+  const save = (user, slug) => user.try.put("/me/storefront", { slug });
+  const leadsTo = async (slug) => (await server.stranger.try.get(`/s/${slug}`)).headers.get("location");
+  for (const slug of ["printed", "renamed", "latest"]) await save(owner, slug);
+  expect([await leadsTo("printed"), await leadsTo("Renamed")]).toEqual(["/s/latest", "/s/latest"]);
+  expect((await save(rival, "printed")).body.errors).toMatchObject([{ path: "slug" }]);
+
+  await save(owner, "printed");
+  expect([await leadsTo("printed"), await leadsTo("latest")]).toEqual([null, "/s/printed"]);
+  await owner.delete("/me");
+  expect([(await server.stranger.try.get("/s/printed")).status, (await save(rival, "printed")).status]).toEqual([
+    404, 422,
+  ]);
+});

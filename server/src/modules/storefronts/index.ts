@@ -26,6 +26,7 @@ export const storefrontsModule: Module = {
     ),
     endpoint(storefrontRoutes.page, async (ctx, { params, query, request, reply }) => {
       const shop = await findShop(ctx, params.slug);
+      if (shop && shop.slug !== params.slug.toLowerCase()) return reply.redirect(storefrontPaths(shop.slug).page, 301);
       void reply.status(shop ? 200 : 404);
       return shop
         ? storefrontPage(

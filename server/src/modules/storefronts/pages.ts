@@ -5,7 +5,7 @@ import { storefrontPaths } from "@peer-rental/core/storefronts";
 import { countOf } from "@peer-rental/core/text";
 
 import { markup } from "../../web/markup.ts";
-import { page } from "./layout.ts";
+import { page } from "../../web/page.ts";
 import type { Shelves, Shop } from "./showcase.ts";
 
 type Item = Shelves["featured"][number];
@@ -78,7 +78,7 @@ export const MISSING_PAGE = page(
   markup`
 <main class="centred">
   <h1>No storefront here</h1>
-  <p class="muted">Its owner may have changed the address or closed it.</p>
+  <p class="muted">Check the address. Its owner may also have closed it.</p>
   <a class="button" href="${WEB_APP_BASE}/">Find equipment near you</a>
 </main>`,
 );

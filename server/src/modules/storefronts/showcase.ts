@@ -3,14 +3,15 @@ import type { Context } from "../../kernel/context.ts";
 
 const PAGE_SIZE = 60;
 
-/** A storefront and its owner as the public sees them. A suspended owner has none. */
+/** A storefront and its owner as the public sees them, by any address that it has had. A suspended owner has none. */
 export const findShop = (ctx: Context, slug: string) =>
   ctx.db
     .selectFrom("storefronts")
+    .innerJoin("storefrontAddresses as address", "address.ownerId", "storefronts.ownerId")
     .innerJoin("users", "users.id", "storefronts.ownerId")
     .selectAll("storefronts")
     .select(["users.displayName", "users.avatarUrl", "users.city", "users.rating", "users.reviewCount"])
-    .where("slug", "=", slug.toLowerCase())
+    .where("address.slug", "=", slug.toLowerCase())
     .where("users.suspendedAt", "is", null)
     .executeTakeFirst();
 

@@ -1,11 +1,10 @@
-import { invalid } from "@peer-rental/core/api";
 import type { StorefrontEntry } from "@peer-rental/core/storefronts";
 
-import { broke } from "../../db/errors.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { accountDeleted, assertOwner } from "../accounts/index.ts";
 import { attachPhotos, photosOnShow, withdrawPhotos } from "../media/index.ts";
+import { claimAddress } from "./addresses.ts";
 
 export interface StorefrontRow {
   ownerId: string;
@@ -27,6 +26,7 @@ export const findOwnStorefront = (ctx: Context, ownerId: string): Promise<Storef
 export async function saveStorefront(ctx: Context, ownerId: string, entry: StorefrontEntry): Promise<StorefrontRow> {
   await assertOwner(ctx, ownerId, "open a storefront");
   return inTransaction(ctx, async (ctx) => {
+    await claimAddress(ctx, ownerId, entry.slug);
     if (entry.banner)
       await attachPhotos(ctx, {
         uploaderId: ownerId,
@@ -45,10 +45,6 @@ export async function saveStorefront(ctx: Context, ownerId: string, entry: Store
       .executeTakeFirstOrThrow();
     if (before?.banner !== after.banner) await withdrawPhotos(ctx, ownerId, [before?.banner]);
     return after;
-  }).catch((error: unknown) => {
-    throw broke(error, "storefronts_slug_key")
-      ? invalid("slug", "Another owner has that address. Try a different one.")
-      : error;
   });
 }
 

@@ -1,6 +1,6 @@
 import { WEB_APP_BASE } from "@peer-rental/core/links";
 
-import { type Markup, markup } from "../../web/markup.ts";
+import { type Markup, markup } from "./markup.ts";
 
 const STYLES = markup`
 :root { color-scheme: light dark; --primary: #005ac2; --page: #fefbff; --card: #f1f3fc; --text: #1b1b1f; --muted: #575e71; --tag: #ffdf9a }
@@ -27,11 +27,14 @@ div.banner { max-height: 7rem }
 .card div { display: grid; gap: .25rem; justify-items: start; padding: 1rem }
 .action { color: var(--primary); font-weight: 600 }
 .tag { padding: .15rem .6rem; border-radius: 8px; background: var(--tag); font-size: .875rem }
-.button { display: inline-block; margin-top: 1rem; padding: .7rem 1.5rem; border-radius: 2rem; background: var(--primary); color: var(--page); font-weight: 600; text-decoration: none }
+.button { display: inline-block; border: 0; font: inherit; cursor: pointer; margin-top: 1rem; padding: .7rem 1.5rem; border-radius: 2rem; background: var(--primary); color: var(--page); font-weight: 600; text-decoration: none }
 .centred { padding-top: 3rem; text-align: center }
+.prose { max-width: 44rem }
+.prose blockquote { margin: 1rem 0; padding: .1rem 1rem; border-radius: 12px; background: var(--tag) }
 .code { width: min(100%, 26rem) }
 `;
 
+/** The frame of every page that the server renders. */
 export const page = (title: string, body: Markup, head?: Markup): string =>
   markup`<!doctype html>
 <html lang="en">
