@@ -89,6 +89,7 @@ export async function compose(place: Place, overrides: Overrides = {}): Promise<
     frames: MODULES.flatMap((module) => module.frames ?? []),
     authenticate: createAuthenticator(ctx),
   });
+  http.server.on("listening", () => (settings.listeningAt = http.listeningOrigin));
 
   async function close() {
     await http.close();

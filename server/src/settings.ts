@@ -1,3 +1,4 @@
+import fs from "node:fs";
 import path from "node:path";
 
 import { z } from "zod";
@@ -38,6 +39,10 @@ const environmentSchema = z
   .object({
     MARKETPLACE_NAME: line(60).default(DEFAULT_MARKETPLACE_NAME),
     SUPPORT_CONTACT: line(200).optional(),
+    PAGES_DIR: z
+      .string()
+      .refine((folder) => fs.statSync(folder, { throwIfNoEntry: false })?.isDirectory(), "must be a folder that exists")
+      .optional(),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
@@ -81,6 +86,8 @@ export interface Settings extends z.output<typeof environmentSchema> {
   dataDir: string;
   /** The exported web app. */
   webDir: string;
+  /** The server's own address, once it listens. Links in notices use it where `PUBLIC_URL` is not set. */
+  listeningAt?: string;
 }
 
 export function readSettings(

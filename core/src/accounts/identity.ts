@@ -11,6 +11,8 @@ export const identityDocumentsSchema = z.object({
     .array(photoUrlSchema)
     .min(1, "Add a photo of your ID.")
     .max(MAX_IDENTITY_PHOTOS, `Add at most ${MAX_IDENTITY_PHOTOS} photos.`),
+  /** Either way the user is then verified. Only `owning` shows them as an owner before their first listing. */
+  purpose: z.enum(["owning", "renting"], "Name owning or renting.").default("owning"),
 });
 export type IdentityDocuments = z.infer<typeof identityDocumentsSchema>;
 

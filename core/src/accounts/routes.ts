@@ -2,7 +2,10 @@ import { z } from "zod";
 
 import { defineRoute, doneSchema, idParams, instantSchema } from "../api/index.ts";
 import { identityCheckSchema, identityDocumentsSchema } from "./identity.ts";
+import { channelSchema, contactProofSchema } from "./sign-in.ts";
 import { personSchema, profileSchema, userSchema } from "./user.ts";
+
+const consentSchema = z.object({ acceptedAt: instantSchema.nullable() });
 
 export const accountRoutes = {
   me: defineRoute({
@@ -19,6 +22,36 @@ export const accountRoutes = {
     summary: "Change your name, avatar or home ZIP code",
     body: profileSchema.partial(),
     response: userSchema,
+  }),
+  addContact: defineRoute({
+    method: "PUT",
+    path: "/me/contacts",
+    topic: "accounts",
+    summary: "Add or replace your email address or phone number, with a code from POST /auth/code",
+    body: contactProofSchema,
+    response: userSchema,
+  }),
+  removeContact: defineRoute({
+    method: "DELETE",
+    path: "/me/contacts/:channel",
+    topic: "accounts",
+    summary: "Remove your email address or phone number, if you can sign in with the other",
+    params: z.object({ channel: channelSchema }),
+    response: userSchema,
+  }),
+  consent: defineRoute({
+    method: "GET",
+    path: "/me/consent",
+    topic: "accounts",
+    summary: "Read when you agreed to the terms and the privacy notice as they now stand, if you have",
+    response: consentSchema,
+  }),
+  giveConsent: defineRoute({
+    method: "PUT",
+    path: "/me/consent",
+    topic: "accounts",
+    summary: "Agree to the terms and the privacy notice as they now stand",
+    response: consentSchema,
   }),
   remove: defineRoute({
     method: "DELETE",
@@ -48,6 +81,12 @@ export const accountRoutes = {
     topic: "accounts",
     summary: "Read what anyone may see of a user",
     params: idParams,
-    response: personSchema.extend({ city: z.string().nullable(), isOwner: z.boolean(), createdAt: instantSchema }),
+    response: personSchema.extend({
+      city: z.string().nullable(),
+      isOwner: z.boolean(),
+      /** Whether you have blocked them. */
+      isBlocked: z.boolean(),
+      createdAt: instantSchema,
+    }),
   }),
 };

@@ -14,6 +14,14 @@ export const MAX_CODES_PER_ADDRESS_HOUR = 100;
 /** As it was typed. The server, which alone has the phone number library, puts it in its one stored form. */
 const contactSchema = requiredLine("Your email or phone number", 254);
 
+export const CHANNELS = ["email", "sms"] as const;
+export const channelSchema = z.enum(CHANNELS, "Name email or sms.");
+export type Channel = z.infer<typeof channelSchema>;
+
+export const channelOf = (contact: string): Channel => (contact.includes("@") ? "email" : "sms");
+
+export const contactProofSchema = z.object({ contact: contactSchema, code: requiredLine("The code", 40) });
+
 const codeSentSchema = z.object({
   contact: z.string(),
   /** The demo sends nothing, as it takes any code. */
@@ -37,7 +45,10 @@ export const signInRoutes = {
     topic: "accounts",
     summary: "Trade a code for a session. The first time, this makes the account",
     access: "public",
-    body: z.object({ contact: contactSchema, code: requiredLine("The code", 40) }),
+    body: contactProofSchema.extend({
+      /** Records that the user was shown `/terms` and `/privacy`, and agreed to them. */
+      acceptsTerms: z.boolean("Use true or false.").optional(),
+    }),
     response: sessionSchema,
   }),
   signOut: defineRoute({

@@ -1,4 +1,4 @@
-import { defineRoute, idParams, pageOf, pageQuery, typedLine } from "../api/index.ts";
+import { defineRoute, doneSchema, idParams, pageOf, pageQuery, typedLine } from "../api/index.ts";
 import { reasonBody } from "../moderation/index.ts";
 import { MAX_TITLE_LENGTH, listingChangesSchema, listingEntrySchema } from "./entry.ts";
 import { listingSchema } from "./listing.ts";
@@ -20,6 +20,14 @@ export const listingRoutes = {
     params: idParams,
     body: listingChangesSchema,
     response: listingSchema,
+  }),
+  archive: defineRoute({
+    method: "DELETE",
+    path: "/listings/:id",
+    topic: "listings",
+    summary: "Archive a listing for good. It is refused while a booking or sale is open",
+    params: idParams,
+    response: doneSchema,
   }),
   get: defineRoute({
     method: "GET",
@@ -50,7 +58,7 @@ export const listingRoutes = {
     method: "POST",
     path: "/admin/listings/:id/take-down",
     topic: "listings",
-    summary: "Take a listing down, so that its owner can't turn it on",
+    summary: "Take a listing down, so that its owner can't turn it on or copy it. Its waiting requests are declined",
     access: "admin",
     params: idParams,
     body: reasonBody,

@@ -60,6 +60,8 @@ export const conversationSchema = z.object({
   other: personSchema,
   lastMessage: messageSchema.nullable(),
   unread: z.int(),
+  /** Why nothing more can be sent in it, if that is so. */
+  closedBecause: z.string().nullish(),
   /** The newest message that the other person has read. */
   readByOtherUpTo: idSchema.nullable(),
 });

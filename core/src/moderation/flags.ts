@@ -31,6 +31,10 @@ export const flagSchema = subjectsSchema.extend({
   kind: z.enum(Object.keys(FLAG_LABELS) as FlagKind[]),
   reason: z.string(),
   reporter: personSchema.nullable(),
+  /** Those of a reported message. */
+  photos: z.array(z.string()),
+  /** The review that was reported. */
+  reviewId: idSchema.nullable(),
   status: z.enum(["open", "closed"]),
   resolution: z.string().nullable(),
   createdAt: instantSchema,

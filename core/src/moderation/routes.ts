@@ -9,8 +9,10 @@ export const MAX_OPEN_REPORTS = 20;
 
 export const reasonBody = z.object({ reason: reasonSchema });
 
+export const REPORT_SUBJECTS = ["listing", "user", "message", "review"] as const;
+
 export const reportSchema = reasonBody.extend({
-  subject: z.enum(["listing", "user"], "Only a listing or a user can be reported."),
+  subject: z.enum(REPORT_SUBJECTS, "Only a listing, a user, a message or a review can be reported."),
   id: idSchema,
 });
 export type UserReport = z.infer<typeof reportSchema>;
@@ -31,7 +33,7 @@ export const moderationRoutes = {
     method: "POST",
     path: "/reports",
     topic: "moderation",
-    summary: "Report a listing or a user to support staff",
+    summary: "Report a listing, a user, a message or a review to support staff",
     body: reportSchema,
     response: doneSchema,
   }),

@@ -3,6 +3,8 @@ import { z } from "zod";
 import { defineRoute, doneSchema, idParams, idSchema, instantSchema, pageOf, pageQuery } from "../api/index.ts";
 import { TAB_PATHS, type TabName } from "../links/index.ts";
 
+export * from "./choices.ts";
+
 const tabSchema = z.enum(Object.keys(TAB_PATHS) as TabName[], "Name one of the five tabs.");
 
 /** Counting stops here, so that a badge costs the same however much is waiting. */

@@ -1,10 +1,22 @@
 import { z } from "zod";
 
 import { personSchema } from "../accounts/index.ts";
-import { defineRoute, idParams, idSchema, instantSchema, pageOf, pageQuery, typedText } from "../api/index.ts";
+import {
+  defineRoute,
+  doneSchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  pageOf,
+  pageQuery,
+  typedText,
+} from "../api/index.ts";
 import { sideSchema } from "../bookings/index.ts";
+import { reasonBody } from "../moderation/index.ts";
 
 export const MAX_STARS = 5;
+/** How long the other side has to write once there is a first review. Both are hidden until then. */
+export const REVIEW_DAYS = 14;
 const MAX_REVIEW_LENGTH = 1000;
 
 const CHOOSE_STARS = `Choose from 1 to ${MAX_STARS} stars.`;
@@ -24,6 +36,8 @@ export const reviewSchema = z.object({
   side: sideSchema,
   stars: z.int(),
   text: z.string(),
+  /** Set while only its author can read it: it shows when the other side writes theirs, or at this time. */
+  hiddenUntil: instantSchema.nullable(),
   createdAt: instantSchema,
 });
 export type Review = z.infer<typeof reviewSchema>;
@@ -36,7 +50,7 @@ export const reviewRoutes = {
     method: "POST",
     path: "/bookings/:id/reviews",
     topic,
-    summary: "Review the other side of a finished booking, once",
+    summary: "Review the other side of a finished booking, once. It is hidden until they have written too",
     params: idParams,
     body: verdictSchema,
     response: reviewSchema,
@@ -48,4 +62,14 @@ export const reviewRoutes = {
   }),
   ofListing: defineRoute({ ...list, path: "/listings/:id/reviews", summary: "List what renters said of a listing" }),
   ofPerson: defineRoute({ ...list, path: "/users/:id/reviews", summary: "List what others said of a user" }),
+  remove: defineRoute({
+    method: "POST",
+    path: "/admin/reviews/:id/remove",
+    topic,
+    summary: "Take a review out of every list and rating. Its author is told the reason",
+    access: "admin",
+    params: idParams,
+    body: reasonBody,
+    response: doneSchema,
+  }),
 };

@@ -7,9 +7,14 @@ import { appointAdmin } from "./make-admin.ts";
 import { dataOption, portOption } from "./options.ts";
 
 /** Settings that are fine for a trial, and that fail quietly in front of a town. */
-function warnOfGaps({ settings: { PUBLIC_URL, TRUST_PROXY, SMTP_URL, MAIL_FROM }, log }: Context): void {
+function warnOfGaps({
+  settings: { PUBLIC_URL, TRUST_PROXY, SMTP_URL, SMS_GATEWAY_URL, MAIL_FROM },
+  log,
+}: Context): void {
   if (SMTP_URL && !MAIL_FROM) log.warn("MAIL_FROM is not set, and mail servers refuse the default");
-  if (SMTP_URL && !PUBLIC_URL) log.warn("PUBLIC_URL is not set, so mail has no links");
+  if ((SMTP_URL || SMS_GATEWAY_URL) && !PUBLIC_URL) {
+    log.warn("PUBLIC_URL is not set, so links in notices work only on this machine");
+  }
   if (PUBLIC_URL?.startsWith("https:") && !TRUST_PROXY) {
     log.warn("TRUST_PROXY is not set, so all visitors share the proxy's address and its limits");
   }

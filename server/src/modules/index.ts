@@ -12,12 +12,15 @@ import { mediaModule } from "./media/index.ts";
 import { messagesModule } from "./messages/index.ts";
 import { moderationModule } from "./moderation/index.ts";
 import { noticesModule } from "./notices/index.ts";
+import { pagesModule } from "./pages/index.ts";
 import { paymentsModule } from "./payments/index.ts";
 import { payoutsModule } from "./payouts/index.ts";
 import { placesModule } from "./places/index.ts";
 import { projectsModule } from "./projects/index.ts";
 import { quotesModule } from "./quotes/index.ts";
+import { removalsModule } from "./removals/index.ts";
 import { reviewsModule } from "./reviews/index.ts";
+import { safetyModule } from "./safety/index.ts";
 import { salesModule } from "./sales/index.ts";
 import { searchModule } from "./search/index.ts";
 import { serviceModule } from "./service/index.ts";
@@ -29,6 +32,7 @@ import { trackingModule } from "./tracking/index.ts";
 /** Lowest first. A module imports only those before it, and reaches those after it through hooks. */
 export const MODULES: Module[] = [
   systemModule,
+  pagesModule,
   placesModule,
   mediaModule,
   accountsModule,
@@ -53,5 +57,7 @@ export const MODULES: Module[] = [
   trackingModule,
   storefrontsModule,
   marketingModule,
+  removalsModule,
+  safetyModule,
   assistantModule,
 ];

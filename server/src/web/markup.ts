@@ -1,6 +1,6 @@
 import escapeHtml from "escape-html";
 
-/** HTML that is safe to send. Only `markup` makes it. */
+/** HTML that is safe to send. Only this file makes it. */
 class Markup {
   constructor(readonly text: string) {}
 }
@@ -17,3 +17,12 @@ function write(piece: Piece): string {
 /** A template tag that escapes everything put into it, except other markup. */
 export const markup = (literals: TemplateStringsArray, ...pieces: Piece[]): Markup =>
   new Markup(String.raw({ raw: literals }, ...pieces.map(write)));
+
+/** HTML in the source is shown as text. Each `{{NAME}}` is replaced by its value, also as text. */
+export async function fromMarkdown(source: string, values: Record<string, string>): Promise<Markup> {
+  const { default: MarkdownIt } = await import("markdown-it");
+  const html = new MarkdownIt({ html: false }).render(source);
+  return new Markup(
+    html.replace(/\{\{([A-Z_]+)\}\}/g, (placeholder, name: string) => write(values[name] ?? placeholder)),
+  );
+}

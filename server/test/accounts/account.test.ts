@@ -20,18 +20,35 @@ test("every usual form of a phone number is one account", async () => {
     "+1 512 555 0123",
     "1-512-555-0123",
     "\u202a512\u2011555\u20110123\u202c",
+    "\u200e+1\u00a0(512)\u034f 555\u20130123\ufe0f\u3164",
+    "tel:+1-512-555-0123",
   ];
   const ids = await Promise.all(forms.map(async (form) => (await signIn(form)).id));
   expect(new Set(ids).size).toBe(1);
 });
 
-test.each(["555-0123", "a@b", "a@example.com, b@example.com", "+44 20 7946 0958", "512 555 0123 x4", "hello", " "])(
-  "%j is refused as a contact",
-  async (contact) => {
-    const { status, body } = await server.stranger.try.post("/auth/code", { contact });
-    expect([status, body.errors[0].path]).toEqual([422, "contact"]);
-  },
-);
+test.each([
+  ["J&K@example.com", "j&k@example.com"],
+  ["o’neil+{x}=#1/b@example.com", "o'neil+{x}=#1/b@example.com"],
+  ["mailto:\u200bsam@Bücher.example", "sam@xn--bcher-kva.example"],
+])("%j is the address %j", async (typed, contact) => {
+  expect((await (await signIn(typed)).get("/me")).contact).toBe(contact);
+});
+
+test.each([
+  "555-0123",
+  "a@b",
+  "a..b@example.com",
+  "a@example.com/x",
+  "a@example.com, b@example.com",
+  "+44 20 7946 0958",
+  "512 555 0123 x4",
+  "hello",
+  " ",
+])("%j is refused as a contact", async (contact) => {
+  const { status, body } = await server.stranger.try.post("/auth/code", { contact });
+  expect([status, body.errors[0].path]).toEqual([422, "contact"]);
+});
 
 test("a profile gets its city from its ZIP code, and others see only its public face", async () => {
   const user = await signIn("profile@example.com");
@@ -50,6 +67,8 @@ test("a profile gets its city from its ZIP code, and others see only its public 
     "displayName",
     "id",
     "idVerified",
+    "isBlocked",
+    "isFormer",
     "isOwner",
     "rating",
     "reviewCount",

@@ -1,11 +1,7 @@
-import { once } from "node:events";
 import fs from "node:fs";
-import http from "node:http";
 import path from "node:path";
-import { json, text } from "node:stream/consumers";
 
-import { SMTPServer } from "smtp-server";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { MAX_CODES_PER_HOUR, MAX_TRIES_PER_CODE } from "@peer-rental/core/accounts";
 
@@ -13,6 +9,7 @@ import { appointAdmin } from "../../src/commands/make-admin.ts";
 import { pruneLoosePhotos } from "../../src/modules/media/erasing.ts";
 import { times } from "../support/at-once.ts";
 import { uploadPhoto } from "../support/media.ts";
+import { postOfficeForSuite } from "../support/post-office.ts";
 import { START, serverForSuite } from "../support/server.ts";
 
 const codeIn = (message: string) => /\b\d{6}\b/.exec(message)[0];
@@ -98,49 +95,78 @@ describe("with nothing set up, codes go to the terminal", () => {
 });
 
 describe("with a mail server and an SMS gateway", () => {
-  const mails = [];
-  const texts = [];
-  let gatewayStatus = 200;
-  const smtp = new SMTPServer({
-    disabledCommands: ["AUTH", "STARTTLS"],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      mails.push({
-        to: envelope.rcptTo.map(({ address }) => address),
-        body: (await text(stream)).split("\r\n\r\n")[1],
-      });
-      done();
-    },
-  });
-  const gateway = http.createServer(async (request, response) => {
-    texts.push(await json(request));
-    response.writeHead(gatewayStatus).end();
-  });
+  const office = postOfficeForSuite();
+  const server = serverForSuite({ mode: "serve", environment: office.environment });
 
-  const environment: Record<string, string> = {};
-  beforeAll(async () => {
-    await Promise.all([smtp, gateway].map((listener) => once(listener.listen(0, "127.0.0.1"), "listening")));
-    environment.SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
-    environment.SMS_GATEWAY_URL = `http://127.0.0.1:${gateway.address().port}`;
-  });
-  afterAll(() => [smtp, gateway].forEach((listener) => listener.close()));
-  const server = serverForSuite({ mode: "serve", environment });
+  async function codeFor(contact) {
+    await server.stranger.post("/auth/code", { contact });
+    return codeIn(contact.includes("@") ? office.mails.at(-1).body : office.texts.at(-1).text);
+  }
+  async function signIn(contact) {
+    const { token, user } = await server.stranger.post("/auth/session", { contact, code: await codeFor(contact) });
+    return { ...server.clientFor(token), id: user.id };
+  }
 
   test("each kind of contact gets its code its own way", async () => {
-    await server.stranger.post("/auth/code", { contact: "Mail@Example.com" });
-    await server.stranger.post("/auth/code", { contact: "(512) 555-0123" });
-    expect([mails[0].to, texts[0].to, server.terminal]).toEqual([["mail@example.com"], "+15125550123", []]);
-
-    await server.stranger.post("/auth/session", { contact: "mail@example.com", code: codeIn(mails[0].body) });
-    await server.stranger.post("/auth/session", { contact: "512.555.0123", code: codeIn(texts[0].text) });
+    await signIn("J&K@Example.com");
+    await signIn("(512) 555-0123");
+    expect([office.mails[0].to, office.texts[0].to, server.terminal]).toEqual([
+      ["j&k@example.com"],
+      "+15125550123",
+      [],
+    ]);
   });
 
-  test("a failed send is told to the user, and logged without the number or the code", async () => {
-    gatewayStatus = 500;
-    expect((await server.stranger.try.post("/auth/code", { contact: "5125550124" })).status).toBe(503);
-    const logged = server.errors.splice(0).map(({ msg, err }) => [msg, err.message]);
-    expect(logged).toEqual([
-      ["a sign-in code could not be sent", "The SMS gateway failed: Request failed with status code 500"],
+  test("a failed send is told, is logged without the number or the code, and costs the user nothing", async () => {
+    const contact = "5125550124";
+    const good = await codeFor(contact);
+    office.isRefusing = true;
+    for (let tries = 0; tries < MAX_CODES_PER_HOUR; tries++) {
+      expect((await server.stranger.try.post("/auth/code", { contact })).status).toBe(503);
+    }
+    const [{ msg, err }] = server.errors.splice(0);
+    expect([msg, err.message]).toEqual([
+      "a sign-in code could not be sent",
+      "The SMS gateway failed: Request failed with status code 500",
     ]);
+
+    await server.stranger.post("/auth/session", { contact, code: good });
+    office.isRefusing = false;
+    await signIn(contact);
+  });
+
+  test("a second contact is added by its code, signs in to the same account, and can be removed", async () => {
+    const user = await signIn("5125550130");
+    const contact = "second@example.com";
+    const code = await codeFor(contact);
+    expect((await user.try.put("/me/contacts", { contact, code: otherThan(code) })).status).toBe(422);
+    for (let repeat = 0; repeat < 2; repeat++) {
+      expect(await user.put("/me/contacts", { contact, code })).toMatchObject({
+        contact: "+15125550130",
+        secondContact: contact,
+      });
+    }
+    expect((await signIn(contact)).id).toBe(user.id);
+
+    const rival = await signIn("5125550131");
+    const taken = await rival.try.put("/me/contacts", { contact, code: await codeFor(contact) });
+    expect([taken.status, taken.body.message]).toEqual([422, expect.stringContaining("another account")]);
+
+    expect(await user.delete("/me/contacts/sms")).toMatchObject({ contact, secondContact: null });
+    expect((await user.try.delete("/me/contacts/email")).status).toBe(409);
+    expect((await signIn("5125550130")).id).not.toBe(user.id);
+  });
+});
+
+describe.each([
+  ["email", "5125550123"],
+  ["sms", "someone@example.com"],
+])("with only %s set up", (channel, otherContact) => {
+  const server = serverForSuite({ mode: "serve", environment: postOfficeForSuite([channel]).environment });
+
+  test("the other way is not offered, and no code is printed", async () => {
+    expect((await server.stranger.get("/marketplace")).signInBy).toEqual([channel]);
+    const { status, body } = await server.stranger.try.post("/auth/code", { contact: otherContact });
+    expect([status, body.errors[0].path, server.terminal]).toEqual([422, "contact", []]);
   });
 });

@@ -1,6 +1,7 @@
 import { referenceOf } from "@peer-rental/core/text";
 import { addDays } from "@peer-rental/core/time";
 
+import { unsubscribePath } from "../../src/modules/notices/unsubscribing.ts";
 import { book, bringTo, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { addMethod } from "../support/payments.ts";
@@ -79,6 +80,28 @@ const RECIPES: [RegExp, Recipe][] = [
   ],
   [/^GET \/admin\/bookings$/, async (s) => ({ reference: referenceOf(await s.rent("requested")) })],
   [/^POST \/listings$/, () => ({ trackerId: undefined })],
+  [/\/users\/:id\/block/, (s) => ({ id: s.renter.id })],
+  [
+    /\/me\/contacts\//,
+    async (s) => {
+      for (const contact of [s.values.contact, `512555${String(stages).padStart(4, "0")}`]) {
+        await s.owner.put("/me/contacts", { contact, code: s.values.code });
+      }
+      return {};
+    },
+  ],
+  [
+    /\/unsubscribe\//,
+    async (s) => ({ id: s.owner.id, signature: (await unsubscribePath(s.server.ctx, s.owner.id)).split("/").at(-1) }),
+  ],
+  [
+    /\/admin\/reviews\/:id/,
+    booking("returned", "renter", async (s, path) => {
+      await s.server.skip({ days: 2 });
+      await s.owner.post(`${path}/reviews`, { stars: 4 });
+      return idOf(s.renter.post(`${path}/reviews`, { stars: 4 }));
+    }),
+  ],
   [/\/users\/:id/, (s) => ({ id: s.owner.id })],
   [
     /\/me\/identity|\/admin\/identities\/:id/,

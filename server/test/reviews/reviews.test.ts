@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
 
+import { REVIEW_DAYS } from "@peer-rental/core/reviews";
+
 import { bringTo, newRental, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { serverForSuite } from "../support/server.ts";
@@ -10,7 +12,7 @@ const CLAIM_WINDOW = { hours: 48 };
 const scoreOf = ({ rating, reviewCount }) => [rating, reviewCount];
 
 async function completedRental() {
-  const rental = await newRental(server, { stage: "returned" });
+  const rental = await newRental(server, { stage: "returned", start: "2028-06-03", end: "2028-06-05" });
   await server.skip(CLAIM_WINDOW);
   return rental;
 }
@@ -58,7 +60,7 @@ test("reviews that arrive together all count, once for the owner and once for ea
     const items = listings.slice(0, position < 2 ? 2 : 1).map(({ id }) => ({ listingId: id, start: day, end: day }));
     const [booking] = (await renter.post("/checkout", await orderFor(renter, items))).bookings;
     await bringTo("returned", owner, booking);
-    writers.push(() => renter.post(`/bookings/${booking.id}/reviews`, { stars }));
+    for (const writer of [renter, owner]) writers.push(() => writer.post(`/bookings/${booking.id}/reviews`, { stars }));
   }
   await server.skip(CLAIM_WINDOW);
   await Promise.all(writers.map((write) => write()));
@@ -75,5 +77,46 @@ test("a deleted account's words go, and its stars stay", async () => {
   const { owner, renter, path } = await completedRental();
   await renter.post(`${path}/reviews`, { stars: 3, text: "I live next door." });
   await renter.delete("/me");
+  await server.skip({ days: REVIEW_DAYS });
   expect((await owner.get(`/users/${owner.id}/reviews`)).items).toMatchObject([{ stars: 3, text: "" }]);
+});
+
+test("a review and its stars are hidden until the other side's time to write has passed", async () => {
+  const { owner, renter, listing, path } = await completedRental();
+  await renter.post(`${path}/reviews`, { stars: 1, text: "Rusty." });
+  const seenByOwner = async () => ({
+    lists: await Promise.all(
+      [path, `/users/${owner.id}`, `/listings/${listing.id}`].map(
+        async (of) => (await owner.get(`${of}/reviews`)).items.length,
+      ),
+    ),
+    scores: [scoreOf(await owner.get("/me")), scoreOf(await owner.get(`/listings/${listing.id}`))].flat(),
+    isToldStars: JSON.stringify(await owner.get("/notices")).includes("1 star"),
+  });
+
+  await server.skip({ days: REVIEW_DAYS, minutes: -1 });
+  expect(await seenByOwner()).toEqual({ lists: [0, 0, 0], scores: [0, 0, 0, 0], isToldStars: false });
+  expect((await renter.get(`${path}/reviews`)).items).toMatchObject([{ hiddenUntil: expect.any(String) }]);
+
+  await server.skip({ minutes: 1 });
+  expect(await seenByOwner()).toEqual({ lists: [1, 1, 1], scores: [1, 1, 1, 1], isToldStars: true });
+  expect((await owner.try.post(`${path}/reviews`, { stars: 1 })).status).toBe(409);
+});
+
+test("a reported review reaches support, who can take it out of the ratings", async () => {
+  const { owner, renter, listing, path } = await completedRental();
+  const admin = await server.user({ admin: true });
+  const { id } = await renter.post(`${path}/reviews`, { stars: 1, text: "Insults." });
+  const report = () => owner.try.post("/reports", { subject: "review", id, reason: "Abusive." });
+  expect((await report()).status).toBe(404);
+  await owner.post(`${path}/reviews`, { stars: 3 });
+  expect((await report()).status).toBe(200);
+  const flags = async () => (await admin.get(`/admin/flags?userId=${renter.id}`)).items;
+  expect(await flags()).toMatchObject([{ reviewId: id, reason: "Abusive.\n\nThe 1-star review: Insults." }]);
+
+  await admin.post(`/admin/reviews/${id}/remove`, { reason: "It is abusive." });
+  expect([await flags(), (await owner.get(`/listings/${listing.id}/reviews`)).items]).toEqual([[], []]);
+  expect([scoreOf(await owner.get("/me")), scoreOf(await owner.get(`/listings/${listing.id}`))].flat()).toEqual([
+    0, 0, 0, 0,
+  ]);
 });

@@ -1,8 +1,6 @@
 import { randomInt, scrypt } from "node:crypto";
 import { promisify } from "node:util";
 
-import { sql } from "kysely";
-
 import {
   CODE_DIGITS,
   CODE_MINUTES,
@@ -14,6 +12,7 @@ import {
 import { ApiError } from "@peer-rental/core/api";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@peer-rental/core/time";
 
+import { lockNames } from "../../db/locks.ts";
 import { defineChore } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
@@ -23,12 +22,16 @@ const derive = promisify<string, string, number, Buffer>(scrypt);
 /** A code is short enough to guess from a fast hash within its lifetime, so this one is slow. */
 const hashCode = async (code: string, salt: string) => (await derive(code, salt, 32)).toString("base64url");
 
-const wrongCode = (message: string) => new ApiError(401, "wrong_code", message, [{ path: "code", message }]);
 const tooManyCodes = (when: string) =>
   new ApiError(429, "too_fast", `That is too many codes for now. Use the last one, or try again ${when}.`);
 
-/** Makes the one code that the contact can now sign in with. The limits are rows, so they hold across processes. */
-export async function issueCode(ctx: Context, contact: string, address: string): Promise<string> {
+/** Makes and sends the one code that the contact can now sign in with. The limits are rows, so they hold across processes. */
+export async function issueCode(
+  ctx: Context,
+  contact: string,
+  address: string,
+  send: (code: string) => Promise<void>,
+): Promise<void> {
   // Once before the slow hash, so that a refusal is cheap, and again under the lock.
   await refuseTooMany(ctx, contact, address);
   const id = ctx.newId();
@@ -36,14 +39,31 @@ export async function issueCode(ctx: Context, contact: string, address: string):
   const codeHash = await hashCode(code, id);
 
   await inTransaction(ctx, async (ctx) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${contact}, 0))`.execute(ctx.db);
+    await lockNames(ctx.db, [contact]);
     await refuseTooMany(ctx, contact, address);
     await ctx.db
       .insertInto("signInCodes")
-      .values({ id, contact, address, codeHash, triesLeft: MAX_TRIES_PER_CODE, createdAt: ctx.clock.now() })
+      .values({
+        id,
+        contact,
+        address,
+        codeHash,
+        delivery: "sending",
+        triesLeft: MAX_TRIES_PER_CODE,
+        createdAt: ctx.clock.now(),
+      })
       .execute();
   });
-  return code;
+
+  const record = (delivery: "sent" | "failed") =>
+    ctx.db.updateTable("signInCodes").set({ delivery }).where("id", "=", id).execute();
+  // Sent here and not by a job, which would have to store the code.
+  await send(code).catch(async (err: unknown) => {
+    ctx.log.error({ err }, "a sign-in code could not be sent");
+    await record("failed");
+    throw new ApiError(503, "code_not_sent", "We couldn't send a code there. Check it, or try again in a minute.");
+  });
+  await record("sent");
 }
 
 async function refuseTooMany(ctx: Context, contact: string, address: string): Promise<void> {
@@ -52,6 +72,7 @@ async function refuseTooMany(ctx: Context, contact: string, address: string): Pr
       .selectFrom("signInCodes")
       .select(({ fn }) => fn.countAll<number>().as("count"))
       .where(column, "=", value)
+      .$if(column === "contact", (codes) => codes.where("delivery", "<>", "failed"))
       .where("createdAt", ">", after(ctx.clock.now(), -spanMs))
       .$asScalar()
       .$notNull();
@@ -66,9 +87,16 @@ async function refuseTooMany(ctx: Context, contact: string, address: string): Pr
   if (thisHour >= MAX_CODES_PER_HOUR || fromAddress >= MAX_CODES_PER_ADDRESS_HOUR) throw tooManyCodes("in an hour");
 }
 
-/** Uses up the contact's newest code, or refuses. */
-export async function redeemCode(ctx: Context, contact: string, typed: string): Promise<void> {
-  const newest = ctx.db.selectFrom("signInCodes").select("id").where("contact", "=", contact).orderBy("id", "desc");
+/** Uses up the contact's newest code, or refuses with `status`. The demo takes any code. */
+export async function redeemCode(ctx: Context, contact: string, typed: string, status: 401 | 422): Promise<void> {
+  if (ctx.settings.mode === "demo") return;
+  const wrongCode = (message: string) => new ApiError(status, "wrong_code", message, [{ path: "code", message }]);
+  const newest = ctx.db
+    .selectFrom("signInCodes")
+    .select("id")
+    .where("contact", "=", contact)
+    .where("delivery", "=", "sent")
+    .orderBy("id", "desc");
   // The try is spent before the code is compared, so guesses sent at once get no extra tries.
   const issued = await ctx.db
     .updateTable("signInCodes")
@@ -86,7 +114,7 @@ export async function redeemCode(ctx: Context, contact: string, typed: string): 
     .set({ isUsed: true })
     .where("id", "=", issued.id)
     .where("isUsed", "=", false)
-    .where("codeHash", "=", await hashCode(typed.replace(/[\s-]/g, ""), issued.id))
+    .where("codeHash", "=", await hashCode(typed.normalize("NFKC").replace(/\D/g, ""), issued.id))
     .returning("id")
     .executeTakeFirst();
   if (used) return;

@@ -1,7 +1,7 @@
 import type { IdentityCheck, IdentityDocuments } from "@peer-rental/core/accounts";
 import { conflict, notFound } from "@peer-rental/core/api";
 
-import { type Context, inTransaction } from "../../kernel/context.ts";
+import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { attachPhotos } from "../media/index.ts";
 import type { IdentityCheckRow } from "./tables.ts";
@@ -23,25 +23,29 @@ export async function latestIdentityCheck(ctx: Context, userId: string): Promise
   return row ? toIdentityCheck(row) : null;
 }
 
-export const submitIdentity = (ctx: Context, userId: string, { legalName, photos }: IdentityDocuments) =>
-  inTransaction(ctx, async (ctx): Promise<IdentityCheck> => {
-    if ((await readUser(ctx, userId)).idVerified) throw conflict("Your identity is already verified.");
-    const urls = [...new Set(photos)];
-    await attachPhotos(ctx, { uploaderId: userId, urls, path: "photos", audience: [], staff: true, personal: true });
-    const row = await ctx.db
-      .insertInto("identityChecks")
-      .values({ id: ctx.newId(), userId, legalName, photos: urls, createdAt: ctx.clock.now() })
-      .onConflict((onePending) => onePending.doNothing())
-      .returningAll()
-      .executeTakeFirstOrThrow(() => conflict("Your documents are already with our support staff."));
-    announceChange(ctx, [userId], ["accounts"]);
-    await announceToStaff(ctx);
-    return toIdentityCheck(row);
-  });
+/** Call this in a transaction. */
+export async function storeIdentity(
+  ctx: Context,
+  userId: string,
+  documents: IdentityDocuments,
+): Promise<IdentityCheck> {
+  const { legalName, photos, purpose } = documents;
+  if ((await readUser(ctx, userId)).idVerified) throw conflict("Your identity is already verified.");
+  const urls = [...new Set(photos)];
+  await attachPhotos(ctx, { uploaderId: userId, urls, path: "photos", audience: [], staff: true, personal: true });
+  const row = await ctx.db
+    .insertInto("identityChecks")
+    .values({ id: ctx.newId(), userId, legalName, photos: urls, purpose, createdAt: ctx.clock.now() })
+    .onConflict((onePending) => onePending.doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => conflict("Your documents are already with our support staff."));
+  announceChange(ctx, [userId], ["accounts"]);
+  return toIdentityCheck(row);
+}
 
 type IdentityDecision = { status: "approved" } | { status: "refused"; reason: string };
 
-/** Call this in a transaction. An approval makes the user an owner. */
+/** Call this in a transaction. */
 export async function decideIdentity(ctx: Context, id: string, decision: IdentityDecision): Promise<IdentityCheckRow> {
   const check = await ctx.db
     .selectFrom("identityChecks")
@@ -52,7 +56,8 @@ export async function decideIdentity(ctx: Context, id: string, decision: Identit
   if (check.status !== "pending") throw conflict(`These documents were already ${check.status}.`);
 
   await ctx.db.updateTable("identityChecks").set(decision).where("id", "=", id).execute();
-  if (decision.status === "approved") await updateUser(ctx, check.userId, { idVerified: true, isOwner: true });
+  if (decision.status === "approved")
+    await updateUser(ctx, check.userId, { idVerified: true, ...(check.purpose === "owning" && { isOwner: true }) });
   else announceChange(ctx, [check.userId], ["accounts"]);
   await announceToStaff(ctx);
   return { ...check, ...decision };

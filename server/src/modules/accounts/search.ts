@@ -6,6 +6,7 @@ import { pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { parseContact } from "./contacts.ts";
 import type { UserRow } from "./tables.ts";
+import { selectByContact } from "./users.ts";
 
 /** The same expression as the index `users_by_words`. */
 const WORDS = sql`to_tsvector('simple', translate(without_accents(display_name || ' ' || coalesce(contact, '')), '@.+_-', '     '))`;
@@ -19,7 +20,7 @@ export function searchUsers(ctx: Context, text: string, page: PageQuery): Promis
   if (id) return pageById(all.where("id", "=", id), page);
 
   const contact = parseContact(text);
-  if (contact) return pageById(all.where("contact", "=", contact), page);
+  if (contact) return pageById(selectByContact(ctx, contact), page);
 
   const prefixes = (text.normalize("NFKD").match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [])
     .map((word) => `${word}:*`)

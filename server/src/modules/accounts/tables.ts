@@ -1,11 +1,13 @@
 import type { Generated, Selectable } from "kysely";
 
-import type { IdentityCheck } from "@peer-rental/core/accounts";
+import type { IdentityCheck, IdentityDocuments } from "@peer-rental/core/accounts";
 
 interface UsersTable {
   id: string;
   /** A lower-case email address or an E.164 phone number. */
   contact: string | null;
+  /** Of the other kind. No contact is on two accounts, in either column. */
+  secondContact: string | null;
   displayName: Generated<string>;
   avatarUrl: string | null;
   zip: string | null;
@@ -31,6 +33,8 @@ interface SignInCodesTable {
   /** The network address that asked for it. */
   address: string;
   codeHash: string;
+  /** Only a code that was sent replaces the one before it, and one that failed is not counted against its contact. */
+  delivery: "sending" | "sent" | "failed";
   triesLeft: number;
   isUsed: Generated<boolean>;
   createdAt: Date;
@@ -43,6 +47,7 @@ interface IdentityChecksTable {
   photos: string[];
   status: Generated<IdentityCheck["status"]>;
   reason: string | null;
+  purpose: IdentityDocuments["purpose"];
   createdAt: Date;
 }
 export type IdentityCheckRow = Selectable<IdentityChecksTable>;
@@ -52,6 +57,8 @@ declare module "../../db/schema.ts" {
     users: UsersTable;
     signInCodes: SignInCodesTable;
     identityChecks: IdentityChecksTable;
+    consents: { userId: string; version: string; acceptedAt: Date };
+    blockedPeople: { userId: string; blockedId: string };
     sessions: { id: string; userId: string; tokenHash: string; expiresAt: Date | null; createdAt: Date };
   }
 }

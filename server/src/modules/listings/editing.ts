@@ -1,4 +1,4 @@
-import { invalidFields, notFound } from "@peer-rental/core/api";
+import { conflict, invalidFields, notFound } from "@peer-rental/core/api";
 import { type ListingChanges, type ListingEntry, entryProblems, termsOf } from "@peer-rental/core/listings";
 
 import { jsonb } from "../../db/schema.ts";
@@ -44,7 +44,9 @@ export function createListing(
       .returningAll()
       .executeTakeFirstOrThrow();
     if (copyOf) {
-      await readOwnListing(ctx, ownerId, copyOf);
+      const { takedownReason } = await readOwnListing(ctx, ownerId, copyOf);
+      if (takedownReason !== null)
+        throw conflict(`Support took that listing down, so it can't be copied: ${takedownReason}`);
       await listingCopied.run(ctx, { sourceId: copyOf, copyId: listing.id });
     }
     await publishChange(ctx, null, listing);

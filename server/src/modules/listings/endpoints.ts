@@ -3,7 +3,6 @@ import { listingRoutes } from "@peer-rental/core/listings";
 import { endpoint } from "../../http/endpoint.ts";
 import { createListing, editListing } from "./editing.ts";
 import { pageActiveListings, pageOwnListings, showListing } from "./showing.ts";
-import { restoreListing, takeListingDown } from "./takedown.ts";
 
 export const endpoints = [
   endpoint(listingRoutes.create, async (ctx, { user, body }) => {
@@ -17,12 +16,4 @@ export const endpoints = [
   endpoint(listingRoutes.get, (ctx, { user, params }) => showListing(ctx, user, params.id)),
   endpoint(listingRoutes.own, (ctx, { user, query }) => pageOwnListings(ctx, user.id, query)),
   endpoint(listingRoutes.ofOwner, (ctx, { params, query }) => pageActiveListings(ctx, params.id, query)),
-  endpoint(listingRoutes.takeDown, async (ctx, { user, params, body }) => {
-    await takeListingDown(ctx, user.id, params.id, body.reason);
-    return showListing(ctx, user, params.id);
-  }),
-  endpoint(listingRoutes.restore, async (ctx, { user, params, body }) => {
-    await restoreListing(ctx, user.id, params.id, body.reason);
-    return showListing(ctx, user, params.id);
-  }),
 ];

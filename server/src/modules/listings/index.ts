@@ -1,25 +1,20 @@
 import type { Module } from "../../kernel/module.ts";
-import { reportedListing } from "../moderation/index.ts";
 import { accountListeners } from "./account-events.ts";
 import { endpoints } from "./endpoints.ts";
 import { photoListeners } from "./photos.ts";
-import { readListing } from "./reads.ts";
 import { comeBackJob } from "./switching.ts";
 
-export { countListingView, setListingBadge, setListingRating } from "./changes.ts";
+export { changeListing, countListingView, setListingBadge, setListingRating } from "./changes.ts";
 export { editListing } from "./editing.ts";
 export { addressViewers, listingChanged, listingCopied, listingViewed } from "./hooks.ts";
 export { removedPhotos } from "./photos.ts";
 export { listingsOf, lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
-export { setListingActive, setListingSold } from "./switching.ts";
+export { showListing } from "./showing.ts";
+export { OFF, setListingActive, setListingSold } from "./switching.ts";
 export type { ListingRow } from "./tables.ts";
 
 export const listingsModule: Module = {
   endpoints,
   jobs: [comeBackJob],
-  listeners: [
-    ...accountListeners,
-    ...photoListeners,
-    reportedListing.on((ctx, { listingId }) => readListing(ctx, listingId)),
-  ],
+  listeners: [...accountListeners, ...photoListeners],
 };

@@ -5,6 +5,7 @@ import type { ConversationSubject } from "@peer-rental/core/messages";
 
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
+import { assertMayDeal } from "../accounts/index.ts";
 import { readParties } from "../bookings/index.ts";
 import { readListing } from "../listings/index.ts";
 import { readOwnSale } from "../sales/index.ts";
@@ -50,11 +51,14 @@ async function partiesTo(ctx: Context, userId: string, subject: ConversationSubj
 export function startConversation(ctx: Context, userId: string, subject: ConversationSubject): Promise<string> {
   return inTransaction(ctx, async (ctx) => {
     const parties = await partiesTo(ctx, userId, subject);
-    await ctx.db
+    const made = await ctx.db
       .insertInto("conversations")
       .values({ ...parties, id: ctx.newId(), createdAt: ctx.clock.now() })
       .onConflict((conflict) => conflict.doNothing())
-      .execute();
+      .returning("id")
+      .executeTakeFirst();
+    // One that exists can still be read.
+    if (made) await assertMayDeal(ctx, userId, otherOf(parties, userId));
     const { listingId, renterId, bookingId } = parties;
     const { id } = await ctx.db
       .selectFrom("conversations")

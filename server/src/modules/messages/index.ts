@@ -7,7 +7,7 @@ import { messageFrames } from "./sending.ts";
 import { countUnread } from "./views.ts";
 
 export { sendMessage } from "./sending.ts";
-export { listUnansweredMessages } from "./views.ts";
+export { listUnansweredMessages, readMessage } from "./views.ts";
 
 export const messagesModule: Module = {
   endpoints: messageEndpoints,

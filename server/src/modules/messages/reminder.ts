@@ -10,7 +10,7 @@ import { showConversation } from "./views.ts";
 
 const REMIND_AFTER_MS = 15 * MINUTE_MS;
 
-/** One notice, and so one email, for a run of messages that nobody has looked at. It repeats none of their text. */
+/** One notice, and so one email or text, for a run of messages that nobody has looked at. It repeats none of their text. */
 export const remindOfUnread = defineJob("remind-of-unread", (ctx, subject) =>
   inTransaction(ctx, async (ctx) => {
     const [userId = "", id = ""] = subject.split("/");
@@ -18,6 +18,8 @@ export const remindOfUnread = defineJob("remind-of-unread", (ctx, subject) =>
     if (unread === 0) return;
     await notify(ctx, {
       userId,
+      kind: "message",
+      namedId: other.id,
       tab: "Messages",
       title: `${other.displayName} wrote to you`,
       body: `You have ${countOf(unread, "unread message")} about ${title}.`,

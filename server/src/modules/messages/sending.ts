@@ -1,12 +1,12 @@
 import { sql } from "kysely";
 
-import { conflict, invalidFields } from "@peer-rental/core/api";
+import { invalidFields } from "@peer-rental/core/api";
 import { type Message, type OutgoingMessage, outgoingMessageSchema } from "@peer-rental/core/messages";
 
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import type { FrameHandler } from "../../realtime/frames.ts";
 import { pushFrame } from "../../realtime/publish.ts";
-import { readUser } from "../accounts/index.ts";
+import { assertMayDeal } from "../accounts/index.ts";
 import { attachPhotos } from "../media/index.ts";
 import { lockConversation, otherOf } from "./conversations.ts";
 import { scheduleReminder } from "./reminder.ts";
@@ -42,7 +42,7 @@ export function sendMessage(ctx: Context, senderId: string, outgoing: OutgoingMe
 }
 
 async function store(ctx: Context, row: MessageRow, recipientId: string): Promise<void> {
-  if ((await readUser(ctx, recipientId)).deletedAt) throw conflict("This person has closed their account.");
+  await assertMayDeal(ctx, row.senderId, recipientId);
   await attachPhotos(ctx, {
     uploaderId: row.senderId,
     urls: row.photoUrls,

@@ -4,7 +4,7 @@ import { MAX_BADGE_COUNT } from "@peer-rental/core/notices";
 
 import { mapPage, pageById, toPage } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
-import { personIn } from "../accounts/index.ts";
+import { ACCOUNT_CLOSED, findBlocks, personIn } from "../accounts/index.ts";
 import { readConversation } from "./conversations.ts";
 import type { MessageRow } from "./tables.ts";
 
@@ -25,14 +25,20 @@ const selectConversations = (ctx: Context, userId: string) =>
 type SelectedConversation = Awaited<ReturnType<ReturnType<typeof selectConversations>["executeTakeFirstOrThrow"]>>;
 
 /** Fetches the last message of each of these, and gives the way to show one. */
-async function presenterFor(ctx: Context, rows: SelectedConversation[]) {
+async function presenterFor(ctx: Context, userId: string, rows: SelectedConversation[]) {
   const ids = rows.flatMap((row) => row.latestId ?? []);
   const latest =
     ids.length === 0 ? [] : await ctx.db.selectFrom("messages").selectAll().where("id", "in", ids).execute();
   const byConversation = new Map(latest.map((row) => [row.conversationId, toMessage(row)]));
+  const blocks = await findBlocks(
+    ctx,
+    userId,
+    rows.map(({ other }) => other.id),
+  );
   return (row: SelectedConversation): Conversation => ({
     ...row,
     photo: row.photos[0] ?? null,
+    closedBecause: row.other.isFormer ? ACCOUNT_CLOSED : (blocks.get(row.other.id) ?? null),
     lastMessage: byConversation.get(row.id) ?? null,
   });
 }
@@ -41,7 +47,7 @@ export async function showConversation(ctx: Context, userId: string, id: string)
   const row = await selectConversations(ctx, userId)
     .where("me.conversationId", "=", id)
     .executeTakeFirstOrThrow(() => notFound("conversation"));
-  return (await presenterFor(ctx, [row]))(row);
+  return (await presenterFor(ctx, userId, [row]))(row);
 }
 
 export async function listConversations(
@@ -55,7 +61,7 @@ export async function listConversations(
     .limit(limit + 1)
     .execute();
   const page = toPage(rows, limit, (row) => row.latestId ?? row.id);
-  return mapPage(page, await presenterFor(ctx, page.items));
+  return mapPage(page, await presenterFor(ctx, userId, page.items));
 }
 
 export async function listMessages(ctx: Context, userId: string, id: string, query: PageQuery): Promise<Page<Message>> {
@@ -63,6 +69,16 @@ export async function listMessages(ctx: Context, userId: string, id: string, que
   const history = ctx.db.selectFrom("messages").selectAll().where("conversationId", "=", id);
   return mapPage(await pageById(history, query), toMessage);
 }
+
+/** A message from one of the user's own conversations. */
+export const readMessage = (ctx: Context, userId: string, id: string): Promise<MessageRow> =>
+  ctx.db
+    .selectFrom("messages")
+    .innerJoin("conversationMembers as me", "me.conversationId", "messages.conversationId")
+    .selectAll("messages")
+    .where("messages.id", "=", id)
+    .where("me.userId", "=", userId)
+    .executeTakeFirstOrThrow(() => notFound("message"));
 
 export async function countUnread(ctx: Context, userId: string): Promise<number> {
   const rows = await ctx.db

@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from "@peer-rental/core/api";
+import { type Page, type PageQuery, forbidden } from "@peer-rental/core/api";
 import type { AdminAction } from "@peer-rental/core/moderation";
 
 import { mapPage, pageById } from "../../db/paging.ts";
@@ -17,8 +17,14 @@ interface NewAdminAction extends Ruling, Subjects {
   action: string;
 }
 
-/** Call this in the transaction that carries the action out. */
+/** Support staff decide nothing in which they are a party. */
+export function assertImpartial(adminId: string, partyIds: (string | null | undefined)[]): void {
+  if (partyIds.includes(adminId)) throw forbidden("This concerns you, so a colleague must handle it.");
+}
+
+/** Call this in the transaction that carries the action out. It refuses an action on the admin's own account. */
 export async function recordAdminAction(ctx: Context, action: NewAdminAction): Promise<void> {
+  assertImpartial(action.adminId, [action.userId]);
   await ctx.db
     .insertInto("adminActions")
     .values({ ...action, id: ctx.newId(), createdAt: ctx.clock.now() })

@@ -1,3 +1,4 @@
+import { accountRoutes } from "@peer-rental/core/accounts";
 import { moderationRoutes as routes } from "@peer-rental/core/moderation";
 
 import { mapPage } from "../../db/paging.ts";
@@ -6,10 +7,9 @@ import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { latestIdentityCheck, readUser, searchUsers } from "../accounts/index.ts";
 import { type Ruling, listAdminActions } from "./audit.ts";
-import { dismissFlag, listFlags, readFlag } from "./flag-queue.ts";
-import { approveIdentity, listWaitingIdentities, refuseIdentity } from "./identity-queue.ts";
+import { listFlags, readFlag } from "./flag-queue.ts";
+import { approveIdentity, listWaitingIdentities, refuseIdentity, submitIdentity } from "./identity-queue.ts";
 import { countQueues, toAccountRecord } from "./overview.ts";
-import { fileReport } from "./reports.ts";
 import { reinstate, suspend } from "./suspensions.ts";
 
 const ruleWith =
@@ -20,17 +20,16 @@ const ruleWith =
   };
 
 export const moderationEndpoints = [
-  endpoint(routes.report, (ctx, { user, body }) => fileReport(ctx, user.id, body).then(() => ({}))),
   endpoint(routes.queues, countQueues),
   endpoint(routes.auditLog, (ctx, { query }) => listAdminActions(ctx, query)),
 
+  endpoint(accountRoutes.submitIdentity, (ctx, { user, body }) => submitIdentity(ctx, user.id, body)),
   endpoint(routes.identities, (ctx, { query }) => listWaitingIdentities(ctx, query)),
   endpoint(routes.approveIdentity, ruleWith(approveIdentity)),
   endpoint(routes.refuseIdentity, ruleWith(refuseIdentity)),
 
   endpoint(routes.flags, (ctx, { query }) => listFlags(ctx, query)),
   endpoint(routes.flag, (ctx, { params }) => readFlag(ctx, params.id)),
-  endpoint(routes.closeFlag, ruleWith(dismissFlag)),
 
   endpoint(routes.accounts, async (ctx, { query }) => mapPage(await searchUsers(ctx, query.q, query), toAccountRecord)),
   endpoint(routes.account, async (ctx, { params }) => ({

@@ -3,6 +3,7 @@ import type { FlagKind } from "@peer-rental/core/moderation";
 import type { Context } from "../../kernel/context.ts";
 import { announceToStaff } from "../accounts/index.ts";
 import type { Subjects } from "./tables.ts";
+import { tellStaff } from "./telling.ts";
 
 interface NewFlag extends Subjects {
   kind: FlagKind;
@@ -12,6 +13,9 @@ interface NewFlag extends Subjects {
   reporterId?: string;
   /** Tells apart flags of one kind on the same records, such as two fraud rules. */
   rule?: string;
+  /** Those of a reported message. */
+  photos?: string[];
+  reviewId?: string;
 }
 
 /** Puts a matter in the Flag queue, unless the same one is already open there. */
@@ -29,11 +33,12 @@ export async function insertFlag(ctx: Context, { rule, ...flag }: NewFlag): Prom
     .onConflict((conflict) => conflict.doNothing())
     .returning("id")
     .executeTakeFirst();
-  if (raised) await announceToStaff(ctx);
+  if (raised) await tellStaff(ctx, "flags");
   return raised !== undefined;
 }
 
-type Subject = { bookingId: string } | { saleId: string } | { listingId: string } | { userId: string };
+type Subject =
+  { bookingId: string } | { saleId: string } | { listingId: string } | { userId: string } | { reviewId: string };
 
 /** Closes every open flag of a kind on one record. `resolution` tells support staff how it ended. */
 export async function closeFlag(

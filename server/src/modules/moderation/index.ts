@@ -1,8 +1,10 @@
 import type { Module } from "../../kernel/module.ts";
 import { moderationEndpoints } from "./endpoints.ts";
 
-export { recordAdminAction } from "./audit.ts";
-export { closeFlag, raiseFlag } from "./flags.ts";
-export { reportedListing, waitingClaims } from "./hooks.ts";
+export { type Ruling, assertImpartial, recordAdminAction } from "./audit.ts";
+export { dismissFlag, readFlag } from "./flag-queue.ts";
+export { closeFlag, insertFlag, raiseFlag } from "./flags.ts";
+export { waitingClaims } from "./hooks.ts";
+export { tellStaff } from "./telling.ts";
 
 export const moderationModule: Module = { endpoints: moderationEndpoints };

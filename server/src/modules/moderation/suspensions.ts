@@ -17,6 +17,7 @@ export const suspend = (ctx: Context, userId: string, ruling: Ruling): Promise<v
     await notify(ctx, {
       ...ACCOUNT,
       userId,
+      kind: "action",
       title: "Your account was suspended",
       body: "You can't sign in for now. Support staff will settle any booking that is under way.",
     });

@@ -17,6 +17,8 @@ interface FlagsTable extends Required<Subjects> {
   /** No two open flags share one. */
   fingerprint: string;
   reporterId: string | null;
+  photos: Generated<string[]>;
+  reviewId: string | null;
   status: Generated<Flag["status"]>;
   resolution: string | null;
   createdAt: Date;

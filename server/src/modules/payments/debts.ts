@@ -46,6 +46,7 @@ export async function openDebt(ctx: Context, capture: Operation): Promise<void> 
   await flagPayment(ctx, capture, "debt", `A charge of ${formatCents(amount)} came back. ${reason}`);
   await notify(ctx, {
     userId,
+    kind: "action",
     tab: "Bookings",
     title: `Your payment of ${formatCents(amount)} came back`,
     body: `${reason} Pay for ${title} by card to book again.`,

@@ -6,7 +6,7 @@ export { type OwnerGroup, groupByOwner } from "./bills.ts";
 export type { ItemRow } from "./tables.ts";
 export { addQuotedItems, readProjectItems, removeItems } from "./items.ts";
 export { type PricedItem, priceItems } from "./problems.ts";
-export { lockProject } from "./projects.ts";
+export { lockProject, renameProject } from "./projects.ts";
 export { totalsFor } from "./views.ts";
 
 export const projectsModule: Module = {

@@ -1,9 +1,11 @@
 import type { Module } from "../../kernel/module.ts";
 import { accountDeleted, accountSuspended } from "../accounts/index.ts";
 import { waitingCounts } from "../notices/index.ts";
-import { closeQuotesOf, eraseQuoteText, expireQuote } from "./ending.ts";
+import { closeQuotesOf, eraseFromQuotes, expireQuote } from "./ending.ts";
 import { quoteEndpoints } from "./endpoints.ts";
 import { countUnanswered } from "./reads.ts";
+
+export { closeQuotesOf } from "./ending.ts";
 
 export const quotesModule: Module = {
   endpoints: quoteEndpoints,
@@ -11,7 +13,6 @@ export const quotesModule: Module = {
   listeners: [
     waitingCounts.on(async (ctx, { userId }) => ({ MyListings: await countUnanswered(ctx, { ownerId: userId }) })),
     accountSuspended.on(closeQuotesOf),
-    accountDeleted.on(closeQuotesOf),
-    accountDeleted.on(eraseQuoteText),
+    accountDeleted.on(eraseFromQuotes),
   ],
 };

@@ -16,10 +16,10 @@ import { countOf } from "@peer-rental/core/text";
 import { type Tables, jsonb } from "../../db/schema.ts";
 import { schedule } from "../../jobs/job.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
-import { readUser } from "../accounts/index.ts";
+import { assertMayDeal, readUser } from "../accounts/index.ts";
 import { listingsOf } from "../listings/index.ts";
 import { addQuotedItems } from "../projects/index.ts";
-import { expireQuote, newDeadline } from "./ending.ts";
+import { expireQuote, newDeadline, projectNameFor } from "./ending.ts";
 import { countUnanswered, priceAsCart, selectOwnQuotes, statusNow } from "./reads.ts";
 import type { QuoteRow } from "./tables.ts";
 import { tell } from "./telling.ts";
@@ -56,6 +56,7 @@ export function requestQuote(ctx: Context, renterId: string, wanted: QuoteReques
     if (!owner.isOwner || owner.deletedAt || owner.suspendedAt) {
       throw conflict("This person isn't renting out equipment.");
     }
+    await assertMayDeal(ctx, renterId, ownerId);
     if ((await countUnanswered(ctx, { ownerId, renterId })) >= MAX_OPEN_REQUESTS_PER_OWNER) {
       throw conflict(`You already have ${MAX_OPEN_REQUESTS_PER_OWNER} requests waiting with ${owner.displayName}.`);
     }
@@ -68,7 +69,7 @@ export function requestQuote(ctx: Context, renterId: string, wanted: QuoteReques
       .executeTakeFirstOrThrow();
     await schedule(ctx, { job: expireQuote, subject: quote.id, at: expiresAt });
     const body = `${await nameOf(ctx, renterId)} described a project. Answer within ${QUOTE_DAYS} days.`;
-    await tell(ctx, quote, ownerId, "Quote requested", body);
+    await tell(ctx, quote, ownerId, { title: "Quote requested", body, kind: "action", namedId: renterId });
     return quote.id;
   });
 }
@@ -96,7 +97,7 @@ export function sendQuote(ctx: Context, ownerId: string, id: string, { lines, no
     await schedule(ctx, { job: expireQuote, subject: id, at: expiresAt });
     const offer = `${formatPrice(sumOf(lines, "price"))} before fees for ${countOf(lines.length, "item")}`;
     const body = `${await nameOf(ctx, ownerId)} asks ${offer}. It stands for ${QUOTE_DAYS} days.`;
-    await tell(ctx, quote, quote.renterId, "Your quote is ready", body);
+    await tell(ctx, quote, quote.renterId, { title: "Your quote is ready", body, kind: "action", namedId: ownerId });
   });
 }
 
@@ -105,11 +106,11 @@ export function acceptQuote(ctx: Context, renterId: string, id: string): Promise
     const quote = await lockQuote(ctx, renterId, id, "sent");
     if (quote.renterId !== renterId) throw forbidden("Only the renter can accept a quote.");
 
-    const name = `Quote from ${await nameOf(ctx, quote.ownerId)}`;
+    const name = projectNameFor(await nameOf(ctx, quote.ownerId));
     const project = await addQuotedItems(ctx, renterId, { name }, quote.lines);
     await updateQuote(ctx, id, { status: "accepted", projectId: project.id });
     const body = `${await nameOf(ctx, renterId)} accepted your quote. A booking request follows when they check out.`;
-    await tell(ctx, quote, quote.ownerId, "Quote accepted", body);
+    await tell(ctx, quote, quote.ownerId, { title: "Quote accepted", body, namedId: renterId });
   });
 }
 
@@ -118,6 +119,7 @@ export function declineQuote(ctx: Context, userId: string, id: string): Promise<
     const quote = await lockQuote(ctx, userId, id, "requested", "sent");
     await updateQuote(ctx, id, { status: "declined" });
     const otherId = userId === quote.ownerId ? quote.renterId : quote.ownerId;
-    await tell(ctx, quote, otherId, "Quote closed", `${await nameOf(ctx, userId)} won't go ahead with this quote.`);
+    const body = `${await nameOf(ctx, userId)} won't go ahead with this quote.`;
+    await tell(ctx, quote, otherId, { title: "Quote closed", body, namedId: userId });
   });
 }

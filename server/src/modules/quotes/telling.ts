@@ -2,12 +2,14 @@ import { appLink } from "@peer-rental/core/links";
 
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
-import { notify } from "../notices/index.ts";
+import { type NewNotice, notify } from "../notices/index.ts";
 import type { QuoteRow } from "./tables.ts";
 
+type News = Pick<NewNotice, "title" | "body" | "kind" | "namedId">;
+
 /** Refreshes the quote for both sides, and sends one of them a notice. */
-export async function tell(ctx: Context, quote: QuoteRow, userId: string, title: string, body: string): Promise<void> {
+export async function tell(ctx: Context, quote: QuoteRow, userId: string, news: News): Promise<void> {
   const tab = userId === quote.ownerId ? "MyListings" : "Projects";
-  await notify(ctx, { userId, tab, title, body, link: appLink(tab, "Quote", { id: quote.id }) });
+  await notify(ctx, { ...news, userId, tab, link: appLink(tab, "Quote", { id: quote.id }) });
   announceChange(ctx, [quote.renterId, quote.ownerId], ["quotes"]);
 }

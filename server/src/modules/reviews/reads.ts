@@ -1,16 +1,26 @@
+import type { Selectable } from "kysely";
+
 import { type Page, type PageQuery, notFound } from "@peer-rental/core/api";
 import type { Review } from "@peer-rental/core/reviews";
 
 import { mapPage, pageById } from "../../db/paging.ts";
+import type { Tables } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { readParties } from "../bookings/index.ts";
 
 const selectReviews = (ctx: Context) =>
-  ctx.db.selectFrom("reviews").selectAll("reviews").select(personIn("reviews.authorId").as("author"));
+  ctx.db
+    .selectFrom("reviews")
+    .selectAll("reviews")
+    .select(personIn("reviews.authorId").as("author"))
+    .where("isRemoved", "=", false);
 
-const toReview = (row: Omit<Review, "createdAt"> & { createdAt: Date }): Review => ({
+const selectPublished = (ctx: Context) => selectReviews(ctx).where("hiddenUntil", "is", null);
+
+const toReview = (row: Selectable<Tables["reviews"]> & Pick<Review, "author">): Review => ({
   ...row,
+  hiddenUntil: row.hiddenUntil?.toISOString() ?? null,
   createdAt: row.createdAt.toISOString(),
 });
 
@@ -25,13 +35,24 @@ export async function reviewsOfBooking(
 ): Promise<Page<Review>> {
   const { renterId, ownerId } = await readParties(ctx, id);
   if (userId !== renterId && userId !== ownerId) throw notFound("booking");
-  return mapPage(await pageById(selectReviews(ctx).where("bookingId", "=", id), query), toReview);
+  const readable = selectReviews(ctx)
+    .where("bookingId", "=", id)
+    .where((where) => where("hiddenUntil", "is", null).or("authorId", "=", userId));
+  return mapPage(await pageById(readable, query), toReview);
 }
 
 export const reviewsOfPerson = async (ctx: Context, id: string, query: PageQuery): Promise<Page<Review>> =>
-  mapPage(await pageById(selectReviews(ctx).where("subjectId", "=", id), query), toReview);
+  mapPage(await pageById(selectPublished(ctx).where("subjectId", "=", id), query), toReview);
 
 export async function reviewsOfListing(ctx: Context, id: string, query: PageQuery): Promise<Page<Review>> {
-  const reviews = selectReviews(ctx).innerJoin("listingReviews", "reviewId", "reviews.id").where("listingId", "=", id);
+  const reviews = selectPublished(ctx)
+    .innerJoin("listingReviews", "reviewId", "reviews.id")
+    .where("listingId", "=", id);
   return mapPage(await pageById(reviews, query, { column: "reviewId" }), toReview);
 }
+
+export const readPublishedReview = (ctx: Context, id: string): Promise<Review> =>
+  selectPublished(ctx)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => notFound("review"))
+    .then(toReview);

@@ -1,3 +1,5 @@
+import type { Generated } from "kysely";
+
 import type { Side } from "@peer-rental/core/bookings";
 
 declare module "../../db/schema.ts" {
@@ -11,6 +13,10 @@ declare module "../../db/schema.ts" {
       side: Side;
       stars: number;
       text: string;
+      /** Null once others can read it, and it counts in ratings. */
+      hiddenUntil: Date | null;
+      /** Support staff took it down. */
+      isRemoved: Generated<boolean>;
       createdAt: Date;
     };
     /** A renter's review counts for each listing in the booking. */

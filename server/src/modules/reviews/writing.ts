@@ -1,61 +1,51 @@
-import { sql } from "kysely";
-
+import { conflict } from "@peer-rental/core/api";
 import { appLink } from "@peer-rental/core/links";
-import type { Verdict } from "@peer-rental/core/reviews";
-import { countOf } from "@peer-rental/core/text";
+import { REVIEW_DAYS, type Verdict } from "@peer-rental/core/reviews";
+import { DAY_MS } from "@peer-rental/core/time";
 
+import { schedule } from "../../jobs/job.ts";
+import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
-import { readUser, updateUser } from "../accounts/index.ts";
 import { recordReview } from "../bookings/index.ts";
-import { lockListings, setListingRating } from "../listings/index.ts";
 import { notify } from "../notices/index.ts";
+import { publishAtDeadline, publishReviews } from "./publishing.ts";
 
-const SCORE = [sql<number>`avg(stars)`.as("rating"), sql<number>`count(*)`.as("reviewCount")] as const;
-
-// Each rating is counted again under a lock on its row, so reviews that arrive together all count.
-async function rateListings(ctx: Context, listingIds: string[], reviewId: string): Promise<void> {
-  await lockListings(ctx, listingIds);
-  await ctx.db
-    .insertInto("listingReviews")
-    .values(listingIds.map((listingId) => ({ listingId, reviewId })))
-    .execute();
-  const scores = await ctx.db
-    .selectFrom("listingReviews")
-    .innerJoin("reviews", "reviews.id", "reviewId")
-    .select(["listingId", ...SCORE])
-    .where("listingId", "in", listingIds)
-    .groupBy("listingId")
-    .execute();
-  for (const { listingId, ...score } of scores) await setListingRating(ctx, listingId, score);
-}
-
-async function ratePerson(ctx: Context, id: string): Promise<void> {
-  await ctx.db.selectFrom("users").select("id").where("id", "=", id).forNoKeyUpdate().execute();
-  const score = await ctx.db.selectFrom("reviews").select(SCORE).where("subjectId", "=", id).executeTakeFirstOrThrow();
-  await updateUser(ctx, id, score);
-}
-
-/** Gives the new review's id. */
+/** Gives the new review's id. The first of a booking's two stays hidden, so that neither can be a reply to the other. */
 export function writeReview(ctx: Context, authorId: string, bookingId: string, verdict: Verdict): Promise<string> {
   return inTransaction(ctx, async (ctx) => {
     const { side, renterId, ownerId, listingIds } = await recordReview(ctx, bookingId, authorId);
     const [id, subjectId] = [ctx.newId(), side === "renter" ? ownerId : renterId];
+    const first = await ctx.db
+      .selectFrom("reviews")
+      .select("createdAt")
+      .where("bookingId", "=", bookingId)
+      .executeTakeFirst();
+    const createdAt = ctx.clock.now();
+    const hiddenUntil = after(first?.createdAt ?? createdAt, REVIEW_DAYS * DAY_MS);
+    if (hiddenUntil <= createdAt) throw conflict("The time to write a review has passed.");
+
     await ctx.db
       .insertInto("reviews")
-      .values({ ...verdict, id, bookingId, authorId, subjectId, side, createdAt: ctx.clock.now() })
+      .values({ ...verdict, id, bookingId, authorId, subjectId, side, hiddenUntil, createdAt })
       .execute();
-    if (side === "renter") await rateListings(ctx, listingIds, id);
-    await ratePerson(ctx, subjectId);
+    if (side === "renter") {
+      await ctx.db
+        .insertInto("listingReviews")
+        .values(listingIds.map((listingId) => ({ listingId, reviewId: id })))
+        .execute();
+    }
+    announceChange(ctx, [authorId], ["reviews"]);
+    if (first) return publishReviews(ctx, bookingId).then(() => id);
 
+    await schedule(ctx, { job: publishAtDeadline, subject: bookingId, at: hiddenUntil });
     await notify(ctx, {
       userId: subjectId,
       tab: "Bookings",
-      title: "You have a new review",
-      body: `${(await readUser(ctx, authorId)).displayName} gave you ${countOf(verdict.stars, "star")}.`,
-      link: appLink("Bookings", "Person", { id: subjectId }),
+      title: `The ${side} reviewed your rental`,
+      body: `Write your own review within ${REVIEW_DAYS} days. You will see theirs when you have, or when that time is up.`,
+      link: appLink("Bookings", "Review", { id: bookingId }),
     });
-    announceChange(ctx, [renterId, ownerId], ["reviews"]);
     return id;
   });
 }

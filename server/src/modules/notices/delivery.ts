@@ -1,0 +1,67 @@
+import type { Channel } from "@peer-rental/core/accounts";
+import { WEB_APP_BASE } from "@peer-rental/core/links";
+import type { Notice } from "@peer-rental/core/notices";
+import { DAY_MS } from "@peer-rental/core/time";
+
+import type { Job } from "../../jobs/job.ts";
+import { after } from "../../kernel/clock.ts";
+import type { Context } from "../../kernel/context.ts";
+import { readUser } from "../accounts/index.ts";
+import { contactOn, readChoices } from "./choices.ts";
+import { unsubscribePath } from "./unsubscribing.ts";
+
+/** A notice that can't be sent is tried again for this long. It stays in the inbox either way. */
+const GIVE_UP_AFTER_MS = 3 * DAY_MS;
+/** A gateway bills for each part of a long message, and the link leads to the rest. */
+const MOST_SMS_CHARACTERS = 200;
+
+type Send = (
+  ctx: Context,
+  to: string,
+  notice: Pick<Notice, "title" | "body" | "link"> & { userId: string },
+) => Promise<void>;
+
+const addressOf = ({ settings }: Context, path: string) =>
+  new URL(path, settings.PUBLIC_URL ?? settings.listeningAt).href;
+
+const sendMail: Send = async (ctx, to, { userId, title, body, link }) => {
+  const unsubscribeUrl = addressOf(ctx, await unsubscribePath(ctx, userId));
+  const footer = `${ctx.settings.MARKETPLACE_NAME}. To stop these emails: ${unsubscribeUrl}`;
+  const text = `${body}\n\n${addressOf(ctx, WEB_APP_BASE + link)}\n\n-- \n${footer}\n`;
+  await ctx.providers.mail?.send({ to, subject: title, text, unsubscribeUrl });
+};
+
+const sendSms: Send = async (ctx, to, { title, body, link }) => {
+  const whole = [...`${title}. ${body}`];
+  const words = whole.slice(0, MOST_SMS_CHARACTERS).join("") + (whole.length > MOST_SMS_CHARACTERS ? "..." : "");
+  await ctx.providers.sms?.send({
+    to,
+    text: `${ctx.settings.MARKETPLACE_NAME}: ${words} ${addressOf(ctx, WEB_APP_BASE + link)}`,
+  });
+};
+
+/** The user's contact and choices are read when the job runs, so a retry follows any change to them. */
+const deliveryJob = (kind: string, channel: Channel, send: Send): Job => ({
+  kind,
+  isSlow: true,
+  async run(ctx, subject) {
+    const [userId = "", id = ""] = subject.split("/");
+    const notice = await ctx.db
+      .selectFrom("notices")
+      .selectAll()
+      .where("userId", "=", userId)
+      .where("id", "=", id)
+      .where("createdAt", ">", after(ctx.clock.now(), -GIVE_UP_AFTER_MS))
+      .executeTakeFirst();
+    if (!notice) return;
+    const user = await readUser(ctx, userId);
+    const to = contactOn(ctx, user, channel);
+    if (to && (await readChoices(ctx, user))[channel]?.[notice.kind]) await send(ctx, to, notice);
+  },
+});
+
+/** One job for each channel, so that a failure of one doesn't repeat the other. */
+export const DELIVERY_JOBS: Record<Channel, Job> = {
+  email: deliveryJob("mail-notice", "email", sendMail),
+  sms: deliveryJob("text-notice", "sms", sendSms),
+};
