@@ -6,6 +6,7 @@ import { StatusBar } from "expo-status-bar";
 import { PromptHost } from "@/components/ui/overlay/prompt-host";
 import { ToastHost } from "@/components/ui/overlay/toast-host";
 import { SessionGate } from "@/features/accounts/components/session-gate";
+import { WaitingForSignIn } from "@/features/messages/components/waiting-for-sign-in";
 import { DemoShortcuts } from "@/features/sandbox/components/demo-shortcuts";
 import { AppProviders } from "@/lib/app-providers";
 import "@/lib/keyboard-access";
@@ -19,7 +20,14 @@ function Frame() {
       <StatusBar style="light" />
       <Portal.Host>
         <View style={[styles.column, { backgroundColor: colors.background }]}>
-          <SessionGate shortcuts={<DemoShortcuts />}>
+          <SessionGate
+            shortcuts={
+              <>
+                <WaitingForSignIn />
+                <DemoShortcuts />
+              </>
+            }
+          >
             <SignedInApp />
           </SessionGate>
         </View>

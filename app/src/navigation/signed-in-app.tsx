@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, getStateFromPath } from "@react-navi
 
 import { WEB_APP_BASE } from "@peer-rental/core/links";
 
+import { useMarketplace } from "@/features/accounts/api/marketplace";
 import { LiveUpdates } from "@/features/messages/components/live-updates";
 import { useFirstLink } from "@/lib/session";
 import { useColors } from "@/lib/theme";
@@ -9,11 +10,10 @@ import { useColors } from "@/lib/theme";
 import { linking } from "./linking";
 import { Tabs } from "./tabs";
 
-const APP_NAME = "Peer Peer Equipment Rental";
-
 /** Mounted only once someone is signed in, so a link that was opened before that still leads to its screen. */
 export function SignedInApp() {
   const colors = useColors();
+  const { name } = useMarketplace();
   const firstLink = useFirstLink((state) => state.link);
   const theme = {
     ...DefaultTheme,
@@ -32,7 +32,7 @@ export function SignedInApp() {
       initialState={firstLink ? getStateFromPath(WEB_APP_BASE + firstLink, linking.config) : undefined}
       onReady={() => useFirstLink.setState({ link: undefined })}
       theme={theme}
-      documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME) }}
+      documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${name}` : name) }}
     >
       <LiveUpdates />
       <Tabs />

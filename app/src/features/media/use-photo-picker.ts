@@ -26,8 +26,11 @@ async function uploadOrAskAgain(uri: string, onProgress: (fraction: number) => v
   }
 }
 
-/** `pick` gives the addresses of what was uploaded, and shows any failure itself. `progress` is null at rest. */
-export function usePhotoPicker() {
+/**
+ * `pick` gives the addresses of what was uploaded, and shows any failure itself. `progress` is null at rest. With
+ * `store`, the photos are put somewhere other than the server.
+ */
+export function usePhotoPicker(store = uploadOrAskAgain) {
   const [progress, setProgress] = useState<number | null>(null);
 
   async function pick(source: PhotoSource = "photos", limit = 1): Promise<string[]> {
@@ -36,7 +39,7 @@ export function usePhotoPicker() {
       for (const photo of photos) {
         const report = (fraction: number) => setProgress((urls.length + fraction) / photos.length);
         report(0);
-        urls.push(await uploadOrAskAgain(await toSmallJpeg(photo), report));
+        urls.push(await store(await toSmallJpeg(photo), report));
       }
     }
 

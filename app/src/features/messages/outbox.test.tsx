@@ -6,7 +6,7 @@ import { messageRoutes } from "@peer-rental/core/messages";
 import { HEARTBEAT_MS } from "@peer-rental/core/realtime";
 
 import { OfflineBanner } from "@/components/screens/offline-banner";
-import { switchSession } from "@/lib/session";
+import { leaveSession } from "@/lib/session";
 import { fakeApi } from "@/testing/fake-api";
 import { fakeSocket } from "@/testing/fake-socket";
 import { SAMPLE_USER, renderScreen } from "@/testing/render-screen";
@@ -122,7 +122,7 @@ test("signing out empties the queue, so that the next user sends none of it", as
   await write("Private");
   expect(await AsyncStorage.getItem("outbox")).toContain("Private");
   screen.unmount();
-  await switchSession(null);
+  await leaveSession();
   expect(useOutbox.getState().queue).toEqual([]);
   expect(await AsyncStorage.getItem("outbox")).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { accountRoutes } from "@peer-rental/core/accounts";
+import { type User, accountRoutes } from "@peer-rental/core/accounts";
 import { placeRoutes, zipSchema } from "@peer-rental/core/places";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
@@ -20,12 +20,24 @@ export function useMe() {
 
 export const usePerson = (id: string) => useApiQuery(accountRoutes.person, { params: { id } });
 
+const showAtOnce = (me: User) => queryClient.setQueryData(apiQueryOptions(accountRoutes.me, {}).queryKey, me);
+
 export const useSaveProfile = () =>
   useApiMutation(accountRoutes.saveProfile, {
     quiet: true,
     refreshes: ["listings", "search"],
-    onSuccess: (me) => queryClient.setQueryData(apiQueryOptions(accountRoutes.me, {}).queryKey, me),
+    onSuccess: showAtOnce,
   });
+
+export const useAddContact = () =>
+  useApiMutation(accountRoutes.addContact, { quiet: true, refreshes: ["notices"], onSuccess: showAtOnce });
+
+export const useRemoveContact = () =>
+  useApiMutation(accountRoutes.removeContact, { refreshes: ["notices"], onSuccess: showAtOnce });
+
+export const useConsent = () => useApiQuery(accountRoutes.consent, {});
+
+export const useGiveConsent = () => useApiMutation(accountRoutes.giveConsent);
 
 export const useDeleteAccount = () => useApiMutation(accountRoutes.remove, { quiet: true, onSuccess: leaveSession });
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Text } from "react-native-paper";
 
-import { type User, describeContact } from "@peer-rental/core/accounts";
+import { type User, contactsOf, describeContact } from "@peer-rental/core/accounts";
 
 import { Portrait } from "@/components/ui/portrait";
 import { Column, Fill, Row } from "@/components/ui/stack";
@@ -15,7 +15,9 @@ export const AccountFace = ({ user, children }: { user: User; children?: ReactNo
       <Portrait person={user} size={56} />
       <Fill gap={0}>
         <Text variant="titleMedium">{user.displayName || "No name yet"}</Text>
-        {user.contact ? <Muted>{describeContact(user.contact)}</Muted> : null}
+        {contactsOf(user).map((contact) => (
+          <Muted key={contact}>{describeContact(contact)}</Muted>
+        ))}
         {user.city ? <Muted>{user.city}</Muted> : null}
       </Fill>
     </Row>

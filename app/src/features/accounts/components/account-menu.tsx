@@ -9,6 +9,7 @@ import { useGo } from "@/hooks/use-go";
 
 import { useMe } from "../api/account";
 import { AccountFace } from "./account-face";
+import { HelpRows } from "./help-rows";
 import { LeavingRows } from "./leaving-rows";
 
 export function AccountMenu() {
@@ -40,7 +41,7 @@ export function AccountMenu() {
       </View>
       <View>
         <Heading>Owning</Heading>
-        {me.idVerified && <LinkRow icon="bank-outline" label="Payouts" onPress={() => go.navigate("Payouts")} />}
+        {me.isOwner && <LinkRow icon="bank-outline" label="Payouts" onPress={() => go.navigate("Payouts")} />}
         {!(me.idVerified && me.payoutAccountId) && (
           <LinkRow
             icon="storefront-outline"
@@ -50,6 +51,21 @@ export function AccountMenu() {
           />
         )}
       </View>
+      <View>
+        <Heading>Contact and safety</Heading>
+        <LinkRow icon="card-account-mail-outline" label="Email and phone" onPress={() => go.navigate("Contacts")} />
+        <LinkRow icon="bell-outline" label="Notifications" onPress={() => go.navigate("NoticeChoices")} />
+        {!me.idVerified && (
+          <LinkRow
+            icon="check-decagram-outline"
+            label="Verify your identity"
+            note="Some owners rent only to verified people"
+            onPress={() => go.navigate("VerifyIdentity")}
+          />
+        )}
+        <LinkRow icon="account-cancel-outline" label="Blocked people" onPress={() => go.navigate("BlockedPeople")} />
+      </View>
+      <HelpRows />
       <LeavingRows />
       <Muted variant="bodySmall">ZIP code data from GeoNames, under CC BY 4.0.</Muted>
     </ScrollBody>

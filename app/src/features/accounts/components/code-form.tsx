@@ -1,6 +1,6 @@
 import { Text } from "react-native-paper";
 
-import { CODE_DIGITS, CODE_MINUTES, type CodeSent, describeContact, signInRoutes } from "@peer-rental/core/accounts";
+import { CODE_DIGITS, CODE_MINUTES, type CodeSent, signInRoutes } from "@peer-rental/core/accounts";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -11,20 +11,15 @@ import { messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
 
 import { useRedeemCode, useSendCode } from "../api/sessions";
+import { describeCodeSent } from "../labels";
 import { offerRetry } from "../offer-retry";
 import { EntryFrame } from "./entry-frame";
 
-const whereToLook = (channel: CodeSent["channel"], contact: string) =>
-  ({
-    email: `We emailed a code to ${contact}.`,
-    sms: `We texted a code to ${contact}.`,
-    terminal: `This server isn't set up to reach ${contact}. Whoever runs it can read your code in its terminal.`,
-    demo: `This is the demo, so nothing was sent to ${contact}. Any code works.`,
-  })[channel];
-
 export function CodeForm({ sent, onBack }: { sent: CodeSent; onBack: () => void }) {
   const { contact } = sent;
-  const { control, submit, reset } = useSchemaForm(signInRoutes.signIn.body, { defaultValues: { contact, code: "" } });
+  const { control, submit, reset } = useSchemaForm(signInRoutes.signIn.body, {
+    defaultValues: { contact, code: "", acceptsTerms: true },
+  });
   const redeem = useRedeemCode();
   const sendCode = useSendCode();
   const signIn: () => void = submit((body) => redeem.mutateAsync({ body }).catch(offerRetry(() => signIn())));
@@ -44,7 +39,7 @@ export function CodeForm({ sent, onBack }: { sent: CodeSent; onBack: () => void 
   return (
     <EntryFrame title="Enter your code" onBack={onBack}>
       <ScrollBody>
-        <Text variant="bodyLarge">{whereToLook(sent.channel, describeContact(contact))}</Text>
+        <Text variant="bodyLarge">{describeCodeSent(sent)}</Text>
         <TextField
           control={control}
           name="code"

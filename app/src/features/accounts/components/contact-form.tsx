@@ -6,11 +6,17 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { FormProblem } from "@/components/ui/form/form-problem";
 import { TextField } from "@/components/ui/form/text-field";
+import { Muted } from "@/components/ui/typography";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
+import { useMarketplace } from "../api/marketplace";
 import { useSendCode } from "../api/sessions";
+import { CONTACT_FIELDS } from "../labels";
 import { offerRetry } from "../offer-retry";
 import { EntryFrame } from "./entry-frame";
+import { PageLinks } from "./page-links";
+
+const EITHER = { label: "Email or phone", autoComplete: "username", inputMode: "email" } as const;
 
 interface ContactFormProps {
   contact: string;
@@ -20,6 +26,8 @@ interface ContactFormProps {
 
 export function ContactForm({ contact, onSent, onBack }: ContactFormProps) {
   const { control, submit } = useSchemaForm(signInRoutes.sendCode.body, { defaultValues: { contact } });
+  const { signInBy } = useMarketplace();
+  const onlyChannel = signInBy.length === 1 ? signInBy[0] : undefined;
   const sendCode = useSendCode();
   const send: () => void = submit((body) =>
     sendCode.mutateAsync({ body }).then(
@@ -37,15 +45,15 @@ export function ContactForm({ contact, onSent, onBack }: ContactFormProps) {
         <TextField
           control={control}
           name="contact"
-          label="Email or phone"
+          {...(onlyChannel ? CONTACT_FIELDS[onlyChannel] : EITHER)}
           autoFocus
           autoCapitalize="none"
           autoCorrect={false}
-          autoComplete="username"
-          inputMode="email"
           enterKeyHint="send"
           onSubmitEditing={send}
         />
+        <Muted>By continuing, you agree to our terms of use and privacy notice.</Muted>
+        <PageLinks />
       </ScrollBody>
       <ActionBar primary={{ label: "Send code", busy: sendCode.isPending, onPress: send }}>
         <FormProblem control={control} />

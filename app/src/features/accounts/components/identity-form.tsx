@@ -1,4 +1,4 @@
-import { MAX_IDENTITY_PHOTOS, identityDocumentsSchema } from "@peer-rental/core/accounts";
+import { type IdentityDocuments, MAX_IDENTITY_PHOTOS, identityDocumentsSchema } from "@peer-rental/core/accounts";
 
 import { FormProblem } from "@/components/ui/form/form-problem";
 import { TextField } from "@/components/ui/form/text-field";
@@ -10,7 +10,7 @@ import { GUTTER } from "@/lib/theme";
 
 import { useSubmitIdentity } from "../api/identity";
 
-export function IdentityForm({ legalName }: { legalName: string }) {
+export function IdentityForm({ legalName, purpose }: Pick<IdentityDocuments, "legalName" | "purpose">) {
   const { control, submit } = useSchemaForm(identityDocumentsSchema, {
     defaultValues: { legalName, photos: [] },
     draft: "identity",
@@ -36,7 +36,7 @@ export function IdentityForm({ legalName }: { legalName: string }) {
       <PillButton
         label="Send for review"
         busy={submitIdentity.isPending}
-        onPress={submit((body) => submitIdentity.mutateAsync({ body }))}
+        onPress={submit((body) => submitIdentity.mutateAsync({ body: { ...body, purpose } }))}
       />
     </Column>
   );

@@ -31,8 +31,8 @@ export function LeavingRows() {
     const isSure = await askToConfirm({
       title: "Delete your account?",
       message:
-        "Your name, contact details and ID documents are erased, and your listings come down. " +
-        "Records of past payments stay, without your name. This can't be undone.",
+        "Your name, contact details, ID documents, messages and the words of your reviews are erased, " +
+        "and your listings come down. Past bookings and payments stay, without your name. This can't be undone.",
       confirmLabel: "Delete account",
       destructive: true,
     });

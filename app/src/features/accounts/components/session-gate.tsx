@@ -4,15 +4,17 @@ import { Loaded } from "@/components/screens/loaded";
 import { restoreSession, useSession } from "@/lib/session";
 
 import { useMeQuery } from "../api/account";
+import { useMarketplace } from "../api/marketplace";
 import { EntryFrame } from "./entry-frame";
 import { ProfileSetup } from "./profile-setup";
 import { SignedOut } from "./signed-out";
 
 function WithAccount({ children }: { children: ReactNode }) {
   const me = useMeQuery();
+  const { name } = useMarketplace();
   if (me.data) return me.data.zip ? children : <ProfileSetup />;
   return (
-    <EntryFrame title="Peer Peer">
+    <EntryFrame title={name}>
       <Loaded query={me}>{() => null}</Loaded>
     </EntryFrame>
   );

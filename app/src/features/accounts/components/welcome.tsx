@@ -11,6 +11,7 @@ import { Muted } from "@/components/ui/typography";
 import { GUTTER, RADIUS, useColors } from "@/lib/theme";
 
 import mark from "../../../../assets/mark.png";
+import { useMarketplace } from "../api/marketplace";
 
 const GEAR = ["truck-trailer", "hammer-wrench", "kayaking", "excavator", "tent", "camera"];
 
@@ -26,6 +27,7 @@ const PROMISES = [
 
 export function Welcome({ shortcuts, onStart }: { shortcuts?: ReactNode; onStart: () => void }) {
   const colors = useColors();
+  const { name } = useMarketplace();
   const { top, bottom } = useSafeAreaInsets();
   const onHero = [styles.centred, { color: colors.onHeader }];
   return (
@@ -35,7 +37,7 @@ export function Welcome({ shortcuts, onStart }: { shortcuts?: ReactNode; onStart
         <Column style={[styles.hero, { backgroundColor: colors.header }]}>
           <Image source={mark} accessibilityLabel="" style={styles.mark} />
           <Text variant="titleMedium" style={onHero}>
-            Peer Peer Equipment Rental
+            {name}
           </Text>
           <Text role="heading" variant="headlineLarge" style={[onHero, styles.headline]}>
             Rent it from a neighbor

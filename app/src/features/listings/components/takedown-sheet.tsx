@@ -8,7 +8,8 @@ const TAKE_DOWN = {
   route: "takeDown",
   icon: "eye-off-outline",
   label: "Take down",
-  message: "It leaves the search and can't be booked. Its owner is told this reason. Approved bookings stand.",
+  message:
+    "It leaves the search and can't be booked. Its owner is told this reason. Waiting requests are declined, and approved bookings stand.",
 } as const;
 const RESTORE = {
   route: "restore",

@@ -14,6 +14,7 @@ import { describeTimeOfDay } from "@/utils/instants";
 
 import { type Unsent, discard, setProblem } from "../outbox";
 import type { Entry } from "../transcript";
+import { useShowableUrls } from "../unsent-photos";
 
 export function useUnsentLabel(unsent: Unsent | undefined): string | undefined {
   const isReady = useSocket((socket) => socket.isReady);
@@ -22,10 +23,18 @@ export function useUnsentLabel(unsent: Unsent | undefined): string | undefined {
   return isReady ? "Sending…" : "Waiting for connection";
 }
 
-export function Bubble({ entry, readUpTo }: { entry: Entry; readUpTo: string | null | undefined }) {
+interface BubbleProps {
+  entry: Entry;
+  readUpTo: string | null | undefined;
+  /** Set while the user is choosing a message to report. */
+  onReport?: (messageId: string) => void;
+}
+
+export function Bubble({ entry, readUpTo, onReport }: BubbleProps) {
   const { day, text, photoUrls, isMine, stored, unsent } = entry;
   const colors = useColors();
   const unsentLabel = useUnsentLabel(unsent);
+  const shownUrls = useShowableUrls(photoUrls);
   const receipt = stored && isMine ? (readUpTo && stored.id <= readUpTo ? " · Read" : " · Sent") : "";
   const look = isMine
     ? { backgroundColor: colors.secondaryContainer, borderBottomRightRadius: 4 }
@@ -39,7 +48,7 @@ export function Bubble({ entry, readUpTo }: { entry: Entry; readUpTo: string | n
         </View>
       ) : null}
       <View style={styles.narrow}>
-        <PhotoStrip urls={photoUrls} width={photoUrls.length === 1 ? 200 : 112} />
+        <PhotoStrip urls={shownUrls} width={photoUrls.length === 1 ? 200 : 112} />
       </View>
       {text || photoUrls.length === 0 ? (
         <Text selectable variant="bodyLarge" style={[styles.narrow, styles.words, look]}>
@@ -50,12 +59,15 @@ export function Bubble({ entry, readUpTo }: { entry: Entry; readUpTo: string | n
         <>
           <ProblemText>{unsentLabel}</ProblemText>
           <Row wrap>
-            <PillButton kind="text" label="Delete" onPress={() => discard(unsent.clientId)} />
+            <PillButton kind="text" label="Delete" onPress={() => discard(unsent)} />
             <PillButton kind="text" label="Send again" onPress={() => setProblem(unsent.clientId, undefined)} />
           </Row>
         </>
       ) : (
         <Muted variant="bodySmall">{stored ? describeTimeOfDay(stored.createdAt) + receipt : unsentLabel}</Muted>
+      )}
+      {onReport && stored && !isMine && (
+        <PillButton kind="outlined" icon="flag-outline" label="Report this" onPress={() => onReport(stored.id)} />
       )}
     </Column>
   );

@@ -2,6 +2,8 @@ import { useEffect, useState } from "react";
 import { useController } from "react-hook-form";
 import { Platform, StyleSheet, TextInput } from "react-native";
 
+import { z } from "zod";
+
 import { MAX_MESSAGE_PHOTOS, messageContentSchema } from "@peer-rental/core/messages";
 
 import { IconAction } from "@/components/ui/icon-action";
@@ -15,7 +17,10 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 import { GAP, TARGET, useColors } from "@/lib/theme";
 
 import { enqueue } from "../outbox";
+import { forgetPhotos, keepPhoto, useShowableUrls } from "../unsent-photos";
 
+// Its photos are not yet on the server, so they have no address to check.
+const contentSchema = messageContentSchema.safeExtend({ photoUrls: z.array(z.string()).default([]) });
 const BLANK = { text: "", photoUrls: [] };
 const CHARACTERS_PER_LINE = 30;
 const MOST_LINES = 5;
@@ -37,16 +42,17 @@ interface ComposerProps {
 
 export function Composer({ conversationId, suggestion, onSuggestionTaken, onSend }: ComposerProps) {
   const colors = useColors();
-  const { pick, progress } = usePhotoPicker();
+  const { pick, progress } = usePhotoPicker(keepPhoto);
   // Fixed, so that what is being typed stays when a stand-in gives way to the real conversation.
   const [draft] = useState(`message:${conversationId}`);
-  const { control, submit, reset, getValues, setValue, isDraftRead } = useSchemaForm(messageContentSchema, {
+  const { control, submit, reset, getValues, setValue, isDraftRead } = useSchemaForm(contentSchema, {
     defaultValues: BLANK,
     draft,
   });
   const { field: words, fieldState } = useController({ control, name: "text" });
   const { field: photos } = useController({ control, name: "photoUrls" });
   const [text, photoUrls] = [words.value ?? "", photos.value ?? []];
+  const shownUrls = useShowableUrls(photoUrls);
   const room = progress === null ? MAX_MESSAGE_PHOTOS - photoUrls.length : 0;
 
   useEffect(() => {
@@ -71,13 +77,16 @@ export function Composer({ conversationId, suggestion, onSuggestionTaken, onSend
       {photoUrls.length > 0 && (
         <Row>
           <Fill>
-            <PhotoStrip urls={photoUrls} label="Photo to send" width={64} />
+            <PhotoStrip urls={shownUrls} label="Photo to send" width={64} />
           </Fill>
           <IconAction
             icon="close"
             label="Remove photos"
             disabled={progress !== null}
-            onPress={() => photos.onChange([])}
+            onPress={() => {
+              forgetPhotos(photoUrls);
+              photos.onChange([]);
+            }}
           />
         </Row>
       )}

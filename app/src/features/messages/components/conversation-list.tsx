@@ -1,5 +1,5 @@
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Avatar, Text, TouchableRipple } from "react-native-paper";
 
 import { appLink } from "@peer-rental/core/links";
 import { type Conversation, summariseMessage } from "@peer-rental/core/messages";
@@ -14,7 +14,7 @@ import { GUTTER, useColors } from "@/lib/theme";
 import { describeInstant } from "@/utils/instants";
 
 import { useConversations } from "../api/conversations";
-import { useOutbox } from "../outbox";
+import { type Unsent, useOutbox } from "../outbox";
 import { ConversationsSkeleton } from "../skeleton/conversations-skeleton";
 import { useUnsentLabel } from "./bubble";
 
@@ -57,12 +57,40 @@ function ConversationRow({ conversation }: { conversation: Conversation }) {
   );
 }
 
+/** Stands in for a conversation that the list doesn't have: a first question, or any at all after an offline start. */
+function UnsentRow({ unsent }: { unsent: Unsent }) {
+  const colors = useColors();
+  const go = useGo();
+  return (
+    <TouchableRipple role="button" onPress={() => go.navigate("Conversation", { id: unsent.conversationId })}>
+      <Row gap={12} style={[styles.row, { borderBottomColor: colors.outlineVariant }]}>
+        <Avatar.Icon icon="send-clock-outline" size={44} />
+        <Fill gap={0}>
+          <Text variant="titleSmall" numberOfLines={1} style={styles.bold}>
+            You: {summariseMessage(unsent)}
+          </Text>
+          <Muted numberOfLines={2}>{useUnsentLabel(unsent)}</Muted>
+        </Fill>
+      </Row>
+    </TouchableRipple>
+  );
+}
+
 export function ConversationList() {
   const openLink = useOpenLink();
+  const conversations = useConversations();
+  const listedIds = new Set(conversations.data?.map(({ id }) => id));
+  const latestUnsent = new Map(useOutbox(({ queue }) => queue).map((unsent) => [unsent.conversationId, unsent]));
+  const unlisted = [...latestUnsent.values()]
+    .filter(({ conversationId }) => !listedIds.has(conversationId))
+    .map((unsent) => <UnsentRow key={unsent.conversationId} unsent={unsent} />);
+  if (unlisted.length > 0 && listedIds.size === 0) return <ScrollView>{unlisted}</ScrollView>;
+
   return (
     <PagedList
       flush
-      query={useConversations()}
+      query={conversations}
+      header={unlisted.length > 0 ? <View>{unlisted}</View> : undefined}
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       skeleton={<ConversationsSkeleton />}
       empty={{

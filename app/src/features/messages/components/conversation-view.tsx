@@ -1,7 +1,8 @@
-import { useMemo, useRef } from "react";
+import { useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import type { Conversation } from "@peer-rental/core/messages";
+import { countOf } from "@peer-rental/core/text";
 
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
@@ -20,15 +21,20 @@ import { Bubble } from "./bubble";
 import { Composer } from "./composer";
 import { SubjectBar } from "./subject-bar";
 
+/** Scrolled back no further than this, a new message comes into view by itself. */
+const NEAR_NEWEST = 24;
+
 interface ConversationViewProps {
   id: string;
   /** Missing while it loads, and offline. Writing needs only the id. */
   conversation: Conversation | undefined;
+  /** Set while the user is choosing a message to report. */
+  reporting?: { onChoose: (messageId: string) => void; onCancel: () => void };
   suggestion?: string;
   onSuggestionTaken: () => void;
 }
 
-export function ConversationView({ id, conversation, ...composer }: ConversationViewProps) {
+export function ConversationView({ id, conversation, reporting, ...composer }: ConversationViewProps) {
   const myId = useMe().id;
   const history = useHistory(id);
   const outbox = useOutbox();
@@ -37,7 +43,10 @@ export function ConversationView({ id, conversation, ...composer }: Conversation
     () => buildTranscript({ ...outbox, conversationId: id, myId, history: history.data ?? [] }).reverse(),
     [outbox, id, myId, history.data],
   );
-  useMarkRead(id, history.data && newestFirst.find((entry) => !entry.isMine)?.stored?.id);
+  const [isAtNewest, setIsAtNewest] = useState(true);
+  const newestOfTheirs = history.data && newestFirst.find((entry) => !entry.isMine)?.stored?.id;
+  useMarkRead(id, isAtNewest ? newestOfTheirs : undefined);
+  const showNewest = () => list.current?.scrollToOffset({ offset: 0 });
 
   function loadEarlier() {
     if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
@@ -65,10 +74,15 @@ export function ConversationView({ id, conversation, ...composer }: Conversation
             inverted
             tabIndex={0}
             data={newestFirst}
-            renderItem={({ item }) => <Bubble entry={item} readUpTo={conversation?.readByOtherUpTo} />}
+            renderItem={({ item }) => (
+              <Bubble entry={item} readUpTo={conversation?.readByOtherUpTo} onReport={reporting?.onChoose} />
+            )}
+            extraData={reporting}
+            onScroll={({ nativeEvent }) => setIsAtNewest(nativeEvent.contentOffset.y <= NEAR_NEWEST)}
+            scrollEventThrottle={100}
             ListFooterComponent={top}
             onEndReached={loadEarlier}
-            maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 120 }}
+            maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_NEWEST }}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
           />
@@ -89,12 +103,37 @@ export function ConversationView({ id, conversation, ...composer }: Conversation
             )}
           </Loaded>
         )}
+        {!isAtNewest && conversation && conversation.unread > 0 && (
+          <PillButton
+            icon="arrow-down"
+            label={countOf(conversation.unread, "new message")}
+            onPress={showNewest}
+            style={styles.news}
+          />
+        )}
       </View>
-      {(!history.error || isOutcomeUnknown(history.error)) && (
-        <Composer {...composer} conversationId={id} onSend={() => list.current?.scrollToOffset({ offset: 0 })} />
+      {reporting ? (
+        <View style={styles.note}>
+          <Callout
+            message="Choose the message to report."
+            action={{ kind: "text", label: "Cancel", onPress: reporting.onCancel }}
+          />
+        </View>
+      ) : conversation?.closedBecause ? (
+        <View style={styles.note}>
+          <Callout tone="neutral" message={conversation.closedBecause} />
+        </View>
+      ) : (
+        (!history.error || isOutcomeUnknown(history.error)) && (
+          <Composer {...composer} conversationId={id} onSend={showNewest} />
+        )
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1, overflow: "hidden" }, note: { padding: GAP } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: "hidden" },
+  note: { padding: GAP },
+  news: { position: "absolute", bottom: GAP, alignSelf: "center" },
+});

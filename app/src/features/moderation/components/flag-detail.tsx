@@ -11,6 +11,7 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading } from "@/components/ui/typography";
+import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { useGo } from "@/hooks/use-go";
 
 import { useCloseFlag, useFlag } from "../api/flags";
@@ -51,7 +52,13 @@ function FlagActions({ flag }: { flag: Flag }) {
   );
 }
 
-export const FlagDetail = ({ id, listingAction }: { id: string; listingAction: (listingId: string) => ReactNode }) => (
+interface FlagDetailProps {
+  id: string;
+  listingAction: (listingId: string) => ReactNode;
+  reviewAction: (reviewId: string) => ReactNode;
+}
+
+export const FlagDetail = ({ id, listingAction, reviewAction }: FlagDetailProps) => (
   <Loaded query={useFlag(id)} skeleton={<CardSkeletons count={2} />}>
     {(flag) => (
       <>
@@ -59,6 +66,7 @@ export const FlagDetail = ({ id, listingAction }: { id: string; listingAction: (
           <TintedCard>
             <FlagHeading flag={flag} />
             <Text variant="bodyLarge">{flag.reason}</Text>
+            <PhotoStrip urls={flag.photos} label="Reported photo" />
           </TintedCard>
           {flag.resolution ? <Callout tone="success" title="Closed" message={flag.resolution} /> : null}
           <View>
@@ -66,6 +74,7 @@ export const FlagDetail = ({ id, listingAction }: { id: string; listingAction: (
             <SubjectLinks {...flag} />
           </View>
           {flag.listingId ? listingAction(flag.listingId) : null}
+          {flag.reviewId && flag.status === "open" ? reviewAction(flag.reviewId) : null}
           {flag.reporter && (
             <View>
               <Heading>Raised by</Heading>

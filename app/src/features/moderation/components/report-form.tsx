@@ -16,6 +16,8 @@ import { useSendReport } from "../api/flags";
 const PROMPTS = {
   listing: "Tell us if this listing is misleading, unsafe, stolen or not allowed.",
   user: "Tell us if this person was abusive, asked to be paid outside the app or isn't who they say.",
+  message: "Tell us what is wrong with this message. Our staff will see it, and nothing else from the conversation.",
+  review: "Tell us if this review is abusive, gives away private details or isn't about the rental.",
 };
 
 export function ReportForm({ subject, id }: Omit<UserReport, "reason">) {

@@ -1,11 +1,12 @@
 import { useEffect } from "react";
 
 import type { TabName } from "@peer-rental/core/links";
-import { type TabCounts, noticeRoutes } from "@peer-rental/core/notices";
+import { type TabCounts, noticeChoiceRoutes, noticeRoutes } from "@peer-rental/core/notices";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
-import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
+import { apiQueryOptions, useApiPages, useApiQuery } from "@/hooks/use-api-query";
 import { useIsWatched } from "@/hooks/use-is-watched";
+import { queryClient } from "@/lib/query-client";
 
 export const useNotices = () => useApiPages(noticeRoutes.list, {});
 
@@ -27,3 +28,10 @@ export function useSeeTab(tab: TabName): void {
     if (isWatched && badges?.unseenTabs.includes(tab)) mutate({ body: { tab } });
   }, [isWatched, badges, tab, mutate]);
 }
+
+export const useNoticeChoices = () => useApiQuery(noticeChoiceRoutes.read, {});
+
+export const useChangeChoices = () =>
+  useApiMutation(noticeChoiceRoutes.change, {
+    onSuccess: (choices) => queryClient.setQueryData(apiQueryOptions(noticeChoiceRoutes.read, {}).queryKey, choices),
+  });

@@ -11,3 +11,6 @@ export const usePersonReviews = (id: string) => useApiPages(reviewRoutes.ofPerso
 
 export const useWriteReview = () =>
   useApiMutation(reviewRoutes.write, { quiet: true, refreshes: ["bookings", "listings", "accounts"] });
+
+export const useRemoveReview = () =>
+  useApiMutation(reviewRoutes.remove, { quiet: true, refreshes: ["moderation", "listings", "accounts"] });

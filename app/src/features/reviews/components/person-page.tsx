@@ -11,7 +11,8 @@ import { Loaded } from "@/components/screens/loaded";
 import { HeaderActions } from "@/components/screens/screen";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
-import { IconAction } from "@/components/ui/icon-action";
+import { Callout } from "@/components/ui/callout";
+import { MoreMenu } from "@/components/ui/overlay/more-menu";
 import { PillButton } from "@/components/ui/pill-button";
 import { Portrait } from "@/components/ui/portrait";
 import { LinkRow } from "@/components/ui/rows";
@@ -19,6 +20,7 @@ import { Column, Row } from "@/components/ui/stack";
 import { StarsTag, Tag } from "@/components/ui/tag";
 import { Heading, Muted } from "@/components/ui/typography";
 import { useMe } from "@/features/accounts/api/account";
+import { useBlock, useUnblock } from "@/features/accounts/api/blocking";
 import { useOwnerListings } from "@/features/listings/api/listings";
 import { useGo } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
@@ -103,29 +105,42 @@ function Reputation({ person }: { person: Profile }) {
   );
 }
 
+function PersonMenu({ person }: { person: Profile }) {
+  const go = useGo();
+  const block = useBlock(person);
+  const choices = [
+    { icon: "flag-outline", label: "Report", onPress: () => go.navigate("Report", { subject: "user", id: person.id }) },
+    ...(person.isBlocked ? [] : [{ icon: "account-cancel-outline", label: "Block", onPress: block }]),
+  ];
+  return (
+    <HeaderActions>
+      <MoreMenu subject={person.displayName} choices={choices} color={useColors().onHeader} />
+    </HeaderActions>
+  );
+}
+
 export function PersonPage({ person }: { person: Profile }) {
   const go = useGo();
-  const { onHeader } = useColors();
-  const { id, isOwner } = person;
+  const { unblock, isPending } = useUnblock(person);
+  const { id, isOwner, isBlocked } = person;
   const isSomeoneElse = useMe().id !== id;
   return (
     <>
-      {isSomeoneElse && (
-        <HeaderActions>
-          <IconAction
-            icon="flag-outline"
-            label="Report this person"
-            color={onHeader}
-            onPress={() => go.navigate("Report", { subject: "user", id })}
-          />
-        </HeaderActions>
-      )}
+      {isSomeoneElse && !person.isFormer && <PersonMenu person={person} />}
       <ScrollBody>
         <Introduction person={person} />
+        {isBlocked && (
+          <Callout
+            tone="neutral"
+            icon="account-cancel-outline"
+            message="You have blocked this person."
+            action={{ kind: "outlined", label: "Unblock", busy: isPending, onPress: unblock }}
+          />
+        )}
         {isOwner && <Equipment ownerId={id} />}
         <Reputation person={person} />
       </ScrollBody>
-      {isSomeoneElse && isOwner && (
+      {isSomeoneElse && isOwner && !isBlocked && (
         <ActionBar primary={{ label: "Request a quote", onPress: () => go.navigate("RequestQuote", { id }) }} />
       )}
     </>

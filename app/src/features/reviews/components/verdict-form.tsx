@@ -2,7 +2,7 @@ import { useController } from "react-hook-form";
 import { Text } from "react-native-paper";
 
 import type { Booking } from "@peer-rental/core/bookings";
-import { verdictSchema } from "@peer-rental/core/reviews";
+import { REVIEW_DAYS, verdictSchema } from "@peer-rental/core/reviews";
 import { describeSpan } from "@peer-rental/core/time";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
@@ -47,7 +47,7 @@ export function VerdictForm({ booking }: { booking: Booking }) {
           control={control}
           name="text"
           label="Your review (optional)"
-          hint="Everyone can read it, and it can't be changed later."
+          hint={`Everyone can read it once you have both written, or after ${REVIEW_DAYS} days. It can't be changed.`}
           multiline
         />
       </ScrollBody>
