@@ -12,7 +12,9 @@ export default {
     ".": { entry: ["scripts/*.js", "e2e/*.test.ts", "bench/**/*.ts"] },
     core: { includeEntryExports: true },
     // A module's tables reach the compiler by declaration merging, with no import.
-    server: { entry: ["src/cli.ts", "src/modules/*/tables.ts", "test/**/*.test.ts"] },
+    server: {
+      entry: ["src/cli.ts", "src/modules/calendar/ical/worker.ts", "src/modules/*/tables.ts", "test/**/*.test.ts"],
+    },
     app: { entry: ["src/**/*.web.{ts,tsx}", "babel.config.js", "src/testing/fake-{maps,socket}.{ts,tsx}"] },
   },
 };

@@ -59,7 +59,7 @@ describe.skipIf(!hasChromium)("linked calendars", () => {
 
     published = "<html>Down for maintenance</html>";
     await phone.tap("Read now: Other site");
-    await phone.see("The last read changed nothing");
+    await phone.see("Check this calendar");
     published = calendarFile();
     await phone.tap("Read now: Other site");
     await phone.see("It came back empty");

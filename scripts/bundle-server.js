@@ -10,7 +10,7 @@ const outdir = path.join(ROOT, "dist/server");
 fs.rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: ROOT,
-  entryPoints: ["server/src/cli.ts"],
+  entryPoints: { cli: "server/src/cli.ts", "calendar-worker": "server/src/modules/calendar/ical/worker.ts" },
   outdir,
   bundle: true,
   splitting: true,

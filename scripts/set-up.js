@@ -24,7 +24,7 @@ export const markInstalled = () =>
 
 const SHARED_INPUTS = ["package-lock.json", "core/src", "scripts/set-up.js"];
 
-const buildServer = () =>
+export const buildServer = () =>
   whenChanged(
     {
       label: "Building the server",

@@ -5,3 +5,4 @@ const built = (name: string) => fileURLToPath(new URL(`../../dist/${name}`, impo
 
 export const WEB_APP_FOLDER = built("web");
 export const BLANK_DATABASE = built("database");
+export const CALENDAR_WORKER = built("server/calendar-worker.js");

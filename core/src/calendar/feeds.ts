@@ -23,7 +23,7 @@ const calendarSourceSchema = z.object({
   /** The last read that replaced its blocks. */
   lastReadAt: instantSchema.nullable(),
   blockCount: z.int(),
-  /** Why the last read changed nothing. */
+  /** Why the last read changed nothing or blocks nothing, and which of its events were skipped. */
   warning: z.string().nullable(),
   /** It came back with no events, and its blocks stay until the owner confirms that. */
   awaitsConfirmation: z.boolean(),

@@ -68,6 +68,8 @@ export function tenYearExport(): string {
 const EVERY_SECOND = `BYHOUR=${numbers(24)};BYMINUTE=${numbers(60)};BYSECOND=${numbers(60)}`;
 const TOO_MANY = /At most 20,000 occurrences/;
 const TOO_INTRICATE = /than we can follow/;
+/** Such a file would take minutes, and is stopped by the time limit. */
+export const TOO_SLOW = /than we can follow/;
 
 /** Files at the edge of what is allowed, each with its count of blocks or its refusal, in Chicago on 2027-05-03. */
 export const AWKWARD_FILES: [name: string, make: () => string, outcome: number | RegExp][] = [
@@ -76,7 +78,7 @@ export const AWKWARD_FILES: [name: string, make: () => string, outcome: number |
   ["repeats beyond the horizon", () => fileOf(repeat("20280601T000000", "MINUTELY;INTERVAL=13")), 20_001],
   ["too many repeats", () => fileOf(repeat("20280601T000000", "MINUTELY")), TOO_MANY],
   ["tiny events", () => filled(() => event("DTSTART:20200101")), /more than 30,000 events/],
-  ["coming events", () => many((n) => hourIn("America/Denver", dayAfter("2027-06-01", 9 * n))), TOO_INTRICATE],
+  ["coming events", () => many((n) => hourIn("America/Denver", dayAfter("2027-06-01", 9 * n))), 20_001],
   ["past events in 99 zones", () => many((n) => hourIn(REGIONS[n % 99], dayAfter("1850-01-01", n))), 0],
   [
     "repeats in 99 zones",
@@ -93,16 +95,12 @@ export const AWKWARD_FILES: [name: string, make: () => string, outcome: number |
     () => fileOf(...listOf(1000, () => repeat("19000101T090000", "DAILY;UNTIL=20270504"))),
     2,
   ],
-  ["counted repeats since 1900", () => many(() => repeat("19000101T090000", "DAILY;COUNT=46000")), TOO_INTRICATE],
-  [
-    "repeats that never match",
-    () => many(() => repeat("20000101T090000", "DAILY;BYMONTH=2;BYMONTHDAY=30")),
-    TOO_INTRICATE,
-  ],
+  ["counted repeats since 1900", () => many(() => repeat("19000101T090000", "DAILY;COUNT=46000")), TOO_SLOW],
+  ["repeats that never match", () => many(() => repeat("20000101T090000", "DAILY;BYMONTH=2;BYMONTHDAY=30")), TOO_SLOW],
   [
     "repeats that seldom match",
     () => many(() => repeat("20000101T090000", "MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=24")),
-    TOO_INTRICATE,
+    TOO_SLOW,
   ],
   [
     "seconds that never match",
@@ -136,7 +134,7 @@ export const AWKWARD_FILES: [name: string, make: () => string, outcome: number |
     "long lists of past dates",
     () =>
       filled(() => event("DTSTART:20270603", `RDATE:${listOf(4990, (i) => dayAfter("2000-01-01", i).slice(0, 8))}`)),
-    TOO_INTRICATE,
+    1,
   ],
   ["one endless list", () => inOneEvent(() => ",20270604", "EXDATE:20270604"), /too long/],
   [
@@ -151,7 +149,7 @@ export const AWKWARD_FILES: [name: string, make: () => string, outcome: number |
   [
     "moved occurrences of many series",
     () => many((n) => event("UID:a", `${n % 2 ? "RECURRENCE-ID" : "DTSTART"}:${stamp("2027-06-01", n)}`)),
-    TOO_INTRICATE,
+    TOO_SLOW,
   ],
   [
     "99 zones of the file's own",
@@ -165,13 +163,13 @@ export const AWKWARD_FILES: [name: string, make: () => string, outcome: number |
         ownZone("Own", 400).replaceAll(/BYDAY=.*/g, "COUNT=1;BYYEARDAY=1;BYMONTHDAY=2"),
         hourIn("Own", "20270603T000000"),
       ),
-    TOO_INTRICATE,
+    TOO_SLOW,
   ],
   ["unused zones", () => filled((n) => ownZone(`Own ${n}`), "", hourIn("Own 9", "20270603T000000")), 1],
   ["a long description", () => inOneEvent(() => "Sample text. ", "DESCRIPTION:"), 1],
   ["a fold after each letter", () => inOneEvent(() => "a\n ", "DESCRIPTION:"), 1],
   ["short lines", () => inOneEvent(() => "a\r"), 1],
-  ["one line over and over", () => filled(() => event("DTSTART:20270603", "UID:\n".repeat(40_000))), TOO_INTRICATE],
+  ["one line over and over", () => filled(() => event("DTSTART:20270603", "UID:\n".repeat(40_000))), 1],
   ["many parameters", () => filled(() => event(`DTSTART${";A=b".repeat(120)}:20270603`)), 1],
-  ["deep nesting", () => fileOf("BEGIN:VALARM\n".repeat(200_000), "END:VALARM\n".repeat(200_000)), /too long/],
+  ["deep nesting", () => fileOf("BEGIN:VALARM\n".repeat(200_000), "END:VALARM\n".repeat(200_000)), 0],
 ];

@@ -1,9 +1,11 @@
 import { once } from "node:events";
 import fs from "node:fs";
-import http from "node:http";
+import type http from "node:http";
+import https from "node:https";
 import { gzipSync } from "node:zlib";
 
 import ICAL from "ical.js";
+import { generate } from "selfsigned";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 import { MAX_FEED_BYTES } from "@peer-rental/core/calendar";
@@ -11,37 +13,41 @@ import { MAX_FEED_BYTES } from "@peer-rental/core/calendar";
 import { createFeedFetcher } from "../../src/providers/feeds/index.ts";
 import { busyDates, busyInJune, calendarFile, days, importCalendar, readCalendar, stay } from "../support/calendar.ts";
 import { createListing } from "../support/listings.ts";
-import { START, serverForSuite } from "../support/server.ts";
+import { START, TestServer, serverForSuite } from "../support/server.ts";
 
 const SAMPLES = new URL("../../../../shared/calendars/", import.meta.url);
 const hasSamples = fs.existsSync(SAMPLES);
 if (!hasSamples) console.warn("Skipping the files from real calendar programs: there is no ../shared/calendars.");
 
-/** Another service's calendar server, on loopback. Links to feeds.example are sent to it. */
+const { private: key, cert } = await generate([{ name: "commonName", value: "127.0.0.1" }], {
+  keyType: "ec",
+  algorithm: "sha256",
+  extensions: [{ name: "subjectAltName", altNames: [{ type: 7, ip: "127.0.0.1" }] }],
+});
+
+/** Another service's calendar server, on loopback. Like Microsoft 365, it refuses clients that aren't browsers. */
 const remote = { origin: "", requests: 0, answer: null as http.RequestListener };
-const remoteServer = http.createServer((request, response) => {
+const remoteServer = https.createServer({ key, cert }, (request, response) => {
   remote.requests++;
-  remote.answer(request, response);
+  if (/^Mozilla\/5\.0 \(.+\) Chrome\/\d+/.test(request.headers["user-agent"])) remote.answer(request, response);
+  else response.writeHead(500).end();
 });
 const serve = (body, status = 200) => (remote.answer = (_request, response) => response.writeHead(status).end(body));
-const ALLOW_LOOPBACK = { allowPrivateIPAddress: true };
+const ALLOW_LOOPBACK = { allowPrivateIPAddress: true, ca: cert };
 
+let fetchTimeoutMs: number | undefined;
 const server = serverForSuite({
-  providers: () => ({
-    feeds: {
-      fetch: (url) => createFeedFetcher(ALLOW_LOOPBACK).fetch(url.replace("https://feeds.example", remote.origin)),
-    },
-  }),
+  providers: () => ({ feeds: { fetch: (url) => createFeedFetcher(ALLOW_LOOPBACK, fetchTimeoutMs).fetch(url) } }),
 });
 let owner, id;
 
 beforeAll(async () => {
   await once(remoteServer.listen(0, "127.0.0.1"), "listening");
-  remote.origin = `http://127.0.0.1:${remoteServer.address().port}`;
+  remote.origin = `https://127.0.0.1:${remoteServer.address().port}`;
 });
 afterAll(() => void remoteServer.close().closeAllConnections());
 beforeEach(async () => {
-  remote.requests = 0;
+  [remote.requests, fetchTimeoutMs] = [0, undefined];
   owner = await server.user({ owner: true });
   ({ id } = await createListing(owner, { rateHour: 800 }));
 });
@@ -91,6 +97,22 @@ describe("an upload", () => {
     expect([await sources(), await busyInJune(owner, id)]).toEqual([before, [3, 4, 5]]);
   });
 
+  test("says which events it skipped, and says so when it blocks nothing", async () => {
+    const mixed = await importCalendar(owner, id, calendarFile(["SUMMARY:Someday"], stay("20270603", "20270604")));
+    expect(mixed.body).toMatchObject({ blockCount: 1, warning: expect.stringMatching(/"Someday" has no start/) });
+    const markedFree = calendarFile(["DTSTART:20270603T090000", "DURATION:PT1H", "TRANSP:TRANSPARENT"]);
+    expect((await importCalendar(owner, id, markedFree)).body.warning).toMatch(/blocks nothing/);
+  });
+
+  test("sent twice at once leaves the blocks of one file", async () => {
+    const hourly = (day) => calendarFile([`DTSTART:${day}T000000`, "DURATION:PT10M", "RRULE:FREQ=HOURLY;COUNT=1200"]);
+    await Promise.all([importCalendar(owner, id, hourly("20270601")), importCalendar(owner, id, hourly("20270901"))]);
+    const { blocks } = await readCalendar(owner, id, "2027-06-01", "2027-12-31");
+    expect(blocks).toHaveLength(1200);
+    expect(["2027-07-20T23:00", "2027-10-20T23:00"]).toContain(blocks.at(-1).start);
+    expect(blocks[0].start < "2027-07").toBe(blocks.at(-1).start < "2027-08");
+  });
+
   test("with no events frees nothing until the owner confirms, and nor does Free", async () => {
     await importCalendar(owner, id, JUNE_STAY);
     const { body: source } = await importCalendar(owner, id, calendarFile());
@@ -106,7 +128,9 @@ describe("an upload", () => {
 describe("a linked calendar", () => {
   function link() {
     serve(JUNE_STAY);
-    return owner.post(`/listings/${id}/calendar/sources`, { url: " webcal://feeds.example/cabin.ics " });
+    return owner.post(`/listings/${id}/calendar/sources`, {
+      url: ` ${remote.origin.replace("https", "webcal")}/cabin.ics `,
+    });
   }
   const unlinkAll = async () => {
     for (const source of await sources()) await owner.delete(`/calendar/sources/${source.id}`);
@@ -114,7 +138,7 @@ describe("a linked calendar", () => {
 
   test("is read every 15 minutes and on demand, and removing it frees its dates", async () => {
     const source = await link();
-    expect(source).toMatchObject({ kind: "link", name: "feeds.example", url: "https://feeds.example/cabin.ics" });
+    expect(source).toMatchObject({ kind: "link", name: "127.0.0.1", url: `${remote.origin}/cabin.ics` });
 
     serve(calendarFile(stay("20270610", "20270611")));
     await server.skip({ minutes: 14 });
@@ -152,16 +176,41 @@ describe("a linked calendar", () => {
     await unlinkAll();
   });
 
+  test("is followed through a redirect and unpacked, and a hang later changes nothing", async () => {
+    remote.answer = ({ url }, response) =>
+      url === "/new.ics"
+        ? response.writeHead(200, { "content-encoding": "gzip" }).end(gzipSync(JUNE_STAY))
+        : response.writeHead(301, { location: "/new.ics" }).end();
+    await owner.post(`/listings/${id}/calendar/sources`, { url: `${remote.origin}/old.ics` });
+    expect(await busyInJune(owner, id)).toEqual([3, 4, 5]);
+
+    [remote.answer, fetchTimeoutMs] = [() => undefined, 200];
+    await server.skip({ minutes: 15 });
+    expect(await sources()).toMatchObject([{ warning: expect.stringMatching(/too long to answer/) }]);
+    expect(await busyInJune(owner, id)).toEqual([3, 4, 5]);
+    await unlinkAll();
+  });
+
+  test("that gains an unreadable event goes on blocking the others, and tells the owner once", async () => {
+    await link();
+    serve(calendarFile(["SUMMARY:Someday"], stay("20270610", "20270611")));
+    await server.skip({ minutes: 15 });
+    await server.skip({ minutes: 15 });
+    expect(await busyInJune(owner, id)).toEqual([10]);
+    expect((await owner.get("/notices")).items).toMatchObject([{ body: expect.stringMatching(/"Someday" has no/) }]);
+    await unlinkAll();
+  });
+
   test("is refused at its field if it is a repeat, unreadable, not https or the listing's own", async () => {
     await link();
     serve("Not found", 404);
     const own = new URL((await owner.get(`/listings/${id}/calendar/addresses`)).listing).pathname;
     const attempts = {
-      "https://feeds.example/cabin.ics": /already linked/,
-      "https://feeds.example/other.ics": /error \(404\)/,
+      [`${remote.origin}/cabin.ics`]: /already linked/,
+      [`${remote.origin}/other.ics`]: /error \(404\)/,
       "feeds.example/cabin.ics": /starts with https/,
-      [`${remote.origin}/cabin.ics`]: /starts with https/,
-      [`https://feeds.example${own}`]: /own address/,
+      [`${remote.origin.replace("https", "http")}/cabin.ics`]: /starts with https/,
+      [remote.origin + own]: /own address/,
     };
     for (const [url, message] of Object.entries(attempts)) {
       const { body } = await owner.try.post(`/listings/${id}/calendar/sources`, { url });
@@ -177,7 +226,7 @@ describe("the fetcher", () => {
     let connections = 0;
     const count = () => connections++;
     remoteServer.on("connection", count);
-    for (const url of [remote.origin, remote.origin.replace("http:", "https:")]) {
+    for (const url of [remote.origin, remote.origin.replace("https:", "http:")]) {
       await expect(createFeedFetcher().fetch(url)).rejects.toThrow(/public internet/);
     }
     remoteServer.off("connection", count);
@@ -251,6 +300,28 @@ describe("our own feed", () => {
     expect(await ids()).toEqual(before.toSpliced(2, 1));
   });
 
+  test("of a new listing still has a component", async () => {
+    const { listing } = await owner.get(`/listings/${(await createListing(owner)).id}/calendar/addresses`);
+    const components = new ICAL.Component(ICAL.parse((await fetchFeed(listing)).body)).getAllSubcomponents();
+    expect(components.map(({ name }) => name)).toEqual(["vtimezone"]);
+  });
+
+  test("gives many weekly blocks as rules, which block the same time", async () => {
+    const listingIds = [id];
+    while (listingIds.length < 26) listingIds.push((await createListing(owner)).id);
+    await owner.post("/calendar/blocks", { listingIds, ...days("10-26T09:00", "10-26T11:00"), weekly: true });
+    await owner.post("/calendar/blocks", { listingIds, ...days("10-28"), weekly: true, repeatUntil: "2027-11-11" });
+    const { fleet } = await addresses();
+    expect(await eventsAt(fleet)).toHaveLength(4 + 2 * 26);
+
+    const copy = await createListing(owner, { rateHour: 800 });
+    await importCalendar(owner, copy.id, (await fetchFeed(fleet)).body);
+    const { blocks } = await readCalendar(owner, copy.id, "2027-11-01", "2027-11-19");
+    expect(blocks.map(({ start }) => start.slice(5))).toEqual([
+      ...["11-02T09:00", "11-04", "11-09T09:00", "11-11", "11-16T09:00"],
+    ]);
+  });
+
   test("keeps a title as text", async () => {
     const title = "Saw, 10\\n; END:VEVENT";
     await owner.patch(`/listings/${id}`, { title });
@@ -267,6 +338,20 @@ describe("our own feed", () => {
     expect(fresh.listing).toBe(old.listing);
     expect([(await fetchFeed(old.fleet)).status, (await fetchFeed(fresh.fleet)).status]).toEqual([404, 200]);
   });
+});
+
+test("an uploaded repeat with no end still blocks five years on", async () => {
+  const later = await new TestServer().start();
+  try {
+    const owner = await later.user({ owner: true });
+    const { id } = await createListing(owner);
+    await importCalendar(owner, id, calendarFile(stay("20270603", "20270604", "SUMMARY:Guest", "RRULE:FREQ=YEARLY")));
+    await later.setClock("2032-05-01");
+    expect(await busyDates(owner, id, "2032-06-01", "2032-06-30")).toEqual(["2032-06-03"]);
+    expect(JSON.stringify(await later.ctx.db.selectFrom("calendarSources").selectAll().execute())).not.toMatch(/Guest/);
+  } finally {
+    await later.stop();
+  }
 });
 
 describe.skipIf(!hasSamples)("files from real programs", () => {

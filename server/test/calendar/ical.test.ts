@@ -3,15 +3,16 @@ import { afterEach, describe, expect, test, vi } from "vitest";
 
 import { toSpan } from "@peer-rental/core/calendar";
 
+import { readInWorker } from "../../src/modules/calendar/ical/read-in-worker.ts";
 import { readBusyTimes } from "../../src/modules/calendar/ical/read.ts";
 import { UnreadableCalendar } from "../../src/modules/calendar/ical/unreadable.ts";
 import { calendarFile, stay } from "../support/calendar.ts";
-import { AWKWARD_FILES, tenYearExport } from "./awkward-files.ts";
+import { AWKWARD_FILES, TOO_SLOW, tenYearExport } from "./awkward-files.ts";
 
 const CHICAGO = { timeZone: "America/Chicago", today: "2027-05-03", horizonDays: 365 };
 
 async function read(file: string) {
-  const { intervals } = await readBusyTimes(file, CHICAGO);
+  const { intervals } = readBusyTimes(file, CHICAGO);
   return intervals
     .map(toSpan)
     .map(({ start, end }) => (start === end ? start : `${start} ${end}`).replaceAll("2027-", ""));
@@ -25,6 +26,8 @@ const zoned = (zone, start, end, ...more) => [
 ];
 const morning = (...more) => zoned("America/Chicago", "20270603T0900", "20270603T1000", ...more);
 const oneDay = (...more) => stay("20270603", "20270604", ...more);
+
+const FROM_THEN_ON = "RECURRENCE-ID;RANGE=THISANDFUTURE";
 
 const CUSTOM_ZONE = [
   ["BEGIN:VTIMEZONE", "TZID:Customized Time Zone", "BEGIN:STANDARD", "DTSTART:16010101T020000"],
@@ -135,6 +138,41 @@ describe.each(["Pacific/Kiritimati", "Pacific/Honolulu", "America/Santiago"])("r
     ],
     ["a repeat in lower case", [oneDay("rrule:freq=weekly;byday=th;count=2")], ["06-03", "06-10"]],
     ["a description that looks like a line", [oneDay("DESCRIPTION:a\u2028STATUS:CANCELLED")], ["06-03"]],
+    ["empty lists of repeats and dates", [oneDay("RRULE:", "RDATE;VALUE=DATE:", "EXDATE: ")], ["06-03"]],
+    ["a repeat that ends in a semicolon", [oneDay("RRULE:FREQ=WEEKLY;COUNT=2;")], ["06-03", "06-10"]],
+    [
+      "the busy periods of a free/busy export",
+      [
+        [
+          ...["BEGIN:VFREEBUSY", "DTSTART:20270601T000000Z", "DTEND:20270701T000000Z"],
+          "FREEBUSY:20270603T140000Z/20270603T150000Z,20270604T140000Z/PT2H",
+          ...["FREEBUSY;FBTYPE=BUSY-TENTATIVE:20270605T140000Z/PT1H", "FREEBUSY;FBTYPE=free:20270606T140000Z/PT1H"],
+          "END:VFREEBUSY",
+        ],
+      ],
+      ["06-03T09:00 06-03T10:00", "06-04T09:00 06-04T11:00", "06-05T09:00 06-05T10:00"],
+    ],
+    [
+      "a change to this and future occurrences moves and lengthens them, but not one that was moved alone",
+      [
+        morning("RRULE:FREQ=WEEKLY;COUNT=5"),
+        zoned("America/Chicago", "20270611T1300", "20270611T1500", `${FROM_THEN_ON}:20270610T140000Z`),
+        zoned("America/Chicago", "20270624T0700", "20270624T0800", "RECURRENCE-ID:20270624T140000Z"),
+      ],
+      [
+        ...["06-03T09:00 06-03T10:00", "06-11T13:00 06-11T15:00", "06-18T13:00 06-18T15:00"],
+        ...["06-24T07:00 06-24T08:00", "07-02T13:00 07-02T15:00"],
+      ],
+    ],
+    [
+      "a change made in the past still holds, until a later one cancels the rest",
+      [
+        stay("20270107", "20270108", "RRULE:FREQ=WEEKLY"),
+        stay("20270206", "20270208", `${FROM_THEN_ON};VALUE=DATE:20270204`),
+        stay("20270520", "20270521", `${FROM_THEN_ON};VALUE=DATE:20270520`, "STATUS:CANCELLED"),
+      ],
+      ["05-08 05-09", "05-15 05-16"],
+    ],
     ["a repeat that never comes", [oneDay("RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30")], ["06-03"]],
   ])("%s", async (_name, events, expected) => {
     vi.stubEnv("TZ", zone);
@@ -184,16 +222,36 @@ test.each([
   await expect(read(file)).rejects.toThrow(message);
 });
 
+test("events that can't be read are named, and the others block", () => {
+  const file = calendarFile(
+    ["SUMMARY;LANGUAGE=en:Call the farm\\, soon"],
+    ["UID:lunar", "DTSTART;TZID=Moon/Base:20270610T090000", "DURATION:PT1H"],
+    ["DTSTART:20270612", "RRULE:FREQ=SOMETIMES"],
+    ["BEGIN:VAVAILABILITY", "SUMMARY:Hours", "BEGIN:AVAILABLE", "END:AVAILABLE", "END:VAVAILABILITY"],
+    oneDay(),
+  );
+  const { intervals, skipped } = readBusyTimes(file, CHICAGO);
+  expect(intervals).toEqual([{ from: "2027-06-03T00:00", until: "2027-06-04T00:00" }]);
+  expect(skipped).toMatch(/^We skipped 4 events/);
+  for (const sentence of [
+    '"Call the farm, soon" has no start.',
+    `"lunar" uses a time zone that we don't know: "Moon/Base".`,
+    "An event with no title has a line that we can't read.",
+    '"Hours" gives working hours',
+  ])
+    expect(skipped).toContain(sentence);
+});
+
 test("20,000 occurrences within the horizon are taken, and one more is not", async () => {
   const every = (count) =>
     calendarFile(["DTSTART:20270601T000000Z", "DURATION:PT5M", `RRULE:FREQ=MINUTELY;INTERVAL=10;COUNT=${count}`]);
-  expect((await readBusyTimes(every(20_000), { ...CHICAGO, timeZone: "UTC" })).intervals).toHaveLength(20_000);
+  expect(readBusyTimes(every(20_000), { ...CHICAGO, timeZone: "UTC" }).intervals).toHaveLength(20_000);
   await expect(read(every(20_001))).rejects.toThrow(/At most 20,000/);
 });
 
-test("beyond the horizon, occurrences after the 20,000th become one block", async () => {
+test("beyond the horizon, occurrences after the 20,000th become one block", () => {
   const hourly = calendarFile(["DTSTART:20270503T000000Z", "DURATION:PT5M", "RRULE:FREQ=HOURLY"]);
-  const { intervals } = await readBusyTimes(hourly, { ...CHICAGO, timeZone: "UTC" });
+  const { intervals } = readBusyTimes(hourly, { ...CHICAGO, timeZone: "UTC" });
   expect(intervals.slice(19_999)).toEqual([
     { from: "2029-08-13T07:00", until: "2029-08-13T07:05" },
     { from: "2029-08-13T08:00", until: "2030-05-03T00:05" },
@@ -210,8 +268,10 @@ test("a ten-year export gives its weekly meetings, less those removed", async ()
 });
 
 test.each(AWKWARD_FILES)("a file with %s is read or refused", async (_name, make, expected) => {
-  if (expected instanceof RegExp) await expect(read(make())).rejects.toThrow(expected);
-  else expect(await read(make())).toHaveLength(expected);
+  // The limit is set for each outcome, so that neither depends on how busy this machine is.
+  const reading = await readInWorker("an owner", make(), CHICAGO, expected === TOO_SLOW ? 300 : 120_000);
+  if (expected instanceof RegExp) expect(reading.failure).toMatch(expected);
+  else expect([reading.failure, reading.intervals?.length]).toEqual([undefined, expected]);
 });
 
 test("any repeat rule ends, with times or with a refusal", async () => {

@@ -4,12 +4,10 @@ import { expect, test } from "vitest";
 
 import { repeatsOf } from "../../src/modules/calendar/ical/repeats.ts";
 
-const UNLIMITED = { spend() {} };
-
 function repeats(start: string, rule: string, first = start, last = "2040-01-01T00:00") {
   const [from, begin, end] = [start, first, last].map((time) => Date.parse(`${time}Z`));
   const parsed = ICAL.parse.property(`RRULE:FREQ=${rule}`)[3];
-  const readings = [...repeatsOf({ start: from }, parsed, { first: begin, last: end }, UNLIMITED)].flat();
+  const readings = repeatsOf({ start: from }, parsed, { first: begin, last: end });
   return readings.map((reading) => new Date(reading).toISOString().slice(0, 16));
 }
 

@@ -1,7 +1,9 @@
-import { buildBlankDatabase } from "../../../scripts/set-up.js";
+import { buildBlankDatabase, buildServer } from "../../../scripts/set-up.js";
 import { startPostgres } from "./postgres.ts";
 
 export default async function setUp() {
+  // Calendars are read in a thread, which runs built code.
+  await buildServer();
   await buildBlankDatabase();
   if (process.env.TEST_POSTGRES_URL) return;
   const postgres = await startPostgres({ fsync: "off" });

@@ -2,7 +2,7 @@ import { feedRoutes } from "@peer-rental/core/calendar";
 
 import { endpoint, slowEndpoint } from "../../http/endpoint.ts";
 import { publicOrigin } from "../../http/public-url.ts";
-import { dropAddress, readAddresses, writeFeed } from "./feeds-out.ts";
+import { dropAddress, openFeed, readAddresses } from "./feeds-out.ts";
 import { confirmEmpty, linkCalendar, listSources, refreshSource, removeSource, uploadCalendar } from "./sources.ts";
 
 export const feedEndpoints = [
@@ -29,7 +29,7 @@ export const feedEndpoints = [
     return readAddresses(ctx, user.id, params.id, publicOrigin(ctx, request));
   }),
   endpoint(feedRoutes.feed, async (ctx, { params, reply }) => {
-    const feed = await writeFeed(ctx, params.secret);
+    const feed = await openFeed(ctx, params.secret);
     void reply.type("text/calendar; charset=utf-8").header("cache-control", "private, no-cache");
     return feed;
   }),

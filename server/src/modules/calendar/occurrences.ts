@@ -16,7 +16,7 @@ import { type Interval, type WallTime, overlaps } from "@peer-rental/core/time";
 import type { BlockRow } from "./tables.ts";
 
 /** A block that doesn't repeat is a series of one. */
-const seriesOf = ({ starts, ends, reach, weekly }: BlockRow): Series => ({
+export const seriesOf = ({ starts, ends, reach, weekly }: BlockRow): Series => ({
   from: starts,
   until: ends,
   reach: weekly ? reach : ends,

@@ -6,8 +6,9 @@ import { type Context, inTransaction } from "../../kernel/context.ts";
 import { lockListings, readListing, readOwnListing } from "../listings/index.ts";
 import { deleteBlocks } from "./blocks.ts";
 import { readClashes } from "./clashes.ts";
+import { withSource } from "./imported-blocks.ts";
 import { announceCalendars } from "./own-listings.ts";
-import { lockSource, nextReadTime, readSource, refreshLink, replaceBlocks, storeReading } from "./source-reads.ts";
+import { NO_BUSY_TIMES, nextLinkRead, readAgain, readSource, replaceBlocks, storeReading } from "./source-reads.ts";
 import type { SourceRow } from "./tables.ts";
 
 const UPLOAD_NAME = "Uploaded file";
@@ -20,6 +21,11 @@ const sourceById = (ctx: Context, id: string) =>
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("calendar"));
 
+function warningOf({ warning, skipped, blockCount, lastReadAt }: SourceRow): string | null {
+  const emptiness = lastReadAt && blockCount === 0 && "It has no busy time from today on, so it blocks nothing.";
+  return [warning ?? emptiness, skipped].filter(Boolean).join(" ") || null;
+}
+
 async function present(ctx: Context, sources: SourceRow[]): Promise<CalendarSource[]> {
   const clashes = await readClashes(
     ctx,
@@ -28,6 +34,7 @@ async function present(ctx: Context, sources: SourceRow[]): Promise<CalendarSour
   return sources.map((source) => ({
     ...source,
     kind: source.url ? "link" : "upload",
+    warning: warningOf(source),
     lastReadAt: source.lastReadAt?.toISOString() ?? null,
     clashes: clashes.filter(({ sourceId }) => sourceId === source.id),
   }));
@@ -46,7 +53,7 @@ async function readOwnSource(ctx: Context, ownerId: string, id: string) {
 const addSource = (ctx: Context, fields: Pick<SourceRow, "listingId" | "name" | "url">) =>
   ctx.db
     .insertInto("calendarSources")
-    .values({ ...fields, id: ctx.newId(), nextReadAt: fields.url ? nextReadTime(ctx) : null })
+    .values({ ...fields, id: ctx.newId(), nextReadAt: fields.url ? nextLinkRead(ctx) : null })
     .returningAll()
     .executeTakeFirstOrThrow();
 
@@ -60,14 +67,13 @@ export async function uploadCalendar(ctx: Context, ownerId: string, listingId: s
   const reading = await readSource(ctx, listing, { text });
   if ("failure" in reading) throw invalid("file", reading.failure, "unreadable_calendar");
 
-  return inTransaction(ctx, async (ctx) => {
+  const source = await inTransaction(ctx, async (ctx) => {
     await lockListings(ctx, [listingId]);
-    const source =
-      (await sourcesOf(ctx, listingId)).find(({ url }) => url === null) ??
-      (await addSource(ctx, { listingId, name: UPLOAD_NAME, url: null }));
-    await storeReading(ctx, listing, source, reading);
-    return presentOne(ctx, source.id);
+    const earlier = (await sourcesOf(ctx, listingId)).find(({ url }) => url === null);
+    return earlier ?? addSource(ctx, { listingId, name: UPLOAD_NAME, url: null });
   });
+  await storeReading(ctx, listing, source, reading);
+  return presentOne(ctx, source.id);
 }
 
 async function assertCanLink(ctx: Context, listingId: string, url: string): Promise<void> {
@@ -92,13 +98,14 @@ export async function linkCalendar(
   const reading = await readSource(ctx, listing, { url });
   if ("failure" in reading) throw invalid("url", reading.failure, "unreadable_calendar");
 
-  return commitOnce(async (ctx) => {
+  const { id } = await commitOnce(async (ctx) => {
     await lockListings(ctx, [listingId]);
     await assertCanLink(ctx, listingId, url);
-    const source = await addSource(ctx, { listingId, name: link.name || hostname, url });
-    await storeReading(ctx, listing, source, reading);
-    return presentOne(ctx, source.id);
+    return presentOne(ctx, (await addSource(ctx, { listingId, name: link.name || hostname, url })).id);
   });
+  // If the process dies before this is done, the next read finishes it.
+  await storeReading(ctx, listing, await sourceById(ctx, id), reading);
+  return presentOne(ctx, id);
 }
 
 /** Its own feed would show every one of a listing's bookings as a clash. */
@@ -116,16 +123,16 @@ async function assertNotOwnFeed(ctx: Context, listing: { id: string; ownerId: st
 export async function refreshSource(ctx: Context, ownerId: string, id: string): Promise<CalendarSource> {
   const { source, listing } = await readOwnSource(ctx, ownerId, id);
   if (!source.url) throw conflict("An uploaded file has no address to read again. Upload a newer file instead.");
-  await refreshLink(ctx, listing, source);
+  await readAgain(ctx, listing, source);
   return presentOne(ctx, id);
 }
 
 export const confirmEmpty = (ctx: Context, ownerId: string, id: string) =>
   inTransaction(ctx, async (ctx) => {
     const { source, listing } = await readOwnSource(ctx, ownerId, id);
-    const current = await lockSource(ctx, source);
-    if (!current?.awaitsConfirmation) throw conflict("This calendar didn't come back empty when it was last read.");
-    await replaceBlocks(ctx, listing, current, []);
+    const isWaiting = await withSource(ctx, source, async (_ctx, current) => current.awaitsConfirmation);
+    if (!isWaiting) throw conflict("This calendar didn't come back empty when it was last read.");
+    await replaceBlocks(ctx, listing, source, NO_BUSY_TIMES);
     return presentOne(ctx, id);
   });
 

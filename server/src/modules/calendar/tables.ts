@@ -53,6 +53,10 @@ interface CalendarSourcesTable {
   lastReadAt: Date | null;
   nextReadAt: Date | null;
   warning: string | null;
+  /** Names the events that the last good read skipped. */
+  skipped: string | null;
+  /** Of an upload that has repeats: its lines about time, from which later occurrences are found. */
+  timetable: string | null;
   awaitsConfirmation: Generated<boolean>;
   /** Those that the owner has been told of. */
   clashingBookings: Generated<string[]>;

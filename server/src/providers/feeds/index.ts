@@ -9,6 +9,8 @@ import { MAX_FEED_BYTES } from "@peer-rental/core/calendar";
 
 const TIMEOUT_MS = 10_000;
 const MAX_REDIRECTS = 5;
+/** Microsoft 365 refuses a published calendar to any client whose name doesn't start like a browser's. */
+const USER_AGENT = "Mozilla/5.0 (X11; Linux x86_64) Chrome/139.0.0.0 peer-rental";
 
 export interface FeedFetcher {
   /** The text at an address that a user gave. Throws `FeedUnavailable`. */
@@ -31,7 +33,7 @@ export function createFeedFetcher(filtering: RequestFilteringAgentOptions = {}, 
     maxRedirects: MAX_REDIRECTS,
     maxContentLength: MAX_FEED_BYTES,
     responseType: "arraybuffer",
-    headers: { Accept: "text/calendar, */*" },
+    headers: { Accept: "text/calendar, */*", "User-Agent": USER_AGENT },
   });
 
   return {

@@ -67,7 +67,7 @@ export function SourceCard({ source }: { source: CalendarSource }) {
           }}
         />
       ) : warning ? (
-        <Callout tone="warning" title="The last read changed nothing" message={warning} />
+        <Callout tone="warning" title="Check this calendar" message={warning} />
       ) : null}
       {clashes.map((clash) => (
         <Callout

@@ -6,14 +6,15 @@ import {
   MAX_HORIZON_DAYS,
   MAX_RENTAL_DAYS,
 } from "@peer-rental/core/calendar";
+import { countOf } from "@peer-rental/core/text";
 import { DAY_MS, type Interval, type LocalDate, MINUTE_MS, fromMillis } from "@peer-rental/core/time";
 
-import { Effort } from "./effort.ts";
-import { type CalendarEvent, readEvent } from "./events.ts";
-import { parseComponent, splitCalendar } from "./parse.ts";
-import { dayOf } from "./repeat-days.ts";
-import { type Occurrence, Revisions, ZONE_SPREAD_DAYS, occurrencesOf, spanOf } from "./series.ts";
-import { UnreadableCalendar, tooManyOccurrences } from "./unreadable.ts";
+import { type Occurrence, readEvents } from "./events.ts";
+import { joinCalendar, splitCalendar } from "./parse.ts";
+import { Revisions, ZONE_SPREAD_DAYS, spanOf } from "./series.ts";
+import { Skipped } from "./skipped.ts";
+import { dayOf } from "./stamps.ts";
+import { UnreadableCalendar, tooMuchToFollow } from "./unreadable.ts";
 import { clockOf, zoneFinder } from "./zones.ts";
 
 /** Repeats are followed as far as any rental could reach, so that raising the horizon uncovers nothing. */
@@ -30,84 +31,79 @@ export interface BusyTimes {
   eventCount: number;
   /** On the listing's wall clock, from today on, in order. */
   intervals: Interval[];
+  /** Names the events that were skipped, if any were. */
+  skipped: string | null;
+  /** If any event repeats: the file's lines about time, from which later occurrences can be found. */
+  timetable: string | null;
 }
 
-/** The time that an iCalendar file takes. The zone of this process plays no part. */
-export async function readBusyTimes(text: string, place: Place): Promise<BusyTimes> {
-  try {
-    return await collect(text, place);
-  } catch (cause) {
-    if (cause instanceof UnreadableCalendar) throw cause;
-    // ical.js reports a malformed rule, length or zone with a plain error.
-    throw new UnreadableCalendar("That calendar has an event that we can't read.", { cause });
-  }
-}
+type Readings = [from: number, until: number];
 
-async function collect(text: string, { timeZone, today, horizonDays }: Place): Promise<BusyTimes> {
-  const effort = new Effort();
+/**
+ * The time that an iCalendar file takes. The zone of this process plays no part. A file can make this slow, so the
+ * server calls it only through `readInWorker`.
+ */
+export function readBusyTimes(text: string, { timeZone, today, horizonDays }: Place): BusyTimes {
   const midnight = Date.parse(today);
   const horizon = midnight + (horizonDays + 1) * DAY_MS;
   const window = { first: midnight - ZONE_SPREAD_DAYS * DAY_MS, last: midnight + REPEAT_DAYS * DAY_MS };
-  const local = clockOf(IANAZone.create(timeZone), effort);
+  const local = clockOf(IANAZone.create(timeZone));
 
-  const calendar = await splitCalendar(text, effort);
-  const zones = { named: await zoneFinder(calendar.zones, window.last, effort), local: local.toInstant };
-  const revisions = new Revisions(effort);
-  const events: CalendarEvent[] = [];
-  for (const source of calendar.events) {
-    await effort.giveWay();
-    const event = readEvent(parseComponent(source), zones, window.first, effort);
-    if (event) revisions.note(event);
-    if (event?.blocks) events.push(event);
-  }
+  const { entries, zones: definitions } = splitCalendar(text);
+  const zones = { named: zoneFinder(definitions, window.last), local: local.toInstant };
+  const [skipped, revisions] = [new Skipped(), new Revisions()];
+  const events = entries.flatMap((entry) =>
+    skipped.attempt(entry, () => readEvents(entry.source, zones, window.first)).map((event) => ({ entry, event })),
+  );
+  for (const { event } of events) revisions.note(event);
 
-  const found: [from: number, until: number][] = [];
-  let withinHorizon = 0;
-  for (const event of events) {
-    await effort.giveWay();
-    if (!revisions.isCurrent(event)) continue;
-    const isExcluded = revisions.excluding(event);
-    for (const occurrence of occurrencesOf(event, window, effort)) {
-      await effort.giveWay();
-      if (!occurrence) continue;
-      effort.spend("occurrence");
-      if (isExcluded(occurrence)) continue;
-      const [from, until] = event.allDay ? wholeDays(occurrence) : onLocalClock(occurrence, local.toReading);
+  const found: Readings[] = [];
+  for (const { entry, event } of events) {
+    const expand = () =>
+      Array.from(revisions.busyOccurrences(event, window), (occurrence) =>
+        occurrence.allDay ? wholeDays(occurrence) : onLocalClock(occurrence, local.toReading),
+      );
+    for (const [from, until] of skipped.attempt(entry, expand)) {
       if (until <= Math.max(from, midnight) || from >= LATEST_READING) continue;
-
-      if (from < horizon && ++withinHorizon > MAX_FEED_OCCURRENCES) throw tooManyOccurrences();
-      if (found.push([from, Math.min(until, LATEST_READING)]) > MAX_FEED_OCCURRENCES_IN_ALL) throw tooManyOccurrences();
+      if (found.push([from, Math.min(until, LATEST_READING)]) > MAX_FEED_OCCURRENCES_IN_ALL) throw tooMuchToFollow();
     }
   }
-  return { eventCount: calendar.events.length, intervals: await toIntervals(found, effort) };
+  if (found.filter(([from]) => from < horizon).length > MAX_FEED_OCCURRENCES) throw tooMuchToFollow();
+
+  const readable = entries.filter((entry) => !skipped.reasons.has(entry)).map(({ source }) => source);
+  const { size } = skipped.reasons;
+  if (size > 0 && readable.length === 0) {
+    throw new UnreadableCalendar(`We couldn't read any event in that calendar. ${skipped.describe()}`);
+  }
+  return {
+    eventCount: entries.length,
+    intervals: toIntervals(found),
+    skipped: size > 0 ? `We skipped ${countOf(size, "event")}, whose time is not blocked. ${skipped.describe()}` : null,
+    timetable: events.some(({ event }) => event.rules.length > 0) ? joinCalendar([...definitions, ...readable]) : null,
+  };
 }
 
 /**
  * Storing a block costs far more than finding it, so any after the first `MAX_FEED_OCCURRENCES` become one. They all
  * start beyond the horizon, and taking too much time there can't lead to a double booking.
  */
-async function toIntervals(found: [number, number][], effort: Effort): Promise<Interval[]> {
-  const kept: [number, number][] = [];
+function toIntervals(found: Readings[]): Interval[] {
+  const kept: Readings[] = [];
   for (const [from, until] of found.sort((a, b) => a[0] - b[0] || a[1] - b[1])) {
     const previous = kept.at(-1);
     if (previous && kept.length > MAX_FEED_OCCURRENCES) previous[1] = Math.max(previous[1], until);
     else if (from !== previous?.[0] || until !== previous[1]) kept.push([from, until]);
   }
-  const intervals: Interval[] = [];
-  for (const [from, until] of kept) {
-    await effort.giveWay();
-    intervals.push({ from: fromMillis(from), until: fromMillis(until) });
-  }
-  return intervals;
+  return kept.map(([from, until]) => ({ from: fromMillis(from), until: fromMillis(until) }));
 }
 
 /** The end date is exclusive, but an event is never shorter than its one day. */
-function wholeDays({ reading, length }: Occurrence): [number, number] {
+function wholeDays({ reading, length }: Occurrence): Readings {
   const from = dayOf(reading) * DAY_MS;
   return [from, from + Math.max(1, Math.ceil(spanOf(length) / DAY_MS)) * DAY_MS];
 }
 
-function onLocalClock({ reading, zone, length }: Occurrence, toReading: (instant: number) => number): [number, number] {
+function onLocalClock({ reading, zone, length }: Occurrence, toReading: (instant: number) => number): Readings {
   const start = zone(reading);
   const end = Math.min(
     zone(Math.min(reading + length.days * DAY_MS, LATEST_READING)) + length.milliseconds,

@@ -1,12 +1,23 @@
+import ICAL from "ical.js";
+import { RRuleTemporal } from "rrule-temporal";
+
 import { DAY_MS } from "@peer-rental/core/time";
 
-import type { Effort } from "./effort.ts";
-import { type Rule, dayOf, dayPicker, periodsOf } from "./repeat-days.ts";
-import { tickOf, timePicker } from "./repeat-times.ts";
 import { type ToInstant, readStamp } from "./stamps.ts";
-import { UnreadableCalendar, tooManyOccurrences } from "./unreadable.ts";
+import { UnreadableEvent, tooMuchToFollow } from "./unreadable.ts";
 
-const MAX_INTERVAL = 1000;
+/** An `RRULE` as ical.js parses it. Only the parts that are read here are named. */
+export interface Rule {
+  freq?: string;
+  until?: string;
+  interval?: number;
+}
+
+/** The first and last readings that matter. */
+export interface Window {
+  first: number;
+  last: number;
+}
 
 interface Series {
   start: number;
@@ -14,47 +25,40 @@ interface Series {
   zone?: ToInstant;
 }
 
-/**
- * The readings from `first` to `last` at which a rule starts its series, a period at a time, so that the caller can
- * pause even while none match. ical.js has an iterator, but it can't skip the past, and on some rules never returns.
- */
-export function* repeatsOf(
-  { start, zone }: Series,
-  rule: Rule,
-  { first, last }: { first: number; last: number },
-  effort: Effort,
-): Generator<number[]> {
-  if (rule.freq === "SECONDLY" && !rule.until && !rule.count) throw tooManyOccurrences();
-  if (!rule.freq || (rule.interval ?? 1) > MAX_INTERVAL) {
-    throw new UnreadableCalendar("That calendar has a repeat that we can't follow.");
-  }
+const MAX_INTERVAL = 1000;
+/** The library gives up on a rule after this many steps, which is well above the limit on occurrences. */
+const MAX_STEPS = 200_000;
 
-  const limit = rule.until ? readStamp(rule.until) : undefined;
+/**
+ * The readings within a window at which a rule starts its series. The library is given the wall clock as if it were
+ * UTC, because a file may use a zone that only the file defines. `UNTIL` is an instant, so it is applied here.
+ */
+export function repeatsOf({ start, zone }: Series, { until, ...rule }: Rule, { first, last }: Window): number[] {
+  if (!rule.freq || (rule.interval ?? 1) > MAX_INTERVAL) throw new UnreadableEvent("has a repeat that we can't follow");
+
+  const limit = until ? readStamp(until) : undefined;
   const hasEnded = (reading: number) => {
     if (!limit || reading < limit.reading - DAY_MS) return false;
     if (limit.isDate) return reading >= limit.reading + DAY_MS;
     return (limit.zone && zone ? zone(reading) : reading) > limit.reading;
   };
-  const searchEnd = Math.min(last, (limit?.reading ?? last) + DAY_MS);
-  if (searchEnd < Math.max(first, start)) return;
+  const end = Math.min(last, (limit?.reading ?? last) + DAY_MS);
+  if (end < Math.max(first, start)) return [];
 
-  effort.spend("rule");
-  const { numberOf, firstDay } = periodsOf(rule);
-  const [daysIn, readingsOn] = [dayPicker(rule, dayOf(start), effort), timePicker(rule, start, effort)];
-  const stride = tickOf(rule) === DAY_MS ? (rule.interval ?? 1) : 1;
-  const [firstPeriod, lastPeriod] = [numberOf(dayOf(start)), numberOf(dayOf(searchEnd))];
-  // Only a count needs the past.
-  const skipped = rule.count || first <= start ? 0 : Math.floor((numberOf(dayOf(first)) - firstPeriod) / stride);
-
-  let left = rule.count || Infinity;
-  for (let period = firstPeriod + skipped * stride; period <= lastPeriod && left > 0; period += stride) {
-    const wanted = [];
-    for (const reading of readingsOn(daysIn({ from: firstDay(period), until: firstDay(period + 1) }))) {
-      if (reading < start) continue;
-      if (reading > searchEnd || hasEnded(reading)) left = 0;
-      if (left-- <= 0) break;
-      if (reading >= first) wanted.push(reading);
-    }
-    yield wanted;
+  const repeats = new RRuleTemporal({
+    rruleString: [
+      `DTSTART:${new Date(start).toISOString().replace(/[-:]|\.\d+/g, "")}`,
+      ICAL.stringify.property(["rrule", {}, "recur", rule], ICAL.design.icalendar, true),
+    ].join("\n"),
+    maxIterations: MAX_STEPS,
+    maxCandidateEvaluations: MAX_STEPS,
+  });
+  try {
+    return repeats
+      .between(new Date(Math.max(first, start)), new Date(end), true)
+      .map(({ epochMilliseconds }) => epochMilliseconds)
+      .filter((reading) => !hasEnded(reading));
+  } catch (error) {
+    throw (error as Error).message.startsWith("Maximum") ? tooMuchToFollow() : error;
   }
 }

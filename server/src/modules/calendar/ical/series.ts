@@ -1,58 +1,34 @@
 import { DAY_MS } from "@peer-rental/core/time";
 
-import type { Effort } from "./effort.ts";
-import type { CalendarEvent, Length } from "./events.ts";
-import { dayOf } from "./repeat-days.ts";
-import { repeatsOf } from "./repeats.ts";
-import { type Stamp, type ToInstant, UTC } from "./stamps.ts";
-
-export interface Occurrence {
-  reading: number;
-  zone: ToInstant;
-  length: Length;
-}
-
-type StampsByDay = Map<number, Stamp[]>;
+import type { CalendarEvent, Length, Occurrence } from "./events.ts";
+import { type Window, repeatsOf } from "./repeats.ts";
+import { type Stamp, UTC, dayOf } from "./stamps.ts";
 
 /** No two zones' clocks are further apart. */
 export const ZONE_SPREAD_DAYS = 2;
 
 export const spanOf = ({ days, milliseconds }: Length) => days * DAY_MS + milliseconds;
 
-/** An event's occurrences that may reach `first`. It yields nothing, now and then, so that the caller can pause. */
-export function* occurrencesOf(
-  event: CalendarEvent,
-  { first, last }: { first: number; last: number },
-  effort: Effort,
-): Generator<Occurrence | undefined> {
-  const { start, zone, length } = event;
-  const earliest = first - spanOf(length);
-  if (start >= earliest) yield { reading: start, zone, length };
-  for (const { start: extra, measure } of event.extraStarts) {
+/** The occurrences that an event's own lines give, before any is removed or moved. */
+function* plannedOccurrences(event: CalendarEvent, window: Window): Generator<Occurrence> {
+  const { reading: start, zone, length, allDay } = event;
+  const first = window.first - spanOf(length);
+  if (start >= first) yield event;
+  for (const { start: extra, length: ownLength } of event.extraStarts) {
     const reading = extra.isDate ? extra.reading + start - dayOf(start) * DAY_MS : extra.reading;
-    if (measure || reading >= earliest) yield { reading, zone: extra.zone ?? zone, length: measure?.() ?? length };
+    if (ownLength || reading >= first) yield { reading, zone: extra.zone ?? zone, length: ownLength ?? length, allDay };
   }
-  const series = { start, zone: event.allDay ? undefined : zone };
   for (const rule of event.rules) {
-    for (const readings of repeatsOf(series, rule, { first: earliest, last }, effort)) {
-      if (readings.length === 0) yield;
-      for (const reading of readings) if (reading !== start) yield { reading, zone, length };
+    for (const reading of repeatsOf({ start, zone: allDay ? undefined : zone }, rule, { ...window, first })) {
+      if (reading !== start) yield { reading, zone, length, allDay };
     }
   }
-}
-
-function file(stamps: StampsByDay, stamp: Stamp): StampsByDay {
-  const day = dayOf(stamp.reading);
-  if (!stamps.get(day)?.push(stamp)) stamps.set(day, [stamp]);
-  return stamps;
 }
 
 /** What a file's events say of each other: which are outdated, and which occurrences were moved. */
 export class Revisions {
   private readonly latest = new Map<string, { sequence: number; cancelled: boolean }>();
-  private readonly moved = new Map<string, StampsByDay>();
-
-  constructor(private readonly effort: Effort) {}
+  private readonly replacements = new Map<string, Replacement[]>();
 
   note(event: CalendarEvent): void {
     const { uid, sequence, cancelled, replaces } = event;
@@ -62,38 +38,70 @@ export class Revisions {
     if (!known || sequence > known.sequence || (sequence === known.sequence && cancelled)) {
       this.latest.set(key, { sequence, cancelled });
     }
-    if (replaces) this.moved.set(uid, file(this.moved.get(uid) ?? new Map(), replaces));
+    if (!replaces) return;
+    if (!this.replacements.has(uid)) this.replacements.set(uid, []);
+    this.replacements.get(uid)?.push({ ...event, replaces });
   }
 
-  isCurrent(event: CalendarEvent): boolean {
+  private isCurrent(event: CalendarEvent): boolean {
     if (event.replaces && this.latest.get(keyOf({ uid: event.uid }))?.cancelled) return false;
     return event.sequence >= (this.latest.get(keyOf(event))?.sequence ?? event.sequence);
   }
 
-  /** A test for an event's occurrences that were removed or moved. It reads only the exceptions near each one. */
-  excluding(event: CalendarEvent): (occurrence: Occurrence) => boolean {
-    const moved = this.moved.get(event.uid);
-    if (event.replaces || (!moved && event.exceptions.length === 0)) return () => false;
-    const removed = event.exceptions.reduce(file, new Map());
-    const [seen, days, instants] = [new Set<number>(), new Set<number>(), new Set<number>()];
+  /** The occurrences of an event that take time and may reach the window. Note every event of the file first. */
+  *busyOccurrences(event: CalendarEvent, { first, last }: Window): Generator<Occurrence> {
+    if (event.cancelled || !this.isCurrent(event)) return;
+    const replacements = event.replaces ? [] : (this.replacements.get(event.uid) ?? []);
+    const changes = replacements
+      .filter((replacement) => replacement.changesLater && this.isCurrent(replacement))
+      .map((change) => ({ ...change, shift: shiftOf(change, event) }))
+      .sort((a, b) => a.replaces.reading - b.replaces.reading);
+    if (!event.blocks && changes.length === 0) return;
 
-    const readDay = (day: number) => {
-      seen.add(day);
-      for (const { reading, isDate, zone } of [...(removed.get(day) ?? []), ...(moved?.get(day) ?? [])]) {
-        this.effort.spend("date");
-        // Exchange names an all-day occurrence by its midnight, sometimes in UTC, which is then up to half a day off.
-        if (event.allDay) days.add(dayOf(zone === UTC ? reading + DAY_MS / 2 : reading));
-        else if (isDate) days.add(day);
-        else instants.add((zone ?? event.zone)(reading));
-      }
-    };
-    return ({ reading, zone }) => {
-      const day = dayOf(reading);
-      for (let near = day - ZONE_SPREAD_DAYS; near <= day + ZONE_SPREAD_DAYS; near++)
-        if (!seen.has(near)) readDay(near);
-      return days.has(day) || (instants.size > 0 && instants.has(zone(reading)));
-    };
+    const isRemoved = matching([...event.exceptions, ...replacements.map(({ replaces }) => replaces)], event);
+    // A change can move occurrences into the window from either side.
+    const margin = Math.max(0, ...changes.map(({ shift, length }) => Math.abs(shift) + spanOf(length)));
+    for (const occurrence of plannedOccurrences(event, { first: first - margin, last: last + margin })) {
+      if (isRemoved(occurrence)) continue;
+      const { reading, zone } = occurrence;
+      const change = changes.findLast(({ replaces }) => (replaces.zone ?? zone)(replaces.reading) <= zone(reading));
+      if (!(change ?? event).blocks) continue;
+      yield change ? { ...change, reading: reading + change.shift, zone } : occurrence;
+    }
   }
+}
+
+type Replacement = CalendarEvent & { replaces: Stamp };
+
+/** How far a change moves its series. Within one zone it is measured on the wall clock, which repeats follow. */
+function shiftOf({ reading, zone, replaces }: Replacement, series: CalendarEvent): number {
+  const formerZone = replaces.zone ?? series.zone;
+  return zone === formerZone ? reading - replaces.reading : zone(reading) - formerZone(replaces.reading);
+}
+
+/** Makes a test for the occurrences of `event` that these stamps name. It looks only at stamps near each occurrence. */
+function matching(stamps: Stamp[], event: CalendarEvent): (occurrence: Occurrence) => boolean {
+  if (stamps.length === 0) return () => false;
+  const unread = new Map<number, Stamp[]>();
+  for (const stamp of stamps) {
+    if (!unread.get(dayOf(stamp.reading))?.push(stamp)) unread.set(dayOf(stamp.reading), [stamp]);
+  }
+  const [days, instants] = [new Set<number>(), new Set<number>()];
+
+  function readDay(day: number) {
+    for (const { reading, isDate, zone } of unread.get(day) ?? []) {
+      // Exchange names an all-day occurrence by its midnight, sometimes in UTC, which is then up to half a day off.
+      if (event.allDay) days.add(dayOf(zone === UTC ? reading + DAY_MS / 2 : reading));
+      else if (isDate) days.add(day);
+      else instants.add((zone ?? event.zone)(reading));
+    }
+    unread.delete(day);
+  }
+  return ({ reading, zone }) => {
+    const day = dayOf(reading);
+    for (let near = day - ZONE_SPREAD_DAYS; near <= day + ZONE_SPREAD_DAYS; near++) readDay(near);
+    return days.has(day) || (instants.size > 0 && instants.has(zone(reading)));
+  };
 }
 
 const keyOf = ({ uid, replaces }: Pick<CalendarEvent, "uid" | "replaces">) =>

@@ -1,4 +1,6 @@
-import { UnreadableCalendar } from "./unreadable.ts";
+import { DAY_MS } from "@peer-rental/core/time";
+
+import { UnreadableEvent } from "./unreadable.ts";
 
 // A reading of a wall clock is kept as the milliseconds that it would be in UTC.
 
@@ -6,6 +8,9 @@ import { UnreadableCalendar } from "./unreadable.ts";
 export type ToInstant = (reading: number) => number;
 
 export const UTC: ToInstant = (reading) => reading;
+
+/** The number of a reading's day, counted from January 1, 1970. */
+export const dayOf = (reading: number) => Math.floor(reading / DAY_MS);
 
 /** A date or a time as a file gives it. */
 export interface Stamp {
@@ -23,7 +28,11 @@ export function readStamp(value: unknown, zone?: ToInstant): Stamp {
   const reading = Date.parse(`${date}T${time ?? "00:00:00"}Z`);
   // February 30 would be parsed as a day in March.
   if (!(reading >= EARLIEST_READING) || (Number(day) > 28 && new Date(`${date}`).getUTCDate() !== Number(day))) {
-    throw new UnreadableCalendar(`That calendar has a date that we can't read: "${String(value).slice(0, 30)}".`);
+    throw new UnreadableEvent(
+      `has a date that we can't read: "${String(value)
+        .replace(/\p{Cc}/gu, "")
+        .slice(0, 30)}"`,
+    );
   }
   return { reading, isDate: !time, zone: utc ? UTC : zone };
 }

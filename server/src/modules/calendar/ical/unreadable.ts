@@ -1,20 +1,16 @@
-import { MAX_FEED_EVENTS, MAX_FEED_OCCURRENCES, MAX_FEED_OCCURRENCES_IN_ALL } from "@peer-rental/core/calendar";
+import { MAX_FEED_OCCURRENCES, MAX_FEED_OCCURRENCES_IN_ALL } from "@peer-rental/core/calendar";
 
-/** Why a calendar can't be imported, in words for its owner. */
+/** Why a whole calendar can't be imported, in words for its owner. */
 export class UnreadableCalendar extends Error {}
 
-const written = (count: number) => count.toLocaleString("en-US");
+/** Why one event is skipped. The message follows the event's name in a sentence: "has no start". */
+export class UnreadableEvent extends Error {}
 
-export const tooManyEvents = () =>
-  new UnreadableCalendar(`That calendar has more than ${written(MAX_FEED_EVENTS)} events. Export fewer years.`);
+export const written = (count: number) => count.toLocaleString("en-US");
 
-export const tooManyOccurrences = () =>
+export const tooMuchToFollow = () =>
   new UnreadableCalendar(
-    `That calendar has too many events or repeats. At most ${written(MAX_FEED_OCCURRENCES)} occurrences can be imported ` +
-      `in the days open for booking, and ${written(MAX_FEED_OCCURRENCES_IN_ALL)} in all.`,
-  );
-
-export const tooIntricate = () =>
-  new UnreadableCalendar(
-    "That calendar has more repeats, exceptions or time zones than we can follow. Use one with only this item's events.",
+    "That calendar has more events, repeats or exceptions than we can follow. " +
+      `At most ${written(MAX_FEED_OCCURRENCES)} occurrences can be imported in the days open for booking, and ` +
+      `${written(MAX_FEED_OCCURRENCES_IN_ALL)} in all. Use a calendar with only this item's events.`,
   );

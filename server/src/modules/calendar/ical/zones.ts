@@ -4,12 +4,10 @@ import type { Zone } from "luxon";
 import { MAX_FEED_ZONES, WEEK_MINUTES } from "@peer-rental/core/calendar";
 import { DAY_MS, MINUTE_MS } from "@peer-rental/core/time";
 
-import type { Effort } from "./effort.ts";
 import { type Component, parseComponent, propertiesOf, textOf, zoneNameIn } from "./parse.ts";
-import { type Rule, modulo } from "./repeat-days.ts";
-import { repeatsOf } from "./repeats.ts";
+import { type Rule, repeatsOf } from "./repeats.ts";
 import { type ToInstant, readStamp } from "./stamps.ts";
-import { UnreadableCalendar } from "./unreadable.ts";
+import { UnreadableCalendar, UnreadableEvent } from "./unreadable.ts";
 import { fixedZoneNamed, regionNamed } from "./zone-names.ts";
 
 /** Its offset is in minutes. */
@@ -18,19 +16,16 @@ type Offsets = Pick<Zone, "offset">;
 const MAX_ZONE_CHANGES = 1000;
 
 /** Asking `Intl` for an offset is slow, so each week is asked about once, and searched if the clocks change in it. */
-function offsetsOf(zone: Offsets, effort: Effort): (instant: number) => number {
+function offsetsOf(zone: Offsets): (instant: number) => number {
   const known = new Map<number, number>();
   function inMinute(minute: number): number {
     let offset = known.get(minute);
-    if (offset === undefined) {
-      effort.spend("offset");
-      known.set(minute, (offset = zone.offset(minute * MINUTE_MS)));
-    }
+    if (offset === undefined) known.set(minute, (offset = zone.offset(minute * MINUTE_MS)));
     return offset;
   }
   return (instant) => {
     const minute = Math.floor(instant / MINUTE_MS);
-    let from = minute - modulo(minute, WEEK_MINUTES);
+    let from = Math.floor(minute / WEEK_MINUTES) * WEEK_MINUTES;
     let until = from + WEEK_MINUTES;
     while (until - from > 1 && inMinute(from) !== inMinute(until)) {
       const middle = Math.floor((from + until) / 2);
@@ -42,11 +37,8 @@ function offsetsOf(zone: Offsets, effort: Effort): (instant: number) => number {
 }
 
 /** A time that the clocks skip or repeat is read with the offset from before the change, as RFC 5545 says. */
-export function clockOf(
-  zone: Offsets,
-  effort: Effort,
-): { toInstant: ToInstant; toReading: (instant: number) => number } {
-  const offsetAt = offsetsOf(zone, effort);
+export function clockOf(zone: Offsets): { toInstant: ToInstant; toReading: (instant: number) => number } {
+  const offsetAt = offsetsOf(zone);
   return {
     toReading: (instant) => instant + offsetAt(instant),
     toInstant(reading) {
@@ -58,7 +50,7 @@ export function clockOf(
 }
 
 /** A zone as the file defines it, unless that is nothing like a real one. Its rules are followed from 1970 to `last`. */
-function definedZone([, , seasons]: Component, last: number, effort: Effort): Offsets | null {
+function definedZone([, , seasons]: Component, last: number): Offsets | null {
   const changes: { at: number; before: number; after: number }[] = [];
   for (const season of seasons) {
     const [begins, from, to] = [
@@ -73,10 +65,9 @@ function definedZone([, , seasons]: Component, last: number, effort: Effort): Of
     for (const [, , , rule] of propertiesOf(season, "rrule")) {
       if ((rule as Rule).freq !== "YEARLY") return null;
       const series = { start, zone: (reading: number) => reading - before * MINUTE_MS };
-      for (const inYear of repeatsOf(series, rule as Rule, { first: 0, last }, effort)) {
-        if (inYear.length > 1) return null;
-        readings.push(...inYear);
-      }
+      const repeats = repeatsOf(series, rule as Rule, { first: 0, last });
+      if (repeats.length > MAX_ZONE_CHANGES) return null;
+      readings.push(...repeats);
     }
     if (changes.length + readings.length > MAX_ZONE_CHANGES) return null;
     changes.push(...readings.map((reading) => ({ at: reading - before * MINUTE_MS, before, after })));
@@ -93,32 +84,28 @@ const minutesOf = (offset: string) => ICAL.UtcOffset.fromString(offset).toSecond
  * Gives a lookup of the zones that a file's events name. It needn't be exact after `last`. A zone is found only once a
  * time in it matters, so those of past events cost nothing.
  */
-export async function zoneFinder(
-  sources: string[],
-  last: number,
-  effort: Effort,
-): Promise<(name: string) => ToInstant> {
-  const definitions = new Map<string, string>();
-  for (const source of sources.toReversed()) {
-    await effort.giveWay();
-    definitions.set(zoneNameIn(source), source);
-  }
-  const found = new Map<string, ToInstant>();
+export function zoneFinder(sources: string[], last: number): (name: string) => ToInstant {
+  const definitions = new Map(sources.toReversed().map((source) => [zoneNameIn(source), source]));
+  const lookups = new Map<string, ToInstant>();
+  let inUse = 0;
 
   function find(name: string): ToInstant {
-    if (found.size >= MAX_FEED_ZONES) {
+    if (++inUse > MAX_FEED_ZONES) {
       throw new UnreadableCalendar(`That calendar uses more than ${MAX_FEED_ZONES} time zones.`);
     }
-    effort.spend("zone");
     const source = definitions.get(name);
     const zone =
-      regionNamed(name) ?? (source ? definedZone(parseComponent(source), last, effort) : null) ?? fixedZoneNamed(name);
-    if (!zone)
-      throw new UnreadableCalendar(`That calendar uses a time zone that we don't know: "${name.slice(0, 60)}".`);
-    const { toInstant } = clockOf(zone, effort);
-    found.set(name, toInstant);
-    return toInstant;
+      regionNamed(name) ?? (source ? definedZone(parseComponent(source), last) : null) ?? fixedZoneNamed(name);
+    if (zone) return clockOf(zone).toInstant;
+    return () => {
+      throw new UnreadableEvent(`uses a time zone that we don't know: "${name.replace(/\p{Cc}/gu, "").slice(0, 60)}"`);
+    };
   }
 
-  return (name) => (reading) => (found.get(name) ?? find(name))(reading);
+  return (name) => {
+    let found: ToInstant | undefined;
+    const lookup = lookups.get(name) ?? ((reading: number) => (found ??= find(name))(reading));
+    lookups.set(name, lookup);
+    return lookup;
+  };
 }
