@@ -4,12 +4,16 @@ import { defineRoute, idParams } from "../api/index.ts";
 
 export const MAX_PHOTO_MEGABYTES = 15;
 export const MAX_PHOTO_MEGAPIXELS = 64;
+/** The decoder holds whole rows, so a long thin picture takes far more memory than its pixels suggest. */
+export const MAX_PHOTO_SIDE = 16_384;
 /** A progressive JPEG or an interlaced PNG has to be held in memory whole. */
 export const MAX_PROGRESSIVE_MEGAPIXELS = 16;
 /** The longest side of a stored photo, in pixels. The app shrinks to this before it uploads. */
 export const PHOTO_SIDE = 1600;
 /** Uploads that one user may have waiting to be attached to something. */
 export const MAX_LOOSE_PHOTOS = 200;
+/** What one account may store, after shrinking. An ordinary photo then takes under half a megabyte. */
+export const PHOTO_QUOTA_MEGABYTES = { daily: 200, total: 5000 };
 
 const NOT_UPLOADED = "Add the photo by uploading it.";
 

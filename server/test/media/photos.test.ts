@@ -3,7 +3,9 @@ import { expect, test } from "vitest";
 
 import { MAX_PHOTO_MEGABYTES } from "@peer-rental/core/media";
 
+import { takingFairTurns } from "../../src/kernel/turns.ts";
 import { attachPhotos } from "../../src/modules/media/index.ts";
+import { times } from "../support/at-once.ts";
 import { drawPhoto, photoForm, uploadPhoto } from "../support/media.ts";
 import { serverForSuite } from "../support/server.ts";
 
@@ -58,6 +60,39 @@ test("too many bytes or pixels is a 413", async () => {
 
   const progressive = await drawPhoto({ width: 4001, height: 4000 }).jpeg({ progressive: true }).toBuffer();
   expect((await user.try.post("/media", photoForm(progressive))).status).toBe(413);
+});
+
+test.each([
+  [1_000_000, 1],
+  [1, 16_385],
+])("a picture of %i by %i pixels is refused for its side", async (width, height) => {
+  const strip = await drawPhoto({ width, height }).png().toBuffer();
+  const { status, body } = await (await server.user()).try.post("/media", photoForm(strip));
+  expect([status, body.message]).toEqual([413, "A photo can be at most 16,384 pixels on each side."]);
+});
+
+test("the quota holds against parallel uploads, lifts the next day, and spares other accounts", async () => {
+  const [user, other] = [await server.user(), await server.user()];
+  const photo = await drawPhoto().toBuffer();
+  const upload = async (by) => (await by.try.post("/media", photoForm(photo))).status;
+  const pretend = (bytes) =>
+    server.ctx.db.updateTable("photos").set({ bytes }).where("uploaderId", "=", user.id).execute();
+  await upload(user);
+  await pretend(200 * 2 ** 20 - 1);
+  expect((await times(6, () => upload(user))).sort()).toEqual([200, 429, 429, 429, 429, 429]);
+  expect(await upload(other)).toBe(200);
+
+  await server.skip({ days: 1 });
+  expect(await upload(user)).toBe(200);
+  await pretend(2000 * 2 ** 20);
+  expect(await upload(user)).toBe(413);
+});
+
+test("a caller with many pieces of work doesn't keep another waiting behind them all", async () => {
+  const [inTurn, order] = [takingFairTurns(), []];
+  const queue = (caller) => inTurn(caller, async () => order.push(caller));
+  await Promise.all([..."aaaab"].map(queue));
+  expect(order.join("")).toBe("abaaa");
 });
 
 test("a photo opens only for its audience, which only its uploader can widen", async () => {

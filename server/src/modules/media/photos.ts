@@ -1,38 +1,38 @@
 import { sql } from "kysely";
 
-import { ApiError, invalid, notFound, unauthorized } from "@peer-rental/core/api";
-import { MAX_LOOSE_PHOTOS } from "@peer-rental/core/media";
+import { invalid, notFound, unauthorized } from "@peer-rental/core/api";
 
+import { lockNames } from "../../db/locks.ts";
 import type { Actor } from "../../kernel/actor.ts";
-import type { Context } from "../../kernel/context.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { takingFairTurns } from "../../kernel/turns.ts";
 import { writeFiles } from "./files.ts";
+import { assertWithinQuota } from "./quota.ts";
 import { type PhotoSource, renderPhoto } from "./render.ts";
 
 const URL_PREFIX = "/media/";
 
 export const photoIdOf = (url: string): string => url.slice(URL_PREFIX.length);
 
+/** Photos are decoded one at a time, so that many at once take no more memory than one. Uploaders take turns. */
+const inTurn = takingFairTurns();
+
 /** Keeps a JPEG, PNG or WebP and gives its address. Only the uploader can open it until it is attached. */
 export async function storePhoto(ctx: Context, uploaderId: string, source: PhotoSource): Promise<string> {
-  if (ctx.settings.mode === "serve") await refuseHoarding(ctx, uploaderId);
-  const sizes = await renderPhoto(source);
-  const id = ctx.newId();
+  const sizes = await inTurn(uploaderId, async () => {
+    await assertWithinQuota(ctx, uploaderId);
+    return renderPhoto(source);
+  });
+  const [id, bytes] = [ctx.newId(), sizes.full.length + sizes.thumbnail.length];
   // The row comes first, so that the files of an upload that was cut short are pruned with it.
-  await ctx.db.insertInto("photos").values({ id, uploaderId, createdAt: ctx.clock.now() }).execute();
+  await inTransaction(ctx, async (ctx) => {
+    // The first check only saved the work of decoding. This one holds against uploads that run side by side.
+    await lockNames(ctx.db, [`photos of ${uploaderId}`]);
+    await assertWithinQuota(ctx, uploaderId);
+    await ctx.db.insertInto("photos").values({ id, uploaderId, bytes, createdAt: ctx.clock.now() }).execute();
+  });
   await writeFiles(ctx, id, sizes);
   return URL_PREFIX + id;
-}
-
-async function refuseHoarding(ctx: Context, uploaderId: string): Promise<void> {
-  const { loose } = await ctx.db
-    .selectFrom("photos")
-    .select(({ fn }) => fn.countAll<number>().as("loose"))
-    .where("uploaderId", "=", uploaderId)
-    .where("isAttached", "=", false)
-    .executeTakeFirstOrThrow();
-  if (loose >= MAX_LOOSE_PHOTOS) {
-    throw new ApiError(429, "too_fast", "You have uploaded many photos without using them. Try again in a few days.");
-  }
 }
 
 interface Attachment {

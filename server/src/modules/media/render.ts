@@ -1,7 +1,11 @@
 import { ApiError, invalid } from "@peer-rental/core/api";
-import { MAX_PHOTO_MEGAPIXELS, MAX_PROGRESSIVE_MEGAPIXELS, PHOTO_SIDE, type PhotoSize } from "@peer-rental/core/media";
-
-import { takingTurns } from "../../kernel/turns.ts";
+import {
+  MAX_PHOTO_MEGAPIXELS,
+  MAX_PHOTO_SIDE,
+  MAX_PROGRESSIVE_MEGAPIXELS,
+  PHOTO_SIDE,
+  type PhotoSize,
+} from "@peer-rental/core/media";
 
 const THUMBNAIL_SIDE = 640;
 
@@ -18,9 +22,6 @@ async function loadSharp() {
   return sharp;
 }
 
-/** Uploads are decoded one at a time, so that many at once take no more memory than one. */
-const inTurn = takingTurns();
-
 /** The bytes, or the path of a file that holds them. */
 export type PhotoSource = Buffer | string;
 
@@ -31,6 +32,9 @@ export async function renderPhoto(original: PhotoSource): Promise<Record<PhotoSi
     .metadata()
     .catch(refuseUnreadable);
   if (!["jpeg", "png", "webp"].includes(format)) refuseUnreadable();
+  if (Math.max(width, height) > MAX_PHOTO_SIDE) {
+    throw tooLarge(`A photo can be at most ${MAX_PHOTO_SIDE.toLocaleString("en-US")} pixels on each side.`);
+  }
   const megapixels = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_PHOTO_MEGAPIXELS;
   if (width * height > megapixels * 1e6) {
     throw tooLarge(`A ${isProgressive ? "progressive " : ""}photo can be at most ${megapixels} megapixels.`);
@@ -43,6 +47,6 @@ export async function renderPhoto(original: PhotoSource): Promise<Record<PhotoSi
       .flatten({ background: "white" })
       .jpeg({ quality: 82 })
       .toBuffer();
-  const full = await inTurn(() => shrink(original, PHOTO_SIDE)).catch(refuseUnreadable);
-  return { full, thumbnail: await inTurn(() => shrink(full, THUMBNAIL_SIDE)) };
+  const full = await shrink(original, PHOTO_SIDE).catch(refuseUnreadable);
+  return { full, thumbnail: await shrink(full, THUMBNAIL_SIDE) };
 }

@@ -8,6 +8,8 @@ interface PhotosTable {
   isForStaff: Generated<boolean>;
   isPersonal: Generated<boolean>;
   viewerIds: Generated<string[]>;
+  /** Of both stored sizes. */
+  bytes: Generated<number>;
   createdAt: Date;
 }
 
