@@ -7,6 +7,15 @@ export const AGENTS = ["sales", "support", "pricing", "service", "safety"] as co
 export const agentSchema = z.enum(AGENTS, "There is no such agent.");
 export type Agent = z.infer<typeof agentSchema>;
 
+/** The questions that each agent can answer from the owner's records alone, with no model. */
+export const AGENT_QUESTIONS = {
+  sales: { requests: "Which requests are waiting?", idle: "Which items aren't booked?" },
+  support: { messages: "Who is waiting for a reply?", out: "What is out now?", handovers: "Which handovers are next?" },
+  pricing: { rates: "Are my rates right?" },
+  service: { due: "What needs service?", free: "What is free for upkeep?" },
+  safety: { checks: "What should I check before a handover?" },
+} as const satisfies Record<Agent, Record<string, string>>;
+
 /** Something that an agent proposes. It has no effect until the owner sends or applies it. */
 const draftSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("reply"), conversationId: idSchema, to: z.string(), text: z.string() }),

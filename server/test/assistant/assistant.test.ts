@@ -1,8 +1,11 @@
+import { pino } from "pino";
 import { beforeAll, describe, expect, test } from "vitest";
+
+import { AGENT_QUESTIONS } from "@peer-rental/core/assistant";
 
 import { askAgent } from "../../src/modules/assistant/agents.ts";
 import { times } from "../support/at-once.ts";
-import { book } from "../support/bookings.ts";
+import { book, bringTo } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { modelForSuite } from "../support/model.ts";
 import { openSocket } from "../support/realtime.ts";
@@ -79,18 +82,22 @@ describe("with no model", () => {
     });
   });
 
+  const ask = async (agent, text, owner = world.owner) =>
+    (await owner.post(`/agents/${agent}/messages`, { text })).text;
+
   test.each([
-    ["sales", /Not booked.*Utility trailer/s],
-    ["support", /Sample renter, about Utility trailer/],
-    ["pricing", /\$90 against \$40 for 3 similar items/],
-    ["service", /No service is scheduled/],
-    ["safety", /coupler is pinned/],
-  ])("the %s agent gives a briefing from the owner's records", async (agent, briefing) => {
+    ["sales", "requests", /^No request is waiting for you.$/],
+    ["sales", "idle", /^Not booked.*Utility trailer/s],
+    ["support", "messages", /^Messages.*Sample renter, about Utility trailer/s],
+    ["support", "out", /^Nothing is out/],
+    ["support", "handovers", /^No handover/],
+    ["pricing", "rates", /\$90 against \$40 for 3 similar items/],
+    ["service", "due", /^No service is scheduled.$/],
+    ["service", "free", /^Free for the next 30 days.*Utility trailer/s],
+    ["safety", "checks", /coupler is pinned/],
+  ])("the %s agent answers its question about %s from the owner's records", async (agent, topic, briefing) => {
     await world.askOwner();
-    expect(await world.owner.post(`/agents/${agent}/messages`, { text: "Well?" })).toMatchObject({
-      text: expect.stringMatching(briefing),
-      madeWithAi: false,
-    });
+    expect(await ask(agent, AGENT_QUESTIONS[agent][topic])).toMatch(briefing);
   });
 
   test("a briefing is added to the chat without reading it", async () => {
@@ -106,11 +113,29 @@ describe("with no model", () => {
     await askAgent(ctx, world.owner.id, "sales", "Well?", (work) => work(ctx));
     expect(onChat).toEqual(["InsertQueryNode"]);
   });
+
+  test("to any other question an agent says what it can answer", async () => {
+    expect(await ask("sales", "Will it rain?")).toMatch(/can answer only these:\n• Which requests are waiting/);
+  });
+
+  test("an overdue item is called overdue, and never free", async () => {
+    const owner = await server.user({ owner: true });
+    const { id: listingId } = await createListing(owner);
+    await bringTo("active", owner, await book(world.renter, { listingId, start: "2027-05-04", end: "2027-05-04" }));
+    await server.skip({ days: 3 });
+    expect(await ask("support", "Is anything late?", owner)).toMatch(/^Overdue:\n• Utility trailer/);
+    expect(await ask("service", "What is free?", owner)).toMatch(/^No item is free/);
+    expect(await ask("sales", "What is idle?", owner)).toMatch(/^Every item is out/);
+  });
 });
 
 describe("with a model", () => {
   const model = modelForSuite();
-  const server = serverForSuite({ environment: Object.assign(model.environment, { AI_DAILY_ALLOWANCE: "30" }) });
+  const warnings = [];
+  const server = serverForSuite({
+    environment: Object.assign(model.environment, { AI_DAILY_ALLOWANCE: "30" }),
+    log: pino({ level: "warn" }, { write: (line) => warnings.push(JSON.parse(line)) }),
+  });
   const world = neighbourhood(server);
 
   test("it explains the market and proposes rates, and sees no neighbour's listing", async () => {
@@ -154,6 +179,28 @@ describe("with a model", () => {
     expect((await world.owner.try.post("/pricing/suggest", TRAILER)).status).toBe(503);
   });
 
+  test.each(["<think>Is {40} fair?</think>\n", "Is {40} fair?\n</think>\n"])(
+    "the thinking in %j is dropped",
+    async (thought) => {
+      model.says(`${thought}{"explanation":"Fair.","day":40}`);
+      expect((await world.owner.post("/pricing/suggest", TRAILER)).rates.rateDay).toBe(4000);
+      model.says(`${thought}It is fair.`);
+      expect((await world.owner.post("/agents/service/messages", { text: "Well?" })).text).toBe("It is fair.");
+      expect(model.requests[1].body.max_completion_tokens).toBe(4000);
+    },
+  );
+
+  test.each([
+    [() => model.refuses("The key sample-key is wrong."), { statusCode: 401, reason: "The key … is wrong." }],
+    [() => model.stalls(), { reason: expect.stringMatching(/AI_TIMEOUT_SECONDS/) }],
+    [() => model.says("<think>Let me see"), { reason: expect.stringMatching(/still thinking/) }],
+  ])("the log says why call %# failed, without the owner's words", async (fail, why) => {
+    fail();
+    expect((await world.owner.try.post("/agents/service/messages", { text: "A private matter" })).status).toBe(503);
+    expect(warnings.at(-1)).toMatchObject(why);
+    expect(JSON.stringify(warnings)).not.toMatch(/private matter/);
+  });
+
   test("an agent only drafts, only for this owner, and reads renters' words as quoted data", async () => {
     const { owner, neighbour, listing, theirs, conversation } = world;
     await world.askOwner();
@@ -188,6 +235,9 @@ describe("with a model", () => {
 
   test("the allowance is per owner and per day, and renters have none", async () => {
     const ask = (user) => user.try.post("/agents/sales/messages", { text: "Well?" });
+    model.fails();
+    await times(3, () => ask(world.neighbour));
+    model.says("Yes.");
     const answers = await times(32, () => ask(world.neighbour));
     expect(answers.filter(({ status }) => status === 429)).toHaveLength(2);
     expect((await ask(world.owner)).status).toBe(200);

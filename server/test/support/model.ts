@@ -3,6 +3,12 @@ import { json } from "node:stream/consumers";
 
 import { afterAll, beforeAll, beforeEach } from "vitest";
 
+/** What newer OpenAI models and llama.cpp refuse. */
+function complaintAbout(body): string | undefined {
+  if ("max_tokens" in body) return "max_tokens is not supported with this model. Use max_completion_tokens.";
+  if (/"maxLength":\d{4}/.test(JSON.stringify(body.tools ?? []))) return "failed to parse grammar";
+}
+
 /** A stand-in for an OpenAI-compatible server, on loopback. Call it before `serverForSuite`, and pass `environment`. */
 export function modelForSuite() {
   let respond: (response: http.ServerResponse) => void;
@@ -31,13 +37,18 @@ export function modelForSuite() {
     },
     stalls: () => void (respond = () => undefined),
     fails: () => void (respond = (response) => response.writeHead(500).end("overloaded")),
+    refuses: (message: string) =>
+      void (respond = (response) => response.writeHead(401).end(JSON.stringify({ error: { message } }))),
     hangsUp: () => void (respond = (response) => response.destroy()),
     babbles: () => void (respond = (response) => response.end("<html>It works!</html>")),
   };
 
   const server = http.createServer(async (request, response) => {
-    model.requests.push({ url: request.url, headers: request.headers, body: await json(request) });
-    respond(response);
+    const body = await json(request);
+    model.requests.push({ url: request.url, headers: request.headers, body });
+    const complaint = complaintAbout(body);
+    if (complaint) response.writeHead(400).end(JSON.stringify({ error: { message: complaint } }));
+    else respond(response);
   });
   beforeAll(async () => {
     await new Promise((resolve) => server.listen(0, "127.0.0.1", resolve));

@@ -7,7 +7,7 @@ import type { CommitOnce } from "../../http/endpoint.ts";
 import { utcToday } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { AssistantModel, Prompt } from "../../providers/model/index.ts";
-import { type Answer, BRIEFINGS } from "./briefings.ts";
+import { type Answer, brief } from "./briefings.ts";
 import { consultModel } from "./consult.ts";
 import { type Facts, gatherFacts } from "./facts.ts";
 import { DRAFT_TOOLS, promptFor, toDraft } from "./prompts.ts";
@@ -50,7 +50,7 @@ export async function askAgent(
     const prompt = promptFor(agent, facts, utcToday(ctx.clock), [...recent.items.toReversed(), question]);
     answer = await consultModel(ctx, ownerId, () => askModel(model, prompt, facts));
   } else {
-    answer = BRIEFINGS[agent](facts);
+    answer = brief(agent, text, facts);
   }
 
   const reply: AgentMessage = { id: ctx.newId(), role: "agent", ...answer, madeWithAi: model !== null };

@@ -1,4 +1,4 @@
-import type { Agent, AgentDraft } from "@peer-rental/core/assistant";
+import { AGENT_QUESTIONS, type Agent, type AgentDraft } from "@peer-rental/core/assistant";
 import { CATEGORY_LABELS } from "@peer-rental/core/listings";
 import { formatPrice } from "@peer-rental/core/money";
 import { countOf } from "@peer-rental/core/text";
@@ -12,14 +12,14 @@ export interface Answer {
   drafts: AgentDraft[];
 }
 
-const MOST_POINTS = 8;
+const MOST_POINTS = 5;
 /** How far from the median a rate must be to be worth a mention. */
 const PRICE_TOLERANCE = 0.2;
 
-function section(heading: string, points: string[], whenNone = ""): string {
+function section(heading: string, points: string[], whenNone = "", most = MOST_POINTS): string {
   if (points.length === 0) return whenNone;
-  const more = points.length > MOST_POINTS ? [`and ${points.length - MOST_POINTS} more`] : [];
-  return [heading, ...[...points.slice(0, MOST_POINTS), ...more].map((point) => `• ${point}`)].join("\n");
+  const more = points.length > most ? [`and ${points.length - most} more`] : [];
+  return [heading, ...[...points.slice(0, most), ...more].map((point) => `• ${point}`)].join("\n");
 }
 
 const answer = (sections: string[], drafts: AgentDraft[] = []): Answer => ({
@@ -33,7 +33,7 @@ const bookingsThatAre = ({ bookings }: Facts, status: string) =>
     .map(({ item, renter, when }) => `${item}: ${renter}, ${when}`);
 
 const onOffer = ({ listings }: Facts) => listings.filter((listing) => listing.active && listing.forRent);
-const idle = (facts: Facts) => onOffer(facts).filter((listing) => listing.bookedShare === 0);
+const idle = (facts: Facts) => onOffer(facts).filter((listing) => listing.bookedShare === 0 && !listing.isOut);
 
 function pricing(facts: Facts): Answer {
   const compared = onOffer(facts).flatMap((listing) =>
@@ -61,56 +61,99 @@ function pricing(facts: Facts): Answer {
   );
 }
 
-/** What each agent can work out from the owner's records alone, for when no model is set. */
-export const BRIEFINGS: Record<Agent, (facts: Facts) => Answer> = {
-  sales: (facts) =>
-    answer([
+const unanswered = ({ questions }: Facts): Answer =>
+  answer(
+    [
       section(
+        "Messages that you haven't answered:",
+        questions.map(({ from, about, text }) => `${from}, about ${about}: “${text}”`),
+        "You have answered every message.",
+      ),
+    ],
+    questions.slice(0, MOST_POINTS).map(({ conversationId, from, about }) => ({
+      kind: "reply",
+      conversationId,
+      to: from,
+      text: `Hi ${from}, thanks for asking about the ${about}.`,
+    })),
+  );
+
+function safetyChecks({ listings }: Facts): Answer {
+  const categories = [...new Set(listings.map((listing) => listing.category))];
+  const lists = categories.map((category) =>
+    section(`${CATEGORY_LABELS[category]}, before each handover:`, SAFETY_CHECKS[category], "", Infinity),
+  );
+  return answer(lists.length > 0 ? lists : ["List an item, and I'll give you a checklist for its category."]);
+}
+
+interface Briefing {
+  /** Words that show that a typed question is this one. */
+  asked: RegExp;
+  answer: (facts: Facts) => Answer;
+}
+
+const listOf = (heading: string, pointsOf: (facts: Facts) => string[], whenNone: string) => (facts: Facts) =>
+  answer([section(heading, pointsOf(facts), whenNone)]);
+
+const BRIEFINGS: { [A in Agent]: Record<keyof (typeof AGENT_QUESTIONS)[A], Briefing> } = {
+  sales: {
+    requests: {
+      asked: /request|waiting|approv/i,
+      answer: listOf(
         "Requests waiting for your answer:",
-        bookingsThatAre(facts, "requested"),
+        (facts) => bookingsThatAre(facts, "requested"),
         "No request is waiting for you.",
       ),
-      section(
+    },
+    idle: {
+      asked: /book|idle|free|availab/i,
+      answer: listOf(
         "Not booked in the next 30 days. Try a new first photo, or feature them under Marketing:",
-        idle(facts).map(({ title, views }) => `${title} (${countOf(views, "view")})`),
+        (facts) => idle(facts).map(({ title, views }) => `${title} (${countOf(views, "view")})`),
+        "Every item is out or has a booking in the next 30 days.",
       ),
-    ]),
-  support: (facts) =>
-    answer(
-      [
-        section(
-          "Messages that you haven't answered:",
-          facts.questions.map(({ from, about, text }) => `${from}, about ${about}: “${text}”`),
-          "You have answered every message.",
-        ),
-        section("Out with renters now:", bookingsThatAre(facts, "active")),
-        section("Handovers coming up:", bookingsThatAre(facts, "approved")),
-      ],
-      facts.questions.slice(0, MOST_POINTS).map(({ conversationId, from, about }) => ({
-        kind: "reply",
-        conversationId,
-        to: from,
-        text: `Hi ${from}, thanks for asking about the ${about}.`,
-      })),
-    ),
-  pricing,
-  service: (facts) =>
-    answer([
-      section(
+    },
+  },
+  support: {
+    messages: { asked: /repl|message|waiting|answer/i, answer: unanswered },
+    out: {
+      asked: /\bout\b|overdue|\blate\b|return/i,
+      answer: (facts) =>
+        answer([
+          section("Overdue:", bookingsThatAre(facts, "overdue")),
+          section("Out and not yet due:", bookingsThatAre(facts, "active"), "Nothing is out and not yet due."),
+        ]),
+    },
+    handovers: {
+      asked: /hand|pick|next|coming/i,
+      answer: listOf("Handovers coming up:", (facts) => bookingsThatAre(facts, "approved"), "No handover is planned."),
+    },
+  },
+  pricing: { rates: { asked: /rate|pric|charg|cheap|expensive|market/i, answer: pricing } },
+  service: {
+    free: {
+      asked: /free|availab|idle|when/i,
+      answer: listOf(
+        "Free for the next 30 days, so a good time for upkeep:",
+        (facts) => idle(facts).map(({ title }) => title),
+        "No item is free for all of the next 30 days.",
+      ),
+    },
+    due: {
+      asked: /servic|due|repair|maint|upkeep/i,
+      answer: listOf(
         "Service to do:",
-        facts.service.map(({ item, work, when, status }) => `${item}: ${work}, ${when} (${status})`),
+        ({ service }) => service.map(({ item, work, when, status }) => `${item}: ${work}, ${when} (${status})`),
         "No service is scheduled.",
       ),
-      section(
-        "Free for the next 30 days, so a good time for upkeep:",
-        idle(facts).map(({ title }) => title),
-      ),
-    ]),
-  safety({ listings }) {
-    const categories = [...new Set(listings.map((listing) => listing.category))];
-    const lists = categories.map((category) =>
-      section(`${CATEGORY_LABELS[category]}, before each handover:`, SAFETY_CHECKS[category]),
-    );
-    return answer(lists.length > 0 ? lists : ["List an item, and I'll give you a checklist for its category."]);
+    },
   },
+  safety: { checks: { asked: /check|safe|hand|inspect/i, answer: safetyChecks } },
 };
+
+/** An agent's answer when no model is set. To a question that it can't answer, it says which ones it can. */
+export function brief(agent: Agent, question: string, facts: Facts): Answer {
+  const briefing = Object.values<Briefing>(BRIEFINGS[agent]).find(({ asked }) => asked.test(question));
+  const questions = Object.values<string>(AGENT_QUESTIONS[agent]);
+  return briefing?.answer(facts) ?? answer([section("No AI model is set up, so I can answer only these:", questions)]);
+}

@@ -6,8 +6,9 @@ import { MAX_RATE, type Rates } from "@peer-rental/core/listings";
 
 import { utcToday } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
+import { explainFailure } from "../../providers/model/index.ts";
 
-/** Spends one call of the owner's daily allowance on `ask`. However the model fails, the owner hears the same. */
+/** Spends one call of the owner's daily allowance on `ask`, and gives it back if no answer comes. */
 export async function consultModel<Answer>(ctx: Context, ownerId: string, ask: () => Promise<Answer>): Promise<Answer> {
   const day = utcToday(ctx.clock);
   const { calls } = await ctx.db
@@ -21,16 +22,23 @@ export async function consultModel<Answer>(ctx: Context, ownerId: string, ask: (
     )
     .returning("calls")
     .executeTakeFirstOrThrow();
+  const giveBack = () =>
+    ctx.db
+      .updateTable("modelUsage")
+      .set({ calls: sql`calls - 1` })
+      .where("ownerId", "=", ownerId)
+      .where("day", "=", day)
+      .execute();
   if (calls > ctx.settings.AI_DAILY_ALLOWANCE) {
+    await giveBack();
     throw new ApiError(429, "allowance_used", "You've used today's assistant allowance. It starts again tomorrow.");
   }
 
   try {
     return await ask();
   } catch (error) {
-    // The error itself carries the prompt, which holds people's words.
-    const { name, statusCode } = error as Error & { statusCode?: number };
-    ctx.log.warn({ failure: name, statusCode }, "the model gave no usable answer");
+    ctx.log.warn(explainFailure(error, ctx.settings.AI_API_KEY), "the model gave no usable answer");
+    await giveBack();
     throw new ApiError(503, "assistant_unavailable", "Assistant unavailable");
   }
 }

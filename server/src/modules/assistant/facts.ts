@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { CATEGORIES } from "@peer-rental/core/listings";
 import { describeSpan } from "@peer-rental/core/time";
 
@@ -11,6 +13,9 @@ const MOST_LISTINGS = 50;
 const MOST_BOOKINGS = 30;
 const MOST_SERVICE = 15;
 const QUESTION_LENGTH = 400;
+
+/** An overdue item has no booked days ahead, but it is not free. */
+const IS_OUT = sql<boolean>`exists (select from blocks where listing_id = listings.id and stage = 'out')`;
 
 /** All that an agent knows. Every query here is for this one owner; of others there are only market figures. */
 export async function gatherFacts(ctx: Context, ownerId: string) {
@@ -52,6 +57,7 @@ async function readFleet(ctx: Context, ownerId: string) {
       "publicLng as lng",
       "views",
       bookedShare(ctx).as("bookedShare"),
+      IS_OUT.as("isOut"),
     ])
     .where("ownerId", "=", ownerId)
     .where("sold", "=", false)
@@ -80,9 +86,11 @@ async function readOpenBookings(ctx: Context, ownerId: string) {
     .selectFrom("bookings")
     .innerJoin("bookingLines", "bookingLines.bookingId", "bookings.id")
     .innerJoin("users", "users.id", "bookings.renterId")
+    .select(["bookingLines.status as lineStatus", "bookingLines.dueAt"])
     .select(["bookings.status", "bookingLines.title", "bookingLines.start", "bookingLines.end", "users.displayName"])
     .where("bookings.ownerId", "=", ownerId)
     .where("bookings.status", "in", ["requested", "approved", "active"])
+    .where("bookingLines.status", "in", ["waiting", "out"])
     .orderBy("bookingLines.start")
     .limit(MOST_BOOKINGS)
     .execute();
@@ -90,6 +98,6 @@ async function readOpenBookings(ctx: Context, ownerId: string) {
     item: line.title,
     renter: line.displayName,
     when: describeSpan(line),
-    status: line.status,
+    status: line.lineStatus === "out" && line.dueAt < ctx.clock.now() ? "overdue" : line.status,
   }));
 }

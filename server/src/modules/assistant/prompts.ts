@@ -26,7 +26,9 @@ const GROUND_RULES = `You work for one owner on a marketplace where neighbors re
 You can read but not act. To propose a message to a renter or new rates, call a draft tool; the owner decides whether to use the draft. Never say that you sent or changed anything.
 Amounts are US dollars. If the records don't hold the answer, say so. ${QUOTING_RULE}`;
 
-const replySchema = z.object({ conversationId: z.string(), text: requiredText("The reply", 2000) });
+// The length is checked in `toDraft`. llama.cpp turns a schema into a grammar, and refuses one with a long `maxLength`.
+const replySchema = z.object({ conversationId: z.string(), text: z.string() });
+const replyText = requiredText("The reply", 2000);
 const newRatesSchema = dollarRatesSchema.extend({ listingId: z.string() });
 
 export const DRAFT_TOOLS: Tools = {
@@ -54,6 +56,7 @@ export function promptFor(
     day: inDollars(listing.rateDay),
     week: inDollars(listing.rateWeek),
     deposit: inDollars(listing.deposit),
+    isOutNow: listing.isOut,
     percentBookedNextMonth: Math.round(listing.bookedShare * 100),
     market: agent === "pricing" ? marketInDollars(listing.market) : undefined,
   }));
@@ -71,7 +74,8 @@ export function toDraft(
   if (toolName === "draft_reply") {
     const reply = replySchema.parse(input);
     const question = facts.questions.find(({ conversationId }) => conversationId === reply.conversationId);
-    return question && { kind: "reply", ...reply, to: question.from };
+    const text = replyText.safeParse(reply.text).data;
+    return question && text ? { kind: "reply", ...reply, text, to: question.from } : undefined;
   }
   const proposal = newRatesSchema.parse(input);
   const listing = facts.listings.find(({ id }) => id === proposal.listingId);

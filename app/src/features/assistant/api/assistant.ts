@@ -10,11 +10,11 @@ import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 
 /** The server gives up on the model first, and says so. */
-export const MODEL_CALL = { quiet: true, timeoutMs: (MAX_MODEL_SECONDS + 10) * 1000 };
+const MODEL_CALL = { quiet: true, timeoutMs: (MAX_MODEL_SECONDS + 10) * 1000 };
 
 export const useAgentHistory = (agent: Agent) => useApiPages(agentRoutes.history, { params: { agent } });
 
-export const useAskAgent = () => useApiMutation(agentRoutes.ask, MODEL_CALL);
+export const useAskAgent = ({ quiet = true } = {}) => useApiMutation(agentRoutes.ask, { ...MODEL_CALL, quiet });
 
 export const useClearAgentHistory = () => useApiMutation(agentRoutes.clear);
 

@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
-import { type Agent, type AgentMessage, questionSchema } from "@peer-rental/core/assistant";
+import { AGENT_QUESTIONS, type Agent, type AgentMessage, questionSchema } from "@peer-rental/core/assistant";
 
 import { Loaded } from "@/components/screens/loaded";
 import { HeaderActions } from "@/components/screens/screen";
@@ -12,7 +12,8 @@ import { FormProblem } from "@/components/ui/form/form-problem";
 import { TextField } from "@/components/ui/form/text-field";
 import { IconAction } from "@/components/ui/icon-action";
 import { askToConfirm } from "@/components/ui/overlay/prompts";
-import { Column } from "@/components/ui/stack";
+import { PillButton } from "@/components/ui/pill-button";
+import { Column, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { GAP, GUTTER, useColors } from "@/lib/theme";
@@ -23,19 +24,31 @@ import { DraftCard } from "./draft-card";
 import { SourceTag } from "./source-tag";
 
 export function AgentChat({ agent }: { agent: Agent }) {
-  const { icon, job, opener } = AGENT_PROFILES[agent];
+  const { icon, job } = AGENT_PROFILES[agent];
   const history = useAgentHistory(agent);
   const asking = useAskAgent();
-  const { control, submit, reset, setValue } = useSchemaForm(questionSchema, {
+  // Apart from the form, so that tapping a suggestion leaves a half-typed question alone.
+  const suggestion = useAskAgent({ quiet: false });
+  const isAsking = asking.isPending || suggestion.isPending;
+  const { control, submit, reset } = useSchemaForm(questionSchema, {
     draft: `agent:${agent}`,
     defaultValues: { text: "" },
   });
   const ask = submit((body) => asking.mutateAsync({ params: { agent }, body }).then(() => reset()));
 
-  function askOpener() {
-    setValue("text", opener);
-    ask();
-  }
+  const suggestions = (
+    <Row wrap style={styles.suggestions}>
+      {Object.values<string>(AGENT_QUESTIONS[agent]).map((text) => (
+        <PillButton
+          key={text}
+          kind="tonal"
+          label={text}
+          disabled={isAsking}
+          onPress={() => suggestion.mutate({ params: { agent }, body: { text } })}
+        />
+      ))}
+    </Row>
+  );
 
   return (
     <>
@@ -45,17 +58,16 @@ export function AgentChat({ agent }: { agent: Agent }) {
           {(messages) =>
             messages.length === 0 ? (
               <ScrollBody>
-                <NothingHere
-                  icon={icon}
-                  title={job}
-                  action={{ label: opener, kind: "tonal", disabled: asking.isPending, onPress: askOpener }}
-                />
+                <NothingHere icon={icon} title={job} />
+                {suggestions}
               </ScrollBody>
             ) : (
               <FlatList
                 inverted
                 tabIndex={0}
                 data={messages}
+                // The list is upside down, so its header is below the newest message.
+                ListHeaderComponent={messages[0]?.madeWithAi ? null : suggestions}
                 keyExtractor={(message) => message.id}
                 renderItem={({ item }) => <Turn message={item} />}
                 onEndReached={() => history.hasNextPage && void history.fetchNextPage()}
@@ -66,7 +78,7 @@ export function AgentChat({ agent }: { agent: Agent }) {
           }
         </Loaded>
       </Column>
-      <ActionBar primary={{ label: "Ask", busy: asking.isPending, onPress: ask }}>
+      <ActionBar primary={{ label: "Ask", busy: isAsking, onPress: ask }}>
         <TextField
           control={control}
           name="text"
@@ -126,6 +138,7 @@ function Turn({ message: { role, text, drafts, madeWithAi } }: { message: AgentM
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  suggestions: { justifyContent: "center" },
   turns: { padding: GUTTER, gap: GAP },
   question: { alignSelf: "flex-end", maxWidth: "85%", borderRadius: 16, paddingHorizontal: 14, paddingVertical: GAP },
 });
