@@ -117,6 +117,15 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
 
     const visitor = await openPhone(await server.user(), `/explore/listing/${listing.id}`);
     await visitor.see("GPS tracked", /^Last seen/);
+
+    await phone.tap("Link a tracker");
+    const address = await phone.text(/\/trackers\//).innerText();
+    await phone.inspect("tools-tracker-address");
+    await phone.tap("Close");
+    await phone.tap(/Last seen/);
+    await server.skip({ minutes: 1 });
+    await fetch(`${address}?id=unit-1&lat=30.25&lon=-97.75`);
+    await phone.see("30.25000, -97.75000");
   });
 
   test("a storefront is published, promoted, read without JavaScript, and leads into the app", async () => {

@@ -22,14 +22,17 @@ export const isStale = (at: string, now: number): boolean => now - Date.parse(at
 const positionSchema = z.object({ lat: z.number(), lng: z.number(), at: instantSchema, speedMph: z.number() });
 export type Position = z.infer<typeof positionSchema>;
 
-const pingSchema = z.object({
+export const pingSchema = z.object({
   trackerId: requiredLine("The tracker ID", 64),
   lat: latitudeSchema,
   lng: longitudeSchema,
   at: z.iso.datetime({ offset: true }).regex(/^2\d{3}/, "Use a year from 2000 to 2999."),
-  speedMph: z.number().min(0).max(1000).default(0),
+  /** Devices report an unknown speed as -1. That, or anything else impossible, counts as 0, and the position is kept. */
+  speedMph: z.number().min(0).max(1000).default(0).catch(0),
 });
 export type Ping = z.output<typeof pingSchema>;
+
+export const partnerPingSchema = pingSchema.extend({ ownerId: idSchema });
 
 declare module "../realtime/index.ts" {
   interface ServerFrames {
@@ -67,6 +70,17 @@ const trackedItemSchema = trackerSettingsSchema.extend({
 export type TrackedItem = z.infer<typeof trackedItemSchema>;
 
 const intakeSchema = z.object({ stored: z.int() });
+
+const addressSchema = z.object({ url: z.string() });
+
+const report = {
+  path: "/trackers/:secret",
+  topic: "tracking",
+  access: "public",
+  params: z.object({ secret: z.string().regex(/^[\w-]{1,100}$/, "That isn't a tracker address.") }),
+  query: z.looseObject({}),
+  response: intakeSchema,
+} as const;
 
 export const trackingRoutes = {
   list: defineRoute({
@@ -110,10 +124,32 @@ export const trackingRoutes = {
     access: "public",
     body: z.object({
       pings: z
-        .array(pingSchema.extend({ ownerId: idSchema }))
+        // Each is checked by itself, so that one bad ping costs no other tracker its position.
+        .array(partnerPingSchema.or(z.unknown()))
         .max(MAX_PINGS_PER_BATCH, `A batch holds at most ${MAX_PINGS_PER_BATCH} pings.`),
     }),
-    response: intakeSchema,
+    response: intakeSchema.extend({ skipped: z.array(z.object({ path: z.string(), message: z.string() })).optional() }),
+  }),
+  address: defineRoute({
+    method: "GET",
+    path: "/me/tracker-address",
+    topic: "tracking",
+    summary: "The secret address to which your trackers can send their positions",
+    response: addressSchema,
+  }),
+  replaceAddress: defineRoute({
+    method: "POST",
+    path: "/me/tracker-address/replace",
+    topic: "tracking",
+    summary: "Replace your trackers' secret address. The old one stops working",
+    response: addressSchema,
+  }),
+  reportByQuery: defineRoute({ ...report, method: "GET", summary: "Report a position in the OsmAnd protocol" }),
+  report: defineRoute({
+    ...report,
+    method: "POST",
+    summary: "Report a position as Traccar's forwarded JSON, or in the OsmAnd protocol (query, form or JSON)",
+    body: z.record(z.string(), z.unknown(), "Send a JSON object or a form."),
   }),
   sandboxPing: defineRoute({
     method: "POST",

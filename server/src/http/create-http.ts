@@ -65,6 +65,11 @@ function acceptBodies(http: FastifyInstance): void {
   http.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) =>
     text === "" ? done(null, undefined) : void parseJson(request, text, done),
   );
+  http.addContentTypeParser<string>(
+    "application/x-www-form-urlencoded",
+    { parseAs: "string" },
+    (_request, text, done) => done(null, Object.fromEntries(new URLSearchParams(text))),
+  );
   http.addContentTypeParser<Buffer>("text/calendar", { parseAs: "buffer" }, (_request, bytes, done) =>
     done(null, new TextDecoder().decode(bytes)),
   );

@@ -112,3 +112,18 @@ test("pings are pruned after 30 days, and the last position stays", async () => 
   expect((await owner.get(`/tracking/${listing.id}/trail`)).positions).toEqual([]);
   expect(await shown()).toMatchObject({ lat: AUSTIN.lat, stale: true });
 });
+
+test("a ping with no fix moves nothing, and one bad ping costs no other its place", async () => {
+  const [lost, leaving] = [await trackedListing(), await trackedListing()];
+  await deliver(lost.ping(9));
+  const batch = [
+    { ...lost.ping(3), lat: 0, lng: 0 },
+    { ...lost.ping(2), lat: 91 },
+    null,
+    { ...leaving.ping(1, 60), speedMph: -1 },
+  ];
+  expect(await deliver(...batch)).toMatchObject({ stored: 1, skipped: [{ path: "pings.1.lat" }, { path: "pings.2" }] });
+  expect(await lost.shown()).toMatchObject({ lat: AUSTIN.lat, outsideGeofence: false });
+  expect(await leaving.shown()).toMatchObject({ speedMph: 0, outsideGeofence: true });
+  expect((await partner.try.post("/partner/pings", { pings: [batch[1]] })).status).toBe(422);
+});

@@ -10,17 +10,22 @@ import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { pushFrame } from "../../realtime/publish.ts";
 import { type NewNotice, notify } from "../notices/index.ts";
+import { ownerOfAddress } from "./addresses.ts";
 import { deviceIsOneOf } from "./attachment.ts";
 import { isOutside } from "./geofence.ts";
+import { readReport } from "./protocols.ts";
 import { type Tracker, selectTrackers } from "./tables.ts";
 
 const KEPT_FOR_MS = 30 * DAY_MS;
 // A ping from further ahead than this would stand as the newest and hide every true one after it.
 const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
 
-/** The partner says whose device each ping is from. Only the demo leaves that out. */
+/** The partner, or the secret address, says whose device each ping is from. Only the demo leaves that out. */
 type OwnedPing = Ping & { ownerId?: string };
 type Reading = Omit<Ping, "at"> & { at: Date };
+
+/** A device with no fix reports 0, 0, which is in the open sea. */
+const hasFix = ({ lat, lng }: Reading) => Math.abs(lat) > 0.01 || Math.abs(lng) > 0.01;
 
 const addressOf = ({ trackerId }: { trackerId: string }, ownerId = "") => `${ownerId} ${trackerId.toUpperCase()}`;
 
@@ -48,6 +53,13 @@ export function receivePings(ctx: Context, pings: OwnedPing[]): Promise<number> 
   });
 }
 
+/** Takes a device's report at an owner's secret address. It can move only that owner's items. */
+export async function receiveReport(ctx: Context, secret: string, fields: Record<string, unknown>) {
+  const ownerId = await ownerOfAddress(ctx, secret);
+  const pings = readReport(fields, ctx.clock.now()).map((ping) => ({ ...ping, ownerId }));
+  return { stored: await receivePings(ctx, pings) };
+}
+
 function groupByTracker(trackers: Tracker[], pings: OwnedPing[], latest: Date): Map<Tracker, Reading[]> {
   const byAddress = new Map(
     trackers.flatMap((tracker) => [
@@ -59,7 +71,7 @@ function groupByTracker(trackers: Tracker[], pings: OwnedPing[], latest: Date): 
   const readings = pings.map((ping) => ({ ...ping, at: new Date(ping.at) })).sort((a, b) => +a.at - +b.at);
   for (const reading of readings) {
     const tracker = byAddress.get(addressOf(reading, reading.ownerId));
-    if (!tracker || reading.at > latest) continue;
+    if (!tracker || reading.at > latest || !hasFix(reading)) continue;
     if (!journeys.has(tracker)) journeys.set(tracker, []);
     journeys.get(tracker)?.push(reading);
   }

@@ -18,6 +18,7 @@ declare module "../../db/schema.ts" {
       speedMph: number | null;
       outsideGeofence: Generated<boolean>;
     };
+    trackerAddresses: { ownerId: string; secret: string };
     trackerPings: { listingId: string; at: Date; lat: number; lng: number; speedMph: number };
   }
 }

@@ -40,7 +40,8 @@ export function TrackerSheet({ item, onClose }: { item: TrackedItem; onClose: ()
         {({ positions }) =>
           positions.length === 0 ? (
             <Muted selectable>
-              None yet. Ask your tracking provider to link device {item.trackerId} to your account ID, {me.id}.
+              None yet. Give device {item.trackerId} the address under Link a tracker, at the top of Tracking. Or ask
+              the tracking partner to link it to your account ID, {me.id}.
             </Muted>
           ) : (
             positions.map(({ at, lat, lng }) => (
