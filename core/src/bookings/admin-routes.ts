@@ -1,10 +1,11 @@
 import { z } from "zod";
 
-import { defineRoute, idParams, pageOf, pageQuery, requiredLine } from "../api/index.ts";
+import { defineRoute, idParams, instantSchema, pageOf, pageQuery, requiredLine } from "../api/index.ts";
 import { reasonSchema } from "../moderation/index.ts";
 import { centsSchema, enteredCents } from "../money/index.ts";
 import { moneyEventSchema } from "../payments/index.ts";
 import { bookingSchema } from "./booking.ts";
+import { lineIdsSchema } from "./routes.ts";
 
 export const SETTLEMENTS = ["lateCancellation", "ownerCancellation", "refund", "nothing"] as const;
 export type Settlement = (typeof SETTLEMENTS)[number];
@@ -23,6 +24,9 @@ export const settlementSchema = z
     outcome: z.enum(SETTLEMENTS, "Choose an outcome."),
     amount: refundAmountSchema.nullish(),
     reason: reasonSchema,
+    /** Marks the items returned at this time, or corrects the time of their return. */
+    returnedAt: instantSchema.nullish(),
+    lineIds: lineIdsSchema,
   })
   .refine(({ outcome, amount }) => outcome !== "refund" || amount != null, {
     path: ["amount"],

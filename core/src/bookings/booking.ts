@@ -98,6 +98,23 @@ const bookingLineSchema = ratesSchema.extend({
   /** For the owner, and for the renter from approval until the booking ends. */
   pickup: z.object({ address: z.string(), lat: z.number(), lng: z.number() }).nullable(),
   tracked: z.boolean(),
+  handedOverAt: instantSchema.nullable(),
+  /** When its late time stopped counting. */
+  backAt: instantSchema.nullable(),
+  /** For the owner: the earlier rental that still has this item, and must be marked returned before the handover. */
+  heldBy: z
+    .object({
+      lineId: idSchema,
+      /** One of these two is set, the second for a rental that was made elsewhere. */
+      bookingId: idSchema.nullable(),
+      outsideId: idSchema.nullable(),
+      name: z.string().nullable(),
+      start: z.string(),
+      end: z.string(),
+    })
+    .nullable(),
+  /** Back or lost, and not yet claimed for. */
+  claimable: z.boolean(),
   /** Its time ran out before it was handed over. */
   missed: z.boolean(),
   overdue: z.boolean(),
@@ -210,7 +227,15 @@ export const bookingSchema = totalsSchema.extend({
   lines: z.array(bookingLineSchema),
   timeline: z.array(bookingEventSchema),
   extensions: z.array(extensionSchema),
+  /** The oldest open claim, or else the latest. */
   claim: claimSummarySchema.nullable(),
+  claims: z.array(claimSummarySchema),
+  /** How much more can be claimed on this booking. */
+  coverLeft: centsSchema,
+  /** What claims have taken from the deposit. */
+  depositTaken: centsSchema,
+  /** Support refunded it as a cancellation after the handover. It carries on until the items are back. */
+  cancelledBySupport: z.boolean(),
   overdue: z.boolean(),
   /** A reported problem is waiting for support. */
   disputed: z.boolean(),
@@ -223,7 +248,20 @@ export const bookingSchema = totalsSchema.extend({
   refusals: z.partialRecord(z.enum(BOOKING_ACTIONS), z.string()).optional(),
   /** What the viewer's cancelling now would do. Send `refund` back as `expectedRefund`. */
   cancellation: z
-    .object({ refund: centsSchema, ownerShare: centsSchema, late: z.boolean(), explanation: z.string() })
+    .object({
+      refund: centsSchema,
+      /** What support has already given back. */
+      refundedBefore: centsSchema,
+      ownerShare: centsSchema,
+      late: z.boolean(),
+      explanation: z.string(),
+    })
+    .nullable(),
+  /** Late time that has been neither billed nor waived, with its dates and its price. */
+  lateTime: totalsSchema
+    .extend({
+      lines: z.array(bookingLineSchema.pick({ id: true, title: true, start: true, end: true, subtotal: true })),
+    })
     .nullable(),
   /** What billing the late time now would charge, fees included. Send it back as `expectedAmount`. */
   lateTimeAmount: centsSchema.nullable(),

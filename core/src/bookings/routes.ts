@@ -1,6 +1,15 @@
 import { z } from "zod";
 
-import { defineRoute, idParams, idSchema, pageOf, pageQuery, requiredText, typedText } from "../api/index.ts";
+import {
+  defineRoute,
+  idParams,
+  idSchema,
+  instantSchema,
+  pageOf,
+  pageQuery,
+  requiredText,
+  typedText,
+} from "../api/index.ts";
 import { photoUrlSchema } from "../media/index.ts";
 import { enteredCents } from "../money/index.ts";
 import { totalsSchema } from "../pricing/index.ts";
@@ -31,7 +40,17 @@ export const conditionReportSchema = z.object({
   note: noteSchema,
 });
 
+export const returnSchema = conditionReportSchema.extend({
+  /** When the items came back. Left out, now. */
+  returnedAt: instantSchema.nullish(),
+});
+
+/** What the owner asks for the late time, before fees. Left out, all of it. Zero waives it. */
+const lateSubtotalSchema = enteredCents("The amount", { max: Number.MAX_SAFE_INTEGER });
+
 export const problemReportSchema = z.object({
+  /** The owner says that what the renter reported returned isn't back, so late time counts again. */
+  notBack: z.boolean().default(false),
   description: requiredText("What happened", MAX_NOTE_LENGTH),
   photos: evidencePhotosSchema.default([]),
 });
@@ -99,7 +118,7 @@ export const bookingRoutes = {
   changeDepositCard: action("deposit-card", "Give another card after a declined deposit", methodChoice),
   waiveDeposit: action("waive-deposit", "Go ahead without a declined deposit", nothing),
   handover: action("handover", "Mark items handed over", conditionReportSchema),
-  return: action("return", "Mark items returned", conditionReportSchema),
+  return: action("return", "Mark items returned", returnSchema),
   reportReturned: action("report-returned", "Say, as the renter, that items are back", conditionReportSchema),
   dropLine: action(
     "drop-line",
@@ -108,11 +127,22 @@ export const bookingRoutes = {
   ),
   billLateTime: action(
     "bill-late-time",
-    "Charge the renter for overdue time",
-    z.object({ expectedAmount: shownCents("The expected amount").optional() }),
+    "Charge the renter for overdue time, or for less. A declined charge becomes the renter's debt",
+    z.object({ subtotal: lateSubtotalSchema.optional(), expectedAmount: shownCents("The expected amount").optional() }),
   ),
   reportProblem: action("problem", "Ask support to step in, which holds the payout", problemReportSchema),
 
+  priceLateTime: defineRoute({
+    method: "GET",
+    path: "/bookings/:id/late-time-price",
+    topic: "bookings",
+    summary: "Price the late time, or a lower amount for it, with its fees",
+    params: idParams,
+    query: z.object({
+      subtotal: z.coerce.number("The amount must be whole cents.").pipe(lateSubtotalSchema).optional(),
+    }),
+    response: totalsSchema,
+  }),
   priceExtension: defineRoute({
     method: "GET",
     path: "/bookings/:id/extension-price",

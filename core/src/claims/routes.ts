@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { defineRoute, idParams, pageOf, pageQuery, queryFlag, requiredText } from "../api/index.ts";
-import { MAX_NOTE_LENGTH, evidencePhotosSchema, lineIdsSchema } from "../bookings/index.ts";
+import { defineRoute, idParams, idSchema, pageOf, pageQuery, queryFlag, requiredText } from "../api/index.ts";
+import { MAX_NOTE_LENGTH, evidencePhotosSchema, lineIdsSchema, shownCents } from "../bookings/index.ts";
 import { reasonBody, reasonSchema } from "../moderation/index.ts";
 import { centsSchema, enteredCents } from "../money/index.ts";
 import { MAX_CLAIM, claimSchema } from "./claim.ts";
@@ -14,7 +14,11 @@ const claimFormSchema = z.object({
   amount: claimAmountSchema,
 });
 
+/** The claim's amount as the app showed it. If the owner has changed it since, the request is refused. */
+const expectedAmount = shownCents("The expected amount").optional();
+
 export const claimAnswerSchema = z.object({
+  expectedAmount,
   answer: requiredText("Your answer", MAX_NOTE_LENGTH),
   photos: evidencePhotosSchema.default([]),
 });
@@ -25,11 +29,15 @@ export const claimApprovalSchema = z.object({
   reason: reasonSchema.optional(),
 });
 
-export const claimCaseSchema = claimSchema.extend({
+const claimWithDepositSchema = claimSchema.extend({
+  /** How much of the claim the deposit could pay now. */
+  depositHeld: centsSchema,
+});
+export type ClaimWithDeposit = z.infer<typeof claimWithDepositSchema>;
+
+export const claimCaseSchema = claimWithDepositSchema.extend({
   handoverPhotos: z.array(z.string()),
   returnPhotos: z.array(z.string()),
-  /** How much of an approved amount the deposit could pay now. */
-  depositHeld: centsSchema,
 });
 export type ClaimCase = z.infer<typeof claimCaseSchema>;
 
@@ -38,10 +46,10 @@ export const claimRoutes = {
     method: "POST",
     path: "/bookings/:id/claims",
     topic: "claims",
-    summary: "Claim for damage, within 48 hours of the return",
+    summary: "Claim for damage to an item, until 48 hours after the last return",
     movesMoney: true,
     params: idParams,
-    body: claimFormSchema,
+    body: claimFormSchema.extend({ lineIds: lineIdsSchema }),
     response: claimSchema,
   }),
   reportLost: defineRoute({
@@ -51,22 +59,23 @@ export const claimRoutes = {
     summary: "Report items lost, which counts as their return, turns their listings off and opens a claim",
     movesMoney: true,
     params: idParams,
-    body: claimFormSchema.extend({ lineIds: lineIdsSchema }),
+    body: claimFormSchema.extend({ lineIds: lineIdsSchema, amount: claimAmountSchema.optional() }),
     response: claimSchema,
   }),
   ofBooking: defineRoute({
     method: "GET",
     path: "/bookings/:id/claim",
     topic: "claims",
-    summary: "Read a booking's claim",
+    summary: "Read one of a booking's claims: the one named, or else the oldest open one, or else the latest",
     params: idParams,
-    response: claimSchema,
+    query: z.object({ claimId: idSchema.optional() }),
+    response: claimWithDepositSchema,
   }),
   edit: defineRoute({
     method: "PUT",
     path: "/claims/:id",
     topic: "claims",
-    summary: "Change a claim that hasn't been decided",
+    summary: "Change a claim that hasn't been decided. If the renter has answered it, they are asked again",
     params: idParams,
     body: claimFormSchema,
     response: claimSchema,
@@ -78,6 +87,20 @@ export const claimRoutes = {
     summary: "Give the renter's side of a claim",
     params: idParams,
     body: claimAnswerSchema,
+    response: claimSchema,
+  }),
+  accept: defineRoute({
+    method: "POST",
+    path: "/claims/:id/accept",
+    topic: "claims",
+    summary: "Accept a claim as the renter and pay all of it, from the deposit first",
+    movesMoney: true,
+    params: idParams,
+    body: z.object({
+      expectedAmount,
+      /** Pays what the deposit doesn't cover. Left out, the method that paid for the booking. */
+      paymentMethodId: idSchema.optional(),
+    }),
     response: claimSchema,
   }),
 };

@@ -40,7 +40,7 @@ export const sumOf = <Key extends string>(items: Record<Key, Cents>[], key: Key)
   items.reduce((sum, item) => sum + item[key], 0);
 
 /** Splits an amount in proportion to the items' `key`. Rounding the running total makes the parts add up exactly. */
-function apportion<Key extends string, Item extends Record<Key, Cents>>(amount: Cents, items: Item[], key: Key) {
+export function apportion<Key extends string, Item extends Record<Key, Cents>>(amount: Cents, items: Item[], key: Key) {
   const whole = sumOf(items, key) || 1;
   let counted = 0;
   const shareSoFar = () => Math.round(amount * (counted / whole));

@@ -272,11 +272,11 @@ describe("handover and return", () => {
     expect((await owner.get(path)).status).toBe("completed");
   });
 
-  test("the renter's word does not stand once the owner reports a problem", async () => {
+  test("the renter's word does not stand once the owner says that it isn't back", async () => {
     const { owner, renter, booking, path } = await rental({ stage: "active" });
     await goTo(7, "17:00");
     await renter.post(`${path}/report-returned`);
-    await owner.post(`${path}/problem`, { description: "It isn't here." });
+    await owner.post(`${path}/problem`, { description: "It isn't here.", notBack: true });
     await goTo(12);
     expect(await owner.get(path)).toMatchObject({ status: "active", overdue: true, disputed: true });
     expect(await flags(booking.id)).toEqual([{ kind: "dispute", status: "open" }]);

@@ -98,6 +98,7 @@ function onSharedRecords(scene: Scene): Attempt[] {
     ...on(active, "/bookings/:id", {
       "POST /extensions": { newEnd: "2027-06-07" },
       "POST /problem": damage,
+      "GET /late-time-price": null,
       "POST /bill-late-time": {},
       "POST /lost": damage,
       "POST /report-returned": {},
@@ -109,7 +110,7 @@ function onSharedRecords(scene: Scene): Attempt[] {
       "POST /reviews": { stars: 1 },
       "GET /reviews": null,
     }),
-    ...on(scene.claim, "/claims/:id", { PUT: damage, "PUT /answer": { answer: "Not me." } }),
+    ...on(scene.claim, "/claims/:id", { PUT: damage, "PUT /answer": { answer: "Not me." }, "POST /accept": {} }),
     ...on(sale, "/sales/:id", {
       GET: null,
       "POST /handover": null,

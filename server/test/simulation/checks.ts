@@ -64,7 +64,10 @@ export async function checkHolds(world: World): Promise<void> {
     const { total, deposit } = billFor(deal.lines);
     if (booking.status === "requested") explain(deal, "rental", total, total);
     if (booking.depositState !== "held") continue;
-    assert.ok(explain(deal, "deposit", booking.deposit, deposit), `Holds: the deposit of ${deal.id} is not held.`);
+    assert.ok(
+      explain(deal, "deposit", booking.deposit - booking.depositTaken, deposit),
+      `Holds: the deposit of ${deal.id} is not held.`,
+    );
   }
   assert.ok(unexplained.size === 0, `Holds: nothing needs ${JSON.stringify([...unexplained][0])}`);
 }

@@ -116,9 +116,11 @@ export function outcomesOf(deal: Deal, history: History): Outcome[] {
   const goodwill = sum(rulings.map(({ refund = 0 }) => refund));
   const award = sum(rulings.map(({ award = 0 }) => award));
   // A line can be dropped before or after the deposit is captured.
-  const [least, most] = [deposit, billFor(deal.lines).deposit].map((held) =>
-    booking.depositState === "captured" ? Math.min(award, held) : 0,
+  const [usual, most] = [deposit, billFor(deal.lines).deposit].map((held) =>
+    booking.depositTaken > 0 ? Math.min(award, held) : 0,
   );
+  // Between two claims, a card may refuse to hold what is left of the deposit.
+  const least = rulings.filter(({ award }) => award).length > 1 ? 0 : usual;
   // Goodwill may have left less to refund for a dropped line, and a later charge does not make that up.
   const mayBeShort = kept.length < deal.lines.length && (extended.length > 0 || most > 0);
 

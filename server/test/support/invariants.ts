@@ -22,7 +22,7 @@ const ALWAYS = {
   "3: charges and platform money are not refunds, the owner's share, fees, tax and unearned money": `
     select subject_id, sum(amount) from (
       select subject_id, amount from payment_operations
-        where kind = 'capture' and purpose <> 'debt' and status in ${MOVED}
+        where kind = 'capture' and purpose <> 'debt' and (status in ${MOVED} or id in (select id from debts))
       union all select subject_id, -amount from payment_operations where kind = 'refund' and replaces_id is null
       union all select subject_id, -amount from payouts
       union all select subject_id, amount from ledger_postings join ledger_entries on id = entry_id

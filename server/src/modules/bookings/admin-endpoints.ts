@@ -4,6 +4,7 @@ import { endpoint } from "../../http/endpoint.ts";
 import { actAsAdmin } from "./acting.ts";
 import { isCancellation } from "./disputes.ts";
 import { findByReference, listBookings } from "./lists.ts";
+import { readRecord } from "./records.ts";
 import { showToAdmin } from "./view.ts";
 
 export const adminEndpoints = [
@@ -12,7 +13,9 @@ export const adminEndpoints = [
   endpoint(routes.read, (ctx, { user, params }) => showToAdmin(ctx, params.id, user)),
 
   endpoint(routes.settle, async (ctx, call) => {
-    await actAsAdmin(ctx, call, isCancellation(call.body.outcome) ? "settleAsCancellation" : "settle", call.body);
+    const { status } = await readRecord(ctx, call.params.id);
+    const cancellation = status === "approved" ? "cancelBeforeHandover" : "cancelAfterHandover";
+    await actAsAdmin(ctx, call, isCancellation(call.body.outcome) ? cancellation : "settle", call.body);
     return showToAdmin(ctx, call.params.id, call.user);
   }),
 

@@ -58,6 +58,9 @@ function lineOf(ctx: Context, bookingId: string, { listing, ...item }: PricedIte
     remindAt: null,
     markedOverdue: false,
     backAt: null,
+    handedOverAt: null,
+    returnMarkedAt: null,
+    returnDenied: false,
   };
 }
 
@@ -88,8 +91,9 @@ function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): Booking
     nextDepositHoldId: null,
     depositRenewsAt: null,
     depositLapsesAt: null,
-    claim: null,
+    depositTaken: 0,
     award: null,
+    cancelledBySupport: false,
     disputed: false,
     reviewedBy: [],
     requestKeys: [],
@@ -120,6 +124,7 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
     ...firstOf(peopleOf(row.id), missingBooking),
     lines: linesOf(row.id).map((line) => ({ ...line, tracked: tracked.has(line.listingId), lateElsewhere: false })),
     extensions: [],
+    claims: [],
   }));
 
   const events = bookings.map(({ id }) =>

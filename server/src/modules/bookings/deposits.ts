@@ -1,6 +1,6 @@
 import { ApiError, invalid } from "@peer-rental/core/api";
 import { DEPOSIT_LEAD_MS } from "@peer-rental/core/bookings";
-import { formatCents } from "@peer-rental/core/money";
+import { type Cents, formatCents } from "@peer-rental/core/money";
 
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -24,13 +24,16 @@ export async function readDepositCard(ctx: Context, renterId: string, methodId: 
   return method;
 }
 
+/** What claims have not yet taken of the deposit. */
+export const depositLeft = ({ deposit, depositTaken }: BookingRecord): Cents => Math.max(0, deposit - depositTaken);
+
 async function holdOn(ctx: Context, booking: BookingRecord, card: PaymentMethodRow): Promise<void> {
   const [hold] = await recordHolds(ctx, card, [
     {
       key: `deposit:${ctx.newId()}`,
       subject: subjectOf(booking),
       purpose: "deposit",
-      amount: booking.deposit,
+      amount: depositLeft(booking),
       title: booking.title,
       payeeId: booking.ownerId,
     },
@@ -105,7 +108,7 @@ async function refuseDeposit(ctx: Context, booking: BookingRecord, reason: strin
     paymentProblem: reason,
   });
   if (isRenewal) {
-    const text = `The ${formatCents(booking.deposit)} deposit for ${booking.title} could not be renewed.`;
+    const text = `The ${formatCents(depositLeft(booking))} deposit for ${booking.title} could not be renewed.`;
     await raiseFlag(ctx, { kind: "deposit", reason: text, bookingId: booking.id, userId: booking.renterId });
   }
   await recordEvent(ctx, booking, {
@@ -142,6 +145,6 @@ export async function waiveDeposit(ctx: Context, booking: BookingRecord): Promis
 /** After a dropped line. A smaller hold replaces the one in place, as in a renewal. */
 export async function shrinkDeposit(ctx: Context, booking: BookingRecord): Promise<void> {
   if (booking.award || !["scheduled", "placing", "held", "declined"].includes(booking.depositState)) return;
-  if (booking.deposit === 0) await endDeposit(ctx, booking, "none");
+  if (depositLeft(booking) === 0) await endDeposit(ctx, booking, booking.depositTaken > 0 ? "captured" : "none");
   else if (booking.depositRenewsAt) await save(ctx, booking, { depositRenewsAt: ctx.clock.now() });
 }

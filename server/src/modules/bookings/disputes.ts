@@ -1,14 +1,23 @@
 import { invalid } from "@peer-rental/core/api";
-import { SETTLEMENT_LABELS, type Settlement, type Side } from "@peer-rental/core/bookings";
+import {
+  SETTLEMENT_LABELS,
+  type Settlement,
+  type Side,
+  splitForCancellation,
+  titleOf,
+} from "@peer-rental/core/bookings";
 import { type Cents, formatCents } from "@peer-rental/core/money";
+import { apportion } from "@peer-rental/core/pricing";
 
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag, raiseFlag, recordAdminAction } from "../moderation/index.ts";
+import { giveBackDates } from "./dates.ts";
 import { cancelPaidBooking, refund } from "./endings.ts";
-import { takeBack } from "./handovers.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
-import { type BookingRecord, linesIn, save, saveLines } from "./records.ts";
+import { lapseExtension, noteIfAllBack, reprice } from "./lines.ts";
+import { type BookingRecord, keptLines, linesIn, save, saveLines } from "./records.ts";
+import { takeBack } from "./returns.ts";
 
 /** Hands a booking to support, which holds its payout. */
 export async function referToSupport(
@@ -31,9 +40,12 @@ export const referUncollected = (ctx: Context, booking: BookingRecord) =>
 export async function reportProblem(
   ctx: Context,
   booking: BookingRecord,
-  { by, description, photos }: { by: Side; description: string; photos: string[] },
+  { by, description, photos, notBack }: { by: Side; description: string; photos: string[]; notBack: boolean },
 ): Promise<void> {
-  if (by === "owner") await saveLines(ctx, linesIn(booking, "reported"), { status: "out", backAt: null });
+  // Only the owner's word that an item isn't back starts its late clock again.
+  const denied = by === "owner" && notBack ? linesIn(booking, "reported") : [];
+  await saveLines(ctx, denied, { status: "out", backAt: null, returnDenied: true });
+  const report = denied.length > 0 ? `says that ${titleOf(denied)} isn't back` : "reported a problem";
   await save(ctx, booking, { disputed: true });
   await raiseFlag(ctx, { kind: "dispute", reason: description, bookingId: booking.id, reporterId: booking[`${by}Id`] });
   await recordEvent(ctx, booking, {
@@ -41,7 +53,7 @@ export async function reportProblem(
     by,
     note: description,
     photos,
-    text: `The ${by} reported a problem. The payout waits until support has settled it.`,
+    text: `The ${by} ${report}. The payout waits until support has settled it.`,
     tell: otherThan(by, "Problem reported"),
   });
 }
@@ -98,8 +110,46 @@ export async function closeProblem(ctx: Context, booking: BookingRecord, { outco
   });
 }
 
-export const cancelBySupport = (ctx: Context, booking: BookingRecord, { outcome }: Settling) =>
+export const cancelBeforeHandover = (ctx: Context, booking: BookingRecord, { outcome }: Settling) =>
   cancelPaidBooking(ctx, booking, { late: outcome === "lateCancellation", by: "admin" });
+
+/**
+ * Refunds what a cancellation would, and leaves on the bill only the owner's share of it. Late time and claims then work
+ * as on any rental. The fees that a late cancellation keeps stay unearned until the booking ends.
+ */
+export async function cancelAfterHandover(ctx: Context, booking: BookingRecord, { outcome }: Settling): Promise<void> {
+  const late = outcome === "lateCancellation";
+  const split = splitForCancellation(booking, { late });
+  const deliveryFee = late ? booking.deliveryFee : 0;
+
+  const uncollected = linesIn(booking, "waiting");
+  await lapseExtension(ctx, booking);
+  await giveBackDates(ctx, uncollected);
+  await saveLines(ctx, uncollected, { status: "dropped" });
+
+  const shares = apportion(
+    split.ownerShare - deliveryFee,
+    keptLines(booking).map((line) => ({ line, weight: line.subtotal + 1 })),
+    "weight",
+  );
+  for (const [index, { item, share }] of shares.entries()) {
+    await saveLines(ctx, [item.line], { subtotal: share, deliveryFee: index === 0 ? deliveryFee : 0 });
+  }
+  await reprice(ctx, booking, { cancelledBySupport: true });
+  if (uncollected.length > 0) await noteIfAllBack(ctx, booking, ctx.clock.now());
+
+  const refunded = await refund(ctx, booking, { amount: split.refund, reason: "Cancelled by support" });
+  const ending =
+    linesIn(booking, "out", "reported").length > 0
+      ? "It must still be returned, and until then"
+      : "Until the time to claim ends,";
+  await recordEvent(ctx, booking, {
+    kind: "cancelled",
+    by: "admin",
+    text: `Support cancelled the rental, and the renter is refunded ${formatCents(refunded)}. ${ending} any deposit stays held.`,
+    tell: both("Rental refunded"),
+  });
+}
 
 /** Lines whose time has passed without a handover count as rented and back. */
 export async function letBookingStand(ctx: Context, booking: BookingRecord, { outcome, amount, ...ruling }: Settling) {

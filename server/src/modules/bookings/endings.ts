@@ -12,9 +12,9 @@ import { closeFlag } from "../moderation/index.ts";
 import { recordRefund, releaseHolds } from "../payments/index.ts";
 import { payOwner } from "../payouts/index.ts";
 import { giveBackDates } from "./dates.ts";
-import { assertAmountShown, isLateCancellation } from "./facts.ts";
+import { assertAmountShown, isLateCancellation, priceOfChanges, unpaidLateTime } from "./facts.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
-import { type BookingRecord, linesIn, openExtension, save, saveExtension, saveLines, subjectOf } from "./records.ts";
+import { type BookingRecord, openExtension, save, saveExtension, subjectOf } from "./records.ts";
 import type { EventRow } from "./tables.ts";
 
 /** The part that support has already refunded is not refunded again. Gives what the renter gets. */
@@ -40,14 +40,20 @@ export function previewCancellation(
   now: Date,
 ): NonNullable<Booking["cancellation"]> {
   if (booking.status === "requested") {
-    return { refund: 0, ownerShare: 0, late: false, explanation: "Nothing has been charged. The hold is released." };
+    return {
+      refund: 0,
+      refundedBefore: 0,
+      ownerShare: 0,
+      late: false,
+      explanation: "Nothing has been charged. The hold is released.",
+    };
   }
   const late = isLateCancellation(booking, side, now);
   const { refund, ownerShare } = cancellationSplit(booking, late);
   const explanation = late
     ? "Pickup is 48 hours away or less, so half the subtotal is refunded. Fees and delivery are not."
     : `${side === "renter" ? "You get" : "The renter gets"} everything back, fees included.`;
-  return { refund, ownerShare, late, explanation };
+  return { refund, refundedBefore: Math.max(0, booking.total - booking.refundable), ownerShare, late, explanation };
 }
 
 /** Every way out passes through here, so that none leaves a hold, an extension or a flag behind. */
@@ -62,8 +68,9 @@ async function close(ctx: Context, booking: BookingRecord, ending: BookingStatus
   if (booking.depositState === "declined") await closeFlag(ctx, { kind: "deposit", bookingId, resolution });
 
   const depositIsOver = ["waived", "captured"].includes(booking.depositState);
+  const depositState = booking.depositTaken > 0 ? "captured" : booking.depositHoldId ? "released" : "none";
   await save(ctx, booking, {
-    ...(!depositIsOver && { depositState: booking.depositHoldId ? "released" : "none" }),
+    ...(!depositIsOver && { depositState }),
     disputed: false,
     nextHoldId: null,
     nextDepositHoldId: null,
@@ -121,7 +128,6 @@ export async function cancelPaidBooking(
   const split = splitForCancellation(booking, { late });
   const who = by === "admin" ? "support" : `the ${by}`;
   await giveBackDates(ctx, booking.lines);
-  await saveLines(ctx, linesIn(booking, "out", "reported"), { status: "returned", backAt: ctx.clock.now() });
   await close(ctx, booking, "cancelled");
   const refunded = await refund(ctx, booking, { amount: split.refund, reason: `Cancelled by ${who}` });
   await earn(ctx, booking, "cancellation", split.ownerShare);
@@ -150,14 +156,22 @@ export async function cancel(
   await cancelPaidBooking(ctx, booking, { late, by, note });
 }
 
+/** Pays the owner and lets the deposit go, once everything is back and nothing more can be claimed. */
 export async function complete(ctx: Context, booking: BookingRecord): Promise<void> {
+  const { cancelledBySupport } = booking;
   const { ownerShare } = splitForCompletion(booking);
-  await close(ctx, booking, "completed");
-  await earn(ctx, booking, "rental", ownerShare);
-  const deposit = booking.depositState === "released" ? " The deposit is released." : "";
+  const unbilled = priceOfChanges(booking, unpaidLateTime(booking, ctx.clock.now())).total;
+  await close(ctx, booking, cancelledBySupport ? "cancelled" : "completed");
+  await earn(ctx, booking, cancelledBySupport ? "cancellation" : "rental", ownerShare);
+
+  const sentences = [
+    `The rental is ${cancelledBySupport ? "closed" : "complete"}, and the owner is paid ${formatCents(ownerShare)}.`,
+    booking.depositState === "released" && "The deposit is released.",
+    unbilled > 0 && `Late time of ${formatCents(unbilled)} was not billed and has lapsed.`,
+  ];
   await recordEvent(ctx, booking, {
     kind: "completed",
-    text: `The rental is complete, and the owner is paid ${formatCents(ownerShare)}.${deposit}`,
-    tell: both("Rental complete"),
+    text: sentences.filter(Boolean).join(" "),
+    tell: both(cancelledBySupport ? "Rental closed" : "Rental complete"),
   });
 }

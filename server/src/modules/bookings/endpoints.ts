@@ -4,10 +4,12 @@ import { endpoint } from "../../http/endpoint.ts";
 import type { Context } from "../../kernel/context.ts";
 import { type ActionBody, type ActionCall, type ActionName, act, refusePayment } from "./acting.ts";
 import { paymentUnconfirmed } from "./facts.ts";
+import { priceLateTime } from "./late-time.ts";
 import { listBookings } from "./lists.ts";
 import { readReceipt } from "./receipt.ts";
-import { readRecord } from "./records.ts";
+import { readRecord, sideOf } from "./records.ts";
 import { findRivals } from "./rivals.ts";
+import { bookingLife } from "./table.ts";
 import { showBooking } from "./view.ts";
 
 /** Takes the action with the request's body, and answers with the booking. */
@@ -25,6 +27,11 @@ export const bookingEndpoints = [
   endpoint(routes.read, (ctx, { user, params }) => showBooking(ctx, params.id, user)),
   endpoint(routes.receipt, (ctx, { user, params }) => readReceipt(ctx, params.id, user)),
   endpoint(routes.rivals, (ctx, { user, params }) => findRivals(ctx, params.id, user.id)),
+  endpoint(routes.priceLateTime, async (ctx, { user, params, query }) => {
+    const booking = await readRecord(ctx, params.id);
+    bookingLife.assertOpen("billLateTime", booking, sideOf(booking, user.id), ctx.clock.now());
+    return priceLateTime(booking, ctx.clock.now(), query);
+  }),
 
   endpoint(routes.decline, taking("decline")),
   endpoint(routes.cancel, taking("cancel")),
@@ -67,9 +74,7 @@ export const bookingEndpoints = [
 
   endpoint(routes.billLateTime, async (ctx, call) => {
     const booking = await taking("billLateTime")(ctx, call);
-    const status = booking.extensions.findLast(({ kind }) => kind === "late")?.status;
-    if (status === "confirming") throw paymentUnconfirmed();
-    if (status === "approved") return booking;
-    return refusePayment(ctx, call, "The renter's payment was declined, so nothing has changed.");
+    if (booking.extensions.some(({ status }) => status === "confirming")) throw paymentUnconfirmed();
+    return booking;
   }),
 ];

@@ -8,7 +8,6 @@ import {
   OVERDUE_GRACE_MS,
   RETURN_STANDS_AFTER_MS,
   endCovering,
-  isOpenClaim,
 } from "@peer-rental/core/bookings";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import { type Totals, extraSubtotal, priceChange, sumOf } from "@peer-rental/core/pricing";
@@ -16,6 +15,7 @@ import { type Totals, extraSubtotal, priceChange, sumOf } from "@peer-rental/cor
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { wallTimeAt } from "../../kernel/zones.ts";
+import { hasOpenClaim } from "./claim-records.ts";
 import {
   type BookingRecord,
   type Line,
@@ -50,6 +50,9 @@ export const claimBy = ({ status, returnedAt }: BookingRecord): Date | null =>
 export const depositHoldAt = (booking: BookingRecord): Date | null =>
   booking.depositState === "scheduled" ? after(firstPickup(booking).pickupAt, -DEPOSIT_LEAD_MS) : null;
 
+export const dueBy = (lines: Line[], deadlineOf: (line: Line) => Date | null, at: Date): Line[] =>
+  lines.filter((line) => (deadlineOf(line) ?? Infinity) <= at);
+
 /** The earliest of the lines' deadlines. */
 export const firstOfLines =
   (deadlineOf: (line: Line) => Date | null) =>
@@ -72,7 +75,7 @@ export const awaitsPayment = (booking: BookingRecord): boolean => Boolean(bookin
 
 /** Whether anything keeps the booking from completing. */
 export const hasOpenBusiness = (booking: BookingRecord): boolean =>
-  booking.disputed || isOpenClaim(booking.claim) || booking.award !== null || awaitsPayment(booking);
+  booking.disputed || hasOpenClaim(booking) || booking.award !== null || awaitsPayment(booking);
 
 /** Time that is already paid for, as billed late time, adds nothing. */
 export const changeOf = (line: Line, newEnd: string): LineChange => ({
@@ -91,7 +94,7 @@ export const unpaidLateTime = (booking: BookingRecord, now: Date): LineChange[] 
     .filter((change) => change.subtotal > 0);
 
 export function lineFacts(booking: BookingRecord, line: Line, now: Date) {
-  const isOut = booking.status === "active" && line.status === "out";
+  const isOut = booking.status === "active" && line.status === "out" && !line.backAt;
   const isAwaited = isUnderWay(booking) && line.status === "waiting";
   return {
     status: line.status,
@@ -100,11 +103,6 @@ export function lineFacts(booking: BookingRecord, line: Line, now: Date) {
     mayBeLost: isOut && now >= after(line.dueAt, LOST_AFTER_MS),
     lateElsewhere: isAwaited && line.lateElsewhere,
   };
-}
-
-export function lateTimeAmount(booking: BookingRecord, now: Date): Cents | null {
-  const lateTime = booking.status === "active" || booking.status === "returned" ? unpaidLateTime(booking, now) : [];
-  return lateTime.length > 0 ? priceOfChanges(booking, lateTime).total : null;
 }
 
 export function deadlinesOf(booking: BookingRecord, now: Date): Deadlines {

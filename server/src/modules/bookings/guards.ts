@@ -1,6 +1,7 @@
-import { type Side, isOpenClaim } from "@peer-rental/core/bookings";
+import type { Side } from "@peer-rental/core/bookings";
 
 import type { Guard } from "../lifecycle/index.ts";
+import { claimableLines, hasOpenClaim } from "./claim-records.ts";
 import { awaitsPayment, isLateCancellation, lineFacts, unpaidLateTime } from "./facts.ts";
 import { type BookingRecord, keptLines, linesIn, openExtension } from "./records.ts";
 
@@ -77,11 +78,26 @@ export const noProblemIsOpen: BookingGuard = ({ disputed }) =>
 
 export const problemIsOpen: BookingGuard = ({ disputed }) => !disputed && "This booking has no open problem.";
 
-export const noClaimYet: BookingGuard = ({ claim }) => claim !== null && "This booking already has a claim.";
+/** A renter's word that the owner has denied can't be given again until support has settled it. */
+export const returnIsNotDenied: BookingGuard = (booking) =>
+  booking.disputed &&
+  linesIn(booking, "out").every((line) => line.returnDenied) &&
+  "Support is looking into this return and will be in touch.";
 
-export const claimIsOpen: BookingGuard = ({ claim }) => !isOpenClaim(claim) && "This claim has already been decided.";
+/** The owner can deny a reported return even while another problem is open. */
+export const hasSomethingToReport: BookingGuard = (booking, attempt) =>
+  !(attempt.by === "owner" && linesIn(booking, "reported").length > 0) && noProblemIsOpen(booking, attempt);
 
-export const noClaimIsOpen: BookingGuard = ({ claim }) => isOpenClaim(claim) && "Decide this booking's claim first.";
+export const somethingCanBeClaimed: BookingGuard = (booking) =>
+  claimableLines(booking).length === 0 &&
+  (booking.claims.length > 0
+    ? "This booking already has a claim for everything that can be claimed."
+    : "You can claim for an item once it is back, or report it lost.");
+
+export const noDepositInFlight: BookingGuard = ({ nextDepositHoldId }) =>
+  nextDepositHoldId !== null && "The deposit's hold is still being confirmed. Try again in a few minutes.";
+
+export const noClaimIsOpen: BookingGuard = (booking) => hasOpenClaim(booking) && "Decide this booking's claim first.";
 
 export const notYetReviewed: BookingGuard = ({ reviewedBy }, { by }) =>
   reviewedBy.some((side) => side === by) && "You have already reviewed this booking.";

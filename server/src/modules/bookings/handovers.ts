@@ -1,25 +1,36 @@
+import { conflict } from "@peer-rental/core/api";
 import { titleOf } from "@peer-rental/core/bookings";
-import { describeWhen } from "@peer-rental/core/time";
+import { describeSpan, describeWhen } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
-import { setListingActive } from "../listings/index.ts";
+import { idsOf } from "../../kernel/rows.ts";
+import { findHolders } from "../calendar/index.ts";
 import { notify } from "../notices/index.ts";
-import { markBack, markOut, rehearseMarkOut } from "./dates.ts";
+import { markOut, rehearseMarkOut } from "./dates.ts";
 import { holdDeposit } from "./deposits.ts";
-import { chooseLines, lineFacts, paymentUnconfirmed, remindAt, returnStandsAt, unmarkedOverdueAt } from "./facts.ts";
+import { chooseLines, dueBy, paymentUnconfirmed, remindAt, unmarkedOverdueAt } from "./facts.ts";
 import { both, noticeOf, recordEvent } from "./history.ts";
-import { lapseExtension, noteIfAllBack, returnReminderTime } from "./lines.ts";
+import { returnReminderTime } from "./lines.ts";
 import { type BookingRecord, type Line, lastDue, linesIn, saveLines } from "./records.ts";
 
-interface ConditionReport {
+export interface ConditionReport {
   lineIds?: string[];
   photos: string[];
   note?: string;
 }
 
-function linesToHandOver(ctx: Context, booking: BookingRecord, lineIds: string[] | undefined): Line[] {
+/** An item is with one renter at a time, so the last rental must be marked returned first. */
+async function linesToHandOver(ctx: Context, booking: BookingRecord, lineIds: string[] | undefined): Promise<Line[]> {
   const inTime = linesIn(booking, "waiting").filter((line) => ctx.clock.now() < line.dueAt);
-  return chooseLines(inTime, lineIds);
+  const lines = chooseLines(inTime, lineIds);
+  const [taken] = await findHolders(ctx, idsOf(lines));
+  if (!taken) return lines;
+  const { holder, lineId } = taken;
+  const title = titleOf(lines.filter(({ id }) => id === lineId));
+  throw conflict(
+    `${holder.name} still has ${title}, rented ${describeSpan(holder)}. Mark it returned first.`,
+    "still_out",
+  );
 }
 
 /** A handover ahead of time needs the deposit now. It is placed only if the handover could go ahead. */
@@ -29,7 +40,7 @@ export async function holdDepositEarly(
   { lineIds }: ConditionReport,
 ): Promise<void> {
   if (booking.depositState !== "scheduled") return;
-  await rehearseMarkOut(ctx, linesToHandOver(ctx, booking, lineIds));
+  await rehearseMarkOut(ctx, await linesToHandOver(ctx, booking, lineIds));
   await holdDeposit(ctx, booking);
 }
 
@@ -39,10 +50,14 @@ export async function handOver(
   { lineIds, ...report }: ConditionReport,
 ): Promise<void> {
   if (booking.status === "approved" && booking.depositState === "placing") throw paymentUnconfirmed();
-  const lines = linesToHandOver(ctx, booking, lineIds);
+  const lines = await linesToHandOver(ctx, booking, lineIds);
   await markOut(ctx, lines);
   for (const line of lines) {
-    await saveLines(ctx, [line], { status: "out", remindAt: returnReminderTime(line.dueAt, ctx.clock.now()) });
+    await saveLines(ctx, [line], {
+      status: "out",
+      handedOverAt: ctx.clock.now(),
+      remindAt: returnReminderTime(line.dueAt, ctx.clock.now()),
+    });
   }
   await recordEvent(ctx, booking, {
     ...report,
@@ -51,86 +66,6 @@ export async function handOver(
     text: `${titleOf(lines)} handed over, due back ${describeWhen(lastDue(lines).dueTime)}.`,
     tell: { renter: "Handed over" },
   });
-}
-
-/** Late time stops at the renter's word where they gave it, and otherwise at `at`. */
-export async function takeBack(
-  ctx: Context,
-  booking: BookingRecord,
-  lines: Line[],
-  status: "returned" | "lost",
-  at: Date,
-) {
-  await lapseExtension(ctx, booking, lines);
-  await saveLines(
-    ctx,
-    lines.filter((line) => !line.backAt),
-    { backAt: at },
-  );
-  await saveLines(ctx, lines, { status, remindAt: null });
-  await markBack(ctx, lines);
-  await noteIfAllBack(ctx, booking, at);
-}
-
-export async function markReturned(
-  ctx: Context,
-  booking: BookingRecord,
-  { lineIds, ...report }: ConditionReport,
-): Promise<void> {
-  const lines = chooseLines(linesIn(booking, "out", "reported"), lineIds);
-  await takeBack(ctx, booking, lines, "returned", ctx.clock.now());
-  await recordEvent(ctx, booking, {
-    ...report,
-    kind: "returned",
-    by: "owner",
-    text: `${titleOf(lines)} returned.`,
-    tell: { renter: "Return confirmed" },
-  });
-}
-
-export async function reportReturned(
-  ctx: Context,
-  booking: BookingRecord,
-  { lineIds, ...report }: ConditionReport,
-): Promise<void> {
-  const lines = chooseLines(linesIn(booking, "out"), lineIds);
-  await lapseExtension(ctx, booking, lines);
-  await saveLines(ctx, lines, { status: "reported", backAt: ctx.clock.now(), remindAt: null });
-  await recordEvent(ctx, booking, {
-    ...report,
-    kind: "returnReported",
-    by: "renter",
-    text: `The renter reported ${titleOf(lines)} returned. That stands in 48 hours unless the owner reports a problem.`,
-    tell: { owner: "Confirm the return" },
-  });
-}
-
-const dueBy = (lines: Line[], deadlineOf: (line: Line) => Date | null, at: Date) =>
-  lines.filter((line) => (deadlineOf(line) ?? Infinity) <= at);
-
-export async function letReturnStand(ctx: Context, booking: BookingRecord, at: Date): Promise<void> {
-  const lines = dueBy(booking.lines, returnStandsAt, at);
-  await takeBack(ctx, booking, lines, "returned", at);
-  await recordEvent(ctx, booking, {
-    kind: "returned",
-    text: `The renter's return of ${titleOf(lines)} stands.`,
-    tell: both("Return confirmed"),
-  });
-}
-
-export async function markLost(
-  ctx: Context,
-  booking: BookingRecord,
-  { lineIds }: { lineIds?: string[] },
-): Promise<void> {
-  const now = ctx.clock.now();
-  const lines = chooseLines(
-    booking.lines.filter((line) => lineFacts(booking, line, now).mayBeLost),
-    lineIds,
-  );
-  await takeBack(ctx, booking, lines, "lost", now);
-  for (const { listingId } of lines) await setListingActive(ctx, listingId, false);
-  await recordEvent(ctx, booking, { kind: "lost", by: "owner", text: `The owner reported ${titleOf(lines)} lost.` });
 }
 
 export async function remindOfReturn(ctx: Context, booking: BookingRecord, at: Date): Promise<void> {
@@ -145,7 +80,7 @@ export async function markOverdue(ctx: Context, booking: BookingRecord, at: Date
   await saveLines(ctx, lines, { markedOverdue: true });
   await recordEvent(ctx, booking, {
     kind: "overdue",
-    text: `${titleOf(lines)} was due back ${describeWhen(lastDue(lines).dueTime)}. The owner can bill the late time.`,
+    text: `${titleOf(lines)} was due back ${describeWhen(lastDue(lines).dueTime)}. Late time counts at the booked rates.`,
     tell: both("Overdue"),
   });
 

@@ -5,13 +5,12 @@ import { extensionEndpoints } from "./extension-endpoints.ts";
 import { bookingListeners, suspensionJob } from "./listeners.ts";
 import { bookingLife } from "./table.ts";
 
-export { type ActionCall, act, actAsAdmin } from "./acting.ts";
+export { type ActionCall, act, actAsAdmin, refusePayment } from "./acting.ts";
 export { depositHeld } from "./awards.ts";
-export { readClaim } from "./claim-records.ts";
-export { claimPayout } from "./claims.ts";
+export { leadingClaim, missingClaim } from "./claim-records.ts";
 export { type Draft, createRequests } from "./create.ts";
 export { readDepositCard } from "./deposits.ts";
-export { assertAmountShown } from "./facts.ts";
+export { assertAmountShown, paymentUnconfirmed } from "./facts.ts";
 export { CHECKOUT_REFERENCE } from "./listeners.ts";
 export { readParties, readRecord, sideIn } from "./records.ts";
 export { declineRequestsFor, hasBookingUnderWay, recordReview } from "./services.ts";

@@ -1,4 +1,4 @@
-import { CLAIM_WINDOW_MS, isOpenClaim, splitForCompletion } from "@peer-rental/core/bookings";
+import { CLAIM_WINDOW_MS, splitForCompletion } from "@peer-rental/core/bookings";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { defineJob, schedule } from "../../jobs/job.ts";
@@ -16,6 +16,7 @@ import {
   performAfterCommit,
 } from "../payments/index.ts";
 import { upcomingEarnings } from "../payouts/index.ts";
+import { hasOpenClaim } from "./claim-records.ts";
 import { selectRequestedLines } from "./dates.ts";
 import { claimBy } from "./facts.ts";
 import { keptLines, lastDue, lockBooking, lockBookings, subjectOf, withParts } from "./records.ts";
@@ -99,7 +100,7 @@ const paymentListeners = [
     return (await withParts(ctx, rows)).map((booking) => {
       const heldBecause = booking.disputed
         ? "A reported problem is open."
-        : isOpenClaim(booking.claim)
+        : hasOpenClaim(booking)
           ? "A claim is open."
           : null;
       const backAt = Math.max(lastDue(keptLines(booking)).dueAt.getTime(), ctx.clock.now().getTime());

@@ -7,7 +7,7 @@ import { describeSpan } from "@peer-rental/core/time";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { subjectTotals } from "../ledger/index.ts";
-import { moneyTimeline, outcomeOf, subjectOperations } from "../payments/index.ts";
+import { moneyTimeline, owedFor } from "../payments/index.ts";
 import { type BookingRecord, keptLines, readRecord, sideOf } from "./records.ts";
 
 type Item = Receipt["items"][number];
@@ -23,7 +23,13 @@ const rentalItems = (booking: BookingRecord): Item[] => [
   ...extra("delivery", "Delivery", booking.deliveryFee),
 ];
 
-function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotals, fromDeposit: Cents) {
+const decisionsOf = ({ claims }: BookingRecord) => claims.flatMap(({ decision }) => decision ?? []);
+
+const takenOffLabel = ({ cancelledBySupport }: BookingRecord) =>
+  cancelledBySupport ? "The rest of the cancelled rental" : "Taken off the bill, with fees";
+
+function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotals, owed: Cents) {
+  const [fromDeposit, chargedForClaims] = [booking.depositTaken, sumOf(decisionsOf(booking), "charged")];
   const bill = [
     ...rentalItems(booking),
     ...extra("service", `Service fee (${booking.servicePercent}%)`, booking.serviceFee),
@@ -38,17 +44,23 @@ function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotal
   }
   const items = [
     ...bill,
-    ...extra("dropped", "Dropped items, with their fees", charged - fromDeposit - booking.total),
+    ...extra("dropped", takenOffLabel(booking), charged - fromDeposit - chargedForClaims - booking.total),
     ...extra("claim", "Taken from the deposit for a claim", fromDeposit),
+    ...extra("claimCharge", "Charged for a claim that you accepted", chargedForClaims),
     ...extra("refunded", "Refunded", -refunded),
+    ...extra("owed", "Unpaid and still owed", -owed),
   ];
   return { totalLabel: "You paid", items };
 }
 
 function ownerItems(booking: BookingRecord, { ownerShare }: SubjectTotals) {
-  const { status, claim, award } = booking;
-  const awarded = claim && !award && ["approved", "paid"].includes(claim.status) ? claim.amount : 0;
-  const items = [...rentalItems(booking), ...extra("claim", "Approved claim", awarded)];
+  const { status, claims } = booking;
+  const awards = claims.flatMap(({ decision, payoutId }, index) => {
+    const label = decision?.by === "renter" ? "Claim accepted by the renter" : "Approved claim";
+    return payoutId ? extra(index === 0 ? "claim" : `claim-${index + 1}`, label, decision?.amount ?? 0) : [];
+  });
+  const awarded = sumOf(awards, "amount");
+  const items = [...rentalItems(booking), ...awards];
   if (status === "requested") return { totalLabel: "You would earn", items };
   if (["approved", "active", "returned"].includes(status)) return { totalLabel: "You will earn", items };
 
@@ -60,16 +72,11 @@ function ownerItems(booking: BookingRecord, { ownerShare }: SubjectTotals) {
 export async function readReceipt(ctx: Context, id: string, user: Actor): Promise<Receipt> {
   const booking = await readRecord(ctx, id);
   const side = sideOf(booking, user.id);
-  const [totals, operations, movements] = await Promise.all([
+  const [totals, owed, movements] = await Promise.all([
     subjectTotals(ctx, id),
-    subjectOperations(ctx, id),
+    owedFor(ctx, id),
     moneyTimeline(ctx, id, side === "renter" ? "payer" : "owner"),
   ]);
-  const depositCaptures = operations.filter(
-    (operation) =>
-      operation.kind === "capture" && operation.purpose === "claim" && outcomeOf(operation) === "succeeded",
-  );
-  const { totalLabel, items } =
-    side === "renter" ? renterItems(booking, totals, sumOf(depositCaptures, "amount")) : ownerItems(booking, totals);
+  const { totalLabel, items } = side === "renter" ? renterItems(booking, totals, owed) : ownerItems(booking, totals);
   return { side, items, totalLabel, total: sumOf(items, "amount"), movements };
 }

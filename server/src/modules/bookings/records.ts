@@ -7,12 +7,12 @@ import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { firstOf, idsOf, lookupBy } from "../../kernel/rows.ts";
 import { lockListings } from "../listings/index.ts";
-import type { BookingRow, ExtensionRow, LineRow } from "./tables.ts";
+import type { BookingRow, ClaimRow, ExtensionRow, LineRow } from "./tables.ts";
 
 export type Line = LineRow & { tracked: boolean; lateElsewhere: boolean };
 
 /** A booking with its parts. The `save…` functions keep it and the database in step. */
-export type BookingRecord = BookingRow & { lines: Line[]; extensions: ExtensionRow[] };
+export type BookingRecord = BookingRow & { lines: Line[]; extensions: ExtensionRow[]; claims: ClaimRow[] };
 
 export const missingBooking = () => notFound("booking");
 
@@ -42,7 +42,16 @@ export async function withParts<Row extends BookingRow>(ctx: Context, rows: Row[
     "bookingId",
     await ctx.db.selectFrom("extensions").selectAll().where("bookingId", "in", ids).orderBy("id").execute(),
   );
-  return rows.map((row) => ({ ...row, lines: linesOf(row.id), extensions: extensionsOf(row.id) }));
+  const claimsOf = lookupBy(
+    "bookingId",
+    await ctx.db.selectFrom("claims").selectAll().where("bookingId", "in", ids).orderBy("id").execute(),
+  );
+  return rows.map((row) => ({
+    ...row,
+    lines: linesOf(row.id),
+    extensions: extensionsOf(row.id),
+    claims: claimsOf(row.id),
+  }));
 }
 
 export async function readRecord(ctx: Context, id: string): Promise<BookingRecord> {

@@ -1,10 +1,12 @@
 import { BOOKING_STATUSES, STATUS_SENTENCES } from "@peer-rental/core/bookings";
 
 import type { Context } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import { type Table, defineLifecycle } from "../lifecycle/index.ts";
+import { listingsOf } from "../listings/index.ts";
 import { performAfterCommit } from "../payments/index.ts";
 import * as approval from "./approval.ts";
-import { applyAwardCapture } from "./awards.ts";
+import { applyAwardPayment } from "./awards.ts";
 import * as claims from "./claims.ts";
 import { clashingRequestIds, requestIdsFor, takeBookedDates } from "./dates.ts";
 import * as deposits from "./deposits.ts";
@@ -27,6 +29,7 @@ import {
   openExtension,
   save,
 } from "./records.ts";
+import * as returns from "./returns.ts";
 
 const OWNER = ["owner"] as const;
 const RENTER = ["renter"] as const;
@@ -39,6 +42,7 @@ const HANDED_OVER = ["active", "returned"] as const;
 const PAID_AND_OPEN = ["approved", "active", "returned"] as const;
 
 const HANDOVER_GUARDS = [guards.somethingWaits, guards.timeIsLeft, guards.depositAllowsHandover] as const;
+const AWARD_GUARDS = [guards.noAwardInFlight, guards.noDepositInFlight] as const;
 const SETTLEMENT_GUARDS = [guards.problemIsOpen, guards.noPaymentInFlight, guards.noAwardInFlight] as const;
 
 /** A booking's whole life. Nothing else changes its status. The diagram in docs/bookings.md is drawn from this. */
@@ -110,8 +114,8 @@ export const BOOKING_TABLE = {
     reportReturned: {
       by: RENTER,
       from: ["active"],
-      guards: [guards.noProblemIsOpen, guards.somethingIsOut],
-      effects: [handovers.reportReturned],
+      guards: [guards.somethingIsOut, guards.returnIsNotDenied],
+      effects: [returns.reportReturned],
     },
     return: {
       by: OWNER,
@@ -119,7 +123,7 @@ export const BOOKING_TABLE = {
       to: "returned",
       once: isAllBack,
       guards: [guards.noPaymentInFlight, guards.somethingIsUnconfirmed],
-      effects: [handovers.markReturned],
+      effects: [returns.markReturned],
     },
     reportLost: {
       by: OWNER,
@@ -127,7 +131,7 @@ export const BOOKING_TABLE = {
       to: "returned",
       once: isAllBack,
       guards: [guards.somethingMayBeLost, guards.noPaymentInFlight],
-      effects: [handovers.markLost, turnAwayFromLostItems, claims.fileClaim],
+      effects: [claims.reportLost, turnAwayFromLostItems],
     },
 
     // More time
@@ -153,7 +157,6 @@ export const BOOKING_TABLE = {
     billLateTime: {
       by: OWNER,
       from: HANDED_OVER,
-      until: facts.claimBy,
       guards: [guards.extensionIsAnswered, guards.noPaymentInFlight, guards.lateTimeIsUnpaid],
       hasBegun: (booking) => openExtension(booking)?.kind === "late",
       effects: [lateTime.billLateTime],
@@ -162,21 +165,28 @@ export const BOOKING_TABLE = {
     // Claims
     fileClaim: {
       by: OWNER,
-      from: ["returned"],
+      from: HANDED_OVER,
       until: facts.claimBy,
-      guards: [guards.noClaimYet],
+      guards: [guards.somethingCanBeClaimed],
       effects: [claims.fileClaim],
     },
-    editClaim: { by: OWNER, from: HANDED_OVER, guards: [guards.claimIsOpen], effects: [claims.editClaim] },
-    answerClaim: { by: RENTER, from: HANDED_OVER, guards: [guards.claimIsOpen], effects: [claims.answerClaim] },
-    decideClaim: { by: ADMIN, from: HANDED_OVER, guards: [guards.claimIsOpen], effects: [claims.decideClaim] },
-    followClaimPayout: { by: SYSTEM, from: BOOKING_STATUSES, effects: [claims.followPayout] },
+    editClaim: { by: OWNER, from: HANDED_OVER, guards: [guards.noAwardInFlight], effects: [claims.editClaim] },
+    answerClaim: { by: RENTER, from: HANDED_OVER, effects: [claims.answerClaim] },
+    acceptClaim: {
+      by: RENTER,
+      from: HANDED_OVER,
+      guards: AWARD_GUARDS,
+      hasBegun: claims.isBeingPaid,
+      effects: [claims.acceptClaim],
+    },
+    decideClaim: { by: ADMIN, from: HANDED_OVER, guards: AWARD_GUARDS, effects: [claims.decideClaim] },
+    followClaimPayouts: { by: SYSTEM, from: BOOKING_STATUSES, effects: [claims.followPayouts] },
 
     // Problems
     reportProblem: {
       by: EITHER,
       from: PAID_AND_OPEN,
-      guards: [guards.noProblemIsOpen],
+      guards: [guards.hasSomethingToReport],
       effects: [disputes.reportProblem],
     },
     referToSupport: {
@@ -191,14 +201,23 @@ export const BOOKING_TABLE = {
       to: "returned",
       once: isAllBack,
       guards: SETTLEMENT_GUARDS,
-      effects: [disputes.closeProblem, disputes.letBookingStand],
+      effects: [disputes.closeProblem, returns.ruleOnReturn, disputes.letBookingStand],
     },
-    settleAsCancellation: {
+    cancelBeforeHandover: {
       by: ADMIN,
-      from: PAID_AND_OPEN,
+      from: ["approved"],
       to: "cancelled",
+      guards: SETTLEMENT_GUARDS,
+      effects: [disputes.closeProblem, disputes.cancelBeforeHandover],
+    },
+    // The money is refunded now. The booking carries on until its items are back and can no longer be claimed for.
+    cancelAfterHandover: {
+      by: ADMIN,
+      from: HANDED_OVER,
+      to: "returned",
+      once: isAllBack,
       guards: [...SETTLEMENT_GUARDS, guards.noClaimIsOpen],
-      effects: [disputes.closeProblem, disputes.cancelBySupport],
+      effects: [disputes.closeProblem, disputes.cancelAfterHandover, returns.ruleOnReturn],
     },
     refund: { by: ADMIN, from: BOOKING_STATUSES, effects: [disputes.refundAtOurCost] },
 
@@ -242,7 +261,7 @@ export const BOOKING_TABLE = {
       from: HANDED_OVER,
       effects: [lateTime.applyLateTimeCharge],
     },
-    awardAnswered: { awaits: ({ award }) => award?.captureId, from: HANDED_OVER, effects: [applyAwardCapture] },
+    awardAnswered: { awaits: ({ award }) => award?.captureId, from: HANDED_OVER, effects: [applyAwardPayment] },
   },
 
   deadlines: {
@@ -261,14 +280,22 @@ export const BOOKING_TABLE = {
     },
     complete: {
       at: facts.claimBy,
-      unless: facts.hasOpenBusiness,
+      unless: (booking) => booking.cancelledBySupport || facts.hasOpenBusiness(booking),
       from: ["returned"],
       to: "completed",
+      effects: [endings.complete],
+    },
+    endCancelled: {
+      at: facts.claimBy,
+      unless: (booking) => !booking.cancelledBySupport || facts.hasOpenBusiness(booking),
+      from: ["returned"],
+      to: "cancelled",
       effects: [endings.complete],
     },
     holdDeposit: { at: facts.depositHoldAt, from: UNDER_WAY, effects: [deposits.holdDeposit] },
     renewDeposit: {
       at: ({ depositRenewsAt }) => depositRenewsAt,
+      unless: ({ award }) => award !== null,
       from: PAID_AND_OPEN,
       effects: [deposits.holdDeposit],
     },
@@ -290,7 +317,7 @@ export const BOOKING_TABLE = {
       from: ["active"],
       to: "returned",
       once: isAllBack,
-      effects: [handovers.letReturnStand],
+      effects: [returns.letReturnStand],
     },
     referUncollected: {
       at: facts.uncollectedAt,
@@ -330,6 +357,9 @@ async function turnAwayRivalsIfPaid(ctx: Context, booking: BookingRecord): Promi
 }
 
 async function turnAwayFromLostItems(ctx: Context, booking: BookingRecord): Promise<void> {
-  const listingIds = linesIn(booking, "lost").map((line) => line.listingId);
+  const listings = await listingsOf(ctx, linesIn(booking, "lost"));
+  const listingIds = idsOf(listings.filter(({ active }) => !active));
   await turnAway(ctx, await requestIdsFor(ctx, listingIds), "The item is no longer available.");
+  // A listing with other units stays on, and loses only the requests that it no longer has room for.
+  await turnAwayRivals(ctx, booking);
 }

@@ -2,7 +2,6 @@ import type {
   BookingEvent,
   BookingLine,
   BookingStatus,
-  ClaimSummary,
   DepositState,
   Extension,
   LineStatus,
@@ -39,9 +38,11 @@ export interface BookingRow extends Totals, FeeRates {
   nextDepositHoldId: string | null;
   depositRenewsAt: Date | null;
   depositLapsesAt: Date | null;
-  claim: ClaimSummary | null;
-  /** An approved claim that is waiting for the deposit's capture. */
-  award: { amount: Cents; captureId: string } | null;
+  /** What claims have taken from the deposit. */
+  depositTaken: Cents;
+  award: Award | null;
+  /** Support refunded it as a cancellation after the handover. It ends as `cancelled`, not as `completed`. */
+  cancelledBySupport: boolean;
   disputed: boolean;
   reviewedBy: Side[];
   /** The requests that have changed it, so that a repeat changes nothing. */
@@ -50,6 +51,17 @@ export interface BookingRow extends Totals, FeeRates {
   expiresAt: Date;
   returnedAt: Date | null;
   createdAt: Date;
+}
+
+/** An approved or accepted claim that is waiting for one of its payments. */
+export interface Award {
+  claimId: string;
+  amount: Cents;
+  /** The renter accepted it and pays it all. Otherwise support approved it. */
+  accepted: boolean;
+  /** What the renter has paid so far besides the deposit. */
+  charged: Cents;
+  captureId: string;
 }
 
 export interface LineRow extends Span, Rates {
@@ -76,6 +88,11 @@ export interface LineRow extends Span, Rates {
   markedOverdue: boolean;
   /** When late time stopped counting. */
   backAt: Date | null;
+  handedOverAt: Date | null;
+  /** When it was marked returned or lost, which is after `backAt` where the return was dated. */
+  returnMarkedAt: Date | null;
+  /** The renter reported it returned, and the owner says that it isn't back. */
+  returnDenied: boolean;
 }
 
 export interface EventRow extends Omit<BookingEvent, "at"> {
@@ -102,8 +119,19 @@ export interface ExtensionRow extends Pick<
 
 export interface ClaimRow extends Pick<
   Claim,
-  "id" | "bookingId" | "status" | "amount" | "description" | "photos" | "answer" | "answerPhotos" | "decision"
+  | "id"
+  | "bookingId"
+  | "status"
+  | "amount"
+  | "description"
+  | "photos"
+  | "answer"
+  | "answerPhotos"
+  | "decision"
+  | "lineIds"
+  | "earlier"
 > {
+  payoutId: string | null;
   createdAt: Date;
 }
 

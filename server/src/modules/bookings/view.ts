@@ -16,21 +16,26 @@ import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { idsOf, lookupBy } from "../../kernel/rows.ts";
 import { personIn } from "../accounts/index.ts";
+import { findHolders } from "../calendar/index.ts";
 import { moneyTimeline } from "../payments/index.ts";
+import { claimableLines, coverLeft, leadingClaim } from "./claim-records.ts";
 import { cancellationSplit, previewCancellation } from "./endings.ts";
-import { deadlinesOf, lateTimeAmount, lineFacts } from "./facts.ts";
+import { deadlinesOf, lineFacts } from "./facts.ts";
+import { showLateTime } from "./late-time.ts";
 import {
   type BookingRecord,
   firstPickup,
+  isUnderWay,
   keptLines,
   lastDue,
+  linesIn,
   missingBooking,
   readRecord,
   sideIn,
   withParts,
 } from "./records.ts";
 import { BOOKING_TABLE, bookingLife } from "./table.ts";
-import type { BookingRow, EventRow, ExtensionRow } from "./tables.ts";
+import type { BookingRow, ClaimRow, EventRow, ExtensionRow } from "./tables.ts";
 
 type People = Record<"renter" | "owner", Person>;
 
@@ -45,6 +50,9 @@ export const toExtension = (row: ExtensionRow): Extension => ({
   newEnd: row.changes.reduce((last, { newEnd }) => (newEnd > last ? newEnd : last), ""),
   expiresAt: row.expiresAt.toISOString(),
 });
+
+/** Once a claim is approved, its summary gives the approved amount. */
+const toSummary = ({ id, status, amount, decision }: ClaimRow) => ({ id, status, amount: decision?.amount || amount });
 
 function choicesOf(booking: BookingRecord, side: Side | null, now: Date) {
   const actions: Booking["actions"] = [];
@@ -61,6 +69,9 @@ function choicesOf(booking: BookingRecord, side: Side | null, now: Date) {
 export function toBooking(booking: BookingRecord & People, events: EventRow[], viewerId: string, now: Date): Booking {
   const side = sideIn(booking, viewerId);
   const { actions, refusals } = choicesOf(booking, side, now);
+  const lateTime = showLateTime(booking, now);
+  const claim = leadingClaim(booking);
+  const claimable = claimableLines(booking);
   const seesPickup =
     side === "owner" || (side === "renter" && ADDRESS_STATUSES.some((status) => status === booking.status));
   const lines = booking.lines.map((line) => ({
@@ -68,6 +79,10 @@ export function toBooking(booking: BookingRecord & People, events: EventRow[], v
     ...lineFacts(booking, line, now),
     pickupAt: line.pickupAt.toISOString(),
     dueAt: line.dueAt.toISOString(),
+    handedOverAt: line.handedOverAt?.toISOString() ?? null,
+    backAt: line.backAt?.toISOString() ?? null,
+    heldBy: null,
+    claimable: claimable.includes(line),
     pickup: seesPickup ? line.pickup : null,
     dropRefund:
       actions.includes("dropLine") && line.status === "waiting"
@@ -80,7 +95,11 @@ export function toBooking(booking: BookingRecord & People, events: EventRow[], v
     actions,
     refusals,
     reviewed: side !== null && booking.reviewedBy.includes(side),
-    lateTimeAmount: lateTimeAmount(booking, now),
+    lateTime,
+    lateTimeAmount: lateTime?.total ?? null,
+    claim: claim ? toSummary(claim) : null,
+    claims: booking.claims.map(toSummary),
+    coverLeft: coverLeft(booking.claims),
     deadlines: deadlinesOf(booking, now),
     now: now.toISOString(),
     lines,
@@ -97,6 +116,11 @@ export function toBooking(booking: BookingRecord & People, events: EventRow[], v
   };
 }
 
+const linesToCollectFrom = (ownerId: string, bookings: BookingRecord[]) =>
+  bookings.flatMap((booking) =>
+    booking.ownerId === ownerId && isUnderWay(booking) ? linesIn(booking, "waiting") : [],
+  );
+
 export async function showAll(ctx: Context, rows: (BookingRow & People)[], viewerId: string): Promise<Booking[]> {
   if (rows.length === 0) return [];
   const [bookings, events] = await Promise.all([
@@ -105,7 +129,13 @@ export async function showAll(ctx: Context, rows: (BookingRow & People)[], viewe
   ]);
   const eventsOf = lookupBy("bookingId", events);
   const now = ctx.clock.now();
-  return bookings.map((booking) => toBooking(booking, eventsOf(booking.id), viewerId, now));
+  const holdersOf = lookupBy("lineId", await findHolders(ctx, idsOf(linesToCollectFrom(viewerId, bookings))));
+  return bookings
+    .map((booking) => toBooking(booking, eventsOf(booking.id), viewerId, now))
+    .map((booking) => ({
+      ...booking,
+      lines: booking.lines.map((line) => ({ ...line, heldBy: holdersOf(line.id)[0]?.holder ?? null })),
+    }));
 }
 
 export const selectBookings = (ctx: Context) => ctx.db.selectFrom("bookings").selectAll("bookings").select(PEOPLE);

@@ -1,39 +1,61 @@
-import { type Page, type PageQuery, notFound } from "@peer-rental/core/api";
+import { sql } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+
+import type { Page, PageQuery } from "@peer-rental/core/api";
+import { titleOf } from "@peer-rental/core/bookings";
 import type { Claim, ClaimCase } from "@peer-rental/core/claims";
 
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
-import { PEOPLE, depositHeld, readRecord, sideIn } from "../bookings/index.ts";
-
-type Address = { id: string } | { bookingId: string };
-
-const missing = () => notFound("claim");
+import { PEOPLE, depositHeld, leadingClaim, missingClaim, readRecord, sideIn } from "../bookings/index.ts";
 
 const selectClaims = ({ db }: Context) =>
   db
     .selectFrom("claims")
     .innerJoin("bookings", "bookings.id", "claims.bookingId")
     .selectAll("claims")
-    .select(["bookings.title", "bookings.renterId", "bookings.ownerId", ...PEOPLE]);
+    .select(["bookings.title", "bookings.renterId", "bookings.ownerId", ...PEOPLE])
+    .select((claim) =>
+      jsonArrayFrom(
+        claim
+          .selectFrom("bookingLines")
+          .select("title")
+          .where(sql<boolean>`id = any(claims.line_ids)`)
+          .orderBy("id"),
+      ).as("lines"),
+    );
 
 type Selected = Awaited<ReturnType<ReturnType<typeof selectClaims>["executeTakeFirstOrThrow"]>>;
 
 const toClaim = (row: Selected, viewer: Actor): Claim => ({
   ...row,
+  title: row.lines.length > 0 ? titleOf(row.lines) : row.title,
   side: sideIn(row, viewer.id),
   createdAt: row.createdAt.toISOString(),
 });
 
 /** For the booking's two sides and for support staff. */
-export async function showClaim(ctx: Context, address: Address, viewer: Actor): Promise<Claim> {
-  const query = selectClaims(ctx);
-  const row = await (
-    "id" in address ? query.where("claims.id", "=", address.id) : query.where("bookingId", "=", address.bookingId)
-  ).executeTakeFirstOrThrow(missing);
-  const claim = toClaim(row, viewer);
-  if (!claim.side && !viewer.isAdmin) throw missing();
+export async function showClaim(ctx: Context, id: string, viewer: Actor): Promise<Claim> {
+  const claim = toClaim(
+    await selectClaims(ctx).where("claims.id", "=", id).executeTakeFirstOrThrow(missingClaim),
+    viewer,
+  );
+  if (!claim.side && !viewer.isAdmin) throw missingClaim();
   return claim;
+}
+
+/** One of a booking's claims, with how much of it the deposit could pay now. Left unnamed, it is the leading one. */
+export async function showBookingClaim(ctx: Context, bookingId: string, claimId: string | undefined, viewer: Actor) {
+  const booking = await readRecord(ctx, bookingId);
+  const claim = claimId ? booking.claims.find(({ id }) => id === claimId) : leadingClaim(booking);
+  if (!claim) throw missingClaim();
+  return { ...(await showClaim(ctx, claim.id, viewer)), depositHeld: await depositHeld(ctx, booking) };
+}
+
+export async function showLatestClaim(ctx: Context, bookingId: string, viewer: Actor): Promise<Claim> {
+  const latest = selectClaims(ctx).where("bookingId", "=", bookingId).orderBy("claims.id", "desc");
+  return toClaim(await latest.executeTakeFirstOrThrow(missingClaim), viewer);
 }
 
 export async function listClaims(
@@ -47,7 +69,7 @@ export async function listClaims(
 }
 
 export async function showCase(ctx: Context, id: string, admin: Actor): Promise<ClaimCase> {
-  const claim = await showClaim(ctx, { id }, admin);
+  const claim = await showClaim(ctx, id, admin);
   const events = await ctx.db
     .selectFrom("bookingEvents")
     .select(["kind", "photos"])

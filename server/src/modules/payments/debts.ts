@@ -39,16 +39,17 @@ export async function standingPayment(ctx: Context, { paymentId }: DebtRow): Pro
 export async function openDebt(ctx: Context, capture: Operation): Promise<void> {
   const { id, userId, title, amount } = capture;
   const reason = capture.reason ?? "";
+  const fate = capture.status === "declined" ? "was declined" : "came back";
   await ctx.db
     .insertInto("debts")
     .values({ id, userId, title, reason, outstanding: amount, createdAt: ctx.clock.now() })
     .execute();
-  await flagPayment(ctx, capture, "debt", `A charge of ${formatCents(amount)} came back. ${reason}`);
+  await flagPayment(ctx, capture, "debt", `A charge of ${formatCents(amount)} ${fate}. ${reason}`);
   await notify(ctx, {
     userId,
     kind: "action",
     tab: "Bookings",
-    title: `Your payment of ${formatCents(amount)} came back`,
+    title: `Your payment of ${formatCents(amount)} ${fate}`,
     body: `${reason} Pay for ${title} by card to book again.`,
     link: appLink("Bookings", "PaymentHistory"),
   });

@@ -20,6 +20,7 @@ export {
 } from "./operations.ts";
 export { performAfterCommit, performOperations, recordAnswers, sendOperations } from "./perform.ts";
 export { recordRefund } from "./refunds.ts";
+export { oweRefusedCharge, owedFor } from "./refused-charges.ts";
 export type { Operation, PaymentMethodRow } from "./tables.ts";
 
 export const paymentsModule: Module = {

@@ -69,7 +69,7 @@ export async function assertMayTry(ctx: Context, userId: string, methodId: strin
 export async function assertMayPay(ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) {
   const method = await assertMayTry(ctx, userId, methodId, path);
   if (method.owes) {
-    throw new ApiError(402, "debt", "An earlier payment came back. Pay it under Payment history, then try again.");
+    throw new ApiError(402, "debt", "An earlier payment is still owed. Pay it under Payment history, then try again.");
   }
   return method as PaymentMethodRow;
 }

@@ -6,6 +6,7 @@ import { DAY_MS } from "@peer-rental/core/time";
 
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { credit, debit, isPosted, lockMoney, postEntry, subjectOf, subjectTotals } from "../ledger/index.ts";
 import { releaseRefundedTax } from "../tax/index.ts";
@@ -19,16 +20,21 @@ import {
   recordOperations,
   subjectOperations,
 } from "./operations.ts";
+import { subjectDebts } from "./refused-charges.ts";
 import type { NewOperation, Operation } from "./tables.ts";
 
 /** A refund that failed is tried again as another operation, so only the first of each line counts. */
 const firstRefunds = (operations: Operation[]) =>
   operations.filter(({ kind, replacesId }) => kind === "refund" && !replacesId);
 
-function refundableCharges(operations: Operation[]): { charge: Operation; left: Cents }[] {
+/** A declined charge that became a debt counts too. Its refund comes off the debt. */
+function refundableCharges(operations: Operation[], debtIds: string[]): { charge: Operation; left: Cents }[] {
   const refunds = firstRefunds(operations);
   return operations
-    .filter((operation) => operation.kind === "capture" && outcomeOf(operation) === "succeeded")
+    .filter(
+      (operation) =>
+        operation.kind === "capture" && (outcomeOf(operation) === "succeeded" || debtIds.includes(operation.id)),
+    )
     .map((charge) => {
       const made = refunds.filter(({ parentId }) => parentId === charge.id);
       return { charge, left: charge.amount - sumOf(made, "amount") };
@@ -57,7 +63,7 @@ export function recordRefund(ctx: Context, request: RefundRequest): Promise<Cent
       return sumOf(made, "amount");
     }
 
-    const charges = refundableCharges(operations);
+    const charges = refundableCharges(operations, idsOf(await subjectDebts(ctx, subject.id)));
     const refundable = sumOf(charges, "left");
     if (atPlatformCost && amount > refundable) {
       throw invalid("amount", `Only ${formatCents(refundable)} of the charge is left to refund.`);
@@ -108,7 +114,8 @@ export async function rerouteRefund(ctx: Context, refund: Operation): Promise<Op
     replacesId: refund.id,
   });
 
-  const debtId = charge.status === "returned" ? charge.id : charge.status === "declined" ? charge.subjectId : null;
+  const isFailedRepayment = charge.status === "declined" && charge.purpose === "debt";
+  const debtId = isFailedRepayment ? charge.subjectId : ["returned", "declined"].includes(charge.status) && charge.id;
   if (!debtId) {
     await flagPayment(ctx, refund, "payment", `A refund of ${formatCents(amount)} failed. ${refund.reason}`);
     await recordOperation(ctx, tryAgainOn(charge), after(ctx.clock.now(), DAY_MS));

@@ -67,7 +67,7 @@ interface MethodsTable {
 export type PaymentMethodRow = Selectable<MethodsTable>;
 
 export interface DebtRow {
-  /** The id of the capture that came back. */
+  /** The id of the capture that came back, or that was declined and is owed anyway. */
   id: string;
   userId: string;
   title: string;

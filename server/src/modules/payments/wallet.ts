@@ -118,7 +118,7 @@ export const detachRemovedMethods = defineJob("payments.detach-methods", async (
 });
 
 export async function paymentsBlockingDeletion(ctx: Context, userId: string): Promise<string | null> {
-  if ((await listDebts(ctx, userId)).length > 0) return "You have a payment that came back and is still owed.";
+  if ((await listDebts(ctx, userId)).length > 0) return "You have a payment that is still owed.";
   const unfinished = await unfinishedPayments(ctx, userId).executeTakeFirst();
   return unfinished ? `A payment or a refund for ${unfinished.title} isn't finished.` : null;
 }

@@ -23,13 +23,13 @@ interface Earning {
   fees?: Cents;
 }
 
-/** Turns unearned money into the owner's share and fees, and makes a pending payout of the share. */
-export function payOwner(ctx: Context, earning: Earning): Promise<void> {
+/** Turns unearned money into the owner's share and fees, and makes a pending payout of the share. It gives the new payout's id. */
+export function payOwner(ctx: Context, earning: Earning): Promise<string | null> {
   const { subject, ownerId, title, reason, amount, fromPlan = 0 } = earning;
   const key = `earning/${subject.id}/${earning.key}`;
   return inTransaction(ctx, async (ctx) => {
     await lockMoney(ctx, [subject.id]);
-    if (await isPosted(ctx, key)) return;
+    if (await isPosted(ctx, key)) return null;
 
     const { unearned } = await subjectTotals(ctx, subject.id);
     const fromPayer = amount - fromPlan;
@@ -49,7 +49,7 @@ export function payOwner(ctx: Context, earning: Earning): Promise<void> {
         credit("fee_income", fees),
       ],
     });
-    if (amount === 0) return;
+    if (amount === 0) return null;
 
     const id = ctx.newId();
     await ctx.db
@@ -58,5 +58,6 @@ export function payOwner(ctx: Context, earning: Earning): Promise<void> {
       .execute();
     await schedule(ctx, { job: sendPayout, subject: id });
     announceChange(ctx, [ownerId], ["payouts"]);
+    return id;
   });
 }

@@ -74,7 +74,7 @@ async function wasWithRenterSince(ctx: Context, listingId: string, since: Date):
     .selectFrom("bookingLines")
     .select("id")
     .where("listingId", "=", listingId)
-    .where((where) => where("status", "in", ["out", "reported", "lost"]).or("backAt", ">=", since))
+    .where((where) => where("status", "in", ["out", "reported", "lost"]).or("returnMarkedAt", ">=", since))
     .limit(1)
     .executeTakeFirst();
   return rental !== undefined;

@@ -41,7 +41,9 @@ function ClaimStanding({ booking, claim }: { booking: Booking; claim: Claim }) {
         claim={claim}
         terms={stakesFor(booking)}
         submitLabel="Save claim"
-        onSend={(body) => edit.mutateAsync({ params: { id: claim.id }, body }).then(stopWriting)}
+        onSend={({ amount = 0, ...body }) =>
+          edit.mutateAsync({ params: { id: claim.id }, body: { ...body, amount } }).then(stopWriting)
+        }
         onCancel={stopWriting}
       />
     );

@@ -20,7 +20,7 @@ export function DamageClaim({ booking }: { booking: Booking }) {
         bookingId={id}
         terms={deadlines.claimBy ? `File by ${describeInstant(deadlines.claimBy)}. ${WHO_PAYS}` : WHO_PAYS}
         submitLabel="File claim"
-        onSend={(body) => file.mutateAsync({ params: { id }, body })}
+        onSend={({ amount = 0, ...body }) => file.mutateAsync({ params: { id }, body: { ...body, amount } })}
         onCancel={backToBooking}
       />
     </OpenAction>
