@@ -31,6 +31,9 @@ export const flagSchema = subjectsSchema.extend({
   kind: z.enum(Object.keys(FLAG_LABELS) as FlagKind[]),
   reason: z.string(),
   reporter: personSchema.nullable(),
+  /** The two sides of a disputed booking or sale. The payer is its renter or its buyer. */
+  payer: personSchema.nullable(),
+  owner: personSchema.nullable(),
   /** Those of a reported message. */
   photos: z.array(z.string()),
   /** The review that was reported. */

@@ -15,7 +15,7 @@ import { collectAccepted, collectApproved } from "./awards.ts";
 import { announceClaims, claimNamed, claimableLines, coverLeft, saveClaim } from "./claim-records.ts";
 import { assertAmountShown, chooseLines } from "./facts.ts";
 import { both, noticeOf, recordEvent, sharePhotos } from "./history.ts";
-import { type BookingRecord, type Line } from "./records.ts";
+import { type BookingRecord, type Line, aboutBooking } from "./records.ts";
 import { markLost } from "./returns.ts";
 import type { ClaimRow } from "./tables.ts";
 
@@ -168,7 +168,7 @@ export async function decideClaim(ctx: Context, booking: BookingRecord, decision
     decision: { by: "admin", amount, fromDeposit: share, fromPlan: share, charged: 0, reason, at },
   });
   const action = isApproved ? `Approved ${formatCents(amount)} of a claim` : "Denied a claim";
-  await recordAdminAction(ctx, { adminId: admin.id, action, reason, bookingId: booking.id });
+  await recordAdminAction(ctx, { adminId: admin.id, action, reason, ...aboutBooking(booking) });
   await recordEvent(ctx, booking, {
     kind: "claimDecided",
     by: "admin",

@@ -16,7 +16,7 @@ import { giveBackDates } from "./dates.ts";
 import { cancelPaidBooking, refund } from "./endings.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
 import { lapseExtension, noteIfAllBack, reprice } from "./lines.ts";
-import { type BookingRecord, keptLines, linesIn, save, saveLines } from "./records.ts";
+import { type BookingRecord, aboutBooking, keptLines, linesIn, save, saveLines } from "./records.ts";
 import { takeBack } from "./returns.ts";
 
 /** Hands a booking to support, which holds its payout. */
@@ -26,7 +26,7 @@ export async function referToSupport(
   { reason }: { reason: string },
 ): Promise<void> {
   await save(ctx, booking, { disputed: true });
-  await raiseFlag(ctx, { kind: "dispute", reason, bookingId: booking.id });
+  await raiseFlag(ctx, { kind: "dispute", reason, ...aboutBooking(booking) });
   await recordEvent(ctx, booking, {
     kind: "problemReported",
     text: `${reason} Support will settle it.`,
@@ -47,7 +47,12 @@ export async function reportProblem(
   await saveLines(ctx, denied, { status: "out", backAt: null, returnDenied: true });
   const report = denied.length > 0 ? `says that ${titleOf(denied)} isn't back` : "reported a problem";
   await save(ctx, booking, { disputed: true });
-  await raiseFlag(ctx, { kind: "dispute", reason: description, bookingId: booking.id, reporterId: booking[`${by}Id`] });
+  await raiseFlag(ctx, {
+    kind: "dispute",
+    reason: description,
+    ...aboutBooking(booking),
+    reporterId: booking[`${by}Id`],
+  });
   await recordEvent(ctx, booking, {
     kind: "problemReported",
     by,
@@ -76,7 +81,7 @@ export async function refundAtOurCost(
     adminId: admin.id,
     action: `Refunded ${formatCents(amount)}`,
     reason,
-    bookingId: booking.id,
+    ...aboutBooking(booking),
   });
   await recordEvent(ctx, booking, {
     kind: "refunded",
@@ -99,7 +104,7 @@ export async function closeProblem(ctx: Context, booking: BookingRecord, { outco
     adminId: admin.id,
     action: `Settled a problem: ${label}`,
     reason,
-    bookingId: booking.id,
+    ...aboutBooking(booking),
   });
   await recordEvent(ctx, booking, {
     kind: "problemSettled",

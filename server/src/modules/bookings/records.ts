@@ -152,6 +152,13 @@ export type Parties = Pick<BookingRow, "renterId" | "ownerId">;
 
 export const partyIds = ({ renterId, ownerId }: Parties): string[] => [renterId, ownerId];
 
+/** Names a booking and both its sides, for a flag or an entry in the audit log. */
+export const aboutBooking = ({ id, renterId, ownerId }: BookingRecord) => ({
+  bookingId: id,
+  payerId: renterId,
+  ownerId,
+});
+
 export const sideIn = ({ renterId, ownerId }: Parties, userId: string): Side | null =>
   userId === renterId ? "renter" : userId === ownerId ? "owner" : null;
 

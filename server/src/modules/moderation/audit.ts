@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { type Page, type PageQuery, forbidden } from "@peer-rental/core/api";
 import type { AdminAction } from "@peer-rental/core/moderation";
 
@@ -31,6 +33,9 @@ export async function recordAdminAction(ctx: Context, action: NewAdminAction): P
     .execute();
 }
 
+export const concerning = (userId: string) =>
+  sql<boolean>`(user_id = ${userId} or payer_id = ${userId} or owner_id = ${userId})`;
+
 export async function listAdminActions(
   ctx: Context,
   { userId, ...page }: PageQuery & { userId?: string },
@@ -39,6 +44,6 @@ export async function listAdminActions(
     .selectFrom("adminActions")
     .selectAll()
     .select([personIn("adminActions.adminId").as("admin"), personIn("adminActions.userId").as("user")]);
-  const rows = await pageById(userId ? all.where("userId", "=", userId) : all, page);
+  const rows = await pageById(userId ? all.where(concerning(userId)) : all, page);
   return mapPage(rows, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }

@@ -4,13 +4,14 @@ import { FLAG_LABELS, type Flag, needsSettling } from "@peer-rental/core/moderat
 import { mapPage, pageById } from "../../db/paging.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceToStaff, personIn } from "../accounts/index.ts";
-import { type Ruling, recordAdminAction } from "./audit.ts";
+import { type Ruling, concerning, recordAdminAction } from "./audit.ts";
 
 const selectFlags = (ctx: Context) =>
   ctx.db
     .selectFrom("flags")
     .selectAll()
-    .select([personIn("flags.userId").as("user"), personIn("flags.reporterId").as("reporter")]);
+    .select([personIn("flags.userId").as("user"), personIn("flags.reporterId").as("reporter")])
+    .select([personIn("flags.payerId").as("payer"), personIn("flags.ownerId").as("owner")]);
 
 const toFlag = (row: Omit<Flag, "createdAt"> & { createdAt: Date }): Flag => ({
   ...row,
@@ -22,7 +23,7 @@ export async function listFlags(
   { status, userId, ...page }: PageQuery & { status: Flag["status"]; userId?: string },
 ): Promise<Page<Flag>> {
   const all = selectFlags(ctx).where("status", "=", status);
-  const chosen = userId ? all.where("userId", "=", userId) : all;
+  const chosen = userId ? all.where(concerning(userId)) : all;
   return mapPage(await pageById(chosen, page, { oldestFirst: status === "open" }), toFlag);
 }
 
@@ -40,7 +41,7 @@ export const dismissFlag = (ctx: Context, id: string, ruling: Ruling): Promise<v
       .set({ status: "closed", resolution: ruling.reason })
       .where("id", "=", id)
       .where("status", "=", "open")
-      .returning(["kind", "userId", "bookingId", "saleId", "listingId"])
+      .returning(["kind", "userId", "bookingId", "saleId", "listingId", "payerId", "ownerId"])
       .executeTakeFirstOrThrow(() => conflict("This flag is already closed."));
     await recordAdminAction(ctx, { ...ruling, ...subjects, action: `Closed a flag: ${FLAG_LABELS[kind]}` });
     await announceToStaff(ctx);

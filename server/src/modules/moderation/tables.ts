@@ -8,6 +8,9 @@ export interface Subjects {
   bookingId?: string | null;
   saleId?: string | null;
   listingId?: string | null;
+  /** The two sides of that booking or sale. The payer is its renter or its buyer. */
+  payerId?: string | null;
+  ownerId?: string | null;
 }
 
 interface FlagsTable extends Required<Subjects> {

@@ -40,10 +40,14 @@ export function AccountFile({ id, children }: { id: string; children: ReactNode 
           <View>
             <LinkRow
               icon="flag-outline"
-              label="Flags about them"
+              label="Disputes and flags"
               onPress={() => go.push("FlagQueue", { userId: id })}
             />
-            <LinkRow icon="history" label="Admin actions on them" onPress={() => go.push("AuditLog", { userId: id })} />
+            <LinkRow
+              icon="history"
+              label="Refunds and other admin actions"
+              onPress={() => go.push("AuditLog", { userId: id })}
+            />
           </View>
           {account.standing !== "deleted" && !isMine && <SuspensionButton account={account} />}
         </ScrollBody>

@@ -72,6 +72,9 @@ export const FlagDetail = ({ id, listingAction, reviewAction }: FlagDetailProps)
           <View>
             <Heading>About</Heading>
             <SubjectLinks {...flag} />
+            {[flag.payer, flag.owner].map(
+              (person) => person && person.id !== flag.user?.id && <AccountLink key={person.id} person={person} />,
+            )}
           </View>
           {flag.listingId ? listingAction(flag.listingId) : null}
           {flag.reviewId && flag.status === "open" ? reviewAction(flag.reviewId) : null}

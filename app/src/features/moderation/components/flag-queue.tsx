@@ -8,6 +8,7 @@ import { PagedList } from "@/components/screens/paged-list";
 import { ChoiceChips } from "@/components/ui/form/choices";
 import { PersonLine } from "@/components/ui/portrait";
 import { TintedCard } from "@/components/ui/tinted-card";
+import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { GUTTER } from "@/lib/theme";
 
@@ -36,7 +37,18 @@ function FlagList({ status, userId }: { status: Flag["status"]; userId?: string 
           <Text variant="bodyLarge" numberOfLines={3}>
             {flag.reason}
           </Text>
-          {flag.user && <PersonLine person={flag.user} />}
+          {flag.payer && flag.owner ? (
+            <>
+              <PersonLine person={flag.payer}>
+                <Muted>{flag.saleId ? "Buyer" : "Renter"}</Muted>
+              </PersonLine>
+              <PersonLine person={flag.owner}>
+                <Muted>{flag.saleId ? "Seller" : "Owner"}</Muted>
+              </PersonLine>
+            </>
+          ) : (
+            flag.user && <PersonLine person={flag.user} />
+          )}
         </TintedCard>
       )}
     />
