@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
 
 import { toInterval } from "../time/index.ts";
-import { canStartOn, openingSlots, whyNotBookable, whyNotExtendable, whyNotFree } from "./availability.ts";
+import { canStartOn, whyNotBookable, whyNotExtendable, whyNotFree } from "./availability.ts";
 import { dayStates } from "./days.ts";
+import { openingSlots, rentalTimes } from "./hours.ts";
 import { mergeIntervals, widen } from "./intervals.ts";
-import { rentalTimes } from "./obstacles.ts";
 import { DEFAULT_RULES } from "./rules.ts";
 
 const span = (start, end = start) => ({ start: `2027-${start}`, end: `2027-${end}` });

@@ -1,6 +1,7 @@
 import {
   type LocalDate,
   type Span,
+  type TimedSpan,
   type WallTime,
   dateOf,
   describeWhen,
@@ -8,30 +9,27 @@ import {
   spanProblem,
   toInterval,
 } from "../time/index.ts";
+import { type RentalTimes, SLOT_MINUTES, halfHoursOn, rentalTimes, slotFrom } from "./hours.ts";
 import { DAY_MINUTES, addMinutes, later, minutesBetween, startOfDay, timeOfDay } from "./intervals.ts";
 import {
   type Availability,
   type Obstacle,
   type ObstacleCode,
-  type RentalTimes,
   checkFree,
   checkHandover,
   checkHorizon,
   checkLongest,
   checkNotice,
   checkOffer,
+  checkOrder,
   checkShortest,
   checkTaken,
   checkUnits,
   lastStartDate,
-  rentalTimes,
 } from "./obstacles.ts";
-import type { RentalRules } from "./rules.ts";
 
-export { type Availability, type RentalTimes, type TakenTime, lastStartDate, rentalTimes } from "./obstacles.ts";
+export { type Availability, type TakenTime, lastStartDate } from "./obstacles.ts";
 
-/** The step between the times that are offered to a renter. */
-export const SLOT_MINUTES = 30;
 const MAX_TRIES = 1500;
 const LASTING: ObstacleCode[] = ["not_offered", "not_hourly", "too_short", "too_long", "too_far"];
 
@@ -46,22 +44,28 @@ export interface Refusal {
 const clashOf = (availability: Availability, span: Span, { pickup, due }: RentalTimes) =>
   checkFree(availability, toInterval(span), { from: pickup, until: due });
 
-const obstacleTo = (availability: Availability, span: Span): Obstacle | undefined =>
-  checkOffer(availability, span) ??
-  checkShortest(availability, span) ??
-  checkLongest(availability, span) ??
-  checkHorizon(availability, span) ??
-  checkNotice(availability, span) ??
-  clashOf(availability, span, rentalTimes(availability.rules, span)) ??
-  checkHandover(availability.rules, span.start, "Pickup") ??
-  checkHandover(availability.rules, span.end, "Return");
+function obstacleTo(availability: Availability, span: TimedSpan): Obstacle | undefined {
+  const { rules, now } = availability;
+  const times = rentalTimes(rules, span, now);
+  return (
+    checkOffer(availability, span) ??
+    checkShortest(availability, span) ??
+    checkLongest(availability, span) ??
+    checkHorizon(availability, span) ??
+    checkNotice(availability, span) ??
+    clashOf(availability, span, times) ??
+    checkHandover(rules, times.pickup, "Pickup") ??
+    checkHandover(rules, times.due, "Return") ??
+    checkOrder(span, times)
+  );
+}
 
 /** The rule itself, without the explanation: quick enough to ask of every day in a picker. */
-export const isBookable = (availability: Availability, span: Span): boolean =>
+export const isBookable = (availability: Availability, span: TimedSpan): boolean =>
   !spanProblem(span) && !obstacleTo(availability, span);
 
 /** Why a renter can't request a span, or null if they can. */
-export function whyNotBookable(availability: Availability, span: Span): Refusal | null {
+export function whyNotBookable(availability: Availability, span: TimedSpan): Refusal | null {
   const problem = spanProblem(span);
   if (problem) return { code: "bad_span", message: problem, nextFree: null };
   return refuse(availability, span, obstacleTo(availability, span));
@@ -90,7 +94,7 @@ export function whyNotExtendable(
 
   const added = { from: toInterval(rental).until, until: toInterval(longer).until };
   const due = extendedDue(rental.due, newEnd);
-  const pickup = rental.pickup ?? rentalTimes(availability.rules, rental).pickup;
+  const pickup = rental.pickup ?? rentalTimes(availability.rules, { start: rental.start, end: rental.end }).pickup;
   const obstacle =
     checkLongest(availability, longer) ??
     checkTaken(availability.rules, availability, added, { from: rental.due, until: due }) ??
@@ -99,9 +103,11 @@ export function whyNotExtendable(
   return obstacle ? { code: obstacle.code, message: obstacle.explain(), nextFree: null } : null;
 }
 
-function refuse(availability: Availability, span: Span, obstacle: Obstacle | undefined): Refusal | null {
+function refuse(availability: Availability, { start, end }: Span, obstacle: Obstacle | undefined): Refusal | null {
   if (!obstacle) return null;
-  const nextFree = findNextFree(availability, span);
+  const found = findNextFree(availability, { start, end });
+  // Where only the chosen times are at fault, other dates are no help.
+  const nextFree = found?.start === start ? null : found;
   const offer = nextFree ? ` Next free: ${describeWhen(nextFree.start)}` : "";
   return { code: obstacle.code, message: obstacle.explain() + offer, nextFree };
 }
@@ -118,21 +124,35 @@ function findNextFree(availability: Availability, wanted: Span): Span | null {
     const step = hasTime(span.start) ? SLOT_MINUTES : DAY_MINUTES;
     const start = later(addMinutes(span.start, step), obstacle.clearsAt ?? "");
     span = hasTime(span.start)
-      ? { start: nextSlot(start), end: addMinutes(nextSlot(start), length) }
+      ? { start: slotFrom(start), end: addMinutes(slotFrom(start), length) }
       : { start: dateOf(start), end: dateOf(addMinutes(startOfDay(start), length)) };
   }
   return null;
 }
 
-const nextSlot = (time: WallTime): WallTime =>
-  addMinutes(startOfDay(time), Math.ceil(minutesBetween(startOfDay(time), time) / SLOT_MINUTES) * SLOT_MINUTES);
+/**
+ * A span as it can be booked: at the usual times if they work, and otherwise with the earliest pickup and the latest
+ * return that notice and turnaround leave. Null if no times work.
+ */
+export function withWorkableTimes(availability: Availability, { start, end }: Span): TimedSpan | null {
+  const { rules } = availability;
+  if (spanProblem({ start, end })) return null;
+  const obstacle = obstacleTo(availability, { start, end });
+  if (!obstacle) return { start, end };
+  if (hasTime(start) || !["too_soon", "turnaround"].includes(obstacle.code)) return null;
 
-/** The times of one day at which an hourly rental may start or end. */
-export function openingSlots(rules: RentalRules, date: LocalDate): WallTime[] {
-  const { pickup: opens, due: closes } = rentalTimes(rules, { start: date, end: date });
-  const slots: WallTime[] = [];
-  for (let slot = opens; slot < closes; slot = nextSlot(addMinutes(slot, 1))) slots.push(slot);
-  return [...slots, closes];
+  const works = (span: TimedSpan) => !obstacleTo(availability, span);
+  const choices = (date: LocalDate) => halfHoursOn(rules, date).map(timeOfDay);
+  const returns = choices(end);
+  // A pickup time works with some return time only if it works with the first one after it.
+  const pickedUp = [{ start, end }, ...choices(start).map((pickupTime) => ({ start, end, pickupTime }))].find(
+    (span) => {
+      const { pickup } = rentalTimes(rules, span, availability.now);
+      return works({ ...span, returnTime: returns.find((time) => `${end}T${time}` > pickup) });
+    },
+  );
+  if (!pickedUp) return null;
+  return [pickedUp, ...returns.reverse().map((returnTime) => ({ ...pickedUp, returnTime }))].find(works) ?? null;
 }
 
 /** Whether any rental by the day can start on a date: the shortest one, or one that runs on to a handover day. */
@@ -140,6 +160,9 @@ export function canStartOn(availability: Availability, date: LocalDate): boolean
   if (date > lastStartDate(availability)) return false;
   const shortest = availability.rules.minDays ?? 1;
   return [0, 1, 2, 3, 4, 5, 6].some((extra) =>
-    isBookable(availability, { start: date, end: dateOf(addMinutes(date, (shortest - 1 + extra) * DAY_MINUTES)) }),
+    withWorkableTimes(availability, {
+      start: date,
+      end: dateOf(addMinutes(date, (shortest - 1 + extra) * DAY_MINUTES)),
+    }),
   );
 }

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
 import { type Interval, type LocalDate, dateOf } from "../time/index.ts";
+import { hoursOn } from "./hours.ts";
 import { DAY_MINUTES, addMinutes, firstOverlap, minutesBetween, startOfDay } from "./intervals.ts";
-import { type Availability, type TakenTime, rentalTimes } from "./obstacles.ts";
+import type { Availability, TakenTime } from "./obstacles.ts";
 
 export const calendarDaySchema = z.object({
   date: z.string(),
@@ -46,9 +47,8 @@ export function dayStates(
   to: LocalDate,
 ): CalendarDay[] {
   return datesFromTo(from, to).map((date) => {
-    const { pickup: opens, due: closes } = rentalTimes(availability.rules, { start: date, end: date });
     const day = { from: startOfDay(date), until: addMinutes(date, DAY_MINUTES) };
-    const hours = { from: opens, until: closes };
+    const hours = hoursOn(availability.rules, date);
     if (!availability.units) return { date, state: stateOf([availability], day, hours) };
 
     const states = availability.units.map((unit) => stateOf([availability, unit], day, hours));

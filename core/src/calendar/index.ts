@@ -2,6 +2,7 @@ export * from "./availability.ts";
 export * from "./blocks.ts";
 export * from "./days.ts";
 export * from "./feeds.ts";
+export * from "./hours.ts";
 export * from "./intervals.ts";
 export * from "./prices.ts";
 export * from "./placing.ts";

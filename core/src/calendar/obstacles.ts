@@ -4,15 +4,17 @@ import { countOf } from "../text/index.ts";
 import {
   type Interval,
   type Span,
+  type TimedSpan,
   type WallTime,
   dateOf,
-  describeClock,
   describeSpan,
+  describeTime,
   describeWhen,
   hasTime,
   toInterval,
   wall,
 } from "../time/index.ts";
+import { type RentalTimes, hoursOn, rentalTimes } from "./hours.ts";
 import {
   DAY_MINUTES,
   addMinutes,
@@ -20,7 +22,6 @@ import {
   firstOverlap,
   intervalSchema,
   minutesBetween,
-  timeOfDay,
   toSpan,
   weekdayOf,
 } from "./intervals.ts";
@@ -51,16 +52,6 @@ export interface Availability extends z.infer<typeof availabilitySchema> {
   knownUntil?: WallTime;
 }
 
-export interface RentalTimes {
-  pickup: WallTime;
-  due: WallTime;
-}
-
-export const rentalTimes = (rules: RentalRules, { start, end }: Span): RentalTimes =>
-  hasTime(start)
-    ? { pickup: start, due: end }
-    : { pickup: `${start}T${rules.pickupTime}`, due: `${end}T${rules.returnTime}` };
-
 export type ObstacleCode =
   "not_offered" | "not_hourly" | "too_short" | "too_long" | "too_soon" | "too_far" | "closed" | "taken" | "turnaround";
 
@@ -72,7 +63,7 @@ export interface Obstacle {
   clearsAt?: WallTime;
 }
 
-type Check = (availability: Availability, span: Span) => Obstacle | undefined;
+type Check = (availability: Availability, span: TimedSpan) => Obstacle | undefined;
 
 export const checkOffer: Check = ({ offered, hourly }, { start }) => {
   if (!offered) return { code: "not_offered", explain: () => "This item isn't available to rent right now." };
@@ -97,14 +88,14 @@ export const checkLongest: Check = ({ rules: { maxDays } }, span) =>
 
 export const checkNotice: Check = ({ now, rules }, span) => {
   const earliest = addMinutes(now, rules.noticeHours * 60);
-  const inTime =
-    rules.noticeHours === 0 && !hasTime(span.start)
-      ? now < `${span.start}T${rules.returnTime}`
-      : earliest <= rentalTimes(rules, span).pickup;
+  const { pickup } = rentalTimes(rules, span, now);
+  const isSetTime = hasTime(span.start) || Boolean(span.pickupTime);
+  const inTime = rules.noticeHours === 0 && !isSetTime ? now < hoursOn(rules, span.start).until : earliest <= pickup;
   if (inTime) return undefined;
 
   const explain = () => {
-    if (span.start < (hasTime(span.start) ? now : dateOf(now))) return `${describeWhen(span.start)} has passed.`;
+    if (isSetTime && pickup < now) return `${describeWhen(pickup)} has passed.`;
+    if (span.start < dateOf(now)) return `${describeWhen(span.start)} has passed.`;
     if (rules.noticeHours === 0) return "It's too late to pick this up today.";
     return `The owner needs ${countOf(rules.noticeHours, "hour")} of notice.`;
   };
@@ -130,12 +121,21 @@ export function checkHandover(
   if (!rules.handoverDays.includes(weekdayOf(when))) {
     return { code: "closed", explain: () => `${kind} isn't offered on ${wall(when).format("dddd")}s.` };
   }
-  if (hasTime(when) && (timeOfDay(when) < rules.pickupTime || timeOfDay(when) > rules.returnTime)) {
-    const hours = () => `${describeClock(rules.pickupTime)} to ${describeClock(rules.returnTime)}`;
-    return { code: "closed", explain: () => `${kind} is offered from ${hours()}.` };
-  }
-  return undefined;
+  const { from, until } = hoursOn(rules, when);
+  if (!hasTime(when) || (from <= when && when <= until)) return undefined;
+  const day = () => (rules.weekdayHours[weekdayOf(when)] ? ` on ${wall(when).format("dddd")}s` : "");
+  const explain = () => `${kind} is offered from ${describeTime(from)} to ${describeTime(until)}${day()}.`;
+  return { code: "closed", explain };
 }
+
+/** The usual times need no check: in a day's last half hour, both are closing time. */
+export const checkOrder = (
+  { pickupTime, returnTime }: TimedSpan,
+  { pickup, due }: RentalTimes,
+): Obstacle | undefined =>
+  (pickupTime || returnTime) && due <= pickup
+    ? { code: "closed", explain: () => `The return must come after the pickup, at ${describeTime(pickup)}.` }
+    : undefined;
 
 const describeTaken = (taken: Interval) =>
   describeSpan(minutesBetween(taken.from, taken.until) >= DAY_MINUTES ? daysTouched(taken) : toSpan(taken));

@@ -1,6 +1,7 @@
 import { type Interval, type Span, overlaps, toInterval } from "../time/index.ts";
+import type { RentalTimes } from "./hours.ts";
 import { DAY_MINUTES, earlier, firstEndingAfter, later, minutesBetween, widen } from "./intervals.ts";
-import { type Availability, type RentalTimes, checkTaken } from "./obstacles.ts";
+import { type Availability, checkTaken } from "./obstacles.ts";
 
 export type Rental = Span & RentalTimes;
 

@@ -22,6 +22,7 @@ export const percentMoreSchema = z.int(PERCENT_PROBLEM).min(-90, PERCENT_PROBLEM
 export interface PricePlan extends Span {
   rateDay?: Cents | null;
   percentMore?: number;
+  weekly?: boolean;
 }
 
 /** The day rate that a plan gives a listing, or null for its usual prices. A percentage is rounded to the cent. */
@@ -59,6 +60,8 @@ export const priceRoutes = {
         rateDay: priceFields.rateDay.optional(),
         /** In place of `rateDay`: how much more than each listing's usual day rate. Less is negative. */
         percentMore: percentMoreSchema.optional(),
+        /** Prices the span's weekdays in every week, in place of its dates. */
+        weekly: z.boolean().optional(),
         listingIds: listingIdsSchema,
       })
       .superRefine(checkSpan)

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
-import { type FieldProblem, defineRoute, idParams, idSchema } from "../api/index.ts";
+import { type FieldProblem, defineRoute, idParams, idSchema, typedText } from "../api/index.ts";
+import { listedRatesSchema, weekdayRatesEntrySchema } from "../listings/index.ts";
+import { WEEKDAY_PROBLEM, byWeekday, clockSchema, withoutBlanks } from "../time/index.ts";
 
 export const MAX_HORIZON_DAYS = 730;
 export const MAX_RENTAL_DAYS = 365;
@@ -9,23 +11,26 @@ const MAX_GAP_HOURS = 30 * 24;
 /** How many listings one action, or one page of the fleet view, covers. */
 export const MAX_FLEET_LISTINGS = 500;
 
-const clockTime = z
-  .string("Write the time like 09:00.")
-  .trim()
-  .overwrite((time) => time.padStart("09:00".length, "0"))
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Write the time like 09:00.");
-
 const wholeNumber = (min: number, max: number, unit: string) => {
   const message = `Enter a whole number of ${unit} from ${min} to ${max}.`;
   return z.int(message).min(min, message).max(max, message);
 };
 
-const weekday = z.int().min(0, "Weekdays run from 0 (Sunday) to 6.").max(6, "Weekdays run from 0 (Sunday) to 6.");
+const weekday = z.int().min(0, WEEKDAY_PROBLEM).max(6, WEEKDAY_PROBLEM);
+
+const MAX_TERMS_LENGTH = 5000;
+const CLOSES_TOO_SOON = "The return time must be later in the day than the pickup time.";
+
+const hoursSchema = z
+  .object({ from: clockSchema, until: clockSchema })
+  .refine(({ from, until }) => from < until, { path: ["until"], error: CLOSES_TOO_SOON });
+export type OpeningHours = z.infer<typeof hoursSchema>;
 
 export const rentalRulesSchema = z.object({
-  pickupTime: clockTime,
-  returnTime: clockTime,
-  /** 0 is Sunday. */
+  pickupTime: clockSchema,
+  returnTime: clockSchema,
+  /** The hours of weekdays that differ from those two. 0 is Sunday. */
+  weekdayHours: z.record(z.string(), hoursSchema),
   handoverDays: z
     .array(weekday)
     .min(1, "Choose at least one day for pickups and returns.")
@@ -35,25 +40,46 @@ export const rentalRulesSchema = z.object({
   minDays: wholeNumber(1, MAX_RENTAL_DAYS, "days").nullable(),
   maxDays: wholeNumber(1, MAX_RENTAL_DAYS, "days"),
   turnaroundHours: wholeNumber(0, MAX_GAP_HOURS, "hours"),
+  /** The owner's approval, given in advance. */
+  instantBook: z.boolean("Use true or false."),
+  renterIdRequired: z.boolean("Use true or false."),
 });
 export type RentalRules = z.infer<typeof rentalRulesSchema>;
+
+/** With the terms that a renter accepts at checkout. Like the weekday prices, they are stored on the listing. */
+export const rulesAndTermsSchema = rentalRulesSchema.extend({ rentalTerms: typedText("The terms", MAX_TERMS_LENGTH) });
+export type RulesAndTerms = z.infer<typeof rulesAndTermsSchema>;
+
+const shownRulesSchema = rulesAndTermsSchema.extend({ weekdayRates: listedRatesSchema.shape.weekdayRates });
+export type ShownRules = z.infer<typeof shownRulesSchema>;
+
+/** `weekdayHours` and `weekdayRates` are replaced whole. */
+const ruleChangesSchema = rulesAndTermsSchema
+  .extend({
+    weekdayHours: byWeekday(hoursSchema).nullable().transform(withoutBlanks),
+    weekdayRates: weekdayRatesEntrySchema.transform(withoutBlanks),
+  })
+  .partial();
 
 export const DEFAULT_RULES: RentalRules = {
   pickupTime: "09:00",
   returnTime: "18:00",
+  weekdayHours: {},
   handoverDays: [0, 1, 2, 3, 4, 5, 6],
   noticeHours: 0,
   horizonDays: 365,
   minDays: null,
   maxDays: MAX_RENTAL_DAYS,
   turnaroundHours: 0,
+  instantBook: false,
+  renterIdRequired: false,
 };
 
 /** Rules that are each valid, but contradict one another. */
 export function ruleConflicts({ pickupTime, returnTime, minDays, maxDays }: Partial<RentalRules>): FieldProblem[] {
   const problems: FieldProblem[] = [];
   if (pickupTime && returnTime && returnTime <= pickupTime) {
-    problems.push({ path: "returnTime", message: "The return time must be later in the day than the pickup time." });
+    problems.push({ path: "returnTime", message: CLOSES_TOO_SOON });
   }
   if (minDays && maxDays && minDays > maxDays) {
     problems.push({ path: "minDays", message: "The shortest rental can't be longer than the longest." });
@@ -78,7 +104,7 @@ export const rulesRoutes = {
     topic: "calendar",
     summary: "Read a listing's rental rules",
     params: idParams,
-    response: rentalRulesSchema,
+    response: shownRulesSchema,
   }),
   change: defineRoute({
     method: "PATCH",
@@ -86,15 +112,15 @@ export const rulesRoutes = {
     topic: "calendar",
     summary: "Change a listing's rental rules. Approved bookings stay as they are",
     params: idParams,
-    body: rentalRulesSchema.partial().superRefine(checkRules),
-    response: rentalRulesSchema,
+    body: ruleChangesSchema.superRefine(checkRules),
+    response: shownRulesSchema,
   }),
   changeMany: defineRoute({
     method: "PATCH",
     path: "/calendar/rules",
     topic: "calendar",
     summary: "Change the rental rules of several listings: all of them, or none",
-    body: rentalRulesSchema.partial().extend({ listingIds: listingIdsSchema }).superRefine(checkRules),
+    body: ruleChangesSchema.extend({ listingIds: listingIdsSchema }).superRefine(checkRules),
     response: z.object({ changed: z.array(idSchema) }),
   }),
 };

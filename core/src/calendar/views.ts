@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { defineRoute, idParams, idSchema } from "../api/index.ts";
 import { categorySchema } from "../listings/index.ts";
+import { tariffSchema } from "../pricing/index.ts";
 import { daysBetween, localDateSchema } from "../time/index.ts";
 import { blockSchema, openRequestSchema } from "./blocks.ts";
 import { calendarDaySchema } from "./days.ts";
@@ -39,6 +40,8 @@ const listingCalendarSchema = z
     days: z.array(calendarDaySchema),
     /** From today to the end of the longest possible rental, whatever days were asked for. */
     availability: availabilitySchema,
+    /** With the date prices of the days that were asked for, and of all that can be booked. */
+    tariff: tariffSchema,
   })
   .extend(z.object(ownerFields).partial().shape);
 export type ListingCalendar = z.infer<typeof listingCalendarSchema>;
@@ -51,6 +54,7 @@ const fleetRowSchema = z.object({
   active: z.boolean(),
   hourly: z.boolean(),
   rules: rentalRulesSchema,
+  tariff: tariffSchema,
   ...ownerFields,
 });
 export type FleetRow = z.infer<typeof fleetRowSchema>;

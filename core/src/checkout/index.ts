@@ -1,7 +1,10 @@
 import { z } from "zod";
 
-import { defineRoute, idSchema } from "../api/index.ts";
-import { bookingSchema, shownCents } from "../bookings/index.ts";
+import { defineRoute, idSchema, typedText } from "../api/index.ts";
+import { MAX_NOTE_LENGTH, bookingSchema, shownCents } from "../bookings/index.ts";
+import { MAX_PROJECT_ITEMS } from "../projects/index.ts";
+
+export const orderNoteSchema = typedText("The note", MAX_NOTE_LENGTH);
 
 export const orderSchema = z.object({
   projectId: idSchema,
@@ -10,6 +13,14 @@ export const orderSchema = z.object({
   depositMethodId: idSchema.optional(),
   expectedTotal: shownCents("The expected total"),
   expectedDeposit: shownCents("The expected deposit").optional(),
+  expectedChargedNow: shownCents("The expected charge").optional(),
+  /** The project's `termsVersion`, once the renter has accepted the owners' terms. */
+  acceptedTerms: typedText("The accepted terms", 100).nullish(),
+  /** What the renter wants each owner to know. */
+  notes: z
+    .array(z.object({ ownerId: idSchema, text: orderNoteSchema }))
+    .max(MAX_PROJECT_ITEMS)
+    .optional(),
 });
 export type Order = z.infer<typeof orderSchema>;
 
@@ -18,7 +29,7 @@ export const checkoutRoutes = {
     method: "POST",
     path: "/checkout",
     topic: "bookings",
-    summary: "Book a project's items: one request and one hold per owner, all or nothing",
+    summary: "Book a project's items: one booking per owner, held or instantly approved, all or nothing",
     movesMoney: true,
     body: orderSchema,
     response: z.object({ bookings: z.array(bookingSchema) }),

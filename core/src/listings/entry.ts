@@ -9,6 +9,7 @@ import { categorySchema, conditionSchema } from "./listing.ts";
 
 export const MAX_TITLE_LENGTH = 80;
 const MAX_DESCRIPTION_LENGTH = 2000;
+const MAX_INSTRUCTIONS_LENGTH = 1000;
 export const MAX_LISTING_PHOTOS = 12;
 export const MAX_DELIVERY_OPTIONS = 6;
 const MAX_DELIVERY_MILES = 500;
@@ -54,6 +55,7 @@ const entrySchema = z.object({
   forSale: z.boolean().nullish(),
   salePrice: enteredCents("The sale price", { min: 1 }).nullish(),
   pickupAddress: requiredLine("The pickup address", 200),
+  pickupInstructions: typedText("The instructions", MAX_INSTRUCTIONS_LENGTH).nullish(),
   /** Places the listing at the ZIP code's centre, unless a point is given too. */
   pickupZip: zipSchema.nullish(),
   pickupLat: latitudeSchema.nullish(),
@@ -83,6 +85,7 @@ export const termsOf = (entry: Partial<ListingEntry>) => ({
   deposit: entry.deposit ?? 0,
   forSale: entry.forSale ?? entry.salePrice != null,
   salePrice: entry.salePrice ?? null,
+  pickupInstructions: entry.pickupInstructions ?? "",
   deliveryOptions: entry.deliveryOptions ?? [],
   trackerId: entry.trackerId || null,
 });

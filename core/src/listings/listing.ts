@@ -83,6 +83,9 @@ export const listingSchema = listingSummarySchema.extend({
   quantity: z.int(),
   /** Only for the owner and for a renter with an approved booking. */
   pickupAddress: z.string().optional(),
+  pickupInstructions: z.string().optional(),
+  /** The owner's own terms, which a renter accepts at checkout. Empty if there are none. */
+  rentalTerms: z.string(),
   timeZone: z.string(),
   /** The date in the listing's zone. */
   today: z.string(),

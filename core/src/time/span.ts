@@ -4,6 +4,7 @@ import {
   type LocalDate,
   type WallTime,
   addDays,
+  clockSchema,
   dateOf,
   dateOrWallTimeSchema,
   describeTime,
@@ -37,6 +38,23 @@ export function checkSpan({ start, end }: Partial<Span>, context: z.RefinementCt
   if (message) context.addIssue({ code: "custom", path: ["end"], message });
 }
 
+/** For a rental by the day, the times of day that the renter chose, as `14:30`. Left out, they are the opening hours. */
+export interface TimedSpan extends Span {
+  pickupTime?: string | null;
+  returnTime?: string | null;
+}
+
+const chosenTime = clockSchema.regex(/:[03]0$/, "Choose a time on the hour or the half hour.").nullish();
+export const timedSpanFields = { ...spanFields, pickupTime: chosenTime, returnTime: chosenTime };
+
+export function checkTimedSpan(span: TimedSpan, context: z.RefinementCtx): void {
+  checkSpan(span, context);
+  const misplaced = (["pickupTime", "returnTime"] as const).find((name) => span[name] && hasTime(span.start));
+  const message = "A rental by the hour has its times in its start and end.";
+  if (misplaced) context.addIssue({ code: "custom", path: [misplaced], message });
+}
+
+export const timedSpanSchema = z.object(timedSpanFields).superRefine(checkTimedSpan);
 export const spanSchema = z.object(spanFields).superRefine(checkSpan);
 
 export const toInterval = ({ start, end }: Span): Interval =>

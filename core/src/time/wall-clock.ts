@@ -46,6 +46,12 @@ const wallClockSchema = (shape: RegExp, message: string) =>
     .regex(shape, { error: message, abort: true })
     .refine((value) => toWallTime(wall(value)).startsWith(value), { error: "That date doesn't exist.", abort: true });
 
+export const clockSchema = z
+  .string("Write the time like 09:00.")
+  .trim()
+  .overwrite((time) => time.padStart("09:00".length, "0"))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: "Write the time like 09:00.", abort: true });
+
 export const localDateSchema = wallClockSchema(/^2\d{3}-\d\d-\d\d$/, "Write the date like 2027-06-03.");
 export const dateOrWallTimeSchema = wallClockSchema(
   /^2\d{3}-\d\d-\d\d(T\d\d:\d\d)?$/,

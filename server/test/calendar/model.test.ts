@@ -37,6 +37,8 @@ const hourSpan = fc
     fc.oneof(fc.integer({ min: 1, max: 5 }), fc.integer({ min: 20, max: 50 })),
   )
   .map(([day, hour, length]) => ({ byDay: false, from: day * 24 + hour, until: day * 24 + hour + length }));
+const chosenHour = fc.option(fc.integer({ min: 7, max: 19 }), { freq: 3 });
+const timedSpan = fc.tuple(daySpan, chosenHour, chosenHour).map(([span, pickup, due]) => ({ ...span, pickup, due }));
 const anySpan = fc.oneof(daySpan, hourSpan);
 const mostly = (usual, other) =>
   fc.oneof({ arbitrary: fc.constant(usual), weight: 2 }, { arbitrary: other, weight: 1 });
@@ -46,6 +48,11 @@ const scenario = fc.record({
   hourly: mostly(true, fc.boolean()),
   opens: fc.integer({ min: 5, max: 10 }),
   closes: fc.integer({ min: 15, max: 23 }),
+  otherHours: fc.dictionary(
+    fc.constantFrom(..."0123456"),
+    fc.tuple(fc.integer({ min: 5, max: 11 }), fc.integer({ min: 12, max: 23 })),
+    { maxKeys: 3 },
+  ),
   rules: fc.record({
     handoverDays: mostly(range(0, 7), fc.subarray(range(0, 7), { minLength: 3 })),
     noticeHours: mostly(0, fc.nat(60)),
@@ -64,7 +71,7 @@ const scenario = fc.record({
     { minLength: 4, maxLength: 14, size: "max" },
   ),
   now: fc.tuple(fc.nat(8), fc.integer({ min: 4, max: 23 })).map(([day, hour]) => day * 24 + hour),
-  wanted: fc.array(anySpan, { minLength: 30, maxLength: 30 }),
+  wanted: fc.array(fc.oneof(anySpan, anySpan, timedSpan), { minLength: 30, maxLength: 30 }),
 });
 
 class Model {
@@ -83,8 +90,18 @@ class Model {
     return range(0, this.setting.quantity);
   }
 
-  timesOf({ byDay, from, until }) {
-    return byDay ? [from + this.setting.opens, until - 24 + this.setting.closes] : [from, until];
+  /** When the day that holds an hour opens and closes. */
+  openingOf(hour) {
+    const { otherHours, opens, closes } = this.setting;
+    const hours = otherHours[(this.firstWeekday + dayOf(hour)) % 7] ?? [opens, closes];
+    return hours.map((ofDay) => dayOf(hour) * 24 + ofDay);
+  }
+
+  timesOf({ byDay, from, until, pickup = null, due = null }, now = -1) {
+    if (!byDay) return [from, until];
+    const [opens, closes] = this.openingOf(from);
+    const usual = dayOf(now) === dayOf(from) ? Math.min(closes, Math.max(opens, now + 0.5)) : opens;
+    return [pickup === null ? usual : from + pickup, due === null ? this.openingOf(until - 1)[1] : until - 24 + due];
   }
 
   hoursOf({ span, kind, weeks }) {
@@ -111,20 +128,27 @@ class Model {
     const rentals = this.rentalsAt(now, unit);
     const isTaken = (hour) => this.blocked[unit].has(hour) || rentals.some(({ taken }) => taken.includes(hour));
     const isKept = (hour) => rentals.some(({ kept }) => kept.includes(hour));
-    return !range(span.from, span.until).some(isTaken) && !range(...this.timesOf(span)).some(isKept);
+    return (
+      !range(span.from, span.until).some(isTaken) && !range(...this.timesOf(span, now).map(Math.floor)).some(isKept)
+    );
   }
 
   isBookable(span) {
-    const { rules, opens, closes, hourly, now } = this.setting;
-    const [pickup, due] = this.timesOf(span);
+    const { rules, hourly, now } = this.setting;
+    const [pickup, due] = this.timesOf(span, now);
     const isOpen = (hour) =>
-      rules.handoverDays.includes((this.firstWeekday + dayOf(hour)) % 7) && hour % 24 >= opens && hour % 24 <= closes;
+      rules.handoverDays.includes((this.firstWeekday + dayOf(hour)) % 7) &&
+      hour >= this.openingOf(hour)[0] &&
+      hour <= this.openingOf(hour)[1];
     const hours = span.until - span.from;
     return (
       (span.byDay || hourly) &&
       hours >= (rules.minDays ?? 0) * 24 &&
       hours <= rules.maxDays * 24 &&
-      (span.byDay && rules.noticeHours === 0 ? now < span.from + closes : now + rules.noticeHours <= pickup) &&
+      pickup < due &&
+      (span.byDay && span.pickup == null && rules.noticeHours === 0
+        ? now < this.openingOf(span.from)[1]
+        : now + rules.noticeHours <= pickup) &&
       dayOf(pickup) <= dayOf(now) + rules.horizonDays &&
       isOpen(pickup) &&
       isOpen(due) &&
@@ -138,11 +162,11 @@ class Model {
   }
 
   stateOn(day, unit) {
-    const { opens, closes, now } = this.setting;
+    const { now } = this.setting;
     const rentals = this.rentalsAt(now, unit);
     const isTaken = (hour) => this.blocked[unit].has(hour) || rentals.some(({ taken }) => taken.includes(hour));
     const isGone = (hour) => isTaken(hour) || rentals.some(({ kept }) => kept.includes(hour));
-    const opening = range(day * 24 + opens, day * 24 + closes);
+    const opening = range(...this.openingOf(day * 24));
     if (opening.every(isGone)) return "blocked";
     return opening.some(isGone) || range(day * 24, day * 24 + 24).some(isTaken) ? "partial" : "free";
   }
@@ -162,8 +186,11 @@ test.each([
   const midnight = DateTime.fromISO(firstDay, { zone: "utc" });
   const timeAt = (hour) => midnight.plus({ hours: hour }).toFormat("yyyy-MM-dd'T'HH:mm");
   const dateAt = (hour) => timeAt(hour).slice(0, 10);
-  const written = ({ byDay, from, until }) =>
-    byDay ? { start: dateAt(from), end: dateAt(until - 1) } : { start: timeAt(from), end: timeAt(until) };
+  const clockAt = (hour) => (hour ? timeAt(hour).slice(11) : undefined);
+  const written = ({ byDay, from, until, pickup, due }) =>
+    byDay
+      ? { start: dateAt(from), end: dateAt(until - 1), pickupTime: clockAt(pickup), returnTime: clockAt(due) }
+      : { start: timeAt(from), end: timeAt(until) };
   const at = (hour) => {
     const instant = DateTime.fromISO(timeAt(hour), { zone: "America/Chicago" }).toJSDate();
     return { ...server.ctx, clock: { now: () => instant } };
@@ -192,7 +219,7 @@ test.each([
       const [pickup, due] = model.timesOf(edit.span);
       const line = { id: ctx.newId(), listingId, ...span, pickup: timeAt(pickup), due: timeAt(due) };
       const taking = takeDates(ctx, listings, { id: ctx.newId(), renterId: owner.id }, [line]);
-      const free = model.units.filter((unit) => model.isFree(edit.span, 0, unit));
+      const free = model.units.filter((unit) => model.isFree(edit.span, -1, unit));
       if (free.length === 0) return expect(taking).rejects.toMatchObject({ status: 422 });
       await taking;
       const unit = allIds.indexOf((await readUnitsOfLines(ctx, [line.id])).get(line.id).unitId);
@@ -210,7 +237,13 @@ test.each([
       rateHour: setting.hourly ? 800 : null,
     });
     const [pickupTime, returnTime] = [setting.opens, setting.closes].map((hour) => timeAt(hour).slice(11));
-    await changeRules(at(0), owner.id, [id], { ...setting.rules, pickupTime, returnTime });
+    const weekdayHours = Object.fromEntries(
+      Object.entries(setting.otherHours).map(([weekday, [from, until]]) => [
+        weekday,
+        { from: clockAt(from), until: clockAt(until) },
+      ]),
+    );
+    await changeRules(at(0), owner.id, [id], { ...setting.rules, pickupTime, returnTime, weekdayHours });
     const listings = await readListings(server.ctx, [id]);
     const model = new Model(setting, midnight.weekday % 7);
     for (const edit of setting.edits) await apply(model, listings, edit);
@@ -235,7 +268,7 @@ test.each([
 
     for (const [index, span] of setting.wanted.entries()) {
       answers[`${expected[index]}`]++;
-      if (!span.byDay || expected[index]) continue;
+      if (!span.byDay || span.pickup || span.due || expected[index]) continue;
       const moved = range(1, DAYS - dayOf(span.from))
         .map((day) => ({ ...span, from: span.from + day * 24, until: span.until + day * 24 }))
         .find((candidate) => model.isBookable(candidate));

@@ -19,6 +19,9 @@ beforeAll(async () => {
   trailer = await createListing(owner, { ...RATES, deposit: 20_000, deliveryOptions: [IN_TOWN] });
 });
 
+const addQuoted = (name, lines) =>
+  addQuotedItems(server.ctx, name, { id: server.ctx.newId(), renterId: renter.id, expiresAt: new Date("2030"), lines });
+
 describe("a listing's price", () => {
   const ask = (query) =>
     renter.try.get(`/listings/${trailer.id}/price?${new URLSearchParams({ ...JUNE_3_TO_5, ...query })}`);
@@ -107,7 +110,7 @@ describe("a project", () => {
 
   test("keeps a quoted price for its own dates only", async () => {
     const line = { listingId: trailer.id, ...JUNE_3_TO_5, price: 9000 };
-    const { id } = await addQuotedItems(server.ctx, renter.id, { name: "Deck" }, [line]);
+    const { id } = await addQuoted("Deck", [line]);
     const { items, total } = await renter.get(`/projects/${id}`);
     const change = (fields) => renter.put(`/projects/${id}/items/${items[0].id}`, { ...JUNE_3_TO_5, ...fields });
 
@@ -139,7 +142,7 @@ describe("a project", () => {
 
   test("refuses an item past its limit", async () => {
     const line = { listingId: trailer.id, ...JUNE_3_TO_5, price: 100 };
-    const { id } = await addQuotedItems(server.ctx, renter.id, { name: "Full" }, Array(MAX_PROJECT_ITEMS).fill(line));
+    const { id } = await addQuoted("Full", Array(MAX_PROJECT_ITEMS).fill(line));
     const { status, body } = await renter.try.post(`/projects/${id}/items`, line);
     expect([status, body.message]).toEqual([422, expect.stringContaining("at most 50")]);
   });

@@ -2,11 +2,13 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
+import { type Cents, formatPrice } from "@peer-rental/core/money";
 import { DAY_MS, type LocalDate, wall } from "@peer-rental/core/time";
 
 import { TARGET, useColors } from "@/lib/theme";
 
 import { arrowCell } from "./arrow-keys";
+import { DayPrice } from "./day-price";
 import { nameDay } from "./months";
 
 /** Seven columns must fit the narrowest phone, so text in a grid grows only this much. */
@@ -21,6 +23,8 @@ export interface DayLook {
   faded?: boolean;
   struck?: boolean;
   dotted?: boolean;
+  /** The day's price, shown under its number and read after its state. */
+  price?: Cents;
 }
 
 interface DayCellProps extends DayLook {
@@ -36,10 +40,12 @@ interface DayCellProps extends DayLook {
 }
 
 export const DayCell = memo(function DayCell(props: DayCellProps) {
-  const { date, state, disabled, live, faded, struck, dotted } = props;
+  const { date, state, disabled, live, faded, struck, dotted, price } = props;
   const { isToday, isTabStop, isSelected, isStart, isEnd, height, onPress } = props;
   const colors = useColors();
-  const label = [nameDay(date), isToday && "today", state, isSelected && "selected"].filter(Boolean).join(", ");
+  const label = [nameDay(date), isToday && "today", state, price && formatPrice(price), isSelected && "selected"]
+    .filter(Boolean)
+    .join(", ");
   const isMarked = isStart || isEnd;
   const ink = disabled ? colors.onSurfaceDisabled : faded ? colors.muted : live ? colors.primary : colors.onSurface;
   const color = isMarked ? colors.onPrimary : ink;
@@ -65,12 +71,14 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
         <Text
           variant={disabled || faded ? "bodyMedium" : "titleSmall"}
           maxFontSizeMultiplier={GRID_TEXT_SCALE}
-          style={[{ color }, struck && styles.struck]}
+          style={[{ color }, struck && styles.struck, price && !height ? styles.abovePrice : null]}
         >
           {wall(date).date()}
         </Text>
-        {dotted && <View style={[styles.dot, { backgroundColor: color }]} />}
+        {price && !height ? <DayPrice price={price} color={color} /> : null}
+        {dotted && <View style={[styles.dot, price ? styles.dotAbove : styles.dotBelow, { backgroundColor: color }]} />}
       </View>
+      {price && height ? <DayPrice price={price} color={colors.muted} style={styles.priceAtFoot} /> : null}
     </>
   );
 
@@ -112,6 +120,10 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   smallDisc: { width: SMALL_DISC, height: SMALL_DISC },
+  abovePrice: { lineHeight: 16 },
   struck: { textDecorationLine: "line-through" },
-  dot: { position: "absolute", bottom: 3, width: 5, height: 5, borderRadius: 3 },
+  dot: { position: "absolute", width: 5, height: 5, borderRadius: 3 },
+  dotBelow: { bottom: 3 },
+  dotAbove: { top: -1 },
+  priceAtFoot: { position: "absolute", bottom: 4 },
 });

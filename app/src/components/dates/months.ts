@@ -1,4 +1,4 @@
-import { type LocalDate, toLocalDate, wall } from "@peer-rental/core/time";
+import { type LocalDate, type Span, toLocalDate, wall } from "@peer-rental/core/time";
 
 /** `2027-06`. Like dates, months sort as text. */
 export type Month = string;
@@ -40,3 +40,7 @@ export function weeksOf(month: Month): Week[] {
   }
   return weeks;
 }
+
+/** `Saturday`, or `Friday to Sunday`. */
+export const describeWeekdays = ({ start, end }: Span): string =>
+  [...new Set([start, end].map((value) => wall(value).format("dddd")))].join(" to ");

@@ -1,11 +1,4 @@
-import {
-  type Block,
-  type FleetRow,
-  type OpenRequest,
-  daysTouched,
-  timeOfDay,
-  toSpan,
-} from "@peer-rental/core/calendar";
+import { type Block, type FleetRow, type OpenRequest, daysTouched, hoursOn, toSpan } from "@peer-rental/core/calendar";
 import {
   type Interval,
   type LocalDate,
@@ -65,9 +58,9 @@ const requestEntry = (request: OpenRequest): Entry => ({
 /** A gap is drawn only on the days whose opening hours it takes. */
 function turnaroundEntry(gap: Interval, rules: Schedule["rules"]): Entry {
   const touched = daysTouched(gap);
-  const endsBeforeOpening = gap.until <= `${touched.end}T${rules.pickupTime}`;
+  const endsBeforeOpening = gap.until <= hoursOn(rules, touched.end).from;
   const days = {
-    start: addDays(touched.start, timeOfDay(gap.from) >= rules.returnTime ? 1 : 0),
+    start: addDays(touched.start, gap.from >= hoursOn(rules, gap.from).until ? 1 : 0),
     end: addDays(touched.end, endsBeforeOpening ? -1 : 0),
   };
   return { ...gap, span: toSpan(gap), days, key: `gap ${gap.from}`, kind: "turnaround", name: "" };

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { requiredLine } from "@peer-rental/core/api";
 import { zipSchema } from "@peer-rental/core/places";
 import { type ItemChoice, MAX_ADDRESS, projectNameSchema } from "@peer-rental/core/projects";
+import type { TimedSpan } from "@peer-rental/core/time";
 
 const destinationSchema = z.object({
   deliveryAddress: requiredLine("Street address", MAX_ADDRESS),
@@ -12,7 +13,7 @@ const destinationSchema = z.object({
 /** Fields that are hidden keep what was typed in them, so they are checked only while they count. */
 export const itemFormSchema = z
   .object({
-    span: z.object({ start: z.string(), end: z.string() }).nullable(),
+    span: z.custom<TimedSpan>().nullable(),
     deliveryLabel: z.string().nullable(),
     deliveryAddress: z.string(),
     deliveryZip: z.string(),

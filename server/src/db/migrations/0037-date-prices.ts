@@ -17,7 +17,8 @@ create table price_edits (
   listing_ids uuid[] not null,
   start date not null,
   "end" date not null,
-  replaced jsonb not null
+  replaced jsonb not null,
+  weekday_rates jsonb
 );
 
 alter table booking_lines

@@ -3,18 +3,16 @@ import { type RawBuilder, sql } from "kysely";
 import {
   DAY_MINUTES,
   DEFAULT_RULES,
+  SLOT_MINUTES,
   WEEK_MINUTES,
   minutesBetween,
-  timeOfDay,
   weekdayOf,
 } from "@peer-rental/core/calendar";
-import { type Span, dateOf, hasTime, toInterval } from "@peer-rental/core/time";
+import { type Span, type TimedSpan, dateOf, hasTime, toInterval } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 
 const RULES_OR_DEFAULTS = sql`
-  coalesce(own.pickup_time, ${sql.lit(DEFAULT_RULES.pickupTime)})::time as opens,
-  coalesce(own.return_time, ${sql.lit(DEFAULT_RULES.returnTime)})::time as closes,
   coalesce(own.handover_days, ${sql.lit(`{${DEFAULT_RULES.handoverDays.join()}}`)}) as handover_days,
   make_interval(hours => coalesce(own.notice_hours, ${sql.lit(DEFAULT_RULES.noticeHours)})) as notice,
   coalesce(own.horizon_days, ${sql.lit(DEFAULT_RULES.horizonDays)}) as horizon_days,
@@ -22,25 +20,52 @@ const RULES_OR_DEFAULTS = sql`
   coalesce(own.max_days, ${sql.lit(DEFAULT_RULES.maxDays)}) as max_days,
   make_interval(hours => coalesce(own.turnaround_hours, ${sql.lit(DEFAULT_RULES.turnaroundHours)})) as gap`;
 
+/** `hoursOn`, as two timestamps. */
+function hoursOn(when: Span["start"]) {
+  const [date, own] = [sql`${dateOf(when)}::date`, sql`own.weekday_hours -> ${String(weekdayOf(when))}::text`];
+  return {
+    opens: sql`(${date} + coalesce(${own} ->> 'from', own.pickup_time, ${sql.lit(DEFAULT_RULES.pickupTime)})::time)`,
+    closes: sql`(${date} + coalesce(${own} ->> 'until', own.return_time, ${sql.lit(DEFAULT_RULES.returnTime)})::time)`,
+  };
+}
+
+const SLOT = sql.lit(`${SLOT_MINUTES} minutes`);
+const NEXT_SLOT = sql`(date_bin(${SLOT}, terms.now, timestamp '2000-01-01') + ${SLOT})`;
+
+/** `rentalTimes`, and whether they suit the owner's notice and hours. */
+function timesOf(span: TimedSpan) {
+  const hourly = hasTime(span.start);
+  const chosen = (when: Span["start"], time?: string | null) =>
+    hourly || time ? sql`${hourly ? when : `${when}T${time}`}::timestamp` : null;
+  const [setPickup, setDue] = [chosen(span.start, span.pickupTime), chosen(span.end, span.returnTime)];
+  const [first, last] = [hoursOn(span.start), hoursOn(span.end)];
+  // On any later day than today, opening time is not before the next half hour.
+  const pickup = setPickup ?? sql`least(${first.closes}, greatest(${first.opens}, ${NEXT_SLOT}))`;
+  const due = setDue ?? last.closes;
+
+  const inTime = sql`terms.now + terms.notice <= ${pickup}`;
+  const conditions = [
+    hourly && sql`item.rate_hour is not null`,
+    setPickup
+      ? sql`${inTime} and ${pickup} between ${first.opens} and ${first.closes}`
+      : sql`case when terms.notice = '0' then terms.now < ${first.closes} else ${inTime} end`,
+    setDue && sql`${due} between ${last.opens} and ${last.closes}`,
+    (setPickup ?? setDue) && sql`${pickup} < ${due}`,
+  ];
+  return { pickup, due, suitsTheHours: sql.join(conditions.filter(Boolean), sql` and `) };
+}
+
 /**
  * `isBookable` as a condition on a column of listing ids, for the search. It costs three index probes a listing, and a
  * property test holds the two to the same model.
  */
-export function bookableDuring(ctx: Context, listingIdColumn: string, span: Span): RawBuilder<boolean> {
+export function bookableDuring(ctx: Context, listingIdColumn: string, span: TimedSpan): RawBuilder<boolean> {
   const interval = toInterval(span);
   const [from, until] = [sql`${interval.from}::timestamp`, sql`${interval.until}::timestamp`];
   const days = sql`${minutesBetween(interval.from, interval.until) / DAY_MINUTES}::float8`;
   const startDate = sql`${dateOf(span.start)}::date`;
 
-  const hourly = hasTime(span.start);
-  const pickup = hourly ? from : sql`(${startDate} + terms.opens)`;
-  const due = hourly ? until : sql`(${span.end}::date + terms.closes)`;
-  const inTime = sql`terms.now + terms.notice <= ${pickup}`;
-  const suitsTheHours = hourly
-    ? sql`item.rate_hour is not null and ${inTime}
-        and ${timeOfDay(span.start)}::time between terms.opens and terms.closes
-        and ${timeOfDay(span.end)}::time between terms.opens and terms.closes`
-    : sql`case when terms.notice = '0' then terms.now < ${startDate} + terms.closes else ${inTime} end`;
+  const { pickup, due, suitsTheHours } = timesOf(span);
 
   const overdue = sql`(block.stage = 'out' and block.due < terms.now)`;
   const weeksToNextRepeat = sql`

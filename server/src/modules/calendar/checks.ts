@@ -8,7 +8,7 @@ import {
   rentalTimes,
   whyNotBookable,
 } from "@peer-rental/core/calendar";
-import { describeSpan } from "@peer-rental/core/time";
+import { type TimedSpan, describeSpan } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import { lookupBy } from "../../kernel/rows.ts";
@@ -35,10 +35,10 @@ function crowdedOut({ units }: Availability, rental: Rental, free: number): Refu
 
 /** Judges one listing's spans as one order: each needs a unit beside those before it. */
 function judgeOrder(schedule: Schedule, availability: Availability, spans: WantedSpan[]): SpanVerdict[] {
-  const { rules, listing } = schedule;
+  const { rules, listing, now } = schedule;
   const accepted: (Rental & { choices: number[] })[] = [];
   return spans.map((span) => {
-    const times = rentalTimes(rules, span);
+    const times = rentalTimes(rules, span, now);
     let refusal = whyNotBookable(availability, span);
     if (!refusal) {
       const rental = { ...span, ...times, choices: freeUnits(availability, { ...span, ...times }) };
@@ -81,7 +81,7 @@ async function judgeListing(ctx: Context, schedule: Schedule, spans: WantedSpan[
 export async function checkAvailability(
   ctx: Context,
   listings: ListingRow[],
-  spans: WantedSpan[],
+  spans: (WantedSpan & TimedSpan)[],
 ): Promise<SpanVerdict[]> {
   const scheduleOf = await readSchedules(ctx, listings, spans, { limit: QUICK_READ_BLOCKS });
   const spansOf = lookupBy("listingId", spans);

@@ -1,26 +1,45 @@
 import { sql } from "kysely";
 
 import { conflict, invalid } from "@peer-rental/core/api";
-import { MAX_PRICED_DAYS, type PriceEdit, type PricePlan, plannedRate } from "@peer-rental/core/calendar";
+import {
+  MAX_PRICED_DAYS,
+  type PriceEdit,
+  type PricePlan,
+  datesFromTo,
+  earlier,
+  plannedRate,
+  weekdayOf,
+} from "@peer-rental/core/calendar";
 import type { ListedRates } from "@peer-rental/core/listings";
 import { type DatePrice, type Tariff, pricesOutside, pricesWithin, toTariff } from "@peer-rental/core/pricing";
-import { type Span, dateOf, daysBetween } from "@peer-rental/core/time";
+import { type Span, addDays, dateOf, daysBetween, withoutBlanks } from "@peer-rental/core/time";
 
 import { anyId, jsonb } from "../../db/schema.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { idsOf, lookupBy } from "../../kernel/rows.ts";
+import { type ListingRow, saveListingTerms } from "../listings/index.ts";
 import { announceCalendars, lockOwnListings, nowAt } from "./own-listings.ts";
 
 interface PriceRow extends DatePrice {
   listingId: string;
 }
 
+/** Each owner's last change of prices, kept for undo. */
+interface PriceEditRow extends Span {
+  ownerId: string;
+  id: string;
+  listingIds: string[];
+  /** The prices that its dates had before. */
+  replaced: PriceRow[];
+  /** For a change to weekdays, the prices that each listing's had before. */
+  weekdayRates: Record<string, ListedRates["weekdayRates"]> | null;
+}
+
 declare module "../../db/schema.ts" {
   interface Tables {
     /** A listing's prices never overlap, because they are changed only under its lock. */
     datePrices: PriceRow;
-    /** Each owner's last change of prices, kept for undo. `replaced` is what its dates had before. */
-    priceEdits: Span & { ownerId: string; id: string; listingIds: string[]; replaced: PriceRow[] };
+    priceEdits: PriceEditRow;
   }
 }
 
@@ -63,33 +82,53 @@ async function overwrite(ctx: Context, listingIds: string[], span: Span, prices:
   return pricesWithin(old, span);
 }
 
+type Undo = Pick<PriceEditRow, "listingIds" | "replaced" | "weekdayRates">;
+
+async function priceDates(ctx: Context, listings: ListingRow[], plan: PricePlan): Promise<Undo> {
+  const prices = listings.flatMap((listing) => {
+    const rateDay = plannedRate(plan, listing.rateDay);
+    return rateDay === null ? [] : [{ listingId: listing.id, start: plan.start, end: plan.end, rateDay }];
+  });
+  const replaced = await overwrite(ctx, idsOf(listings), plan, prices);
+  const listingIds = [...new Set([...prices, ...replaced].map(({ listingId }) => listingId))];
+  return { listingIds, replaced, weekdayRates: null };
+}
+
+async function priceWeekdays(ctx: Context, ownerId: string, listings: ListingRow[], plan: PricePlan): Promise<Undo> {
+  const weekdays = datesFromTo(plan.start, earlier(plan.end, addDays(plan.start, 6))).map(weekdayOf);
+  const changed = listings.map((listing) => {
+    const planned = Object.fromEntries(weekdays.map((weekday) => [weekday, plannedRate(plan, listing.rateDay)]));
+    return { ...listing, weekdayRates: withoutBlanks({ ...listing.weekdayRates, ...planned }) };
+  });
+  await saveListingTerms(ctx, ownerId, changed);
+  const weekdayRates = Object.fromEntries(listings.map((listing) => [listing.id, listing.weekdayRates]));
+  return { listingIds: idsOf(listings), replaced: [], weekdayRates };
+}
+
+function assertWithinReach(ctx: Context, { start, end }: Span): void {
+  const today = dateOf(nowAt(ctx, { timeZone: "UTC" }));
+  for (const [path, date] of Object.entries({ start, end })) {
+    if (Math.abs(daysBetween(today, date)) > MAX_PRICED_DAYS) {
+      throw invalid(path, `Choose a date within ${MAX_PRICED_DAYS} days of today.`);
+    }
+  }
+}
+
 export const setPrices = (ctx: Context, ownerId: string, listingIds: string[], plan: PricePlan) =>
   inTransaction(ctx, async (ctx): Promise<PriceEdit> => {
-    const { start, end } = plan;
-    const today = dateOf(nowAt(ctx, { timeZone: "UTC" }));
-    for (const [path, date] of Object.entries({ start, end })) {
-      if (Math.abs(daysBetween(today, date)) > MAX_PRICED_DAYS) {
-        throw invalid(path, `Choose a date within ${MAX_PRICED_DAYS} days of today.`);
-      }
-    }
-
+    assertWithinReach(ctx, plan);
     const listings = await lockOwnListings(ctx, ownerId, listingIds);
-    const prices = listings.flatMap((listing) => {
-      const rateDay = plannedRate(plan, listing.rateDay);
-      return rateDay === null ? [] : [{ listingId: listing.id, start, end, rateDay }];
-    });
-    const replaced = await overwrite(ctx, listingIds, plan, prices);
-    const changed = [...new Set([...prices, ...replaced].map(({ listingId }) => listingId))];
-    if (changed.length === 0) return { editId: null, changed };
+    const undo = await (plan.weekly ? priceWeekdays(ctx, ownerId, listings, plan) : priceDates(ctx, listings, plan));
+    if (undo.listingIds.length === 0) return { editId: null, changed: [] };
 
-    const edit = { id: ctx.newId(), listingIds: changed, start, end, replaced: jsonb(replaced) };
+    const edit = { ...undo, id: ctx.newId(), start: plan.start, end: plan.end, replaced: jsonb(undo.replaced) };
     await ctx.db
       .insertInto("priceEdits")
       .values({ ownerId, ...edit })
       .onConflict((existing) => existing.column("ownerId").doUpdateSet(edit))
       .execute();
     announceCalendars(ctx, listings);
-    return { editId: edit.id, changed };
+    return { editId: edit.id, changed: undo.listingIds };
   });
 
 export const undoPrices = (ctx: Context, ownerId: string, id: string) =>
@@ -108,7 +147,11 @@ export const undoPrices = (ctx: Context, ownerId: string, id: string) =>
       .where((where) => where.and({ ownerId, id }))
       .returningAll()
       .executeTakeFirstOrThrow(tooLate);
-    await overwrite(ctx, listingIds, edit, edit.replaced);
+    const { weekdayRates } = edit;
+    if (weekdayRates) {
+      const restored = listings.map((listing) => ({ ...listing, weekdayRates: weekdayRates[listing.id] ?? {} }));
+      await saveListingTerms(ctx, ownerId, restored);
+    } else await overwrite(ctx, listingIds, edit, edit.replaced);
     announceCalendars(ctx, listings);
     return { editId: null, changed: listingIds };
   });

@@ -1,12 +1,11 @@
 import { blockRoutes, calendarRoutes, priceRoutes, rulesRoutes, unitRoutes } from "@peer-rental/core/calendar";
 
 import { endpoint } from "../../http/endpoint.ts";
-import { readListing } from "../listings/index.ts";
 import { assertNoneSkipped } from "./collisions.ts";
 import { setPrices, undoPrices } from "./date-prices.ts";
 import { addBlocks, annotateBlock, freeBlocks, previewBlocks, previewUndo, removeBlock, undoEdit } from "./edits.ts";
 import { changeUnit, listUnits, removeUnit } from "./quantity.ts";
-import { changeRules, readRules } from "./rules.ts";
+import { changeRules, showRules } from "./rules.ts";
 import { listFreeUnits, moveRental } from "./unit-moves.ts";
 import { readCalendar, readFleet } from "./views.ts";
 
@@ -19,13 +18,11 @@ export const calendarEndpoints = [
   endpoint(calendarRoutes.listing, (ctx, { user, params, query }) => readCalendar(ctx, user.id, params.id, query)),
   endpoint(calendarRoutes.fleet, (ctx, { user, query }) => readFleet(ctx, user.id, query)),
 
-  endpoint(rulesRoutes.read, async (ctx, { params }) => {
-    const { id } = await readListing(ctx, params.id);
-    return (await readRules(ctx, [id]))(id);
+  endpoint(rulesRoutes.read, (ctx, { params }) => showRules(ctx, params.id)),
+  endpoint(rulesRoutes.change, async (ctx, { user, params: { id }, body }) => {
+    await changeRules(ctx, user.id, [id], body);
+    return showRules(ctx, id);
   }),
-  endpoint(rulesRoutes.change, async (ctx, { user, params: { id }, body }) =>
-    (await changeRules(ctx, user.id, [id], body))(id),
-  ),
   endpoint(rulesRoutes.changeMany, async (ctx, { user, body: { listingIds, ...changes } }) => {
     await changeRules(ctx, user.id, listingIds, changes);
     return { changed: listingIds };

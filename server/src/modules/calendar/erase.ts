@@ -6,5 +6,6 @@ export const eraseCalendars = accountDeleted.on(async ({ db }, { userId }) => {
   await db.deleteFrom("blocks").where("listingId", "in", listings).where("reason", "!=", "booking").execute();
   await db.deleteFrom("calendarSources").where("listingId", "in", listings).execute();
   await db.deleteFrom("calendarEdits").where("ownerId", "=", userId).execute();
+  await db.deleteFrom("priceEdits").where("ownerId", "=", userId).execute();
   await db.deleteFrom("feedAddresses").where("ownerId", "=", userId).execute();
 });

@@ -16,6 +16,7 @@ export { chosenUnitId, readUnits, readUnitsOfLines } from "./units.ts";
 export { openRequests, requestsBlocked } from "./hooks.ts";
 export { lockOwnListing, nowAt } from "./own-listings.ts";
 export { extendDates, freeDates, markPickedUp, markReturned, resetEnds, takeDates } from "./rentals.ts";
+export { readRules } from "./rules.ts";
 export { blockForService, freeFromService, reviseServiceBlock } from "./service-blocks.ts";
 
 export const calendarModule: Module = {

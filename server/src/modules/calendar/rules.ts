@@ -1,9 +1,9 @@
 import { invalidFields } from "@peer-rental/core/api";
-import { DEFAULT_RULES, type RentalRules, ruleConflicts } from "@peer-rental/core/calendar";
+import { DEFAULT_RULES, type RentalRules, type ShownRules, ruleConflicts } from "@peer-rental/core/calendar";
 
 import { anyId } from "../../db/schema.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
-import { listingCopied } from "../listings/index.ts";
+import { listingCopied, readListing, saveListingTerms } from "../listings/index.ts";
 import { announceCalendars, lockOwnListings } from "./own-listings.ts";
 
 /** Gives a lookup of each listing's rules. */
@@ -13,15 +13,28 @@ export async function readRules(ctx: Context, listingIds: string[]): Promise<(li
   return (listingId) => rules.get(listingId) ?? DEFAULT_RULES;
 }
 
+export async function showRules(ctx: Context, listingId: string): Promise<ShownRules> {
+  const { weekdayRates, rentalTerms } = await readListing(ctx, listingId);
+  return { ...(await readRules(ctx, [listingId]))(listingId), weekdayRates, rentalTerms };
+}
+
 export const copyRules = listingCopied.on(async (ctx, { sourceId, copyId }) => {
   const rulesOf = await readRules(ctx, [sourceId]);
   await ctx.db
     .insertInto("rentalRules")
     .values({ listingId: copyId, ...rulesOf(sourceId) })
     .execute();
+  const { rentalTerms } = await readListing(ctx, sourceId);
+  const copy = await readListing(ctx, copyId);
+  await saveListingTerms(ctx, copy.ownerId, [{ ...copy, rentalTerms }]);
 });
 
-export const changeRules = (ctx: Context, ownerId: string, listingIds: string[], changes: Partial<RentalRules>) =>
+export const changeRules = (
+  ctx: Context,
+  ownerId: string,
+  listingIds: string[],
+  { weekdayRates, rentalTerms, ...changes }: Partial<ShownRules>,
+) =>
   inTransaction(ctx, async (ctx) => {
     const listings = await lockOwnListings(ctx, ownerId, listingIds);
     const rulesOf = await readRules(ctx, listingIds);
@@ -40,6 +53,13 @@ export const changeRules = (ctx: Context, ownerId: string, listingIds: string[],
       .insertInto("rentalRules")
       .values(listingIds.map((listingId) => ({ listingId, ...changedRulesOf(listingId) })))
       .execute();
+    if (weekdayRates || rentalTerms !== undefined) {
+      const changed = listings.map((listing) => ({
+        id: listing.id,
+        weekdayRates: weekdayRates ?? listing.weekdayRates,
+        rentalTerms: rentalTerms ?? listing.rentalTerms,
+      }));
+      await saveListingTerms(ctx, ownerId, changed);
+    }
     announceCalendars(ctx, listings);
-    return changedRulesOf;
   });

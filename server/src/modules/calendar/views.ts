@@ -28,6 +28,7 @@ import { firstOf, idsOf, lookupBy } from "../../kernel/rows.ts";
 import { type ListingRow, readListing } from "../listings/index.ts";
 import { type NamedBlock, readNamedBlocks, selectNamedBlocks } from "./blocks.ts";
 import { readOpenRequests } from "./collisions.ts";
+import { readTariffs } from "./date-prices.ts";
 import { hullOf, isLive, isOverdue, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
 import { type Schedule, bookableWindow, onUnits, readOutlines, toAvailability, withoutBlocks } from "./schedules.ts";
@@ -150,6 +151,7 @@ export async function readCalendar(
     timeZone: listing.timeZone,
     days: dayStates(toAvailability(shown), from, to),
     availability: toAvailability(forChanging({ ...shown, window: bookable }, changing)),
+    tariff: (await readTariffs(ctx, [listing], toSpan(both)))(listingId),
     ...(isOwner && ownersView(shown, await readOpenRequests(ctx, [listingId]))),
   };
 }
@@ -194,6 +196,7 @@ export async function readFleet(
   const gapHours = Math.max(0, ...outlines.map(({ rules }) => rules.turnaroundHours));
   const blocksOf = lookupBy("listingId", await readNamedBlocks(ctx, ids, widen(window, gapHours * 60)));
   const requestsOf = lookupBy("listingId", await readOpenRequests(ctx, ids));
+  const tariffOf = await readTariffs(ctx, page.items, { start: from, end: to });
   // A day either side, as the listings may be in different zones.
   const aroundToday = toInterval({ start: addDays(today, -1), end: addDays(today, 1) });
   const currentOf = lookupBy(
@@ -214,6 +217,7 @@ export async function readFleet(
         active,
         hourly: rateHour !== null,
         rules,
+        tariff: tariffOf(id),
         ...view,
       },
       handovers: currentOf(id).flatMap((rental) => handoversOf(listing, rental, now)),

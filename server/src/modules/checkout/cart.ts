@@ -1,4 +1,4 @@
-import { invalid, invalidFields } from "@peer-rental/core/api";
+import { conflict, invalid, invalidFields } from "@peer-rental/core/api";
 import type { Order } from "@peer-rental/core/checkout";
 import { sumOf } from "@peer-rental/core/pricing";
 
@@ -6,13 +6,19 @@ import type { Context } from "../../kernel/context.ts";
 import { assertAmountShown, readDepositCard } from "../bookings/index.ts";
 import { listingsOf } from "../listings/index.ts";
 import { type PaymentMethodRow, assertMayPay, defaultCard } from "../payments/index.ts";
-import { type ItemRow, groupByOwner, priceItems } from "../projects/index.ts";
+import { type ItemRow, groupByOwner, orderTermsOf, priceItems } from "../projects/index.ts";
 
 async function depositCardId(ctx: Context, renterId: string, method: PaymentMethodRow, chosenId: string | undefined) {
   if (chosenId) return (await readDepositCard(ctx, renterId, chosenId, "depositMethodId")).id;
   const card = method.kind === "card" ? method : await defaultCard(ctx, renterId);
   if (!card) throw invalid("depositMethodId", "A deposit can't be held on a bank account. Add a card for it as well.");
   return card.id;
+}
+
+function assertTermsAccepted(version: string | null, accepted: Order["acceptedTerms"]): void {
+  if (version === null || accepted === version) return;
+  if (accepted) throw conflict("The owner's rental terms have changed. Please read and accept them again.");
+  throw invalid("acceptedTerms", "Read and accept the owner's rental terms first.", "terms_not_accepted");
 }
 
 /** Prices a locked project's items, and refuses them unless they can be booked for exactly what the renter was shown. */
@@ -31,6 +37,10 @@ export async function checkCart(ctx: Context, renterId: string, order: Order, it
   const bills = groupByOwner(lines);
   assertAmountShown("The total", sumOf(bills, "total"), order.expectedTotal);
   assertAmountShown("The deposit", sumOf(bills, "deposit"), order.expectedDeposit);
+
+  const { chargedNow, termsVersion } = orderTermsOf(bills);
+  assertAmountShown("What is charged now", chargedNow, order.expectedChargedNow);
+  assertTermsAccepted(termsVersion, order.acceptedTerms);
 
   const needsCard = sumOf(bills, "deposit") > 0;
   return {

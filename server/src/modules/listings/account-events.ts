@@ -18,6 +18,8 @@ export const accountListeners = [
       description: "",
       photos: [],
       pickupAddress: "",
+      pickupInstructions: "",
+      rentalTerms: "",
       pickupZip: null,
       pickupLat: publicLat,
       pickupLng: publicLng,

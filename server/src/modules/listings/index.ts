@@ -11,6 +11,7 @@ export { removedPhotos } from "./photos.ts";
 export { listingsOf, lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
 export { showListing } from "./showing.ts";
 export { OFF, setListingActive, setListingSold } from "./switching.ts";
+export { saveListingTerms } from "./terms.ts";
 export type { ListingRow } from "./tables.ts";
 
 export const listingsModule: Module = {

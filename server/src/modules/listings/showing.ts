@@ -26,6 +26,7 @@ function publicView(ctx: Context, row: ShownRow): Listing {
     pickupLat: row.publicLat,
     pickupLng: row.publicLng,
     pickupAddress: undefined,
+    pickupInstructions: undefined,
     pickupZip: undefined,
     trackerId: undefined,
     takedownReason: undefined,
@@ -34,7 +35,12 @@ function publicView(ctx: Context, row: ShownRow): Listing {
   };
 }
 
-const addressOf = ({ pickupAddress, pickupLat, pickupLng }: ListingRow) => ({ pickupAddress, pickupLat, pickupLng });
+const addressOf = ({ pickupAddress, pickupInstructions, pickupLat, pickupLng }: ListingRow) => ({
+  pickupAddress,
+  pickupInstructions,
+  pickupLat,
+  pickupLng,
+});
 
 function ownerView(ctx: Context, row: ShownRow): Listing {
   const { pickupZip, trackerId, takedownReason } = row;

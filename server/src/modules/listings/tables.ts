@@ -22,6 +22,8 @@ interface ListingsTable {
   forRent: boolean;
   forSale: boolean;
   pickupAddress: string;
+  pickupInstructions: string;
+  rentalTerms: Generated<string>;
   pickupZip: string | null;
   pickupLat: number;
   pickupLng: number;

@@ -11,6 +11,7 @@ import {
   sumOf,
   toTariff,
 } from "@peer-rental/core/pricing";
+import type { Span } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import { readTariffs } from "../calendar/index.ts";
@@ -21,10 +22,26 @@ import type { ItemRow } from "./tables.ts";
 /** All of an item that its price depends on. */
 export type Wish = Omit<ItemRow, "id" | "projectId">;
 
+export const PICKUP = { deliveryLabel: null, deliveryZip: null, deliveryAddress: null };
+export const NOT_QUOTED = { quotedPrice: null, quoteId: null, quotedUntil: null };
+
+/** An item that is picked up at the usual times, at the listing's rates. */
+export const plainWish = ({ listingId, start, end }: Span & { listingId: string }): Wish => ({
+  listingId,
+  start,
+  end,
+  pickupTime: null,
+  returnTime: null,
+  ...PICKUP,
+  ...NOT_QUOTED,
+});
+
 export interface Cost extends SpanPrice, TaxTerms {
   listing: ListingRow;
   /** With the prices of the item's own dates only, which its booking keeps. */
   tariff: Tariff;
+  /** It had a quoted price, whose term is over. */
+  quoteLapsed: boolean;
   deliveryFee: Cents;
   deposit: Cents;
 }
@@ -49,9 +66,12 @@ export async function withCosts<Item extends Wish>(
     if (!listing) throw new Error(`Listing ${item.listingId} was not read with its cart`);
     const option = optionOf(item, listing);
     const tariff = toTariff(listing, pricesWithin(tariffOf(listing.id).datePrices, item));
+    const quoteLapsed = item.quotedUntil !== null && item.quotedUntil <= ctx.clock.now();
+    const current = quoteLapsed ? { ...item, ...NOT_QUOTED } : item;
     return {
-      ...item,
-      ...priceLine(tariff, item, item.quotedPrice),
+      ...current,
+      ...priceLine(tariff, item, current.quotedPrice),
+      quoteLapsed,
       listing,
       tariff,
       deliveryLabel: option?.label ?? item.deliveryLabel,

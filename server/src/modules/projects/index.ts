@@ -2,9 +2,10 @@ import type { Module } from "../../kernel/module.ts";
 import { accountDeleted } from "../accounts/index.ts";
 import { projectEndpoints } from "./endpoints.ts";
 
-export { type OwnerGroup, groupByOwner } from "./bills.ts";
+export { type OwnerGroup, groupByOwner, plainWish } from "./bills.ts";
 export type { ItemRow } from "./tables.ts";
 export { addQuotedItems, readProjectItems, removeItems } from "./items.ts";
+export { isInstant, orderTermsOf } from "./order-terms.ts";
 export { type PricedItem, priceItems } from "./problems.ts";
 export { lockProject, renameProject } from "./projects.ts";
 export { totalsFor } from "./views.ts";

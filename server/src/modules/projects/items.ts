@@ -7,11 +7,11 @@ import { anyId } from "../../db/schema.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { readUser } from "../accounts/index.ts";
 import { readListing } from "../listings/index.ts";
+import { NOT_QUOTED, PICKUP, type Wish, plainWish } from "./bills.ts";
 import { announceCartChange, createProject, lockProject } from "./projects.ts";
 import type { ItemRow, ProjectRow } from "./tables.ts";
 
-export type Delivery = Pick<ItemRow, "deliveryLabel" | "deliveryZip" | "deliveryAddress">;
-const PICKUP: Delivery = { deliveryLabel: null, deliveryZip: null, deliveryAddress: null };
+type Delivery = Pick<ItemRow, "deliveryLabel" | "deliveryZip" | "deliveryAddress">;
 
 // Ordered by id alone, a plan that is prepared while there are few carts reads every item of every cart.
 export const readProjectItems = ({ db }: Context, ...projectIds: string[]): Promise<ItemRow[]> =>
@@ -24,7 +24,7 @@ export const readProjectItems = ({ db }: Context, ...projectIds: string[]): Prom
     .execute();
 
 /** A delivery that names no place goes to the renter's home ZIP code. */
-export async function deliveryOf(ctx: Context, renterId: string, choice: ItemChoice): Promise<Delivery> {
+async function deliveryOf(ctx: Context, renterId: string, choice: ItemChoice): Promise<Delivery> {
   const { deliveryLabel, deliveryZip, deliveryAddress } = choice;
   if (!deliveryLabel) return PICKUP;
   return {
@@ -34,7 +34,7 @@ export async function deliveryOf(ctx: Context, renterId: string, choice: ItemCho
   };
 }
 
-function insertItems(ctx: Context, renterId: string, projectId: string, items: Omit<ItemRow, "id" | "projectId">[]) {
+function insertItems(ctx: Context, renterId: string, projectId: string, items: Wish[]) {
   return inTransaction(ctx, async (ctx) => {
     const project = await lockProject(ctx, renterId, projectId);
     if ((await readProjectItems(ctx, projectId)).length + items.length > MAX_PROJECT_ITEMS) {
@@ -49,36 +49,47 @@ function insertItems(ctx: Context, renterId: string, projectId: string, items: O
   });
 }
 
+/** The columns that a renter's choice fills. */
+export async function chosenColumns(ctx: Context, renterId: string, choice: ItemChoice) {
+  const { start, end, pickupTime = null, returnTime = null } = choice;
+  return { start, end, pickupTime, returnTime, ...(await deliveryOf(ctx, renterId, choice)) };
+}
+
 export async function addItem(
   ctx: Context,
   renterId: string,
   projectId: string,
-  choice: ItemChoice & { listingId: string },
+  { listingId, ...choice }: ItemChoice & { listingId: string },
 ): Promise<ProjectRow> {
-  const { listingId, start, end } = choice;
   await readListing(ctx, listingId);
-  const delivery = await deliveryOf(ctx, renterId, choice);
-  return insertItems(ctx, renterId, projectId, [{ listingId, start, end, ...delivery, quotedPrice: null }]);
+  const chosen = await chosenColumns(ctx, renterId, choice);
+  return insertItems(ctx, renterId, projectId, [{ listingId, ...chosen, ...NOT_QUOTED }]);
 }
 
-/** Puts a quote's lines, of which there is at least one, in a project that exists or in a new one. */
-export function addQuotedItems(
-  ctx: Context,
-  renterId: string,
-  into: { projectId: string } | { name: string },
-  lines: (Span & { listingId: string; price: Cents })[],
-): Promise<ProjectRow> {
-  const items = lines.map(({ listingId, start, end, price }) => ({
-    listingId,
-    start,
-    end,
-    ...PICKUP,
-    quotedPrice: price,
-  }));
-  return inTransaction(ctx, async (ctx) => {
-    const projectId = "projectId" in into ? into.projectId : (await createProject(ctx, renterId, into.name)).id;
-    return insertItems(ctx, renterId, projectId, items);
-  });
+interface AcceptedQuote {
+  id: string;
+  renterId: string;
+  expiresAt: Date;
+  lines: (Span & { listingId: string; price: Cents })[];
+}
+
+/** Puts a quote's lines, of which there is at least one, in a new project. */
+export function addQuotedItems(ctx: Context, name: string, quote: AcceptedQuote): Promise<ProjectRow> {
+  const { id: quoteId, expiresAt: quotedUntil, renterId, lines } = quote;
+  const items = lines.map((line) => ({ ...plainWish(line), quotedPrice: line.price, quoteId, quotedUntil }));
+  return inTransaction(ctx, async (ctx) =>
+    insertItems(ctx, renterId, (await createProject(ctx, renterId, name)).id, items),
+  );
+}
+
+/** A quote's prices are for the whole of it, so they all end when one of its items goes or changes its dates. */
+async function endQuoteOf({ db }: Context, { projectId, quoteId }: ItemRow): Promise<void> {
+  if (quoteId === null) return;
+  await db
+    .updateTable("projectItems")
+    .set(NOT_QUOTED)
+    .where((where) => where.and({ projectId, quoteId }))
+    .execute();
 }
 
 interface ItemAddress {
@@ -103,18 +114,20 @@ function editItem(
 
 export const changeItem = (ctx: Context, renterId: string, address: ItemAddress, choice: ItemChoice) =>
   editItem(ctx, renterId, address, async (ctx, item) => {
-    const { start, end } = choice;
-    const quotedPrice = start === item.start && end === item.end ? item.quotedPrice : null;
+    if (choice.start !== item.start || choice.end !== item.end) await endQuoteOf(ctx, item);
     await ctx.db
       .updateTable("projectItems")
-      .set({ start, end, quotedPrice, ...(await deliveryOf(ctx, renterId, choice)) })
+      .set(await chosenColumns(ctx, renterId, choice))
       .where("id", "=", item.id)
       .execute();
     announceCartChange(ctx, renterId);
   });
 
 export const removeItem = (ctx: Context, renterId: string, address: ItemAddress) =>
-  editItem(ctx, renterId, address, (ctx, item) => removeItems(ctx, renterId, [item.id]));
+  editItem(ctx, renterId, address, async (ctx, item) => {
+    await endQuoteOf(ctx, item);
+    await removeItems(ctx, renterId, [item.id]);
+  });
 
 /** The caller has made sure that the items are this renter's. */
 export async function removeItems(ctx: Context, renterId: string, itemIds: string[]): Promise<void> {

@@ -4,7 +4,9 @@ import { deliveryRangeProblem } from "@peer-rental/core/pricing";
 import type { ItemProblemCode } from "@peer-rental/core/projects";
 
 import type { Context } from "../../kernel/context.ts";
-import { type SpanVerdict, checkAvailability } from "../calendar/index.ts";
+import { idsOf } from "../../kernel/rows.ts";
+import { readUser } from "../accounts/index.ts";
+import { type SpanVerdict, checkAvailability, readRules } from "../calendar/index.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { placeOfZip } from "../places/index.ts";
 import { type Cost, type Wish, optionOf, withCosts } from "./bills.ts";
@@ -23,8 +25,14 @@ interface Verdict extends Omit<SpanVerdict, "refusal"> {
   /** The first thing that stops it from being booked. */
   problem: ItemProblem | null;
   deliveryProblem: DeliveryProblem | null;
+  instantBook: boolean;
 }
 export type PricedItem = ItemRow & Cost & Verdict;
+
+const ID_REQUIRED: ItemProblem = {
+  code: "id_required",
+  message: "The owner rents this only to people whose ID has been checked.",
+};
 
 function listingProblem(listing: ListingRow, renterId: string): ItemProblem | null {
   if (listing.ownerId === renterId) return { code: "own_listing", message: "You can't book your own listing." };
@@ -64,13 +72,20 @@ export async function priceItems<Item extends Wish>(
 ): Promise<(Item & Cost & Verdict)[]> {
   if (items.length === 0) return [];
   const verdicts = await checkAvailability(ctx, listings, items);
+  const rulesOf = await readRules(ctx, idsOf(listings));
+  const needsId = ({ listingId }: Wish) => rulesOf(listingId).renterIdRequired;
+  const lacksId = items.some(needsId) && !(await readUser(ctx, renterId)).idVerified;
   return Promise.all(
     (await withCosts(ctx, items, listings)).map(async (line, position) => {
       const { refusal, ...times } = verdicts[position] as SpanVerdict;
       const datesProblem = refusal && { code: "dates_unavailable" as const, message: refusal.message };
       const deliveryProblem = await deliveryProblemOf(line);
-      const problem = listingProblem(line.listing, renterId) ?? datesProblem ?? deliveryProblem;
-      return { ...line, ...times, deliveryProblem, problem };
+      const problem =
+        listingProblem(line.listing, renterId) ??
+        datesProblem ??
+        deliveryProblem ??
+        (lacksId && needsId(line) ? ID_REQUIRED : null);
+      return { ...line, ...times, deliveryProblem, problem, instantBook: rulesOf(line.listingId).instantBook };
     }),
   );
 }

@@ -8,10 +8,12 @@ import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { type ListingRow, listingsOf, readListing } from "../listings/index.ts";
-import { groupByOwner, withCosts } from "./bills.ts";
-import { deliveryOf, readProjectItems } from "./items.ts";
+import { NOT_QUOTED, groupByOwner, plainWish, withCosts } from "./bills.ts";
+import { chosenColumns, readProjectItems } from "./items.ts";
+import { isInstant, orderTermsOf } from "./order-terms.ts";
 import { type ItemProblem, priceItems } from "./problems.ts";
 import type { ProjectRow } from "./tables.ts";
+import { readWarnings } from "./warnings.ts";
 
 const faceOf = ({ ownerId, title, photos }: ListingRow) => ({ ownerId, title, photo: photos[0] ?? null });
 
@@ -28,6 +30,7 @@ async function readPeople(ctx: Context, ids: string[]) {
 export async function showProject(ctx: Context, project: ProjectRow): Promise<Project> {
   const items = await readProjectItems(ctx, project.id);
   const lines = await priceItems(ctx, project.renterId, items, await listingsOf(ctx, items));
+  const warningOf = await readWarnings(ctx, project.renterId, lines);
   const groups = groupByOwner(lines);
   const people = await readPeople(
     ctx,
@@ -35,9 +38,19 @@ export async function showProject(ctx: Context, project: ProjectRow): Promise<Pr
   );
   return {
     ...project,
-    items: lines.map((line) => ({ ...line, ...faceOf(line.listing), ...verdictOf(line.problem) })),
+    ...orderTermsOf(groups),
+    items: lines.map((line) => ({
+      ...line,
+      ...faceOf(line.listing),
+      ...verdictOf(line.problem),
+      warning: warningOf(line),
+      quotedUntil: line.quotedUntil?.toISOString() ?? null,
+      rentalTerms: line.listing.rentalTerms,
+    })),
     bills: groups.flatMap((group) =>
-      people.filter(({ owner }) => owner.id === group.ownerId).map(({ owner }) => ({ ...group, owner })),
+      people
+        .filter(({ owner }) => owner.id === group.ownerId)
+        .map(({ owner }) => ({ ...group, owner, instant: isInstant(group) })),
     ),
     subtotal: sumOf(groups, "subtotal"),
     serviceFee: sumOf(groups, "serviceFee"),
@@ -65,8 +78,7 @@ export async function listProjects(ctx: Context, renterId: string, query: PageQu
 
 /** What each listing costs for a span, picked up, with fees and tax: the total that its price route would give. */
 export async function totalsFor(ctx: Context, listings: ListingRow[], span: Span): Promise<Map<string, Cents>> {
-  const pickedUp = { deliveryLabel: null, deliveryZip: null, deliveryAddress: null, quotedPrice: null };
-  const wishes = listings.map(({ id }) => ({ ...span, ...pickedUp, listingId: id }));
+  const wishes = listings.map(({ id }) => plainWish({ ...span, listingId: id }));
   const lines = await withCosts(ctx, wishes, listings);
   return new Map(lines.map((line) => [line.listingId, priceBooking([line]).total]));
 }
@@ -79,10 +91,11 @@ export async function priceListing(
   choice: ItemChoice,
 ): Promise<ListingPrice> {
   const listing = await readListing(ctx, listingId);
-  const wish = { ...choice, ...(await deliveryOf(ctx, renterId, choice)), listingId, quotedPrice: null };
+  const wish = { ...(await chosenColumns(ctx, renterId, choice)), listingId, ...NOT_QUOTED };
   const [line] = await priceItems(ctx, renterId, [wish], [listing]);
   if (!line) throw new Error("An item was not priced");
   const { deliveryProblem } = line;
   if (deliveryProblem) throw invalid(deliveryProblem.field, deliveryProblem.message, deliveryProblem.code);
-  return { ...line, ...priceBooking([line]), ...verdictOf(line.problem) };
+  const warningOf = await readWarnings(ctx, renterId, [line]);
+  return { ...line, ...priceBooking([line]), ...verdictOf(line.problem), warning: warningOf(line) };
 }

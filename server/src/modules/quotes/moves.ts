@@ -81,7 +81,10 @@ async function refuseUnbookable(ctx: Context, { ownerId, renterId }: QuoteRow, l
 
   const problems = (await priceAsCart(ctx, renterId, lines, listings)).flatMap(({ problem }, position) => {
     const field = problem?.code === "dates_unavailable" ? "start" : "listingId";
-    return problem ? [{ path: `lines.${position}.${field}`, message: problem.message }] : [];
+    // The renter can still have their ID checked before checkout.
+    return problem && problem.code !== "id_required"
+      ? [{ path: `lines.${position}.${field}`, message: problem.message }]
+      : [];
   });
   if (problems.length > 0) throw invalidFields(problems);
 }
@@ -107,7 +110,7 @@ export function acceptQuote(ctx: Context, renterId: string, id: string): Promise
     if (quote.renterId !== renterId) throw forbidden("Only the renter can accept a quote.");
 
     const name = projectNameFor(await nameOf(ctx, quote.ownerId));
-    const project = await addQuotedItems(ctx, renterId, { name }, quote.lines);
+    const project = await addQuotedItems(ctx, name, quote);
     await updateQuote(ctx, id, { status: "accepted", projectId: project.id });
     const body = `${await nameOf(ctx, renterId)} accepted your quote. A booking request follows when they check out.`;
     await tell(ctx, quote, quote.ownerId, { title: "Quote accepted", body, namedId: renterId });

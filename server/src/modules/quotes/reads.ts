@@ -15,7 +15,7 @@ import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { type ListingRow, listingsOf } from "../listings/index.ts";
-import { priceItems } from "../projects/index.ts";
+import { plainWish, priceItems } from "../projects/index.ts";
 import type { QuoteRow } from "./tables.ts";
 
 /** Past its deadline a quote has expired, whether or not the sweep has got to it. */
@@ -47,13 +47,7 @@ export const priceAsCart = (ctx: Context, renterId: string, lines: OfferedLine[]
   priceItems(
     ctx,
     renterId,
-    lines.map((line) => ({
-      ...line,
-      quotedPrice: line.price,
-      deliveryLabel: null,
-      deliveryZip: null,
-      deliveryAddress: null,
-    })),
+    lines.map((line) => ({ ...plainWish(line), price: line.price, quotedPrice: line.price })),
     listings,
   );
 

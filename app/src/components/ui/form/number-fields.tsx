@@ -13,17 +13,15 @@ interface Notation {
 
 type NumberFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> & FilledInputProps;
 
-/** The form holds a number, null for a blank, or the text itself while it can't be read, which no schema accepts. */
-function NotatedField<Values extends FieldValues, Output>({
-  control,
-  name,
-  notation,
-  ...input
-}: NumberFieldProps<Values, Output> & { notation: Notation }) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+/** A number, null for a blank, or the text itself while it can't be read, which no schema accepts. */
+type TypedNumber = number | string | null;
+
+interface NumberInputProps extends Omit<FilledInputProps, "value" | "onChange"> {
+  value: TypedNumber | undefined;
+  onChange: (value: TypedNumber) => void;
+}
+
+function NotatedInput({ notation, value, onChange, problem, ...input }: NumberInputProps & { notation: Notation }) {
   const [typed, setTyped] = useState("");
 
   const toValue = (text: string) => {
@@ -37,16 +35,26 @@ function NotatedField<Values extends FieldValues, Output>({
     <FilledInput
       inputMode="decimal"
       {...input}
-      ref={ref}
       value={text}
       onChangeText={(next) => {
         setTyped(next);
         onChange(toValue(next));
       }}
-      onBlur={onBlur}
-      problem={fieldState.error && (notation.read(text).problem ?? fieldState.error.message)}
+      problem={problem && (notation.read(text).problem ?? problem)}
     />
   );
+}
+
+function NotatedField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...input
+}: NumberFieldProps<Values, Output> & { notation: Notation }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return <NotatedInput {...input} {...{ ref, value, onChange, onBlur }} problem={fieldState.error?.message} />;
 }
 
 const DOLLARS: Notation = {
@@ -69,6 +77,8 @@ const PLAIN: Notation = {
 export const MoneyField = <Values extends FieldValues, Output>(props: NumberFieldProps<Values, Output>) => (
   <NotatedField prefix="$" {...props} notation={DOLLARS} />
 );
+
+export const MoneyInput = (props: NumberInputProps) => <NotatedInput prefix="$" {...props} notation={DOLLARS} />;
 
 export const NumberField = <Values extends FieldValues, Output>(props: NumberFieldProps<Values, Output>) => (
   <NotatedField {...props} notation={PLAIN} />

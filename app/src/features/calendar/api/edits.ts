@@ -1,9 +1,16 @@
 import { useState } from "react";
 
-import { type BlockPlan, type CalendarEdit, blockRoutes } from "@peer-rental/core/calendar";
+import {
+  type BlockPlan,
+  type CalendarEdit,
+  type PricePlan,
+  blockRoutes,
+  priceRoutes,
+} from "@peer-rental/core/calendar";
 import { countOf } from "@peer-rental/core/text";
 import { type Span, describeSpan } from "@peer-rental/core/time";
 
+import { describeWeekdays } from "@/components/dates/months";
 import { showOutcome } from "@/components/ui/overlay/prompts";
 import { callApi, messageOf } from "@/lib/api-client";
 import { refreshTopics } from "@/lib/query-client";
@@ -16,6 +23,8 @@ export interface EditReport {
   message: string;
   isRefusal?: boolean;
   editId?: string | null;
+  /** It changed prices, which are undone by a route of their own. */
+  isPrice?: boolean;
 }
 
 function reportSkipped({ skipped }: CalendarEdit, title: string, summary: string) {
@@ -53,7 +62,7 @@ export function useCalendarEdits() {
     }
   }
 
-  const onListings = ({ changed }: CalendarEdit, asked: string[]) =>
+  const onListings = ({ changed }: Pick<CalendarEdit, "changed">, asked: string[]) =>
     asked.length > 1 ? ` on ${countOf(changed.length, "listing")}` : "";
 
   const block = (listingIds: string[], plan: BlockPlan) =>
@@ -84,6 +93,15 @@ export function useCalendarEdits() {
       { listingIds, span: { start, end } },
     );
 
+  /** A refusal is thrown, so that the sheet shows it beside what was typed. */
+  async function setPrice(listingIds: string[], plan: PricePlan) {
+    const edit = await callApi(priceRoutes.setMany, { body: { ...plan, listingIds } });
+    await refreshTopics(plan.weekly ? ["calendar", "listings"] : ["calendar"]);
+    const when = plan.weekly ? `every ${describeWeekdays(plan)}` : describeSpan(plan);
+    const message = edit.editId ? `Priced ${when}${onListings(edit, listingIds)}.` : `${when} had no price of its own.`;
+    setReport({ message, editId: edit.editId, isPrice: true });
+  }
+
   const removeRepeats = (id: string) =>
     attempt(async () => {
       const { editId } = await callApi(blockRoutes.remove, { params: { id } });
@@ -92,7 +110,7 @@ export function useCalendarEdits() {
 
   const undo = (id: string) =>
     attempt(async () => {
-      await callApi(blockRoutes.undo, { params: { id } });
+      await callApi(report?.isPrice ? priceRoutes.undo : blockRoutes.undo, { params: { id } });
       return { message: "Undone." };
     });
 
@@ -101,6 +119,7 @@ export function useCalendarEdits() {
     report,
     block,
     free,
+    setPrice,
     removeRepeats,
     undo,
     dismissRefusal: () => report?.isRefusal && setReport(null),

@@ -1,9 +1,10 @@
 import { useWatch } from "react-hook-form";
 
 import { type BlockPlan, blockPlanSchema, fitsInWeek } from "@peer-rental/core/calendar";
-import { type Span, dateOf, describeSpan, wall } from "@peer-rental/core/time";
+import { type Span, describeSpan } from "@peer-rental/core/time";
 
 import { DateField } from "@/components/dates/date-fields";
+import { describeWeekdays } from "@/components/dates/months";
 import { TextField } from "@/components/ui/form/text-field";
 import { ToggleField } from "@/components/ui/form/toggle";
 import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
@@ -31,7 +32,7 @@ export function BlockSheet({ span: { start, end }, refused, onBlock, onClose }: 
     },
   });
   const isWeekly = useWatch({ control, name: "weekly" });
-  const weekdays = [...new Set([start, end].map((value) => wall(dateOf(value)).format("dddd")))].join(" to ");
+  const weekdays = describeWeekdays({ start, end });
 
   return (
     <BottomSheet

@@ -2,8 +2,9 @@ import { type ReactNode, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
-import type { BlockPlan, RentalRules } from "@peer-rental/core/calendar";
-import { type Span, hasTime } from "@peer-rental/core/time";
+import { type BlockPlan, type PricePlan, type RentalRules, daysTouched } from "@peer-rental/core/calendar";
+import type { Tariff } from "@peer-rental/core/pricing";
+import { type Span, hasTime, toInterval } from "@peer-rental/core/time";
 
 import { describeDays } from "@/components/dates/date-sheets";
 import { WEEK_LENGTH } from "@/components/dates/months";
@@ -18,6 +19,7 @@ import type { CalendarEdits } from "../api/edits";
 import type { Entry } from "../entries";
 import { BlockSheet } from "./block-sheet";
 import { Legend } from "./entry-bar";
+import { PriceSheet } from "./price-sheet";
 
 /** Service is a feature above this one, so the screen supplies its form. */
 export type RenderServiceSheet = (props: {
@@ -35,6 +37,8 @@ interface EditPanelProps {
   entries: Entry[];
   /** The rules of each listing on show. */
   rules: RentalRules[];
+  /** The tariff of each selected listing. */
+  tariffs: Tariff[];
   /** Says how to select, while nothing is. */
   hint: string;
   /** Which listings are selected, where there is a choice. */
@@ -70,7 +74,7 @@ export function EditPanel(props: EditPanelProps) {
   const { edits, selection, listingIds, entries, rules, hint, scope, onClear, onShowEntries, renderServiceSheet } =
     props;
   const colors = useColors();
-  const [sheet, setSheet] = useState<"block" | "service" | null>(null);
+  const [sheet, setSheet] = useState<"block" | "price" | "service" | null>(null);
   const [refused, setRefused] = useState<BlockPlan>();
   const frame = [styles.panel, { borderTopColor: colors.outlineVariant, backgroundColor: colors.background }];
 
@@ -96,6 +100,12 @@ export function EditPanel(props: EditPanelProps) {
   }
   const block = (plan: BlockPlan) => void run(edits.block(listingIds, plan), plan);
 
+  async function setPrice(plan: PricePlan) {
+    await edits.setPrice(listingIds, plan);
+    closeSheet();
+    onClear();
+  }
+
   const nextTap = selection.isOpen && `Tap the last ${hasTime(span.start) ? "half hour" : "day"} for more`;
   return (
     <Column style={frame}>
@@ -106,6 +116,9 @@ export function EditPanel(props: EditPanelProps) {
         </Fill>
         {entries.some(({ kind }) => kind !== "turnaround") && (
           <IconAction icon="information-outline" label="What is in the selection" onPress={onShowEntries} />
+        )}
+        {listingIds.length === 1 && (
+          <IconAction icon="wrench-outline" label="Schedule service" onPress={() => setSheet("service")} />
         )}
         <IconAction
           icon="note-edit-outline"
@@ -119,10 +132,9 @@ export function EditPanel(props: EditPanelProps) {
       <Row wrap>
         <PillButton
           kind="outlined"
-          label="Service"
-          spokenLabel="Schedule service"
-          disabled={listingIds.length !== 1}
-          onPress={() => setSheet("service")}
+          label="Set price"
+          disabled={!listingId}
+          onPress={() => setSheet("price")}
           style={styles.button}
         />
         <PillButton
@@ -140,6 +152,14 @@ export function EditPanel(props: EditPanelProps) {
         />
       </Row>
       {sheet === "block" && <BlockSheet span={span} refused={refused} onBlock={block} onClose={closeSheet} />}
+      {sheet === "price" && (
+        <PriceSheet
+          span={daysTouched(toInterval(span))}
+          tariffs={props.tariffs}
+          onSave={setPrice}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === "service" &&
         listingId &&
         renderServiceSheet({ listingId, span, onSaved: onClear, onClose: closeSheet })}

@@ -135,6 +135,7 @@ function Editor({ fleet, asked, isTurning, onAsk, renderServiceSheet }: EditorPr
         listingIds={selection?.listingIds ?? []}
         entries={selection ? entriesIn(selection) : []}
         rules={items.map((row) => row.rules)}
+        tariffs={items.filter((row) => selection?.listingIds.includes(row.listingId)).map((row) => row.tariff)}
         hint={isTurning ? "Loading…" : "Tap two days, or two dates on top for every row."}
         scope={count === allIds.length && count > 1 ? `All ${count} listings` : countOf(count, "listing")}
         onClear={clear}

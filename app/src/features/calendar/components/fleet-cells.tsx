@@ -1,6 +1,8 @@
 import { memo, useDeferredValue } from "react";
 import { Pressable } from "react-native";
 
+import { formatPrice } from "@peer-rental/core/money";
+import { type Tariff, dayPriceOn } from "@peer-rental/core/pricing";
 import type { LocalDate } from "@peer-rental/core/time";
 
 import { arrowCell } from "@/components/dates/arrow-keys";
@@ -42,6 +44,7 @@ interface FleetCellsProps {
   entries: Entry[];
   days: FleetDay[];
   handoverDays: number[];
+  tariff: Tariff;
   /** The row's first cell, counted through the whole table. */
   firstPosition: number;
   firstSelected: number;
@@ -54,7 +57,9 @@ const Cells = memo(function Cells(props: FleetCellsProps) {
   return days.map(({ date, column, weekday, name }) => {
     const selected = firstSelected <= column && column <= lastSelected ? ", selected" : "";
     const state = describeState(entriesOn(entries, date));
-    const label = `${title}, ${name}, ${handoverDays.includes(weekday) ? state : withoutHandovers(state)}${selected}`;
+    const price = dayPriceOn(props.tariff, date);
+    const priced = price === props.tariff.rateDay ? "" : `, ${formatPrice(price)}`;
+    const label = `${title}, ${name}, ${handoverDays.includes(weekday) ? state : withoutHandovers(state)}${priced}${selected}`;
     return <Cell key={date} {...{ label, date, column, listingId, onPress }} position={firstPosition + column} />;
   });
 });

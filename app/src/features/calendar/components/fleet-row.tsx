@@ -16,6 +16,7 @@ import { ClosedDays } from "./closed-days";
 import { DAY_LANES, DayBars } from "./entry-bar";
 import { FleetCells, type FleetDay } from "./fleet-cells";
 import { ROW_HEIGHT, TITLE_WIDTH, dayColumns } from "./fleet-geometry";
+import { FleetPrices } from "./fleet-prices";
 
 const LANE_HEIGHT = 20;
 
@@ -94,12 +95,14 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
         />
       )}
       <ClosedDays days={days} handoverDays={handoverDays} />
+      <FleetPrices days={days} tariff={row.tariff} />
       <View aria-hidden style={[dayColumns(0, dayCount), styles.overlay]}>
         {bars}
       </View>
       <FleetCells
         {...{ title, entries, days, handoverDays, firstSelected, lastSelected }}
         listingId={row.listingId}
+        tariff={row.tariff}
         firstPosition={(index + 1) * dayCount}
         onPress={onPressCell}
       />

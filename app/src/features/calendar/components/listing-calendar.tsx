@@ -131,6 +131,7 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
           ref={months}
           {...{ entries, range, today, selection }}
           opensAt={day}
+          tariff={calendar.tariff}
           handoverDays={rules.handoverDays}
           onPressDay={pressDay}
           onDrag={(from, to) => select(selectBetween(oneDay(from), oneDay(to)))}
@@ -149,6 +150,7 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
         listingIds={[id]}
         entries={selection ? entriesDuring(entries, selection) : []}
         rules={[rules]}
+        tariffs={[calendar.tariff]}
         hint={`Tap the first and last ${view === "Day" ? "half hour" : "day"}, or hold and drag.`}
         onClear={clear}
         onShowEntries={() => selection && setOpened({ span: selection, isTapped: false })}

@@ -1,11 +1,13 @@
-import { type Ref, useCallback } from "react";
+import { type Ref, useCallback, useMemo } from "react";
 
 import { weekdayOf } from "@peer-rental/core/calendar";
+import type { Tariff } from "@peer-rental/core/pricing";
 import type { LocalDate, Span } from "@peer-rental/core/time";
 
 import { MonthScroller, type MonthScrollerHandle } from "@/components/dates/month-scroller";
 import { WEEK_LENGTH, type Week, monthOf } from "@/components/dates/months";
 
+import { shownPrices } from "../day-prices";
 import { type Entry, describeState, entriesOn, withoutHandovers } from "../entries";
 import { layDays } from "../lanes";
 import { DAY_LANES, DayBars } from "./entry-bar";
@@ -16,6 +18,7 @@ const LANE_HEIGHT = 19;
 interface MonthViewProps {
   entries: Entry[];
   handoverDays: number[];
+  tariff: Tariff;
   range: Span;
   today: LocalDate;
   opensAt: LocalDate;
@@ -25,16 +28,22 @@ interface MonthViewProps {
   ref: Ref<MonthScrollerHandle>;
 }
 
-export function MonthView({ entries, handoverDays, range, ...scroller }: MonthViewProps) {
+export function MonthView({ entries, handoverDays, tariff, range, ...scroller }: MonthViewProps) {
   const { today } = scroller;
+  const priceOn = useMemo(() => shownPrices(tariff, today), [tariff, today]);
   const lookOf = useCallback(
     (date: LocalDate) => {
       const isClosed = !handoverDays.includes(weekdayOf(date));
       const held = entriesOn(entries, date);
       const state = date < today && held.length === 0 ? "past" : describeState(held);
-      return { state: isClosed ? withoutHandovers(state) : state, faded: date < today || isClosed, struck: isClosed };
+      return {
+        state: isClosed ? withoutHandovers(state) : state,
+        faded: date < today || isClosed,
+        struck: isClosed,
+        price: priceOn(date),
+      };
     },
-    [entries, handoverDays, today],
+    [entries, handoverDays, priceOn, today],
   );
   const renderOverlay = useCallback(
     ({ first, last, indent }: Week) => (

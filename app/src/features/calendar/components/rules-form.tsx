@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { type RentalRules, checkRules, rentalRulesSchema } from "@peer-rental/core/calendar";
+import { type RulesAndTerms, checkRules, rulesAndTermsSchema } from "@peer-rental/core/calendar";
 import { countOf } from "@peer-rental/core/text";
 
 import { Loaded } from "@/components/screens/loaded";
@@ -10,6 +10,8 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { ChoiceGroup } from "@/components/ui/form/choices";
 import { FormProblem } from "@/components/ui/form/form-problem";
 import { NumberField } from "@/components/ui/form/number-fields";
+import { TextField } from "@/components/ui/form/text-field";
+import { ToggleField } from "@/components/ui/form/toggle";
 import { Fill, Row } from "@/components/ui/stack";
 import { Heading, Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
@@ -18,16 +20,16 @@ import { showToast } from "@/lib/toast";
 
 import { useChangeRules, useRules } from "../api/rules";
 import { OtherListingsInput } from "./other-listings-input";
-import { ClockField, HandoverDaysField } from "./rule-fields";
+import { HandoverDaysField, UsualHoursField, WeekdayHoursField } from "./rule-fields";
 
-const formSchema = rentalRulesSchema.superRefine(checkRules);
+const formSchema = rulesAndTermsSchema.superRefine(checkRules);
 
 const SHARING = [
   { value: false, label: "All these rules" },
   { value: true, label: "Only what I changed" },
 ];
 
-function Form({ listingId, saved }: { listingId: string; saved: RentalRules }) {
+function Form({ listingId, saved }: { listingId: string; saved: RulesAndTerms }) {
   const go = useGo();
   const change = useChangeRules();
   const [otherIds, setOtherIds] = useState<string[]>([]);
@@ -51,15 +53,9 @@ function Form({ listingId, saved }: { listingId: string; saved: RentalRules }) {
     <>
       <ScrollBody>
         <Heading>Opening hours</Heading>
-        <Row style={styles.pair}>
-          <Fill>
-            <ClockField control={control} name="pickupTime" label="Pickup from" />
-          </Fill>
-          <Fill>
-            <ClockField control={control} name="returnTime" label="Return by" />
-          </Fill>
-        </Row>
+        <UsualHoursField control={control} />
         <HandoverDaysField control={control} />
+        <WeekdayHoursField control={control} />
 
         <Heading>Length of a rental</Heading>
         <Row style={styles.pair}>
@@ -86,6 +82,27 @@ function Form({ listingId, saved }: { listingId: string; saved: RentalRules }) {
           hint="For cleaning or charging. At 24, a rental that ends on Friday leaves Saturday clear."
         />
         <NumberField {...whole} name="horizonDays" label="Days ahead" hint="How far from today a rental may start." />
+
+        <Heading>Who can book</Heading>
+        <ToggleField
+          control={control}
+          name="instantBook"
+          label="Instant booking"
+          hint="Free dates are approved and paid for at checkout, without waiting for you."
+        />
+        <ToggleField
+          control={control}
+          name="renterIdRequired"
+          label="Require a checked ID"
+          hint="Renters have their ID checked by support before they can book."
+        />
+        <TextField
+          control={control}
+          name="rentalTerms"
+          label="Rental terms (optional)"
+          hint="Renters accept these at checkout, and each booking keeps the text that was accepted."
+          multiline
+        />
 
         <Heading>Your other listings</Heading>
         <OtherListingsInput listingId={listingId} value={otherIds} onChange={setOtherIds} />

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { Text } from "react-native-paper";
 
-import { type Availability, lastStartDate, openingSlots } from "@peer-rental/core/calendar";
-import { type LocalDate, type Span, addDays, dateOf, describeSpan, hasTime } from "@peer-rental/core/time";
+import { type ListingCalendar, lastStartDate, openingSlots } from "@peer-rental/core/calendar";
+import { type LocalDate, type Span, type TimedSpan, addDays, dateOf, hasTime } from "@peer-rental/core/time";
 
 import { describeDays } from "@/components/dates/date-sheets";
 import type { DayLook } from "@/components/dates/day-cell";
@@ -10,7 +10,6 @@ import { MonthPager } from "@/components/dates/month-pager";
 import { monthOf } from "@/components/dates/months";
 import { TimeGrid } from "@/components/dates/time-grid";
 import { Loaded } from "@/components/screens/loaded";
-import { Callout } from "@/components/ui/callout";
 import { ChoiceGroup } from "@/components/ui/form/choices";
 import { PillButton } from "@/components/ui/pill-button";
 import { Column, Fill, Row } from "@/components/ui/stack";
@@ -18,15 +17,19 @@ import { Muted } from "@/components/ui/typography";
 import { TARGET } from "@/lib/theme";
 
 import { useAvailability } from "../api/calendars";
+import { shownPrices } from "../day-prices";
 import { renterLooks } from "../day-states";
 import { type Extending, type Picking, extensionRule, newRentalRule } from "../picking";
 import { MonthSkeleton } from "../skeleton/month-skeleton";
+import { RefusalNotice } from "./refusal-notice";
+import { RentalTimes } from "./rental-times";
 import { RulesSummary } from "./rules-summary";
 
 interface PickerProps {
-  value: Span | null | undefined;
+  value: TimedSpan | null | undefined;
   /** Gets null while the choice is incomplete or refused. */
-  onChange: (span: Span | null) => void;
+  onChange: (span: TimedSpan | null) => void;
+  isDelivery?: boolean;
   /** The rental to lengthen. Its start stays, and the value is the whole new span. */
   extending?: Extending;
 }
@@ -40,29 +43,36 @@ const UNTOUCHED = { anchor: null, refusal: null };
 function nextStep({ isHourly = false, hasDay = false, hasStart = false }) {
   if (!isHourly) return hasStart ? "Tap the return day." : "Tap the pickup day.";
   if (!hasDay) return "Tap a day to see its times.";
-  return hasStart ? "Tap the return time." : "Tap the pickup time.";
+  return hasStart ? "Tap the return time, or a later day to keep it overnight." : "Tap the pickup time.";
 }
 
-function Picker({ availability, value, onChange, extending }: PickerProps & { availability: Availability }) {
+function Picker({ calendar, value, onChange, extending, isDelivery }: PickerProps & { calendar: ListingCalendar }) {
+  const { availability, tariff } = calendar;
   const { rules } = availability;
   const today = dateOf(availability.now);
   const opening = extending?.end ?? value?.start;
   const [isHourly, setIsHourly] = useState(hasTime(opening ?? today));
   const [month, setMonth] = useState(monthOf(opening ?? today));
   /** The day whose times are on show. */
-  const [day, setDay] = useState(opening && dateOf(opening));
+  const [day, setDay] = useState(opening && dateOf(value?.end ?? opening));
   const [{ anchor, refusal: tapRefusal }, setTaps] = useState<Omit<Picking, "span">>(UNTOUCHED);
+
+  /** Each tap shows its refusal anew, even the same one. */
+  const [tapCount, setTapCount] = useState(0);
 
   const rule = extending ? extensionRule(availability, extending) : newRentalRule(availability);
   // Dates that were free when they were chosen can be taken while the picker is open.
   const refusal = tapRefusal ?? (value ? rule.check(value) : null);
-  const nextFree = refusal?.nextFree;
   const selection = value ?? (anchor ? { start: anchor, end: anchor } : extending) ?? null;
   const offersHours = availability.hourly && !rules.minDays && !extending;
   const looks = renterLooks(availability, month);
+  const priceOn = shownPrices(tariff, today);
+  // A start that waits for its return stays while later days are looked at.
+  const anchorOn = (date: LocalDate) => (anchor && dateOf(anchor) <= date ? anchor : null);
 
   function apply({ span, ...taps }: Picking) {
     setTaps(taps);
+    setTapCount(tapCount + 1);
     onChange(span);
   }
   const clear = () => apply({ ...UNTOUCHED, span: null });
@@ -70,29 +80,38 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
   function jumpTo(span: Span) {
     apply({ ...UNTOUCHED, span });
     setMonth(monthOf(span.start));
-    setDay(dateOf(span.start));
+    setDay(dateOf(span.end));
   }
 
   function pressDay(date: LocalDate) {
     setDay(date);
-    if (isHourly) clear();
-    else apply(rule.tap(anchor, date));
+    if (!isHourly) return apply(rule.tap(anchor, date));
+    const start = anchorOn(date);
+    // A day with no time to offer says why at once.
+    if (hasLiveTime(date)) apply({ anchor: start, span: null, refusal: null });
+    else apply({ ...rule.tap(start, openingSlots(rules, date).at(-2) ?? date), anchor: start });
   }
+
+  function chooseTimes(span: TimedSpan) {
+    const refused = rule.check(span);
+    apply({ anchor: null, span: refused ? (value ?? null) : span, refusal: refused && { ...refused, nextFree: null } });
+  }
+
+  const hasLiveTime = (date: LocalDate) => openingSlots(rules, date).some((time) => rule.isLive(anchorOn(date), time));
 
   function lookOf(date: LocalDate): DayLook {
     if (date < today) return { disabled: true, state: "past" };
     if (extending && extending.start <= date && date < dateOf(extending.end)) return { state: "your rental" };
     const look = looks.get(date);
-    const live = isHourly
-      ? openingSlots(rules, date).some((time) => rule.isLive(null, time))
-      : rule.isLive(anchor, date);
-    if (live) return { live, dotted: look?.dotted, state: look?.state };
+    const live = isHourly ? hasLiveTime(date) : rule.isLive(anchor, date);
+    if (live) return { live, dotted: look?.dotted, state: look?.state, price: priceOn(date) };
     if (extending && date === dateOf(extending.end)) return { state: "your rental" };
     if (look?.dotted && offersHours && !isHourly && !anchor) return { ...look, faded: true, state: "only by the hour" };
     return { faded: true, struck: look?.struck, state: "unavailable" };
   }
 
   const hasStart = Boolean(anchor ?? extending);
+  const daysOnShow = day ? { start: dateOf(value?.start ?? anchor ?? day), end: dateOf(value?.end ?? day) } : null;
   return (
     <Column>
       {offersHours && (
@@ -111,7 +130,7 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
         today={today}
         earliest={today}
         latest={addDays(lastStartDate(availability), hasStart ? rules.maxDays : 0)}
-        selection={isHourly ? (day ? { start: day, end: day } : null) : selection}
+        selection={isHourly ? daysOnShow : selection}
         lookOf={lookOf}
         onPressDay={pressDay}
         onTurn={setMonth}
@@ -124,6 +143,7 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
           onPress={(time) => apply(rule.tap(anchor, time))}
         />
       ) : null}
+      {refusal && <RefusalNotice key={tapCount} refusal={refusal} onUse={jumpTo} />}
       <Row style={{ minHeight: TARGET }}>
         <Fill gap={0} aria-live="polite">
           {value ? <Text variant="titleSmall">{describeDays(value)}</Text> : null}
@@ -133,14 +153,9 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
           <PillButton kind="text" label="Clear" spokenLabel="Clear the dates" onPress={clear} />
         ) : null}
       </Row>
-      {refusal && (
-        <Callout
-          tone="danger"
-          icon="calendar-remove-outline"
-          message={refusal.message}
-          action={nextFree ? { label: `Use ${describeSpan(nextFree)}`, onPress: () => jumpTo(nextFree) } : undefined}
-        />
-      )}
+      {value && !extending && !hasTime(value.start) ? (
+        <RentalTimes {...{ availability, value, isDelivery }} onChange={chooseTimes} />
+      ) : null}
       <RulesSummary rules={rules} />
     </Column>
   );
@@ -149,6 +164,6 @@ function Picker({ availability, value, onChange, extending }: PickerProps & { av
 /** The renter's choice of days or hours. Only what the availability rule allows is offered, and the rest says why. */
 export const SpanPicker = ({ listing, ...picker }: PickerProps & { listing: { id: string } }) => (
   <Loaded query={useAvailability(listing.id, picker.extending?.bookingId)} skeleton={<MonthSkeleton />}>
-    {({ availability }) => <Picker {...picker} availability={availability} />}
+    {(calendar) => <Picker {...picker} calendar={calendar} />}
   </Loaded>
 );

@@ -6,6 +6,7 @@ import type { Order } from "@peer-rental/core/checkout";
 import { appLink } from "@peer-rental/core/links";
 import { formatCents } from "@peer-rental/core/money";
 import type { Project } from "@peer-rental/core/projects";
+import { countOf } from "@peer-rental/core/text";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { NothingHere } from "@/components/screens/states";
@@ -18,13 +19,17 @@ import { useDebts } from "@/features/payments/api/books";
 import { DebtCallout } from "@/features/payments/components/debt-callout";
 import { useCheckoutObstacle } from "@/features/projects/checkout-obstacle";
 import { useGo, useOpenLink } from "@/hooks/use-go";
+import { useSchemaForm } from "@/hooks/use-schema-form";
 import { isOutcomeUnknown, isUnreachable, messageOf } from "@/lib/api-client";
 import { GAP } from "@/lib/theme";
 
 import { useCheckOut } from "../api/checkout";
+import { reviewFormSchema, toOrderFields } from "../review-form";
 import { InvoiceCard } from "./invoice-card";
+import { NoteField } from "./note-field";
 import { OrderSheet } from "./order-sheet";
-import { OrderTerms } from "./order-terms";
+import { OrderTerms, describeCharge } from "./order-terms";
+import { OwnerTerms } from "./owner-terms";
 
 const isDebt = (error: unknown) => error instanceof ApiError && error.code === "debt";
 
@@ -33,6 +38,18 @@ const isAboutMethod = (error: unknown) =>
   error instanceof ApiError &&
   !isDebt(error) &&
   (error.status === 402 || error.status === 429 || error.errors.some(({ path }) => path.endsWith("MethodId")));
+
+/** `2 requests sent`, or `1 booking confirmed and 1 request sent`. */
+function describeOrder(bookings: Booking[]): string {
+  const waiting = bookings.filter(({ status }) => status === "requested").length;
+  const confirmed = bookings.length - waiting;
+  return [
+    confirmed > 0 && `${countOf(confirmed, "booking")} confirmed`,
+    waiting > 0 && `${countOf(waiting, "request")} sent`,
+  ]
+    .filter(Boolean)
+    .join(" and ");
+}
 
 export function OrderReview({ project }: { project: Project }) {
   const go = useGo();
@@ -43,18 +60,25 @@ export function OrderReview({ project }: { project: Project }) {
   const [isPaying, setIsPaying] = useState(false);
   // The sheet is for the amounts that it was opened with. If they change it goes, so the new ones are read first.
   const [accepted, setAccepted] = useState(project);
-  const changed = (["total", "deposit"] as const).find((amount) => project[amount] !== accepted[amount]);
+  const changed = (["total", "deposit", "chargedNow"] as const).find((amount) => project[amount] !== accepted[amount]);
+  const haveTermsChanged = project.termsVersion !== accepted.termsVersion;
+  const form = useSchemaForm(reviewFormSchema(project.termsVersion), {
+    defaultValues: { notes: {}, acceptedTerms: null },
+    draft: `checkout:${project.id}`,
+    notKept: ["acceptedTerms"],
+  });
   const { error, variables, isPending } = checkOut;
   const { bills, items, total } = project;
 
   function showBookings([first, ...others]: Booking[]) {
     if (!first) return;
+    void form.discardDraft();
     go.reset({ routes: [{ name: "Home" }] });
     openLink(appLink("Bookings", "Booking", { id: first.id }));
     if (others.length === 0) return;
     void showOutcome({
-      title: `${others.length + 1} requests sent`,
-      message: "Each owner answers separately. This is the first; go back to see them all.",
+      title: describeOrder([first, ...others]),
+      message: "Each owner has a booking of their own. This is the first; go back to see them all.",
     });
   }
 
@@ -65,11 +89,13 @@ export function OrderReview({ project }: { project: Project }) {
     );
   }
 
-  function openSheet() {
+  // Nothing is sent yet, so the notes stay in their draft.
+  const openSheet = form.submit(async () => {
     checkOut.reset();
     setAccepted(project);
     setIsPaying(true);
-  }
+    return false;
+  });
 
   const unanswered = isOutcomeUnknown(error) || (isPending && !isPaying) ? variables?.body : undefined;
   if (items.length === 0 && !isPending && !unanswered) {
@@ -96,9 +122,12 @@ export function OrderReview({ project }: { project: Project }) {
             title={bills.length > 1 ? `Invoice ${position + 1} of ${bills.length}` : "Invoice"}
             bill={bill}
             items={items.filter((item) => item.ownerId === bill.owner.id)}
-          />
+          >
+            <NoteField control={form.control} owner={bill.owner} />
+          </InvoiceCard>
         ))}
-        <OrderTerms deposit={project.deposit} />
+        <OwnerTerms project={project} control={form.control} />
+        <OrderTerms project={project} />
       </ScrollBody>
       {unanswered ? (
         <ActionBar primary={{ label: "Retry", busy: isPending, onPress: () => place(unanswered) }}>
@@ -125,25 +154,28 @@ export function OrderReview({ project }: { project: Project }) {
           ) : changed ? (
             <Callout
               tone="warning"
-              title={`The ${changed} has changed`}
+              title={`The ${changed === "chargedNow" ? "amount charged now" : changed} has changed`}
               message={`It was ${formatCents(accepted[changed])} and is now ${formatCents(project[changed])}. Nothing has been held.`}
             />
+          ) : isPaying && haveTermsChanged ? (
+            <ProblemText>The rental terms have changed. Please read them again.</ProblemText>
           ) : error && !isPaying && !isDebt(error) ? (
             <ProblemText>{messageOf(error)}</ProblemText>
           ) : null}
           <FigureRow
             strong
             label={bills.length > 1 ? `Total for ${bills.length} bookings` : "Total"}
+            note={project.chargedNow > 0 ? describeCharge(project) : undefined}
             value={formatCents(total)}
           />
         </ActionBar>
       )}
-      {isPaying && (isPending || (!changed && !obstacle)) && (
+      {isPaying && (isPending || (!changed && !haveTermsChanged && !obstacle)) && (
         <OrderSheet
           project={accepted}
           busy={isPending}
           problem={error ? messageOf(error) : undefined}
-          onOrder={place}
+          onOrder={(order) => place({ ...order, ...toOrderFields(form.getValues()) })}
           onClose={() => setIsPaying(false)}
         />
       )}

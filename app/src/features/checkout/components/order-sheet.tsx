@@ -9,6 +9,8 @@ import { usePaymentMethods } from "@/features/payments/api/methods";
 import { MethodChooser } from "@/features/payments/components/method-chooser";
 import { PaySheet } from "@/features/payments/components/pay-sheet";
 
+import { describeCharge } from "./order-terms";
+
 interface OrderSheetProps {
   project: Project;
   busy: boolean;
@@ -18,6 +20,7 @@ interface OrderSheetProps {
 }
 
 export function OrderSheet({ project, onOrder, ...sheet }: OrderSheetProps) {
+  const { chargedNow, heldNow } = project;
   const methods = usePaymentMethods().data?.items;
   const [depositMethodId, setDepositMethodId] = useState<string>();
   const isBank = (methodId?: string) => methods?.find(({ id }) => id === methodId)?.kind === "bank";
@@ -28,7 +31,7 @@ export function OrderSheet({ project, onOrder, ...sheet }: OrderSheetProps) {
       {...sheet}
       visible
       title="Confirm your order"
-      actionLabel="Request for"
+      actionLabel={chargedNow === 0 ? "Request for" : heldNow === 0 ? "Book and pay" : "Book and request for"}
       amount={project.total}
       onPay={(paymentMethodId) =>
         onOrder({
@@ -37,15 +40,18 @@ export function OrderSheet({ project, onOrder, ...sheet }: OrderSheetProps) {
           depositMethodId: needsCard(paymentMethodId) ? depositMethodId : undefined,
           expectedTotal: project.total,
           expectedDeposit: project.deposit,
+          expectedChargedNow: chargedNow,
         })
       }
     >
       {(methodId) => (
         <>
           <Muted>
-            {isBank(methodId)
-              ? "Nothing leaves your account until an owner approves."
-              : "This is held now, and charged only when an owner approves."}
+            {chargedNow > 0
+              ? `${describeCharge(project)}${heldNow > 0 ? " until its owner approves" : ""}.`
+              : isBank(methodId)
+                ? "Nothing leaves your account until an owner approves."
+                : "This is held now, and charged only when an owner approves."}
           </Muted>
           {needsCard(methodId) && (
             <>

@@ -1,19 +1,20 @@
 import { useRef } from "react";
 
-import { spanSchema } from "@peer-rental/core/time";
+import type { TimedSpan } from "@peer-rental/core/time";
 
 import { Loaded } from "@/components/screens/loaded";
 import { useListing } from "@/features/listings/api/listings";
 import { useGo } from "@/hooks/use-go";
 
 import { useAddItem } from "../api/items";
-import { useCreateProject, useProjects } from "../api/projects";
+import { useCreateProject } from "../api/projects";
+import { shopFor, useCurrentProject } from "../current-project";
 import { ItemEditor } from "./item-editor";
 
-export function AddItem({ listingId, start, end }: { listingId: string; start?: string; end?: string }) {
+export function AddItem({ listingId, span }: { listingId: string; span: TimedSpan | null }) {
   const go = useGo();
   const listing = useListing(listingId);
-  const projects = useProjects();
+  const current = useCurrentProject();
   const createProject = useCreateProject();
   const addItem = useAddItem();
   // If the item fails after its project was made, the next try must not make another.
@@ -28,15 +29,16 @@ export function AddItem({ listingId, start, end }: { listingId: string; start?: 
   return (
     <Loaded query={listing}>
       {(loaded) => (
-        <Loaded fresh query={projects}>
-          {([newest]) => (
+        <Loaded fresh query={current}>
+          {({ projectId: currentId }) => (
             <ItemEditor
               listing={loaded}
-              projectId={newest?.id ?? null}
-              span={spanSchema.safeParse({ start, end }).data ?? null}
+              projectId={currentId}
+              span={span}
               onSave={async (choice, { projectId, name }) => {
                 const id = projectId ?? (await startProject(name));
                 await addItem.mutateAsync({ params: { id }, body: { ...choice, listingId } });
+                shopFor(id);
                 go.replace("Project", { id });
               }}
             />

@@ -9,8 +9,11 @@ import { FigureRow } from "@/components/ui/rows";
 import { Column } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
+import { describeInstant } from "@/utils/instants";
 
 import { useRemoveItem } from "../api/items";
+import { describeDestination, describeHandover } from "../labels";
+import { IdCheckNotice } from "./id-check-notice";
 import { ItemLine } from "./item-line";
 
 const CHANGE_LABELS: Partial<Record<ItemProblemCode, string>> = {
@@ -29,7 +32,8 @@ export function CartLine({ projectId, item }: { projectId: string; item: CartIte
       item.quotedPrice === null ||
       (await askToConfirm({
         title: "Remove a quoted item?",
-        message: "If you add it again, it is priced at the listing's rates.",
+        message:
+          "The quote is for all of its items together. Without this one, the others are priced at the listings' rates.",
         confirmLabel: "Remove",
         destructive: true,
       }));
@@ -46,17 +50,20 @@ export function CartLine({ projectId, item }: { projectId: string; item: CartIte
     <Column>
       <ItemLine title={item.title} photo={item.photo} trailing={<MoreMenu subject={item.title} choices={choices} />}>
         <Muted>{describeSpan(item)}</Muted>
-        {item.deliveryLabel === null && <Muted>Pickup</Muted>}
+        <Muted>{describeHandover(item)}</Muted>
       </ItemLine>
-      <FigureRow label={item.chargedAs} note={item.reason} value={formatCents(item.subtotal)} />
+      <FigureRow
+        label={item.chargedAs}
+        note={item.quotedUntil ? `Holds until ${describeInstant(item.quotedUntil)}` : item.reason}
+        value={formatCents(item.subtotal)}
+      />
       {item.deliveryLabel !== null && (
-        <FigureRow
-          label={item.deliveryLabel}
-          note={[item.deliveryAddress, item.deliveryZip].filter(Boolean).join(", ")}
-          value={formatCents(item.deliveryFee)}
-        />
+        <FigureRow label={item.deliveryLabel} note={describeDestination(item)} value={formatCents(item.deliveryFee)} />
       )}
-      {item.problem ? (
+      {item.warning ? <Callout tone="warning" message={item.warning} /> : null}
+      {item.problemCode === "id_required" ? (
+        <IdCheckNotice />
+      ) : item.problem ? (
         <Callout
           tone="danger"
           message={item.problem}

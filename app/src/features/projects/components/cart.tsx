@@ -10,13 +10,16 @@ import { NothingHere } from "@/components/screens/states";
 import { ActionBar } from "@/components/ui/action-bar";
 import { PersonLine } from "@/components/ui/portrait";
 import { FigureRow } from "@/components/ui/rows";
+import { Row } from "@/components/ui/stack";
 import { StarsTag } from "@/components/ui/tag";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted, ProblemText } from "@/components/ui/typography";
+import { InstantTag } from "@/features/listings/components/instant-tag";
 import { useGo, useOpenLink } from "@/hooks/use-go";
 import { GAP } from "@/lib/theme";
 
 import { useCheckoutObstacle } from "../checkout-obstacle";
+import { shopFor } from "../current-project";
 import { CartLine } from "./cart-line";
 import { FeeRows } from "./fee-rows";
 
@@ -24,7 +27,11 @@ export function Cart({ project }: { project: Project }) {
   const go = useGo();
   const openLink = useOpenLink();
   const obstacle = useCheckoutObstacle(project);
-  const explore = () => openLink(appLink("Explore"));
+
+  function explore() {
+    shopFor(project.id);
+    openLink(appLink("Explore"));
+  }
 
   if (project.items.length === 0) {
     return (
@@ -40,11 +47,16 @@ export function Cart({ project }: { project: Project }) {
   return (
     <>
       <ScrollBody gap={GAP}>
-        {project.bills.map(({ owner }) => (
+        {project.bills.map(({ owner, instant }) => (
           <TintedCard key={owner.id}>
             <PersonLine person={owner}>
               <StarsTag {...owner} />
             </PersonLine>
+            {instant && (
+              <Row>
+                <InstantTag />
+              </Row>
+            )}
             {project.items
               .filter((item) => item.ownerId === owner.id)
               .map((item) => (

@@ -33,7 +33,12 @@ export function ChangeItem({ listingId, projectId, itemId }: { listingId: string
               <ItemEditor
                 listing={loaded}
                 projectId={projectId}
-                span={{ start: item.start, end: item.end }}
+                span={{
+                  start: item.start,
+                  end: item.end,
+                  pickupTime: item.pickupTime ?? undefined,
+                  returnTime: item.returnTime ?? undefined,
+                }}
                 item={item}
                 onSave={(body) =>
                   changeItem.mutateAsync({ params: { id: projectId, itemId }, body }).then(backToProject)

@@ -6,7 +6,7 @@ import { type Listing, priceLine } from "@peer-rental/core/listings";
 import { formatCents, formatPrice } from "@peer-rental/core/money";
 import { priceBooking } from "@peer-rental/core/pricing";
 import type { CartItem, ItemChoice, ListingPrice } from "@peer-rental/core/projects";
-import { type Span, describeSpan } from "@peer-rental/core/time";
+import { type Span, type TimedSpan, describeSpan } from "@peer-rental/core/time";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -16,6 +16,7 @@ import { FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted, ProblemText } from "@/components/ui/typography";
 import { useMe } from "@/features/accounts/api/account";
+import { useAvailability } from "@/features/calendar/api/calendars";
 import { SpanPicker } from "@/features/calendar/components/span-picker";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { messageOf } from "@/lib/api-client";
@@ -24,6 +25,7 @@ import { useListingPrice } from "../api/items";
 import { type ItemValues, choiceToPrice, itemFormSchema } from "../item-form";
 import { DeliveryFields } from "./delivery-fields";
 import { FeeRows } from "./fee-rows";
+import { IdCheckNotice } from "./id-check-notice";
 import { ItemLine } from "./item-line";
 import { ProjectDates } from "./project-dates";
 import { ProjectField } from "./project-field";
@@ -31,7 +33,7 @@ import { ProjectField } from "./project-field";
 interface ItemEditorProps {
   listing: Listing;
   projectId: string | null;
-  span: Span | null;
+  span: TimedSpan | null;
   /** The line that is being changed. Left out, one is being added. */
   item?: CartItem;
   onSave: (choice: ItemChoice, project: Pick<ItemValues, "projectId" | "name">) => Promise<unknown>;
@@ -67,6 +69,8 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
   const choice = choiceToPrice(values);
   const pricing = useListingPrice(listing.id, choice);
 
+  const needsId = useAvailability(listing.id).data?.availability.rules.renterIdRequired;
+
   const isQuoted = item?.quotedPrice != null;
   const keepsQuote = isQuoted && values.span?.start === item.start && values.span.end === item.end;
   const price = pricing.data && keepsQuote ? withQuote(pricing.data, item) : pricing.data;
@@ -90,14 +94,16 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
         {isQuoted && (
           <Callout
             tone={keepsQuote ? "info" : "warning"}
-            message={`The quoted ${formatCents(item.subtotal)} is for ${describeSpan(item)} only. Other dates are priced at the listing's rates.`}
+            message={`The quoted ${formatCents(item.subtotal)} is for ${describeSpan(item)} only. With other dates, everything in the quote is priced at the listings' rates.`}
           />
         )}
+        {needsId && <IdCheckNotice />}
         {!item && !span && <ProjectDates projectId={values.projectId} today={listing.today} onUse={jumpTo} />}
         <SpanPicker
           key={pickerKey}
           listing={listing}
           value={values.span}
+          isDelivery={values.deliveryLabel !== null}
           onChange={(chosen) => setValue("span", chosen)}
         />
         <DeliveryFields control={control} options={listing.deliveryOptions} />
@@ -121,7 +127,8 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
         }}
       >
         <FormProblem control={control} />
-        {price?.problem ? <ProblemText>{price.problem}</ProblemText> : null}
+        {price?.problem && price.problemCode !== "id_required" ? <ProblemText>{price.problem}</ProblemText> : null}
+        {price?.warning && !price.problem ? <Callout tone="warning" message={price.warning} /> : null}
         {pricing.error ? (
           <ProblemText>{messageOf(pricing.error)}</ProblemText>
         ) : values.span ? (

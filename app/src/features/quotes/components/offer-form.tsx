@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import type { Listing } from "@peer-rental/core/listings";
 import { formatPrice } from "@peer-rental/core/money";
-import { priceSpan } from "@peer-rental/core/pricing";
 import { MAX_QUOTE_LINES, QUOTE_DAYS, type Quote, quoteOfferSchema } from "@peer-rental/core/quotes";
 
 import { Loaded } from "@/components/screens/loaded";
@@ -70,8 +69,7 @@ export function OfferForm({ quote }: { quote: Quote }) {
 
   function add(listing: Listing) {
     const { start, end } = getValues("lines").at(-1) ?? quote;
-    const price = start && end ? priceSpan(listing, { start, end }).subtotal : 0;
-    append({ listingId: listing.id, start: start ?? "", end: end ?? "", price }, { shouldFocus: false });
+    append({ listingId: listing.id, start: start ?? "", end: end ?? "", price: 0 }, { shouldFocus: false });
     setIsChoosing(false);
   }
 
@@ -102,7 +100,10 @@ export function OfferForm({ quote }: { quote: Quote }) {
         />
         {listProblem ? <ProblemText>{listProblem}</ProblemText> : null}
         <TextField control={control} name="note" label="Note (optional)" multiline />
-        <Muted>The quote stands for {QUOTE_DAYS} days. It reserves no dates, and you still approve the booking.</Muted>
+        <Muted>
+          The quote stands for {QUOTE_DAYS} days, for all its items together. It reserves no dates, and you still
+          approve the booking.
+        </Muted>
       </ScrollBody>
       <ActionBar secondary={declineButton} primary={{ label: "Send quote", busy: offer.isPending, onPress: send }}>
         <FormProblem control={control} />

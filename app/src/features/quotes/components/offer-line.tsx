@@ -1,11 +1,11 @@
+import { useEffect, useRef } from "react";
 import { type Control, useController } from "react-hook-form";
 import { Text } from "react-native-paper";
 
 import type { z } from "zod";
 
 import type { Listing } from "@peer-rental/core/listings";
-import { formatPrice } from "@peer-rental/core/money";
-import { priceSpan } from "@peer-rental/core/pricing";
+import { type Cents, formatPrice } from "@peer-rental/core/money";
 import type { QuoteOffer, quoteOfferSchema } from "@peer-rental/core/quotes";
 import type { Span } from "@peer-rental/core/time";
 
@@ -15,6 +15,8 @@ import { IconAction } from "@/components/ui/icon-action";
 import { Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { ProblemText } from "@/components/ui/typography";
+import { useListingPrice } from "@/features/projects/api/items";
+import { useStableCallback } from "@/hooks/use-stable-callback";
 
 interface OfferLineProps {
   control: Control<z.input<typeof quoteOfferSchema>, unknown, QuoteOffer>;
@@ -32,16 +34,24 @@ export function OfferLine({ control, position, listing, onRemove }: OfferLinePro
 
   const title = listing?.title ?? "Your item";
   const span = start.field.value ? { start: start.field.value, end: end.field.value } : null;
-  const byRates = listing && span && priceSpan(listing, span);
+  const byRates = useListingPrice(item.field.value, span).data?.subtotal;
+
+  // The price follows the dates until the owner types one.
+  const suggested = useRef<Cents>(0);
+  const suggest = useStableCallback((subtotal: Cents) => {
+    if (!price.value || price.value === suggested.current) price.onChange(subtotal);
+    suggested.current = subtotal;
+  });
+  useEffect(() => {
+    if (byRates !== undefined) suggest(byRates);
+  }, [byRates, suggest]);
+
   const datesProblem = (start.fieldState.error ?? end.fieldState.error)?.message;
 
   function changeDates(next: Span | null) {
     if (!next) return;
     start.field.onChange(next.start);
     end.field.onChange(next.end);
-    // A price that the owner typed is theirs to change.
-    if (listing && (!price.value || price.value === byRates?.subtotal))
-      price.onChange(priceSpan(listing, next).subtotal);
   }
 
   return (
@@ -63,7 +73,7 @@ export function OfferLine({ control, position, listing, onRemove }: OfferLinePro
         control={control}
         name={`lines.${position}.price`}
         label="Price for these dates"
-        hint={byRates ? `Your rates come to ${formatPrice(byRates.subtotal)}.` : undefined}
+        hint={byRates ? `Your rates come to ${formatPrice(byRates)}.` : undefined}
       />
     </TintedCard>
   );

@@ -15,6 +15,7 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { ProblemText } from "@/components/ui/typography";
 import { FeeRows } from "@/features/projects/components/fee-rows";
 import { useGo } from "@/hooks/use-go";
+import { describeInstant } from "@/utils/instants";
 
 import { useAcceptQuote, useQuote } from "../api/quotes";
 import { useDeclineButton } from "../use-decline-button";
@@ -66,8 +67,10 @@ function QuoteSheet({ quote }: { quote: Quote }) {
           <QuoteHead quote={quote} />
         </TintedCard>
         {quote.lines.length > 0 && <Offer quote={quote} />}
-        {quote.status === "sent" && (
-          <Callout message="These prices hold only for these dates, which are not reserved until the booking is approved." />
+        {(quote.status === "sent" || quote.status === "accepted") && (
+          <Callout
+            message={`These prices are for all the items together, on these dates, checked out by ${describeInstant(quote.expiresAt)}. The dates are not reserved until the booking is approved.`}
+          />
         )}
       </ScrollBody>
       {(primary ?? secondary) && <ActionBar primary={primary} secondary={secondary} />}

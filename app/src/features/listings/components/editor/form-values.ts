@@ -8,8 +8,15 @@ export type FormValues = z.input<typeof listingEntrySchema>;
 export type StartingValues = Partial<FormValues>;
 export type EditorForm = Pick<UseFormReturn<FormValues, unknown, ListingEntry>, "control" | "setValue" | "formState">;
 
-const pickupOf = ({ pickupAddress = "", pickupZip = null, pickupLat, pickupLng }: Listing) => ({
+const pickupOf = ({
+  pickupAddress = "",
+  pickupInstructions = "",
+  pickupZip = null,
+  pickupLat,
+  pickupLng,
+}: Listing) => ({
   pickupAddress,
+  pickupInstructions,
   pickupZip,
   pickupLat,
   pickupLng,
@@ -25,12 +32,16 @@ export const blankValues = (homeZip: string | null, last?: Listing): StartingVal
   rateHour: null,
   rateDay: null,
   rateWeek: null,
+  rateMonth: null,
+  weekdayRates: {},
   deposit: null,
   forSale: false,
   salePrice: null,
   deliveryOptions: [],
   trackerId: "",
-  ...(last ? pickupOf(last) : { pickupAddress: "", pickupZip: homeZip, pickupLat: null, pickupLng: null }),
+  ...(last
+    ? pickupOf(last)
+    : { pickupAddress: "", pickupInstructions: "", pickupZip: homeZip, pickupLat: null, pickupLng: null }),
 });
 
 export function valuesOf(listing: Listing): StartingValues {
@@ -39,11 +50,20 @@ export function valuesOf(listing: Listing): StartingValues {
   return {
     ...{ title, category, description, condition, photos, deliveryOptions, forRent, rateHour, rateWeek },
     ...{ rateDay: rateDay || null, deposit: deposit || null, forSale, salePrice, trackerId: trackerId ?? "" },
+    ...{ rateMonth: listing.rateMonth, weekdayRates: listing.weekdayRates },
     ...pickupOf(listing),
   };
 }
 
-const NOT_FOR_RENT = { forRent: false, rateHour: null, rateDay: null, rateWeek: null, deposit: null };
+const NOT_FOR_RENT = {
+  forRent: false,
+  rateHour: null,
+  rateDay: null,
+  rateWeek: null,
+  rateMonth: null,
+  weekdayRates: null,
+  deposit: null,
+};
 const NOT_FOR_SALE = { forSale: false, salePrice: null };
 
 /** Prices that the form has put out of sight are not saved. */

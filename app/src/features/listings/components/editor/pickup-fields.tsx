@@ -73,6 +73,13 @@ export function PickupFields({ form: { control, setValue }, pickup }: { form: Ed
         {point && !isMapOpen && <PillButton kind="outlined" label="Mark on a map" onPress={() => setIsMapOpen(true)} />}
         {isMarked && city ? <PillButton kind="text" label="Remove my mark" onPress={() => mark(null)} /> : null}
       </Row>
+      <TextField
+        control={control}
+        name="pickupInstructions"
+        label="Pickup instructions (optional)"
+        hint="Such as where to park, or which gate. Only a renter with an approved booking sees them."
+        multiline
+      />
     </>
   );
 }

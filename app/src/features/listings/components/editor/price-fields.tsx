@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import type { Category, Rates } from "@peer-rental/core/listings";
 import type { Point } from "@peer-rental/core/places";
+import { MONTH_DAYS } from "@peer-rental/core/pricing";
 
 import { MoneyField } from "@/components/ui/form/number-fields";
 import { ToggleField } from "@/components/ui/form/toggle";
@@ -12,6 +13,7 @@ import { Heading } from "@/components/ui/typography";
 import { useMe } from "@/features/accounts/api/account";
 
 import type { EditorForm } from "./form-values";
+import { WeekendPriceField } from "./weekend-price-field";
 
 /** The item is undefined until the owner has chosen its category. */
 export type RenderPriceAdvice = (
@@ -45,7 +47,8 @@ export function PriceFields({ form: { control, setValue, formState }, point, ren
   }
 
   // A field with a problem stays in sight, so that it can be mended.
-  const showsRates = forRent || errors.deposit || RATES.some((name) => errors[name]);
+  const showsRates =
+    forRent || errors.deposit || errors.rateMonth || errors.weekdayRates || RATES.some((name) => errors[name]);
   return (
     <>
       <Heading>Price</Heading>
@@ -60,6 +63,20 @@ export function PriceFields({ form: { control, setValue, formState }, point, ren
             </Fill>
             <Fill>
               <MoneyField control={control} name="rateWeek" label="Weekly rate" placeholder="Optional" />
+            </Fill>
+          </Row>
+          <Row style={styles.pair}>
+            <Fill>
+              <WeekendPriceField control={control} />
+            </Fill>
+            <Fill>
+              <MoneyField
+                control={control}
+                name="rateMonth"
+                label="Monthly rate"
+                placeholder="Optional"
+                hint={`For ${MONTH_DAYS} days.`}
+              />
             </Fill>
           </Row>
           <MoneyField
