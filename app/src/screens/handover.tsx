@@ -1,5 +1,5 @@
 import { Screen } from "@/components/screens/screen";
-import { ConditionForm } from "@/features/bookings/components/condition-form";
+import { HandoverForm } from "@/features/bookings/components/handover-form";
 import { LoadedBooking, OpenAction } from "@/features/bookings/components/open-action";
 import type { ScreenProps } from "@/hooks/use-go";
 
@@ -9,7 +9,7 @@ export default function HandoverScreen({ route }: ScreenProps<"Handover">) {
       <LoadedBooking id={route.params.id}>
         {(booking) => (
           <OpenAction action="handover" booking={booking}>
-            <ConditionForm action="handover" booking={booking} />
+            <HandoverForm booking={booking} />
           </OpenAction>
         )}
       </LoadedBooking>

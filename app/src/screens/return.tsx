@@ -1,6 +1,6 @@
 import { Screen } from "@/components/screens/screen";
-import { ConditionForm } from "@/features/bookings/components/condition-form";
 import { LoadedBooking, OpenAction } from "@/features/bookings/components/open-action";
+import { ReturnForm } from "@/features/bookings/components/return-form";
 import type { ScreenProps } from "@/hooks/use-go";
 
 export default function ReturnScreen({ route }: ScreenProps<"Return">) {
@@ -11,7 +11,7 @@ export default function ReturnScreen({ route }: ScreenProps<"Return">) {
           const action = booking.side === "owner" ? "return" : "reportReturned";
           return (
             <OpenAction action={action} booking={booking}>
-              <ConditionForm action={action} booking={booking} />
+              <ReturnForm action={action} booking={booking} />
             </OpenAction>
           );
         }}

@@ -1,4 +1,5 @@
-import type { Booking, BookingAction } from "@peer-rental/core/bookings";
+import type { Booking, BookingAction, BookingLine } from "@peer-rental/core/bookings";
+import { DAY_MS } from "@peer-rental/core/time";
 
 const LEADING: BookingAction[] = [
   "approve",
@@ -23,9 +24,15 @@ const SECONDING: BookingAction[] = [
   "extend",
 ];
 
-/** Two of the open actions get a button. The rest go in the menu. */
-export function arrangeActions({ actions, side }: Pick<Booking, "actions" | "side">) {
-  const primary = LEADING.find((action) => actions.includes(action));
+export const isLongBeforePickup = ({ pickupAt }: Pick<BookingLine, "pickupAt">, now: string): boolean =>
+  Date.parse(pickupAt) - Date.parse(now) > DAY_MS;
+
+type Standing = Pick<Booking, "actions" | "side" | "now"> & { lines: Pick<BookingLine, "status" | "pickupAt">[] };
+
+/** Two of the open actions get a button. The rest go in the menu, as does the handover until the day before pickup. */
+export function arrangeActions({ actions, side, lines, now }: Standing) {
+  const isPickupNear = lines.some((line) => line.status === "waiting" && !isLongBeforePickup(line, now));
+  const primary = LEADING.find((action) => actions.includes(action) && (action !== "handover" || isPickupNear));
   const secondary = SECONDING.find(
     // An owner's cancellation is rare, and should not sit beside the handover.
     (action) => actions.includes(action) && action !== primary && !(action === "cancel" && side === "owner"),

@@ -6,11 +6,12 @@ import {
   splitForCompletion,
 } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
-import { describeWhen } from "@peer-rental/core/time";
+import { describeSpan, describeWhen } from "@peer-rental/core/time";
 
 import type { Tone } from "@/components/ui/tone";
 import { describeInstant } from "@/utils/instants";
 
+import { isLongBeforePickup } from "./arrange-actions";
 import { otherParty } from "./labels";
 
 /** One thing that the viewer should know about where a booking stands. */
@@ -77,7 +78,9 @@ function beforeHandover(booking: Booking, line: BookingLine): Outlook {
     return {
       tone: "info",
       title,
-      message: "Mark it handed over when you meet. Photos help if you ever need to claim.",
+      message: isLongBeforePickup(line, booking.now)
+        ? "Nothing is needed until then. The handover is marked here when you meet."
+        : "Mark it handed over when you meet. Photos help if you ever need to claim.",
     };
   const message = deadlines.freeCancellationUntil
     ? `You can cancel for a full refund until ${by(booking, deadlines.freeCancellationUntil)}.`
@@ -92,10 +95,11 @@ function whileUnderWay(booking: Booking): Outlook {
   const out = soonest(lines, "dueAt", "out");
   const waiting = soonest(lines, "pickupAt", "waiting");
   if (out?.overdue) {
-    const message =
+    const step =
       side === "owner"
-        ? "Its dates stay blocked. You can bill the late time, and after 72 hours report it lost."
-        : "Return it as soon as you can. The owner can bill the late time at the booked rates.";
+        ? "If it is back, mark it returned with the time that it came. After 72 hours you can report it lost."
+        : "Return it as soon as you can.";
+    const message = booking.lateTime ? step : `${step} No late time is owed so far.`;
     return { tone: "danger", title: `Overdue since ${describeWhen(out.dueTime)}`, message };
   }
   if (waiting && (!out || waiting.pickupAt < out.dueAt)) return beforeHandover(booking, waiting);
@@ -111,7 +115,7 @@ function whileUnderWay(booking: Booking): Outlook {
     ? {
         tone: "warning",
         title: "The renter says it's back",
-        message: `Mark it returned, or report a problem.${stands}`,
+        message: `Mark it returned, and file a claim if it is damaged. If it isn't back, report a problem.${stands}`,
       }
     : { tone: "info", title: "Late time has stopped", message: `The owner is asked to confirm your return.${stands}` };
 }
@@ -127,11 +131,15 @@ function afterReturn(booking: Booking): Outlook {
   }
   const message =
     side === "owner"
-      ? `Your payout of ${earningOf(booking)} is made then.${claim ? "" : " Until then you can claim for damage."}`
+      ? `Your payout of ${earningOf(booking)} is made then.${!booking.actions.includes("fileClaim") ? "" : " Until then you can claim for damage."}`
       : deposit > 0 && booking.depositState === "held"
-        ? `Your ${formatCents(deposit)} deposit is released then, unless the owner files a claim.`
+        ? `Your ${formatCents(deposit - booking.depositTaken)} deposit is released then, unless the owner files a claim.`
         : "There is nothing more for you to do.";
-  return { tone: "info", title: `Completes ${by(booking, deadlines.claimBy)}`, message };
+  return {
+    tone: "info",
+    title: `${booking.cancelledBySupport ? "Closes" : "Completes"} ${by(booking, deadlines.claimBy)}`,
+    message,
+  };
 }
 
 /** What happens next and by when, or how it ended. */
@@ -191,6 +199,28 @@ export function sideIssues(booking: Booking): Outlook[] {
           ? `The ${amount} charge is being confirmed.`
           : [which, extension.paymentProblem, terms].filter(Boolean).join(" "),
     });
+  }
+  if (booking.lateTime && extension?.kind !== "late") {
+    const { lines: late, total } = booking.lateTime;
+    const which = late.map((line) => `${lines.length > 1 ? `${line.title}, ` : ""}${describeSpan(line)}`).join("; ");
+    const terms = isOwner ? "Bill it, lower it or waive it before" : "The owner can bill it until";
+    issues.push({
+      tone: "warning",
+      title: `Late time: ${formatCents(total)}`,
+      message: `${which}, at the booked rates with fees. ${terms} the booking completes.`,
+    });
+  }
+  if (booking.cancelledBySupport && status === "active") {
+    issues.push({
+      tone: "info",
+      title: "Support has refunded this rental",
+      message: "The item must still be returned. Until then its deposit and its cover stay in place.",
+    });
+  }
+  for (const { title, heldBy, pickupAt, lateElsewhere } of lines) {
+    if (!heldBy || lateElsewhere || isLongBeforePickup({ pickupAt }, booking.now)) continue;
+    const message = "It must be marked returned before this handover.";
+    issues.push({ tone: "warning", title: `${title} is out with ${heldBy.name ?? "another renter"}`, message });
   }
   if (depositState === "declined" && (actions.includes("changeDepositCard") || actions.includes("waiveDeposit"))) {
     const message = isOwner

@@ -1,7 +1,6 @@
 import { Text, TouchableRipple } from "react-native-paper";
 
 import type { Booking } from "@peer-rental/core/bookings";
-import { formatCents } from "@peer-rental/core/money";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { Callout } from "@/components/ui/callout";
@@ -13,11 +12,12 @@ import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { GAP } from "@/lib/theme";
 
-import { CLAIM_BADGES, otherParty } from "../labels";
+import { otherParty } from "../labels";
 import { nextStep, sideIssues } from "../outlook";
 import { BookingActions } from "./booking-actions";
 import { BookingMoney } from "./booking-money";
 import { BookingTimeline } from "./booking-timeline";
+import { ClaimLinks } from "./claim-links";
 import { LineDetails } from "./line-details";
 import { RivalRequests } from "./rival-requests";
 import { StatusLine } from "./status-line";
@@ -30,7 +30,7 @@ interface BookingDetailProps {
 
 export function BookingDetail({ booking, onMessage, isOpeningMessages }: BookingDetailProps) {
   const go = useGo();
-  const { id, claim, side, status } = booking;
+  const { id, side, status } = booking;
   const person = otherParty(booking);
   return (
     <>
@@ -40,14 +40,7 @@ export function BookingDetail({ booking, onMessage, isOpeningMessages }: Booking
           <Callout key={outlook.title} {...outlook} />
         ))}
         <RivalRequests booking={booking} />
-        {claim && (
-          <LinkRow
-            icon="shield-alert-outline"
-            label={`Claim for ${formatCents(claim.amount)}`}
-            note={CLAIM_BADGES[claim.status].label}
-            onPress={() => go.navigate("Claim", { id })}
-          />
-        )}
+        <ClaimLinks booking={booking} onOpen={(claimId) => go.navigate("Claim", { id, claimId })} />
         {side === "owner" && status === "completed" && (
           <LinkRow icon="bank-outline" label="Payouts" onPress={() => go.navigate("Payouts")} />
         )}

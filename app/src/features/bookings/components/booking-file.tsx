@@ -13,10 +13,10 @@ import { FeeRows } from "@/features/projects/components/fee-rows";
 import { useGo } from "@/hooks/use-go";
 import { GAP } from "@/lib/theme";
 
-import { CLAIM_BADGES } from "../labels";
 import { AdminRefundSheet } from "./admin-refund-sheet";
 import { MovementsCard } from "./booking-money";
 import { BookingTimeline } from "./booking-timeline";
+import { ClaimLinks } from "./claim-links";
 import { LineDetails } from "./line-details";
 import { DepositRow } from "./receipt-rows";
 import { SettlementSheet } from "./settlement-sheet";
@@ -27,7 +27,7 @@ export function BookingFile({ file }: { file: AdminBooking }) {
   const go = useGo();
   const [sheet, setSheet] = useState<"settle" | "refund">();
   const { booking, refundable, movements } = file;
-  const { claim, disputed } = booking;
+  const { disputed } = booking;
   const report = booking.timeline.findLast(({ kind }) => kind === "problemReported");
   const close = () => setSheet(undefined);
 
@@ -51,14 +51,7 @@ export function BookingFile({ file }: { file: AdminBooking }) {
             onPress={() => go.navigate("AdminUser", { id: booking[side].id })}
           />
         ))}
-        {claim && (
-          <LinkRow
-            icon="shield-alert-outline"
-            label={`Claim for ${formatCents(claim.amount)}`}
-            note={CLAIM_BADGES[claim.status].label}
-            onPress={() => go.navigate("ClaimDecision", { id: claim.id })}
-          />
-        )}
+        <ClaimLinks booking={booking} onOpen={(id) => go.navigate("ClaimDecision", { id })} />
         {booking.lines.map((line) => (
           <LineDetails key={line.id} booking={booking} line={line} />
         ))}

@@ -52,9 +52,9 @@ function SegmentList({ route: { name: segment } }: { route: { name: Segment } })
     <PagedList
       query={query}
       header={
-        segment === "past" ? (
+        segment === "requests" ? undefined : (
           <LinkRow icon="tag-outline" label="Purchases and sales" onPress={() => go.navigate("Sales")} />
-        ) : undefined
+        )
       }
       empty={{ ...EMPTY[segment], action: segment === "upcoming" ? explore : undefined }}
       renderItem={(booking) => (

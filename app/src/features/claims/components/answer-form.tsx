@@ -2,6 +2,7 @@ import { Text } from "react-native-paper";
 
 import { MAX_CONDITION_PHOTOS } from "@peer-rental/core/bookings";
 import { type Claim, claimAnswerSchema, claimRoutes } from "@peer-rental/core/claims";
+import { formatCents } from "@peer-rental/core/money";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -21,7 +22,7 @@ export function AnswerForm({ claim, onDone }: { claim: Claim; onDone: () => void
   return (
     <>
       <ScrollBody>
-        <TintedCard title="The owner's claim">
+        <TintedCard title={`The owner claims ${formatCents(claim.amount)}`}>
           <Text variant="bodyLarge">{claim.description}</Text>
         </TintedCard>
         <TextField
@@ -38,7 +39,11 @@ export function AnswerForm({ claim, onDone }: { claim: Claim; onDone: () => void
         primary={{
           label: "Send answer",
           busy: formState.isSubmitting,
-          onPress: submit((body) => answer.mutateAsync({ params: { id: claim.id }, body }).then(onDone)),
+          onPress: submit((body) =>
+            answer
+              .mutateAsync({ params: { id: claim.id }, body: { ...body, expectedAmount: claim.amount } })
+              .then(onDone),
+          ),
         }}
       >
         <FormProblem control={control} />

@@ -1,8 +1,8 @@
 import type { z } from "zod";
 
 import { type BookingLine, MAX_CONDITION_PHOTOS } from "@peer-rental/core/bookings";
-import { type Claim, MAX_CLAIM, claimRoutes } from "@peer-rental/core/claims";
-import { formatPrice } from "@peer-rental/core/money";
+import { type Claim, claimRoutes } from "@peer-rental/core/claims";
+import { type Cents, formatPrice } from "@peer-rental/core/money";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -14,25 +14,27 @@ import { LineChoices } from "@/features/bookings/components/line-choices";
 import { PhotosField } from "@/features/media/components/photos-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-const schema = claimRoutes.reportLost.body;
+const { body: lossSchema } = claimRoutes.reportLost;
 
 interface ClaimFormProps {
-  bookingId: string;
+  draft: string;
   terms: string;
   submitLabel: string;
   /** The claim that is being changed. */
   claim?: Claim;
-  /** The items that can be reported lost, where that is what the claim is for. */
-  missing?: BookingLine[];
-  onSend: (values: z.output<typeof schema>) => Promise<unknown>;
+  /** The items that a new claim can be for. */
+  choice?: { question: string; lines: BookingLine[]; chosen: BookingLine[] };
+  /** The most that can be claimed. At zero, no amount is asked for. */
+  cover: Cents;
+  onSend: (values: z.output<typeof lossSchema>) => Promise<unknown>;
   onCancel: () => void;
 }
 
-export function ClaimForm({ bookingId, terms, submitLabel, claim, missing, onSend, onCancel }: ClaimFormProps) {
-  const { control, submit, formState } = useSchemaForm(schema, {
-    draft: `${missing ? "loss" : "claim"}:${claim?.id ?? bookingId}`,
+export function ClaimForm({ draft, terms, submitLabel, claim, choice, cover, onSend, onCancel }: ClaimFormProps) {
+  const { control, submit, formState } = useSchemaForm(lossSchema, {
+    draft,
     defaultValues: {
-      lineIds: missing?.map((line) => line.id),
+      lineIds: choice?.chosen.map((line) => line.id),
       description: claim?.description ?? "",
       amount: claim?.amount,
       photos: claim?.photos ?? [],
@@ -42,14 +44,16 @@ export function ClaimForm({ bookingId, terms, submitLabel, claim, missing, onSen
     <>
       <ScrollBody>
         <Callout icon="shield-check-outline" message={terms} />
-        {missing && <LineChoices control={control} name="lineIds" label="What is lost?" lines={missing} />}
+        {choice && <LineChoices control={control} name="lineIds" label={choice.question} lines={choice.lines} />}
         <TextField control={control} name="description" label="What happened" multiline />
-        <MoneyField
-          control={control}
-          name="amount"
-          label="Amount"
-          hint={`The cost to repair or replace it, up to ${formatPrice(MAX_CLAIM)}.`}
-        />
+        {cover > 0 && (
+          <MoneyField
+            control={control}
+            name="amount"
+            label="Amount"
+            hint={`The cost to repair or replace it, up to ${formatPrice(cover)}.`}
+          />
+        )}
         <PhotosField
           control={control}
           name="photos"

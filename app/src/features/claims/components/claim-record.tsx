@@ -32,12 +32,18 @@ export const WhoPays = ({ fromDeposit, fromPlan }: { fromDeposit: number; fromPl
 );
 
 function Decision({ decision }: { decision: NonNullable<Claim["decision"]> }) {
-  const { amount, fromDeposit, fromPlan, reason, at } = decision;
+  const { by, amount, fromDeposit, fromPlan, charged, reason, at } = decision;
   return (
-    <TintedCard title="Decision">
+    <TintedCard title={by === "renter" ? "Accepted by the renter" : "Decision"}>
       {reason ? <Text variant="bodyLarge">{reason}</Text> : null}
       <Muted variant="bodySmall">{describeInstant(at)}</Muted>
-      {amount > 0 && fromDeposit !== null && fromPlan !== null && (
+      {by === "renter" && (
+        <>
+          <FigureRow label="From the renter's deposit" value={formatCents(fromDeposit ?? 0)} />
+          <FigureRow label="Charged to the renter" value={formatCents(charged)} />
+        </>
+      )}
+      {by === "admin" && amount > 0 && fromDeposit !== null && fromPlan !== null && (
         <WhoPays fromDeposit={fromDeposit} fromPlan={fromPlan} />
       )}
       <Divider />
@@ -45,6 +51,24 @@ function Decision({ decision }: { decision: NonNullable<Claim["decision"]> }) {
     </TintedCard>
   );
 }
+
+const EarlierVersion = ({
+  amount,
+  description,
+  photos,
+  answer,
+  answerPhotos,
+  replacedAt,
+}: Claim["earlier"][number]) => (
+  <TintedCard title={`Earlier version: ${formatCents(amount)}`}>
+    <Muted variant="bodySmall">Changed by the owner {describeInstant(replacedAt)}</Muted>
+    <Text variant="bodyMedium">{description}</Text>
+    <PhotoStrip urls={photos} label="Earlier claim photo" width={88} />
+    <Text variant="titleSmall">The renter's answer to it</Text>
+    <Text variant="bodyMedium">{answer}</Text>
+    <PhotoStrip urls={answerPhotos} label="Renter's earlier photo" width={88} />
+  </TintedCard>
+);
 
 /** The decision, if there is one, and what each side said. */
 export const ClaimRecord = ({ claim }: { claim: Claim }) => (
@@ -60,9 +84,14 @@ export const ClaimRecord = ({ claim }: { claim: Claim }) => (
       {claim.answer ? (
         <Text variant="bodyLarge">{claim.answer}</Text>
       ) : (
-        <Muted>{claim.decision ? "None was given." : "None yet."}</Muted>
+        <Muted>
+          {claim.decision ? "None was given." : claim.earlier.length > 0 ? "None yet to this version." : "None yet."}
+        </Muted>
       )}
       <PhotoStrip urls={claim.answerPhotos} label="Renter's photo" width={88} />
     </TintedCard>
+    {[...claim.earlier].reverse().map((version, index) => (
+      <EarlierVersion key={index} {...version} />
+    ))}
   </>
 );

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { type Booking, isOpenClaim } from "@peer-rental/core/bookings";
-import { type Claim, claimRoutes } from "@peer-rental/core/claims";
+import { type ClaimWithDeposit, claimRoutes } from "@peer-rental/core/claims";
 import { formatCents } from "@peer-rental/core/money";
 
 import { Loaded } from "@/components/screens/loaded";
@@ -12,23 +12,27 @@ import { useBookingAction } from "@/features/bookings/api/bookings";
 import { GAP } from "@/lib/theme";
 
 import { useClaim } from "../api/claims";
+import { AcceptSheet } from "./accept-sheet";
 import { AnswerForm } from "./answer-form";
 import { ClaimForm } from "./claim-form";
 import { ClaimHead, ClaimRecord } from "./claim-record";
 
-function stakesFor({ side, deposit, depositState }: Booking): string {
-  if (side === "owner")
-    return "Support compares the photos and decides. You can change the claim until then, and your payout waits.";
+function stakesOf({ side, depositHeld, answer }: ClaimWithDeposit): string {
+  if (side === "owner") {
+    const again = answer ? " If you change it, the renter is asked to answer again." : "";
+    return `Unless the renter accepts it, support compares the photos and decides. Your payout waits until then.${again}`;
+  }
   const exposure =
-    depositState === "held"
-      ? `At most your ${formatCents(deposit)} deposit can be taken`
+    depositHeld > 0
+      ? `At most your ${formatCents(depositHeld)} deposit can be taken`
       : "Only a deposit can be taken from you";
-  return `Support reads both sides before deciding. ${exposure}; the protection plan pays any rest.`;
+  return `Unless you accept it, support reads both sides and decides. ${exposure}; the protection plan pays any rest.`;
 }
 
-function ClaimStanding({ booking, claim }: { booking: Booking; claim: Claim }) {
+function ClaimStanding({ booking, claim }: { booking: Booking; claim: ClaimWithDeposit }) {
   const edit = useBookingAction(claimRoutes.edit);
   const [isWriting, setIsWriting] = useState(false);
+  const [isAccepting, setIsAccepting] = useState(false);
   const stopWriting = () => setIsWriting(false);
   const isOwner = booking.side === "owner";
   const isOpen = isOpenClaim(claim);
@@ -37,9 +41,10 @@ function ClaimStanding({ booking, claim }: { booking: Booking; claim: Claim }) {
   if (isWriting) {
     return (
       <ClaimForm
-        bookingId={booking.id}
+        draft={`claim:${claim.id}`}
+        cover={booking.coverLeft + claim.amount}
         claim={claim}
-        terms={stakesFor(booking)}
+        terms={stakesOf(claim)}
         submitLabel="Save claim"
         onSend={({ amount = 0, ...body }) =>
           edit.mutateAsync({ params: { id: claim.id }, body: { ...body, amount } }).then(stopWriting)
@@ -53,14 +58,27 @@ function ClaimStanding({ booking, claim }: { booking: Booking; claim: Claim }) {
     <>
       <ScrollBody gap={GAP}>
         <ClaimHead claim={claim} />
-        {isOpen && <Callout message={stakesFor(booking)} />}
+        {isOpen && !isOwner && !claim.answer && claim.earlier.length > 0 && (
+          <Callout
+            tone="warning"
+            title="The owner changed this claim"
+            message="Your answer was to the earlier version, so please answer again."
+          />
+        )}
+        {isOpen && <Callout message={stakesOf(claim)} />}
         <ClaimRecord claim={claim} />
       </ScrollBody>
-      {isOpen && <ActionBar primary={{ label, onPress: () => setIsWriting(true) }} />}
+      {isOpen && (
+        <ActionBar
+          primary={{ label, onPress: () => setIsWriting(true) }}
+          secondary={isOwner ? undefined : { label: "Accept and pay", onPress: () => setIsAccepting(true) }}
+        />
+      )}
+      {isOpen && isAccepting && <AcceptSheet claim={claim} onClose={() => setIsAccepting(false)} />}
     </>
   );
 }
 
-export const FiledClaim = ({ booking }: { booking: Booking }) => (
-  <Loaded query={useClaim(booking.id)}>{(claim) => <ClaimStanding booking={booking} claim={claim} />}</Loaded>
+export const FiledClaim = ({ booking, claimId }: { booking: Booking; claimId?: string }) => (
+  <Loaded query={useClaim(booking.id, claimId)}>{(claim) => <ClaimStanding booking={booking} claim={claim} />}</Loaded>
 );
