@@ -1,5 +1,6 @@
 import type { Side } from "@peer-rental/core/bookings";
 import { appLink } from "@peer-rental/core/links";
+import type { NoticeKind } from "@peer-rental/core/notices";
 
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
@@ -19,8 +20,22 @@ type Happening = Pick<EventRow, "kind" | "text"> &
 export const both = (title: string): Record<Side, string> => ({ renter: title, owner: title });
 export const otherThan = (side: Side, title: string) => ({ [side === "renter" ? "owner" : "renter"]: title });
 
+/** Most news of a booking needs an answer or changes someone's plans, so only the rest is listed. */
+const QUIET_NOTICES: Record<string, NoticeKind> = {
+  "Pickup soon": "reminder",
+  "Due back soon": "reminder",
+  "Handed over": "update",
+  "Return confirmed": "update",
+  "Rental complete": "update",
+  "Refund on its way": "update",
+  "Deposit waived": "update",
+  "Claim answered": "update",
+  "Request withdrawn": "update",
+};
+
 export const noticeOf = (booking: Heading, side: Side, title: string, body: string): NewNotice => ({
   userId: booking[`${side}Id`],
+  kind: QUIET_NOTICES[title] ?? "action",
   tab: "Bookings",
   title: `${title}: ${booking.title}`,
   body,

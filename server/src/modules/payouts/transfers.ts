@@ -19,7 +19,7 @@ export const findAccount = (ctx: Context, ownerId: string) =>
 const readPayout = (ctx: Context, id: string): Promise<PayoutRow> =>
   ctx.db.selectFrom("payouts").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
 
-const tellOwner = (ctx: Context, userId: string, notice: Pick<NewNotice, "title" | "body">) =>
+const tellOwner = (ctx: Context, userId: string, notice: Pick<NewNotice, "title" | "body" | "kind">) =>
   notify(ctx, { ...notice, userId, tab: "MyListings", link: appLink("MyListings", "Payouts") });
 
 /** Does nothing while the payout must wait. Whatever ends the wait schedules this again. */
@@ -31,7 +31,7 @@ export const sendPayout = defineJob("payouts.send", (ctx, id) =>
     if (transferId || account?.failure) return;
     if (!account) {
       const body = `Add your bank details and we'll send it for ${title}.`;
-      return tellOwner(ctx, ownerId, { title: `${formatCents(amount)} is waiting for you`, body });
+      return tellOwner(ctx, ownerId, { title: `${formatCents(amount)} is waiting for you`, body, kind: "action" });
     }
     const operations = await subjectOperations(ctx, subjectId);
     if (operations.some(({ kind, status }) => kind === "capture" && status === "pending")) return;
@@ -99,5 +99,5 @@ export async function followTransfer(ctx: Context, transfer: Operation): Promise
     .where((where) => where.and({ ownerId, instrumentId }))
     .execute();
   const body = `${reason} Your ${formatCents(amount)} for ${title} is safe, and is sent again once you do.`;
-  await tellOwner(ctx, ownerId, { title: "Update bank details", body });
+  await tellOwner(ctx, ownerId, { title: "Update bank details", body, kind: "action" });
 }
