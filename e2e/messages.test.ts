@@ -6,7 +6,7 @@ import { createListing } from "../server/test/support/listings.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
 import { layCable } from "./support/cable.ts";
-import { pickPhotos } from "./support/photos.ts";
+import { addPhotoToMessage } from "./support/photos.ts";
 
 const WAITING = "Waiting for connection";
 const OFFLINE = "You’re offline";
@@ -47,7 +47,7 @@ describe.skipIf(!hasChromium)("messages", () => {
     await renters.inspect("messages-new");
 
     await send(renters, "Is the trailer free on Saturday? I need to take an old fence to the dump.");
-    await pickPhotos(renters, "Add photos");
+    await addPhotoToMessage(renters);
     await send(renters, "This is the load.");
     await owners.control("Messages, 2 new").waitFor();
     await owners.see("This is the load.");
@@ -163,17 +163,50 @@ describe.skipIf(!hasChromium)("messages", () => {
     await phone.goTo(path);
     await phone.see(OFFLINE, "This didn't load");
     await phone.inspect("messages-failed");
+    await addPhotoToMessage(phone);
     await send(phone, "Kept on the phone");
 
     await phone.goTo("/messages");
     await phone.see(OFFLINE, WAITING);
     await phone.tap(/Sample owner/);
     await phone.see("Kept on the phone");
+    await phone.control("Photo 1 of 1").waitFor();
     await phone.inspect("messages-restarted");
 
+    await phone.page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes("/conversations")).forEach((key) => localStorage.removeItem(key)));
+    await phone.goTo("/messages");
+    await phone.see(WAITING);
+    await phone.inspect("messages-unlisted");
+
     isDown = false;
-    await phone.see(/· Sent/);
-    expect(await stored()).toEqual(["Kept on the phone"]);
+    await phone.see("Sample owner", "You: Kept on the phone");
+    const [message] = (await renter.get(`${path.replace("/messages/conversation", "/conversations")}/messages`)).items;
+    expect([await stored(), (await renter.try.get(message.photoUrls[0])).status]).toEqual([["Kept on the phone"], 200]);
+  });
+
+  test("a message that was waiting when the session ended elsewhere goes after signing in again", async () => {
+    const { renter, path, stored } = await chat();
+    await renter.put("/me/contacts", { contact: "lapsed@example.com", code: "any" });
+    const cable = await layCable(server);
+    const phone = await open(renter, path, { baseURL: cable.url });
+    await phone.see("Say hello");
+    cable.cut();
+    await phone.see(OFFLINE);
+    await send(phone, "Still to go");
+    await renter.delete("/auth/sessions");
+    cable.mend();
+    await phone.see("1 message not sent");
+    await phone.page.reload();
+    await phone.see("1 message not sent");
+    await phone.inspect("messages-signed-out");
+
+    await phone.tap("Sign in or join");
+    await phone.type("Email or phone", "lapsed@example.com");
+    await phone.inspect("sign-in-terms");
+    await phone.tap("Send code");
+    await phone.type("Code", "123456");
+    await phone.tap("Sign in");
+    await expect.poll(stored, SOON).toEqual(["Still to go"]);
   });
 
   test("a long conversation opens at its end, pages back, and takes a draft without sending it", async () => {
@@ -195,6 +228,14 @@ describe.skipIf(!hasChromium)("messages", () => {
       }, SOON)
       .toBe(1);
     expect((await stored()).at(-1)).toBe("Message 50");
+
+    const unread = async () => (await owner.get("/conversations")).items[0].unread;
+    await say(renter, "While scrolled away");
+    await phone.control("1 new message").waitFor();
+    await phone.shot("messages-scrolled-away");
+    expect(await unread()).toBe(1);
+    await phone.tap("1 new message");
+    await expect.poll(unread, SOON).toBe(0);
   });
 
   test("a notice raises the bell and its tab, and a tap opens its link", async () => {

@@ -39,7 +39,8 @@ describe.skipIf(!hasChromium)("reviews", () => {
     await phone.tap("Request a quote");
     await phone.field("Your project").waitFor();
     await phone.tap("Back");
-    await phone.tap("Report this person");
+    await phone.tap("More for Sample owner");
+    await phone.tap("Report");
     await phone.page.waitForURL(`**/report/user/${owner.id}`);
   });
 });

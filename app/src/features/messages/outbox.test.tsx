@@ -151,3 +151,13 @@ test("a socket that can't connect doesn't make the app offline while the server 
 test("a phone's composer offers the camera", () => {
   expect(screen.getByLabelText("Take a photo")).toBeOnTheScreen();
 });
+
+test("what another account left in the queue is dropped, and never sent", async () => {
+  screen.unmount();
+  const left = { clientId: "left", conversationId: ID, text: "Someone else's", photoUrls: [] };
+  useOutbox.setState({ senderId: ID, queue: [left] });
+  renderScreen(<LiveUpdates />);
+  await pass(2000);
+  expect([sentTexts(), useOutbox.getState().queue]).toEqual([[], []]);
+  expect(screen.getByText(/last account on this device/)).toBeOnTheScreen();
+});
