@@ -173,7 +173,11 @@ describe.skipIf(!hasChromium)("messages", () => {
     await phone.control("Photo 1 of 1").waitFor();
     await phone.inspect("messages-restarted");
 
-    await phone.page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes("/conversations")).forEach((key) => localStorage.removeItem(key)));
+    await phone.page.evaluate(() =>
+      Object.keys(localStorage)
+        .filter((key) => key.includes("/conversations"))
+        .forEach((key) => localStorage.removeItem(key)),
+    );
     await phone.goTo("/messages");
     await phone.see(WAITING);
     await phone.inspect("messages-unlisted");

@@ -2,7 +2,7 @@ import multipart from "@fastify/multipart";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 
-import { notFound } from "@peer-rental/core/api";
+import { forbidden, notFound } from "@peer-rental/core/api";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
 import type { Authenticate } from "../kernel/actor.ts";
@@ -68,7 +68,11 @@ function acceptBodies(http: FastifyInstance): void {
   http.addContentTypeParser<string>(
     "application/x-www-form-urlencoded",
     { parseAs: "string" },
-    (_request, text, done) => done(null, Object.fromEntries(new URLSearchParams(text))),
+    // Unlike JSON, a form can be posted by any web page that someone has open, to the demo's sandbox too.
+    ({ headers: { "sec-fetch-site": site = "same-origin" } }, text, done) =>
+      site === "same-origin"
+        ? done(null, Object.fromEntries(new URLSearchParams(text)))
+        : done(forbidden("A form from another site isn't accepted.")),
   );
   http.addContentTypeParser<Buffer>("text/calendar", { parseAs: "buffer" }, (_request, bytes, done) =>
     done(null, new TextDecoder().decode(bytes)),

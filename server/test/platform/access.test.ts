@@ -48,6 +48,11 @@ describe("demo", () => {
     expect(await statusFor("localhost.example.com")).toBe(403);
   });
 
+  test("a form that another site posts is refused", async () => {
+    const headers = { "content-type": "application/x-www-form-urlencoded", "sec-fetch-site": "cross-site" };
+    expect((await server.stranger.try.post("/sandbox/users", "zip=78704", headers)).status).toBe(403);
+  });
+
   test("bad input is a 422 at its field", async () => {
     const { status, body } = await server.stranger.try.post("/sandbox/users", { zip: "787" });
     expect(status).toBe(422);

@@ -61,6 +61,7 @@ async function readFleet(ctx: Context, ownerId: string) {
     ])
     .where("ownerId", "=", ownerId)
     .where("sold", "=", false)
+    .where("archivedAt", "is", null)
     .orderBy("id", "desc")
     .limit(MOST_LISTINGS)
     .execute();

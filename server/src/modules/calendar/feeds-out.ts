@@ -50,6 +50,7 @@ export async function openFeed(ctx: Context, secret: string): Promise<Readable> 
     .selectFrom("listings")
     .select(["id", "title", "timeZone"])
     .where(isFleet ? "ownerId" : "id", "=", subjectId)
+    .where("archivedAt", "is", null)
     .execute();
   const name = isFleet ? "My rentals" : (listings[0]?.title ?? "");
   return Readable.from(writeFeed(ctx, name, listings), { objectMode: false });

@@ -8,7 +8,8 @@ import { type ListingRow, lockListings, readListings } from "../listings/index.t
 
 export async function readOwnListings(ctx: Context, ownerId: string, ids: string[]): Promise<ListingRow[]> {
   const listings = await readListings(ctx, ids);
-  if (listings.filter((listing) => listing.ownerId === ownerId).length < ids.length) throw notFound("listing");
+  if (listings.filter((listing) => listing.ownerId === ownerId && !listing.archivedAt).length < ids.length)
+    throw notFound("listing");
   return listings;
 }
 

@@ -62,7 +62,7 @@ function applyChanges(before: ListingRow, changes: ListingChanges): ListingEntry
 
 export function editListing(ctx: Context, ownerId: string, id: string, changes: ListingChanges): Promise<ListingRow> {
   return changeListing(ctx, id, async (ctx, before) => {
-    if (before.ownerId !== ownerId) throw notFound("listing");
+    if (before.ownerId !== ownerId || before.archivedAt) throw notFound("listing");
     const entry = applyChanges(before, changes);
     const problems = entryProblems(entry);
     if (problems.length > 0) throw invalidFields(problems);

@@ -13,7 +13,7 @@ export const readListing = async (ctx: Context, id: string): Promise<ListingRow>
 
 export async function readOwnListing(ctx: Context, ownerId: string, id: string): Promise<ListingRow> {
   const listing = await readListing(ctx, id);
-  if (listing.ownerId !== ownerId) throw notFound("listing");
+  if (listing.ownerId !== ownerId || listing.archivedAt) throw notFound("listing");
   return listing;
 }
 

@@ -51,6 +51,7 @@ export async function showListing(ctx: Context, viewer: Actor, id: string): Prom
   const row = await selectShown(ctx)
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("listing"));
+  if (row.archivedAt && !viewer.isAdmin) throw notFound("listing");
   if (row.ownerId === viewer.id) return ownerView(ctx, row);
 
   const seesAddress = (await addressViewers.run(ctx, { listingId: id, viewerId: viewer.id })).includes(true);
@@ -71,6 +72,7 @@ export async function pageOwnListings(
   const words = query.q?.split(/\s+/) ?? [];
   const found = selectShown(ctx)
     .where("ownerId", "=", ownerId)
+    .where("archivedAt", "is", null)
     .where((where) => where.and(words.map((word) => sql<boolean>`strpos(lower(title), lower(${word})) > 0`)));
   return mapPage(await pageById(found, query), (row) => ownerView(ctx, row));
 }

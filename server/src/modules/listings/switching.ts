@@ -15,6 +15,7 @@ export const todayIn = (ctx: Context, timeZone: string): LocalDate => dateOf(wal
 
 /** Why a listing has to stay off, if it does. */
 async function keptOffBecause(ctx: Context, listing: ListingRow): Promise<string | null> {
+  if (listing.archivedAt) return "This listing is archived.";
   if (listing.sold) return "This item was sold. Copy the listing to offer another like it.";
   if (listing.takedownReason !== null) return `Support took this listing down: ${listing.takedownReason}`;
   const owner = await readUser(ctx, listing.ownerId);

@@ -37,6 +37,8 @@ interface ListingsTable {
   sold: Generated<boolean>;
   /** Set while support staff have it taken down. */
   takedownReason: string | null;
+  /** An archived listing is in no list of its owner's, and only support staff can open it. */
+  archivedAt: Date | null;
   trackerId: string | null;
   badge: string | null;
   rating: Generated<number>;

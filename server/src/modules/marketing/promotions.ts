@@ -24,7 +24,8 @@ export function pagePerformance(ctx: Context, ownerId: string, query: PageQuery)
         where line.listing_id = listings.id and bookings.status in ('approved', 'active', 'returned', 'completed')
       )`.as("bookings"),
     ])
-    .where("ownerId", "=", ownerId);
+    .where("ownerId", "=", ownerId)
+    .where("archivedAt", "is", null);
   return pageById(listings, query);
 }
 

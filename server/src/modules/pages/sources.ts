@@ -4,10 +4,8 @@ import path from "node:path";
 
 import type { PageName } from "@peer-rental/core/pages";
 
-import { WEB_APP_FOLDER } from "../../built.ts";
+import { SHIPPED_PAGES } from "../../built.ts";
 import type { Context } from "../../kernel/context.ts";
-
-const SHIPPED_PAGES = path.join(WEB_APP_FOLDER, "../../pages");
 
 /** The operator's Markdown file if they have one, and ours otherwise. It is read each time, so an edit needs no restart. */
 export async function readSource({ settings: { PAGES_DIR } }: Context, name: PageName): Promise<string> {

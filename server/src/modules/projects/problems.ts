@@ -5,7 +5,7 @@ import type { ItemProblemCode } from "@peer-rental/core/projects";
 
 import type { Context } from "../../kernel/context.ts";
 import { idsOf } from "../../kernel/rows.ts";
-import { readUser } from "../accounts/index.ts";
+import { findBlocks, readUser } from "../accounts/index.ts";
 import { type SpanVerdict, checkAvailability, readRules } from "../calendar/index.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { placeOfZip } from "../places/index.ts";
@@ -34,8 +34,9 @@ const ID_REQUIRED: ItemProblem = {
   message: "The owner rents this only to people whose ID has been checked.",
 };
 
-function listingProblem(listing: ListingRow, renterId: string): ItemProblem | null {
+function listingProblem(listing: ListingRow, renterId: string, block: string | undefined): ItemProblem | null {
   if (listing.ownerId === renterId) return { code: "own_listing", message: "You can't book your own listing." };
+  if (block) return { code: "listing_unavailable", message: block };
   if (!listing.active) return { code: "listing_unavailable", message: "This listing has been turned off." };
   if (!listing.forRent) return { code: "listing_unavailable", message: "This item is for sale only, not for rent." };
   return null;
@@ -75,13 +76,18 @@ export async function priceItems<Item extends Wish>(
   const rulesOf = await readRules(ctx, idsOf(listings));
   const needsId = ({ listingId }: Wish) => rulesOf(listingId).renterIdRequired;
   const lacksId = items.some(needsId) && !(await readUser(ctx, renterId)).idVerified;
+  const blocks = await findBlocks(
+    ctx,
+    renterId,
+    listings.map(({ ownerId }) => ownerId),
+  );
   return Promise.all(
     (await withCosts(ctx, items, listings)).map(async (line, position) => {
       const { refusal, ...times } = verdicts[position] as SpanVerdict;
       const datesProblem = refusal && { code: "dates_unavailable" as const, message: refusal.message };
       const deliveryProblem = await deliveryProblemOf(line);
       const problem =
-        listingProblem(line.listing, renterId) ??
+        listingProblem(line.listing, renterId, blocks.get(line.listing.ownerId)) ??
         datesProblem ??
         deliveryProblem ??
         (lacksId && needsId(line) ? ID_REQUIRED : null);
