@@ -35,6 +35,8 @@ export interface CallOptions {
   timeoutMs?: number;
   /** The body of a route that takes a file. */
   form?: FormData;
+  /** Gives the answer as an `ArrayBuffer`. */
+  asBytes?: boolean;
   onProgress?: (fraction: number) => void;
 }
 
@@ -71,6 +73,7 @@ async function send<R extends Route>(
         "Content-Type": route.consumes ?? (body === undefined ? false : "application/json"),
         "Idempotency-Key": requestKey,
       },
+      responseType: options.asBytes ? "arraybuffer" : undefined,
       signal: options.signal,
       timeout: options.timeoutMs ?? TIMEOUT_MS,
       onUploadProgress: options.onProgress && (({ progress = 0 }) => options.onProgress?.(progress)),
@@ -88,9 +91,18 @@ async function send<R extends Route>(
   }
 }
 
+/** A refusal is JSON even where the answer was asked for as bytes. */
+function decoded(body: unknown): unknown {
+  try {
+    return body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body;
+  } catch {
+    return undefined;
+  }
+}
+
 function toApiError(failure: unknown): ApiError {
   if (!isAxiosError(failure)) throw failure;
-  const refusal = errorBodySchema.safeParse(failure.response?.data);
+  const refusal = errorBodySchema.safeParse(decoded(failure.response?.data));
   if (failure.response && refusal.success) {
     return new ApiError(failure.response.status, refusal.data.code, refusal.data.message, refusal.data.errors);
   }

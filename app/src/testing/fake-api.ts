@@ -48,7 +48,8 @@ replaceTransport(async (config) => {
   if (!fakeApi.isReachable) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
   const response = { status: 200, statusText: "", headers: {}, config };
   try {
-    return { ...response, data: await answer(config) };
+    const data = await answer(config);
+    return { ...response, data: config.responseType === "arraybuffer" ? new TextEncoder().encode(data).buffer : data };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     throw new AxiosError(error.message, undefined, config, undefined, {

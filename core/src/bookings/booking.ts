@@ -18,6 +18,17 @@ export const BOOKING_STATUSES = [
 ] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
+export const STATUS_LABELS: Record<BookingStatus, string> = {
+  requested: "Requested",
+  approved: "Approved",
+  active: "Active",
+  returned: "Returned",
+  completed: "Completed",
+  expired: "Expired",
+  declined: "Declined",
+  cancelled: "Cancelled",
+};
+
 export const STATUS_SENTENCES: Record<BookingStatus, string> = {
   requested: "This booking hasn't been approved yet.",
   approved: "This booking is approved and hasn't been handed over.",
@@ -50,6 +61,7 @@ export const BOOKING_ACTIONS = [
   "fileClaim",
   "review",
   "dropLine",
+  "discount",
   "cancel",
   "reportProblem",
 ] as const;
@@ -95,6 +107,7 @@ const bookingLineSchema = ratesSchema.extend({
   deliveryFee: centsSchema,
   deliveryLabel: z.string().nullable(),
   deliveryAddress: z.string().nullable(),
+  taxPercent: z.number(),
   /** For the owner, and for the renter from approval until the booking ends. */
   pickup: z.object({ address: z.string(), lat: z.number(), lng: z.number() }).nullable(),
   tracked: z.boolean(),
@@ -140,6 +153,7 @@ const BOOKING_EVENTS = [
   "depositWaived",
   "handedOver",
   "lineDropped",
+  "discounted",
   "extensionRequested",
   "extensionApproved",
   "extensionDeclined",
@@ -218,6 +232,8 @@ export const bookingSchema = totalsSchema.extend({
   start: z.string(),
   end: z.string(),
   deliveryLabel: z.string().nullable(),
+  /** What the owner has taken off the lines' prices. `subtotal` is what is left. */
+  discount: centsSchema,
   paymentIntentId: z.string(),
   paymentState: paymentStateSchema,
   /** The provider's reason for a failed payment. Only the renter sees it. */
@@ -253,6 +269,8 @@ export const bookingSchema = totalsSchema.extend({
       /** What support has already given back. */
       refundedBefore: centsSchema,
       ownerShare: centsSchema,
+      /** The sales tax on what is not refunded. */
+      tax: centsSchema,
       late: z.boolean(),
       explanation: z.string(),
     })

@@ -15,7 +15,6 @@ import { enteredCents } from "../money/index.ts";
 import { totalsSchema } from "../pricing/index.ts";
 import { dateOrWallTimeSchema } from "../time/index.ts";
 import { bookingSchema, extensionSchema } from "./booking.ts";
-import { receiptSchema } from "./receipt.ts";
 import { MAX_CONDITION_PHOTOS, MAX_NAMED_LINES, MAX_NOTE_LENGTH } from "./terms.ts";
 
 /** `requests` are those waiting for the viewer as owner. The viewer's own requests are `upcoming`. */
@@ -89,14 +88,6 @@ export const bookingRoutes = {
     summary: "Read a booking, with what you may do next",
     params: idParams,
     response: bookingSchema,
-  }),
-  receipt: defineRoute({
-    method: "GET",
-    path: "/bookings/:id/receipt",
-    topic: "bookings",
-    summary: "Read your side's itemized receipt and money timeline",
-    params: idParams,
-    response: receiptSchema,
   }),
   rivals: defineRoute({
     method: "GET",

@@ -23,7 +23,7 @@ export type Totals = z.infer<typeof totalsSchema>;
 
 export interface BillLine extends Pick<Totals, "subtotal" | "deliveryFee"> {
   /** The sales tax rate at its pickup place, to three decimals. */
-  taxPercent?: number;
+  taxPercent: number;
 }
 
 /** What a bill depends on besides its lines. */
@@ -59,7 +59,7 @@ export function taxLines<Line extends BillLine>(lines: Line[], discount: Cents =
   }));
   return [...new Set(lines.map((line) => line.taxPercent))].flatMap((percent) => {
     const atRate = taxed.filter((line) => line.taxPercent === percent);
-    const tax = percentHalfUp(sumOf(atRate, "taxable"), percent ?? 0);
+    const tax = percentHalfUp(sumOf(atRate, "taxable"), percent);
     return apportion(tax, atRate, "taxable").map(({ item, share }) => ({ ...item, tax: share }));
   });
 }
@@ -84,10 +84,3 @@ export const billDifference = (before: Totals, after: Totals): Totals => ({
   tax: after.tax - before.tax,
   total: after.total - before.total,
 });
-
-/** What a bill moves by when its subtotal or delivery fee does. */
-export const priceChange = (
-  booked: Pick<Totals, "subtotal" | "deliveryFee">,
-  { subtotal, deliveryFee = 0 }: { subtotal: Cents; deliveryFee?: Cents },
-  fees: FeeRates = FEE_RATES,
-): Totals => billDifference(priceBooking([booked], fees), priceBooking([booked, { subtotal, deliveryFee }], fees));

@@ -28,6 +28,9 @@ const saleSummarySchema = z.object({
   title: z.string(),
   photo: z.string().nullable(),
   price: centsSchema,
+  tax: centsSchema,
+  /** What the buyer pays: the price and the tax. */
+  total: centsSchema,
   status: saleStatusSchema,
   /** What the buyer reported, while support looks into it. */
   problem: z.string().nullable(),
@@ -48,10 +51,18 @@ export type Sale = z.infer<typeof saleSchema>;
 const action = { method: "POST", topic: "sales", movesMoney: true, params: idParams, response: saleSchema } as const;
 
 export const saleRoutes = {
+  price: defineRoute({
+    method: "GET",
+    path: "/listings/:id/sale-price",
+    topic: "listings",
+    summary: "What buying an item costs. Send `total` back as `expectedTotal`",
+    params: idParams,
+    response: saleSummarySchema.pick({ price: true, tax: true, total: true }),
+  }),
   buy: defineRoute({
     ...action,
     path: "/listings/:id/buy",
-    summary: "Buy an item. Its price is charged at once, with no fees",
+    summary: "Buy an item. Its price and any sales tax are charged at once, with no fees",
     body: z.object({ paymentMethodId: idSchema, expectedTotal: shownCents("The expected total") }),
   }),
   list: defineRoute({

@@ -19,6 +19,7 @@ import { placesModule } from "./places/index.ts";
 import { projectsModule } from "./projects/index.ts";
 import { quotesModule } from "./quotes/index.ts";
 import { removalsModule } from "./removals/index.ts";
+import { receiptsModule } from "./receipts/index.ts";
 import { reviewsModule } from "./reviews/index.ts";
 import { safetyModule } from "./safety/index.ts";
 import { salesModule } from "./sales/index.ts";
@@ -48,6 +49,7 @@ export const MODULES: Module[] = [
   payoutsModule,
   projectsModule,
   bookingsModule,
+  receiptsModule,
   checkoutModule,
   claimsModule,
   salesModule,

@@ -253,7 +253,7 @@ const RECIPES: [RegExp, Recipe][] = [
       return { id, lineId: lines[0].id };
     },
   ],
-  [/\/bookings\/:id\/(handover|refund)/, booking("approved", "owner")],
+  [/\/bookings\/:id\/(handover|refund|discount)/, booking("approved", "owner")],
   [/\/bookings\/:id\/return/, booking("active", "owner")],
   [/\/bookings\/:id\/(report-returned|problem|extension)/, booking("active", "renter")],
   [
@@ -265,7 +265,7 @@ const RECIPES: [RegExp, Recipe][] = [
   [/\/bookings\/:id\/reviews/, booking("returned", "renter", skip(2))],
   [/\/claims\/:id\/(answer|accept)/, booking("returned", "renter", claim)],
   [/\/claims\/:id/, booking("returned", "owner", claim)],
-  [/\/bookings\/:id\/cancel/, booking("approved", "renter")],
+  [/\/bookings\/:id\/(cancel|receipt)/, booking("approved", "renter")],
   [/\/bookings\/:id/, booking("requested", "owner")],
   [
     /\/extensions\/:id/,

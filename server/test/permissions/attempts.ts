@@ -87,12 +87,16 @@ function onSharedRecords(scene: Scene): Attempt[] {
     ...on(approved, "/bookings/:id", {
       GET: null,
       "GET /receipt": null,
+      "GET /receipt.pdf": null,
+      "PUT /receipt/bill-to": { billTo: "Someone else" },
+      "POST /discounts": { amount: 100, reason: "Sorry." },
       "POST /deposit-card": paying,
       "POST /waive-deposit": {},
       "POST /drop-line": { lineId: approved.lines[0].id },
       "POST /handover": {},
       "POST /cancel": {},
     }),
+    { route: "GET /bookings/:id/discount-price", params: { id: active.id }, query: { amount: 100 } },
     { route: "GET /bookings/:id/extension-price", params: { id: active.id }, query: { newEnd: "2027-06-07" } },
     ...on(scene.extension, "/extensions/:id", { "POST /decline": null, "POST /approve": null }),
     ...on(active, "/bookings/:id", {
@@ -163,11 +167,12 @@ export const forbiddenAttempts = (scene: Scene): Attempt[] =>
   [onOwnersRecords, onRentersRecords, onSharedRecords, slippedIn].flatMap((attempts) => attempts(scene));
 
 /** What anyone signed in may ask about another's listing or account. */
-export const openAttempts = ({ listing, owner, active, notice }: Scene): Attempt[] => [
+export const openAttempts = ({ listing, owner, active, notice, outsider }: Scene): Attempt[] => [
   ...on(owner, "/users/:id", { GET: null, "GET /listings": null, "GET /reviews": null }),
   ...on(listing, "/listings/:id", { GET: null, "GET /rules": null, "GET /reviews": null, "GET /position": null }),
   { route: "GET /listings/:id/calendar", params: { id: listing.id }, query: { extending: active.id } },
   { route: "GET /listings/:id/price", params: { id: listing.id }, query: days("06-03", "06-26") },
+  ...on(outsider.forSale, "/listings/:id", { "GET /sale-price": null }),
   { route: "GET /listings", query: { lat: 30.24, lng: -97.76 } },
   { route: "GET /service-records", query: { listingId: listing.id } },
   { route: "GET /s/:slug", params: { slug: "sample-yard" } },

@@ -8,8 +8,9 @@ import type { Deal, Ruling } from "./model.ts";
 import type { Weights } from "./random.ts";
 import type { Call, World } from "./world.ts";
 
-type Move = Exclude<BookingAction, "review">;
-const ALL_MOVES = BOOKING_ACTIONS.filter((action) => action !== "review");
+const NOT_PLAYED = ["review", "discount"] as const;
+type Move = Exclude<BookingAction, (typeof NOT_PLAYED)[number]>;
+const ALL_MOVES = BOOKING_ACTIONS.filter((action): action is Move => !NOT_PLAYED.some((other) => other === action));
 const FINISHED = ["completed", "expired", "declined", "cancelled"];
 
 export async function look(world: World, deal: Deal, side: Side) {

@@ -25,7 +25,7 @@ export function createClient(baseUrl: () => string, token?: string, usualHeaders
     const type = response.headers.get("content-type") ?? "";
     const content = type.includes("json")
       ? await response.json()
-      : type.startsWith("image/")
+      : /^image\/|pdf$/.test(type)
         ? Buffer.from(await response.arrayBuffer())
         : await response.text();
     return { status: response.status, body: content, headers: response.headers };

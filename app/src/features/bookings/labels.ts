@@ -5,6 +5,7 @@ import {
   type ClaimStatus,
   type DepositState,
   type LineStatus,
+  STATUS_LABELS,
   titleOf,
 } from "@peer-rental/core/bookings";
 
@@ -15,19 +16,19 @@ export interface Badge {
   tone: Tone;
 }
 
-const STATUS_BADGES: Record<BookingStatus, Badge> = {
-  requested: { label: "Requested", tone: "warning" },
-  approved: { label: "Approved", tone: "info" },
-  active: { label: "Active", tone: "success" },
-  returned: { label: "Returned", tone: "info" },
-  completed: { label: "Completed", tone: "success" },
-  expired: { label: "Expired", tone: "neutral" },
-  declined: { label: "Declined", tone: "neutral" },
-  cancelled: { label: "Cancelled", tone: "neutral" },
+const STATUS_TONES: Record<BookingStatus, Tone> = {
+  requested: "warning",
+  approved: "info",
+  active: "success",
+  returned: "info",
+  completed: "success",
+  expired: "neutral",
+  declined: "neutral",
+  cancelled: "neutral",
 };
 
 export const badgeOf = ({ status, overdue }: Booking): Badge =>
-  overdue ? { label: "Overdue", tone: "danger" } : STATUS_BADGES[status];
+  overdue ? { label: "Overdue", tone: "danger" } : { label: STATUS_LABELS[status], tone: STATUS_TONES[status] };
 
 export const CLAIM_BADGES: Record<ClaimStatus, Badge> = {
   filed: { label: "Filed", tone: "warning" },
@@ -78,6 +79,7 @@ export const ACTION_LABELS: Record<BookingAction, string> = {
   fileClaim: "File a claim",
   review: "Write a review",
   dropLine: "Drop an uncollected item",
+  discount: "Refund part of it",
   cancel: "Cancel booking",
   reportProblem: "Report a problem",
 };

@@ -1,2 +1,3 @@
 export default `
+alter table bookings add column discount bigint not null default 0 check (discount >= 0);
 `;

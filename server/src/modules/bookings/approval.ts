@@ -11,6 +11,7 @@ import {
   recordHolds,
   recordRelease,
 } from "../payments/index.ts";
+import { recordBillTax } from "./bill.ts";
 import { giveBackDates } from "./dates.ts";
 import { noticeOf, recordEvent } from "./history.ts";
 import { type BookingRecord, save, subjectOf } from "./records.ts";
@@ -24,6 +25,7 @@ export async function chargeRenter(ctx: Context, booking: BookingRecord): Promis
 
 export async function confirmApproval(ctx: Context, booking: BookingRecord): Promise<void> {
   await save(ctx, booking, { paymentState: "paid", captureId: null, refundable: booking.total, remindAt: null });
+  await recordBillTax(ctx, booking);
   await recordEvent(ctx, booking, {
     kind: "approved",
     by: "owner",

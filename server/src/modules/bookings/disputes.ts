@@ -124,7 +124,7 @@ export const cancelBeforeHandover = (ctx: Context, booking: BookingRecord, { out
  */
 export async function cancelAfterHandover(ctx: Context, booking: BookingRecord, { outcome }: Settling): Promise<void> {
   const late = outcome === "lateCancellation";
-  const split = splitForCancellation(booking, { late });
+  const split = splitForCancellation(keptLines(booking), booking, { late });
   const deliveryFee = late ? booking.deliveryFee : 0;
 
   const uncollected = linesIn(booking, "waiting");
@@ -140,7 +140,7 @@ export async function cancelAfterHandover(ctx: Context, booking: BookingRecord, 
   for (const [index, { item, share }] of shares.entries()) {
     await saveLines(ctx, [item.line], { subtotal: share, deliveryFee: index === 0 ? deliveryFee : 0 });
   }
-  await reprice(ctx, booking, { cancelledBySupport: true });
+  await reprice(ctx, booking, { cancelledBySupport: true, discount: 0 });
   if (uncollected.length > 0) await noteIfAllBack(ctx, booking, ctx.clock.now());
 
   const refunded = await refund(ctx, booking, { amount: split.refund, reason: "Cancelled by support" });

@@ -2,20 +2,26 @@ import {
   type Booking,
   type BookingStatus,
   type Side,
+  discountAfterLateCancellation,
   splitForCancellation,
   splitForCompletion,
 } from "@peer-rental/core/bookings";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 
+import { schedule } from "../../jobs/job.ts";
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag } from "../moderation/index.ts";
 import { recordRefund, releaseHolds } from "../payments/index.ts";
 import { payOwner } from "../payouts/index.ts";
+import { priceOfChanges, recordBillTax } from "./bill.ts";
 import { giveBackDates } from "./dates.ts";
-import { assertAmountShown, isLateCancellation, priceOfChanges, unpaidLateTime } from "./facts.ts";
+import { assertAmountShown, isLateCancellation, unpaidLateTime } from "./facts.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
-import { type BookingRecord, openExtension, save, saveExtension, subjectOf } from "./records.ts";
+import { type BookingRecord, keptLines, openExtension, partyIds, save, saveExtension, subjectOf } from "./records.ts";
 import type { EventRow } from "./tables.ts";
+
+/** The receipts module runs this job, for the booking and the user that its subject names. */
+export const MAIL_RECEIPT = { kind: "receipts.mail" };
 
 /** The part that support has already refunded is not refunded again. Gives what the renter gets. */
 export async function refund(
@@ -30,7 +36,7 @@ export async function refund(
 }
 
 export function cancellationSplit(booking: BookingRecord, late: boolean) {
-  const split = splitForCancellation(booking, { late });
+  const split = splitForCancellation(keptLines(booking), booking, { late });
   return { ...split, refund: Math.min(split.refund, booking.refundable) };
 }
 
@@ -44,16 +50,17 @@ export function previewCancellation(
       refund: 0,
       refundedBefore: 0,
       ownerShare: 0,
+      tax: 0,
       late: false,
       explanation: "Nothing has been charged. The hold is released.",
     };
   }
   const late = isLateCancellation(booking, side, now);
-  const { refund, ownerShare } = cancellationSplit(booking, late);
+  const { refund, ownerShare, tax } = cancellationSplit(booking, late);
   const explanation = late
-    ? "Pickup is 48 hours away or less, so half the subtotal is refunded. Fees and delivery are not."
+    ? `Pickup is 48 hours away or less, so half the subtotal is refunded${tax > 0 ? ", with its tax" : ""}. Fees and delivery are not.`
     : `${side === "renter" ? "You get" : "The renter gets"} everything back, fees included.`;
-  return { refund, refundedBefore: Math.max(0, booking.total - booking.refundable), ownerShare, late, explanation };
+  return { refund, refundedBefore: Math.max(0, booking.total - booking.refundable), ownerShare, tax, late, explanation };
 }
 
 /** Every way out passes through here, so that none leaves a hold, an extension or a flag behind. */
@@ -125,10 +132,12 @@ export async function cancelPaidBooking(
   booking: BookingRecord,
   { late, by, note }: { late: boolean; by: Side | "admin"; note?: string },
 ): Promise<void> {
-  const split = splitForCancellation(booking, { late });
+  const split = splitForCancellation(keptLines(booking), booking, { late });
   const who = by === "admin" ? "support" : `the ${by}`;
   await giveBackDates(ctx, booking.lines);
   await close(ctx, booking, "cancelled");
+  const discount = discountAfterLateCancellation(keptLines(booking), booking);
+  await recordBillTax(ctx, booking, late ? { discount } : { billed: [] });
   const refunded = await refund(ctx, booking, { amount: split.refund, reason: `Cancelled by ${who}` });
   await earn(ctx, booking, "cancellation", split.ownerShare);
 
@@ -163,6 +172,9 @@ export async function complete(ctx: Context, booking: BookingRecord): Promise<vo
   const unbilled = priceOfChanges(booking, unpaidLateTime(booking, ctx.clock.now())).total;
   await close(ctx, booking, cancelledBySupport ? "cancelled" : "completed");
   await earn(ctx, booking, cancelledBySupport ? "cancellation" : "rental", ownerShare);
+  if (ctx.providers.mail) {
+    await schedule(ctx, ...partyIds(booking).map((id) => ({ job: MAIL_RECEIPT, subject: `${booking.id}/${id}` })));
+  }
 
   const sentences = [
     `The rental is ${cancelledBySupport ? "closed" : "complete"}, and the owner is paid ${formatCents(ownerShare)}.`,

@@ -1,12 +1,12 @@
-import { type Booking, bookingRoutes as routes } from "@peer-rental/core/bookings";
+import { type Booking, discountRoutes, bookingRoutes as routes } from "@peer-rental/core/bookings";
 
 import { endpoint } from "../../http/endpoint.ts";
 import type { Context } from "../../kernel/context.ts";
 import { type ActionBody, type ActionCall, type ActionName, act, refusePayment } from "./acting.ts";
+import { priceDiscount } from "./discounts.ts";
 import { paymentUnconfirmed } from "./facts.ts";
 import { priceLateTime } from "./late-time.ts";
 import { listBookings } from "./lists.ts";
-import { readReceipt } from "./receipt.ts";
 import { readRecord, sideOf } from "./records.ts";
 import { findRivals } from "./rivals.ts";
 import { bookingLife } from "./table.ts";
@@ -25,7 +25,6 @@ const DECLINED = "The payment was declined.";
 export const bookingEndpoints = [
   endpoint(routes.list, (ctx, { user, query }) => listBookings(ctx, user.id, query)),
   endpoint(routes.read, (ctx, { user, params }) => showBooking(ctx, params.id, user)),
-  endpoint(routes.receipt, (ctx, { user, params }) => readReceipt(ctx, params.id, user)),
   endpoint(routes.rivals, (ctx, { user, params }) => findRivals(ctx, params.id, user.id)),
   endpoint(routes.priceLateTime, async (ctx, { user, params, query }) => {
     const booking = await readRecord(ctx, params.id);
@@ -40,6 +39,12 @@ export const bookingEndpoints = [
   endpoint(routes.reportReturned, taking("reportReturned")),
   endpoint(routes.dropLine, taking("dropLine")),
   endpoint(routes.reportProblem, taking("reportProblem")),
+  endpoint(discountRoutes.give, taking("discount")),
+  endpoint(discountRoutes.price, async (ctx, { user, params, query }) => {
+    const booking = await readRecord(ctx, params.id);
+    bookingLife.assertOpen("discount", booking, sideOf(booking, user.id), ctx.clock.now());
+    return priceDiscount(booking, query.amount);
+  }),
 
   // These wait for a payment, and answer 402 if it is declined or 504 if its outcome is unknown.
   endpoint(routes.approve, async (ctx, call) => {

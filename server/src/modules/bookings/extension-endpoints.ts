@@ -4,8 +4,9 @@ import { type Extension, bookingRoutes as routes } from "@peer-rental/core/booki
 import { endpoint } from "../../http/endpoint.ts";
 import type { Context } from "../../kernel/context.ts";
 import { act, refusePayment } from "./acting.ts";
+import { priceOfChanges } from "./bill.ts";
 import { planExtension } from "./extensions.ts";
-import { paymentUnconfirmed, priceOfChanges } from "./facts.ts";
+import { paymentUnconfirmed } from "./facts.ts";
 import { readRecord, sideOf } from "./records.ts";
 import { bookingLife } from "./table.ts";
 import { toExtension } from "./view.ts";

@@ -9,8 +9,9 @@ import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { toInstant } from "../../kernel/zones.ts";
 import { assertMayPay, readMethod, recordCharge } from "../payments/index.ts";
+import { priceOfChanges } from "./bill.ts";
 import { assertExtendable, moveEnds, restoreEnds } from "./dates.ts";
-import { assertAmountShown, changeOf, chooseLines, priceOfChanges } from "./facts.ts";
+import { assertAmountShown, changeOf, chooseLines } from "./facts.ts";
 import { recordEvent } from "./history.ts";
 import { reprice, returnReminderTime } from "./lines.ts";
 import {

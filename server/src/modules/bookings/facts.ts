@@ -10,7 +10,7 @@ import {
   endCovering,
 } from "@peer-rental/core/bookings";
 import { type Cents, formatCents } from "@peer-rental/core/money";
-import { type Totals, extraSubtotal, priceChange, sumOf } from "@peer-rental/core/pricing";
+import { extraSubtotal } from "@peer-rental/core/pricing";
 
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -83,9 +83,6 @@ export const changeOf = (line: Line, newEnd: string): LineChange => ({
   newEnd,
   subtotal: newEnd > line.paidThrough ? extraSubtotal(line, { start: line.start, end: line.paidThrough }, newEnd) : 0,
 });
-
-export const priceOfChanges = (booking: BookingRecord, changes: LineChange[]): Totals =>
-  priceChange(booking, { subtotal: sumOf(changes, "subtotal") }, booking);
 
 export const unpaidLateTime = (booking: BookingRecord, now: Date): LineChange[] =>
   linesIn(booking, "out", "reported", "returned", "lost")

@@ -65,6 +65,8 @@ export const extensionIsAnswered: BookingGuard = (booking) =>
 export const lateTimeIsUnpaid: BookingGuard = (booking, { now }) =>
   unpaidLateTime(booking, now).length === 0 && "There is no unpaid late time.";
 
+export const subtotalIsLeft: BookingGuard = ({ subtotal }) => subtotal === 0 && "Nothing is left to take off.";
+
 export const ownerDeclinesInstead: BookingGuard = ({ status }, { by }) =>
   by === "owner" && status === "requested" && "Decline the request instead.";
 

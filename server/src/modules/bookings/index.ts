@@ -10,12 +10,14 @@ export { depositHeld } from "./awards.ts";
 export { leadingClaim, missingClaim } from "./claim-records.ts";
 export { type Draft, createRequests } from "./create.ts";
 export { readDepositCard } from "./deposits.ts";
+export { MAIL_RECEIPT } from "./endings.ts";
+export { readReceipt } from "./receipt.ts";
 export { assertAmountShown, paymentUnconfirmed } from "./facts.ts";
 export { CHECKOUT_REFERENCE } from "./listeners.ts";
-export { readParties, readRecord, sideIn } from "./records.ts";
+export { readParties, readRecord, sideIn, sideOf } from "./records.ts";
 export { declineRequestsFor, hasBookingUnderWay, recordReview } from "./services.ts";
 export { bookingLife } from "./table.ts";
-export { PEOPLE, showBookings } from "./view.ts";
+export { PEOPLE, showBooking, showBookings } from "./view.ts";
 
 export const bookingsModule: Module = {
   endpoints: [...bookingEndpoints, ...extensionEndpoints, ...adminEndpoints],

@@ -1,4 +1,4 @@
-import { refundForDroppedLine, titleOf } from "@peer-rental/core/bookings";
+import { titleOf } from "@peer-rental/core/bookings";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import { priceBooking, sumOf } from "@peer-rental/core/pricing";
 import { DAY_MS } from "@peer-rental/core/time";
@@ -6,6 +6,7 @@ import { DAY_MS } from "@peer-rental/core/time";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { idsOf } from "../../kernel/rows.ts";
+import { priceOfDropping, recordBillTax } from "./bill.ts";
 import { giveBackDates } from "./dates.ts";
 import { shrinkDeposit } from "./deposits.ts";
 import { refund } from "./endings.ts";
@@ -28,10 +29,12 @@ import type { BookingRow } from "./tables.ts";
 export const returnReminderTime = (dueAt: Date, now: Date): Date =>
   after(dueAt, -Math.min(DAY_MS, (dueAt.getTime() - now.getTime()) / 2));
 
-/** Brings the booking's amounts into line with its lines. */
-export function reprice(ctx: Context, booking: BookingRecord, changes: Partial<BookingRow> = {}): Promise<void> {
+/** Brings the booking's amounts, and the ledger's tax, into line with its lines. */
+export async function reprice(ctx: Context, booking: BookingRecord, changes: Partial<BookingRow> = {}): Promise<void> {
   const lines = keptLines(booking);
-  return save(ctx, booking, { ...changes, ...priceBooking(lines, booking), deposit: sumOf(lines, "deposit") });
+  const bill = priceBooking(lines, { ...booking, ...changes });
+  await save(ctx, booking, { ...changes, ...bill, deposit: sumOf(lines, "deposit") });
+  await recordBillTax(ctx, booking);
 }
 
 /** Ends an unanswered extension: any, or only one that concerns these lines. */
@@ -62,8 +65,7 @@ export async function dropLine(
   { lineId, expectedRefund }: { lineId: string; expectedRefund?: Cents },
 ): Promise<void> {
   const lines = chooseLines(linesIn(booking, "waiting"), [lineId], "lineId");
-  const dropped = { subtotal: sumOf(lines, "subtotal"), deliveryFee: sumOf(lines, "deliveryFee") };
-  const amount = refundForDroppedLine(booking, dropped, booking);
+  const amount = priceOfDropping(booking, lines);
   assertAmountShown("The refund", Math.min(amount, booking.refundable), expectedRefund);
 
   // An extension's price depends on the whole bill's rounding, so it must be asked for again.

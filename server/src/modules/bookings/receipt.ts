@@ -4,7 +4,6 @@ import type { Cents } from "@peer-rental/core/money";
 import { sumOf } from "@peer-rental/core/pricing";
 import { describeSpan } from "@peer-rental/core/time";
 
-import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { subjectTotals } from "../ledger/index.ts";
 import { moneyTimeline, owedFor } from "../payments/index.ts";
@@ -20,13 +19,16 @@ const rentalItems = (booking: BookingRecord): Item[] => [
     label: `${line.title}, ${describeSpan(line)}${line.paidThrough > line.end ? ", and late time" : ""}`,
     amount: line.subtotal,
   })),
+  ...extra("discount", "Taken off by the owner", booking.subtotal - sumOf(keptLines(booking), "subtotal")),
   ...extra("delivery", "Delivery", booking.deliveryFee),
 ];
 
 const decisionsOf = ({ claims }: BookingRecord) => claims.flatMap(({ decision }) => decision ?? []);
 
-const takenOffLabel = ({ cancelledBySupport }: BookingRecord) =>
-  cancelledBySupport ? "The rest of the cancelled rental" : "Taken off the bill, with fees";
+function taxLabel(booking: BookingRecord): string {
+  const percents = new Set(keptLines(booking).flatMap(({ taxPercent }) => (taxPercent > 0 ? `${taxPercent}%` : [])));
+  return `Sales tax (${[...percents].join(", ")})`;
+}
 
 function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotals, owed: Cents) {
   const [fromDeposit, chargedForClaims] = [booking.depositTaken, sumOf(decisionsOf(booking), "charged")];
@@ -34,6 +36,7 @@ function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotal
     ...rentalItems(booking),
     ...extra("service", `Service fee (${booking.servicePercent}%)`, booking.serviceFee),
     ...extra("protection", `Protection plan (${booking.protectionPercent}%)`, booking.protectionFee),
+    ...extra("tax", taxLabel(booking), booking.tax),
   ];
   if (booking.status === "requested") return { totalLabel: "On hold", items: bill };
   if (booking.paymentState !== "paid") {
@@ -44,10 +47,10 @@ function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotal
   }
   const items = [
     ...bill,
-    ...extra("dropped", takenOffLabel(booking), charged - fromDeposit - chargedForClaims - booking.total),
     ...extra("claim", "Taken from the deposit for a claim", fromDeposit),
     ...extra("claimCharge", "Charged for a claim that you accepted", chargedForClaims),
-    ...extra("refunded", "Refunded", -refunded),
+    // A refund for what came off the bill is in the bill already.
+    ...extra("refunded", "Refunded", charged - fromDeposit - chargedForClaims - booking.total - refunded),
     ...extra("owed", "Unpaid and still owed", -owed),
   ];
   return { totalLabel: "You paid", items };
@@ -69,7 +72,7 @@ function ownerItems(booking: BookingRecord, { ownerShare }: SubjectTotals) {
 }
 
 /** What was booked comes from the booking, and what was charged, refunded and earned comes from the ledger. */
-export async function readReceipt(ctx: Context, id: string, user: Actor): Promise<Receipt> {
+export async function readReceipt(ctx: Context, id: string, user: { id: string }) {
   const booking = await readRecord(ctx, id);
   const side = sideOf(booking, user.id);
   const [totals, owed, movements] = await Promise.all([

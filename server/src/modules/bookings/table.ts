@@ -10,6 +10,7 @@ import { applyAwardPayment } from "./awards.ts";
 import * as claims from "./claims.ts";
 import { clashingRequestIds, requestIdsFor, takeBookedDates } from "./dates.ts";
 import * as deposits from "./deposits.ts";
+import { giveDiscount } from "./discounts.ts";
 import * as disputes from "./disputes.ts";
 import * as endings from "./endings.ts";
 import * as extensions from "./extensions.ts";
@@ -160,6 +161,14 @@ export const BOOKING_TABLE = {
       guards: [guards.extensionIsAnswered, guards.noPaymentInFlight, guards.lateTimeIsUnpaid],
       hasBegun: (booking) => openExtension(booking)?.kind === "late",
       effects: [lateTime.billLateTime],
+    },
+
+    // Money besides the rent
+    discount: {
+      by: OWNER,
+      from: PAID_AND_OPEN,
+      guards: [guards.noPaymentInFlight, guards.subtotalIsLeft],
+      effects: [giveDiscount],
     },
 
     // Claims

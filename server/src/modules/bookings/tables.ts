@@ -14,6 +14,8 @@ import type { Cents } from "@peer-rental/core/money";
 import type { FeeRates, Totals } from "@peer-rental/core/pricing";
 import type { Span, WallTime } from "@peer-rental/core/time";
 
+import type { TaxTerms } from "../tax/index.ts";
+
 export interface BookingRow extends Totals, FeeRates {
   id: string;
   renterId: string;
@@ -21,6 +23,8 @@ export interface BookingRow extends Totals, FeeRates {
   listingId: string;
   title: string;
   status: BookingStatus;
+  /** What the owner has taken off the lines' prices. `subtotal` is what is left. */
+  discount: Cents;
   /** What the renter was charged, less every refund. */
   refundable: Cents;
   methodId: string;
@@ -64,7 +68,7 @@ export interface Award {
   captureId: string;
 }
 
-export interface LineRow extends Span, Rates {
+export interface LineRow extends Span, Rates, TaxTerms {
   id: string;
   bookingId: string;
   listingId: string;

@@ -8,7 +8,6 @@ import {
   type Extension,
   STATUS_SENTENCES,
   type Side,
-  refundForDroppedLine,
 } from "@peer-rental/core/bookings";
 
 import type { Tables } from "../../db/schema.ts";
@@ -19,6 +18,7 @@ import { personIn } from "../accounts/index.ts";
 import { findHolders } from "../calendar/index.ts";
 import { moneyTimeline } from "../payments/index.ts";
 import { claimableLines, coverLeft, leadingClaim } from "./claim-records.ts";
+import { priceOfDropping } from "./bill.ts";
 import { cancellationSplit, previewCancellation } from "./endings.ts";
 import { deadlinesOf, lineFacts } from "./facts.ts";
 import { showLateTime } from "./late-time.ts";
@@ -86,7 +86,7 @@ export function toBooking(booking: BookingRecord & People, events: EventRow[], v
     pickup: seesPickup ? line.pickup : null,
     dropRefund:
       actions.includes("dropLine") && line.status === "waiting"
-        ? Math.min(refundForDroppedLine(booking, line, booking), booking.refundable)
+        ? Math.min(priceOfDropping(booking, [line]), booking.refundable)
         : null,
   }));
   return {

@@ -27,16 +27,13 @@ export function subjectTotals(ctx: Context, subjectId: string): Promise<SubjectT
     .executeTakeFirstOrThrow();
 }
 
-/** The share of a subject's bill, from 0 to 1, that support has refunded at the platform's cost. */
-export async function supportRefundShare(ctx: Context, subjectId: string): Promise<number> {
-  const { refunded, billed } = await postingsWithEntries(ctx)
-    .select([
-      sumWhere("kind = 'refund' and account = 'platform_costs'").as("refunded"),
-      creditsWhere("kind in ('charge', 'refund') and account = 'unearned'").as("billed"),
-    ])
+/** What support has refunded at the platform's cost, less what later refunds have repaid. */
+export async function refundedBySupport(ctx: Context, subjectId: string): Promise<Cents> {
+  const { refunded } = await postingsWithEntries(ctx)
+    .select(sumWhere("kind = 'refund' and account = 'platform_costs'").as("refunded"))
     .where("subjectId", "=", subjectId)
     .executeTakeFirstOrThrow();
-  return refunded > 0 ? Math.min(1, refunded / billed) : 0;
+  return refunded;
 }
 
 export async function subjectEntries(ctx: Context, subjectId: string): Promise<LedgerEntry[]> {

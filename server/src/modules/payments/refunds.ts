@@ -92,7 +92,7 @@ export function recordRefund(ctx: Context, request: RefundRequest): Promise<Cent
         credit("platform_costs", amount - refunded),
       ],
     });
-    await releaseRefundedTax(ctx, subject);
+    await releaseRefundedTax(ctx, subject, refundable - refunded);
     await recordOperations(ctx, refunds);
     if (payerId) announceChange(ctx, [payerId], ["payments"]);
     return refunded;

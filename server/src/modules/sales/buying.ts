@@ -14,7 +14,8 @@ import {
   readOperation,
   recordCharge,
 } from "../payments/index.ts";
-import { type SaleRow, lockSale, saveSale, selectSales, subjectOf } from "./records.ts";
+import { priceSale } from "./price.ts";
+import { type SaleRow, lockSale, saveSale, selectSales, subjectOf, totalOf } from "./records.ts";
 import { saleLife } from "./table.ts";
 
 interface Purchase {
@@ -25,15 +26,14 @@ interface Purchase {
   requestKey: string;
 }
 
-async function priceIfOnSale(ctx: Context, listing: ListingRow, { buyerId, expectedTotal }: Purchase): Promise<number> {
+async function priceIfOnSale(ctx: Context, listing: ListingRow, { buyerId, expectedTotal }: Purchase) {
   if (listing.ownerId === buyerId) throw invalid("listingId", "You can't buy your own item.", "own_listing");
-  if (!listing.active || !listing.forSale || listing.salePrice === null)
-    throw conflict("This item isn't for sale just now.");
+  const bill = await priceSale(ctx, listing);
   if (await hasBookingUnderWay(ctx, listing.id)) {
     throw conflict("This item is booked by a renter, so it can't be sold until that rental is over.");
   }
-  assertAmountShown("The price", listing.salePrice, expectedTotal);
-  return listing.salePrice;
+  assertAmountShown("The price", totalOf(bill), expectedTotal);
+  return bill;
 }
 
 /** Sets the item aside for this buyer and records the charge. Only the first of several buyers gets this far. */
@@ -59,7 +59,7 @@ async function reserve(ctx: Context, purchase: Purchase): Promise<SaleRow> {
     throw conflict(isTheirs ? "You have already bought this item." : "Someone else has just bought this item.", "sold");
   }
 
-  const price = await priceIfOnSale(ctx, listing, purchase);
+  const bill = await priceIfOnSale(ctx, listing, purchase);
   const method = await assertMayPay(ctx, buyerId, purchase.paymentMethodId);
   const { title, ownerId, pickupAddress, photos } = listing;
   const id = ctx.newId();
@@ -68,7 +68,7 @@ async function reserve(ctx: Context, purchase: Purchase): Promise<SaleRow> {
     key: `sale:${id}`,
     subject: subjectOf({ id }),
     purpose: "sale",
-    amount: price,
+    amount: totalOf(bill),
     title,
     payeeId: ownerId,
   });
@@ -81,7 +81,7 @@ async function reserve(ctx: Context, purchase: Purchase): Promise<SaleRow> {
       ownerId,
       title,
       photo: photos[0],
-      price,
+      ...bill,
       pickupAddress,
       status: "confirming",
       chargeId: charge.id,

@@ -10,9 +10,11 @@ import { editListing, setListingActive, setListingSold } from "../listings/index
 import { closeFlag, raiseFlag, recordAdminAction } from "../moderation/index.ts";
 import { recordRefund } from "../payments/index.ts";
 import { payOwner } from "../payouts/index.ts";
-import { type SaleRow, type SaleSide, saveSale, subjectOf, tell } from "./records.ts";
+import { recordTax } from "../tax/index.ts";
+import { type SaleRow, type SaleSide, saveSale, subjectOf, tell, totalOf } from "./records.ts";
 
 export async function completePurchase(ctx: Context, sale: SaleRow): Promise<void> {
+  await recordTax(ctx, subjectOf(sale), [{ ...sale, taxable: sale.price }]);
   await declineRequestsFor(ctx, sale.listingId, "The item has been sold.");
   const toSeller = `The buyer has paid ${formatCents(sale.price)}. Agree a time for the handover.`;
   await tell(ctx, sale, [sale.ownerId], `${sale.title} is sold`, toSeller);
@@ -27,7 +29,8 @@ export async function putBackOnSale(ctx: Context, sale: SaleRow): Promise<void> 
 
 async function refund(ctx: Context, sale: SaleRow, reason: string): Promise<void> {
   await putBackOnSale(ctx, sale);
-  await recordRefund(ctx, { key: `sale:${sale.id}/refund`, subject: subjectOf(sale), amount: sale.price, reason });
+  await recordTax(ctx, subjectOf(sale), [{ ...sale, taxable: 0, tax: 0 }]);
+  await recordRefund(ctx, { key: `sale:${sale.id}/refund`, subject: subjectOf(sale), amount: totalOf(sale), reason });
 }
 
 export async function paySeller(ctx: Context, sale: SaleRow): Promise<void> {
@@ -47,7 +50,7 @@ export async function handOver(ctx: Context, sale: SaleRow): Promise<void> {
 export async function cancel(ctx: Context, sale: SaleRow, { by }: { by: SaleSide }): Promise<void> {
   const [who, otherId] = by === "buyer" ? ["buyer", sale.ownerId] : ["seller", sale.buyerId];
   await refund(ctx, sale, `Cancelled by the ${who}`);
-  const body = `The ${who} cancelled it, and all ${formatCents(sale.price)} is refunded.`;
+  const body = `The ${who} cancelled it, and all ${formatCents(totalOf(sale))} is refunded.`;
   await tell(ctx, sale, [otherId], `The sale of ${sale.title} is off`, body);
 }
 
@@ -63,8 +66,7 @@ interface Ruling {
   reason: string;
 }
 
-async function closeProblem(ctx: Context, sale: SaleRow, outcome: string, { admin, reason }: Ruling): Promise<void> {
-  const action = `${outcome} ${formatCents(sale.price)}`;
+async function closeProblem(ctx: Context, sale: SaleRow, action: string, { admin, reason }: Ruling): Promise<void> {
   await closeFlag(ctx, { kind: "dispute", saleId: sale.id, resolution: `${action}: ${reason}` });
   await recordAdminAction(ctx, { adminId: admin.id, action, reason, saleId: sale.id });
   const title = `Support settled the sale of ${sale.title}`;
@@ -73,12 +75,12 @@ async function closeProblem(ctx: Context, sale: SaleRow, outcome: string, { admi
 
 export async function settleForSeller(ctx: Context, sale: SaleRow, ruling: Ruling): Promise<void> {
   await paySeller(ctx, sale);
-  await closeProblem(ctx, sale, "Paid the seller", ruling);
+  await closeProblem(ctx, sale, `Paid the seller ${formatCents(sale.price)}`, ruling);
 }
 
 export async function settleForBuyer(ctx: Context, sale: SaleRow, ruling: Ruling): Promise<void> {
   await refund(ctx, sale, "Refunded by support");
   // The seller may not have the item back yet.
   await setListingActive(ctx, sale.listingId, false);
-  await closeProblem(ctx, sale, "Refunded the buyer", ruling);
+  await closeProblem(ctx, sale, `Refunded the buyer ${formatCents(totalOf(sale))}`, ruling);
 }

@@ -6,11 +6,12 @@ import type { Context } from "../../kernel/context.ts";
 import type { Module } from "../../kernel/module.ts";
 import { deletionBlockers } from "../accounts/index.ts";
 import type { BodyOf } from "../lifecycle/index.ts";
-import { listingChanged, removedPhotos } from "../listings/index.ts";
+import { listingChanged, readListing, removedPhotos } from "../listings/index.ts";
 import { performOperations } from "../payments/index.ts";
 import { upcomingEarnings } from "../payouts/index.ts";
 import { buy, chargeListeners } from "./buying.ts";
-import { IS_OPEN, involving, readSale, selectSales, sideOf, subjectOf } from "./records.ts";
+import { priceSale } from "./price.ts";
+import { IS_OPEN, involving, readSale, selectSales, sideOf, subjectOf, totalOf } from "./records.ts";
 import { type SALE_TABLE, saleLife } from "./table.ts";
 import { pageSales, showSale } from "./view.ts";
 
@@ -36,6 +37,10 @@ export const salesModule: Module = {
     endpoint(saleRoutes.buy, async (ctx, { user, params, body, requestKey }) =>
       showSale(ctx, user, await buy(ctx, { ...body, buyerId: user.id, listingId: params.id, requestKey })),
     ),
+    endpoint(saleRoutes.price, async (ctx, { params }) => {
+      const bill = await priceSale(ctx, await readListing(ctx, params.id));
+      return { ...bill, total: totalOf(bill) };
+    }),
     endpoint(saleRoutes.list, (ctx, { user, query }) => pageSales(ctx, user.id, query)),
     endpoint(saleRoutes.read, (ctx, { user, params }) => showSale(ctx, user, params.id)),
     endpoint(saleRoutes.handover, (ctx, call) => act(ctx, call, "handover", {})),

@@ -9,8 +9,9 @@ import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { lockListings } from "../listings/index.ts";
 import { notify } from "../notices/index.ts";
+import type { TaxTerms } from "../tax/index.ts";
 
-export interface SaleRow {
+export interface SaleRow extends TaxTerms {
   id: string;
   listingId: string;
   buyerId: string;
@@ -18,6 +19,7 @@ export interface SaleRow {
   title: string;
   photo: string | null;
   price: number;
+  tax: number;
   /** Kept only until the item is collected or the sale is off. */
   pickupAddress: string | null;
   status: SaleStatus | "declined";
@@ -39,6 +41,7 @@ export const selectSales = (ctx: Context) => ctx.db.selectFrom("sales").selectAl
 export const involving = (userId: string) => sql<boolean>`(buyer_id = ${userId} or owner_id = ${userId})`;
 export const IS_OPEN = sql<boolean>`(status in ('confirming', 'paid') or payout_at is not null)`;
 export const subjectOf = ({ id }: { id: string }) => ({ type: "sale", id }) as const;
+export const totalOf = ({ price, tax }: Pick<SaleRow, "price" | "tax">): number => price + tax;
 export const missingSale = () => notFound("sale");
 
 export const readOwnSale = (ctx: Context, userId: string, id: string): Promise<SaleRow> =>

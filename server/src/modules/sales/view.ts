@@ -6,7 +6,7 @@ import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { moneyTimeline } from "../payments/index.ts";
-import { type SaleRow, involving, missingSale, selectSales, sideOf } from "./records.ts";
+import { type SaleRow, involving, missingSale, selectSales, sideOf, totalOf } from "./records.ts";
 import { saleLife } from "./table.ts";
 
 const selectShown = (ctx: Context) =>
@@ -17,6 +17,7 @@ const selectShown = (ctx: Context) =>
 
 const toSummary = (row: SaleRow & Pick<SaleSummary, "status" | "buyer" | "owner">): SaleSummary => ({
   ...row,
+  total: totalOf(row),
   payoutAt: row.payoutAt?.toISOString() ?? null,
   createdAt: row.createdAt.toISOString(),
 });

@@ -6,7 +6,7 @@ import type { ListingRow } from "../listings/index.ts";
 import { findZip, nearestZip } from "../places/index.ts";
 import type { TaxTerms } from "./tables.ts";
 
-export type Pickup = Pick<ListingRow, "pickupZip" | "pickupAddress" | "pickupLat" | "pickupLng">;
+type Pickup = Pick<ListingRow, "pickupZip" | "pickupAddress" | "pickupLat" | "pickupLng">;
 
 /** A ZIP code further than this from the pickup point is left over from an earlier address, or is not a ZIP code. */
 const MAX_MILES_FROM_CENTER = 40;

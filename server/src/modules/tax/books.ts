@@ -3,7 +3,7 @@ import type { Cents } from "@peer-rental/core/money";
 import { sumOf } from "@peer-rental/core/pricing";
 
 import type { Context } from "../../kernel/context.ts";
-import { credit, debit, lockMoney, postEntry, supportRefundShare } from "../ledger/index.ts";
+import { credit, debit, lockMoney, postEntry, refundedBySupport } from "../ledger/index.ts";
 import type { PlaceTax, TaxTerms } from "./tables.ts";
 
 const readMovements = ({ db }: Context, subject: Subject) =>
@@ -61,9 +61,10 @@ export async function recordTax(
 }
 
 /** Support refunds an amount and leaves the bill alone. The same share of the bill's tax is then no longer owed. */
-export async function releaseRefundedTax(ctx: Context, subject: Subject): Promise<void> {
+export async function releaseRefundedTax(ctx: Context, subject: Subject, stillPaid: Cents): Promise<void> {
   const movements = await readMovements(ctx, subject);
   if (movements.length === 0) return;
   const billed = netByPlace(movements.filter((row) => !row.bySupport));
-  await postDifference(ctx, subject, true, scaled(billed, -(await supportRefundShare(ctx, subject.id))));
+  const refunded = await refundedBySupport(ctx, subject.id);
+  await postDifference(ctx, subject, true, refunded > 0 ? scaled(billed, -refunded / (refunded + stillPaid)) : []);
 }

@@ -5,7 +5,7 @@ import type { Module } from "../../kernel/module.ts";
 import { listRates, removeRate, replaceRates, setRate } from "./rates.ts";
 import { taxReport, taxReportCsv } from "./report.ts";
 
-export { type Pickup, withTaxRates } from "./applying.ts";
+export { withTaxRates } from "./applying.ts";
 export { recordTax, releaseRefundedTax } from "./books.ts";
 export type { TaxTerms } from "./tables.ts";
 

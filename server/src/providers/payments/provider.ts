@@ -49,6 +49,9 @@ export interface StatementQuery {
  * something else is rejected. A hold or a capture is named by the key that made it. No amount is ever zero.
  */
 export interface PaymentsProvider {
+  /** It moves no real money, and receipts say so. */
+  readonly isTestMode: boolean;
+
   listMethods(userId: string): Promise<Instrument[]>;
   addMethod(userId: string, token: string): Promise<Saved>;
   removeMethod(instrumentId: string): Promise<void>;

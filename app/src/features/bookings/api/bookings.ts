@@ -8,8 +8,6 @@ export const useBookings = (segment: Segment) => useApiPages(bookingRoutes.list,
 
 export const useBooking = (id: string) => useApiQuery(bookingRoutes.read, { params: { id } });
 
-export const useReceipt = (id: string) => useApiQuery(bookingRoutes.receipt, { params: { id } });
-
 /** The requests that approving this one would decline. Undefined unless the viewer may approve it. */
 export function useRivals({ id, actions }: Booking) {
   const enabled = actions.includes("approve");

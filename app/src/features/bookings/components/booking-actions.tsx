@@ -13,6 +13,7 @@ import { labelOf } from "../labels";
 import { useConfirmedActions } from "../use-confirmed-actions";
 import { CancelSheet } from "./cancel-sheet";
 import { DeclineSheet } from "./decline-sheet";
+import { DiscountSheet } from "./discount-sheet";
 import { DropLineSheet } from "./drop-line-sheet";
 import { MethodSheet } from "./method-sheet";
 
@@ -29,6 +30,7 @@ const SCREENS: Partial<Record<BookingAction, "Handover" | "Return" | "Extend" | 
 
 const ICONS: Partial<Record<BookingAction, string>> = {
   cancel: "calendar-remove-outline",
+  discount: "cash-refund",
   dropLine: "minus-circle-outline",
   extend: "calendar-plus",
   billLateTime: "clock-alert-outline",
@@ -76,6 +78,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
       {(primary ?? secondary) && <ActionBar primary={button(primary)} secondary={button(secondary)} />}
       {opened === "cancel" && <CancelSheet {...sheet} />}
       {opened === "decline" && <DeclineSheet {...sheet} />}
+      {opened === "discount" && <DiscountSheet {...sheet} />}
       {opened === "dropLine" && <DropLineSheet {...sheet} />}
       {(opened === "changeMethod" || opened === "changeDepositCard") && <MethodSheet {...sheet} action={opened} />}
     </>

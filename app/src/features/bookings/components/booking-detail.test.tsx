@@ -3,7 +3,7 @@ import { Linking, Platform } from "react-native";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { ApiError } from "@peer-rental/core/api";
-import { bookingRoutes } from "@peer-rental/core/bookings";
+import { bookingRoutes, receiptRoutes } from "@peer-rental/core/bookings";
 
 import { fakeApi } from "@/testing/fake-api";
 import { SAMPLE_USER, renderScreen } from "@/testing/render-screen";
@@ -39,12 +39,14 @@ function showBooking(fields) {
     lateTimeAmount: null,
     ...fields,
   };
-  fakeApi.on(bookingRoutes.receipt, () => ({
+  fakeApi.on(receiptRoutes.read, () => ({
     side: fields.side,
     items: [],
     totalLabel: "Total",
     total: 0,
     movements: [],
+    billTo: null,
+    testMode: true,
   }));
   fakeApi.on(bookingRoutes.rivals, () => ({ count: 0, rivals: [] }));
   renderScreen(<BookingDetail booking={booking} onMessage={jest.fn()} isOpeningMessages={false} />);

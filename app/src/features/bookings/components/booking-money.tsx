@@ -5,8 +5,9 @@ import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { MoneyTimeline } from "@/features/payments/components/money-timeline";
+import { TestModeTag } from "@/features/payments/components/token-sheet";
 
-import { useReceipt } from "../api/bookings";
+import { useReceipt } from "../api/receipts";
 import { ReceiptRows } from "./receipt-rows";
 
 export const MovementsCard = ({ movements }: { movements: MoneyEvent[] }) =>
@@ -22,6 +23,7 @@ export const BookingMoney = ({ booking }: { booking: Booking }) => (
     {(receipt) => (
       <>
         <TintedCard title={receipt.side === "owner" ? "Your earnings" : "Your payment"}>
+          {receipt.testMode && <TestModeTag />}
           <ReceiptRows booking={booking} receipt={receipt} />
         </TintedCard>
         <MovementsCard movements={receipt.movements} />

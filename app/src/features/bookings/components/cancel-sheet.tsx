@@ -17,11 +17,11 @@ export function CancelSheet({ booking, onClose }: MoveSheetProps) {
   const [accepted, setAccepted] = useState({ status: booking.status, refund: booking.cancellation?.refund ?? 0 });
   if (!booking.cancellation) return null;
 
-  const { refund, ownerShare, late, explanation } = booking.cancellation;
+  const { refund, ownerShare, tax, late, explanation } = booking.cancellation;
   const isRequest = booking.status === "requested";
   const hasChanged = refund !== accepted.refund || booking.status !== accepted.status;
   const fees = booking.serviceFee + booking.protectionFee;
-  const refundedBefore = booking.total - ownerShare - fees - refund;
+  const refundedBefore = booking.total - ownerShare - fees - tax - refund;
   return (
     <NoteSheet
       booking={booking}
@@ -47,6 +47,7 @@ export function CancelSheet({ booking, onClose }: MoveSheetProps) {
               <FigureRow label="You paid" value={formatCents(booking.total)} />
               <FigureRow label="Goes to the owner" value={formatCents(-ownerShare)} />
               <FigureRow label="Fees, not refunded" value={formatCents(-fees)} />
+              {tax > 0 && <FigureRow label="Sales tax on what is kept" value={formatCents(-tax)} />}
               {refundedBefore > 0 && <FigureRow label="Already refunded" value={formatCents(-refundedBefore)} />}
               <Divider />
             </>

@@ -1,12 +1,8 @@
-import { useMutation } from "@tanstack/react-query";
-
 import { payoutRoutes } from "@peer-rental/core/payouts";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
-import { messageOf } from "@/lib/api-client";
-import { downloadFile } from "@/lib/download";
-import { showToast } from "@/lib/toast";
+import { useDownload } from "@/hooks/use-download";
 
 export const usePayoutAccount = () => useApiQuery(payoutRoutes.account, {});
 
@@ -17,10 +13,6 @@ export const usePayoutSummary = () => useApiQuery(payoutRoutes.summary, {});
 
 export const usePayouts = () => useApiPages(payoutRoutes.list, {});
 
-const saveStatement = (year: number) =>
-  downloadFile(payoutRoutes.statement, { query: { year } }, `statement-${year}.csv`);
-
-export const useSaveStatement = () =>
-  useMutation({ mutationFn: saveStatement, onError: (error) => showToast(messageOf(error)) });
+export const useSaveStatement = () => useDownload(payoutRoutes.statement, ({ query }) => `statement-${query.year}.csv`);
 
 export const useUserMoney = (id: string) => useApiQuery(payoutRoutes.userMoney, { params: { id } });

@@ -26,5 +26,5 @@ test("on a phone the chart speaks its figures, and a statement goes to the share
 
   fireEvent.press(screen.getByRole("button", { name: "2027 statement (CSV)" }));
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith("file:///cache/statement-2027.csv", expect.anything()));
-  expect(mockWrite).toHaveBeenCalledWith('\uFEFF"2027"');
+  expect(mockWrite).toHaveBeenCalledWith(new TextEncoder().encode('\uFEFF"2027"'));
 });

@@ -18,7 +18,7 @@ function StatementButton({ year }: { year: number }) {
       icon="tray-arrow-down"
       label={`${year} statement (CSV)`}
       busy={statement.isPending}
-      onPress={() => statement.mutate(year)}
+      onPress={() => statement.mutate({ query: { year } })}
     />
   );
 }

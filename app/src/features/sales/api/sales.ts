@@ -7,6 +7,9 @@ export const useSales = () => useApiPages(saleRoutes.list, {});
 
 export const useSale = (id: string) => useApiQuery(saleRoutes.read, { params: { id } });
 
+export const useSalePrice = (id: string, enabled: boolean) =>
+  useApiQuery(saleRoutes.price, { params: { id } }, { enabled });
+
 export const useBuyItem = () =>
   useApiMutation(saleRoutes.buy, { quiet: true, refreshes: ["listings", "search", "payments"] });
 

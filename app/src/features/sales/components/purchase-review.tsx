@@ -5,6 +5,7 @@ import { CONDITION_LABELS, type Listing } from "@peer-rental/core/listings";
 import { formatCents } from "@peer-rental/core/money";
 import { SALE_HOLD_HOURS } from "@peer-rental/core/sales";
 
+import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { NothingHere } from "@/components/screens/states";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -17,16 +18,18 @@ import { ItemLine } from "@/features/projects/components/item-line";
 import { useGo } from "@/hooks/use-go";
 import { messageOf } from "@/lib/api-client";
 
-import { useBuyItem } from "../api/sales";
+import { useBuyItem, useSalePrice } from "../api/sales";
 
 export function PurchaseReview({ listing }: { listing: Listing }) {
   const go = useGo();
   const buying = useBuyItem();
   const [isPaying, setIsPaying] = useState(false);
-  const { id, salePrice } = listing;
+  const { id } = listing;
+  const isOnSale = listing.active && listing.forSale;
+  const pricing = useSalePrice(id, isOnSale && !buying.isPending);
 
   // A payment that isn't answered yet has taken the item off sale, and its sheet must stay for the retry.
-  if (salePrice === null || (!isPaying && !(listing.active && listing.forSale))) {
+  if (!isPaying && !isOnSale) {
     return (
       <NothingHere
         icon="tag-off-outline"
@@ -36,9 +39,12 @@ export function PurchaseReview({ listing }: { listing: Listing }) {
     );
   }
 
+  if (!pricing.data) return <Loaded query={pricing}>{() => null}</Loaded>;
+
+  const { price, tax, total } = pricing.data;
   const pay = (paymentMethodId: string) =>
     buying.mutate(
-      { params: { id }, body: { paymentMethodId, expectedTotal: salePrice } },
+      { params: { id }, body: { paymentMethodId, expectedTotal: total } },
       { onSuccess: (sale) => go.replace("Sale", { id: sale.id }) },
     );
 
@@ -50,8 +56,14 @@ export function PurchaseReview({ listing }: { listing: Listing }) {
           <ItemLine title={listing.title} photo={listing.photos[0]}>
             <Muted>Condition: {CONDITION_LABELS[listing.condition]}</Muted>
           </ItemLine>
+          {tax > 0 && (
+            <>
+              <FigureRow label="Price" value={formatCents(price)} />
+              <FigureRow label="Sales tax" value={formatCents(tax)} />
+            </>
+          )}
           <Divider />
-          <FigureRow strong label="Total" note="There are no fees on a sale." value={formatCents(salePrice)} />
+          <FigureRow strong label="Total" note="There are no fees on a sale." value={formatCents(total)} />
         </TintedCard>
         <FactRow icon="map-marker-outline">You pay now, and then get the address to collect it from.</FactRow>
         <FactRow icon="cash-refund">Until the handover, either of you can cancel for a full refund.</FactRow>
@@ -63,7 +75,7 @@ export function PurchaseReview({ listing }: { listing: Listing }) {
       <PaySheet
         visible={isPaying}
         title="Confirm your purchase"
-        amount={salePrice}
+        amount={total}
         busy={buying.isPending}
         problem={buying.error && messageOf(buying.error)}
         onPay={pay}

@@ -44,6 +44,7 @@ export function SaleCard({
         <Muted>
           {role} · {formatCents(sale.price)}
         </Muted>
+        {sale.tax > 0 && <Muted>Sales tax · {formatCents(sale.tax)}</Muted>}
         <Muted>{describeDay(sale.createdAt)}</Muted>
       </ItemLine>
       {children}

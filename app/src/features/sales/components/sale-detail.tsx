@@ -53,7 +53,7 @@ function SaleActions({ sale }: { sale: Sale }) {
   const [handover, cancel] = [useSaleAction("handover"), useSaleAction("cancel")];
   const [report, settle] = [useSaleAction("report", { quiet: true }), useSaleAction("settle", { quiet: true })];
   const params = { id: sale.id };
-  const price = formatCents(sale.price);
+  const [price, total] = [formatCents(sale.price), formatCents(sale.total)];
   const close = () => setSheet(undefined);
 
   async function confirmHandover() {
@@ -63,8 +63,8 @@ function SaleActions({ sale }: { sale: Sale }) {
   }
 
   async function confirmCancel() {
-    const message = `All ${price} goes back to the buyer, and the item is listed again.`;
-    if (await askToConfirm({ title: "Cancel this sale?", message, confirmLabel: `Refund ${price}`, destructive: true }))
+    const message = `All ${total} goes back to the buyer, and the item is listed again.`;
+    if (await askToConfirm({ title: "Cancel this sale?", message, confirmLabel: `Refund ${total}`, destructive: true }))
       cancel.mutate({ params });
   }
 
@@ -103,7 +103,7 @@ function SaleActions({ sale }: { sale: Sale }) {
         <ReasonSheet
           title={sheet === "refund" ? "Refund the buyer" : "Pay the seller"}
           message="Both sides see your reason."
-          confirmLabel={`${sheet === "refund" ? "Refund" : "Pay"} ${price}`}
+          confirmLabel={sheet === "refund" ? `Refund ${total}` : `Pay ${price}`}
           onSend={(reason) => settle.mutateAsync({ params, body: { outcome: sheet, reason } })}
           onClose={close}
         />

@@ -1,12 +1,10 @@
-import { keepPreviousData, useMutation } from "@tanstack/react-query";
+import { keepPreviousData } from "@tanstack/react-query";
 
 import { taxRoutes } from "@peer-rental/core/tax";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
-import { messageOf } from "@/lib/api-client";
-import { downloadFile } from "@/lib/download";
-import { showToast } from "@/lib/toast";
+import { useDownload } from "@/hooks/use-download";
 
 export const useTaxRates = () => useApiPages(taxRoutes.list, {});
 
@@ -17,8 +15,4 @@ export const useRemoveTaxRate = () => useApiMutation(taxRoutes.remove);
 export const useTaxReport = (month: string | undefined) =>
   useApiQuery(taxRoutes.report, { query: { month } }, { placeholderData: keepPreviousData });
 
-export const useSaveTaxReport = () =>
-  useMutation({
-    mutationFn: (month: string) => downloadFile(taxRoutes.reportFile, { query: { month } }, `sales-tax-${month}.csv`),
-    onError: (error) => showToast(messageOf(error)),
-  });
+export const useSaveTaxReport = () => useDownload(taxRoutes.reportFile, ({ query }) => `sales-tax-${query?.month}.csv`);

@@ -52,7 +52,7 @@ export function TaxReport() {
                 label: "Download as CSV",
                 icon: "tray-arrow-down",
                 busy: saving.isPending,
-                onPress: () => saving.mutate(month),
+                onPress: () => saving.mutate({ query: { month } }),
               }}
             />
           )}

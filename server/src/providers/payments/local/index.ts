@@ -22,6 +22,7 @@ export function createLocalProvider(parts: { db: Db; clock: Clock; newId: () => 
   const operations = books.selectFrom("providerOperations").select(STATE_COLUMNS);
 
   return {
+    isTestMode: true,
     ...instrumentCalls(books, newId),
     ...moneyCalls(books, clock),
 
