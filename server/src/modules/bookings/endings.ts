@@ -60,7 +60,14 @@ export function previewCancellation(
   const explanation = late
     ? `Pickup is 48 hours away or less, so half the subtotal is refunded${tax > 0 ? ", with its tax" : ""}. Fees and delivery are not.`
     : `${side === "renter" ? "You get" : "The renter gets"} everything back, fees included.`;
-  return { refund, refundedBefore: Math.max(0, booking.total - booking.refundable), ownerShare, tax, late, explanation };
+  return {
+    refund,
+    refundedBefore: Math.max(0, booking.total - booking.refundable),
+    ownerShare,
+    tax,
+    late,
+    explanation,
+  };
 }
 
 /** Every way out passes through here, so that none leaves a hold, an extension or a flag behind. */

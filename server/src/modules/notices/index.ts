@@ -6,6 +6,7 @@ import { noticeEndpoints } from "./endpoints.ts";
 import { unsubscribeEndpoints } from "./unsubscribing.ts";
 
 export { waitingCounts } from "./badges.ts";
+export { GIVE_UP_AFTER_MS, sendMail, wantedAt } from "./delivery.ts";
 export { type NewNotice, notify } from "./notify.ts";
 
 export const noticesModule: Module = {

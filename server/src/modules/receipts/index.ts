@@ -3,6 +3,7 @@ import { receiptRoutes } from "@peer-rental/core/bookings";
 import { endpoint } from "../../http/endpoint.ts";
 import type { Module } from "../../kernel/module.ts";
 import { accountDeleted } from "../accounts/index.ts";
+import { showBooking } from "../bookings/index.ts";
 import { mailReceipt } from "./mailing.ts";
 import { printReceipt } from "./printing.ts";
 import { setBillTo, showReceipt } from "./showing.ts";
@@ -11,7 +12,7 @@ export const receiptsModule: Module = {
   endpoints: [
     endpoint(receiptRoutes.read, (ctx, { user, params }) => showReceipt(ctx, params.id, user)),
     endpoint(receiptRoutes.print, async (ctx, { user, params, reply }) => {
-      const { filename, content } = await printReceipt(ctx, params.id, user);
+      const { filename, content } = await printReceipt(ctx, await showBooking(ctx, params.id, user), user.id);
       void reply.header("content-disposition", `attachment; filename="${filename}"`);
       return content;
     }),

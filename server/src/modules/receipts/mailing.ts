@@ -1,20 +1,27 @@
+import { appLink } from "@peer-rental/core/links";
+
 import type { Job } from "../../jobs/job.ts";
-import { readUser } from "../accounts/index.ts";
-import { MAIL_RECEIPT } from "../bookings/index.ts";
+import { MAIL_RECEIPT, showBooking } from "../bookings/index.ts";
+import { GIVE_UP_AFTER_MS, sendMail, wantedAt } from "../notices/index.ts";
 import { printReceipt } from "./printing.ts";
 
 export const mailReceipt: Job = {
   ...MAIL_RECEIPT,
   isSlow: true,
   async run(ctx, subject) {
-    const [bookingId = "", id = ""] = subject.split("/");
-    const { contact } = await readUser(ctx, id);
-    if (!contact?.includes("@")) return;
-    const { printed, ...file } = await printReceipt(ctx, bookingId, { id });
-    await ctx.providers.mail?.send({
-      to: contact,
-      subject: printed.title,
-      text: `The rental is complete, and your receipt is attached. ${printed.total.label} ${printed.total.value}.`,
+    const [id = "", userId = ""] = subject.split("/");
+    const to = await wantedAt(ctx, userId, "email", "update");
+    if (!to) return;
+    const booking = await showBooking(ctx, id, { id: userId });
+    const completion = booking.timeline.find(({ kind }) => kind === "completed");
+    if (!completion || Date.parse(booking.now) - Date.parse(completion.at) > GIVE_UP_AFTER_MS) return;
+
+    const { printed, ...file } = await printReceipt(ctx, booking, userId);
+    await sendMail(ctx, to, {
+      userId,
+      title: printed.title,
+      body: `The rental is complete, and your receipt is attached. ${printed.total.label} ${printed.total.value}.`,
+      link: appLink("Bookings", "Receipt", { id }),
       attachments: [{ ...file, contentType: "application/pdf" }],
     });
   },

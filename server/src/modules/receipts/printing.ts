@@ -6,7 +6,6 @@ import { hasTime, wall } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import { wallTimeAt } from "../../kernel/zones.ts";
-import { showBooking } from "../bookings/index.ts";
 import type { PrintedReceipt } from "./pdf.ts";
 import { showReceipt } from "./showing.ts";
 
@@ -42,9 +41,8 @@ function toPrinted({ clock, settings }: Context, booking: Booking, receipt: Rece
 }
 
 /** One side's receipt as a file. */
-export async function printReceipt(ctx: Context, bookingId: string, user: { id: string }) {
-  const booking = await showBooking(ctx, bookingId, user);
-  const printed = toPrinted(ctx, booking, await showReceipt(ctx, bookingId, user));
+export async function printReceipt(ctx: Context, booking: Booking, userId: string) {
+  const printed = toPrinted(ctx, booking, await showReceipt(ctx, booking.id, { id: userId }));
   // The library is large, and most runs of the server never need it.
   const { renderReceipt } = await import("./pdf.ts");
   return { printed, filename: `receipt-${referenceOf(booking)}.pdf`, content: await renderReceipt(printed) };
