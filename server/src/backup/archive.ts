@@ -43,7 +43,7 @@ export function count(tally: Tally, part: Part): void {
   else tally.files++;
 }
 
-/** Gzipped JSON lines: the header, the parts and an end mark. It gets its name only once it is whole and on the disk. */
+/** Gzipped JSON lines: the header, the parts and an end mark. The file is renamed into place once it is flushed. */
 export async function writeArchive(file: string, header: Header, parts: AsyncIterable<Part>): Promise<Tally> {
   const tally = { rows: 0, files: 0 };
   async function* lines() {
@@ -95,7 +95,7 @@ export async function readHeader(file: string): Promise<Header> {
   throw damaged(file);
 }
 
-/** Finishes only if the end mark came and gzip's checksum agrees. */
+/** Throws if the end mark is missing or gzip's checksum is wrong. */
 export async function* readParts(file: string): AsyncGenerator<Part> {
   let [position, hasEnded] = [0, false];
   try {

@@ -27,7 +27,7 @@ async function* dumpMedia(folder: string): AsyncGenerator<MediaFile> {
   }
 }
 
-/** Writes one moment of the database, and then the photos, so that every photo that a row names is there. */
+/** Writes a snapshot of the database first and the photos after it, so that no row names a photo that is missing. */
 export async function backUp(db: Db, settings: Settings, file: string): Promise<Tally> {
   const snapshot = await db
     .startTransaction()
@@ -35,7 +35,7 @@ export async function backUp(db: Db, settings: Settings, file: string): Promise<
     .setAccessMode("read only")
     .execute();
   try {
-    // A slow disk keeps the snapshot waiting between batches.
+    // On a slow disk, the transaction can be idle for a long time between batches.
     await sql`set local idle_in_transaction_session_timeout = 0`.execute(snapshot);
     const migrations = await appliedMigrations(snapshot);
     if (migrations.length === 0)

@@ -29,7 +29,7 @@ function writeMediaFile(folder: string, { file, base64 }: MediaFile): void {
   fs.writeFileSync(path.join(folder, file), base64, "base64");
 }
 
-/** Builds the tables as they were, fills them and migrates forward, in one transaction. A failure leaves it all empty. */
+/** Creates the backup's schema, fills it and migrates it, in one transaction. A failure leaves no rows and no photos. */
 export async function restore(db: Db, settings: Settings, file: string, header: Header): Promise<Tally> {
   const tally = { rows: 0, files: 0 };
   const media = mediaFolder(settings);

@@ -14,8 +14,8 @@ export async function writeState(db: Db, key: string, value: string): Promise<vo
     .execute();
 }
 
-/** Stores `value` unless the key has one already, and gives the one that stands. */
-export async function settleState(db: Db, key: string, value: string): Promise<string> {
+/** Stores `value` unless the key has one already, and gives the stored value. */
+export async function writeStateOnce(db: Db, key: string, value: string): Promise<string> {
   const row = await db
     .insertInto("appState")
     .values({ key, value })

@@ -4,12 +4,12 @@ import path from "node:path";
 import type { Mode } from "@peer-rental/core/system";
 
 import { StartupError } from "../startup-error.ts";
-import { settleState } from "./app-state.ts";
+import { writeStateOnce } from "./app-state.ts";
 import type { Db } from "./schema.ts";
 
 const CONTENTS: Record<string, string> = { demo: "demo data", serve: "real data" };
 
-/** The demo signs anyone in as anyone, so it must never open real data, and its data must never pass for real. */
+/** The demo signs anyone in as anyone, so it must never open real data, and `serve` must never open the demo's. */
 export function refuseOtherMode(held: string | undefined, mode: Mode, holder: string): void {
   if (held === mode) return;
   throw new StartupError(`${holder} holds ${CONTENTS[held ?? ""]}, and this command is for ${CONTENTS[mode]}.`);
@@ -35,5 +35,5 @@ function readMarker(dataDir: string): string {
 }
 
 export async function claimDatabase(db: Db, mode: Mode): Promise<void> {
-  refuseOtherMode(await settleState(db, "mode", mode), mode, "This database");
+  refuseOtherMode(await writeStateOnce(db, "mode", mode), mode, "This database");
 }

@@ -24,5 +24,5 @@ class RenamingDialect extends PostgresDialect {
   override createQueryCompiler = () => new RenamingCompiler();
 }
 
-/** The pool gives rows whose columns already have their names in code. */
+/** The pool must give rows with camelCase keys, as `toResult` makes them. */
 export const queryBuilderOver = (pool: PostgresPool): Db => new Kysely({ dialect: new RenamingDialect({ pool }) });

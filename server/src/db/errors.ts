@@ -5,8 +5,8 @@ export const broke = (error: unknown, constraint: string): boolean =>
   error instanceof Error && "constraint" in error && error.constraint === constraint;
 
 /**
- * There was no connection to be had, or it was lost, perhaps just after a commit. It is no `ApiError`, because code that
- * catches those takes them for an answer.
+ * No connection was available, or it was lost or timed out, perhaps just after a commit. This is not an `ApiError`,
+ * because code that catches those treats them as a definite refusal.
  */
 export class DatabaseUnavailable extends Error {
   constructor(reason?: string) {

@@ -16,7 +16,7 @@ const INSUFFICIENT_PRIVILEGE = "42501";
 /** Until the transaction ends, no other process migrates or restores this database. */
 export const lockSchema = (transaction: Db) => lockNames(transaction, ["schema"]);
 
-/** None, in a database that has never been used. */
+/** Gives an empty list for a database that has never been used. */
 export async function appliedMigrations(db: Db): Promise<string[]> {
   const { rows } =
     await sql`select from pg_tables where schemaname = current_schema and tablename = 'migrations'`.execute(db);

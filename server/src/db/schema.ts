@@ -13,8 +13,8 @@ export const jsonb = <T>(value: T): RawBuilder<T> => sql<T>`${JSON.stringify(val
 type ItemType = "integer" | "text" | "uuid";
 
 /**
- * A value that the subquery hides from the planner, which otherwise finds a plan for this value cheaper than the
- * prepared one, and so plans the statement again at every run.
+ * Wraps a value in a subquery, so that the planner can't see it. If it can, a custom plan for the value looks cheaper
+ * than the generic plan, and PostgreSQL plans the prepared statement again at every run.
  */
 export const hidden = (
   value: unknown,

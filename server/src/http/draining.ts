@@ -1,10 +1,10 @@
 import type { FastifyInstance } from "fastify";
 
-/** How long the requests in hand get to finish once the server is closing. */
+/** How long requests in progress get to finish once the server is closing. */
 const DRAIN_MS = 10_000;
 const CHECK_EVERY_MS = 50;
 
-/** Node closes only the connections that are idle at that instant. The others would stay for their keep-alive time. */
+/** On close, Node ends only idle connections. Busy ones would otherwise stay open until their keep-alive runs out. */
 export function drainOnClose(http: FastifyInstance): void {
   http.addHook("preClose", (done) => {
     const { server } = http;

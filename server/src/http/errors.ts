@@ -20,7 +20,7 @@ const REFUSALS: Record<number, ApiError> = {
 const UNREADABLE = new ApiError(422, "unreadable", "We couldn't read that request.");
 const UNEXPECTED = new ApiError(500, "unexpected", "Something went wrong on our side. Please try again.");
 
-/** A connection can be lost after a commit and before its answer, so a write is never said to have failed. */
+/** A connection can be lost after a commit and before its answer, so a write is reported as unconfirmed, never as failed. */
 function describeOutage({ method, routeOptions }: FastifyRequest): string {
   if (routeOptions.config.movesMoney) {
     return "The service is unavailable, so this isn't confirmed. Try again in a minute: nobody is charged twice.";

@@ -12,14 +12,14 @@ const LOCAL_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
 
 export async function guard(http: FastifyInstance, settings: Settings): Promise<void> {
-  // Not through Fastify's plugin, which works the headers out again for every request.
+  // Helmet is called directly, because Fastify's plugin rebuilds the headers for every request.
   const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // The photo picker hands the web app blob: and data: addresses, which it shows and then reads to upload.
         imgSrc: ["'self'", "blob:", "data:"],
         connectSrc: ["'self'", "blob:", "data:"],
-        // TLS ends at the operator's proxy, and a first try on a local network has none.
+        // TLS ends at the operator's proxy, and a trial on a local network has no TLS at all.
         upgradeInsecureRequests: null,
       },
     },
@@ -34,7 +34,7 @@ export async function guard(http: FastifyInstance, settings: Settings): Promise<
   });
 
   if (settings.mode === "demo") {
-    // The demo trusts every caller, so a web page must not reach it through a name that it points at this machine.
+    // The demo trusts every caller, so the Host header is checked to stop DNS rebinding.
     http.addHook("onRequest", (request, _reply, done) =>
       done(LOCAL_HOST.test(request.headers.host ?? "") ? undefined : forbidden("The demo answers only on localhost.")),
     );

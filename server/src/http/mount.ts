@@ -37,7 +37,7 @@ export function mountEndpoints(
       bodyLimit: route.bodyLimit,
       config: { movesMoney: route.movesMoney },
       schema: describe(route),
-      // Before the body is read, so that a stranger costs nothing and learns nothing.
+      // This runs before the body is read, so an unauthenticated request is cheap and gets no validation errors.
       async onRequest(request) {
         if (route.access === "public") return;
         request.actor = await actorOf(request);

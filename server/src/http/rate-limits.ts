@@ -8,13 +8,13 @@ import { MINUTE_MS } from "@peer-rental/core/time";
 import { hashSecret } from "../kernel/secrets.ts";
 import { bearerToken } from "./mount.ts";
 
-/** A campus or a mobile network puts many people behind one address, so an address gets this many callers' worth. */
+/** A campus or a mobile network puts many people behind one address, so its limit is this many times a caller's. */
 const CALLERS_PER_ADDRESS = 10;
 const CALLERS_REMEMBERED = 20_000;
 
 const tooFast = new ApiError(429, "too_fast", "That was too many requests. Wait a minute and try again.");
 
-/** An IPv6 subscriber has a whole /64 to pick addresses from, so that is what counts as one. */
+/** An IPv6 subscriber can use any address in a /64, so the whole /64 counts as one address. */
 export const clientAddress = (request: FastifyRequest): string => normalizeIP(request.ip);
 
 function callerOf(request: FastifyRequest): string {
@@ -23,8 +23,8 @@ function callerOf(request: FastifyRequest): string {
 }
 
 /**
- * Counts in this process's memory, before the session is looked up, so a refusal costs no query. A made-up token gets
- * an allowance of its own, and the address's limit is what stops those.
+ * Counts in this process's memory, before the session is looked up, so a refusal costs no query. A made-up token
+ * therefore gets an allowance of its own, and only the limit on the address stops a caller who invents tokens.
  */
 export async function limitRates(http: FastifyInstance, perMinute: number): Promise<void> {
   await http.register(rateLimit, { global: false, timeWindow: MINUTE_MS, cache: CALLERS_REMEMBERED });

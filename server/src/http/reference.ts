@@ -5,7 +5,7 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 
 import manifest from "../../../package.json" with { type: "json" };
 
-/** Must be called before the routes are mounted, as it learns of them when they are. */
+/** Call this before mounting the routes, because the plugin collects each route as it is added. */
 export async function serveReference(http: FastifyInstance): Promise<void> {
   await http.register(swagger, {
     openapi: {

@@ -13,7 +13,7 @@ export interface Job {
   kind: string;
   /** Set on a chore, which repeats for ever. */
   everyMs?: number;
-  /** Set on work that waits on an outside server and that no deadline should queue behind. */
+  /** Set on work that waits for an outside server. It is swept separately, so that it delays no deadline. */
   isSlow?: boolean;
   /**
    * Called outside any transaction, at least once: again after a failure or a crash. So it must read the subject's
@@ -34,7 +34,7 @@ export const defineChore = (kind: string, everyMs: number, run: (ctx: Context) =
 export interface Appointment {
   job: Pick<Job, "kind">;
   subject: string;
-  /** Left out, it is due now. */
+  /** If omitted, the job is due now. */
   at?: Date;
 }
 

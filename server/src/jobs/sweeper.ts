@@ -113,12 +113,12 @@ export class Sweeper {
     return (await this.dueBy(this.deadlines, until).select("runAt").executeTakeFirst())?.runAt;
   }
 
-  /** Each job that is found opens another lane, up to `most`. Lanes share the work just as processes do. */
+  /** Runs up to `most` loops at once, adding one whenever a job is found. Each claims its own jobs, as a process does. */
   private async runInLanes(jobs: Job[], most: number): Promise<void> {
     const lanes = new Set<Promise<unknown>>();
     const onFound = () => {
       if (lanes.size < most) openLane();
-      // The embedded database answers without leaving the event loop, so a backlog would let no request in.
+      // The embedded database never yields to the event loop, so without this a backlog would block every request.
       return nextTurn();
     };
     const openLane = () => {
@@ -128,7 +128,7 @@ export class Sweeper {
       lanes.add(lane);
     };
     openLane();
-    // This also visits the lanes that open while it waits.
+    // A Set's iterator also reaches the lanes that are added during the loop.
     for (const lane of lanes) await lane;
   }
 
@@ -169,7 +169,8 @@ export class Sweeper {
       return;
     }
     if (job?.everyMs) return schedule(ctx, { job, subject, at: after(ctx.clock.now(), job.everyMs) });
-    // A job that was scheduled again while it ran stays. If another process has claimed it since, only its time tells.
+    // A job that was rescheduled while it ran must stay. Its time is compared too, because another process may have
+    // claimed it since, which brings `attempts` back to the same number.
     await ctx.db
       .deleteFrom("jobs")
       .where("kind", "=", kind)

@@ -2,10 +2,10 @@
 export interface Actor {
   id: string;
   sessionId: string;
-  /** When the session ends by itself, if it does. */
+  /** When the session expires, or null if it never does. */
   expiresAt: Date | null;
   isAdmin: boolean;
 }
 
-/** Finds whose session a token is, if it is a live one. */
+/** Gives the user of a session token, or undefined if the session has ended. */
 export type Authenticate = (token: string) => Promise<Actor | undefined>;

@@ -6,7 +6,7 @@ import type { Bus } from "../realtime/bus.ts";
 import type { Settings } from "../settings.ts";
 import type { Clock } from "./clock.ts";
 
-/** All that a service may touch. Inside `inTransaction`, `db` is that transaction. */
+/** Everything that a service depends on. Inside `inTransaction`, `db` is that transaction. */
 export interface Context {
   readonly db: Db;
   readonly clock: Clock;
@@ -20,7 +20,7 @@ export interface Context {
   readonly commitCallbacks?: CommitCallback[];
 }
 
-/** Gets the context from outside the transaction. Whoever began the transaction waits for it. */
+/** Is given the context from outside the transaction. `inTransaction` waits for it before it returns. */
 type CommitCallback = (ctx: Context) => unknown;
 
 /**

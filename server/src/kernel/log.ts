@@ -4,13 +4,13 @@ const SAFE_FIELDS = ["code", "statusCode", "constraint", "table", "column", "rou
 const MAX_CAUSES = 3;
 
 /**
- * Errors carry whatever their maker had to hand: PostgreSQL's the failing row, an HTTP client's the whole request. So
- * only named fields are logged.
+ * Only listed fields are logged, because errors can hold personal data: PostgreSQL attaches the failing row, and an
+ * HTTP client the whole request.
  */
 function describeError(error: unknown, depth = 0): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const fields = Object.entries(error).filter(([name]) => SAFE_FIELDS.includes(name));
-  // Class 22 is bad data, and its messages quote the value.
+  // PostgreSQL's class 22 errors are about invalid data, and their messages quote the value.
   const quotesValue = "code" in error && /^22...$/.test(String(error.code));
   return {
     type: error.constructor.name,

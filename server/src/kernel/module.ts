@@ -3,7 +3,7 @@ import type { Job } from "../jobs/job.ts";
 import type { FrameHandler } from "../realtime/frames.ts";
 import type { Listener } from "./hooks.ts";
 
-/** What one noun adds to the server. */
+/** What one feature adds to the server. */
 export interface Module {
   endpoints?: Endpoint[];
   /** Served by `demo` only. */

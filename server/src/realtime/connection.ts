@@ -34,7 +34,7 @@ interface Switchboard {
 /** One socket. Its frames are handled one at a time, in the order in which they came. */
 export class Connection {
   user?: Actor;
-  /** Settles when every frame received so far has been handled. */
+  /** Resolves when every frame received so far has been handled. */
   idle: Promise<void> = Promise.resolve();
   private token = "";
   private isReady = false;
@@ -70,7 +70,7 @@ export class Connection {
     this.send({ type: "heartbeat" });
   }
 
-  /** For when events may have been missed, the end of this session among them. */
+  /** Call this when events may have been missed. It checks that the session is still live, and has the app refetch. */
   catchUp(): void {
     if (this.user) this.inTurn(() => this.confirmSession());
   }
@@ -94,7 +94,7 @@ export class Connection {
     return this.allowance.left-- <= 0;
   }
 
-  /** Reading stops while there is work, so a fast sender fills its own buffer and not our memory. */
+  /** The socket is paused while frames are queued, so that backpressure keeps a fast sender from filling our memory. */
   private inTurn(work: () => Promise<void>): void {
     if (this.isDismissed) return;
     if (this.backlog++ === 0) this.socket.pause();
@@ -133,7 +133,7 @@ export class Connection {
     if (!this.user) return this.dismiss("unauthorized");
 
     this.switchboard.join(this.user.id, this);
-    // The session may have ended between the lookup and the join, when nobody was listening for it.
+    // The session may have ended between the lookup and the join, before this socket could hear of it.
     await this.confirmSession();
   }
 

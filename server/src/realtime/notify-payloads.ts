@@ -2,12 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import type { BusEvent } from "./bus.ts";
 
-/** A NOTIFY payload must be shorter than 8000 bytes, and this leaves room for the heading. */
+/** A NOTIFY payload must be shorter than 8000 bytes, and this leaves room for the header. */
 const PIECE_LENGTH = 7800;
 
 /**
  * Cuts a batch of events into NOTIFY payloads, and puts other processes' batches back together. PostgreSQL delivers one
- * transaction's payloads in order, but folds identical ones into one, which the countdown in each heading prevents.
+ * transaction's payloads in order, but drops duplicates, so each header has a counter that makes it unique.
  */
 export function createPayloadCodec() {
   const self = randomUUID();
@@ -22,7 +22,7 @@ export function createPayloadCodec() {
     );
   }
 
-  /** Gives a batch's events along with its last piece. */
+  /** Gives a batch's events when its last payload arrives, and none before that. */
   function unpack(payload: string): BusEvent[] {
     const [sender = "", piecesLeft, piece = ""] = payload.split(" ");
     if (sender === self) return [];

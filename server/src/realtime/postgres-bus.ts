@@ -7,7 +7,7 @@ import { type Bus, type BusEvent, createLocalBus } from "./bus.ts";
 import { createPayloadCodec } from "./notify-payloads.ts";
 
 const CHANNEL = "peer_rental_events";
-/** A commit that notifies takes a lock on the whole database, so events go in batches and in no other transaction. */
+/** Committing a NOTIFY takes a database-wide lock, so events are sent in batches, outside other transactions. */
 const GATHER_MS = 15;
 const RECONNECT_EVERY_MS = 1000;
 const TIMEOUT_MS = 10_000;
@@ -64,7 +64,7 @@ export async function createPostgresBus(url: string, log: Logger): Promise<Bus> 
     while (!link && (await sleep(RECONNECT_EVERY_MS, true, { signal }).catch(() => false))) {
       link = await connect().catch(() => undefined);
     }
-    // Both what this process missed and what it failed to send are gone, so every process hears of the gap.
+    // Events in both directions were lost during the outage, so every process is told to catch up.
     if (!signal.aborted) publish({ kind: "gap" });
   }
 

@@ -48,9 +48,9 @@ export async function serveSocket(
 
   await http.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
-    // An oversized or malformed frame is the sender's fault, and the library has already begun to close for it.
+    // An oversized or malformed frame is the sender's fault, and the library is already closing the socket.
     errorHandler: (err) => ctx.log.debug({ err }, "a socket broke the protocol"),
-    // A polite close would wait half a minute for each phone that has gone out of range.
+    // A close handshake would wait half a minute for each phone that has gone out of range.
     preClose: () => http.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
   http.get(SOCKET_PATH, { websocket: true }, (socket) => {

@@ -3,7 +3,7 @@ import { createHmac } from "node:crypto";
 import type { ListingEntry } from "@peer-rental/core/listings";
 import { type Point, pointAway } from "@peer-rental/core/places";
 
-import { readState, settleState } from "../../db/app-state.ts";
+import { readState, writeStateOnce } from "../../db/app-state.ts";
 import type { Context } from "../../kernel/context.ts";
 import { newSecret } from "../../kernel/secrets.ts";
 import { placeOfZip, timeZoneAt } from "../places/index.ts";
@@ -18,7 +18,7 @@ const SHIFT_MILES = { min: 0.15, max: 0.39 };
  * public point, however often they are edited, so that averaging them reveals nothing.
  */
 async function publicPointOf({ db }: Context, exact: Point): Promise<Point> {
-  const secret = (await readState(db, SECRET_KEY)) ?? (await settleState(db, SECRET_KEY, newSecret()));
+  const secret = (await readState(db, SECRET_KEY)) ?? (await writeStateOnce(db, SECRET_KEY, newSecret()));
   const snap = (degrees: number) => Math.round(degrees / SNAP_DEGREES) * SNAP_DEGREES;
   const snapped = { lat: snap(exact.lat), lng: snap(exact.lng) };
   const digest = createHmac("sha256", secret).update(`${snapped.lat},${snapped.lng}`).digest();
