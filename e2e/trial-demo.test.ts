@@ -7,7 +7,7 @@ import { AUSTIN_TIME, demoForSuite, findListing, skipAhead } from "./support/tri
 const TENT = "Backpacking tent for two";
 
 describe.skipIf(!hasChromium)("trial: a newcomer in the demo", () => {
-  const server = demoForSuite();
+  const server = demoForSuite({ database: "embedded" });
   const openPhone = phonesForSuite(server);
 
   test("takes one rental from its listing to its payout, playing both sides", async () => {

@@ -7,7 +7,22 @@ import { Phone } from "./phone.ts";
 const executablePath = findProgram(["chromium", "chromium-browser", "google-chrome"]);
 export const hasChromium = Boolean(executablePath);
 
-export const launchChromium = () => chromium.launch({ executablePath, args: ["--disable-gpu", "--disable-quic"] });
+/** Chromium draws its address bar's pop-ups as web pages, which for each new window costs as much as loading the app. */
+const COSTLY_FEATURES = "WebUIOmniboxPopup,WebUIOmniboxAimPopup";
+let featuresFlag: Promise<string> | undefined;
+
+/** Chromium heeds only the last `--disable-features`, so ours must repeat Playwright's, which only a launch reveals. */
+async function extendPlaywrightsFlag(): Promise<string> {
+  const probe = await chromium.launchServer({ executablePath, host: "127.0.0.1" });
+  const flag = probe.process().spawnargs.find((argument) => argument.startsWith("--disable-features="));
+  await probe.close();
+  return `${flag},${COSTLY_FEATURES}`;
+}
+
+export async function launchChromium() {
+  const args = ["--disable-gpu", "--disable-quic", await (featuresFlag ??= extendPlaywrightsFlag())];
+  return chromium.launch({ executablePath, args });
+}
 
 /** Opens the web app at phone size, signed in with `token` if there is one. `path` is a path inside the app. */
 export async function openPhone(

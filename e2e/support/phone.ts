@@ -1,12 +1,18 @@
 import assert from "node:assert/strict";
+import fs from "node:fs";
+import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
-import axe from "axe-core";
 import type { Page } from "playwright-core";
 import { expect } from "vitest";
 
 type Name = string | RegExp;
 const TAPPABLE = ["button", "tab", "link", "radio", "checkbox", "switch"] as const;
+
+const AXE_SOURCE = fs.readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
+/** `region` is among the slowest rules, and is never serious. No rule that is on needs style sheets or media fetched. */
+const AXE_OPTIONS = { resultTypes: ["violations"], preload: false, rules: { region: { enabled: false } } };
+const COLOUR_RULES = ["color-contrast", "link-in-text-block"];
 
 /** The app in a browser, driven by what a person sees and a screen reader says. */
 export class Phone {
@@ -90,21 +96,27 @@ export class Phone {
     assert.deepEqual(await this.accessFaults(), []);
   }
 
-  /** What axe rates serious or critical on this screen, and controls smaller than 44 points. */
-  async accessFaults(): Promise<string[]> {
-    if (!(await this.page.evaluate(() => "axe" in window))) await this.page.evaluate(axe.source);
-    return this.page.evaluate(async (roles) => {
-      const { violations } = await window.axe.run({ resultTypes: ["violations"] });
-      const serious = violations
-        .filter(({ impact }) => impact === "serious" || impact === "critical")
-        .flatMap(({ id, nodes }) =>
-          nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)}`),
-        );
-      const small = [...document.querySelectorAll(`input, textarea, button, ${roles.map((role) => `[role=${role}]`)}`)]
-        .filter((control) => control.checkVisibility() && !control.closest("[aria-hidden=true]"))
-        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
-        .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`);
-      return [...serious, ...small];
-    }, TAPPABLE);
+  /** What axe rates serious or critical, and controls smaller than 44 points. A second theme differs only in colour. */
+  async accessFaults({ coloursOnly = false } = {}): Promise<string[]> {
+    if (!(await this.page.evaluate(() => "axe" in window))) await this.page.evaluate(AXE_SOURCE);
+    const options = { ...AXE_OPTIONS, ...(coloursOnly && { runOnly: COLOUR_RULES }) };
+    return this.page.evaluate(
+      async ({ roles, options }) => {
+        const { violations } = await window.axe.run(options);
+        const serious = violations
+          .filter(({ impact }) => impact === "serious" || impact === "critical")
+          .flatMap(({ id, nodes }) =>
+            nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)}`),
+          );
+        const small = [
+          ...document.querySelectorAll(`input, textarea, button, ${roles.map((role) => `[role=${role}]`)}`),
+        ]
+          .filter((control) => control.checkVisibility() && !control.closest("[aria-hidden=true]"))
+          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+          .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`);
+        return [...serious, ...small];
+      },
+      { roles: TAPPABLE, options },
+    );
   }
 }

@@ -1,20 +1,13 @@
-import { beforeAll, expect } from "vitest";
+import { expect } from "vitest";
 
-import { loadSampleData } from "../../server/src/sample/index.ts";
-import { START, type TestServer, serverForSuite } from "../../server/test/support/server.ts";
+import { sampleBackup } from "../../server/test/support/sample.ts";
+import { type ServerOptions, type TestServer, serverForSuite } from "../../server/test/support/server.ts";
 import type { Phone } from "./phone.ts";
 
 export const AUSTIN_TIME = { timezoneId: "America/Chicago" };
 
 /** A demo with its sample data, and its clock held at Monday, May 3, 2027, 10:00 in Austin. */
-export function demoForSuite() {
-  const server = serverForSuite();
-  beforeAll(() => {
-    const { marketplace } = server;
-    return loadSampleData({ ...marketplace, travelTo: (to) => marketplace.travelTo(to ?? new Date(START)) });
-  }, 600_000);
-  return server;
-}
+export const demoForSuite = (options?: ServerOptions) => serverForSuite({ backup: sampleBackup, ...options });
 
 /** A sample account over the API, for the other people in a trial. */
 export async function sampleAccount(server: TestServer, name: string) {

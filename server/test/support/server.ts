@@ -6,12 +6,18 @@ import { fileURLToPath } from "node:url";
 import { pino } from "pino";
 import { afterAll, afterEach, beforeAll, expect } from "vitest";
 
+import { readHeader } from "../../src/backup/archive.ts";
+import { restore } from "../../src/backup/restore.ts";
 import { type Marketplace, type Overrides, compose } from "../../src/compose.ts";
+import { connectDatabase } from "../../src/db/open.ts";
+import { readSettings } from "../../src/settings.ts";
 import { createClient } from "./client.ts";
 import { createDatabase } from "./postgres.ts";
 
 export const WEB_DIR = fileURLToPath(new URL("../../../dist/web", import.meta.url));
 export const hasPostgres = Boolean(process.env.TEST_POSTGRES_URL);
+/** Tests run about three times as fast on PostgreSQL. CI runs the server's tests on both. */
+const USUAL_DATABASE = process.env.TEST_DATABASE ?? (hasPostgres ? "postgres" : "embedded");
 /** Where the clock starts: a Monday, 10:00 in Austin. */
 export const START = "2027-05-03T15:00:00.000Z";
 export const AUSTIN = { zip: "78704", lat: 30.2428, lng: -97.7658 };
@@ -20,8 +26,10 @@ export const makeTempFolder = () => fs.mkdtempSync(path.join(os.tmpdir(), "peer-
 
 export interface ServerOptions extends Overrides {
   mode?: "demo" | "serve";
-  /** The default is embedded, or what TEST_DATABASE names. */
+  /** The default is what TEST_DATABASE names, or else PostgreSQL where it is installed. */
   database?: "embedded" | "postgres";
+  /** Gives a backup of a demo for the server to start from. */
+  backup?: () => Promise<string>;
   /** Sweep in the background, as the product does. Otherwise jobs run only in `setClock`, `skip` and `sweep`. */
   sweeping?: boolean;
 }
@@ -47,10 +55,11 @@ export class TestServer {
 
   async start() {
     this.dataDir = makeTempFolder();
-    const { database = process.env.TEST_DATABASE, environment } = this.options;
+    const { database = USUAL_DATABASE, environment, backup } = this.options;
     if (database === "postgres" && !environment?.DATABASE_URL) {
       ({ url: this.databaseUrl, drop: this.dropDatabase } = await createDatabase(process.env.TEST_POSTGRES_URL));
     }
+    if (backup) await this.restoreFrom(await backup());
     await this.open(0);
     await this.marketplace.travelTo?.(new Date(START));
     return this;
@@ -65,6 +74,13 @@ export class TestServer {
     await this.marketplace?.close();
     await this.dropDatabase?.();
     fs.rmSync(this.dataDir, { recursive: true, force: true });
+  }
+
+  private async restoreFrom(file: string) {
+    const place = { mode: "demo", dataDir: this.dataDir, webDir: WEB_DIR } as const;
+    const settings = readSettings(place, { DATABASE_URL: this.databaseUrl });
+    const { db, close } = await connectDatabase(settings, pino({ level: "silent" }));
+    await restore(db, settings, file, await readHeader(file)).finally(close);
   }
 
   private async open(port: number) {
