@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { sendMessage } from "../../src/modules/messages/index.ts";
-import { newRental } from "../support/bookings.ts";
+import { newRental, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { serverForSuite } from "../support/server.ts";
@@ -34,6 +34,8 @@ test.each(["owner", "renter"])(
       (await blocker.get(`/users/${blocked.id}`)).isBlocked,
       (await blocked.get(`/users/${blocker.id}`)).isBlocked,
     ]).toEqual([true, false]);
+    const order = await orderFor(renter, [{ listingId: listing.id, start: "2027-08-02", end: "2027-08-03" }]);
+    expect((await renter.try.post("/checkout", order)).body.code).toBe("listing_unavailable");
     expect((await owner.post(`${path}/handover`)).status).toBe("active");
 
     await blocker.delete(`/users/${blocked.id}/block`);

@@ -1,6 +1,8 @@
 import { afterEach, expect, test } from "vitest";
 
 import { notify } from "../../src/modules/notices/index.ts";
+import { book, bringTo } from "../support/bookings.ts";
+import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { postOfficeForSuite } from "../support/post-office.ts";
 import { serverForSuite } from "../support/server.ts";
@@ -103,6 +105,14 @@ test("a refused mail or text is tried again", async () => {
   office.isRefusing = false;
   await server.skip({ minutes: 5 });
   expect([office.mails.length, office.texts.length]).toEqual([1, 1]);
+});
+
+test("an owner with only a phone is texted about a request, and not about its routine end", async () => {
+  const owner = await userWith(["5125550104"], { owner: true });
+  const booking = await book(await server.user(), { listingId: (await createListing(owner)).id });
+  await bringTo("returned", owner, booking);
+  await server.skip({ days: 10 });
+  expect(office.texts.map(({ text }) => text)).toEqual([expect.stringContaining("New request: Utility trailer")]);
 });
 
 test("support is told of work in a queue, at most once an hour until they look", async () => {

@@ -9,7 +9,7 @@ import { type Cents, formatCents, formatPrice } from "@peer-rental/core/money";
 import { jsonb } from "../../db/schema.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
-import { recordAdminAction } from "../moderation/index.ts";
+import { recordAdminAction, tellStaff } from "../moderation/index.ts";
 import { notify } from "../notices/index.ts";
 import { collectAccepted, collectApproved } from "./awards.ts";
 import { announceClaims, claimNamed, claimableLines, coverLeft, saveClaim } from "./claim-records.ts";
@@ -61,6 +61,7 @@ async function addClaim(ctx: Context, booking: BookingRecord, lines: Line[], for
     .returningAll()
     .executeTakeFirstOrThrow();
   booking.claims.push(claim);
+  await tellStaff(ctx, "claims");
   announceClaims(ctx, booking);
 
   const what = lines.length > 0 && booking.lines.length > 1 ? ` for ${titleOf(lines)}` : "";

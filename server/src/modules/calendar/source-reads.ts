@@ -104,6 +104,7 @@ async function updateSource(ctx: Context, listing: ListingRow, source: SourceRow
 const tellOwner = (ctx: Context, { id, ownerId }: ListingRow, title: string, body: string) =>
   notify(ctx, {
     userId: ownerId,
+    kind: "action",
     tab: "MyListings",
     title,
     body,

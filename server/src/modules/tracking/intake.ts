@@ -114,6 +114,7 @@ async function moveTrackers(ctx: Context, journeys: Map<Tracker, Reading[]>): Pr
 
 const exitAlert = ({ ownerId, title, geofenceMiles }: Tracker): NewNotice => ({
   userId: ownerId,
+  kind: "action",
   tab: "MyListings",
   title: `${title} left its geofence`,
   body: `It went more than ${geofenceMiles} mi from its pickup point.`,

@@ -62,13 +62,15 @@ export function BookingDetail({ booking, onMessage, isOpeningMessages }: Booking
               </Row>
             </TouchableRipple>
           </Fill>
-          <PillButton
-            kind="tonal"
-            icon="message-outline"
-            label="Message"
-            busy={isOpeningMessages}
-            onPress={onMessage}
-          />
+          {!person.isFormer && (
+            <PillButton
+              kind="tonal"
+              icon="message-outline"
+              label="Message"
+              busy={isOpeningMessages}
+              onPress={onMessage}
+            />
+          )}
         </Row>
         {booking.lines.map((line) => (
           <LineDetails key={line.id} booking={booking} line={line} />

@@ -78,11 +78,15 @@ export function ListingPage({ listing, wanted, tracking }: ListingPageProps) {
         <>
           <ListingMenu listing={listing} />
           <ActionBar
-            secondary={{
-              label: "Message owner",
-              busy: conversation.isStarting,
-              onPress: () => conversation.start({ listingId: id }),
-            }}
+            secondary={
+              listing.owner.isFormer
+                ? undefined
+                : {
+                    label: "Message owner",
+                    busy: conversation.isStarting,
+                    onPress: () => conversation.start({ listingId: id }),
+                  }
+            }
             primary={{ ...mainAction, disabled: !active }}
           />
         </>
