@@ -18,6 +18,7 @@ import { withoutPersonalData } from "./kernel/log.ts";
 import { createAuthenticator } from "./modules/accounts/index.ts";
 import { MODULES } from "./modules/index.ts";
 import { type TravelTo, openTimeTravel, sandboxEndpoints } from "./modules/sandbox/index.ts";
+import { refreshSearchIndex } from "./modules/search/index.ts";
 import { createFeedFetcher } from "./providers/feeds/index.ts";
 import type { Providers } from "./providers/index.ts";
 import { createSmtpMailer } from "./providers/mail/index.ts";
@@ -79,6 +80,7 @@ export async function compose(place: Place, overrides: Overrides = {}): Promise<
   ]);
   const travelTo = settings.mode === "demo" ? await openTimeTravel(ctx, clock, sweeper) : undefined;
   await sweeper.enrolChores();
+  await refreshSearchIndex(ctx);
 
   const endpoints = [
     ...MODULES.flatMap((module) => module.endpoints ?? []),

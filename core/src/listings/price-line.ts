@@ -7,8 +7,8 @@ type Offer = Rates & { rateMonth?: Cents | null; forRent: boolean; forSale?: boo
 export const leadPrice = ({ forRent, rateDay, salePrice }: Offer): string =>
   forRent ? `${formatPrice(rateDay)}/day` : `${formatPrice(salePrice ?? 0)} to buy`;
 
-/** `$40/day · $200/week · $900 to buy`. */
-export function priceLine(offer: Offer): string {
+/** `$40/day`, `$200/week`, `$900 to buy`. */
+export function pricesOf(offer: Offer): string[] {
   const { forRent, forSale, rateHour, rateWeek, rateMonth, salePrice } = offer;
   const others = [
     rateHour && `${formatPrice(rateHour)}/hour`,
@@ -16,5 +16,7 @@ export function priceLine(offer: Offer): string {
     rateMonth && `${formatPrice(rateMonth)}/month`,
     forSale && salePrice && `${formatPrice(salePrice)} to buy`,
   ];
-  return [leadPrice(offer), ...(forRent ? others : [])].filter(Boolean).join(" · ");
+  return [leadPrice(offer), ...(forRent ? others : [])].filter((price) => typeof price === "string");
 }
+
+export const priceLine = (offer: Offer): string => pricesOf(offer).join(" · ");

@@ -28,7 +28,21 @@ export const zipSchema = z
 export const placeSchema = z.object({ zip: z.string(), city: z.string(), lat: z.number(), lng: z.number() });
 export type Place = z.infer<typeof placeSchema>;
 
+const townSchema = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
+export type Town = z.infer<typeof townSchema>;
+
+const degrees = z.coerce.number<number>("Give each edge in degrees.");
+
 export const placeRoutes = {
+  towns: defineRoute({
+    method: "GET",
+    path: "/towns",
+    topic: "places",
+    summary: "The largest towns in an area, largest first, for naming them on a map",
+    access: "public",
+    query: z.object({ south: degrees, west: degrees, north: degrees, east: degrees }),
+    response: z.object({ towns: z.array(townSchema) }),
+  }),
   lookUp: defineRoute({
     method: "GET",
     path: "/places/:zip",

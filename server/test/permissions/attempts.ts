@@ -173,6 +173,7 @@ export const openAttempts = ({ listing, owner, active, notice, outsider }: Scene
   { route: "GET /listings/:id/calendar", params: { id: listing.id }, query: { extending: active.id } },
   { route: "GET /listings/:id/price", params: { id: listing.id }, query: days("06-03", "06-26") },
   ...on(outsider.forSale, "/listings/:id", { "GET /sale-price": null }),
+  ...on(listing, "/me/saved-listings/:id", { PUT: null, GET: null, DELETE: null }),
   { route: "GET /listings", query: { lat: 30.24, lng: -97.76 } },
   { route: "GET /service-records", query: { listingId: listing.id } },
   { route: "GET /s/:slug", params: { slug: "sample-yard" } },

@@ -8,7 +8,7 @@ describe.skipIf(!hasPostgres)("a listing that is turned off during a search", ()
   let beforeCards;
   const server = serverForSuite({
     database: "postgres",
-    pool: overhearing((text) => text.includes("select hit.price") && beforeCards()),
+    pool: overhearing((text) => text.includes("select hit.place") && beforeCards()),
   });
 
   test("does not end the results early", async () => {

@@ -4,6 +4,8 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { CATEGORIES } from "@peer-rental/core/listings";
 import { milesBetween, pointAway } from "@peer-rental/core/places";
 
+import { writeState } from "../../src/db/app-state.ts";
+import { refreshSearchIndex } from "../../src/modules/search/index.ts";
 import { orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
@@ -68,6 +70,41 @@ test("dates leave out what is blocked or only for sale, without shortening the p
   expect(await idsFound({ ...place, start: "2027-06-06", end: "2027-06-07" })).toEqual([blocked.id, free.id]);
 });
 
+test("with dates, a card has the total that the price route gives, and a visitor sees the same", async () => {
+  const [place, dates] = [
+    { lat: 33, lng: -105 },
+    { start: "2027-06-03", end: "2027-06-05" },
+  ];
+  const { id } = await createListing(owner, at(place));
+  await owner.post(`/listings/${id}/prices`, { start: "2027-06-04", end: "2027-06-04", rateDay: 9000 });
+  const { total } = await renter.get(`/listings/${id}/price?${new URLSearchParams(dates)}`);
+
+  expect(total).toBe(20_060);
+  expect((await server.stranger.get(pathFor({ ...place, ...dates }))).items).toMatchObject([{ id, total }]);
+  expect((await renter.get(pathFor(place))).items[0]).not.toHaveProperty("total");
+});
+
+test("instant booking is on the card, and is a filter", async () => {
+  const place = { lat: 33, lng: -95 };
+  const [asks, instant] = [await createListing(owner, at(place)), await createListing(owner, at(place))];
+  await owner.patch(`/listings/${instant.id}/rules`, { instantBook: true });
+
+  expect((await renter.get(pathFor(place))).items).toMatchObject([
+    { id: asks.id, instantBook: false },
+    { id: instant.id, instantBook: true },
+  ]);
+  expect(await idsFound({ ...place, instantBook: true })).toEqual([instant.id]);
+});
+
+test("listings that an earlier release indexed are indexed again", async () => {
+  const place = { lat: 33, lng: -85 };
+  const { id } = await createListing(owner, { ...at(place), title: "10 ft stepladder" });
+  await server.ctx.db.deleteFrom("searchEntries").where("listingId", "=", id).execute();
+  await writeState(server.ctx.db, "search-index", "earlier");
+  await refreshSearchIndex(server.ctx);
+  expect(await idsFound({ ...place, q: "ladder" })).toEqual([id]);
+});
+
 test("a word is found whether it is among the cheapest, only among the dearest, or across a cell's edge", async () => {
   const [here, across] = [
     { lat: 44.55, lng: -93.25 },
@@ -111,9 +148,10 @@ describe("words", () => {
     "5x8",
     "相机",
     "saw:* | '\\",
+    "for rent",
   ])("%j finds it", async (q) => expect(await idsFound({ ...place, q })).toEqual([id]));
 
-  test.each(["drill", "saw drill", "%", "'", "!saw & x"])("%j doesn't", async (q) => {
+  test.each(["drill", "saw drill", "%", "'", "zeppelin"])("%j doesn't", async (q) => {
     expect(await idsFound({ ...place, q })).toEqual([]);
   });
 });
@@ -145,13 +183,13 @@ test("page by page, it finds what a scan of every listing finds", async () => {
 
   const entries = fc.record({
     point: points,
-    title: fc.subarray(WORDS, { minLength: 1 }).map((words) => words.join(" ")),
+    title: fc.subarray(WORDS, { minLength: 1 }).map((words) => words.join(" and ")),
     category: fc.constantFrom(...CATEGORIES.slice(0, 2)),
     offer: fc.oneof(
       fc.record({ rateDay: prices, salePrice: maybe(prices) }),
       fc.record({ forRent: fc.constant(false), rateDay: fc.constant(null), salePrice: prices }),
     ),
-    deliveryOptions: fc.subarray([{ label: "Local", maxMiles: 10, fee: 0 }]),
+    deliveryOptions: fc.subarray([{ label: "Local", maxMiles: 30, fee: 0 }]),
     active: fc.constantFrom(true, true, true, false),
   });
   const photos = [await uploadPhoto(owner)];
@@ -161,22 +199,25 @@ test("page by page, it finds what a scan of every listing finds", async () => {
     all.push(await renter.get(`/listings/${id}`));
   }
 
-  const priceOf = (listing) => listing.rateDay || listing.salePrice;
-  const scan = (query) =>
-    all
+  const scan = (query) => {
+    const priceOf = (listing) => (query.forSale || !listing.forRent ? listing.salePrice : listing.rateDay);
+    const milesTo = (listing) => milesBetween(query, { lat: listing.pickupLat, lng: listing.pickupLng });
+    const hasRange = query.minPrice !== undefined || query.maxPrice !== undefined;
+    return all
       .filter(
         (listing) =>
           listing.active &&
-          milesBetween(query, { lat: listing.pickupLat, lng: listing.pickupLng }) <= (query.radius ?? 25) &&
+          milesTo(listing) <= (query.radius ?? 25) &&
           listing.title.includes(query.q ?? "") &&
           listing.category === (query.category ?? listing.category) &&
           priceOf(listing) >= (query.minPrice ?? 0) &&
           priceOf(listing) <= (query.maxPrice ?? Infinity) &&
-          (!query.delivery || listing.deliveryOptions.length > 0) &&
-          (!query.forSale || listing.forSale),
+          (!query.delivery || listing.deliveryOptions.some(({ maxMiles }) => milesTo(listing) <= maxMiles)) &&
+          (query.forSale ? listing.forSale : !hasRange || listing.forRent),
       )
       .sort((a, b) => priceOf(a) - priceOf(b) || (a.id < b.id ? -1 : 1))
       .map(({ id }) => id);
+  };
 
   const searches = fc.record({
     point: points,

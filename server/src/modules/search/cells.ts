@@ -45,5 +45,6 @@ export function nearnessTo(centre: Point) {
   return sql<number>`x * ${x} + y * ${y} + z * ${z}`;
 }
 
-export const isWithin = (centre: Point, miles: number) =>
-  sql<boolean>`${nearnessTo(centre)} >= ${Math.cos(miles / EARTH_RADIUS_MILES)}`;
+export const nearnessAt = (miles: number): number => Math.cos(miles / EARTH_RADIUS_MILES);
+
+export const isWithin = (centre: Point, miles: number) => sql<boolean>`${nearnessTo(centre)} >= ${nearnessAt(miles)}`;

@@ -1,84 +1,98 @@
-import { type RawBuilder, sql } from "kysely";
+import { sql } from "kysely";
 
 import { MAX_AMOUNT } from "@peer-rental/core/money";
 import type { SearchQuery } from "@peer-rental/core/search";
 
 import { hidden, listOf } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
-import { bookableDuring } from "../calendar/index.ts";
 import { cellOf, cellsAround, isWithin } from "./cells.ts";
-import { stemsInCell } from "./words.ts";
+import { type Sql, allOf, calendarFiltersOf, filtersOf, priceFor } from "./filters.ts";
+import type { Need } from "./language/readings.ts";
+import { prefixOf, toTsquery } from "./text-search.ts";
 
-/** Words that fill a page from this many times as many entries are common, and found sooner by price than by index. */
-const COMMON_WITHIN_PAGES = 12;
+/** Words with this many matches in range are common: a page of them is found sooner by price than by reading them all. */
+const COMMON_FROM_MATCHES = 1000;
 
-type Sql = RawBuilder<unknown>;
+export type Needs = Pick<Need, "lexemes">[];
 
-const allOf = (...conditions: unknown[]) => sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
-
-/** The conditions that a row named `entry` answers by itself, other than its place and its words. */
-export function filtersOf({ category, minPrice, maxPrice, start, delivery, forSale, cursor }: SearchQuery): Sql {
-  const [lastPrice, lastId] = cursor?.split("_") ?? [];
-  return allOf(
-    category && sql`entry.category = ${category}`,
-    minPrice != null && sql`entry.price >= ${minPrice}`,
-    maxPrice != null && sql`entry.price <= ${maxPrice}`,
-    delivery && sql`entry.delivers`,
-    forSale && sql`entry.for_sale`,
-    start && sql`entry.for_rent`,
-    cursor && sql`(entry.price, entry.listing_id) > (${lastPrice}::integer, ${lastId}::uuid)`,
-  );
+/** The two questions that a search puts to its entries. The benchmark answers them from another index too. */
+export interface EntryIndex {
+  /** Gives `listing_id` and `price` of the cheapest entries that meet the needs, one more than the page holds. */
+  cheapest(ctx: Context, query: SearchQuery, needs: Needs): Sql;
+  /** Gives `listing_id` and `for_rent` of all that meet the needs, and `meets`: a flag for each of `others`. */
+  survey(query: SearchQuery, needs: Needs, others: Needs): Sql;
 }
-
-export const isFreeAsAsked = (ctx: Context, { start, end }: SearchQuery): Sql =>
-  allOf(start && end && bookableDuring(ctx, "entry.listingId", { start, end }));
 
 // Counts are written into the text, since a prepared plan must know how few rows are wanted.
 const cheapestOf = (rows: Sql, count: number) => sql`${rows} order by price, listing_id limit ${sql.lit(count)}`;
 
-const hasWords = (words: Sql) =>
-  sql`(select own.words @@ ${words} from search_entries own where own.listing_id = entry.listing_id)`;
+const isCandidate = (query: SearchQuery) => sql`${isWithin(query, query.radius)} and ${filtersOf(query)}`;
+
+/** A row named `probe` for each cell in range: its number, and in `words0`, `words1`… a text query for each list. */
+function probesOf(query: SearchQuery, lists: Needs[]): Sql {
+  const cells = cellsAround(query, query.radius);
+  const inCells = (needs: Needs) => cells.map((cell) => toTsquery(prefixOf(cell), needs));
+  const columns = [listOf(cells, "integer"), ...lists.map((needs) => sql`${listOf(inCells(needs), "text")}::tsquery[]`)];
+  const names = ["cell", ...lists.map((_, position) => `words${position}`)];
+  return sql`unnest(${sql.join(columns)}) probe (${sql.raw(names.join())})`;
+}
 
 /**
- * Gives `listing_id` and `price` of the cheapest matches, one more than the page holds.
- *
- * It takes that many from each cell and merges them. The centre's own cell goes first: what fills a page there sets a
- * ceiling on the price, so the other cells are hardly read.
+ * Takes a page from each cell in order of price, and merges them. The centre's own cell goes first: what fills a page
+ * there sets a ceiling on the price, so the other cells are hardly read.
  */
-export function selectHits(ctx: Context, query: SearchQuery, stems: string[]): Sql {
+function cheapestByPrice(query: SearchQuery, probes: Sql, passesCalendar: Sql, needs: Needs): Sql {
   const wanted = query.limit + 1;
-  const isCandidate = sql`${isWithin(query, query.radius)} and ${filtersOf(query)}`;
-  const isFree = isFreeAsAsked(ctx, query);
+  const [price, passesFilters] = [priceFor(query), isCandidate(query)];
+  const hasWords = needs.length > 0;
 
-  /** Words and dates are dear to check, so they are checked in order of price, and only until the page is full. */
-  function matchesIn(source: Sql, { words, readAtMost }: { words?: Sql; readAtMost?: number } = {}) {
-    const candidates = sql`
-      select listing_id, price from search_entries entry
-      where ${source} and ${isCandidate}
-      order by price, listing_id ${readAtMost ? sql`limit ${sql.lit(readAtMost)}` : sql`offset 0`}`;
-    const passes = allOf(words && hasWords(words), isFree);
-    return cheapestOf(sql`select * from (${candidates}) entry where ${passes}`, wanted);
-  }
-
-  const cells = cellsAround(query, query.radius);
-  const wordsByCell = listOf(stems.length > 0 ? cells.map((cell) => stemsInCell(cell, stems)) : [], "text");
-  const probes = sql`unnest(${listOf(cells, "integer")}, ${wordsByCell}::tsquery[]) probe (cell, words)`;
-  const inEveryCell = (matches: Sql) => cheapestOf(sql`select hit.* from ${probes}, lateral (${matches}) hit`, wanted);
+  // Words and dates are dear to check, so they are checked in order of price, and only until the page is full. With a
+  // second `order by` outside, the planner would no longer see the limit, and would read and sort the whole cell.
+  const matchesIn = (place: Sql, words: Sql) => sql`
+    select listing_id, price from (
+      select listing_id, ${price} as price, for_rent ${sql.raw(hasWords ? ", words" : "")} from search_entries entry
+      where ${place} and ${passesFilters} order by ${price}, listing_id offset 0
+    ) entry where ${allOf(hasWords && sql`entry.words @@ ${words}`, passesCalendar)} limit ${sql.lit(wanted)}`;
 
   const home = cellOf(query);
-  const ceilingOf = (terms?: Parameters<typeof matchesIn>[1]) => sql`
-    select price from (${matchesIn(sql`entry.cell = ${hidden(home, "integer")}`, terms)}) hit
-    order by price offset ${sql.lit(wanted - 1)}`;
-  const upTo = (ceiling: Sql) => sql`entry.cell = probe.cell and entry.price <= ${ceiling}`;
-
-  if (stems.length === 0) return inEveryCell(matchesIn(upTo(sql`coalesce((${ceilingOf()}), ${sql.lit(MAX_AMOUNT)})`)));
-
-  const sample = { words: hidden(stemsInCell(home, stems), "tsquery"), readAtMost: wanted * COMMON_WITHIN_PAGES };
-  const ceiling = sql`(select price from ceiling)`;
-  // One statement, so that the ceiling and the hits come from the same moment. Only one of the two halves runs.
-  return sql`
-    with ceiling as materialized (${ceilingOf(sample)})
-    select * from (${inEveryCell(matchesIn(upTo(ceiling), { words: sql`probe.words` }))}) common where ${ceiling} is not null
-    union all
-    select * from (${inEveryCell(matchesIn(sql`entry.words @@ probe.words`))}) rare where ${ceiling} is null`;
+  const atHome = matchesIn(sql`entry.cell = ${hidden(home, "integer")}`, hidden(toTsquery(prefixOf(home), needs), "tsquery"));
+  const ceiling = sql`
+    coalesce((select price from (${atHome}) hit order by price offset ${sql.lit(wanted - 1)}), ${sql.lit(MAX_AMOUNT)})`;
+  const inCell = matchesIn(sql`entry.cell = probe.cell and ${price} <= ${ceiling}`, sql`probe.words0`);
+  return cheapestOf(sql`select hit.* from ${probes}, lateral (${inCell}) hit`, wanted);
 }
+
+/** Looks the words up in the GIN index, and goes by price instead if there are none, or they prove to be common. */
+function cheapest(ctx: Context, query: SearchQuery, needs: Needs): Sql {
+  const probes = probesOf(query, needs.length > 0 ? [needs] : []);
+  const passesCalendar = calendarFiltersOf(ctx, query);
+  const byPrice = cheapestByPrice(query, probes, passesCalendar, needs);
+  if (needs.length === 0) return byPrice;
+
+  const isCommon = sql`(select count(*) from found) = ${sql.lit(COMMON_FROM_MATCHES)}`;
+  const byWord = sql`
+    select listing_id, price from (select * from found where is_candidate order by price, listing_id offset 0) entry
+    where ${passesCalendar}`;
+  // One statement, so that the count and the hits come from the same moment. Only one of the two halves runs.
+  return sql`
+    with found as materialized (
+      select entry.* from ${probes}, lateral (
+        select listing_id, ${priceFor(query)} as price, for_rent, ${isCandidate(query)} as is_candidate
+        from search_entries entry where entry.words @@ probe.words0 offset 0
+      ) entry limit ${sql.lit(COMMON_FROM_MATCHES)}
+    )
+    select * from (${cheapestOf(byWord, query.limit + 1)}) rare where not ${isCommon}
+    union all
+    select * from (${byPrice}) common where ${isCommon}`;
+}
+
+function survey(query: SearchQuery, needs: Needs, others: Needs): Sql {
+  const meets = others.map((_, position) => sql`entry.words @@ ${sql.ref(`probe.words${position + 1}`)}`);
+  return sql`
+    select found.* from ${probesOf(query, [needs, ...others.map((other) => [other])])}, lateral (
+      select listing_id, for_rent, array[${sql.join(meets)}]::boolean[] as meets from search_entries entry
+      where entry.words @@ probe.words0 and ${isCandidate(query)} offset 0
+    ) found`;
+}
+
+export const cellIndex: EntryIndex = { cheapest, survey };

@@ -7,11 +7,13 @@ export interface SearchEntry {
   y: number;
   z: number;
   cell: number;
-  /** The daily rate, or the sale price of an item that has none. */
+  /** The daily rate, or the sale price of an item that is not for rent. */
   price: number;
   forRent: boolean;
-  forSale: boolean;
-  delivers: boolean;
+  /** Null unless it is for sale. */
+  salePrice: number | null;
+  /** The nearness of the furthest point that it is delivered to. */
+  deliveryNearness: number | null;
   category: Category;
   words: string;
 }
@@ -19,5 +21,8 @@ export interface SearchEntry {
 declare module "../../db/schema.ts" {
   interface Tables {
     searchEntries: SearchEntry;
+    /** The words that titles in a cell have had, against which typos are held. */
+    searchSpellings: { cell: number; word: string };
+    savedListings: { id: string; userId: string; listingId: string };
   }
 }

@@ -1,0 +1,138 @@
+import { closest, isDoubtful } from "./spelling.ts";
+import { EQUIPMENT, FEATURE_WORDS, PARTS, PART_KITS } from "./vocabulary.ts";
+import type { Word } from "./words.ts";
+
+/** A kind of equipment, or of part. */
+export interface Kind {
+  /** Its usual name without spaces. */
+  id: string;
+  name: string;
+  isPart: boolean;
+  parent?: Kind;
+}
+
+/** The words from `start` up to `end` name a kind. */
+export interface Name {
+  kind: Kind;
+  start: number;
+  end: number;
+  /** As the vocabulary spells it. */
+  spelling: string;
+  isGuess?: boolean;
+}
+
+const LONGEST_NAME = 3;
+
+export const joined = (name: string): string => name.replaceAll(" ", "");
+
+export const pluralOf = (name: string): string =>
+  /(s|x|ch|sh)$/.test(name) ? `${name}es` : `${name.replace(/(?<=[^aeiou])y$/, "ie")}s`;
+
+/** Keyed without spaces, so that it doesn't matter where a name is joined or split. */
+const NAMED = new Map<string, Pick<Name, "kind" | "spelling">>();
+
+function learn(names: string[], isPart: boolean): Kind {
+  const [name = ""] = names;
+  const kind = { id: joined(name), name, isPart };
+  for (const spelling of names) {
+    for (const form of [spelling, pluralOf(spelling)]) NAMED.set(joined(form), { kind, spelling });
+  }
+  return kind;
+}
+
+export const kindNamed = (name: string): Kind | undefined => NAMED.get(joined(name))?.kind;
+
+EQUIPMENT.split("\n")
+  .filter(Boolean)
+  .map((line) => line.split(" < "))
+  .map(([names = "", parent = ""]) => ({ kind: learn(names.split(", "), false), parent }))
+  .forEach(({ kind, parent }) => (kind.parent = kindNamed(parent)));
+const EQUIPMENT_KEYS = [...NAMED.keys()];
+for (const part of PARTS) learn([part], true);
+learn(["kit of parts", ...PART_KITS.map((use) => `${use} kit`)], true);
+
+/** A kind, and each wider kind that it is a sort of. */
+export const lineOf = (kind: Kind): Kind[] => [kind, ...(kind.parent ? lineOf(kind.parent) : [])];
+
+/** Gives the key of the name that some neighbouring words stand for. */
+type Reader = (texts: string[]) => string | undefined;
+
+function scan(words: Word[], read: Reader): Name[] {
+  const names: Name[] = [];
+  // From the right, since the noun comes last: a "pole chain saw" is a saw before it is a chain.
+  for (let end = words.length; end > 0; end--) {
+    for (let start = Math.max(0, end - LONGEST_NAME); start < end; start++) {
+      const run = words.slice(start, end);
+      if (run.some((word, position) => position > 0 && word.link !== "none")) continue;
+      const named = NAMED.get(read(run.map(({ text }) => text)) ?? "");
+      if (!named || (named.kind.isPart && FEATURE_WORDS.includes(words[end]?.text ?? ""))) continue;
+      names.unshift({ ...named, start, end });
+      end = start + 1;
+      break;
+    }
+  }
+  return names;
+}
+
+const asWritten: Reader = (texts) => texts.join("");
+
+/** "nails gun", and "washer pressure". A "saw chain" stays a chain. */
+const asReordered: Reader = (texts) => {
+  const [first = "", second = ""] = texts;
+  if (texts.length !== 2 || kindNamed(second)?.isPart) return undefined;
+  return [first.replace(/s$/, "") + second, second + first].find((key) => NAMED.has(key));
+};
+
+/** "tilling", "pressure washing". */
+const asActivity: Reader = (texts) => {
+  const verb = /^(.{3,})ing$/.exec(texts.join(""))?.[1];
+  return verb && [`${verb}er`, `${verb}or`, verb].find((key) => NAMED.get(key)?.kind.isPart === false);
+};
+
+/** One word of a pair must be right, or "power clear" would pass for anything. */
+function nearName(texts: string[]): string | undefined {
+  const [typed, first = "", second] = [texts.join(""), ...texts];
+  if (texts.length > 2 || !/^[a-z]+$/.test(typed)) return undefined;
+  const keys = EQUIPMENT_KEYS.filter((key) => {
+    const spelling = NAMED.get(key)?.spelling ?? "";
+    return !second || spelling.startsWith(`${first} `) || spelling.endsWith(` ${second.replace(/s$/, "")}`);
+  });
+  return closest(typed, keys, typed.length >= 8 ? 2 : 1);
+}
+
+const asMisspelt: Reader = (texts) => (texts.some(isDoubtful) ? nearName(texts) : undefined);
+
+/** "step latter", "ridding mower": each word is English, but the pair is not. */
+const asMisheard: Reader = (texts) =>
+  texts.length === 2 && texts.every((text) => text.length >= 4) ? nearName(texts) : undefined;
+
+const isEquipment = ({ kind }: Name) => !kind.isPart;
+const overlaps = (a: Name, b: Name) => a.start < b.end && b.start < a.end;
+
+function withGuesses(names: Name[], guesses: Name[]): Name[] {
+  const others = names.filter((name) => !guesses.some((guess) => overlaps(name, guess)));
+  return [...others, ...guesses.map((guess) => ({ ...guess, isGuess: true }))].sort((a, b) => a.start - b.start);
+}
+
+export const namesInProse = (words: Word[]): Name[] => scan(words, asWritten);
+
+export function namesInTitle(words: Word[]): Name[] {
+  const names = scan(words, asWritten);
+  return names.some(isEquipment) ? names : withGuesses(names, scan(words, asMisspelt));
+}
+
+export function namesInSearch(words: Word[]): Name[] {
+  const names = scan(words, (texts) => (NAMED.has(texts.join("")) ? texts.join("") : asReordered(texts)));
+  const misheard = scan(words, asMisheard);
+  if (names.some(isEquipment)) {
+    const narrows = (guess: Name) => (name: Name) =>
+      overlaps(name, guess) && name.end - name.start === 1 && lineOf(guess.kind).includes(name.kind, 1);
+    return withGuesses(
+      names,
+      misheard.filter((guess) => names.some(narrows(guess))),
+    );
+  }
+  // A "lifting strap" is no lift.
+  const activities = names.length === 0 ? scan(words, asActivity) : [];
+  return withGuesses(names, [scan(words, asMisspelt), activities, misheard].find((found) => found.length > 0) ?? []);
+}

@@ -1,0 +1,69 @@
+import { type Name, lineOf } from "./names.ts";
+import type { Word } from "./words.ts";
+
+/** What a title or a search is about, as opposed to what it only mentions. */
+export interface Subject {
+  /** The kinds that it is. Several, in "tables and chairs". None, if the vocabulary lacks it. */
+  names: Name[];
+  /** It is a part, or something for use with equipment. */
+  isAccessory: boolean;
+  /** The words before any "with" or "for". */
+  naming: Word[];
+  /** The last word of the first phrase, which in English is the noun. */
+  noun?: Word;
+}
+
+const BUNDLES = new Set(["kit", "set", "combo", "bundle", "package"]);
+
+const rootOf = ({ kind }: Name) => lineOf(kind).at(-1);
+
+/** Splits `names`, which are in order, wherever the words between two of them satisfy `isBreak`. */
+function splitNames(names: Name[], words: Word[], isBreak: (word: Word) => boolean): Name[][] {
+  const groups: Name[][] = [];
+  names.forEach((name, position) => {
+    const previous = names[position - 1];
+    if (previous && !words.slice(previous.end, name.start + 1).some(isBreak)) groups.at(-1)?.push(name);
+    else groups.push([name]);
+  });
+  return groups;
+}
+
+/**
+ * The last name of a phrase is what it is: a "kayak trailer" is no kayak, and a "generator cover" no generator. What
+ * follows a comma, "with" or "for" is a detail.
+ */
+export function subjectOf(words: Word[], names: Name[]): Subject {
+  const detailsAt = words.findIndex(
+    ({ link }, position) => link === "for" || (link === "with" && !isBareBundle(words, names, position)),
+  );
+  const naming = detailsAt < 0 ? words : words.slice(0, detailsAt);
+  const named = names.filter(({ end }) => end <= naming.length);
+
+  // A number after equipment begins its details too, as in "chainsaw 18 in. bar".
+  const phrases = splitNames(named, words, ({ link, isNumber }) => link === "pause" || (isNumber && link === "none"));
+  const phrase = phrases.find((group) => group.some(({ kind }) => !kind.isPart)) ?? phrases[0] ?? [];
+  const items = splitNames(phrase, words, ({ link }) => link === "and");
+  const lastItem = items.at(-1) ?? [];
+  // In "trimmer and edger line", the part belongs to both.
+  const sharesPart = lastItem.at(-1)?.kind.isPart && lastItem.some(({ kind }) => !kind.isPart);
+  const heads = (sharesPart ? [lastItem] : items).flatMap((item) =>
+    item.filter((name) => rootOf(name) === rootOf(item.at(-1) ?? name)),
+  );
+
+  const isSpare = naming.some(({ text }) => text === "replacement");
+  const equipment = isSpare ? [] : heads.filter(({ kind }) => !kind.isPart);
+  const isForEquipment = words[detailsAt]?.link === "for" && names.some(({ kind }) => !kind.isPart);
+  const pauseAt = naming.findIndex(({ link }) => link === "pause");
+  return {
+    names: equipment.length > 0 ? equipment : heads.filter(({ kind }) => kind.isPart),
+    isAccessory: equipment.length === 0 && (isSpare || heads.length > 0 || isForEquipment),
+    naming,
+    noun: naming
+      .slice(0, pauseAt < 0 ? undefined : pauseAt)
+      .findLast(({ text }) => /^\p{L}{2,}$/u.test(text) && !BUNDLES.has(text)),
+  };
+}
+
+/** "Combo kit with miter saw" has yet to say what it holds when it reaches "with". */
+const isBareBundle = (words: Word[], names: Name[], position: number) =>
+  BUNDLES.has(words[position - 1]?.text ?? "") && !names.some(({ end }) => end <= position);
