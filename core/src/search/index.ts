@@ -58,10 +58,7 @@ const searchQuerySchema = z
     delivery: queryFlag.optional(),
     forSale: queryFlag.optional(),
     instantBook: queryFlag.optional(),
-    cursor: z
-      .string()
-      .regex(CURSOR, "That cursor didn't come from a search.")
-      .optional(),
+    cursor: z.string().regex(CURSOR, "That cursor didn't come from a search.").optional(),
     limit: pageQuery.shape.limit,
   })
   .superRefine(checkSpan)

@@ -6,7 +6,11 @@ import { serverForSuite } from "../support/server.ts";
 const server = serverForSuite();
 
 test("saved listings are one person's own, last saved first, and outlast being turned off but not a takedown", async () => {
-  const [owner, renter, admin] = [await server.user({ owner: true }), await server.user(), await server.user({ admin: true })];
+  const [owner, renter, admin] = [
+    await server.user({ owner: true }),
+    await server.user(),
+    await server.user({ admin: true }),
+  ];
   const ids = [];
   for (let n = 0; n < 3; n++) ids.push((await createListing(owner)).id);
   for (const id of [ids[1], ids[0], ids[2], ids[1]]) await renter.put(`/me/saved-listings/${id}`);

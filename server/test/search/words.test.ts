@@ -15,7 +15,15 @@ const kinds = new Map<string, string>();
 let owner, photos;
 
 const list = ({ lat, lng }, title, fields = {}) =>
-  createListing(owner, { pickupLat: lat, pickupLng: lng, category: "tools", description: "", title, photos, ...fields });
+  createListing(owner, {
+    pickupLat: lat,
+    pickupLng: lng,
+    category: "tools",
+    description: "",
+    title,
+    photos,
+    ...fields,
+  });
 const ask = (path, query) => server.stranger.get(`${path}?${new URLSearchParams({ ...YARD, ...query })}`);
 const search = (query) => ask("/listings", query);
 const titlesOf = ({ items }) => items.map(({ title }) => title);
@@ -85,8 +93,12 @@ test("later pages keep the first page's reading, though a better match has been 
 });
 
 test("no text breaks a title or a search", async () => {
-  const pieces = fc.constantFrom(..."saw with for and 1/0 0 .5 x ' \" \\ : * & | ! ( ft constructor __proto__ ½ 相 -".split(" "));
-  const texts = fc.array(fc.tuple(pieces, fc.constantFrom("", " ")), { maxLength: 6 }).map((all) => all.flat().join(""));
+  const pieces = fc.constantFrom(
+    ..."saw with for and 1/0 0 .5 x ' \" \\ : * & | ! ( ft constructor __proto__ ½ 相 -".split(" "),
+  );
+  const texts = fc
+    .array(fc.tuple(pieces, fc.constantFrom("", " ")), { maxLength: 6 })
+    .map((all) => all.flat().join(""));
   const place = { lat: 44.2, lng: -100.2 };
   for (const text of fc.sample(texts, { seed: 3, numRuns: 40 })) {
     await list(place, `Item ${text}`, { description: text });

@@ -9,6 +9,8 @@ export { findZip, nearestZip, placeNames } from "./areas.ts";
 export { placeOfZip, timeZoneAt } from "./lookup.ts";
 
 export const placesModule: Module = {
-  endpoints: [endpoint(placeRoutes.lookUp, (_ctx, { params }) => placeOfZip(params.zip)),
- endpoint(placeRoutes.towns, async (_ctx, { query }) => ({ towns: await townsIn(query) }))],
+  endpoints: [
+    endpoint(placeRoutes.lookUp, (_ctx, { params }) => placeOfZip(params.zip)),
+    endpoint(placeRoutes.towns, async (_ctx, { query }) => ({ towns: await townsIn(query) })),
+  ],
 };

@@ -24,5 +24,7 @@ let largestFirst: Promise<Town[]> | undefined;
 
 export async function townsIn({ south, west, north, east }: Record<"south" | "west" | "north" | "east", number>) {
   const towns = await (largestFirst ??= listTowns());
-  return towns.filter(({ lat, lng }) => south <= lat && lat <= north && west <= lng && lng <= east).slice(0, MOST_TOWNS);
+  return towns
+    .filter(({ lat, lng }) => south <= lat && lat <= north && west <= lng && lng <= east)
+    .slice(0, MOST_TOWNS);
 }

@@ -1,7 +1,13 @@
 import { sql } from "kysely";
 
 import { type Page, invalid } from "@peer-rental/core/api";
-import { type SearchQuery, type SearchResult, type Searched, filtersIn, withoutFilters } from "@peer-rental/core/search";
+import {
+  type SearchQuery,
+  type SearchResult,
+  type Searched,
+  filtersIn,
+  withoutFilters,
+} from "@peer-rental/core/search";
 
 import { toPage } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -62,7 +68,10 @@ async function pageAs(search: Search, words: Word[], reading: Reading, understan
   const isCorrected = understanding.corrections.some(Boolean) && dropped.length === 0 && !lacking;
   if (page.items.length === 0 || !(isCorrected || isGuess || lacking || dropped.length > 0)) return page;
   const resultsFor = (asked: { text: string }[]) => `results for “${asked.map(({ text }) => text).join(" ")}”`;
-  const searched = { showing: isCorrected ? resultsFor(words) : (showing ?? (lacking ? null : resultsFor(needs))), lacking };
+  const searched = {
+    showing: isCorrected ? resultsFor(words) : (showing ?? (lacking ? null : resultsFor(needs))),
+    lacking,
+  };
   return { ...page, searched: { ...searched, dropped: dropped.map(({ text }) => text) } };
 }
 

@@ -32,7 +32,10 @@ const isCandidate = (query: SearchQuery) => sql`${isWithin(query, query.radius)}
 function probesOf(query: SearchQuery, lists: Needs[]): Sql {
   const cells = cellsAround(query, query.radius);
   const inCells = (needs: Needs) => cells.map((cell) => toTsquery(prefixOf(cell), needs));
-  const columns = [listOf(cells, "integer"), ...lists.map((needs) => sql`${listOf(inCells(needs), "text")}::tsquery[]`)];
+  const columns = [
+    listOf(cells, "integer"),
+    ...lists.map((needs) => sql`${listOf(inCells(needs), "text")}::tsquery[]`),
+  ];
   const names = ["cell", ...lists.map((_, position) => `words${position}`)];
   return sql`unnest(${sql.join(columns)}) probe (${sql.raw(names.join())})`;
 }
@@ -55,7 +58,10 @@ function cheapestByPrice(query: SearchQuery, probes: Sql, passesCalendar: Sql, n
     ) entry where ${allOf(hasWords && sql`entry.words @@ ${words}`, passesCalendar)} limit ${sql.lit(wanted)}`;
 
   const home = cellOf(query);
-  const atHome = matchesIn(sql`entry.cell = ${hidden(home, "integer")}`, hidden(toTsquery(prefixOf(home), needs), "tsquery"));
+  const atHome = matchesIn(
+    sql`entry.cell = ${hidden(home, "integer")}`,
+    hidden(toTsquery(prefixOf(home), needs), "tsquery"),
+  );
   const ceiling = sql`
     coalesce((select price from (${atHome}) hit order by price offset ${sql.lit(wanted - 1)}), ${sql.lit(MAX_AMOUNT)})`;
   const inCell = matchesIn(sql`entry.cell = probe.cell and ${price} <= ${ceiling}`, sql`probe.words0`);

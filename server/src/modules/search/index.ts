@@ -18,13 +18,13 @@ export const searchModule: Module = {
     endpoint(savedRoutes.list, (ctx, { user, query }) => pageSavedListings(ctx, user.id, query)),
     endpoint(savedRoutes.check, async (ctx, { user, params }) => ({ saved: await isSaved(ctx, user.id, params.id) })),
     endpoint(savedRoutes.save, async (ctx, { user, params }) => {
- await saveListing(ctx, user.id, params.id);
- return {};
-}),
+      await saveListing(ctx, user.id, params.id);
+      return {};
+    }),
     endpoint(savedRoutes.forget, async (ctx, { user, params }) => {
- await forgetListing(ctx, user.id, params.id);
- return {};
-}),
+      await forgetListing(ctx, user.id, params.id);
+      return {};
+    }),
   ],
   listeners: [keepEntriesCurrent, eraseSavedListings],
 };

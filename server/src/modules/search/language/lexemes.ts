@@ -24,7 +24,10 @@ export interface Described {
 }
 
 const termsOf = (words: Word[]) => words.flatMap(({ term, pieces }) => [term, ...pieces]);
-const withJoins = (words: Word[]) => [...termsOf(words), ...words.flatMap((word, at) => joinedTerm(word, words[at + 1]))];
+const withJoins = (words: Word[]) => [
+  ...termsOf(words),
+  ...words.flatMap((word, at) => joinedTerm(word, words[at + 1])),
+];
 const kindsOf = (names: Name[]) => names.flatMap(({ kind }) => lineOf(kind));
 /** A "stepladder" has the words "step" and "ladder". */
 const spelledOut = (names: Name[]) => names.flatMap(({ spelling }) => spelling.split(" ").map(termOf));

@@ -141,7 +141,10 @@ export function readingsOf(words: Word[]): Reading[] {
   const byDepth = (a: Name, b: Name) => lineOf(b.kind).length - lineOf(a.kind).length;
   // Other equipment is tried only if the search has no subject: a "kayak trailer" is not met by a kayak.
   const named = subject.names.length > 0 && !part ? subject.names : names;
-  const equipment = named.filter(({ kind }) => !kind.isPart).toSorted(byDepth).slice(0, 2);
+  const equipment = named
+    .filter(({ kind }) => !kind.isPart)
+    .toSorted(byDepth)
+    .slice(0, 2);
   const [first] = equipment;
   if (first) {
     return [

@@ -177,7 +177,8 @@ lighting kit, light kit, softbox, soft box, studio light, video light, strobe
 export const TOO_WIDE_TO_STAND_IN = ["saw", "boat"];
 
 /** Parts and supplies. A name that ends in one is not the equipment that it mentions: "generator cover". */
-export const PARTS = `accessory adapter anchor arbor attachment bag bagger ball bar basket battery bearing belt bit blade
+export const PARTS =
+  `accessory adapter anchor arbor attachment bag bagger ball bar basket battery bearing belt bit blade
   bolt bracket brush bulb bumper bushing cable cap carburetor case caster catcher chain chap charger chuck chute clamp
   cleaner clip collet connector cord coupler coupling cover cushion detergent disc disk fastener filter fitting gasket
   glove grip guard guide handle hanger harness head hitch holder holster hook hose key knob leveler lid line liner lock
@@ -201,7 +202,8 @@ export const SHELVES: { names: string; category?: Category; kinds?: string }[] =
   { names: "camping gear, camping, camping equipment", kinds: "tent, sleeping bag, camp stove, cooler, camper" },
   {
     names: "garden tools, gardening, yard tools, lawn tools, lawn equipment, lawn care, landscaping, yard work",
-    kinds: "mower, string trimmer, hedge trimmer, edger, leaf blower, tiller, aerator, dethatcher, spreader, wheelbarrow",
+    kinds:
+      "mower, string trimmer, hedge trimmer, edger, leaf blower, tiller, aerator, dethatcher, spreader, wheelbarrow",
   },
 ];
 

@@ -38,7 +38,9 @@ const UNITS: Record<string, string> = {
   cycle: "cycle|stroke",
   stage: "stage",
 };
-const UNIT_PATTERNS = Object.entries(UNITS).map(([unit, forms]) => [unit, new RegExp(`\\d[ -]?(?:${forms})$`)] as const);
+const UNIT_PATTERNS = Object.entries(UNITS).map(
+  ([unit, forms]) => [unit, new RegExp(`\\d[ -]?(?:${forms})$`)] as const,
+);
 
 const NUMBER = String.raw`(?:\d{1,3}[ -])?\d{1,2}/\d{1,2}(?!\d)|\d{0,9}\.\d{1,3}|\d{1,9}`;
 const MEASURE = `(?:${NUMBER})(?:[ -]?(?:${Object.values(UNITS).join("|")}))?`;
