@@ -9,4 +9,11 @@ create table request_effects (
   subject_id uuid not null,
   primary key (key, subject_id)
 );
+insert into request_effects
+  select unnest(request_keys), id from bookings
+  union select unnest(request_keys), id from checkouts
+  union select unnest(request_keys), id from sales;
+alter table bookings drop column request_keys;
+alter table checkouts drop column request_keys;
+alter table sales drop column request_keys;
 `;

@@ -1,7 +1,6 @@
-import { sql } from "kysely";
-
 import { ApiError, forbidden } from "@peer-rental/core/api";
 
+import { forgetEffects } from "../../http/idempotency.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { BodyOf } from "../lifecycle/index.ts";
@@ -52,11 +51,7 @@ export async function actAsAdmin<Name extends ActionName>(
 }
 
 /** A refused payment has changed nothing, so its request is forgotten and may be sent again. */
-export async function refusePayment(ctx: Context, { params, requestKey }: ActionCall, message: string): Promise<never> {
-  await ctx.db
-    .updateTable("bookings")
-    .set({ requestKeys: sql`array_remove(request_keys, ${requestKey})` })
-    .where("id", "=", params.id)
-    .execute();
+export async function refusePayment(ctx: Context, { requestKey }: ActionCall, message: string): Promise<never> {
+  if (requestKey) await forgetEffects(ctx, requestKey);
   throw new ApiError(402, "payment_declined", message);
 }

@@ -99,7 +99,6 @@ function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): Booking
     cancelledBySupport: false,
     disputed: false,
     reviewedBy: [],
-    requestKeys: [],
     remindAt: remindAt > now ? remindAt : null,
     expiresAt,
     returnedAt: null,

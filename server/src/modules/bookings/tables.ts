@@ -49,8 +49,6 @@ export interface BookingRow extends Totals, FeeRates {
   cancelledBySupport: boolean;
   disputed: boolean;
   reviewedBy: Side[];
-  /** The requests that have changed it, so that a repeat changes nothing. */
-  requestKeys: string[];
   remindAt: Date | null;
   expiresAt: Date;
   returnedAt: Date | null;

@@ -3,6 +3,7 @@ import { type Booking, titleOf } from "@peer-rental/core/bookings";
 import type { Order } from "@peer-rental/core/checkout";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
+import { effectsOf, recordEffect } from "../../http/idempotency.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { idsOf } from "../../kernel/rows.ts";
@@ -33,15 +34,13 @@ interface Attempt {
 }
 
 /** The project's open checkout, and the booked one that came under this key. */
-const readEarlier = ({ db }: Context, projectId: string, requestKey: string): Promise<CheckoutRow[]> =>
-  db
+const readEarlier = (ctx: Context, projectId: string, requestKey: string): Promise<CheckoutRow[]> =>
+  ctx.db
     .selectFrom("checkouts")
     .selectAll()
     .where("projectId", "=", projectId)
     .where((where) =>
-      where("status", "=", "open").or(
-        where("status", "=", "booked").and(where.val(requestKey), "=", where.fn.any("requestKeys")),
-      ),
+      where("status", "=", "open").or(where("status", "=", "booked").and("id", "in", effectsOf(ctx, requestKey))),
     )
     .execute();
 
@@ -65,15 +64,11 @@ async function drop(ctx: Context, checkout: CheckoutRow): Promise<void> {
 async function joinOrOpen(
   ctx: Context,
   open: CheckoutRow | undefined,
-  wanted: Pick<CheckoutRow, "projectId" | "fingerprint"> & { requestKey: string; owners: number },
+  wanted: Pick<CheckoutRow, "projectId" | "fingerprint"> & { owners: number },
 ): Promise<CheckoutRow> {
-  const { projectId, fingerprint, requestKey, owners } = wanted;
+  const { projectId, fingerprint, owners } = wanted;
   const now = ctx.clock.now();
-  if (open?.fingerprint === fingerprint && now < after(open.createdAt, CARRY_ON_WITHIN_MS)) {
-    const requestKeys = [...new Set([...open.requestKeys, requestKey])];
-    await ctx.db.updateTable("checkouts").set({ requestKeys }).where("id", "=", open.id).execute();
-    return open;
-  }
+  if (open?.fingerprint === fingerprint && now < after(open.createdAt, CARRY_ON_WITHIN_MS)) return open;
   if (open) await drop(ctx, open);
 
   const checkout: CheckoutRow = {
@@ -81,7 +76,6 @@ async function joinOrOpen(
     projectId,
     status: "open",
     fingerprint,
-    requestKeys: [requestKey],
     bookingIds: Array.from({ length: owners }, ctx.newId),
     createdAt: now,
   };
@@ -103,7 +97,8 @@ async function begin(ctx: Context, renterId: string, order: Order, requestKey: s
     method.id,
     bills.map(({ total, lines }) => [total, lines.map(({ id, start, end }) => [id, start, end])]),
   ]);
-  const checkout = await joinOrOpen(ctx, earlier[0], { projectId, fingerprint, requestKey, owners: bills.length });
+  const checkout = await joinOrOpen(ctx, earlier[0], { projectId, fingerprint, owners: bills.length });
+  await recordEffect(ctx, requestKey, checkout.id);
   const named = bills.map((bill, index) => ({ ...bill, id: checkout.bookingIds[index] ?? "" }));
 
   const holds = await recordHolds(

@@ -5,7 +5,6 @@ export interface CheckoutRow {
   status: "open" | "booked" | "dropped";
   /** Of all that its holds depend on. */
   fingerprint: string;
-  requestKeys: string[];
   /** Chosen before the bookings exist: one for each owner, in the cart's order. */
   bookingIds: string[];
   createdAt: Date;

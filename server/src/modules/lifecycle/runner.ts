@@ -1,5 +1,6 @@
 import { conflict, forbidden } from "@peer-rental/core/api";
 
+import { recordEffect } from "../../http/idempotency.ts";
 import { type Appointment, defineJob, schedule } from "../../jobs/job.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import {
@@ -17,7 +18,7 @@ interface Kind<D extends Deal, Side> {
   jobKind: string;
   lock: (ctx: Context, id: string) => Promise<D>;
   /** Changes both the row and `deal`. */
-  save: (ctx: Context, deal: D, changes: Partial<Pick<D, "status" | "requestKeys">>) => Promise<void>;
+  save: (ctx: Context, deal: D, changes: Partial<Pick<D, "status">>) => Promise<void>;
   announce: (ctx: Context, deal: D) => void;
   sideNames: Record<Side & string, string>;
   /** Why an action is refused when it doesn't start from the deal's status. */
@@ -113,10 +114,10 @@ export function defineLifecycle<D extends Deal, Side extends string, T extends T
       const { by, requestKey } = request;
       const deal = await kind.lock(ctx, id);
       return change(ctx, deal, async () => {
-        if ((requestKey && deal.requestKeys.includes(requestKey)) || hasBegun(name, deal, request)) return;
+        if (hasBegun(name, deal, request)) return;
+        if (requestKey && !(await recordEffect(ctx, requestKey, id))) return;
         assertOpen(name, deal, by, ctx.clock.now());
         await apply(ctx, deal, actionNamed(name), request as never);
-        if (requestKey) await kind.save(ctx, deal, { requestKeys: [...deal.requestKeys, requestKey] });
       });
     });
 

@@ -5,8 +5,6 @@ import type { Operation } from "../payments/index.ts";
 export interface Deal {
   id: string;
   status: string;
-  /** The requests that have changed it, so that a repeat changes nothing. */
-  requestKeys: string[];
 }
 
 /** Gives the reason, as a sentence for the user, if the action must be refused. */

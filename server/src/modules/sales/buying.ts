@@ -1,5 +1,6 @@
 import { conflict, invalid } from "@peer-rental/core/api";
 
+import { effectsOf, recordEffect } from "../../http/idempotency.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { assertAmountShown, hasBookingUnderWay } from "../bookings/index.ts";
 import { type ListingRow, lockListings, readListing, setListingSold } from "../listings/index.ts";
@@ -15,7 +16,7 @@ import {
   recordCharge,
 } from "../payments/index.ts";
 import { priceSale } from "./price.ts";
-import { type SaleRow, lockSale, saveSale, selectSales, subjectOf, totalOf } from "./records.ts";
+import { type SaleRow, lockSale, selectSales, subjectOf, totalOf } from "./records.ts";
 import { saleLife } from "./table.ts";
 
 interface Purchase {
@@ -43,15 +44,16 @@ async function reserve(ctx: Context, purchase: Purchase): Promise<SaleRow> {
   const listing = await readListing(ctx, listingId);
 
   const own = await selectSales(ctx)
+    .select((where) => where("sales.id", "in", effectsOf(ctx, requestKey)).as("isRepeat"))
     .where("buyerId", "=", buyerId)
     .where("listingId", "=", listingId)
     .where("status", "<>", "declined")
     .execute();
-  const repeated = own.find((sale) => sale.requestKeys.includes(requestKey));
+  const repeated = own.find((sale) => sale.isRepeat);
   if (repeated) return repeated;
   const unanswered = own.find((sale) => sale.status === "confirming");
   if (unanswered) {
-    await saveSale(ctx, unanswered, { requestKeys: [...unanswered.requestKeys, requestKey] });
+    await recordEffect(ctx, requestKey, unanswered.id);
     return unanswered;
   }
   if (listing.sold) {
@@ -72,6 +74,7 @@ async function reserve(ctx: Context, purchase: Purchase): Promise<SaleRow> {
     title,
     payeeId: ownerId,
   });
+  await recordEffect(ctx, requestKey, id);
   return ctx.db
     .insertInto("sales")
     .values({
@@ -85,7 +88,6 @@ async function reserve(ctx: Context, purchase: Purchase): Promise<SaleRow> {
       pickupAddress,
       status: "confirming",
       chargeId: charge.id,
-      requestKeys: [requestKey],
       createdAt: ctx.clock.now(),
     })
     .returningAll()

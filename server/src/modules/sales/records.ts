@@ -24,8 +24,6 @@ export interface SaleRow extends TaxTerms {
   pickupAddress: string | null;
   status: SaleStatus | "declined";
   chargeId: string;
-  /** The requests that have changed it, so that a repeat changes nothing. */
-  requestKeys: string[];
   problem: string | null;
   payoutAt: Date | null;
   createdAt: Date;
