@@ -3,7 +3,11 @@ import { create } from "zustand";
 
 import { appLink } from "@peer-rental/core/links";
 
-import { loadToken, saveToken } from "./token-storage";
+import { loadSecret, saveSecret } from "./token-storage";
+
+const TOKEN = "session-token";
+/** The tokens of sessions that were left here and that the server has yet to end. They outlast a change of user. */
+export const UNENDED_SESSIONS = "unended-sessions";
 
 /** The token is undefined until storage has been read, and null while nobody is signed in. */
 export const useSession = create<{ token: string | null | undefined }>(() => ({ token: undefined }));
@@ -18,7 +22,7 @@ export const onSessionEnd = (forget: () => void): void => void forgetters.add(fo
 
 export async function restoreSession(): Promise<void> {
   // A keychain that was restored from another device's backup can't be read.
-  useSession.setState({ token: await loadToken().catch(() => null) });
+  useSession.setState({ token: await loadSecret(TOKEN).catch(() => null) });
 }
 
 /** Signs in with a token, or out with null. Nothing of the previous user stays on the device. */
@@ -26,8 +30,9 @@ export async function switchSession(token: string | null): Promise<void> {
   useSession.setState({ token: undefined });
   for (const forget of forgetters) forget();
   try {
-    await AsyncStorage.clear();
-    await saveToken(token);
+    const names = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(names.filter((name) => name !== UNENDED_SESSIONS));
+    await saveSecret(TOKEN, token);
   } finally {
     useSession.setState({ token });
   }

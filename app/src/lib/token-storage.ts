@@ -1,8 +1,6 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "session-token";
+export const loadSecret = (name: string): Promise<string | null> => SecureStore.getItemAsync(name);
 
-export const loadToken = (): Promise<string | null> => SecureStore.getItemAsync(KEY);
-
-export const saveToken = (token: string | null): Promise<void> =>
-  token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY);
+export const saveSecret = (name: string, secret: string | null): Promise<void> =>
+  secret ? SecureStore.setItemAsync(name, secret) : SecureStore.deleteItemAsync(name);

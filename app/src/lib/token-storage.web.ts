@@ -1,9 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 // A browser has no keychain.
-const KEY = "session-token";
+export const loadSecret = (name: string): Promise<string | null> => AsyncStorage.getItem(name);
 
-export const loadToken = (): Promise<string | null> => AsyncStorage.getItem(KEY);
-
-export const saveToken = (token: string | null): Promise<void> =>
-  token ? AsyncStorage.setItem(KEY, token) : AsyncStorage.removeItem(KEY);
+export const saveSecret = (name: string, secret: string | null): Promise<void> =>
+  secret ? AsyncStorage.setItem(name, secret) : AsyncStorage.removeItem(name);

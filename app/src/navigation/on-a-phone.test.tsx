@@ -43,7 +43,7 @@ const onAndroid = (name, body) => Platform.OS === "android" && test(name, body);
 
 async function openListing(link = "peerrental://app/messages/listing/7") {
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);
-  jest.mocked(getItemAsync).mockResolvedValue("test-token");
+  jest.mocked(getItemAsync).mockImplementation(async (name) => (name === "session-token" ? "test-token" : null));
   signIn();
   render(<App />);
   await screen.findByText("Listing 7", {}, { timeout: 20_000 });

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { Loaded } from "@/components/screens/loaded";
 import { restoreSession, useSession } from "@/lib/session";
+import { keepEndingLeftSessions } from "@/lib/sign-outs";
 
 import { useMeQuery } from "../api/account";
 import { useMarketplace } from "../api/marketplace";
@@ -24,6 +25,7 @@ function WithAccount({ children }: { children: ReactNode }) {
 export function SessionGate({ children, shortcuts }: { children: ReactNode; shortcuts?: ReactNode }) {
   const token = useSession((session) => session.token);
   useEffect(() => void restoreSession(), []);
+  useEffect(() => keepEndingLeftSessions(), []);
   if (token === undefined) return null;
   return token ? <WithAccount key={token}>{children}</WithAccount> : <SignedOut shortcuts={shortcuts} />;
 }
