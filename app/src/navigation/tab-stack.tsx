@@ -10,6 +10,7 @@ import { useSeeTab } from "@/features/notices/api/notices";
 import type { StackParams } from "@/hooks/use-go";
 
 import { Header } from "./header";
+import { OnceFocused } from "./once-focused";
 import { ScreenBoundary } from "./screen-boundary";
 import { HOME_SCREENS, SCREENS } from "./screens";
 
@@ -23,7 +24,11 @@ export function TabStack({ route }: { route: { name: TabName } }) {
     <View style={styles.tab} {...{ inert }}>
       <Stack.Navigator
         screenOptions={{ header: (props) => <Header {...props} /> }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => (
+          <OnceFocused>
+            <ScreenBoundary>{children}</ScreenBoundary>
+          </OnceFocused>
+        )}
       >
         <Stack.Screen name="Home" component={HOME_SCREENS[route.name]} />
         {Object.entries(SCREENS).map(([name, screen]) => (

@@ -2,17 +2,19 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { FlashList } from "@shopify/flash-list";
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { QueryKey, UseInfiniteQueryResult } from "@tanstack/react-query";
 
 import { PillButton } from "@/components/ui/pill-button";
 import { GAP, GUTTER } from "@/lib/theme";
 
 import { Loaded } from "./loaded";
 import { NothingHere, type NothingHereProps } from "./states";
+import { useViewReport } from "./use-view-report";
+import { WhileShown } from "./while-shown";
 
 interface PagedListProps<Item> {
   /** From `useApiPages`. */
-  query: UseInfiniteQueryResult<Item[]>;
+  query: UseInfiniteQueryResult<Item[]> & { queryKey?: QueryKey };
   renderItem: (item: Item) => ReactElement;
   empty: NothingHereProps;
   header?: ReactElement;
@@ -33,6 +35,7 @@ export function PagedList<Item extends { id: string }>({
   flush,
 }: PagedListProps<Item>) {
   const [isPulled, setIsPulled] = useState(false);
+  const reportView = useViewReport(query);
 
   function refresh() {
     setIsPulled(true);
@@ -52,24 +55,27 @@ export function PagedList<Item extends { id: string }>({
   return (
     <Loaded query={query} skeleton={skeleton}>
       {(items) => (
-        <FlashList
-          data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => renderItem(item)}
-          ItemSeparatorComponent={flush ? undefined : Gap}
-          ListHeaderComponent={header}
-          ListHeaderComponentStyle={header && styles.header}
-          ListEmptyComponent={<NothingHere {...empty} />}
-          ListFooterComponent={footer}
-          contentContainerStyle={flush ? undefined : styles.content}
-          // On by default, it would keep a newly added first item out of sight.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          onEndReached={loadMore}
-          onRefresh={refresh}
-          refreshing={isPulled}
-        />
+        <WhileShown>
+          <FlashList
+            data={items}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item }) => renderItem(item)}
+            ItemSeparatorComponent={flush ? undefined : Gap}
+            ListHeaderComponent={header}
+            ListHeaderComponentStyle={header && styles.header}
+            ListEmptyComponent={<NothingHere {...empty} />}
+            ListFooterComponent={footer}
+            contentContainerStyle={flush ? undefined : styles.content}
+            // On by default, it would keep a newly added first item out of sight.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            onViewableItemsChanged={reportView}
+            onEndReached={loadMore}
+            onRefresh={refresh}
+            refreshing={isPulled}
+          />
+        </WhileShown>
       )}
     </Loaded>
   );
