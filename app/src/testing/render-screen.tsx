@@ -13,7 +13,7 @@ import { AppProviders } from "@/lib/app-providers";
 import { queryClient } from "@/lib/query-client";
 import { useSession } from "@/lib/session";
 
-import { fakeApi } from "./fake-api";
+import { records } from "./marketplace";
 
 export const SAMPLE_USER: User = {
   id: "00000000-0000-7000-8000-000000000001",
@@ -39,8 +39,9 @@ const Stack = createNativeStackNavigator();
 export function signIn(user: Partial<User> = {}) {
   const me = { ...SAMPLE_USER, ...user };
   useSession.setState({ token: "test-token" });
-  fakeApi.on(accountRoutes.me, () => me);
-  queryClient.setQueryData(apiQueryOptions(accountRoutes.me, {}).queryKey, me);
+  records.users = [me, ...records.users.filter(({ id }) => id !== me.id)];
+  records.sessions.set("test-token", me);
+  queryClient.setQueryData(apiQueryOptions(accountRoutes.me, {}).queryKey, { ...me });
 }
 
 /** Renders `element` as a screen of the app, signed in, against the fake API. */

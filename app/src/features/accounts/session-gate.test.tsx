@@ -4,13 +4,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render, screen, userEvent } from "@testing-library/react-native";
 import * as SecureStore from "expo-secure-store";
 
-import { accountRoutes, signInRoutes } from "@peer-rental/core/accounts";
-import { unauthorized } from "@peer-rental/core/api";
+import { accountRoutes } from "@peer-rental/core/accounts";
 
 import { ToastHost } from "@/components/ui/overlay/toast-host";
 import { AppProviders } from "@/lib/app-providers";
 import { useSession } from "@/lib/session";
 import { fakeApi } from "@/testing/fake-api";
+import { addUser, records } from "@/testing/marketplace";
 import { SAMPLE_USER } from "@/testing/render-screen";
 
 import { SessionGate } from "./components/session-gate";
@@ -28,17 +28,18 @@ function launch() {
     </AppProviders>,
   );
 }
+function keep(token) {
+  keychain.getItemAsync.mockImplementation(async (name) => (name === "session-token" ? token : null));
+}
 const tap = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 beforeEach(() => {
   jest.clearAllMocks();
   keychain.getItemAsync.mockResolvedValue(null);
-  fakeApi.on(accountRoutes.me, () => SAMPLE_USER);
+  records.sessions.set("kept", addUser(SAMPLE_USER));
 });
 
 test("the token goes to the secure store, and travels as a bearer header", async () => {
-  fakeApi.on(signInRoutes.sendCode, ({ body }) => ({ contact: body.contact, channel: "email" }));
-  fakeApi.on(signInRoutes.signIn, () => ({ token: "fresh", user: SAMPLE_USER }));
   launch();
   await tap("Sign in or join");
   await userEvent.paste(screen.getByLabelText("Email or phone"), "renter@example.com");
@@ -47,14 +48,14 @@ test("the token goes to the secure store, and travels as a bearer header", async
   await tap("Sign in");
 
   await screen.findByText("Inside");
-  expect(keychain.setItemAsync).toHaveBeenCalledWith("session-token", "fresh");
-  expect(fakeApi.callsTo(accountRoutes.me)[0].headers.Authorization).toBe("Bearer fresh");
+  const token = [...records.sessions.keys()].at(-1);
+  expect(keychain.setItemAsync).toHaveBeenCalledWith("session-token", token);
+  expect(fakeApi.callsTo(accountRoutes.me)[0].headers.Authorization).toBe(`Bearer ${token}`);
 });
 
 test("a 401 clears the token and all else on the device, and returns to Welcome", async () => {
-  keychain.getItemAsync.mockResolvedValue("lapsed");
+  keep("lapsed");
   await AsyncStorage.setItem("draft:profile", "{}");
-  fakeApi.on(accountRoutes.me, () => Promise.reject(unauthorized()));
   launch();
 
   await screen.findByText("Sign in or join");
@@ -63,7 +64,7 @@ test("a 401 clears the token and all else on the device, and returns to Welcome"
 });
 
 test("an absent server keeps the token and offers Retry", async () => {
-  keychain.getItemAsync.mockResolvedValue("kept");
+  keep("kept");
   fakeApi.isReachable = false;
   launch();
   await screen.findByText("Retry");

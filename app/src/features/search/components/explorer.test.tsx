@@ -22,7 +22,6 @@ jest.mock("expo-location", () => ({
 const HOME = { lat: SAMPLE_USER.lat, lng: SAMPLE_USER.lng };
 const lastSearch = () => fakeApi.callsTo(searchRoutes.find).at(-1)?.query;
 
-beforeEach(() => fakeApi.on(searchRoutes.find, () => ({ items: [], nextCursor: null })));
 beforeEach(() => switchSession(null));
 
 test("with location denied it searches from the ZIP code, and can lead to Settings", async () => {
