@@ -24,12 +24,12 @@ describe.skipIf(!hasChromium)("signing in to a real server", () => {
     await phone.type("Email or phone", "(512) 555-0123");
     await phone.page.route("**/auth/code", (route) => route.abort(), { times: 1 });
     await phone.tap("Send code");
-    await phone.see("We can't reach the server");
+    await phone.seeRefusal("We can't reach the server");
     await phone.tap("Retry");
 
     await phone.type("Code", "12345");
     await phone.tap("Sign in");
-    await phone.see("That code isn't right");
+    await phone.seeRefusal("That code isn't right");
     await phone.inspect("accounts-code");
     await phone.type("Code", server.terminal.at(-1).slice(-6));
     await phone.tap("Sign in");
@@ -79,7 +79,7 @@ describe.skipIf(!hasChromium)("an account", () => {
     await phone.type("Name", "Sample renter with a very long name indeed");
     await phone.type("Home ZIP code", "00000");
     await phone.tap("Save");
-    await phone.see("We don't know the ZIP code 00000");
+    await phone.seeRefusal("We don't know the ZIP code 00000");
     await phone.inspect("accounts-edit-narrow");
     await phone.type("Home ZIP code", "78664");
     await phone.tap("Save");

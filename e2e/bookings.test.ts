@@ -118,7 +118,7 @@ describe.skipIf(!hasChromium)("a booking's life", () => {
     await owners.tap("Approve");
     await owners.see("the dates are blocked");
     await owners.tap("Approve");
-    await owners.see("That didn't go through");
+    await owners.seeRefusal("That didn't go through");
     await owners.tap("OK");
 
     await renter.post(`/payment-methods/${await addMethod(renter)}/default`);
@@ -194,7 +194,8 @@ describe.skipIf(!hasChromium)("a booking's life", () => {
     await phone.tap("Withdraw");
     await phone.see("The hold was released, and you were not charged.");
     await phone.goTo(`/bookings/extend/${id}`);
-    await phone.see("That can't be done now", "This booking was cancelled.");
+    await phone.seeRefusal("That can't be done now");
+    await phone.see("This booking was cancelled.");
   });
 
   test("late time is billed, and the renter's return stops the clock", async () => {

@@ -119,7 +119,7 @@ describe.skipIf(!hasChromium)("the owner's calendar", () => {
     await expectState(day(phone, "2027-05-10"), "blocked: Moving house");
 
     await (await held).abort();
-    await phone.see("We can't reach the server.");
+    await phone.seeRefusal("We can't reach the server.");
     await expectState(day(phone, "2027-05-10"), "free, selected");
     await phone.inspect("calendar-refused");
 
@@ -271,7 +271,7 @@ describe.skipIf(!hasChromium)("the owner's calendar", () => {
     await phone.inspect("rules-time");
     await phone.tap("8:00 AM");
     await phone.tap("Save rules");
-    await phone.see("The return time must be later");
+    await phone.seeRefusal("The return time must be later");
     await phone.tap(/^Return by/);
     await phone.tap("5:00 PM");
     await phone.inspect("rules");

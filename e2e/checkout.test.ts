@@ -41,12 +41,12 @@ describe.skipIf(!hasChromium)("from a listing to a booking", () => {
     await phone.inspect("cart-add");
     await phone.tap(/In town/);
     await phone.type("ZIP code", "75201");
-    await phone.see("That address is too far");
+    await phone.seeRefusal("That address is too far");
     await phone.type("ZIP code", " 78701-1234");
     await phone.see("$192.00");
     await phone.type("Project name", "Back patio");
     await phone.tap("Add to project");
-    await phone.see("Street address is required");
+    await phone.seeRefusal("Street address is required");
     await phone.type("Street address", "12 Sample Street");
     await phone.inspect("cart-add-delivery");
     await phone.tap("Add to project");
@@ -121,7 +121,7 @@ describe.skipIf(!hasChromium)("from a listing to a booking", () => {
       (request) => request.url().endsWith("/checkout") && keys.push(request.headers()["idempotency-key"]),
     );
     await phone.tap(PAY);
-    await phone.see("Your order isn't confirmed yet");
+    await phone.seeRefusal("Your order isn't confirmed yet");
     await phone.inspect("cart-timeout");
     await phone.tap("Retry");
     await phone.see("Waiting for Sample owner");

@@ -22,7 +22,7 @@ describe.skipIf(!hasChromium)("claims and problems", () => {
     await phone.type("Amount", "$12,000");
     await pickPhotos(phone);
     await phone.tap("File claim");
-    await phone.see("A claim can be at most $10,000.");
+    await phone.seeRefusal("A claim can be at most $10,000.");
     await phone.inspect("claim-capped");
     await phone.type("Amount", "600");
     await phone.tap("File claim");
@@ -95,7 +95,7 @@ describe.skipIf(!hasChromium)("claims and problems", () => {
     await admin.type("Amount", "200");
     await admin.type("Reason", "For the wasted trip");
     await admin.tap("Send refund");
-    await admin.see("At most $141.60 is left to refund.");
+    await admin.seeRefusal("At most $141.60 is left to refund.");
     await admin.type("Amount", "20");
     await admin.tap("Send refund");
     await admin.see("$121.60");

@@ -21,7 +21,8 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
 
     await phone.tap("New listing");
     await phone.tap("Publish");
-    await phone.see("Add at least one photo.", "Choose a category.", "Enter a daily rate.");
+    await phone.seeRefusal("Add at least one photo.");
+    await phone.see("Choose a category.", "Enter a daily rate.");
     await phone.inspect("editor-problems");
 
     await pickPhotos(phone, /^Add photos/, 3);

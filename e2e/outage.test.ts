@@ -44,7 +44,8 @@ describe.skipIf(!hasChromium || !hasPostgres)("while the database is out of reac
 
     line.cut();
     await phone.tap(/^Request for \$/);
-    await phone.see("Your order isn't confirmed yet", "nobody is charged twice");
+    await phone.seeRefusal("Your order isn't confirmed yet");
+    await phone.see("nobody is charged twice");
     await phone.inspect("outage-checkout");
     line.mend();
     await phone.tap("Retry");

@@ -60,7 +60,7 @@ describe.skipIf(!hasChromium)("payments", () => {
     await phone.tap("Pay now for Plate compactor");
     await addTestMethod(phone, "Card with a slow bank", "Add a card");
     await phone.tap("Pay $118.00");
-    await phone.see("The bank didn't answer in time");
+    await phone.seeRefusal("The bank didn't answer in time");
     await phone.inspect("payments-pay-sheet");
     await Promise.all([phone.page.waitForResponse(/\/pay$/), phone.tap("Pay $118.00")]);
     await phone.tap("Pay $118.00");

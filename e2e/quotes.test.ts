@@ -25,7 +25,7 @@ describe.skipIf(!hasChromium)("quotes", () => {
     await owners.inspect("quotes-empty");
 
     await renters.tap("Send request");
-    await renters.see("A description is required.");
+    await renters.seeRefusal("A description is required.");
     await renters.type("Your project", "Building a 12 by 16 foot deck. I need to haul lumber and cut it.");
     await fillDates(renters, "Dates \\(optional\\)", "2027-06-03", "2027-06-05");
     await renters.inspect("quotes-request");
@@ -36,7 +36,7 @@ describe.skipIf(!hasChromium)("quotes", () => {
     await owners.inspect("quotes-list");
     await owners.tap(/Sample renter/);
     await owners.tap("Send quote");
-    await owners.see("Add at least one item.");
+    await owners.seeRefusal("Add at least one item.");
     await owners.tap("Add an item");
     await owners.tap(/^Mitre saw/);
     expect(await owners.field("Price for these dates").inputValue()).toBe("75");
@@ -47,7 +47,7 @@ describe.skipIf(!hasChromium)("quotes", () => {
     await owners.page.reload();
     await owners.see("Mitre saw", "Your rates come to $120.");
     await owners.tap("Send quote");
-    await owners.see("Check the fields marked in red.");
+    await owners.seeRefusal("Check the fields marked in red.");
     await owners.inspect("quotes-offer");
     await fillDates(owners, "Dates", "2027-06-04", "2027-06-05");
     expect(await owners.field("Price for these dates").inputValue()).toBe("80");

@@ -48,7 +48,8 @@ describe.skipIf(!hasChromium)("service", () => {
     await phone.inspect("service-empty");
     await phone.tap("Schedule service");
     await phone.tap("Schedule and block");
-    await phone.see("Choose an item.", "Choose the dates.");
+    await phone.seeRefusal("Choose an item.");
+    await phone.see("Choose the dates.");
     await phone.inspect("service-form");
 
     await phone.tap(/^Item: /);

@@ -44,9 +44,9 @@ describe.skipIf(!hasChromium)("trial: a renter building a deck", () => {
     await phone.type("Street address", "12 Peña Blvd #4");
     await phone.type("Project name", "Deck 🔨");
     await phone.type("ZIP code", "75201");
-    await phone.see("That address is too far");
+    await phone.seeRefusal("That address is too far");
     await phone.page.reload();
-    await phone.see("That address is too far");
+    await phone.seeRefusal("That address is too far");
     await phone.type("ZIP code", "78704-1234");
     await phone.see("$96.08");
     await phone.tap("Add to project");
@@ -100,7 +100,8 @@ describe.skipIf(!hasChromium)("trial: a renter building a deck", () => {
     await phone.tap("Continue to payment");
     await addTestMethod(phone, "Card that is declined");
     await phone.tap("Request for $202.28");
-    await phone.see("The bank declined the payment", "Declined last time");
+    await phone.seeRefusal("The bank declined the payment");
+    await phone.see("Declined last time");
     await addTestMethod(phone);
     await phone.seeNo("The bank declined the payment");
     await phone.inspect("deck-other-card");
