@@ -11,6 +11,10 @@ const LONG_NAME = "with a very long double-barrelled family name";
 
 interface Visit {
   as: "renter" | "owner" | "admin";
+  /** Text that is particular to the screen, from the sample data where it shows any. */
+  shows: string;
+  /** What it says to a new account. Needed unless it is static, is for support, or has an `id`. */
+  whenNew?: string;
   /** The sample record that the path's `:id` names. */
   id?: string;
   params?: Record<string, string>;
@@ -20,85 +24,84 @@ interface Visit {
   isOpenToAll?: true;
 }
 
-const renter = (id?: string, more?: Partial<Visit>): Visit => ({ as: "renter", id, ...more });
-const owner = (id?: string, more?: Partial<Visit>): Visit => ({ as: "owner", id, ...more });
-const admin = (id?: string, more?: Partial<Visit>): Visit => ({ as: "admin", id, ...more });
-const STATIC = { isStatic: true } as const;
+const renter = (shows: string, more?: Partial<Visit>): Visit => ({ as: "renter", shows, ...more });
+const owner = (shows: string, more?: Partial<Visit>): Visit => ({ as: "owner", shows, ...more });
+const admin = (shows: string, more?: Partial<Visit>): Visit => ({ as: "admin", shows, ...more });
 
-/** Who opens each screen, and on what. */
+/** Who opens each screen, on what, and what they must see. */
 export const VISITS: Record<TabName | ScreenName, Visit> = {
-  Explore: renter(),
-  Projects: renter(),
-  Bookings: renter(),
-  Messages: renter(),
-  MyListings: owner(),
+  Explore: renter("Within 25 mi of Austin, TX", { whenNew: "Within 25 mi of Austin, TX" }),
+  Projects: renter("Build the deck", { whenNew: "No projects yet" }),
+  Bookings: renter("12-inch sliding miter saw", { whenNew: "Nothing coming up" }),
+  Messages: renter("Good tip, thanks.", { whenNew: "No messages yet" }),
+  MyListings: owner("Renters can find it.", { whenNew: "Nothing listed yet" }),
 
-  Account: renter(undefined, STATIC),
-  EditProfile: renter(undefined, STATIC),
-  BecomeOwner: renter(),
-  VerifyIdentity: renter(),
-  Contacts: renter(undefined, STATIC),
-  NoticeChoices: renter(),
-  BlockedPeople: renter(),
-  Inbox: renter(),
-  Demo: renter(),
-  Person: renter("owner"),
-  Report: renter("listing", { ...STATIC, params: { subject: "listing" } }),
+  Account: renter("renter@example.com", { isStatic: true }),
+  EditProfile: renter("Home ZIP code", { isStatic: true }),
+  BecomeOwner: renter("Verify your identity", { whenNew: "You can list equipment." }),
+  VerifyIdentity: renter("Photos of your ID", { whenNew: "Verified" }),
+  Contacts: renter("renter@example.com", { isStatic: true }),
+  NoticeChoices: renter("Email and phone", { whenNew: "Email and phone" }),
+  BlockedPeople: renter("You haven't blocked anyone", { whenNew: "You haven't blocked anyone" }),
+  Inbox: renter("You bought Battery chainsaw", { whenNew: "Nothing needs you" }),
+  Demo: renter("Skip ahead", { whenNew: "Skip ahead" }),
+  Person: renter("Cinema camera rig", { id: "owner" }),
+  Report: renter("misleading, unsafe, stolen", { id: "listing", isStatic: true, params: { subject: "listing" } }),
 
-  Listing: renter("listing"),
-  ListingEditor: owner("listing"),
-  ListingReviews: renter("listing"),
-  Buy: renter("forSale"),
+  Listing: renter("$150", { id: "listing" }),
+  ListingEditor: owner("Add photos (2/12)", { id: "listing" }),
+  ListingReviews: renter("Ready on time and just as described.", { id: "listing" }),
+  Buy: renter("$1,540.00", { id: "forSale" }),
 
-  Calendar: owner("listing"),
-  CalendarRules: owner("listing"),
-  LinkedCalendars: owner("listing"),
-  Fleet: owner(undefined, { isOpenToAll: true }),
-  Service: owner(),
+  Calendar: owner("1 request", { id: "listing" }),
+  CalendarRules: owner("Hours between rentals", { id: "listing" }),
+  LinkedCalendars: owner("Is this item offered elsewhere too?", { id: "listing" }),
+  Fleet: owner("10 ft stepladder", { isOpenToAll: true, whenNew: "Nothing for rent yet" }),
+  Service: owner("Repack the bearings", { whenNew: "No service is due" }),
 
-  AddToProject: renter("listing"),
-  Project: renter("project"),
-  Checkout: renter("project"),
-  Booking: renter("active"),
-  Receipt: renter("active"),
-  Extend: renter("active"),
-  Handover: owner("approved"),
-  Return: owner("active"),
-  Problem: renter("active"),
-  Claim: owner("returned"),
-  Review: renter("completed"),
-  Sales: renter(),
-  Sale: renter("sale"),
+  AddToProject: renter("Use the project's dates, May 22–24", { id: "listing" }),
+  Project: renter("One-person earth auger", { id: "project" }),
+  Checkout: renter("Invoice 1 of 2", { id: "project" }),
+  Booking: renter("Due back May 5, 6:00 PM", { id: "active" }),
+  Receipt: renter("Service fee (10%)", { id: "active" }),
+  Extend: renter("Now due back May 5, 6:00 PM", { id: "active" }),
+  Handover: owner("The $150.00 deposit is held now.", { id: "approved" }),
+  Return: owner("Condition photos", { id: "active" }),
+  Problem: renter("What happened", { id: "active" }),
+  Claim: owner("The cost to repair or replace it", { id: "returned" }),
+  Review: renter("Back on time and clean.", { id: "completed" }),
+  Sales: renter("Battery chainsaw", { whenNew: "No purchases or sales yet" }),
+  Sale: renter("You bought it · $1,610.00", { id: "sale" }),
 
-  PaymentMethods: renter(),
-  PaymentHistory: renter(),
-  Payouts: owner(undefined, { isOpenToAll: true }),
+  PaymentMethods: renter("Debit card ending", { whenNew: "No payment method yet" }),
+  PaymentHistory: renter("Debit card ending", { whenNew: "No payments yet" }),
+  Payouts: owner("A claim is open.", { isOpenToAll: true, whenNew: "No payouts yet" }),
 
-  Conversation: renter("conversation"),
-  Quotes: renter(),
-  Quote: renter("quote"),
-  RequestQuote: renter("owner"),
+  Conversation: renter("Will twelve-foot boards fit?", { id: "conversation" }),
+  Quotes: renter("I'm clearing a back yard", { whenNew: "No quotes yet" }),
+  Quote: renter("I'm clearing a back yard", { id: "quote" }),
+  RequestQuote: renter("Asking commits you to nothing.", { id: "owner" }),
 
-  Agents: owner(undefined, STATIC),
-  Agent: owner(undefined, { params: { agent: "pricing" } }),
-  Storefront: owner(),
-  Tracking: owner(),
-  Marketing: owner(),
-  Guide: owner(undefined, { ...STATIC, isOpenToAll: true, params: { slug: "photos" } }),
+  Agents: owner("Replies to your renters", { isStatic: true }),
+  Agent: owner("Are my rates right?", { params: { agent: "pricing" }, whenNew: "Are my rates right?" }),
+  Storefront: owner("/s/sample-owner", { whenNew: "Letters, digits and hyphens." }),
+  Tracking: owner("is outside its geofence.", { whenNew: "Nothing is tracked yet" }),
+  Marketing: owner("Cinema camera rig", { whenNew: "Share your storefront" }),
+  Guide: owner("Lead with the whole item", { isStatic: true, isOpenToAll: true, params: { slug: "photos" } }),
 
-  Admin: admin(),
-  IdentityQueue: admin(),
-  FlagQueue: admin(),
-  Flag: admin("flag"),
-  ClaimQueue: admin(),
-  ClaimDecision: admin("claim"),
-  AdminSearch: admin(),
-  AdminUser: admin("owner"),
-  AdminBooking: admin("active"),
-  Reconciliation: admin(),
-  TaxRates: admin(),
-  TaxReport: admin(),
-  AuditLog: admin(),
+  Admin: admin("1 waiting"),
+  IdentityQueue: admin("Sample Renter Three"),
+  FlagQueue: admin("The photo doesn't match"),
+  Flag: admin("The photo doesn't match", { id: "flag" }),
+  ClaimQueue: admin("5×10 dump trailer"),
+  ClaimDecision: admin("$480.00 claimed", { id: "claim" }),
+  AdminSearch: admin("camera.locker@example.com"),
+  AdminUser: admin("owner@example.com", { id: "owner" }),
+  AdminBooking: admin("Can still be refunded", { id: "active" }),
+  Reconciliation: admin("The books agree to the cent"),
+  TaxRates: admin("No sales tax is charged"),
+  TaxReport: admin("May 2027"),
+  AuditLog: admin("Each decision by an admin is kept here"),
 };
 
 const LONG_CONTACT = "sample.renter.with.a.long.address@a-neighbourhood-association.example.com";

@@ -2,7 +2,8 @@ import { ApiError, conflict, invalid } from "@peer-rental/core/api";
 import {
   FREE_CANCELLATION_MS,
   STATUS_SENTENCES,
-  bookingRoutes, receiptRoutes,
+  bookingRoutes,
+  receiptRoutes,
   splitForCancellation,
 } from "@peer-rental/core/bookings";
 import { DEFAULT_RULES, rentalTimes } from "@peer-rental/core/calendar";
