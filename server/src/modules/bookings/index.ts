@@ -4,6 +4,7 @@ import { bookingEndpoints } from "./endpoints.ts";
 import { extensionEndpoints } from "./extension-endpoints.ts";
 import { bookingListeners, suspensionJob } from "./listeners.ts";
 import { bookingLife } from "./table.ts";
+import { mendZones } from "./zone-mending.ts";
 
 export { type ActionCall, act, actAsAdmin, refusePayment } from "./acting.ts";
 export { depositHeld } from "./awards.ts";
@@ -21,6 +22,6 @@ export { PEOPLE, showBooking, showBookings } from "./view.ts";
 
 export const bookingsModule: Module = {
   endpoints: [...bookingEndpoints, ...extensionEndpoints, ...adminEndpoints],
-  jobs: [bookingLife.job, suspensionJob],
+  jobs: [bookingLife.job, suspensionJob, mendZones],
   listeners: bookingListeners,
 };
