@@ -3,6 +3,7 @@ import { type Position, type TrackedItem, type TrackerSettings, isStale } from "
 
 import { mapPage, pageById } from "../../db/paging.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
+import { wallTimeAt } from "../../kernel/zones.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { isOutside } from "./geofence.ts";
 import { type Tracker, selectTrackers } from "./tables.ts";
@@ -61,21 +62,30 @@ export function configureTracker(
 /** What anyone may know. A position from a rental is never shown, not even once the item is back. */
 export async function readSharedPosition(ctx: Context, listingId: string) {
   const tracker = await selectTrackers(ctx)
-    .select("listings.active")
+    .select(["listings.active", "listings.timeZone"])
     .where("trackers.listingId", "=", listingId)
     .executeTakeFirst();
   const isShown =
-    tracker?.shared && tracker.active && tracker.at && !(await wasWithRenterSince(ctx, listingId, tracker.at));
+    tracker?.shared &&
+    tracker.active &&
+    tracker.at &&
+    !(await wasWithRenterSince(ctx, listingId, tracker.timeZone, tracker.at));
   return { tracked: tracker !== undefined, position: isShown ? positionOf(ctx, tracker) : null };
 }
 
-async function wasWithRenterSince(ctx: Context, listingId: string, since: Date): Promise<boolean> {
-  const rental = await ctx.db
+async function wasWithRenterSince(ctx: Context, listingId: string, timeZone: string, since: Date): Promise<boolean> {
+  const marked = ctx.db
     .selectFrom("bookingLines")
     .select("id")
     .where("listingId", "=", listingId)
-    .where((where) => where("status", "in", ["out", "reported", "lost"]).or("returnMarkedAt", ">=", since))
-    .limit(1)
-    .executeTakeFirst();
-  return rental !== undefined;
+    .where((where) => where("status", "in", ["out", "reported", "lost"]).or("returnMarkedAt", ">=", since));
+  // The calendar also knows rentals that were made elsewhere, and those whose handover nobody marked.
+  const [from, until] = [wallTimeAt(since, timeZone), wallTimeAt(ctx.clock.now(), timeZone)];
+  const onCalendar = ctx.db
+    .selectFrom("blocks")
+    .select("id")
+    .where("listingId", "=", listingId)
+    .where("reason", "=", "booking")
+    .where((where) => where("stage", "=", "out").or(where("pickup", "<=", until).and("due", ">=", from)));
+  return (await marked.unionAll(onCalendar).limit(1).executeTakeFirst()) !== undefined;
 }
