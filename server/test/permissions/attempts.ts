@@ -28,6 +28,7 @@ function onOwnersRecords({ listing, block, editId, priceEditId, source, service,
   return [
     ...on(listing, "/listings/:id", {
       PATCH: { title: "Taken over" },
+      DELETE: null,
       "PATCH /rules": { noticeHours: 1 },
       "POST /blocks": span,
       "POST /blocks/free": span,
@@ -129,6 +130,7 @@ function onSharedRecords(scene: Scene): Attempt[] {
     }),
     { route: "POST /conversations", body: { bookingId: active.id } },
     { route: "POST /conversations", body: { saleId: sale.id } },
+    { route: "POST /reports", body: { subject: "message", id: scene.message.id, reason: "Rude." } },
   ];
 }
 
@@ -183,4 +185,5 @@ export const openAttempts = ({ listing, owner, active, notice, outsider }: Scene
   { route: "POST /quotes", body: { ownerId: owner.id, request: "A trailer, please." } },
   { route: "POST /reports", body: { subject: "listing", id: listing.id, reason: "Wrong size." } },
   { route: "POST /notices/read", body: { upTo: notice.id } },
+  ...on(owner, "/users/:id", { "POST /block": null, "DELETE /block": null }),
 ];

@@ -12,7 +12,7 @@ const CLAIM_WINDOW = { hours: 48 };
 const scoreOf = ({ rating, reviewCount }) => [rating, reviewCount];
 
 async function completedRental() {
-  const rental = await newRental(server, { stage: "returned", start: "2028-06-03", end: "2028-06-05" });
+  const rental = await newRental(server, { stage: "returned", start: "2027-12-03", end: "2027-12-05" });
   await server.skip(CLAIM_WINDOW);
   return rental;
 }
@@ -101,6 +101,7 @@ test("a review and its stars are hidden until the other side's time to write has
   await server.skip({ minutes: 1 });
   expect(await seenByOwner()).toEqual({ lists: [1, 1, 1], scores: [1, 1, 1, 1], isToldStars: true });
   expect((await owner.try.post(`${path}/reviews`, { stars: 1 })).status).toBe(409);
+  expect((await owner.get(path)).actions).not.toContain("review");
 });
 
 test("a reported review reaches support, who can take it out of the ratings", async () => {

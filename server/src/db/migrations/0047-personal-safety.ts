@@ -18,6 +18,7 @@ create table consents (
   primary key (user_id, version)
 );
 
+alter table bookings add column review_by timestamptz;
 alter table reviews add column hidden_until timestamptz, add column is_removed boolean not null default false;
 drop index reviews_by_subject;
 create index reviews_by_subject on reviews (subject_id, id) include (stars) 

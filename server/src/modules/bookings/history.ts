@@ -1,7 +1,10 @@
 import type { Side } from "@peer-rental/core/bookings";
 import { appLink } from "@peer-rental/core/links";
 import type { NoticeKind } from "@peer-rental/core/notices";
+import { REVIEW_DAYS } from "@peer-rental/core/reviews";
+import { DAY_MS } from "@peer-rental/core/time";
 
+import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { attachPhotos } from "../media/index.ts";
@@ -81,4 +84,7 @@ export const announceBooking = (ctx: Context, booking: Parties) =>
   announceChange(ctx, partyIds(booking), ["bookings", "calendar", "payouts"]);
 
 export const noteReview = (ctx: Context, booking: BookingRecord, { by }: { by: Side }) =>
-  save(ctx, booking, { reviewedBy: [...booking.reviewedBy, by] });
+  save(ctx, booking, {
+    reviewedBy: [...booking.reviewedBy, by],
+    reviewBy: booking.reviewBy ?? after(ctx.clock.now(), REVIEW_DAYS * DAY_MS),
+  });

@@ -20,6 +20,7 @@ import * as handovers from "./handovers.ts";
 import { announceBooking, noteReview } from "./history.ts";
 import * as lateTime from "./late-time.ts";
 import { dropLine, lapseExtension } from "./lines.ts";
+import { pickupReminderAt, remindOfPickup } from "./pickup-reminders.ts";
 import {
   type BookingRecord,
   chargeInFlight,
@@ -230,7 +231,13 @@ export const BOOKING_TABLE = {
     },
     refund: { by: ADMIN, from: BOOKING_STATUSES, effects: [disputes.refundAtOurCost] },
 
-    review: { by: EITHER, from: ["completed"], guards: [guards.notYetReviewed], effects: [noteReview] },
+    review: {
+      by: EITHER,
+      from: ["completed"],
+      until: ({ reviewBy }) => reviewBy ?? null,
+      guards: [guards.notYetReviewed],
+      effects: [noteReview],
+    },
   },
 
   answers: {
@@ -314,6 +321,7 @@ export const BOOKING_TABLE = {
       from: PAID_AND_OPEN,
       effects: [(ctx, booking) => lapseExtension(ctx, booking)],
     },
+    remindOfPickup: { at: pickupReminderAt, from: UNDER_WAY, effects: [remindOfPickup] },
     remindOfReturn: { at: facts.firstOfLines(facts.remindAt), from: ["active"], effects: [handovers.remindOfReturn] },
     markOverdue: {
       at: facts.firstOfLines(facts.unmarkedOverdueAt),

@@ -1,4 +1,3 @@
-import { conflict } from "@peer-rental/core/api";
 import { appLink } from "@peer-rental/core/links";
 import { REVIEW_DAYS, type Verdict } from "@peer-rental/core/reviews";
 import { DAY_MS } from "@peer-rental/core/time";
@@ -16,14 +15,9 @@ export function writeReview(ctx: Context, authorId: string, bookingId: string, v
   return inTransaction(ctx, async (ctx) => {
     const { side, renterId, ownerId, listingIds } = await recordReview(ctx, bookingId, authorId);
     const [id, subjectId] = [ctx.newId(), side === "renter" ? ownerId : renterId];
-    const first = await ctx.db
-      .selectFrom("reviews")
-      .select("createdAt")
-      .where("bookingId", "=", bookingId)
-      .executeTakeFirst();
+    const first = await ctx.db.selectFrom("reviews").select("id").where("bookingId", "=", bookingId).executeTakeFirst();
     const createdAt = ctx.clock.now();
-    const hiddenUntil = after(first?.createdAt ?? createdAt, REVIEW_DAYS * DAY_MS);
-    if (hiddenUntil <= createdAt) throw conflict("The time to write a review has passed.");
+    const hiddenUntil = after(createdAt, REVIEW_DAYS * DAY_MS);
 
     await ctx.db
       .insertInto("reviews")

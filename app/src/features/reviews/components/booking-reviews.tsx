@@ -4,6 +4,7 @@ import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { NothingHere } from "@/components/screens/states";
 import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
 import { useGo } from "@/hooks/use-go";
 
 import { useBookingReviews } from "../api/reviews";
@@ -25,6 +26,9 @@ export function BookingReviews({ booking }: { booking: Booking }) {
             {written.map((review) => (
               <WrittenReview key={review.id} review={review} title={isMine(review) ? "Your review" : "Their review"} />
             ))}
+            {written.length > 0 && !booking.reviewed && !written.some(isMine) && (
+              <Callout tone="neutral" message="The time to write your own review has passed." />
+            )}
             {written.length === 0 && !booking.reviewed && (
               <NothingHere
                 icon="star-outline"

@@ -36,7 +36,9 @@ export function SaleDetail({ sale, messaging }: { sale: Sale; messaging: Pick<Pi
           {sale.pickupAddress ? <FactRow icon="map-marker-outline">{sale.pickupAddress}</FactRow> : null}
         </SaleCard>
         {outlook ? <Callout tone={sale.problem ? "warning" : "info"} message={outlook} /> : null}
-        {other && <PillButton kind="tonal" icon="chat-outline" label={`Message the ${other}`} {...messaging} />}
+        {other && !sale.buyer.isFormer && !sale.owner.isFormer && (
+          <PillButton kind="tonal" icon="chat-outline" label={`Message the ${other}`} {...messaging} />
+        )}
         {sale.money.length > 0 && (
           <TintedCard title="Money">
             <MoneyTimeline events={sale.money} />
