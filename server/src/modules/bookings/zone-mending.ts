@@ -17,7 +17,7 @@ const moveToZone = (ctx: Context, listingId: string, timeZone: string) =>
       .innerJoin("bookings", "bookings.id", "bookingLines.bookingId")
       .select("bookings.id")
       .distinct()
-      .where("listingId", "=", listingId)
+      .where("bookingLines.listingId", "=", listingId)
       .where("bookings.status", "in", ["requested", "approved", "active", "returned"])
       .execute();
     const bookings = await lockBookings(
