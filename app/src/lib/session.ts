@@ -15,20 +15,21 @@ export const useSession = create<{ token: string | null | undefined }>(() => ({ 
 /** Where the app opens next, in place of the address that it was left at. */
 export const useFirstLink = create<{ link?: string }>(() => ({}));
 
-const forgetters = new Set<() => void>();
+type Forget = (ending: { isByChoice: boolean }) => void;
+const forgetters = new Set<Forget>();
 
 /** Registers a way to forget what is held in memory about the user who is leaving. */
-export const onSessionEnd = (forget: () => void): void => void forgetters.add(forget);
+export const onSessionEnd = (forget: Forget): void => void forgetters.add(forget);
 
 export async function restoreSession(): Promise<void> {
   // A keychain that was restored from another device's backup can't be read.
   useSession.setState({ token: await loadSecret(TOKEN).catch(() => null) });
 }
 
-/** Signs in with a token, or out with null. Nothing of the previous user stays on the device. */
-export async function switchSession(token: string | null): Promise<void> {
+/** Signs in with a token, or out with null. It clears the device's storage, and what is held in memory. */
+export async function switchSession(token: string | null, ending = { isByChoice: false }): Promise<void> {
   useSession.setState({ token: undefined });
-  for (const forget of forgetters) forget();
+  for (const forget of forgetters) forget(ending);
   try {
     const names = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(names.filter((name) => name !== UNENDED_SESSIONS));
@@ -41,5 +42,5 @@ export async function switchSession(token: string | null): Promise<void> {
 /** Signs out by choice. Unlike after a lapsed session, the next sign-in starts from Explore. */
 export function leaveSession(): Promise<void> {
   useFirstLink.setState({ link: appLink("Explore") });
-  return switchSession(null);
+  return switchSession(null, { isByChoice: true });
 }

@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 import type { Message, MessageContent } from "@peer-rental/core/messages";
 
-import { onSessionEnd, useFirstLink, useSession } from "@/lib/session";
+import { onSessionEnd, useSession } from "@/lib/session";
 import { showToast } from "@/lib/toast";
 
 import { removeAllPhotoFiles } from "./photo-files";
@@ -47,8 +47,7 @@ function emptyOutbox(): void {
 }
 
 // Where a session is ended from elsewhere, the queue waits for its writer to sign in again.
-onSessionEnd(() => {
-  const isByChoice = useFirstLink.getState().link !== undefined;
+onSessionEnd(({ isByChoice }) => {
   const { senderId, queue } = useOutbox.getState();
   if (isByChoice || !senderId || queue.length === 0) emptyOutbox();
   else useOutbox.setState({ ...EMPTY, senderId, queue });
