@@ -59,6 +59,25 @@ describe.skipIf(!hasChromium)("claims and problems", () => {
     expect((await providerTotals(server, renter)).captured).toBe(14_160 + 20_000);
   });
 
+  test("a claim that is raised needs a new answer, and the renter accepts and pays it", async () => {
+    const moves = ["approve", "handover", "return"];
+    const { id, owner, renter, path } = await stageRental(server, moves, { deposit: 20_000 });
+    const claim = await owner.post(`/bookings/${id}/claims`, { description: "A dent.", amount: 10_000 });
+    await renter.put(`/claims/${claim.id}/answer`, { answer: "I agree" });
+    await owner.put(`/claims/${claim.id}`, { description: "A dent and a bent axle.", amount: 45_000 });
+
+    const phone = await openPhone(renter, `/bookings/claim/${id}`, { viewport: { width: 375, height: 667 } });
+    await phone.see("The owner changed this claim", "None yet to this version.", "Earlier version: $100.00");
+    await phone.inspect("claim-changed");
+    await phone.tap("Accept and pay");
+    await phone.see("From your deposit", "$200.00");
+    await phone.inspect("claim-accept");
+    await phone.tap("Pay $250.00");
+    await phone.see("Accepted by the renter");
+    await (await openPhone(owner, path)).see("Claim accepted by the renter");
+    expect((await providerTotals(server, renter)).captured).toBe(14_160 + 45_000);
+  });
+
   test("an item that never comes back is reported lost, and support can deny the claim", async () => {
     const { owner, path, booking } = await stageRental(server, ["approve", "handover"]);
     await server.setClock(new Date(Date.parse(booking.lines[0].dueAt) + 74 * 3_600_000));

@@ -42,6 +42,10 @@ describe.skipIf(!hasChromium)("sales", () => {
     await seller.tap("Message the buyer");
     await seller.control("Send").waitFor();
     await seller.tap("Back");
+    await phone.see("The address shows here once the seller confirms");
+    await seller.inspect("sale-unconfirmed");
+    await seller.tap("Confirm the sale");
+    await phone.see("1 Sample Street");
     await seller.tap("Mark handed over");
     await seller.tap("Yes, handed over");
 

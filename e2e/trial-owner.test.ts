@@ -172,8 +172,7 @@ describe.skipIf(!hasChromium)("an owner of fifteen items", () => {
     await phone.see("· Sent");
     await phone.tap("Back");
     await phone.tap("Bill the late time");
-    await phone.see("Bill $47.20?");
-    await phone.tap("Bill the late time");
+    await phone.tap("Bill $47.20");
     await phone.see("Late time billed");
     await phone.tap("Mark returned");
     await phone.see("Condition photos");

@@ -14,7 +14,7 @@ export const SALE_HOLD_HOURS = 48;
 const saleStatusSchema = z.enum(["confirming", "paid", "handed_over", "refunded"]);
 export type SaleStatus = z.infer<typeof saleStatusSchema>;
 
-export const SALE_ACTIONS = ["handover", "cancel", "report", "settle"] as const;
+export const SALE_ACTIONS = ["confirm", "handover", "cancel", "report", "settle"] as const;
 const saleActionSchema = z.enum(SALE_ACTIONS);
 export type SaleAction = z.infer<typeof saleActionSchema>;
 
@@ -32,6 +32,8 @@ const saleSummarySchema = z.object({
   /** What the buyer pays: the price and the tax. */
   total: centsSchema,
   status: saleStatusSchema,
+  /** The seller has agreed to the sale. Handing the item over confirms it too. */
+  confirmed: z.boolean(),
   /** What the buyer reported, while support looks into it. */
   problem: z.string().nullable(),
   /** When the payout is made. Null before the handover, and once it has been. */
@@ -41,7 +43,7 @@ const saleSummarySchema = z.object({
 export type SaleSummary = z.infer<typeof saleSummarySchema>;
 
 const saleSchema = saleSummarySchema.extend({
-  /** Only while the item waits to be collected. */
+  /** Until the sale is over. The buyer gets it only once the seller has confirmed. */
   pickupAddress: z.string().nullable(),
   actions: z.array(saleActionSchema),
   money: z.array(moneyEventSchema),
@@ -80,6 +82,11 @@ export const saleRoutes = {
     summary: "Read a sale",
     params: idParams,
     response: saleSchema,
+  }),
+  confirm: defineRoute({
+    ...action,
+    path: "/sales/:id/confirm",
+    summary: "Confirm a sale, which gives the buyer the address",
   }),
   handover: defineRoute({ ...action, path: "/sales/:id/handover", summary: "Mark a sold item handed over" }),
   cancel: defineRoute({

@@ -118,6 +118,7 @@ function onSharedRecords(scene: Scene): Attempt[] {
     ...on(scene.claim, "/claims/:id", { PUT: damage, "PUT /answer": { answer: "Not me." }, "POST /accept": {} }),
     ...on(sale, "/sales/:id", {
       GET: null,
+      "POST /confirm": null,
       "POST /handover": null,
       "POST /cancel": null,
       "POST /problem": { reason: "Broken." },

@@ -25,13 +25,46 @@ async function forSale(server, fields?) {
 describe("a sale", () => {
   const server = serverForSuite();
 
+  test("gives the buyer the address only once the seller confirms, and follows corrections until the handover", async () => {
+    const { owner, listing, shopper } = await forSale(server);
+    const [prier, buyer] = [await shopper(), await shopper()];
+    const { body: first } = await prier.buy();
+    expect((await prier.try.post(`/sales/${first.id}/confirm`)).status).toBe(403);
+    const seen = [first, await prier.get(`/listings/${listing.id}`), await prier.post(`/sales/${first.id}/cancel`)];
+    expect(JSON.stringify(seen)).not.toContain("1 Sample Street");
+
+    const path = `/sales/${(await buyer.buy()).body.id}`;
+    const moveTo = (pickupAddress) => owner.patch(`/listings/${listing.id}`, { pickupAddress });
+    await moveTo("2 Sample Street");
+    await owner.post(`${path}/confirm`);
+    expect((await buyer.get(path)).pickupAddress).toBe("2 Sample Street");
+    await moveTo("3 Sample Street");
+    expect((await buyer.get("/notices")).items[0].title).toMatch(/^New address/);
+    await owner.post(`${path}/handover`);
+    expect((await buyer.get(path)).pickupAddress).toBe("3 Sample Street");
+    await server.skip({ hours: 48 });
+    expect((await buyer.get(path)).pickupAddress).toBeNull();
+  });
+
+  test("is cancelled, and both are told, if its payment comes back before the handover", async () => {
+    const { owner, shopper, isActive } = await forSale(server);
+    const buyer = await shopper("bank_returned");
+    const path = `/sales/${(await buyer.buy()).body.id}`;
+    await server.skip({ days: 10 });
+    expect(await owner.get(path)).toMatchObject({ status: "refunded", actions: [] });
+    expect((await owner.try.post(`${path}/handover`)).status).toBe(409);
+    for (const user of [owner, buyer]) expect((await user.get("/notices")).items[0].title).toMatch(/is off$/);
+    expect([(await buyer.get("/debts")).items, await isActive()]).toEqual([[], true]);
+    await expectSoundBooks(server);
+  });
+
   test("charges the price alone, declines open requests, and pays out 48 hours after the handover", async () => {
     const { owner, listing, shopper, isActive } = await forSale(server, { trackerId: "SOLD-1" });
     const [buyer, renter] = [await shopper(), await server.user()];
     const request = await book(renter, { listingId: listing.id });
 
     const { body: sale } = await buyer.buy();
-    expect(sale).toMatchObject({ status: "paid", price: PRICE, buyerId: buyer.id, pickupAddress: "1 Sample Street" });
+    expect(sale).toMatchObject({ status: "paid", price: PRICE, buyerId: buyer.id, pickupAddress: null });
     expect(await buyer.totals()).toMatchObject({ held: 0, captured: PRICE });
     expect(await isActive()).toBe(false);
     expect((await renter.get(`/bookings/${request.id}`)).status).toBe("declined");

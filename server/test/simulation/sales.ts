@@ -2,7 +2,7 @@ import type { Sale } from "./model.ts";
 import { listItem } from "./orders.ts";
 import type { Call, Person, World } from "./world.ts";
 
-const SALE_WEIGHTS = { handover: 3, cancel: 2, report: 2, settle: 4 };
+const SALE_WEIGHTS = { confirm: 2, handover: 3, cancel: 2, report: 2, settle: 4 };
 
 export function purchase(world: World): Call | undefined {
   const item = world.random.oneOf(world.items.filter(({ salePrice }) => salePrice !== null));

@@ -79,7 +79,7 @@ export function defineLifecycle<D extends Deal, Side extends string, T extends T
       const id = row.awaits(deal);
       if (!id) continue;
       const operation = await readOperation(ctx, id);
-      const outcome = outcomeOf(operation);
+      const outcome = row.outcome === "returned" ? operation.status : outcomeOf(operation);
       if (outcome === "unknown" || (row.outcome && row.outcome !== outcome)) continue;
       await apply(ctx, deal, row, operation);
       return true;

@@ -36,8 +36,8 @@ export interface Action<D extends Deal, Side> extends Row<D, never> {
 interface Answer<D extends Deal> extends Row<D, Operation> {
   /** The id of the operation that the deal is waiting for, if it is. */
   awaits: (deal: D) => string | null | undefined;
-  /** Left out, the row takes either outcome. */
-  outcome?: "succeeded" | "declined";
+  /** Left out, the row takes any outcome. `returned` is a charge that went through and later came back. */
+  outcome?: "succeeded" | "declined" | "returned";
 }
 
 /** What happens at a set time. Afterwards `at` must be later or null, or the status must have changed. */

@@ -5,8 +5,8 @@ import type { Operation } from "./tables.ts";
 export const outcomesComing = defineHook<Operation[]>();
 
 /**
- * Runs exactly once for each hold and capture, in the transaction that commits its outcome. A listener that throws
- * rolls the outcome back, so one that no longer wants the money records a release or a refund instead.
+ * Runs once for each hold and capture, in the transaction that commits its outcome, and again if a charge comes back.
+ * A listener that throws rolls the outcome back, so one that no longer wants the money records a release or a refund.
  */
 export const outcomesRecorded = defineHook<Operation[]>();
 

@@ -42,8 +42,11 @@ function nextLook({ createdAt }: Operation, verdict: Verdict, now: Date): Date |
   return verdict.status === "pending" ? after(now, DAY_MS) : null;
 }
 
-const concernsCaller = ({ kind, isCharge, releasing }: Operation) =>
-  kind === "capture" || (kind === "hold" && !isCharge && !releasing);
+/** Whoever recorded a hold or a capture hears its first answer, and hears again if the charge comes back. */
+function concernsCaller({ kind, isCharge, releasing }: Operation, from?: OperationStatus, to?: OperationStatus | null) {
+  if (kind === "capture") return from === "open" || (from !== undefined && to === "returned");
+  return kind === "hold" && from === "open" && !isCharge && !releasing;
+}
 
 export const isNews = ({ operation, verdict }: Heard): boolean => nextStatus(operation, verdict) !== null;
 
@@ -64,7 +67,9 @@ export async function writeOutcomes(
   news: Heard[],
 ): Promise<{ updated: Operation[]; toSend: Operation[] }> {
   const operations = news.map(({ operation }) => operation);
-  const awaited = operations.filter((operation) => operation.status === "open" && concernsCaller(operation));
+  const awaited = news.flatMap(({ operation, verdict }) =>
+    concernsCaller(operation, operation.status, nextStatus(operation, verdict)) ? [operation] : [],
+  );
   if (awaited.length > 0) await outcomesComing.run(ctx, awaited);
   await lockMoney(
     ctx,
@@ -74,7 +79,7 @@ export async function writeOutcomes(
   const changes = [];
   for (const item of news) changes.push(await advance(ctx, item));
   const answered = changes.flatMap(({ operation, from }) =>
-    from === "open" && concernsCaller(operation) ? [operation] : [],
+    concernsCaller(operation, from, operation.status) ? [operation] : [],
   );
   if (answered.length > 0) await outcomesRecorded.run(ctx, answered);
   return { updated: changes.map(({ operation }) => operation), toSend: changes.flatMap(({ toSend }) => toSend ?? []) };

@@ -86,6 +86,7 @@ async function reserve(ctx: Context, purchase: Purchase): Promise<SaleRow> {
       photo: photos[0],
       ...bill,
       pickupAddress,
+      confirmed: false,
       status: "confirming",
       chargeId: charge.id,
       createdAt: ctx.clock.now(),

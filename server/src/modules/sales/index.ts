@@ -10,6 +10,7 @@ import { listingChanged, readListing, removedPhotos } from "../listings/index.ts
 import { performOperations } from "../payments/index.ts";
 import { upcomingEarnings } from "../payouts/index.ts";
 import { buy, chargeListeners } from "./buying.ts";
+import { followAddress } from "./effects.ts";
 import { priceSale } from "./price.ts";
 import { IS_OPEN, involving, readSale, selectSales, sideOf, subjectOf, totalOf } from "./records.ts";
 import { type SALE_TABLE, saleLife } from "./table.ts";
@@ -43,6 +44,7 @@ export const salesModule: Module = {
     }),
     endpoint(saleRoutes.list, (ctx, { user, query }) => pageSales(ctx, user.id, query)),
     endpoint(saleRoutes.read, (ctx, { user, params }) => showSale(ctx, user, params.id)),
+    endpoint(saleRoutes.confirm, (ctx, call) => act(ctx, call, "confirm", {})),
     endpoint(saleRoutes.handover, (ctx, call) => act(ctx, call, "handover", {})),
     endpoint(saleRoutes.cancel, (ctx, call) => act(ctx, call, "cancel", {})),
     endpoint(saleRoutes.report, (ctx, call) => act(ctx, call, "report", call.body)),
@@ -53,6 +55,9 @@ export const salesModule: Module = {
   jobs: [saleLife.job],
   listeners: [
     ...chargeListeners,
+    listingChanged.on(async (ctx, { before, after }) => {
+      if (before && before.pickupAddress !== after.pickupAddress) await followAddress(ctx, after);
+    }),
     listingChanged.on(async ({ db }, change) => {
       const removed = removedPhotos(change);
       if (removed.length === 0) return;

@@ -20,7 +20,9 @@ export interface SaleRow extends TaxTerms {
   photo: string | null;
   price: number;
   tax: number;
-  /** Kept only until the item is collected or the sale is off. */
+  /** The seller has agreed to the sale, so the buyer may know the address. */
+  confirmed: boolean;
+  /** Follows the listing's until the handover, and is kept until the sale is over. */
   pickupAddress: string | null;
   status: SaleStatus | "declined";
   chargeId: string;
@@ -39,6 +41,8 @@ export const selectSales = (ctx: Context) => ctx.db.selectFrom("sales").selectAl
 export const involving = (userId: string) => sql<boolean>`(buyer_id = ${userId} or owner_id = ${userId})`;
 export const IS_OPEN = sql<boolean>`(status in ('confirming', 'paid') or payout_at is not null)`;
 export const subjectOf = ({ id }: { id: string }) => ({ type: "sale", id }) as const;
+/** Names a sale and both its sides, for a flag or an entry in the audit log. */
+export const aboutSale = ({ id, buyerId, ownerId }: SaleRow) => ({ saleId: id, payerId: buyerId, ownerId });
 export const totalOf = ({ price, tax }: Pick<SaleRow, "price" | "tax">): number => price + tax;
 export const missingSale = () => notFound("sale");
 

@@ -4,6 +4,8 @@ import { type Guard, type Table, defineLifecycle } from "../lifecycle/index.ts";
 import * as effects from "./effects.ts";
 import { type SaleRow, type SaleSide, announceSale, lockSale, saveSale } from "./records.ts";
 
+const isUnconfirmed: Guard<SaleRow, SaleSide> = ({ confirmed }) => confirmed && "This sale is already confirmed.";
+
 const mayBeReported: Guard<SaleRow, SaleSide> = ({ payoutAt, problem }, { now }) =>
   (payoutAt === null || payoutAt <= now || problem !== null) &&
   `A problem can be reported once, within ${SALE_HOLD_HOURS} hours of the handover.`;
@@ -13,6 +15,7 @@ const problemIsOpen: Guard<SaleRow, SaleSide> = ({ problem }) => problem === nul
 /** A sale's whole life. Nothing else changes its status. The diagram in docs/bookings.md is drawn from this. */
 export const SALE_TABLE = {
   actions: {
+    confirm: { by: ["owner"], from: ["paid"], guards: [isUnconfirmed], effects: [effects.confirm] },
     handover: { by: ["owner"], from: ["paid"], to: "handed_over", effects: [effects.handOver] },
     cancel: { by: ["buyer", "owner"], from: ["paid"], to: "refunded", effects: [effects.cancel] },
     report: { by: ["buyer"], from: ["handed_over"], guards: [mayBeReported], effects: [effects.reportProblem] },
@@ -40,6 +43,13 @@ export const SALE_TABLE = {
       from: ["confirming"],
       to: "declined",
       effects: [effects.putBackOnSale],
+    },
+    paymentReturned: {
+      awaits: ({ chargeId }) => chargeId,
+      outcome: "returned",
+      from: ["paid"],
+      to: "refunded",
+      effects: [effects.cancelUnpaid],
     },
   },
 

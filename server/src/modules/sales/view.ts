@@ -31,7 +31,7 @@ export async function showSale(ctx: Context, user: Actor, id: string): Promise<S
   const side = sideOf(row, user);
   return {
     ...toSummary(row),
-    pickupAddress: row.status === "paid" && side !== "admin" ? row.pickupAddress : null,
+    pickupAddress: side === "owner" || (side === "buyer" && row.confirmed) ? row.pickupAddress : null,
     actions: SALE_ACTIONS.filter((action) => !saleLife.refusal(action, row, side, ctx.clock.now())),
     money: await moneyTimeline(ctx, id, side === "buyer" ? "payer" : side),
   };

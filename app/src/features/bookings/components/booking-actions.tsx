@@ -15,6 +15,7 @@ import { CancelSheet } from "./cancel-sheet";
 import { DeclineSheet } from "./decline-sheet";
 import { DiscountSheet } from "./discount-sheet";
 import { DropLineSheet } from "./drop-line-sheet";
+import { LateTimeSheet } from "./late-time-sheet";
 import { MethodSheet } from "./method-sheet";
 
 const SCREENS: Partial<Record<BookingAction, "Handover" | "Return" | "Extend" | "Claim" | "Review" | "Problem">> = {
@@ -28,12 +29,18 @@ const SCREENS: Partial<Record<BookingAction, "Handover" | "Return" | "Extend" | 
   reportProblem: "Problem",
 };
 
+const SCREEN_PARAMS: Partial<Record<BookingAction, Record<string, string>>> = {
+  fileClaim: { another: "true" },
+  reportLost: { lost: "true" },
+};
+
 const ICONS: Partial<Record<BookingAction, string>> = {
   cancel: "calendar-remove-outline",
   discount: "cash-refund",
   dropLine: "minus-circle-outline",
   extend: "calendar-plus",
   billLateTime: "clock-alert-outline",
+  handover: "hand-extended-outline",
   fileClaim: "shield-alert-outline",
   review: "star-outline",
   reportProblem: "flag-outline",
@@ -50,7 +57,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
   function start(action: BookingAction) {
     const screen = SCREENS[action];
     const confirm = handlers[action];
-    if (screen) go.navigate(screen, action === "reportLost" ? { id, lost: "true" } : { id });
+    if (screen) go.navigate(screen, { id, ...SCREEN_PARAMS[action] });
     else if (confirm) confirm();
     else setOpened(action);
   }
@@ -76,6 +83,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
         />
       </HeaderActions>
       {(primary ?? secondary) && <ActionBar primary={button(primary)} secondary={button(secondary)} />}
+      {opened === "billLateTime" && booking.lateTime && <LateTimeSheet {...sheet} lateTime={booking.lateTime} />}
       {opened === "cancel" && <CancelSheet {...sheet} />}
       {opened === "decline" && <DeclineSheet {...sheet} />}
       {opened === "discount" && <DiscountSheet {...sheet} />}

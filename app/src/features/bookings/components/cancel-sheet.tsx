@@ -9,19 +9,19 @@ import { FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 
 import { useBookingAction } from "../api/bookings";
-import { type MoveSheetProps, NoteSheet } from "./note-sheet";
+import { type ActionSheetProps, NoteSheet } from "./note-sheet";
 
-export function CancelSheet({ booking, onClose }: MoveSheetProps) {
+export function CancelSheet({ booking, onClose }: ActionSheetProps) {
   const cancel = useBookingAction(bookingRoutes.cancel);
   // The refund can change under the finger. A new one has to be accepted before it can be sent.
   const [accepted, setAccepted] = useState({ status: booking.status, refund: booking.cancellation?.refund ?? 0 });
   if (!booking.cancellation) return null;
 
-  const { refund, ownerShare, tax, late, explanation } = booking.cancellation;
+  const { refund, refundedBefore, ownerShare, tax, late, explanation } = booking.cancellation;
   const isRequest = booking.status === "requested";
   const hasChanged = refund !== accepted.refund || booking.status !== accepted.status;
   const fees = booking.serviceFee + booking.protectionFee;
-  const refundedBefore = booking.total - ownerShare - fees - tax - refund;
+  const kept = booking.total - refundedBefore - refund;
   return (
     <NoteSheet
       booking={booking}
@@ -42,13 +42,20 @@ export function CancelSheet({ booking, onClose }: MoveSheetProps) {
       <Text variant="bodyLarge">{explanation}</Text>
       {!isRequest && (
         <TintedCard>
-          {late && (
+          {refundedBefore > 0 && (
+            <>
+              <FigureRow label="Paid" value={formatCents(booking.total)} />
+              <FigureRow label="Already refunded" value={formatCents(-refundedBefore)} />
+              {kept > 0 && <FigureRow label="Not refunded" value={formatCents(-kept)} />}
+              <Divider />
+            </>
+          )}
+          {late && refundedBefore === 0 && (
             <>
               <FigureRow label="You paid" value={formatCents(booking.total)} />
               <FigureRow label="Goes to the owner" value={formatCents(-ownerShare)} />
               <FigureRow label="Fees, not refunded" value={formatCents(-fees)} />
               {tax > 0 && <FigureRow label="Sales tax on what is kept" value={formatCents(-tax)} />}
-              {refundedBefore > 0 && <FigureRow label="Already refunded" value={formatCents(-refundedBefore)} />}
               <Divider />
             </>
           )}

@@ -3,9 +3,9 @@ import { Text } from "react-native-paper";
 import { bookingRoutes } from "@peer-rental/core/bookings";
 
 import { useBookingAction } from "../api/bookings";
-import { type MoveSheetProps, NoteSheet } from "./note-sheet";
+import { type ActionSheetProps, NoteSheet } from "./note-sheet";
 
-export function DeclineSheet({ booking, onClose }: MoveSheetProps) {
+export function DeclineSheet({ booking, onClose }: ActionSheetProps) {
   const decline = useBookingAction(bookingRoutes.decline);
   return (
     <NoteSheet

@@ -15,9 +15,9 @@ import { messageOf } from "@/lib/api-client";
 
 import { useDiscountPrice } from "../api/adjustments";
 import { useBookingAction } from "../api/bookings";
-import type { MoveSheetProps } from "./note-sheet";
+import type { ActionSheetProps } from "./note-sheet";
 
-export function DiscountSheet({ booking, onClose }: MoveSheetProps) {
+export function DiscountSheet({ booking, onClose }: ActionSheetProps) {
   const { id, renter, subtotal } = booking;
   const giving = useBookingAction(discountRoutes.give);
   const { control, submit } = useSchemaForm(discountSchema, { draft: `discount:${id}`, defaultValues: { reason: "" } });

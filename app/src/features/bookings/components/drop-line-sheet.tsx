@@ -13,9 +13,9 @@ import { messageOf } from "@/lib/api-client";
 
 import { useBookingAction } from "../api/bookings";
 import { ACTION_LABELS } from "../labels";
-import type { MoveSheetProps } from "./note-sheet";
+import type { ActionSheetProps } from "./note-sheet";
 
-export function DropLineSheet({ booking, onClose }: MoveSheetProps) {
+export function DropLineSheet({ booking, onClose }: ActionSheetProps) {
   const drop = useBookingAction(bookingRoutes.dropLine);
   const [chosenId, setChosenId] = useState<string>();
   const lines = booking.lines.flatMap(({ id, title, dropRefund }) =>

@@ -5,14 +5,14 @@ import { PaySheet } from "@/features/payments/components/pay-sheet";
 import { messageOf } from "@/lib/api-client";
 
 import { useBookingAction } from "../api/bookings";
-import type { MoveSheetProps } from "./note-sheet";
+import type { ActionSheetProps } from "./note-sheet";
 
 /** Replaces a method that was refused, for the rental itself or for its deposit. */
 export function MethodSheet({
   booking,
   action,
   onClose,
-}: MoveSheetProps & { action: "changeMethod" | "changeDepositCard" }) {
+}: ActionSheetProps & { action: "changeMethod" | "changeDepositCard" }) {
   const change = useBookingAction(bookingRoutes[action]);
   const isDeposit = action === "changeDepositCard";
   return (

@@ -10,12 +10,12 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { otherParty } from "../labels";
 
-export interface MoveSheetProps {
+export interface ActionSheetProps {
   booking: Booking;
   onClose: () => void;
 }
 
-interface NoteSheetProps extends MoveSheetProps {
+interface NoteSheetProps extends ActionSheetProps {
   title: string;
   confirmLabel: string;
   disabled?: boolean;

@@ -19,6 +19,8 @@ const BADGES: Record<SaleStatus, { label: string; tone: Tone }> = {
   refunded: { label: "Refunded", tone: "neutral" },
 };
 
+const UNCONFIRMED = { label: "Awaiting the seller", tone: "warning" } as const;
+
 export function SaleCard({
   sale,
   onPress,
@@ -30,7 +32,7 @@ export function SaleCard({
 }) {
   const me = useMe();
   const isSeller = me.id === sale.ownerId;
-  const role = isSeller
+  const part = isSeller
     ? "You sold it"
     : me.id === sale.buyerId
       ? "You bought it"
@@ -38,11 +40,15 @@ export function SaleCard({
   return (
     <TintedCard onPress={onPress}>
       <PersonLine person={isSeller ? sale.buyer : sale.owner}>
-        {sale.problem ? <Tag tone="danger" label="With support" /> : <Tag {...BADGES[sale.status]} />}
+        {sale.problem ? (
+          <Tag tone="danger" label="With support" />
+        ) : (
+          <Tag {...(sale.status === "paid" && !sale.confirmed ? UNCONFIRMED : BADGES[sale.status])} />
+        )}
       </PersonLine>
       <ItemLine title={sale.title} photo={sale.photo}>
         <Muted>
-          {role} · {formatCents(sale.price)}
+          {part} · {formatCents(sale.price)}
         </Muted>
         {sale.tax > 0 && <Muted>Sales tax · {formatCents(sale.tax)}</Muted>}
         <Muted>{describeDay(sale.createdAt)}</Muted>

@@ -18,9 +18,12 @@ import { describeInstant } from "@/utils/instants";
 import { useSaleAction } from "../api/sales";
 import { SaleCard } from "./sale-card";
 
-function outlookOf({ status, problem, payoutAt }: Sale): string | null {
+function outlookOf({ status, confirmed, actions, problem, payoutAt }: Sale): string | null {
   if (problem) return `Support is looking into this, and the payout waits: “${problem}”`;
   if (status === "confirming") return "The bank hasn't answered yet. This page will change when it does.";
+  if (actions.includes("confirm"))
+    return "Confirm the sale to give the buyer the address. Until the handover, either of you can cancel.";
+  if (status === "paid" && !confirmed) return "The address shows here once the seller confirms the sale.";
   if (status === "paid") return "Agree a time in a message. The seller marks the handover when the item changes hands.";
   return payoutAt && `The seller is paid on ${describeInstant(payoutAt)}, unless the buyer reports a problem first.`;
 }
@@ -52,7 +55,7 @@ export function SaleDetail({ sale, messaging }: { sale: Sale; messaging: Pick<Pi
 
 function SaleActions({ sale }: { sale: Sale }) {
   const [sheet, setSheet] = useState<"report" | "refund" | "pay">();
-  const [handover, cancel] = [useSaleAction("handover"), useSaleAction("cancel")];
+  const [confirm, handover, cancel] = [useSaleAction("confirm"), useSaleAction("handover"), useSaleAction("cancel")];
   const [report, settle] = [useSaleAction("report", { quiet: true }), useSaleAction("settle", { quiet: true })];
   const params = { id: sale.id };
   const [price, total] = [formatCents(sale.price), formatCents(sale.total)];
@@ -84,11 +87,17 @@ function SaleActions({ sale }: { sale: Sale }) {
           offered("settle", { label: "Refund the buyer", onPress: () => setSheet("refund") })
         }
         primary={
+          offered("confirm", {
+            label: "Confirm the sale",
+            busy: confirm.isPending,
+            onPress: () => confirm.mutate({ params }),
+          }) ??
           offered("handover", {
             label: "Mark handed over",
             busy: handover.isPending,
             onPress: () => void confirmHandover(),
-          }) ?? offered("settle", { label: "Pay the seller", onPress: () => setSheet("pay") })
+          }) ??
+          offered("settle", { label: "Pay the seller", onPress: () => setSheet("pay") })
         }
       />
       {sheet === "report" && (
