@@ -11,7 +11,8 @@ const server = serverForSuite();
 
 /** Runs a migration's changes to rows again, on rows that a test has put back as 0.1.0 stored them. */
 async function mendRows(migration: string) {
-  for (const [statement] of migration.matchAll(/^(update|insert|delete) [^;]+/gm)) await sql.raw(statement).execute(server.ctx.db);
+  for (const [statement] of migration.matchAll(/^(update|insert|delete) [^;]+/gm))
+    await sql.raw(statement).execute(server.ctx.db);
 }
 const titlesOf = async (user) => (await user.get("/notices")).items.map(({ title }) => title);
 
@@ -39,7 +40,11 @@ test("stored notices that name a person go with that person's account", async ()
 test("a booking that was approved before there were pickup reminders gets one", async () => {
   const { renter, booking } = await newRental(server, { stage: "approved" });
   const [{ pickupAt, dueAt }] = booking.lines;
-  await server.ctx.db.updateTable("jobs").set({ runAt: new Date(dueAt) }).where("subject", "=", booking.id).execute();
+  await server.ctx.db
+    .updateTable("jobs")
+    .set({ runAt: new Date(dueAt) })
+    .where("subject", "=", booking.id)
+    .execute();
   await mendRows(contactsMigration);
   await server.setClock(pickupAt);
   expect(await titlesOf(renter)).toContain("Pickup soon: Utility trailer");

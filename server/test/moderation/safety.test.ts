@@ -4,6 +4,7 @@ import { sendMessage } from "../../src/modules/messages/index.ts";
 import { newRental, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
+import { addMethod } from "../support/payments.ts";
 import { serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite();
@@ -43,6 +44,14 @@ test.each(["owner", "renter"])(
     expect((await askForQuote()).status).toBe(200);
   },
 );
+
+test("a blocked person can't buy", async () => {
+  const [owner, buyer] = [await server.user({ owner: true }), await server.user()];
+  const { id } = await createListing(owner, { forSale: true, salePrice: 9000 });
+  await owner.post(`/users/${buyer.id}/block`);
+  const order = { paymentMethodId: await addMethod(buyer), expectedTotal: 9000 };
+  expect((await buyer.try.post(`/listings/${id}/buy`, order)).body.code).toBe("blocked");
+});
 
 test("a reported message shows support its words and photos, and only its recipient can report it", async () => {
   const [owner, renter, admin] = [

@@ -52,6 +52,8 @@ test("every signed-in POST acts once, through a crash, a twin and a later repeat
     const { type, schemas } = schemasOf(operation);
     async function prepare() {
       const { user, parts } = await validRequest(server, admin, route, schemas);
+      // Staff aren't told of a queue again while their last notice about it is unread.
+      await server.ctx.db.updateTable("notices").set({ read: true }).where("userId", "=", admin.id).execute();
       const headers = { ...newKey(), ...(type && { "content-type": type }) };
       return () => user.try.post(fillPath(route.slice("POST ".length), parts.path), parts.body, headers);
     }

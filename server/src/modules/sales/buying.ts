@@ -2,6 +2,7 @@ import { conflict, invalid } from "@peer-rental/core/api";
 
 import { effectsOf, recordEffect } from "../../http/idempotency.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
+import { assertMayDeal } from "../accounts/index.ts";
 import { assertAmountShown, hasBookingUnderWay } from "../bookings/index.ts";
 import { type ListingRow, lockListings, readListing, setListingSold } from "../listings/index.ts";
 import {
@@ -29,6 +30,7 @@ interface Purchase {
 
 async function priceIfOnSale(ctx: Context, listing: ListingRow, { buyerId, expectedTotal }: Purchase) {
   if (listing.ownerId === buyerId) throw invalid("listingId", "You can't buy your own item.", "own_listing");
+  await assertMayDeal(ctx, buyerId, listing.ownerId);
   const bill = await priceSale(ctx, listing);
   if (await hasBookingUnderWay(ctx, listing.id)) {
     throw conflict("This item is booked by a renter, so it can't be sold until that rental is over.");

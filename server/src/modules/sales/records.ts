@@ -81,6 +81,7 @@ export const tell = (ctx: Context, { id }: SaleRow, userIds: string[], title: st
     ctx,
     ...userIds.map((userId) => ({
       userId,
+      kind: "action" as const,
       tab: "Bookings" as const,
       title,
       body,
