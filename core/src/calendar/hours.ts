@@ -20,13 +20,15 @@ export function hoursOn(rules: RentalRules, when: LocalDate | WallTime): Interva
 export const slotFrom = (time: WallTime): WallTime =>
   addMinutes(startOfDay(time), Math.ceil(minutesBetween(startOfDay(time), time) / SLOT_MINUTES) * SLOT_MINUTES);
 
-/** The times of one day at which a rental may start or end. */
-export function openingSlots(rules: RentalRules, date: LocalDate): WallTime[] {
-  const { from: opens, until: closes } = hoursOn(rules, date);
+/** The two ends of a stretch of time, and every hour and half hour between them. */
+export function slotsWithin({ from: opens, until: closes }: Interval): WallTime[] {
   const slots: WallTime[] = [];
   for (let slot = opens; slot < closes; slot = slotFrom(addMinutes(slot, 1))) slots.push(slot);
   return [...slots, closes];
 }
+
+/** The times of one day at which a rental may start or end. */
+export const openingSlots = (rules: RentalRules, date: LocalDate): WallTime[] => slotsWithin(hoursOn(rules, date));
 
 /** The times that a renter can choose for a rental by the day. */
 export const halfHoursOn = (rules: RentalRules, date: LocalDate): WallTime[] =>

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { defineRoute, idParams, idSchema } from "../api/index.ts";
-import { categorySchema } from "../listings/index.ts";
+import { defineRoute, idParams, idSchema, typedLine } from "../api/index.ts";
+import { MAX_TITLE_LENGTH, categorySchema } from "../listings/index.ts";
 import { tariffSchema } from "../pricing/index.ts";
 import { daysBetween, localDateSchema } from "../time/index.ts";
 import { blockSchema, openRequestSchema } from "./blocks.ts";
@@ -9,7 +9,7 @@ import { calendarDaySchema } from "./days.ts";
 import { intervalSchema } from "./intervals.ts";
 import { availabilitySchema } from "./obstacles.ts";
 import { rentalRulesSchema } from "./rules.ts";
-import { unitLabelSchema } from "./units.ts";
+import { unitLabelSchema, unitTroubleSchema } from "./units.ts";
 
 export const MAX_CALENDAR_DAYS = 1200;
 export const MAX_FLEET_DAYS = 190;
@@ -59,8 +59,8 @@ const fleetRowSchema = z.object({
 });
 export type FleetRow = z.infer<typeof fleetRowSchema>;
 
-/** A pickup or a return that is due today, or a return that is overdue. */
-const handoverSchema = z.object({
+/** A pickup or a return that is due on a day, or is overdue. */
+export const handoverSchema = z.object({
   kind: z.enum(["pickup", "return"]),
   bookingId: idSchema,
   lineId: idSchema,
@@ -69,6 +69,11 @@ const handoverSchema = z.object({
   renterName: z.string(),
   at: z.string(),
   state: z.enum(["waiting", "overdue", "done"]),
+  /** Set for a rental made elsewhere, which both ids then name. */
+  outside: z.literal(true).optional(),
+  /** Left out for a listing of one item. */
+  unitName: z.string().optional(),
+  trouble: unitTroubleSchema.optional(),
 });
 export type Handover = z.infer<typeof handoverSchema>;
 
@@ -98,7 +103,13 @@ export const calendarRoutes = {
     path: "/calendar/fleet",
     topic: "calendar",
     summary: "Read the calendars of all the owner's rental listings, with today's pickups and returns",
-    query: z.object({ ...rangeFields, cursor: idSchema.optional() }),
+    /** `q` keeps the listings that have all its words in their title, or in a unit's name. */
+    query: z.object({
+      ...rangeFields,
+      cursor: idSchema.optional(),
+      category: categorySchema.optional(),
+      q: typedLine("The search", MAX_TITLE_LENGTH).optional(),
+    }),
     response: fleetSchema,
   }),
 };

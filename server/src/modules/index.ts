@@ -12,6 +12,7 @@ import { mediaModule } from "./media/index.ts";
 import { messagesModule } from "./messages/index.ts";
 import { moderationModule } from "./moderation/index.ts";
 import { noticesModule } from "./notices/index.ts";
+import { outsideRentalsModule } from "./outside-rentals/index.ts";
 import { pagesModule } from "./pages/index.ts";
 import { paymentsModule } from "./payments/index.ts";
 import { payoutsModule } from "./payouts/index.ts";
@@ -28,6 +29,7 @@ import { serviceModule } from "./service/index.ts";
 import { storefrontsModule } from "./storefronts/index.ts";
 import { systemModule } from "./system/index.ts";
 import { taxModule } from "./tax/index.ts";
+import { todayModule } from "./today/index.ts";
 import { trackingModule } from "./tracking/index.ts";
 
 /** Lowest first. A module imports only those before it, and reaches those after it through hooks. */
@@ -42,6 +44,7 @@ export const MODULES: Module[] = [
   listingsModule,
   calendarModule,
   serviceModule,
+  outsideRentalsModule,
   ledgerModule,
   taxModule,
   paymentsModule,
@@ -52,6 +55,7 @@ export const MODULES: Module[] = [
   receiptsModule,
   checkoutModule,
   claimsModule,
+  todayModule,
   salesModule,
   reviewsModule,
   quotesModule,

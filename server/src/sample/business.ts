@@ -1,6 +1,7 @@
 import { blockRoutes, rulesRoutes } from "@peer-rental/core/calendar";
 import { listingRoutes } from "@peer-rental/core/listings";
 import { marketingRoutes } from "@peer-rental/core/marketing";
+import { outsideRentalRoutes } from "@peer-rental/core/outside-rentals";
 import { serviceRoutes } from "@peer-rental/core/service";
 import { storefrontRoutes } from "@peer-rental/core/storefronts";
 import { trackingRoutes } from "@peer-rental/core/tracking";
@@ -33,6 +34,11 @@ export function scriptBusiness(stage: Stage, { owner, renter, renter2, renter3 }
     });
     await owner.call(blockRoutes.addMany, {
       body: { listingIds: [trailer.id, camper.id, kayak.id], ...stage.span(28, 32), note: "Away" },
+    });
+    await owner.call(listingRoutes.update, { params: dumper, body: { quantity: 3 } });
+    await owner.call(outsideRentalRoutes.record, {
+      params: dumper,
+      body: { name: "Sample phone customer", ...stage.span(0, 2), phone: "555-0100", paid: 18_000 },
     });
     await owner.call(rulesRoutes.change, { params: camper, body: { minDays: 2, turnaroundHours: 24 } });
   });

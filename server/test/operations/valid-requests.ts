@@ -166,8 +166,12 @@ const RECIPES: [RegExp, Recipe][] = [
     (s) => idOf(s.owner.post(`/listings/${s.listing.id}/calendar/sources`, { url: s.values.url })),
   ],
   [
-    /\/calendar\/edits\/:id/,
-    async (s) => ({ id: (await s.owner.post(`/listings/${s.listing.id}/blocks`, s.span)).editId }),
+    /\/outside-rentals\/:id/,
+    async (s, route) => {
+      const { id } = await s.owner.post(`/listings/${s.listing.id}/outside-rentals`, { name: "Sam", ...s.span });
+      if (route.endsWith("/return")) await s.owner.post(`/outside-rentals/${id}/handover`);
+      return { id };
+    },
   ],
   [
     /\/units\/:id|\/calendar\/rentals\/:id/,

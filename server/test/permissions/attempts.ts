@@ -23,7 +23,7 @@ const on = (record: { id: string }, prefix: string, routes: Record<string, unkno
     return { route: `${method} ${prefix}${suffix}`, params: { id: record.id }, body: body ?? undefined };
   });
 
-function onOwnersRecords({ listing, block, editId, priceEditId, source, service, notice }: Scene): Attempt[] {
+function onOwnersRecords({ listing, block, editId, priceEditId, source, service, outside, notice }: Scene): Attempt[] {
   const listingIds = [listing.id];
   return [
     ...on(listing, "/listings/:id", {
@@ -33,6 +33,8 @@ function onOwnersRecords({ listing, block, editId, priceEditId, source, service,
       "POST /blocks": span,
       "POST /blocks/free": span,
       "POST /prices": { ...span, rateDay: 100 },
+      "GET /units": null,
+      "POST /outside-rentals": { name: "Sam", ...span },
       "GET /calendar/sources": null,
       "POST /calendar/sources": { url: "https://feeds.example/a.ics" },
       "POST /calendar/import": CALENDAR_FILE,
@@ -42,6 +44,17 @@ function onOwnersRecords({ listing, block, editId, priceEditId, source, service,
     }),
     ...on(listing, "/tracking/:id", { "GET /trail": null, PUT: { geofenceMiles: 5, shared: true } }),
     ...on(listing, "/marketing/listings/:id", { PATCH: { featured: true } }),
+    ...on(listing, "/units/:id", { PATCH: { name: "Taken over" }, DELETE: null }),
+    ...on(outside, "/calendar/rentals/:id", { "GET /free-units": null, "POST /move": { unitId: listing.id } }),
+    ...on(outside, "/outside-rentals/:id", {
+      GET: null,
+      PATCH: { name: "Sam" },
+      "POST /handover": null,
+      "POST /return": null,
+      DELETE: null,
+    }),
+    { route: "GET /listings/:id/outside-rentals/preview", params: { id: listing.id }, query: span },
+    { route: "GET /calendar/edits/:id/undo", params: { id: editId }, status: 409 },
     ...on(block, "/calendar/blocks/:id", { PATCH: { note: "Taken over" }, DELETE: null }),
     ...on(source, "/calendar/sources/:id", { "POST /refresh": null, "POST /confirm-empty": null, DELETE: null }),
     ...on(service, "/service-records/:id", { GET: null, PATCH: { title: "Hubs" }, "POST /done": null, DELETE: null }),

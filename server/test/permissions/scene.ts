@@ -38,6 +38,7 @@ async function equipOwner(server: TestServer, owner: TestUser) {
     block,
     source: (await importCalendar(owner, listing.id, CALENDAR_FILE)).body,
     service: await owner.post(`${path}/service-records`, { title: SECRETS.serviceTitle, ...days("06-14") }),
+    outside: await owner.post(`${path}/outside-rentals`, { name: SECRETS.blockNote, ...days("07-20") }),
     another: (more = {}) => createListing(owner, { ...fields, ...more }),
     ping: (lat: number) =>
       server.stranger.post("/sandbox/pings", { trackerId, lat, lng: -97.7, at: server.ctx.clock.now() }),

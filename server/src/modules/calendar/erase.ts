@@ -3,7 +3,7 @@ import { accountDeleted } from "../accounts/index.ts";
 /** Notes, linked addresses and secret addresses go with the account. Past bookings keep their dates. */
 export const eraseCalendars = accountDeleted.on(async ({ db }, { userId }) => {
   const listings = db.selectFrom("listings").select("id").where("ownerId", "=", userId);
-  await db.deleteFrom("blocks").where("listingId", "in", listings).where("reason", "!=", "booking").execute();
+  await db.deleteFrom("blocks").where("listingId", "in", listings).where("renterId", "is", null).execute();
   await db.deleteFrom("calendarSources").where("listingId", "in", listings).execute();
   await db.deleteFrom("calendarEdits").where("ownerId", "=", userId).execute();
   await db.deleteFrom("priceEdits").where("ownerId", "=", userId).execute();

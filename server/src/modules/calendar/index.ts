@@ -14,6 +14,8 @@ export { checkExtensions } from "./lengthening.ts";
 export { type RentalLine, findClashes } from "./lines.ts";
 export { chosenUnitId, readUnits, readUnitsOfLines } from "./units.ts";
 export { openRequests, requestsBlocked } from "./hooks.ts";
+export { readHandovers } from "./handovers.ts";
+export { previewOutsideDates, renameOutsideBlock, takeOutsideDates } from "./outside-blocks.ts";
 export { lockOwnListing, nowAt } from "./own-listings.ts";
 export { extendDates, freeDates, markPickedUp, markReturned, resetEnds, takeDates } from "./rentals.ts";
 export { readRules } from "./rules.ts";

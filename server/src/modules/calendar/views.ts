@@ -6,7 +6,6 @@ import {
   DEFAULT_CALENDAR_DAYS,
   type DayRange,
   type Fleet,
-  type Handover,
   type ListingCalendar,
   MAX_CALENDAR_DAYS,
   MAX_FLEET_DAYS,
@@ -20,15 +19,17 @@ import {
   toSpan,
   widen,
 } from "@peer-rental/core/calendar";
+import type { Category } from "@peer-rental/core/listings";
 import { type Interval, type WallTime, addDays, dateOf, overlaps, toInterval } from "@peer-rental/core/time";
 
 import { pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { firstOf, idsOf, lookupBy } from "../../kernel/rows.ts";
-import { type ListingRow, readListing } from "../listings/index.ts";
-import { type NamedBlock, readNamedBlocks, selectNamedBlocks } from "./blocks.ts";
+import { readListing } from "../listings/index.ts";
+import { type NamedBlock, readNamedBlocks } from "./blocks.ts";
 import { readOpenRequests } from "./collisions.ts";
 import { readTariffs } from "./date-prices.ts";
+import { readHandovers } from "./handovers.ts";
 import { hullOf, isLive, isOverdue, occurrencesIn, timeOut } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
 import { type Schedule, bookableWindow, onUnits, readOutlines, toAvailability, withoutBlocks } from "./schedules.ts";
@@ -156,26 +157,11 @@ export async function readCalendar(
   };
 }
 
-function handoversOf(listing: ListingRow, rental: NamedBlock, now: WallTime): Handover[] {
-  const { id: lineId, originId: bookingId, listingId, renterName, stage, pickup, due } = rental;
-  if (!pickup || !due) return [];
-  const shared = { bookingId, lineId, listingId, title: listing.title, renterName };
-  const handovers: Handover[] = [];
-  if (dateOf(pickup) === dateOf(now) || (stage === "reserved" && pickup < now && now < rental.ends)) {
-    handovers.push({ ...shared, kind: "pickup", at: pickup, state: stage === "reserved" ? "waiting" : "done" });
-  }
-  if (isOverdue(rental, now)) handovers.push({ ...shared, kind: "return", at: due, state: "overdue" });
-  else if (dateOf(due) === dateOf(now)) {
-    handovers.push({ ...shared, kind: "return", at: due, state: stage === "returned" ? "done" : "waiting" });
-  }
-  return handovers;
-}
-
 /** The same few queries, however many listings there are. */
 export async function readFleet(
   ctx: Context,
   ownerId: string,
-  { cursor, ...range }: DayRange & { cursor?: string },
+  { cursor, category, q, ...range }: DayRange & { cursor?: string; category?: Category; q?: string },
 ): Promise<Fleet> {
   const rentals = ctx.db
     .selectFrom("listings")
@@ -187,7 +173,13 @@ export async function readFleet(
         select from blocks where listing_id = listings.id and stage in ('reserved', 'out') offset 0
       ))`,
     );
-  const page = await pageById(rentals, { cursor, limit: MAX_FLEET_LISTINGS }, { oldestFirst: true });
+  const isNamed = (word: string) => sql<boolean>`(strpos(lower(title), lower(${word})) > 0 or quantity > 1 and exists (
+    select from units where listing_id = listings.id and not removed and strpos(lower(name), lower(${word})) > 0
+  ))`;
+  const wanted = rentals.where((where) =>
+    where.and([...(q?.split(" ") ?? []).map(isNamed), ...(category ? [where("category", "=", category)] : [])]),
+  );
+  const page = await pageById(wanted, { cursor, limit: MAX_FLEET_LISTINGS }, { oldestFirst: true });
   const ids = page.items.map(({ id }) => id);
   const today = dateOf(nowAt(ctx, page.items[0] ?? { timeZone: "UTC" }));
   const { from, to, window } = resolveRange(range, today, MAX_FLEET_DAYS);
@@ -197,32 +189,22 @@ export async function readFleet(
   const blocksOf = lookupBy("listingId", await readNamedBlocks(ctx, ids, widen(window, gapHours * 60)));
   const requestsOf = lookupBy("listingId", await readOpenRequests(ctx, ids));
   const tariffOf = await readTariffs(ctx, page.items, { start: from, end: to });
-  // A day either side, as the listings may be in different zones.
-  const aroundToday = toInterval({ start: addDays(today, -1), end: addDays(today, 1) });
-  const currentOf = lookupBy(
-    "listingId",
-    await selectNamedBlocks(ctx, ids, aroundToday).where("reason", "=", "booking").execute(),
-  );
-
-  const rows = outlines.map((outline) => {
-    const { listing, rules, now } = outline;
-    const { id, title, category, photos, active, rateHour } = listing;
-    const view = ownersView({ ...outline, window, blocks: blocksOf(id) }, requestsOf(id));
+  const items = outlines.map((outline) => {
+    const { id, title, category, photos, active, rateHour } = outline.listing;
+    const facts = {
+      title,
+      category,
+      photo: photos[0] ?? null,
+      active,
+      hourly: rateHour !== null,
+      rules: outline.rules,
+    };
     return {
-      item: {
-        listingId: id,
-        title,
-        category,
-        photo: photos[0] ?? null,
-        active,
-        hourly: rateHour !== null,
-        rules,
-        tariff: tariffOf(id),
-        ...view,
-      },
-      handovers: currentOf(id).flatMap((rental) => handoversOf(listing, rental, now)),
+      listingId: id,
+      ...facts,
+      tariff: tariffOf(id),
+      ...ownersView({ ...outline, window, blocks: blocksOf(id) }, requestsOf(id)),
     };
   });
-  const handovers = rows.flatMap((row) => row.handovers).sort((a, b) => a.at.localeCompare(b.at));
-  return { today, from, to, handovers, items: rows.map(({ item }) => item), nextCursor: page.nextCursor };
+  return { today, from, to, handovers: await readHandovers(ctx, page.items), items, nextCursor: page.nextCursor };
 }

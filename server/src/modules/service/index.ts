@@ -3,7 +3,7 @@ import { accountDeleted } from "../accounts/index.ts";
 import { listingChanged } from "../listings/index.ts";
 import { serviceEndpoints } from "./endpoints.ts";
 
-export { listServiceRecords } from "./reads.ts";
+export { listServiceRecords, readServiceUpTo } from "./reads.ts";
 
 export const serviceModule: Module = {
   endpoints: serviceEndpoints,

@@ -2,10 +2,11 @@ import { sql } from "kysely";
 
 import { type Page, type PageQuery, notFound } from "@peer-rental/core/api";
 import type { ServiceRecord } from "@peer-rental/core/service";
-import { toInterval } from "@peer-rental/core/time";
+import { type LocalDate, addDays, toInterval } from "@peer-rental/core/time";
 
 import { mapPage, toPage } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
+import { wallTimeAt } from "../../kernel/zones.ts";
 import { nowAt } from "../calendar/index.ts";
 import type { ServiceRow } from "./tables.ts";
 
@@ -32,6 +33,17 @@ export async function readServiceRecord(ctx: Context, ownerId: string, id: strin
     .where("record.id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("service record"));
   return toRecord(ctx, row);
+}
+
+/** The work that has started by the end of a day, and is either not done or runs on to that day. */
+export async function readServiceUpTo(ctx: Context, ownerId: string, date: LocalDate): Promise<ServiceRecord[]> {
+  const rows = await selectRecords(ctx, ownerId)
+    .where("record.start", "<", addDays(date, 1))
+    .where((where) => where("doneAt", "is", null).or("record.end", ">=", date))
+    .execute();
+  const wasDoneEarlier = ({ doneAt, timeZone }: (typeof rows)[number]) =>
+    doneAt !== null && wallTimeAt(doneAt, timeZone) < date;
+  return rows.filter((row) => !wasDoneEarlier(row)).map((row) => toRecord(ctx, row));
 }
 
 export async function listServiceRecords(
