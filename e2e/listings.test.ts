@@ -38,7 +38,7 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
     await expect.poll(() => phone.field("Title").inputValue(), { timeout: 15_000 }).toBe("Post hole auger");
     await phone.inspect("editor");
     await phone.tap("Publish");
-    await phone.see("Renters can find it.", "$40/day");
+    await phone.see("With you", "$40/day");
     const [listing] = await ownListings(owner);
     expect(listing).toMatchObject({ rateDay: 4000, category: "tools", deliveryOptions: [{ maxMiles: 10, fee: 1500 }] });
     expect(listing.photos).toHaveLength(3);

@@ -20,6 +20,7 @@ describe.skipIf(!hasChromium)("service", () => {
     const { owner, id, blocks } = await ownerWithTrailer();
     const phone = await openPhone(owner, `/my-listings/calendar/${id}`);
     await tapDays(phone, "2027-05-11", "2027-05-12");
+    await phone.tap("More for May 11–12");
     await phone.tap("Schedule service");
     await phone.type("Title", "New tyres");
     await phone.tap("Schedule and block");

@@ -8,6 +8,7 @@ import { ToastHost } from "@/components/ui/overlay/toast-host";
 import { SessionGate } from "@/features/accounts/components/session-gate";
 import { WaitingForSignIn } from "@/features/messages/components/waiting-for-sign-in";
 import { DemoShortcuts } from "@/features/sandbox/components/demo-shortcuts";
+import { useIsWindowClaimed } from "@/hooks/use-whole-window";
 import { AppProviders } from "@/lib/app-providers";
 import "@/lib/keyboard-access";
 import { COLUMN_WIDTH, useColors } from "@/lib/theme";
@@ -15,11 +16,12 @@ import { SignedInApp } from "@/navigation/signed-in-app";
 
 function Frame() {
   const colors = useColors();
+  const maxWidth = useIsWindowClaimed() ? "100%" : COLUMN_WIDTH;
   return (
     <View style={[styles.window, { backgroundColor: colors.elevation.level3 }]}>
       <StatusBar style="light" />
       <Portal.Host>
-        <View style={[styles.column, { backgroundColor: colors.background }]}>
+        <View style={[styles.column, { maxWidth, backgroundColor: colors.background }]}>
           <SessionGate
             shortcuts={
               <>
@@ -46,5 +48,5 @@ export const App = () => (
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: "hidden" },
-  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  column: { flex: 1, width: "100%", alignSelf: "center" },
 });

@@ -34,7 +34,7 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   Projects: renter("Build the deck", { whenNew: "No projects yet" }),
   Bookings: renter("12-inch sliding miter saw", { whenNew: "Nothing coming up" }),
   Messages: renter("Good tip, thanks.", { whenNew: "No messages yet" }),
-  MyListings: owner("Renters can find it.", { whenNew: "Nothing listed yet" }),
+  MyListings: owner("With you", { whenNew: "Nothing listed yet" }),
 
   Account: renter("renter@example.com", { isStatic: true }),
   EditProfile: renter("Home ZIP code", { isStatic: true }),
@@ -57,6 +57,10 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   CalendarRules: owner("Hours between rentals", { id: "listing" }),
   LinkedCalendars: owner("Is this item offered elsewhere too?", { id: "listing" }),
   Fleet: owner("10 ft stepladder", { isOpenToAll: true, whenNew: "Nothing for rent yet" }),
+  Units: owner("#3", { id: "withUnits" }),
+  Today: owner("Sample phone customer", { whenNew: "Nothing due" }),
+  OutsideRental: owner("Paid you $180", { id: "outsideRental" }),
+  OutsideRentalEditor: owner("Customer's name", { id: "outsideRental" }),
   Service: owner("Repack the bearings", { whenNew: "No service is due" }),
 
   AddToProject: renter("Use the project's dates, May 22–24", { id: "listing" }),
@@ -134,6 +138,8 @@ export async function stageSample(server: TestServer) {
   const ids = {
     ...users,
     listing,
+    withUnits: await run(sql`select id from listings where quantity > 1`),
+    outsideRental: await run(sql`select id from outside_rentals`),
     forSale: await run(sql`select id from listings where for_sale order by id`),
     project: await run(sql`select id from projects where name = 'Build the deck'`),
     approved: await booking("approved"),

@@ -23,7 +23,7 @@ export const apiQueryOptions = <R extends Route>(route: R, input: RouteInput<R>)
     queryFn: ({ signal }): Promise<RouteOutput<R>> => callApi(route, input, { signal, isRead: true }),
   });
 
-type QueryTuning<Data> = Pick<UseQueryOptions<Data>, "enabled" | "staleTime" | "placeholderData">;
+type QueryTuning<Data> = Pick<UseQueryOptions<Data>, "enabled" | "staleTime" | "placeholderData" | "refetchInterval">;
 
 export const useApiQuery = <R extends Route>(route: R, input: RouteInput<R>, tuning?: QueryTuning<RouteOutput<R>>) =>
   useQuery({ ...apiQueryOptions(route, input), ...tuning });

@@ -10,6 +10,7 @@ export default function CalendarScreen({ route: { params } }: ScreenProps<"Calen
       key={params.id}
       listingId={params.id}
       date={localDateSchema.safeParse(params.date).data}
+      unitId={params.unitId}
       renderServiceSheet={(props) => <RecordSheet {...props} />}
     />
   );

@@ -34,7 +34,11 @@ export const SCREEN_PATHS = {
   CalendarRules: "calendar-rules/:id",
   LinkedCalendars: "linked-calendars/:id",
   Fleet: "fleet",
+  Units: "units/:id",
   Service: "service",
+  Today: "today",
+  OutsideRental: "outside-rental/:id",
+  OutsideRentalEditor: "outside-rental-editor/:id?",
 
   AddToProject: "add/:id",
   Project: "project/:id",

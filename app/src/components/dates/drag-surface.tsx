@@ -7,7 +7,7 @@ import { selectionAsync } from "expo-haptics";
 import { type DragHandlers, HOLD_MS } from "./drag";
 
 /** Around a scrolling grid: a swipe still scrolls, and a finger that is held first drags. */
-export function DragSurface({ onDragStart, onDragMove, children }: DragHandlers & { children: ReactNode }) {
+export function DragSurface({ onDragStart, onDragMove, onDragEnd, children }: DragHandlers & { children: ReactNode }) {
   const drag = Gesture.Pan()
     .withTestId("drag-to-select")
     .activateAfterLongPress(HOLD_MS)
@@ -16,7 +16,8 @@ export function DragSurface({ onDragStart, onDragMove, children }: DragHandlers 
       void selectionAsync();
       onDragStart({ x, y });
     })
-    .onUpdate(({ x, y }) => onDragMove({ x, y }));
+    .onUpdate(({ x, y }) => onDragMove({ x, y }))
+    .onFinalize(() => onDragEnd?.());
 
   return (
     <GestureHandlerRootView style={styles.fill}>

@@ -7,10 +7,11 @@ import { type DragHandlers, HOLD_MS, type Point } from "./drag";
 const SLOP = 8;
 
 /** A mouse drags at once. A finger must be held first, since a swipe scrolls. */
-export function DragSurface({ onDragStart, onDragMove, children }: DragHandlers & { children: ReactNode }) {
+export function DragSurface({ onDragStart, onDragMove, onDragEnd, children }: DragHandlers & { children: ReactNode }) {
   const view = useRef<View>(null);
   const start = useEffectEvent(onDragStart);
   const move = useEffectEvent(onDragMove);
+  const end = useEffectEvent(() => onDragEnd?.());
 
   useEffect(() => {
     const surface = view.current as unknown as HTMLElement;
@@ -47,6 +48,7 @@ export function DragSurface({ onDragStart, onDragMove, children }: DragHandlers 
     }
     function release() {
       clearTimeout(hold);
+      if (origin && hasDragged) end();
       origin = undefined;
     }
     function keepFromBrowser(event: Event) {

@@ -10,6 +10,7 @@ export interface Point {
 export interface DragHandlers {
   onDragStart: (point: Point) => void;
   onDragMove: (point: Point) => void;
+  onDragEnd?: () => void;
 }
 
 /** Which of `count` cells of equal `size` holds `offset`. Beyond either end, it is the nearest. */

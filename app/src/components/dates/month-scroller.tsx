@@ -1,5 +1,5 @@
 import { type Ref, useImperativeHandle, useMemo, useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { Text } from "react-native-paper";
 
 import { type LocalDate, addDays } from "@peer-rental/core/time";
@@ -9,9 +9,9 @@ import { GUTTER, useColors } from "@/lib/theme";
 import { ArrowKeys } from "./arrow-keys";
 import { GRID_TEXT_SCALE } from "./day-cell";
 import { type Point, cellAt } from "./drag";
-import { DragSurface } from "./drag-surface";
 import { MonthGrid, type MonthGridProps, WeekdayRow } from "./month-grid";
 import { type Month, WEEK_LENGTH, type Week, addMonths, monthOf, nameMonth, weeksOf } from "./months";
+import { ScrollingDrag } from "./scrolling-drag";
 
 const TITLE_HEIGHT = 48;
 
@@ -58,7 +58,7 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
       0,
     );
 
-  const list = useRef<FlatList<PlacedMonth>>(null);
+  const list = useRef<ScrollView>(null);
   const view = useRef({ width: 0, scrolled: months[indexOf(opensAt)]?.offset ?? 0 });
   const [topMonth, setTopMonth] = useState(monthOf(opensAt));
   const anchor = useRef<LocalDate>(undefined);
@@ -70,7 +70,7 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
     const { offset = 0, weeks = [] } = months[indexOf(date)] ?? {};
     const week = weeks.findIndex(({ last }) => date <= last);
     const skipped = week > 2 ? TITLE_HEIGHT + (week - 1) * weekHeight : 0;
-    list.current?.scrollToOffset({ offset: offset + skipped, animated });
+    list.current?.scrollTo({ y: offset + skipped, animated });
   }
 
   function open(_width: number, height: number) {
@@ -105,6 +105,13 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
     dragTo(point);
   }
 
+  const scrollBy = ({ y }: Point) => list.current?.scrollTo({ y: view.current.scrolled + y, animated: false });
+
+  // FlatList would do this, but on the web it draws nothing after a jump from its initial index to the very top.
+  const { height } = useWindowDimensions();
+  const { offset: top = 0, length: topLength = 0 } = months[indexOf(topMonth)] ?? {};
+  const near = months.filter(({ offset, length }) => top <= offset + length && offset < top + topLength + height);
+
   const selectionIn = (month: Month) =>
     selection && monthOf(selection.start) <= month && month <= monthOf(selection.end) ? selection : null;
 
@@ -113,42 +120,39 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
       <View style={{ backgroundColor: colors.card }}>
         <WeekdayRow />
       </View>
-      <DragSurface onDragStart={startDrag} onDragMove={dragTo}>
-        <FlatList
+      <ScrollingDrag onDragStart={startDrag} onDragMove={dragTo} onScrollBy={scrollBy}>
+        <ScrollView
           ref={list}
-          data={months}
-          keyExtractor={({ month }) => month}
-          getItemLayout={(_, index) => ({ offset: 0, length: 0, ...months[index], index })}
-          initialScrollIndex={indexOf(opensAt)}
           onContentSizeChange={open}
-          initialNumToRender={2}
-          maxToRenderPerBatch={1}
-          windowSize={3}
           showsVerticalScrollIndicator={false}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
           onLayout={({ nativeEvent }) => (view.current.width = nativeEvent.layout.width)}
-          renderItem={({ item: { month } }) => (
-            <View>
-              <Text
-                variant="titleMedium"
-                role="heading"
-                aria-level={2}
-                maxFontSizeMultiplier={GRID_TEXT_SCALE}
-                style={styles.title}
-              >
-                {nameMonth(month)}
-              </Text>
-              <MonthGrid {...grid} month={month} selection={selectionIn(month)} skipsTab={month !== topMonth} />
-            </View>
-          )}
-        />
-      </DragSurface>
+        >
+          <View style={{ height: months.reduce((sum, { length }) => sum + length, 0) }}>
+            {near.map(({ month, offset }) => (
+              <View key={month} style={[styles.month, { top: offset }]}>
+                <Text
+                  variant="titleMedium"
+                  role="heading"
+                  aria-level={2}
+                  maxFontSizeMultiplier={GRID_TEXT_SCALE}
+                  style={styles.title}
+                >
+                  {nameMonth(month)}
+                </Text>
+                <MonthGrid {...grid} month={month} selection={selectionIn(month)} skipsTab={month !== topMonth} />
+              </View>
+            ))}
+          </View>
+        </ScrollView>
+      </ScrollingDrag>
     </ArrowKeys>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  month: { position: "absolute", left: 0, right: 0 },
   title: { height: TITLE_HEIGHT, paddingTop: 14, paddingHorizontal: GUTTER },
 });

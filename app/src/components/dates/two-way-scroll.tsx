@@ -12,7 +12,8 @@ import {
 import type { Point } from "./drag";
 
 export interface TwoWayScrollHandle {
-  scrollToStart: () => void;
+  /** An axis that is left out stays where it is. */
+  scrollTo: (offset: Partial<Point>) => void;
 }
 
 export interface TwoWayScrollProps {
@@ -30,7 +31,13 @@ const ScrolledSideways = createContext<Animated.Value | 0>(0);
 export function TwoWayScroll({ width, header, children, onScroll, ref }: TwoWayScrollProps) {
   const [sideways] = useState(() => new Animated.Value(0));
   const across = useRef<ScrollView>(null);
-  useImperativeHandle(ref, () => ({ scrollToStart: () => across.current?.scrollTo({ x: 0 }) }));
+  const down = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => ({
+    scrollTo({ x, y }) {
+      if (x !== undefined) across.current?.scrollTo({ x, animated: false });
+      if (y !== undefined) down.current?.scrollTo({ y, animated: false });
+    },
+  }));
 
   const onScrollSideways = Animated.event([{ nativeEvent: { contentOffset: { x: sideways } } }], {
     useNativeDriver: true,
@@ -44,6 +51,7 @@ export function TwoWayScroll({ width, header, children, onScroll, ref }: TwoWayS
         <View style={{ width }}>
           {header}
           <ScrollView
+            ref={down}
             nestedScrollEnabled
             scrollEventThrottle={16}
             onScroll={({ nativeEvent }) => onScroll({ y: nativeEvent.contentOffset.y })}

@@ -11,9 +11,11 @@ const AT_LEFT = { position: "sticky", left: 0, zIndex: 1 } as unknown as ViewSty
 export function TwoWayScroll({ width, header, children, onScroll, ref }: TwoWayScrollProps) {
   const scroller = useRef<ScrollView>(null);
   useImperativeHandle(ref, () => ({
-    // `scrollTo` would go back to the first row as well.
-    scrollToStart() {
-      (scroller.current?.getScrollableNode() as HTMLElement).scrollLeft = 0;
+    // The scroll view's own `scrollTo` would take an axis that is left out back to its start.
+    scrollTo({ x, y }) {
+      const node = scroller.current?.getScrollableNode() as HTMLElement;
+      node.scrollLeft = x ?? node.scrollLeft;
+      node.scrollTop = y ?? node.scrollTop;
     },
   }));
   return (

@@ -1,19 +1,23 @@
 import {
   type Block,
   type BlockPlan,
-  WEEK_MINUTES,
-  addMinutes,
-  earlier,
+  repeatsIn,
   subtractInterval,
   toSpan,
+  weeklyFrom,
 } from "@peer-rental/core/calendar";
-import { type Interval, type LocalDate, type Span, dateOf, overlaps, toInterval } from "@peer-rental/core/time";
+import { type Interval, type LocalDate, type Span, overlaps, toInterval } from "@peer-rental/core/time";
 
 import type { Schedule } from "./entries";
 
-/** An edit that is on screen, and that the server has not yet agreed to. */
-export interface Draft {
+/** What an edit is for. A listing that has any of `unitIds` is edited on those units only. */
+export interface Target {
   listingIds: string[];
+  unitIds?: string[];
+}
+
+/** An edit that is on screen, and that the server has not yet agreed to. */
+export interface Draft extends Target {
   span: Span;
   /** Left out, the span is freed. */
   plan?: BlockPlan;
@@ -21,49 +25,37 @@ export interface Draft {
 
 function occurrences({ span, plan }: Draft, lastDay: LocalDate): Interval[] {
   const first = toInterval(span);
-  if (!plan?.weekly) return [first];
-  const lastStart = earlier(plan.repeatUntil ?? lastDay, lastDay);
-  const all: Interval[] = [];
-  for (let next = first; dateOf(next.from) <= lastStart;) {
-    all.push(next);
-    next = { from: addMinutes(next.from, WEEK_MINUTES), until: addMinutes(next.until, WEEK_MINUTES) };
-  }
-  return all;
+  const { until } = toInterval({ start: lastDay, end: lastDay });
+  return plan?.weekly ? repeatsIn(weeklyFrom(first, plan.repeatUntil), { from: first.from, until }) : [first];
 }
-
-const without = (blocks: Block[], cut: Interval): Block[] =>
-  blocks.flatMap((block) =>
-    block.reason === "owner" && overlaps(toInterval(block), cut)
-      ? subtractInterval(toInterval(block), cut).map((part) => ({ ...block, ...toSpan(part) }))
-      : block,
-  );
 
 function applyDraft<S extends Schedule>(schedule: S, draft: Draft, lastDay: LocalDate): S {
   const { listingId } = schedule;
   const { plan } = draft;
   if (!draft.listingIds.includes(listingId)) return schedule;
+  const named = schedule.units.map(({ id }) => id).filter((id) => draft.unitIds?.includes(id));
+  const isTargeted = ({ unitId }: Block) => named.length === 0 || (unitId !== null && named.includes(unitId));
 
   const intervals = occurrences(draft, lastDay);
   const isBooked = schedule.blocks.some(
-    (block) => block.booking && intervals.some((interval) => overlaps(toInterval(block), interval)),
+    (block) =>
+      block.booking && isTargeted(block) && intervals.some((interval) => overlaps(toInterval(block), interval)),
   );
   if (plan && isBooked) return schedule;
 
-  const added = plan
-    ? intervals.map((interval): Block => {
-        const { note, weekly } = plan;
-        return {
-          ...toSpan(interval),
-          id: "draft",
-          listingId,
-          unitId: null,
-          reason: "owner",
-          note,
-          weekly,
-          clash: false,
-        };
-      })
-    : [];
+  const without = (blocks: Block[], cut: Interval): Block[] =>
+    blocks.flatMap((block) =>
+      block.reason === "owner" && isTargeted(block) && overlaps(toInterval(block), cut)
+        ? subtractInterval(toInterval(block), cut).map((part) => ({ ...block, ...toSpan(part) }))
+        : block,
+    );
+  const added = (named.length > 0 ? named : [null]).flatMap((unitId) =>
+    intervals.flatMap((interval): Block | [] => {
+      if (!plan) return [];
+      const { note, weekly } = plan;
+      return { ...toSpan(interval), id: "draft", listingId, unitId, reason: "owner", note, weekly, clash: false };
+    }),
+  );
   return { ...schedule, blocks: [...intervals.reduce(without, schedule.blocks), ...added] };
 }
 

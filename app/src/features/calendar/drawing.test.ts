@@ -9,6 +9,7 @@ const block = (reason, span, more = {}) => ({ id: reason, listingId: "a", reason
 const scheduleOf = (parts) => ({
   listingId: "a",
   rules: DEFAULT_RULES,
+  units: [],
   blocks: [],
   requests: [],
   turnarounds: [],

@@ -2,15 +2,15 @@ import type { LocalDate } from "@peer-rental/core/time";
 
 import { type Selection, oneDay, selectBetween, selectByTap } from "@/components/dates/selection";
 
-/** Some days on some listings. */
+/** Some days on some lines. */
 export interface FleetSelection extends Selection {
-  listingIds: string[];
+  keys: string[];
 }
 
-/** A day in one listing's row, or in the heading, which stands for every row. */
+/** A day in one line, or in the heading, which stands for every row. */
 export interface FleetCell {
   date: LocalDate;
-  listingId?: string;
+  lineKey?: string;
 }
 
 /** The rows from the first to the last of those named. */
@@ -24,17 +24,17 @@ function rowsAcross(all: string[], named: (string | undefined)[]): string[] {
 export function tapFleetCell(
   all: string[],
   current: FleetSelection | null,
-  { date, listingId }: FleetCell,
+  { date, lineKey }: FleetCell,
 ): FleetSelection {
-  const chosen = current?.isOpen ? current.listingIds : [];
-  const isChosen = listingId !== undefined && chosen.includes(listingId);
+  const chosen = current?.isOpen ? current.keys : [];
+  const isChosen = lineKey !== undefined && chosen.includes(lineKey);
   return {
     ...selectByTap(current, oneDay(date)),
-    listingIds: isChosen ? chosen : rowsAcross(all, [...chosen, listingId]),
+    keys: isChosen ? chosen : rowsAcross(all, [...chosen, lineKey]),
   };
 }
 
 export const dragFleetCells = (all: string[], from: FleetCell, to: FleetCell): FleetSelection => ({
   ...selectBetween(oneDay(from.date), oneDay(to.date)),
-  listingIds: rowsAcross(all, [from.listingId, to.listingId]),
+  keys: rowsAcross(all, [from.lineKey, to.lineKey]),
 });

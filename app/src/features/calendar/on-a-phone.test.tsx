@@ -10,7 +10,7 @@ import { fakeApi } from "@/testing/fake-api";
 import { renderScreen } from "@/testing/render-screen";
 
 import { FleetCalendar } from "./components/fleet-calendar";
-import { DAY_WIDTH, HEADING_HEIGHT, ROW_HEIGHT, TITLE_WIDTH } from "./components/fleet-geometry";
+import { FOR_THUMBS } from "./components/fleet-geometry";
 import { LinkedCalendars } from "./components/linked-calendars";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -25,6 +25,8 @@ const idOf = (number: number) => `00000000-0000-7000-8000-${String(number).padSt
 test("a held finger drags across the fleet, of which only the rows near the view exist", async () => {
   const items = Array.from({ length: 200 }, (_, row) => ({
     ...{ listingId: idOf(row), title: `Item ${row}`, photo: null, active: true, hourly: false },
+    ...{ category: "tools", units: [{ id: idOf(row), name: "#1" }] },
+    tariff: { rateHour: null, rateDay: 4000, rateWeek: null, rateMonth: null, weekdayRates: {}, datePrices: [] },
     ...{ rules: DEFAULT_RULES, blocks: [], requests: [], turnarounds: [] },
   }));
   const range = { today: "2027-06-01", from: "2027-06-01", to: "2027-08-29" };
@@ -33,7 +35,8 @@ test("a held finger drags across the fleet, of which only the rows near the view
   await screen.findByText("Item 0", {}, { timeout: 20_000 });
   expect(screen.queryByText("Item 50")).toBeNull();
 
-  const cell = (row, column) => ({ x: TITLE_WIDTH + column * DAY_WIDTH + 5, y: HEADING_HEIGHT + row * ROW_HEIGHT + 5 });
+  const { titleWidth, dayWidth, headingHeight, rowHeight } = FOR_THUMBS;
+  const cell = (row, column) => ({ x: titleWidth + column * dayWidth + 5, y: headingHeight + row * rowHeight + 5 });
   await act(async () =>
     fireGestureHandler(getByGestureTestId("drag-to-select"), [
       { state: State.BEGAN, ...cell(1, 2) },

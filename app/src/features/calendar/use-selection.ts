@@ -24,5 +24,7 @@ export function useSelection<Chosen extends Selection>(edits: CalendarEdits) {
     void edits.removeRepeats(blockId);
   }
 
-  return { selection, select, clear, removeRepeats };
+  return { selection, select, clear, blockActions: { removeRepeats, annotate: edits.annotate } };
 }
+
+export type BlockActions = ReturnType<typeof useSelection>["blockActions"];

@@ -2,11 +2,11 @@ import { useEffect } from "react";
 
 import { keepPreviousData } from "@tanstack/react-query";
 
-import { blockRoutes, calendarRoutes } from "@peer-rental/core/calendar";
+import type { RouteInput } from "@peer-rental/core/api";
+import { calendarRoutes } from "@peer-rental/core/calendar";
 
 import { addMonths, firstDayOf, lastDayOf, monthOf } from "@/components/dates/months";
 import { useOwnListings } from "@/features/listings/api/listings";
-import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useApiQuery } from "@/hooks/use-api-query";
 import { useServerStatus } from "@/hooks/use-server-status";
 
@@ -28,7 +28,7 @@ export function useOwnerCalendar(id: string) {
   return month ? calendar : { ...status, data: undefined };
 }
 
-export const useFleet = (query: { from?: string; cursor?: string }) =>
+export const useFleet = (query: RouteInput<typeof calendarRoutes.fleet>["query"]) =>
   useApiQuery(calendarRoutes.fleet, { query }, { placeholderData: keepPreviousData });
 
 /** All the owner's listings that are for rent. It has no data until the last page has come, so that "all" means all. */
@@ -40,5 +40,3 @@ export function useRentalListings() {
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
   return { ...query, data: hasNextPage ? undefined : data?.filter(({ forRent }) => forRent) };
 }
-
-export const useAnnotateBlock = () => useApiMutation(blockRoutes.annotate, { quiet: true });

@@ -15,8 +15,8 @@ import { showOutcome } from "@/components/ui/overlay/prompts";
 import { callApi, messageOf } from "@/lib/api-client";
 import { refreshTopics } from "@/lib/query-client";
 
-import type { Draft } from "../drafts";
-import { confirmDeclines } from "./requests";
+import type { Draft, Target } from "../drafts";
+import { confirmDeclines, confirmKnockOns } from "./requests";
 
 /** What became of the last edit. */
 export interface EditReport {
@@ -65,32 +65,33 @@ export function useCalendarEdits() {
   const onListings = ({ changed }: Pick<CalendarEdit, "changed">, asked: string[]) =>
     asked.length > 1 ? ` on ${countOf(changed.length, "listing")}` : "";
 
-  const block = (listingIds: string[], plan: BlockPlan) =>
+  const block = ({ listingIds, unitIds = [] }: Target, plan: BlockPlan) =>
     attempt(
       async () => {
         const [id, ...others] = listingIds;
-        if (!(await confirmDeclines({ ...plan, listingIds }))) return null;
-        const edit = await (id && others.length === 0
-          ? callApi(blockRoutes.add, { params: { id }, body: plan })
-          : callApi(blockRoutes.addMany, { body: { ...plan, listingIds } }));
+        const body = { ...plan, listingIds, unitIds, moveRentals: true };
+        if (!(await confirmDeclines(body))) return null;
+        const edit = await (id && others.length === 0 && unitIds.length <= 1
+          ? callApi(blockRoutes.add, { params: { id }, body: { ...plan, unitId: unitIds[0], moveRentals: true } })
+          : callApi(blockRoutes.addMany, { body }));
         const when = describeSpan(plan) + (plan.weekly ? " every week" : "");
         const wereAllSkipped = edit.skipped.length === listingIds.length;
         const message = wereAllSkipped ? "Nothing was blocked." : `Blocked ${when}${onListings(edit, listingIds)}.`;
         reportSkipped(edit, `${countOf(edit.skipped.length, "listing")} skipped`, message);
         return { message, editId: edit.editId };
       },
-      { listingIds, span: plan, plan },
+      { listingIds, unitIds, span: plan, plan },
     );
 
-  const free = (listingIds: string[], { start, end }: Span) =>
+  const free = ({ listingIds, unitIds }: Target, { start, end }: Span) =>
     attempt(
       async () => {
-        const edit = await callApi(blockRoutes.freeMany, { body: { start, end, listingIds } });
+        const edit = await callApi(blockRoutes.freeMany, { body: { start, end, listingIds, unitIds } });
         const message = `Freed ${describeSpan({ start, end })}${onListings(edit, listingIds)}.`;
         reportSkipped(edit, "Some dates are still taken", "Only your own blocks were freed.");
         return { message, editId: edit.editId };
       },
-      { listingIds, span: { start, end } },
+      { listingIds, unitIds, span: { start, end } },
     );
 
   /** A refusal is thrown, so that the sheet shows it beside what was typed. */
@@ -102,6 +103,13 @@ export function useCalendarEdits() {
     setReport({ message, editId: edit.editId, isPrice: true });
   }
 
+  /** Only the last edit can be undone, so a note takes the place of whatever Undo stood for. A refusal is thrown. */
+  async function annotate(id: string, note: string) {
+    const { editId } = await callApi(blockRoutes.annotate, { params: { id }, body: { note } });
+    await refreshTopics(["calendar"]);
+    setReport({ message: "Saved the note.", editId });
+  }
+
   const removeRepeats = (id: string) =>
     attempt(async () => {
       const { editId } = await callApi(blockRoutes.remove, { params: { id } });
@@ -110,7 +118,12 @@ export function useCalendarEdits() {
 
   const undo = (id: string) =>
     attempt(async () => {
-      await callApi(report?.isPrice ? priceRoutes.undo : blockRoutes.undo, { params: { id } });
+      const params = { id };
+      // Putting a block back declines the requests that have come in for its dates. A no leaves Undo on offer.
+      if (!report?.isPrice && !(await confirmKnockOns(await callApi(blockRoutes.previewUndo, { params }), "undo"))) {
+        return report;
+      }
+      await callApi(report?.isPrice ? priceRoutes.undo : blockRoutes.undo, { params });
       return { message: "Undone." };
     });
 
@@ -120,6 +133,7 @@ export function useCalendarEdits() {
     block,
     free,
     setPrice,
+    annotate,
     removeRepeats,
     undo,
     dismissRefusal: () => report?.isRefusal && setReport(null),

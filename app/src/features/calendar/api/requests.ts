@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 
-import type { RouteInput } from "@peer-rental/core/api";
+import type { RouteInput, RouteOutput } from "@peer-rental/core/api";
 import { bookingRoutes } from "@peer-rental/core/bookings";
-import { type OpenRequest, blockRoutes } from "@peer-rental/core/calendar";
+import { type EditPreview, type OpenRequest, blockRoutes } from "@peer-rental/core/calendar";
 import { formatPrice } from "@peer-rental/core/money";
 import { countOf } from "@peer-rental/core/text";
 import { describeSpan } from "@peer-rental/core/time";
@@ -12,24 +12,39 @@ import { useApiMutation } from "@/hooks/use-api-mutation";
 import { callApi } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
 
-/**
- * Warns if taking this time would decline requests, and says whether to go on.
- * The server is asked, as a request may be newer than the screen, or lie under a repeat that is out of view.
- */
-export async function confirmDeclines(body: RouteInput<typeof blockRoutes.preview>["body"]): Promise<boolean> {
-  const { declined } = await callApi(blockRoutes.preview, { body });
+/** Warns of the requests that an action would decline and the rentals that it would move, and says whether to go on. */
+export async function confirmKnockOns(
+  { declined, moved = [] }: Pick<EditPreview, "declined" | "moved">,
+  verb: "block" | "undo" | "save",
+): Promise<boolean> {
   const count = new Set(declined.map(({ bookingId }) => bookingId)).size;
-  if (count === 0) return true;
+  const moves = moved.map((move) => `${move.renterName}'s rental (${describeSpan(move)}) moves to ${move.to.name}.`);
+  if (count === 0) {
+    const title = `Move ${countOf(moves.length, "rental")}?`;
+    return moves.length === 0 || askToConfirm({ title, message: moves.join("\n"), confirmLabel: `Move and ${verb}` });
+  }
   return askToConfirm({
     title: `Decline ${countOf(count, "request")}?`,
     message: [
+      ...moves,
       ...new Set(declined.map((request) => `${request.renterName} asked for ${describeSpan(request)}.`)),
       "",
-      "Blocking this time declines the whole request and releases the renter's hold. Undo won't bring it back.",
+      "Taking this time declines the whole request and releases the renter's hold. That can't be undone.",
     ].join("\n"),
-    confirmLabel: "Decline and block",
+    confirmLabel: `Decline and ${verb}`,
     destructive: true,
   });
+}
+
+/** The server is asked, as a request may be newer than the screen, or lie under a repeat that is out of view. */
+export const confirmDeclines = async (body: RouteInput<typeof blockRoutes.preview>["body"]): Promise<boolean> =>
+  confirmKnockOns(await callApi(blockRoutes.preview, { body }, { isRead: true }), "block");
+
+function describeRivals({ count, rivals }: RouteOutput<typeof bookingRoutes.rivals>): string[] {
+  if (count === 0) return [];
+  const named = rivals.map((rival) => `${rival.renter.displayName}, ${describeSpan(rival)}`);
+  const rest = count > rivals.length ? [`and ${count - rivals.length} more`] : [];
+  return ["", `This declines ${countOf(count, "other request")}:`, ...named, ...rest];
 }
 
 /** An answer covers the whole booking, which can hold more items than the calendar shows, so it is read out first. */
@@ -43,9 +58,10 @@ export function useAnswerRequest({ bookingId, renterName }: OpenRequest) {
       const { lines, total } = await callApi(bookingRoutes.read, { params });
       const isYes = answer === "Approve";
       const money = isYes ? `${renterName} is charged ${formatPrice(total)}.` : "Nothing is charged.";
+      const rivals = isYes ? describeRivals(await callApi(bookingRoutes.rivals, { params })) : [];
       const isConfirmed = await askToConfirm({
         title: `${answer} this request?`,
-        message: [...lines.map((line) => `${line.title}, ${describeSpan(line)}`), "", money].join("\n"),
+        message: [...lines.map((line) => `${line.title}, ${describeSpan(line)}`), "", money, ...rivals].join("\n"),
         confirmLabel: answer,
         destructive: !isYes,
       });

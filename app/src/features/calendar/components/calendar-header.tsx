@@ -11,10 +11,16 @@ interface CalendarHeaderProps {
   /** Left out, the calendar is the fleet's. */
   listingId?: string;
   title?: string;
+  hasUnits?: boolean;
 }
 
 /** Memoised, as setting the header redraws the navigator, which a tap on a day should not. */
-export const CalendarHeader = memo(function CalendarHeader({ onToday, listingId: id, title }: CalendarHeaderProps) {
+export const CalendarHeader = memo(function CalendarHeader({
+  onToday,
+  listingId: id,
+  title,
+  hasUnits,
+}: CalendarHeaderProps) {
   const go = useGo();
   const { onHeader } = useColors();
   return (
@@ -26,6 +32,7 @@ export const CalendarHeader = memo(function CalendarHeader({ onToday, listingId:
           color={onHeader}
           choices={[
             { icon: "tune-variant", label: "Rental rules", onPress: () => go.navigate("CalendarRules", { id }) },
+            ...(hasUnits ? [{ icon: "numeric", label: "Units", onPress: () => go.navigate("Units", { id }) }] : []),
             { icon: "link-variant", label: "Linked calendars", onPress: () => go.navigate("LinkedCalendars", { id }) },
             {
               icon: "wrench-outline",

@@ -6,7 +6,7 @@ import { wall } from "@peer-rental/core/time";
 import { Muted } from "@/components/ui/typography";
 
 import type { FleetDay } from "./fleet-cells";
-import { dayColumns } from "./fleet-geometry";
+import { useGeometry } from "./fleet-geometry";
 
 /** The mark of a day without pickups or returns. It has no room to grow, and the day's label says the same. */
 export const StruckNumber = ({ day }: { day: number }) => (
@@ -22,6 +22,7 @@ interface ClosedDaysProps {
 
 /** A fleet row's days without pickups or returns. A selection changes neither prop, so it draws none of them again. */
 export const ClosedDays = memo(function ClosedDays({ days, handoverDays }: ClosedDaysProps) {
+  const { dayColumns } = useGeometry();
   return days
     .filter(({ weekday }) => !handoverDays.includes(weekday))
     .map(({ date, column }) => (

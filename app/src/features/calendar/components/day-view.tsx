@@ -2,13 +2,29 @@ import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
-import { type RentalRules, openingSlots } from "@peer-rental/core/calendar";
-import { type LocalDate, type Span, addDays, describeTime, wall } from "@peer-rental/core/time";
+import {
+  type RentalRules,
+  SLOT_MINUTES,
+  addMinutes,
+  earlier,
+  hoursOn,
+  later,
+  slotsWithin,
+} from "@peer-rental/core/calendar";
+import {
+  type Interval,
+  type LocalDate,
+  type Span,
+  addDays,
+  describeTime,
+  toInterval,
+  wall,
+} from "@peer-rental/core/time";
 
 import { ArrowKeys, arrowCell } from "@/components/dates/arrow-keys";
 import { GRID_TEXT_SCALE } from "@/components/dates/day-cell";
 import { type Point, cellAt } from "@/components/dates/drag";
-import { DragSurface } from "@/components/dates/drag-surface";
+import { ScrollingDrag } from "@/components/dates/scrolling-drag";
 import { Stepper } from "@/components/dates/stepper";
 import { Muted } from "@/components/ui/typography";
 import { GAP, TARGET, useColors } from "@/lib/theme";
@@ -17,7 +33,6 @@ import { type Entry, describeState, entriesDuring } from "../entries";
 import { layBars } from "../lanes";
 import { EntryBar } from "./entry-bar";
 
-const LANES = 3;
 const TIME_WIDTH = 76;
 
 interface DayViewProps {
@@ -31,15 +46,30 @@ interface DayViewProps {
   onDrag: (from: Span, to: Span) => void;
 }
 
+/** The opening hours, stretched to take in whatever starts or ends outside them, as it can once they have changed. */
+function hoursShown(rules: RentalRules, date: LocalDate, entries: Entry[]): Interval {
+  const day = toInterval({ start: date, end: date });
+  let { from, until } = hoursOn(rules, date);
+  for (const entry of entries.filter(({ kind }) => kind !== "turnaround")) {
+    const firstSlot = { from: entry.from, until: addMinutes(entry.from, SLOT_MINUTES) };
+    const lastSlot = { from: addMinutes(entry.until, -SLOT_MINUTES), until: entry.until };
+    for (const slot of [entry.from > day.from && firstSlot, entry.until < day.until && lastSlot]) {
+      if (slot) [from, until] = [earlier(from, slot.from), later(until, slot.until)];
+    }
+  }
+  return { from: later(from, day.from), until: earlier(until, day.until) };
+}
+
 /** One day's opening hours, half an hour to a row. */
 export function DayView({ date, range, rules, entries, selection, onTurn, onPressSlot, onDrag }: DayViewProps) {
   const colors = useColors();
+  const list = useRef<ScrollView>(null);
   const scrolled = useRef(0);
   const anchor = useRef<Span>(undefined);
 
-  const times = openingSlots(rules, date);
-  const slots = times.slice(0, -1).map((start, position) => ({ start, end: times[position + 1] ?? start }));
   const ofDay = entriesDuring(entries, { start: date, end: date });
+  const times = slotsWithin(hoursShown(rules, date, ofDay));
+  const slots = times.slice(0, -1).map((start, position) => ({ start, end: times[position + 1] ?? start }));
   const extents = ofDay
     .map((entry) => ({
       entry,
@@ -47,7 +77,7 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
       last: slots.findLastIndex(({ start }) => start < entry.until),
     }))
     .filter(({ first }) => first >= 0);
-  const { bars } = layBars(extents, slots.length, LANES);
+  const { bars } = layBars(extents, slots.length, extents.length);
   const laneWidth = 100 / (Math.max(0, ...bars.map(({ lane }) => lane)) + 1);
 
   const isSelected = (slot: Span) => selection !== null && selection.start <= slot.start && slot.end <= selection.end;
@@ -74,8 +104,13 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
           onStep={(by) => onTurn(addDays(date, by))}
         />
       </View>
-      <DragSurface onDragStart={startDrag} onDragMove={dragTo}>
+      <ScrollingDrag
+        onDragStart={startDrag}
+        onDragMove={dragTo}
+        onScrollBy={({ y }) => list.current?.scrollTo({ y: scrolled.current + y, animated: false })}
+      >
         <ScrollView
+          ref={list}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
         >
@@ -113,7 +148,7 @@ export function DayView({ date, range, rules, entries, selection, onTurn, onPres
           </View>
           {selection && <View style={[styles.selection, styles.outline, selected, { borderColor: colors.primary }]} />}
         </ScrollView>
-      </DragSurface>
+      </ScrollingDrag>
     </ArrowKeys>
   );
 }

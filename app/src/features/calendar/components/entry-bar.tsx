@@ -6,7 +6,7 @@ import { Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
 import { useColors } from "@/lib/theme";
 
-import { ENTRY_KINDS, type Entry, type EntryKind } from "../entries";
+import { ENTRY_KINDS, type Entry, type EntryKind, TROUBLE_LABELS } from "../entries";
 import type { Bar } from "../lanes";
 import { StruckNumber } from "./closed-days";
 
@@ -62,7 +62,7 @@ export function EntryBar({ entry, isNarrow, style }: EntryBarProps) {
           maxFontSizeMultiplier={GRID_TEXT_SCALE}
           style={[styles.name, { color: ink }]}
         >
-          {entry.trouble ? `${entry.trouble === "clash" ? "Clash" : "Overdue"}: ${name}` : name}
+          {entry.trouble ? `${TROUBLE_LABELS[entry.trouble]}: ${name}` : name}
         </Text>
       )}
     </View>
@@ -134,10 +134,10 @@ export function Swatch({
   );
 }
 
-export const Legend = ({ hasClosedDays }: { hasClosedDays: boolean }) => (
-  <Row wrap gap={4}>
+export const Legend = ({ hasClosedDays, isInLine }: { hasClosedDays: boolean; isInLine?: boolean }) => (
+  <Row wrap={!isInLine} gap={isInLine ? 16 : 4}>
     {ENTRY_KINDS.filter((kind) => kind !== "lost").map((kind) => (
-      <Row key={kind} gap={6} style={styles.key}>
+      <Row key={kind} gap={6} style={!isInLine && styles.key}>
         <Swatch kind={kind} />
         <Muted variant="bodySmall">{MARKS[kind].label}</Muted>
       </Row>

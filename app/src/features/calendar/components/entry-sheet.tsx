@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { Text } from "react-native-paper";
 
-import { type Block, type OpenRequest, type RentalStage, blockRoutes } from "@peer-rental/core/calendar";
+import { type Block, type OpenRequest, blockRoutes } from "@peer-rental/core/calendar";
 import { describeSpan, describeWhen } from "@peer-rental/core/time";
 
 import { describeDays } from "@/components/dates/date-sheets";
@@ -20,17 +20,12 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 import { messageOf } from "@/lib/api-client";
 import { describeInstant } from "@/utils/instants";
 
-import { useAnnotateBlock } from "../api/calendars";
 import { useAnswerRequest } from "../api/requests";
-import type { Entry } from "../entries";
+import type { ShownEntry } from "../fleet-lines";
+import { STAGE_LABELS, nameItem } from "../labels";
+import type { BlockActions } from "../use-selection";
 import { MARKS, Swatch } from "./entry-bar";
-
-const STAGES: Record<RentalStage, string> = {
-  reserved: "Booked",
-  out: "With the renter",
-  overdue: "Overdue",
-  returned: "Returned",
-};
+import { MoveUnit } from "./move-unit";
 
 function RequestAnswer({ request }: { request: OpenRequest }) {
   const { mutate, isPending, variables, error } = useAnswerRequest(request);
@@ -50,48 +45,48 @@ function RequestAnswer({ request }: { request: OpenRequest }) {
   );
 }
 
-function NoteForm({ block, onDone }: { block: Block; onDone: () => void }) {
-  const annotate = useAnnotateBlock();
-  const { control, submit } = useSchemaForm(blockRoutes.annotate.body, { defaultValues: { note: block.note } });
-  const save = submit((body) => annotate.mutateAsync({ params: { id: block.id }, body }).then(onDone));
+function NoteForm({ block, actions, onDone }: { block: Block; actions: BlockActions; onDone: () => void }) {
+  const { control, submit, formState } = useSchemaForm(blockRoutes.annotate.body, {
+    defaultValues: { note: block.note },
+  });
+  const save = submit(({ note }) => actions.annotate(block.id, note).then(onDone));
   return (
     <>
       <TextField autoFocus control={control} name="note" label="Private note" onSubmitEditing={save} />
       <FormProblem control={control} />
       <ButtonPair
         secondary={{ label: "Cancel", onPress: onDone }}
-        primary={{ label: "Save note", busy: annotate.isPending, onPress: save }}
+        primary={{ label: "Save note", busy: formState.isSubmitting, onPress: save }}
       />
     </>
   );
 }
 
-function OwnBlockActions({ block, onRemoveRepeats }: { block: Block; onRemoveRepeats: (id: string) => void }) {
+function OwnBlockActions({ block, actions }: { block: Block; actions: BlockActions }) {
   const [isEditing, setIsEditing] = useState(false);
-  if (isEditing) return <NoteForm block={block} onDone={() => setIsEditing(false)} />;
+  if (isEditing) return <NoteForm block={block} actions={actions} onDone={() => setIsEditing(false)} />;
   return (
     <ButtonPair
-      secondary={block.weekly ? { label: "Remove all repeats", onPress: () => onRemoveRepeats(block.id) } : undefined}
+      secondary={
+        block.weekly ? { label: "Remove all repeats", onPress: () => actions.removeRepeats(block.id) } : undefined
+      }
       primary={{ kind: "tonal", label: block.note ? "Edit note" : "Add a note", onPress: () => setIsEditing(true) }}
     />
   );
 }
 
-/** In the fleet view, an entry also names its listing. */
-export type ShownEntry = Entry & { listingTitle?: string };
-
 interface EntryCardProps {
   entry: ShownEntry;
-  onRemoveRepeats: (id: string) => void;
+  actions: BlockActions;
   onLeave: () => void;
 }
 
-function EntryCard({ entry, onRemoveRepeats, onLeave }: EntryCardProps) {
+function EntryCard({ entry, actions, onLeave }: EntryCardProps) {
   const go = useGo();
-  const { kind, name, span, block, request, trouble, listingTitle } = entry;
+  const { kind, name, span, block, request, trouble, unit, listingTitle } = entry;
   const booking = block?.booking;
-  const bookingId = booking?.id ?? request?.bookingId;
-  const status = booking ? STAGES[booking.stage] : block?.weekly ? "Blocked every week" : MARKS[kind].label;
+  const bookingId = booking?.outside ? undefined : (booking?.id ?? request?.bookingId);
+  const status = booking ? STAGE_LABELS[booking.stage] : block?.weekly ? "Blocked every week" : MARKS[kind].label;
 
   const link = (label: string, open: () => void) => (
     <PillButton
@@ -110,7 +105,15 @@ function EntryCard({ entry, onRemoveRepeats, onLeave }: EntryCardProps) {
         <Swatch {...{ kind, trouble, block }} size={36} />
         <Fill gap={0}>
           <Text variant="titleMedium">{name || status}</Text>
-          <Muted>{[name && status, listingTitle, describeDays(span)].filter(Boolean).join(" · ")}</Muted>
+          <Muted>
+            {[
+              name && status,
+              listingTitle ? nameItem(listingTitle, unit?.name) : unit?.name,
+              kind !== "lost" && describeDays(span),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+          </Muted>
         </Fill>
       </Row>
       {booking && (
@@ -125,10 +128,15 @@ function EntryCard({ entry, onRemoveRepeats, onLeave }: EntryCardProps) {
           message="A booking and an imported event both want this time. Move or cancel one of them."
         />
       )}
+      {block && unit && booking?.stage === "reserved" && (
+        <MoveUnit rentalId={block.id} unitName={unit.name} trouble={booking.trouble} />
+      )}
       {kind === "imported" && <Muted>To free these dates, change them in the calendar that they came from.</Muted>}
       {request && <RequestAnswer request={request} />}
-      {block?.reason === "owner" && <OwnBlockActions block={block} onRemoveRepeats={onRemoveRepeats} />}
+      {block?.reason === "owner" && <OwnBlockActions block={block} actions={actions} />}
       {bookingId && link(request ? "Open request" : "Open booking", () => go.navigate("Booking", { id: bookingId }))}
+      {booking?.outside && link("Open rental", () => go.navigate("OutsideRental", { id: booking.id }))}
+      {block?.reason === "lost" && link("Open Units", () => go.navigate("Units", { id: block.listingId }))}
       {block?.reason === "service" &&
         link("Open in Service", () => go.navigate("Service", { listingId: block.listingId }))}
       {block?.reason === "imported" &&
@@ -142,12 +150,12 @@ interface EntrySheetProps {
   entries: ShownEntry[];
   /** Lets a selection start on a day whose tap opened this sheet. */
   select?: PillButtonProps;
-  onRemoveRepeats: (id: string) => void;
+  actions: BlockActions;
   onClose: () => void;
 }
 
 /** What is on some days, with what can be done about each. It closes when nothing is left in it. */
-export function EntrySheet({ title, entries, select, onRemoveRepeats, onClose }: EntrySheetProps) {
+export function EntrySheet({ title, entries, select, actions, onClose }: EntrySheetProps) {
   const shown = entries.filter(({ kind }) => kind !== "turnaround");
   const isEmpty = shown.length === 0;
   useEffect(() => {
@@ -156,13 +164,13 @@ export function EntrySheet({ title, entries, select, onRemoveRepeats, onClose }:
 
   function removeRepeats(blockId: string) {
     onClose();
-    onRemoveRepeats(blockId);
+    actions.removeRepeats(blockId);
   }
 
   return (
     <BottomSheet title={title} onClose={onClose} footer={select && <PillButton kind="outlined" {...select} />}>
       {shown.map((entry) => (
-        <EntryCard key={entry.key} entry={entry} onRemoveRepeats={removeRepeats} onLeave={onClose} />
+        <EntryCard key={entry.key} entry={entry} actions={{ ...actions, removeRepeats }} onLeave={onClose} />
       ))}
     </BottomSheet>
   );

@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState } from "react";
 
-import type { Fleet, FleetRow } from "@peer-rental/core/calendar";
+import type { Fleet } from "@peer-rental/core/calendar";
 import { countOf } from "@peer-rental/core/text";
 import { type LocalDate, describeSpan } from "@peer-rental/core/time";
 
@@ -11,112 +11,127 @@ import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { NothingHere } from "@/components/screens/states";
 import { PillButton } from "@/components/ui/pill-button";
-import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { useStableCallback } from "@/hooks/use-stable-callback";
-import { toggled } from "@/utils/toggled";
+import { useWholeWindow } from "@/hooks/use-whole-window";
 
 import { useFleet } from "../api/calendars";
 import { useCalendarEdits } from "../api/edits";
 import { withDrafts } from "../drafts";
-import { entriesDuring, entriesOf, opensOnTap } from "../entries";
+import { entriesDuring, opensOnTap } from "../entries";
+import { type FleetLine, linesIn, linesOf, targetOf, toggleLine } from "../fleet-lines";
 import { type FleetCell, type FleetSelection, dragFleetCells, tapFleetCell } from "../fleet-selection";
 import { useSelection } from "../use-selection";
 import { AttentionChips, CONCERNS, type Concern } from "./attention-chips";
 import { CalendarHeader } from "./calendar-header";
 import { CalendarToolbar } from "./calendar-toolbar";
 import { EditPanel, type RenderServiceSheet } from "./edit-panel";
-import { EntrySheet, type ShownEntry } from "./entry-sheet";
+import { EntrySheet } from "./entry-sheet";
+import { FleetFilter, type FleetFilterValues, NO_FILTER } from "./fleet-filter";
+import { FleetGeometry, useFittingGeometry, useGeometry } from "./fleet-geometry";
 import { FleetTable } from "./fleet-table";
-import { HandoverChip, mostUrgentFirst } from "./handover-chip";
 
-interface FleetQuery {
+interface Asked {
+  filter: FleetFilterValues;
   from?: LocalDate;
   cursor?: string;
 }
 
 interface EditorProps {
   fleet: Fleet;
-  asked: FleetQuery;
+  asked: Asked;
   /** What was asked for has not come yet, and `fleet` is still what was on show. */
   isTurning: boolean;
-  onAsk: (query: FleetQuery) => void;
+  onAsk: (query: Asked) => void;
   renderServiceSheet: RenderServiceSheet;
 }
 
-const titledEntries = (row: FleetRow): ShownEntry[] =>
-  entriesOf(row).map((entry) => ({ ...entry, listingTitle: row.title }));
+function describeScope(checked: FleetLine[], listingCount: number): string {
+  const { unitIds } = targetOf(checked);
+  const whole = checked.filter(({ unit }) => !unit).length;
+  if (whole === listingCount && whole > 1) return `All ${whole} listings`;
+  const parts = [
+    (whole > 0 || unitIds.length === 0) && countOf(whole, "listing"),
+    unitIds.length > 0 && countOf(unitIds.length, "unit"),
+  ];
+  return parts.filter(Boolean).join(" and ");
+}
 
 function Editor({ fleet, asked, isTurning, onAsk, renderServiceSheet }: EditorProps) {
   const go = useGo();
+  const { isDense } = useGeometry();
 
   const { items, from, to, today, handovers, nextCursor } = fleet;
   const edits = useCalendarEdits();
-  const { selection, select, clear, removeRepeats } = useSelection<FleetSelection>(edits);
+  const { selection, select, clear, blockActions } = useSelection<FleetSelection>(edits);
   const [opened, setOpened] = useState<FleetSelection | Concern | null>(null);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const table = useRef<TwoWayScrollHandle>(null);
 
-  const rows = useMemo(() => items.map((row) => withDrafts(row, edits.drafts, to)), [items, edits.drafts, to]);
-  const entries = useMemo(() => new Map(rows.map((row) => [row.listingId, titledEntries(row)])), [rows]);
-  const everyEntry = useMemo(() => [...entries.values()].flat(), [entries]);
-  const allIds = [...entries.keys()];
+  const lines = useMemo(
+    () => items.flatMap((row) => linesOf(withDrafts(row, edits.drafts, to))),
+    [items, edits.drafts, to],
+  );
+  const everyEntry = useMemo(() => lines.flatMap(({ unit, entries }) => (unit ? [] : entries)), [lines]);
+  const allKeys = lines.map(({ key }) => key);
+  const checkedLines = linesIn(lines, selection?.keys ?? []);
+  const target = targetOf(checkedLines);
   const entriesIn = (area: FleetSelection) =>
-    entriesDuring(
-      area.listingIds.flatMap((id) => entries.get(id) ?? []),
-      area,
-    );
+    entriesDuring([...new Set(linesIn(lines, area.keys).flatMap(({ entries }) => entries))], area);
 
   const pressCell = useStableCallback((cell: FleetCell) => {
-    const next = tapFleetCell(allIds, selection, cell);
-    const held =
-      cell.listingId && next.isOpen ? entriesDuring(entries.get(cell.listingId) ?? [], oneDay(cell.date)) : [];
-    if (held.some(opensOnTap)) setOpened(next);
+    const next = tapFleetCell(allKeys, selection, cell);
+    const drawn = next.isOpen ? lines.find(({ key }) => key === cell.lineKey)?.drawn : undefined;
+    if (entriesDuring(drawn ?? [], oneDay(cell.date)).some(opensOnTap)) setOpened(next);
     else select(next);
   });
 
-  const pressTitle = useStableCallback((id: string) => {
-    if (selection) select({ ...selection, listingIds: toggled(selection.listingIds, id) });
-    else go.navigate("Calendar", { id });
+  const pressTitle = useStableCallback((line: FleetLine) => {
+    if (selection) select({ ...selection, keys: toggleLine(lines, selection.keys, line) });
+    else go.navigate("Calendar", { id: line.listing.listingId, ...(line.unit && { unitId: line.unit.id }) });
   });
 
   function pressCorner() {
-    if (selection) select({ ...selection, listingIds: selection.listingIds.length === allIds.length ? [] : allIds });
+    if (selection) select({ ...selection, keys: checkedLines.length === lines.length ? [] : allKeys });
     else setIsChoosingDate(true);
   }
 
-  function ask(change: FleetQuery) {
+  function ask(change: Partial<Asked>) {
     select(null);
     onAsk({ ...asked, ...change });
-    table.current?.scrollToStart();
+    table.current?.scrollTo({ x: 0, y: "from" in change ? undefined : 0 });
   }
 
   const goToToday = useStableCallback(() => ask({ from: undefined }));
 
-  function sheetContent(target: NonNullable<typeof opened>) {
-    if (typeof target === "string")
-      return { title: CONCERNS[target].title, entries: everyEntry.filter(CONCERNS[target].holds) };
+  function sheetContent(shown: NonNullable<typeof opened>) {
+    if (typeof shown === "string")
+      return { title: CONCERNS[shown].title, entries: everyEntry.filter(CONCERNS[shown].holds) };
     const startHere = () => {
       setOpened(null);
-      select(target);
+      select(shown);
     };
     return {
-      title: describeSpan(target),
-      entries: entriesIn(target),
-      select: target === selection ? undefined : { label: "Select this day", onPress: startHere },
+      title: describeSpan(shown),
+      entries: entriesIn(shown),
+      select: shown === selection ? undefined : { label: "Select this day", onPress: startHere },
     };
   }
 
-  const count = selection?.listingIds.length ?? 0;
+  const toDo = handovers.filter(({ state }) => state !== "done").length;
   return (
     <>
       <CalendarHeader onToday={goToToday} />
       <CalendarToolbar>
+        <PillButton
+          kind={toDo > 0 ? "tonal" : "outlined"}
+          icon="clipboard-text-clock-outline"
+          label={toDo > 0 ? `Today · ${toDo}` : "Today"}
+          spokenLabel={toDo > 0 ? `Today: ${countOf(toDo, "pickup or return", "pickups and returns")}` : undefined}
+          onPress={() => go.navigate("Today")}
+        />
         <AttentionChips entries={everyEntry} onOpen={setOpened} />
-        {mostUrgentFirst(handovers).map((handover) => (
-          <HandoverChip key={`${handover.lineId} ${handover.kind}`} handover={handover} today={today} />
-        ))}
-        {handovers.length === 0 && <Muted>No pickups or returns today.</Muted>}
+        <FleetFilter filter={asked.filter} onChange={(filter) => ask({ filter, cursor: undefined })} />
         {asked.cursor && (
           <PillButton kind="outlined" label="First listings" onPress={() => ask({ cursor: undefined })} />
         )}
@@ -124,26 +139,24 @@ function Editor({ fleet, asked, isTurning, onAsk, renderServiceSheet }: EditorPr
       </CalendarToolbar>
       <FleetTable
         ref={table}
-        {...{ rows, from, to, today, selection }}
+        {...{ lines, checkedLines, from, to, today, selection }}
         onPressCell={pressCell}
         onPressTitle={pressTitle}
         onPressCorner={pressCorner}
-        onDrag={(first, last) => select(dragFleetCells(allIds, first, last))}
+        onDrag={(first, last) => select(dragFleetCells(allKeys, first, last))}
       />
       <EditPanel
-        {...{ edits, selection, renderServiceSheet }}
-        listingIds={selection?.listingIds ?? []}
+        {...{ edits, selection, target, renderServiceSheet }}
+        isWide={isDense}
         entries={selection ? entriesIn(selection) : []}
         rules={items.map((row) => row.rules)}
-        tariffs={items.filter((row) => selection?.listingIds.includes(row.listingId)).map((row) => row.tariff)}
+        tariffs={[...new Set(checkedLines.map(({ listing }) => listing))].map(({ tariff }) => tariff)}
         hint={isTurning ? "Loading…" : "Tap two days, or two dates on top for every row."}
-        scope={count === allIds.length && count > 1 ? `All ${count} listings` : countOf(count, "listing")}
+        scope={describeScope(checkedLines, items.length)}
         onClear={clear}
         onShowEntries={() => setOpened(selection)}
       />
-      {opened && (
-        <EntrySheet {...sheetContent(opened)} onRemoveRepeats={removeRepeats} onClose={() => setOpened(null)} />
-      )}
+      {opened && <EntrySheet {...sheetContent(opened)} actions={blockActions} onClose={() => setOpened(null)} />}
       {isChoosingDate && (
         <DateSheet
           title="Go to a date"
@@ -157,16 +170,27 @@ function Editor({ fleet, asked, isTurning, onAsk, renderServiceSheet }: EditorPr
   );
 }
 
-/** The calendars of all the owner's listings, with today's pickups and returns on top. */
+/** The calendars of all the owner's listings. */
 export function FleetCalendar({ renderServiceSheet }: Pick<EditorProps, "renderServiceSheet">) {
   const go = useGo();
-  const [asked, setAsked] = useState<FleetQuery>({});
-  const query = useFleet(asked);
+  useWholeWindow();
+  const geometry = useFittingGeometry();
+  const [asked, setAsked] = useState<Asked>({ filter: NO_FILTER });
+  const { filter, ...page } = asked;
+  const query = useFleet({ ...page, category: filter.category, q: filter.text || undefined });
   return (
     <Loaded query={query} skeleton={<CardSkeletons count={8} lines={1} />}>
       {(fleet) =>
         fleet.items.length > 0 ? (
-          <Editor {...{ fleet, asked, renderServiceSheet }} isTurning={query.isPlaceholderData} onAsk={setAsked} />
+          <FleetGeometry value={geometry}>
+            <Editor {...{ fleet, asked, renderServiceSheet }} isTurning={query.isPlaceholderData} onAsk={setAsked} />
+          </FleetGeometry>
+        ) : filter.category || filter.text || query.isPlaceholderData ? (
+          <NothingHere
+            icon="filter-variant"
+            title="No listing matches"
+            action={{ label: "Show all", onPress: () => setAsked({ from: asked.from, filter: NO_FILTER }) }}
+          />
         ) : (
           <NothingHere
             icon="calendar-blank-multiple"

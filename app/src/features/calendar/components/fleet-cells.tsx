@@ -2,14 +2,15 @@ import { memo, useDeferredValue } from "react";
 import { Pressable } from "react-native";
 
 import { formatPrice } from "@peer-rental/core/money";
-import { type Tariff, dayPriceOn } from "@peer-rental/core/pricing";
+import { dayPriceOn } from "@peer-rental/core/pricing";
 import type { LocalDate } from "@peer-rental/core/time";
 
 import { arrowCell } from "@/components/dates/arrow-keys";
 
-import { type Entry, describeState, entriesOn, withoutHandovers } from "../entries";
+import { describeState, describeUnits, entriesOn, withoutHandovers } from "../entries";
+import type { FleetLine } from "../fleet-lines";
 import type { FleetCell } from "../fleet-selection";
-import { CLEAR_OF_HEADING, CLEAR_OF_TITLES, dayColumns } from "./fleet-geometry";
+import { useGeometry } from "./fleet-geometry";
 
 export interface FleetDay {
   date: LocalDate;
@@ -26,25 +27,23 @@ interface CellProps extends FleetCell {
   onPress: (cell: FleetCell) => void;
 }
 
-const Cell = memo(function Cell({ label, column, position, date, listingId, onPress }: CellProps) {
+const Cell = memo(function Cell({ label, column, position, date, lineKey, onPress }: CellProps) {
+  const { dayColumns, clearOfPinned } = useGeometry();
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress({ date, listingId })}
-      style={[dayColumns(column), CLEAR_OF_TITLES, CLEAR_OF_HEADING]}
+      onPress={() => onPress({ date, lineKey })}
+      style={[dayColumns(column), clearOfPinned]}
       {...arrowCell(position, false)}
     />
   );
 });
 
 interface FleetCellsProps {
-  listingId: string;
+  line: FleetLine;
   title: string;
-  entries: Entry[];
   days: FleetDay[];
-  handoverDays: number[];
-  tariff: Tariff;
   /** The row's first cell, counted through the whole table. */
   firstPosition: number;
   firstSelected: number;
@@ -53,14 +52,21 @@ interface FleetCellsProps {
 }
 
 const Cells = memo(function Cells(props: FleetCellsProps) {
-  const { listingId, title, entries, days, handoverDays, firstPosition, firstSelected, lastSelected, onPress } = props;
+  const { line, title, days, firstPosition, firstSelected, lastSelected, onPress } = props;
+  const { key: lineKey, entries, unit, listing } = line;
+  const {
+    units,
+    tariff,
+    rules: { handoverDays },
+  } = listing;
   return days.map(({ date, column, weekday, name }) => {
     const selected = firstSelected <= column && column <= lastSelected ? ", selected" : "";
-    const state = describeState(entriesOn(entries, date));
-    const price = dayPriceOn(props.tariff, date);
-    const priced = price === props.tariff.rateDay ? "" : `, ${formatPrice(price)}`;
+    const state =
+      !unit && units.length > 1 ? describeUnits(entries, units, date) : describeState(entriesOn(entries, date));
+    const price = dayPriceOn(tariff, date);
+    const priced = price === tariff.rateDay ? "" : `, ${formatPrice(price)}`;
     const label = `${title}, ${name}, ${handoverDays.includes(weekday) ? state : withoutHandovers(state)}${priced}${selected}`;
-    return <Cell key={date} {...{ label, date, column, listingId, onPress }} position={firstPosition + column} />;
+    return <Cell key={date} {...{ label, date, column, lineKey, onPress }} position={firstPosition + column} />;
   });
 });
 

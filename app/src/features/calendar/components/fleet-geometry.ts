@@ -1,15 +1,38 @@
-import type { ViewStyle } from "react-native";
+import { createContext, use } from "react";
+import { Platform, type ViewStyle, useWindowDimensions } from "react-native";
 
 import { TARGET } from "@/lib/theme";
 
-export const TITLE_WIDTH = 100;
-export const DAY_WIDTH = TARGET;
-export const ROW_HEIGHT = 56;
-export const HEADING_HEIGHT = 56;
+function geometryOf(
+  sizes: Record<"titleWidth" | "dayWidth" | "rowHeight" | "headingHeight", number>,
+  isDense: boolean,
+) {
+  const { titleWidth, dayWidth, headingHeight } = sizes;
+  return {
+    ...sizes,
+    isDense,
+    dayColumns: (first: number, count = 1) => ({
+      position: "absolute" as const,
+      top: 0,
+      bottom: 0,
+      left: titleWidth + first * dayWidth,
+      width: count * dayWidth,
+    }),
+    /** In a browser, this keeps a day that takes the keyboard's focus from staying under the pinned titles or heading. */
+    clearOfPinned: { scrollMarginLeft: titleWidth, scrollMarginTop: headingHeight } as ViewStyle,
+  };
+}
 
-// In a browser, these keep a day that takes the keyboard's focus from staying under the pinned titles or heading.
-export const CLEAR_OF_TITLES = { scrollMarginLeft: TITLE_WIDTH } as ViewStyle;
-export const CLEAR_OF_HEADING = { scrollMarginTop: HEADING_HEIGHT } as ViewStyle;
+export const FOR_THUMBS = geometryOf({ titleWidth: 100, dayWidth: TARGET, rowHeight: 56, headingHeight: 56 }, false);
+const FOR_A_MOUSE = geometryOf({ titleWidth: 220, dayWidth: 36, rowHeight: 32, headingHeight: 52 }, true);
+const DESKTOP_WIDTH = 1100;
+
+/** A desktop window gets small cells, so that a month of a yard is in view at once. */
+export const useFittingGeometry = () =>
+  useWindowDimensions().width >= DESKTOP_WIDTH && Platform.OS === "web" ? FOR_A_MOUSE : FOR_THUMBS;
+
+export const FleetGeometry = createContext(FOR_THUMBS);
+export const useGeometry = () => use(FleetGeometry);
 
 const MARGIN = 3;
 
@@ -18,11 +41,3 @@ export const windowAt = (leading: number, inView: number): [first: number, last:
   Math.max(leading - MARGIN, 0),
   leading + Math.ceil(inView) + MARGIN,
 ];
-
-export const dayColumns = (first: number, count = 1) => ({
-  position: "absolute" as const,
-  top: 0,
-  bottom: 0,
-  left: TITLE_WIDTH + first * DAY_WIDTH,
-  width: count * DAY_WIDTH,
-});

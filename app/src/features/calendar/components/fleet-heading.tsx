@@ -12,7 +12,7 @@ import { useColors } from "@/lib/theme";
 
 import type { FleetCell } from "../fleet-selection";
 import type { FleetDay } from "./fleet-cells";
-import { CLEAR_OF_TITLES, HEADING_HEIGHT, TITLE_WIDTH, dayColumns } from "./fleet-geometry";
+import { useGeometry } from "./fleet-geometry";
 
 interface DayHeadingProps extends FleetDay {
   isToday: boolean;
@@ -24,6 +24,7 @@ interface DayHeadingProps extends FleetDay {
 const DayHeading = memo(function DayHeading(props: DayHeadingProps) {
   const { date, column, name, isToday, isSelected, isTabStop, onPress } = props;
   const colors = useColors();
+  const { dayColumns, clearOfPinned } = useGeometry();
   const day = wall(date);
   const opensMonth = day.date() === 1;
   return (
@@ -40,7 +41,7 @@ const DayHeading = memo(function DayHeading(props: DayHeadingProps) {
         role="button"
         aria-label={[name, isToday && "today", "all listings", isSelected && "selected"].filter(Boolean).join(", ")}
         onPress={() => onPress({ date })}
-        style={[styles.day, CLEAR_OF_TITLES]}
+        style={[styles.day, clearOfPinned]}
         {...arrowCell(column, isTabStop)}
       >
         <View style={[styles.disc, isToday && { borderColor: colors.primary }]}>
@@ -75,10 +76,16 @@ export function FleetHeading({
   onPressCorner,
 }: FleetHeadingProps) {
   const colors = useColors();
+  const { titleWidth, headingHeight } = useGeometry();
   const month = wall(leading).format("MMM YYYY");
   return (
-    <View style={[styles.heading, { backgroundColor: colors.card, borderBottomColor: colors.outlineVariant }]}>
-      <PinnedCell style={{ width: TITLE_WIDTH, backgroundColor: colors.card }}>
+    <View
+      style={[
+        styles.heading,
+        { height: headingHeight, backgroundColor: colors.card, borderBottomColor: colors.outlineVariant },
+      ]}
+    >
+      <PinnedCell style={{ width: titleWidth, backgroundColor: colors.card }}>
         <TouchableRipple
           role={selection ? "checkbox" : "button"}
           aria-checked={selection ? areAllChecked : undefined}
@@ -120,7 +127,7 @@ export function FleetHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { height: HEADING_HEIGHT, flexDirection: "row", borderBottomWidth: 1 },
+  heading: { flexDirection: "row", borderBottomWidth: 1 },
   corner: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4, paddingLeft: 8 },
   label: { flexShrink: 1 },
   weekday: { position: "absolute", top: 6, left: 0, right: 0, textAlign: "center" },

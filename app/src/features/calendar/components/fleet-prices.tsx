@@ -7,10 +7,11 @@ import { DayPrice } from "@/components/dates/day-price";
 import { useColors } from "@/lib/theme";
 
 import type { FleetDay } from "./fleet-cells";
-import { dayColumns } from "./fleet-geometry";
+import { useGeometry } from "./fleet-geometry";
 
 /** A fleet row's days that have a price of their own. A selection changes neither prop, so it draws none again. */
 export const FleetPrices = memo(function FleetPrices({ days, tariff }: { days: FleetDay[]; tariff: Tariff }) {
+  const { dayColumns } = useGeometry();
   const colors = useColors();
   return days.map(({ date, column }) => {
     const price = dayPriceOn(tariff, date);

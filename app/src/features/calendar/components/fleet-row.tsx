@@ -2,26 +2,45 @@ import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
-import type { FleetRow as Row } from "@peer-rental/core/calendar";
 import type { LocalDate } from "@peer-rental/core/time";
 
 import { GRID_TEXT_SCALE } from "@/components/dates/day-cell";
 import { PinnedCell } from "@/components/dates/two-way-scroll";
 import { useColors } from "@/lib/theme";
 
-import { entriesOf } from "../entries";
+import { countFreeUnits, entriesOn } from "../entries";
+import type { FleetLine } from "../fleet-lines";
 import type { FleetCell } from "../fleet-selection";
 import { layDays } from "../lanes";
 import { ClosedDays } from "./closed-days";
 import { DAY_LANES, DayBars } from "./entry-bar";
 import { FleetCells, type FleetDay } from "./fleet-cells";
-import { ROW_HEIGHT, TITLE_WIDTH, dayColumns } from "./fleet-geometry";
+import { useGeometry } from "./fleet-geometry";
 import { FleetPrices } from "./fleet-prices";
+import { FreeCount } from "./free-count";
 
-const LANE_HEIGHT = 20;
+const BARS = { lanes: DAY_LANES, top: 14, laneHeight: 20 };
+const DENSE_BARS = { lanes: 1, top: 7, laneHeight: 13 };
+
+/** On a listing's own line, how many of its units are free on each day that has no bar. */
+const FreeCounts = memo(function FreeCounts({ line, days }: { line: FleetLine; days: FleetDay[] }) {
+  const { dayColumns, isDense } = useGeometry();
+  const { units } = line.listing;
+  return days.map(({ date, column }) =>
+    entriesOn(line.drawn, date).length > 0 ? null : (
+      <FreeCount
+        key={date}
+        isShort
+        free={countFreeUnits(line.entries, units, date)}
+        total={units.length}
+        style={[dayColumns(column), { top: isDense ? 2 : 18 }]}
+      />
+    ),
+  );
+});
 
 interface FleetRowProps {
-  row: Row;
+  line: FleetLine;
   index: number;
   from: LocalDate;
   to: LocalDate;
@@ -33,28 +52,30 @@ interface FleetRowProps {
   firstSelected?: number;
   lastSelected?: number;
   onPressCell: (cell: FleetCell) => void;
-  onPressTitle: (listingId: string) => void;
+  onPressTitle: (line: FleetLine) => void;
 }
 
 export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
-  const { row, index, from, to, dayCount, days, isChecked, onPressCell, onPressTitle } = props;
+  const { line, index, from, to, dayCount, days, isChecked, onPressCell, onPressTitle } = props;
   const { firstSelected = 0, lastSelected = -1 } = props;
   const colors = useColors();
-  const entries = useMemo(() => entriesOf(row), [row]);
-  const bars = useMemo(
-    () => <DayBars {...layDays(entries, from, to, DAY_LANES)} columns={dayCount} top={14} laneHeight={LANE_HEIGHT} />,
-    [entries, from, to, dayCount],
-  );
-  const { handoverDays } = row.rules;
-  const title = row.active ? row.title : `${row.title} (off)`;
+  const { dayColumns, rowHeight, titleWidth, isDense } = useGeometry();
+  const { listing, unit, drawn } = line;
+  const bars = useMemo(() => {
+    const { lanes, ...sizes } = isDense ? DENSE_BARS : BARS;
+    return <DayBars {...layDays(drawn, from, to, lanes)} {...sizes} columns={dayCount} />;
+  }, [drawn, from, to, dayCount, isDense]);
+  const listingTitle = listing.active ? listing.title : `${listing.title} (off)`;
+  const title = unit ? `${listingTitle} ${unit.name}` : listingTitle;
 
   return (
-    <View style={[styles.row, { top: index * ROW_HEIGHT, borderBottomColor: colors.surfaceVariant }]}>
+    <View style={[styles.row, { top: index * rowHeight, height: rowHeight, borderBottomColor: colors.surfaceVariant }]}>
       <PinnedCell
         style={[
           styles.title,
           {
-            backgroundColor: isChecked ? colors.primaryContainer : colors.card,
+            width: titleWidth,
+            backgroundColor: isChecked ? colors.primaryContainer : unit ? colors.background : colors.card,
             borderRightColor: colors.outlineVariant,
           },
         ]}
@@ -63,8 +84,8 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
           role={isChecked === undefined ? "button" : "checkbox"}
           aria-checked={isChecked}
           aria-label={isChecked === undefined ? `Calendar of ${title}` : title}
-          onPress={() => onPressTitle(row.listingId)}
-          style={styles.titleButton}
+          onPress={() => onPressTitle(line)}
+          style={[styles.titleButton, unit && styles.unit]}
         >
           <>
             {isChecked !== undefined && (
@@ -76,11 +97,11 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
             )}
             <Text
               variant="labelMedium"
-              numberOfLines={3}
+              numberOfLines={isDense ? 1 : 3}
               maxFontSizeMultiplier={GRID_TEXT_SCALE}
-              style={[styles.titleText, !row.active && { color: colors.muted }]}
+              style={[styles.titleText, !listing.active && { color: colors.muted }]}
             >
-              {title}
+              {unit?.name ?? title}
             </Text>
           </>
         </TouchableRipple>
@@ -94,15 +115,14 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
           ]}
         />
       )}
-      <ClosedDays days={days} handoverDays={handoverDays} />
-      <FleetPrices days={days} tariff={row.tariff} />
+      <ClosedDays days={days} handoverDays={listing.rules.handoverDays} />
+      {!unit && <FleetPrices days={days} tariff={listing.tariff} />}
+      {!unit && listing.units.length > 1 && <FreeCounts line={line} days={days} />}
       <View aria-hidden style={[dayColumns(0, dayCount), styles.overlay]}>
         {bars}
       </View>
       <FleetCells
-        {...{ title, entries, days, handoverDays, firstSelected, lastSelected }}
-        listingId={row.listingId}
-        tariff={row.tariff}
+        {...{ line, title, days, firstSelected, lastSelected }}
         firstPosition={(index + 1) * dayCount}
         onPress={onPressCell}
       />
@@ -111,9 +131,10 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
 });
 
 const styles = StyleSheet.create({
-  row: { position: "absolute", left: 0, right: 0, height: ROW_HEIGHT, flexDirection: "row", borderBottomWidth: 1 },
-  title: { width: TITLE_WIDTH, borderRightWidth: 1 },
+  row: { position: "absolute", left: 0, right: 0, flexDirection: "row", borderBottomWidth: 1 },
+  title: { borderRightWidth: 1 },
   titleButton: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4, paddingLeft: 8, paddingRight: 4 },
+  unit: { paddingLeft: 20 },
   titleText: { flex: 1, letterSpacing: 0 },
   selected: { borderLeftWidth: 2, borderRightWidth: 2 },
   overlay: { pointerEvents: "none" },

@@ -1,40 +1,44 @@
-import { type Ref, useMemo, useRef, useState } from "react";
+import { type RefObject, useMemo, useRef, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
-import { type FleetRow as Row, datesFromTo, weekdayOf } from "@peer-rental/core/calendar";
+import { datesFromTo, weekdayOf } from "@peer-rental/core/calendar";
 import { type LocalDate, daysBetween } from "@peer-rental/core/time";
 
 import { ArrowKeys } from "@/components/dates/arrow-keys";
 import { type Point, cellAt } from "@/components/dates/drag";
-import { DragSurface } from "@/components/dates/drag-surface";
 import { nameDay } from "@/components/dates/months";
+import { ScrollingDrag } from "@/components/dates/scrolling-drag";
 import { TwoWayScroll, type TwoWayScrollHandle } from "@/components/dates/two-way-scroll";
-import { COLUMN_WIDTH, useColors } from "@/lib/theme";
+import { useColors } from "@/lib/theme";
 
+import type { FleetLine } from "../fleet-lines";
 import type { FleetCell, FleetSelection } from "../fleet-selection";
-import { DAY_WIDTH, HEADING_HEIGHT, ROW_HEIGHT, TITLE_WIDTH, dayColumns, windowAt } from "./fleet-geometry";
+import { useGeometry, windowAt } from "./fleet-geometry";
 import { FleetHeading } from "./fleet-heading";
 import { FleetRow } from "./fleet-row";
 
 const WEEKEND = [0, 6];
 
 interface FleetTableProps {
-  rows: Row[];
+  lines: FleetLine[];
+  checkedLines: FleetLine[];
   from: LocalDate;
   to: LocalDate;
   today: LocalDate;
   selection: FleetSelection | null;
   onPressCell: (cell: FleetCell) => void;
-  onPressTitle: (listingId: string) => void;
+  onPressTitle: (line: FleetLine) => void;
   onPressCorner: () => void;
   onDrag: (from: FleetCell, to: FleetCell) => void;
-  ref: Ref<TwoWayScrollHandle>;
+  ref: RefObject<TwoWayScrollHandle | null>;
 }
 
-/** Every listing as a row over the same days. Only the rows and days near the view exist. */
+/** Every listing and unit as a row over the same days. Only the rows and days near the view exist. */
 export function FleetTable(props: FleetTableProps) {
-  const { rows, from, to, today, selection, onPressCell, onPressTitle, onPressCorner, onDrag, ref } = props;
+  const { lines, checkedLines, from, to, today, selection, onPressCell, onPressTitle, onPressCorner, onDrag, ref } =
+    props;
   const colors = useColors();
+  const { titleWidth, dayWidth, rowHeight, headingHeight, dayColumns } = useGeometry();
   const screen = useWindowDimensions();
   const offset = useRef<Point>({ x: 0, y: 0 });
   const anchor = useRef<FleetCell>(undefined);
@@ -46,11 +50,8 @@ export function FleetTable(props: FleetTableProps) {
       datesFromTo(from, to).map((date, column) => ({ date, column, weekday: weekdayOf(date), name: nameDay(date) })),
     [from, to],
   );
-  const [firstRow, lastRow] = windowAt(leadingRow, (screen.height * 0.6) / ROW_HEIGHT);
-  const [firstColumn, lastColumn] = windowAt(
-    leadingColumn,
-    (Math.min(screen.width, COLUMN_WIDTH) - TITLE_WIDTH) / DAY_WIDTH,
-  );
+  const [firstRow, lastRow] = windowAt(leadingRow, (screen.height * 0.7) / rowHeight);
+  const [firstColumn, lastColumn] = windowAt(leadingColumn, (screen.width - titleWidth) / dayWidth);
   const days = useMemo(() => allDays.slice(firstColumn, lastColumn + 1), [allDays, firstColumn, lastColumn]);
 
   const ruling = useMemo(
@@ -66,28 +67,30 @@ export function FleetTable(props: FleetTableProps) {
           ]}
         />
       )),
-    [allDays, today, colors],
+    [allDays, today, colors, dayColumns],
   );
 
   function onScroll(moved: Partial<Point>) {
     const { x, y } = Object.assign(offset.current, moved);
 
-    setLeadingColumn(cellAt(x + DAY_WIDTH / 2, DAY_WIDTH, allDays.length));
-    setLeadingRow(cellAt(y, ROW_HEIGHT, rows.length));
+    setLeadingColumn(cellAt(x + dayWidth / 2, dayWidth, allDays.length));
+    setLeadingRow(cellAt(y, rowHeight, lines.length));
   }
 
   function cellUnder({ x, y }: Point, isStart = false): FleetCell {
-    const day = allDays[cellAt(Math.max(x - TITLE_WIDTH, 0) + offset.current.x, DAY_WIDTH, allDays.length)];
-    const row = rows[cellAt(Math.max(y - HEADING_HEIGHT, 0) + offset.current.y, ROW_HEIGHT, rows.length)];
-    return { date: day?.date ?? from, listingId: isStart && y < HEADING_HEIGHT ? undefined : row?.listingId };
+    const day = allDays[cellAt(Math.max(x - titleWidth, 0) + offset.current.x, dayWidth, allDays.length)];
+    const row = lines[cellAt(Math.max(y - headingHeight, 0) + offset.current.y, rowHeight, lines.length)];
+    return { date: day?.date ?? from, lineKey: isStart && y < headingHeight ? undefined : row?.key };
   }
   const dragTo = (point: Point) => anchor.current && onDrag(anchor.current, cellUnder(point));
   function startDrag(point: Point) {
-    anchor.current = point.x < TITLE_WIDTH ? undefined : cellUnder(point, true);
+    anchor.current = point.x < titleWidth ? undefined : cellUnder(point, true);
     dragTo(point);
   }
 
-  const checked = new Set(selection?.listingIds);
+  const scrollBy = ({ x, y }: Point) => ref.current?.scrollTo({ x: offset.current.x + x, y: offset.current.y + y });
+
+  const checked = new Set(checkedLines);
   const selected = selection && {
     firstSelected: daysBetween(from, selection.start),
     lastSelected: daysBetween(from, selection.end),
@@ -95,34 +98,39 @@ export function FleetTable(props: FleetTableProps) {
 
   return (
     <ArrowKeys stride={allDays.length} style={styles.fill}>
-      <DragSurface onDragStart={startDrag} onDragMove={dragTo}>
+      <ScrollingDrag
+        corner={{ x: titleWidth, y: headingHeight }}
+        onScrollBy={scrollBy}
+        onDragStart={startDrag}
+        onDragMove={dragTo}
+      >
         <TwoWayScroll
           ref={ref}
-          width={TITLE_WIDTH + allDays.length * DAY_WIDTH}
+          width={titleWidth + allDays.length * dayWidth}
           onScroll={onScroll}
           header={
             <FleetHeading
               {...{ days, today, selection, onPressCell, onPressCorner }}
               leading={allDays[leadingColumn]?.date ?? from}
-              areAllChecked={checked.size === rows.length}
+              areAllChecked={checked.size === lines.length}
             />
           }
         >
-          <View style={{ height: rows.length * ROW_HEIGHT }}>
+          <View style={{ height: lines.length * rowHeight }}>
             {ruling}
-            {rows.slice(firstRow, lastRow + 1).map((row, position) => (
+            {lines.slice(firstRow, lastRow + 1).map((line, position) => (
               <FleetRow
-                key={row.listingId}
-                {...{ row, from, to, days, onPressCell, onPressTitle }}
-                {...(checked.has(row.listingId) && selected)}
+                key={line.key}
+                {...{ line, from, to, days, onPressCell, onPressTitle }}
+                {...(checked.has(line) && selected)}
                 index={firstRow + position}
                 dayCount={allDays.length}
-                isChecked={selection ? checked.has(row.listingId) : undefined}
+                isChecked={selection ? checked.has(line) : undefined}
               />
             ))}
           </View>
         </TwoWayScroll>
-      </DragSurface>
+      </ScrollingDrag>
     </ArrowKeys>
   );
 }

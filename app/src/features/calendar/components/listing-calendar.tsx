@@ -18,7 +18,7 @@ import { useStableCallback } from "@/hooks/use-stable-callback";
 import { useOwnerCalendar } from "../api/calendars";
 import { useCalendarEdits } from "../api/edits";
 import { withDrafts } from "../drafts";
-import { entriesDuring, entriesOf, opensOnTap } from "../entries";
+import { entriesDuring, entriesOf, entriesOfListing, entriesOfUnit, opensOnTap } from "../entries";
 import { MonthSkeleton } from "../skeleton/month-skeleton";
 import { useSelection } from "../use-selection";
 import { AttentionChips, CONCERNS, type Concern } from "./attention-chips";
@@ -28,35 +28,45 @@ import { DayView } from "./day-view";
 import { EditPanel, type RenderServiceSheet } from "./edit-panel";
 import { EntrySheet } from "./entry-sheet";
 import { MonthView } from "./month-view";
+import { UnitChip } from "./unit-chip";
 
 interface EditorProps {
   /** The day to open at, if not today. */
   date?: LocalDate;
+  /** The unit to open at, if not all of them. */
+  unitId?: string;
   renderServiceSheet: RenderServiceSheet;
 }
 
-function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar: Calendar }) {
+function Editor({ calendar, date, unitId, renderServiceSheet }: EditorProps & { calendar: Calendar }) {
   const go = useGo();
 
-  const { listingId: id, title, days, availability } = calendar;
+  const { listingId: id, title, days, availability, units = [] } = calendar;
   const { rules } = availability;
   const today = dateOf(availability.now);
   const range = { start: days[0]?.date ?? today, end: days.at(-1)?.date ?? today };
 
   const edits = useCalendarEdits();
-  const { selection, select, clear, removeRepeats } = useSelection<Selection>(edits);
+  const { selection, select, clear, blockActions } = useSelection<Selection>(edits);
   const [view, setView] = useState<"Month" | "Day">("Month");
   const [day, setDay] = useState(date ?? today);
   const [opened, setOpened] = useState<{ span: Span; isTapped: boolean } | Concern | null>(null);
   const months = useRef<MonthScrollerHandle>(null);
 
-  const entries = useMemo(() => {
-    const schedule = { blocks: [], requests: [], turnarounds: [], ...calendar, rules };
+  const [shownId, setShownId] = useState(unitId ?? null);
+  const hasSeveral = units.length > 1;
+  const unit = hasSeveral ? units.find((unit) => unit.id === shownId) : undefined;
+
+  const everyEntry = useMemo(() => {
+    const schedule = { units: [], blocks: [], requests: [], turnarounds: [], ...calendar, rules };
     return entriesOf(withDrafts(schedule, edits.drafts, range.end));
   }, [calendar, rules, edits.drafts, range.end]);
+  const entries = useMemo(() => (unit ? entriesOfUnit(everyEntry, unit.id) : everyEntry), [everyEntry, unit]);
 
   function press(cell: Span) {
-    if (!selection?.isOpen && entriesDuring(entries, cell).some(opensOnTap)) setOpened({ span: cell, isTapped: true });
+    // Among several units, almost every day has a rental, so only what is drawn on a day opens on a tap.
+    const drawn = unit || view === "Day" ? entries : entriesOfListing(entries);
+    if (!selection?.isOpen && entriesDuring(drawn, cell).some(opensOnTap)) setOpened({ span: cell, isTapped: true });
     else select(selectByTap(selection, cell));
   }
   const pressDay = useStableCallback((tapped: LocalDate) => press(oneDay(tapped)));
@@ -75,7 +85,7 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
 
   function sheetContent(target: NonNullable<typeof opened>) {
     if (typeof target === "string")
-      return { title: CONCERNS[target].title, entries: entries.filter(CONCERNS[target].holds) };
+      return { title: CONCERNS[target].title, entries: everyEntry.filter(CONCERNS[target].holds) };
     const { span, isTapped } = target;
     const startHere = () => {
       setOpened(null);
@@ -92,13 +102,14 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
 
   return (
     <>
-      <CalendarHeader listingId={id} title={title} onToday={goToToday} />
+      <CalendarHeader listingId={id} title={title} hasUnits={hasSeveral} onToday={goToToday} />
       <CalendarToolbar>
         {!availability.offered && (
           <Row>
             <Tag tone="warning" icon="eye-off-outline" label="Off" spokenLabel="This listing can't be booked now" />
           </Row>
         )}
+        {hasSeveral && <UnitChip units={units} shown={unit} onShow={setShownId} />}
         {availability.hourly && (
           <Row gap={4} role="radiogroup" aria-label="View">
             {(["Month", "Day"] as const).map((choice) => (
@@ -111,7 +122,7 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
             ))}
           </Row>
         )}
-        <AttentionChips entries={entries} onOpen={setOpened} />
+        <AttentionChips entries={everyEntry} onOpen={setOpened} />
         <PillButton
           kind="outlined"
           icon="tune-variant"
@@ -128,9 +139,12 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
       </CalendarToolbar>
       {view === "Month" ? (
         <MonthView
+          // The weeks are taller with counts in them, so it is laid out afresh.
+          key={unit ? "one" : "all"}
           ref={months}
           {...{ entries, range, today, selection }}
-          opensAt={day}
+          opensAt={selection?.start ?? day}
+          units={hasSeveral && !unit ? units : undefined}
           tariff={calendar.tariff}
           handoverDays={rules.handoverDays}
           onPressDay={pressDay}
@@ -147,7 +161,8 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
       )}
       <EditPanel
         {...{ edits, selection, renderServiceSheet }}
-        listingIds={[id]}
+        target={{ listingIds: [id], unitIds: unit ? [unit.id] : [] }}
+        scope={hasSeveral ? (unit?.name ?? `All ${units.length} units`) : undefined}
         entries={selection ? entriesDuring(entries, selection) : []}
         rules={[rules]}
         tariffs={[calendar.tariff]}
@@ -155,9 +170,7 @@ function Editor({ calendar, date, renderServiceSheet }: EditorProps & { calendar
         onClear={clear}
         onShowEntries={() => selection && setOpened({ span: selection, isTapped: false })}
       />
-      {opened && (
-        <EntrySheet {...sheetContent(opened)} onRemoveRepeats={removeRepeats} onClose={() => setOpened(null)} />
-      )}
+      {opened && <EntrySheet {...sheetContent(opened)} actions={blockActions} onClose={() => setOpened(null)} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE } from "@peer-rental/core/api";
 import { type Listing, listingRoutes } from "@peer-rental/core/listings";
+import { todayRoutes } from "@peer-rental/core/today";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
 import { apiQueryOptions, reviseLoadedItems, useApiPages, useApiQuery } from "@/hooks/use-api-query";
@@ -10,6 +11,8 @@ export const useListing = (id: string) => useApiQuery(listingRoutes.get, { param
 /** With `q`, only those that have all its words in their title. */
 export const useOwnListings = (q?: string) =>
   useApiPages(listingRoutes.own, { query: { limit: MAX_PAGE_SIZE, q } }, { keepPrevious: true });
+
+export const useWhereabouts = () => useApiQuery(todayRoutes.whereabouts, {});
 
 /** Another person's active listings. */
 export const useOwnerListings = (id: string) => useApiPages(listingRoutes.ofOwner, { params: { id } });

@@ -11,6 +11,7 @@ import { Fill, Row } from "@/components/ui/stack";
 import { Tag } from "@/components/ui/tag";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
+import { nameItem } from "@/features/calendar/labels";
 import { useGo } from "@/hooks/use-go";
 import { describeDay } from "@/utils/instants";
 
@@ -65,7 +66,7 @@ export function RecordCard({ record, onEdit }: { record: ServiceRecord; onEdit: 
         />
       </Row>
       <Text variant="titleMedium">{title}</Text>
-      <FactRow icon="toolbox-outline">{listingTitle}</FactRow>
+      <FactRow icon="toolbox-outline">{nameItem(listingTitle, record.unitName)}</FactRow>
       <FactRow icon="calendar-outline">
         {describeSpan(record)}, {wall(record.end).year()}
       </FactRow>

@@ -1,4 +1,4 @@
-import { Controller } from "react-hook-form";
+import { Controller, useWatch } from "react-hook-form";
 
 import { z } from "zod";
 
@@ -9,11 +9,12 @@ import { DateRangeField } from "@/components/dates/date-fields";
 import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { confirmDeclines } from "@/features/calendar/api/requests";
+import { ItemInput } from "@/features/calendar/components/item-input";
+import { UnitInput } from "@/features/calendar/components/unit-input";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
 
 import { useChangeRecord, useScheduleRecord } from "../api/records";
-import { ItemInput } from "./item-input";
 
 const formSchema = servicePlanSchema.safeExtend({ listingId: z.string().min(1, "Choose an item.") });
 
@@ -21,24 +22,37 @@ interface RecordSheetProps {
   /** The record to change. Without one, the sheet schedules new service. */
   record?: ServiceRecord;
   listingId?: string;
+  unitId?: string;
   span?: Span;
   onSaved?: () => void;
   onClose: () => void;
 }
 
-export function RecordSheet({ record, listingId, span, onSaved, onClose }: RecordSheetProps) {
+export function RecordSheet({ record, listingId, unitId, span, onSaved, onClose }: RecordSheetProps) {
   const schedule = useScheduleRecord();
   const change = useChangeRecord();
-  const { control, submit } = useSchemaForm(formSchema, {
-    defaultValues: { listingId: listingId ?? "", title: "", notes: "", start: "", end: "", ...span, ...record },
+  const { control, submit, setValue } = useSchemaForm(formSchema, {
+    defaultValues: {
+      listingId: listingId ?? "",
+      unitId: unitId ?? null,
+      title: "",
+      notes: "",
+      start: "",
+      end: "",
+      ...span,
+      ...record,
+    },
     // Named after all that it starts from, so that a draft never brings back another item or other dates.
-    draft: `service:${[record?.id, listingId, (record ?? span)?.start, (record ?? span)?.end].join()}`,
+    draft: `service:${[record?.id, listingId, unitId, (record ?? span)?.start, (record ?? span)?.end].join()}`,
   });
+  const chosenId = useWatch({ control, name: "listingId" });
   const isDone = record?.status === "done";
 
-  const save = submit(async ({ listingId: id, title, notes, ...dates }, changes) => {
-    const takesDates = dates.start !== record?.start || dates.end !== record.end;
-    if (takesDates && !(await confirmDeclines({ ...dates, listingIds: [id] }))) return false;
+  const save = submit(async ({ listingId: id, title, notes, start, end, unitId }, changes) => {
+    const dates = { start, end, unitId, moveRentals: true };
+    const takesDates = dates.start !== record?.start || dates.end !== record.end || unitId !== record.unitId;
+    if (takesDates && !(await confirmDeclines({ ...dates, listingIds: [id], unitIds: unitId ? [unitId] : [] })))
+      return false;
     await (record
       ? change.mutateAsync({
           params: { id: record.id },
@@ -62,7 +76,29 @@ export function RecordSheet({ record, listingId, span, onSaved, onClose }: Recor
           control={control}
           name="listingId"
           render={({ field, fieldState }) => (
-            <ItemInput label="Item" value={field.value} onChange={field.onChange} problem={fieldState.error?.message} />
+            <ItemInput
+              label="Item"
+              value={field.value}
+              onChange={(id) => {
+                field.onChange(id);
+                setValue("unitId", null);
+              }}
+              problem={fieldState.error?.message}
+            />
+          )}
+        />
+      )}
+      {!isDone && (
+        <Controller
+          control={control}
+          name="unitId"
+          render={({ field: { value, onChange }, fieldState }) => (
+            <UnitInput
+              {...{ value, onChange }}
+              listingId={chosenId}
+              noneLabel="All units"
+              problem={fieldState.error?.message}
+            />
           )}
         />
       )}

@@ -8,10 +8,10 @@ import type { NothingHereProps } from "@/components/screens/states";
 import { ActionBar } from "@/components/ui/action-bar";
 import { ChoiceChips } from "@/components/ui/form/choices";
 import { Column } from "@/components/ui/stack";
+import { ItemInput } from "@/features/calendar/components/item-input";
 import { GUTTER } from "@/lib/theme";
 
 import { type RecordView, useServiceRecords } from "../api/records";
-import { ItemInput } from "./item-input";
 import { RecordCard } from "./record-card";
 import { RecordSheet } from "./record-sheet";
 

@@ -29,6 +29,7 @@ export const blankValues = (homeZip: string | null, last?: Listing): StartingVal
   condition: "good",
   photos: [],
   forRent: true,
+  quantity: 1,
   rateHour: null,
   rateDay: null,
   rateWeek: null,
@@ -50,7 +51,7 @@ export function valuesOf(listing: Listing): StartingValues {
   return {
     ...{ title, category, description, condition, photos, deliveryOptions, forRent, rateHour, rateWeek },
     ...{ rateDay: rateDay || null, deposit: deposit || null, forSale, salePrice, trackerId: trackerId ?? "" },
-    ...{ rateMonth: listing.rateMonth, weekdayRates: listing.weekdayRates },
+    ...{ quantity: listing.quantity, rateMonth: listing.rateMonth, weekdayRates: listing.weekdayRates },
     ...pickupOf(listing),
   };
 }

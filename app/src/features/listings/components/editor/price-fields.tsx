@@ -6,7 +6,7 @@ import type { Category, Rates } from "@peer-rental/core/listings";
 import type { Point } from "@peer-rental/core/places";
 import { MONTH_DAYS } from "@peer-rental/core/pricing";
 
-import { MoneyField } from "@/components/ui/form/number-fields";
+import { MoneyField, NumberField } from "@/components/ui/form/number-fields";
 import { ToggleField } from "@/components/ui/form/toggle";
 import { Fill, Row } from "@/components/ui/stack";
 import { Heading } from "@/components/ui/typography";
@@ -48,7 +48,12 @@ export function PriceFields({ form: { control, setValue, formState }, point, ren
 
   // A field with a problem stays in sight, so that it can be mended.
   const showsRates =
-    forRent || errors.deposit || errors.rateMonth || errors.weekdayRates || RATES.some((name) => errors[name]);
+    forRent ||
+    errors.quantity ||
+    errors.deposit ||
+    errors.rateMonth ||
+    errors.weekdayRates ||
+    RATES.some((name) => errors[name]);
   return (
     <>
       <Heading>Price</Heading>
@@ -85,6 +90,13 @@ export function PriceFields({ form: { control, setValue, formState }, point, ren
             label="Deposit"
             placeholder="Optional"
             hint="Held on the renter's card, and released after a clean return."
+          />
+          <NumberField
+            control={control}
+            name="quantity"
+            label="Quantity"
+            inputMode="numeric"
+            hint="If you have several just like it. Renters see one listing."
           />
         </>
       ) : null}

@@ -1,27 +1,27 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
 
-import { CATEGORY_LABELS, type Listing, type ListingChanges, priceLine } from "@peer-rental/core/listings";
+import { type Listing, type ListingChanges, leadPrice } from "@peer-rental/core/listings";
+import type { Whereabouts } from "@peer-rental/core/today";
 
 import { DateSheet } from "@/components/dates/date-sheets";
-import { ToggleRow } from "@/components/ui/form/toggle";
+import { BareToggle } from "@/components/ui/form/toggle";
+import { IconAction } from "@/components/ui/icon-action";
 import { type MenuChoice, MoreMenu } from "@/components/ui/overlay/more-menu";
 import { Photo } from "@/components/ui/photo";
-import { PillButton } from "@/components/ui/pill-button";
 import { Fill, Row } from "@/components/ui/stack";
-import { Tag } from "@/components/ui/tag";
-import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
-import { GAP } from "@/lib/theme";
+import { GAP, RADIUS, TARGET, useColors } from "@/lib/theme";
 
 import { useEditListing } from "../../api/listings";
-import { describeOff } from "../../labels";
+import { describeOff, describeWhereabouts } from "../../labels";
 
-export function OwnListingCard({ listing }: { listing: Listing }) {
+export function OwnListingCard({ listing, whereabouts }: { listing: Listing; whereabouts?: Whereabouts | null }) {
   const { id, title, photos, active, offUntil } = listing;
   const go = useGo();
+  const colors = useColors();
   const edit = useEditListing();
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const change = (body: ListingChanges) => edit.mutate({ params: { id }, body });
@@ -33,28 +33,52 @@ export function OwnListingCard({ listing }: { listing: Listing }) {
   const choices: MenuChoice[] = [
     { icon: "pencil-outline", label: "Edit", onPress: () => go.navigate("ListingEditor", { id }) },
     { icon: "content-copy", label: "Copy", onPress: () => go.navigate("ListingEditor", { copyOf: id }) },
+    ...(listing.quantity > 1 ? [{ icon: "numeric", label: "Units", onPress: () => go.navigate("Units", { id }) }] : []),
     { icon: "eye-outline", label: "View", onPress: view },
     ...(canSwitch ? [pause] : []),
   ];
 
-  const controls = (
-    <>
-      <ToggleRow
-        label="Active"
-        spokenLabel={`${title} is active`}
-        hint={active ? "Renters can find it." : describeOff(listing)}
-        value={isOn}
-        disabled={!canSwitch}
-        onChange={(on) => change({ active: on })}
-      />
-      <Row>
-        <PillButton
-          kind="tonal"
+  const status = describeWhereabouts(listing, whereabouts);
+  return (
+    <View style={[styles.card, { backgroundColor: colors.card }]}>
+      <TouchableRipple role="button" onPress={view}>
+        <Row gap={12} style={styles.body}>
+          {photos[0] ? <Photo thumbnail url={photos[0]} style={[styles.photo, !isOn && styles.faded]} /> : null}
+          <Fill gap={0}>
+            <Row style={styles.heading}>
+              <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <Text variant="labelLarge">{leadPrice(listing)}</Text>
+            </Row>
+            <View style={styles.status}>
+              {!active && <Muted variant="bodySmall">{describeOff(listing)}</Muted>}
+              {status.map((line, index) => (
+                <Muted
+                  key={line}
+                  variant="bodySmall"
+                  style={index === 0 && whereabouts?.overdue ? { color: colors.error } : null}
+                >
+                  {line}
+                </Muted>
+              ))}
+            </View>
+          </Fill>
+        </Row>
+      </TouchableRipple>
+      {/* They lie over the card's corner and not inside it, as a button must not hold another. */}
+      <Row gap={0} style={styles.controls}>
+        <BareToggle
+          label={`${title} is active`}
+          value={isOn}
+          disabled={!canSwitch}
+          onChange={(on) => change({ active: on })}
+        />
+        <IconAction
           icon="calendar-month-outline"
-          label="Calendar"
-          spokenLabel={`Calendar of ${title}`}
+          label={`Calendar of ${title}`}
+          color={colors.primary}
           onPress={() => go.navigate("Calendar", { id })}
-          style={styles.calendar}
         />
         <MoreMenu subject={title} choices={choices} />
       </Row>
@@ -67,28 +91,19 @@ export function OwnListingCard({ listing }: { listing: Listing }) {
           onClose={() => setIsChoosingDate(false)}
         />
       )}
-    </>
-  );
-
-  return (
-    <TintedCard onPress={view} footer={controls}>
-      <Row gap={12}>
-        {photos[0] ? <Photo thumbnail url={photos[0]} style={[styles.photo, !isOn && styles.faded]} /> : null}
-        <Fill gap={4}>
-          <Tag tone={isOn ? "info" : "neutral"} label={CATEGORY_LABELS[listing.category]} />
-          <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          <Muted>{priceLine(listing)}</Muted>
-        </Fill>
-      </Row>
-    </TintedCard>
+    </View>
   );
 }
 
+const CONTROLS_WIDTH = 3 * TARGET + 6;
+
 const styles = StyleSheet.create({
-  photo: { width: 84, height: 84, borderRadius: GAP },
+  card: { borderRadius: RADIUS, overflow: "hidden" },
+  body: { paddingLeft: GAP },
+  photo: { width: 60, height: 60, borderRadius: GAP },
   faded: { opacity: 0.45 },
-  title: { fontWeight: "700" },
-  calendar: { flex: 1 },
+  heading: { alignItems: "baseline", paddingTop: GAP, paddingRight: 12 },
+  title: { flex: 1, fontWeight: "700" },
+  status: { minHeight: TARGET, justifyContent: "center", paddingRight: CONTROLS_WIDTH + GAP, paddingVertical: 4 },
+  controls: { position: "absolute", right: 0, bottom: 0 },
 });

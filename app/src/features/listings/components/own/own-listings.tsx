@@ -11,7 +11,7 @@ import { Column } from "@/components/ui/stack";
 import { useGo } from "@/hooks/use-go";
 import { useSearchText } from "@/hooks/use-search-text";
 
-import { useOwnListings } from "../../api/listings";
+import { useOwnListings, useWhereabouts } from "../../api/listings";
 import { OwnListingCard } from "./own-listing-card";
 import { OwnerTools } from "./owner-tools";
 
@@ -23,6 +23,8 @@ export function OwnListings({ reminders }: { reminders?: ReactNode }) {
   const go = useGo();
   const { text, setText, q } = useSearchText(MAX_TITLE_LENGTH);
   const hasMany = (useOwnListings().data?.length ?? 0) > FEW_LISTINGS;
+  const rented = useWhereabouts().data?.items;
+  const whereaboutsOf = (id: string) => rented && (rented.find(({ listingId }) => listingId === id) ?? null);
   const header = (
     <Column>
       <OwnerTools />
@@ -43,9 +45,11 @@ export function OwnListings({ reminders }: { reminders?: ReactNode }) {
         <PagedList
           query={useOwnListings(q)}
           header={header}
-          skeleton={<CardSkeletons lines={4} />}
+          skeleton={<CardSkeletons count={6} lines={1} />}
           // The key keeps a recycled row from showing another listing's pending switch.
-          renderItem={(listing) => <OwnListingCard key={listing.id} listing={listing} />}
+          renderItem={(listing) => (
+            <OwnListingCard key={listing.id} listing={listing} whereabouts={whereaboutsOf(listing.id)} />
+          )}
           empty={
             q
               ? {
@@ -61,7 +65,10 @@ export function OwnListings({ reminders }: { reminders?: ReactNode }) {
           }
         />
       </View>
-      <ActionBar primary={{ label: "New listing", icon: "plus", onPress: startListing }} />
+      <ActionBar
+        secondary={{ label: "Today", icon: "clipboard-text-clock-outline", onPress: () => go.navigate("Today") }}
+        primary={{ label: "New listing", icon: "plus", onPress: startListing }}
+      />
     </>
   );
 }

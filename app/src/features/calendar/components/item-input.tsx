@@ -6,7 +6,8 @@ import { Loaded } from "@/components/screens/loaded";
 import { ChoiceRow } from "@/components/ui/form/choices";
 import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
 import { Muted } from "@/components/ui/typography";
-import { useRentalListings } from "@/features/calendar/api/calendars";
+
+import { useRentalListings } from "../api/calendars";
 
 interface ItemInputProps {
   label: string;
