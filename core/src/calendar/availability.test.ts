@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { toInterval } from "../time/index.ts";
-import { canStartOn, whyNotBookable, whyNotExtendable, whyNotFree } from "./availability.ts";
+import { canStartOn, whyNotBookable, whyNotExtendable, whyNotFree, withWorkableTimes } from "./availability.ts";
 import { dayStates } from "./days.ts";
 import { openingSlots, rentalTimes } from "./hours.ts";
 import { mergeIntervals, widen } from "./intervals.ts";
@@ -109,4 +109,15 @@ test("a picker offers only days and times that can start a rental", () => {
   expect(["05-31", "06-01", "06-06"].map((day) => canStartOn(threeDays, `2027-${day}`))).toEqual([true, false, true]);
   const slots = openingSlots({ ...DEFAULT_RULES, pickupTime: "09:15", returnTime: "10:10" }, "2027-06-03");
   expect(slots.map((slot) => slot.slice(11))).toEqual(["09:15", "09:30", "10:00", "10:10"]);
+});
+
+test.each([
+  [{}, span("05-04"), {}],
+  [{ noticeHours: 26 }, span("05-04"), { pickupTime: "12:00" }],
+  [{ ...JUNE, turnaroundHours: 20 }, span("06-06", "06-07"), { pickupTime: "14:00" }],
+  [{ ...JUNE, turnaroundHours: 20 }, span("06-01", "06-02"), { returnTime: "13:00" }],
+  [DAY_BETWEEN, span("06-06"), null],
+  [JUNE, span("06-05"), null],
+])("with %j, the times that work for %j are %j", (setting, wanted, times) => {
+  expect(withWorkableTimes(listing(setting), wanted)).toEqual(times && { ...wanted, ...times });
 });

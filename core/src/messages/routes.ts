@@ -4,10 +4,15 @@ import { defineRoute, doneSchema, idParams, idSchema, pageOf, pageQuery } from "
 import { conversationSchema, messageSchema } from "./message.ts";
 
 const conversationSubjectSchema = z
-  .object({ listingId: idSchema.optional(), bookingId: idSchema.optional(), saleId: idSchema.optional() })
-  .refine(({ listingId, bookingId, saleId }) => listingId ?? bookingId ?? saleId, {
+  .object({
+    listingId: idSchema.optional(),
+    bookingId: idSchema.optional(),
+    saleId: idSchema.optional(),
+    quoteId: idSchema.optional(),
+  })
+  .refine(({ listingId, bookingId, saleId, quoteId }) => listingId ?? bookingId ?? saleId ?? quoteId, {
     path: ["listingId"],
-    error: "Name a listing, a booking or a sale to talk about.",
+    error: "Name a listing, a booking, a sale or a quote to talk about.",
   });
 export type ConversationSubject = z.infer<typeof conversationSubjectSchema>;
 

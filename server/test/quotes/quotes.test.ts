@@ -40,6 +40,37 @@ test("accepting fills one cart at the quoted prices, however often it is tapped"
   expect(await titles(renter)).toEqual(["Your quote is ready"]);
 });
 
+test("taking one item out ends the whole quote's prices", async () => {
+  const { renter, path, send } = await asked();
+  await send();
+  const { projectId } = await renter.post(`${path}/accept`);
+  const [item] = (await renter.get(`/projects/${projectId}`)).items;
+  const { items } = await renter.delete(`/projects/${projectId}/items/${item.id}`);
+  expect(items).toMatchObject([{ subtotal: 12000, quotedPrice: null }]);
+});
+
+test("an accepted quote's prices lapse with its term, and checkout refuses the old total", async () => {
+  const { renter, path, send } = await asked();
+  const { expiresAt } = await send();
+  await server.skip({ days: 6 });
+  const { projectId, bill } = await renter.post(`${path}/accept`);
+  const firstItem = async () => (await renter.get(`/projects/${projectId}`)).items[0];
+  expect(await firstItem()).toMatchObject({ subtotal: 9000, quotedUntil: expiresAt, warning: null });
+
+  await server.skip({ days: 1 });
+  expect(await firstItem()).toMatchObject({ subtotal: 12000, warning: expect.stringContaining("run out") });
+  const order = { projectId, paymentMethodId: await addMethod(renter), expectedTotal: bill.total };
+  expect((await renter.try.post("/checkout", order)).status).toBe(409);
+});
+
+test("both sides of a quote reach one conversation, and nobody else does", async () => {
+  const { owner, renter, path } = await asked();
+  const subject = { quoteId: path.split("/").at(-1) };
+  const { id } = await owner.post("/conversations", subject);
+  expect((await renter.post("/conversations", subject)).id).toBe(id);
+  expect((await (await server.user()).try.post("/conversations", subject)).status).toBe(404);
+});
+
 test("checking out books at the quoted prices", async () => {
   const { renter, path, send } = await asked();
   await send();

@@ -4,6 +4,8 @@ interface Item {
   listingId: string;
   start?: string;
   end?: string;
+  pickupTime?: string;
+  returnTime?: string;
   deliveryLabel?: string;
   deliveryZip?: string;
   deliveryAddress?: string;

@@ -2,8 +2,17 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { ICalCalendar, type ICalEventData, ICalEventRepeatingFreq, foldLines } from "ical-generator";
 
-import { DAY_MINUTES, addMinutes, daysTouched, lastRepeat, startOfDay, toSpan } from "@peer-rental/core/calendar";
-import { type Interval, type WallTime, addDays, hasTime } from "@peer-rental/core/time";
+import {
+  DAY_MINUTES,
+  type RentalRules,
+  addMinutes,
+  daysTouched,
+  hoursOn,
+  lastRepeat,
+  startOfDay,
+  toSpan,
+} from "@peer-rental/core/calendar";
+import { type Interval, type WallTime, addDays, describeWhen, hasTime } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import { toInstant } from "../../kernel/zones.ts";
@@ -47,6 +56,16 @@ const eventOf = (listing: FeedListing, block: BlockRow, taken: Interval): ICalEv
   ...timesOf(taken, listing.timeZone),
 });
 
+/**
+ * A rental by the day stays an all-day event, so that other sites block the days that it takes. Where its times are
+ * not simply the opening hours, its description gives them.
+ */
+function describeTimes(rules: RentalRules, { pickup, due, stage }: BlockRow, taken: Interval): string | undefined {
+  if (!pickup || !due || stage === "returned" || isTimed(taken)) return undefined;
+  const isUsual = pickup === hoursOn(rules, pickup).from && due === hoursOn(rules, due).until;
+  return isUsual ? undefined : `Goes out ${describeWhen(pickup)}. Due back ${describeWhen(due)}.`;
+}
+
 /** A weekly block as one event with a rule. Its times name no zone, so that they keep their hour when the clocks change. */
 function repeatingEventOf(listing: FeedListing, block: BlockRow): ICalEventData {
   const first = seriesOf(block);
@@ -79,7 +98,9 @@ async function* eventsOf(ctx: Context, listings: FeedListing[]): AsyncGenerator<
         continue;
       }
       const window = { from, until: block.weekly ? repeatsEnd : END_OF_TIME };
-      for (const taken of occurrencesIn(block, window, now)) yield eventOf(listing, block, taken);
+      for (const taken of occurrencesIn(block, window, now)) {
+        yield { ...eventOf(listing, block, taken), description: describeTimes(rulesOf(listing.id), block, taken) };
+      }
     }
   }
 }

@@ -8,6 +8,7 @@ import { announceChange } from "../../realtime/publish.ts";
 import { assertMayDeal } from "../accounts/index.ts";
 import { readParties } from "../bookings/index.ts";
 import { readListing } from "../listings/index.ts";
+import { quoteSubject } from "../quotes/index.ts";
 import { readOwnSale } from "../sales/index.ts";
 import type { ConversationRow } from "./tables.ts";
 
@@ -32,7 +33,8 @@ export const lockConversation = (ctx: Context, userId: string, id: string): Prom
 export const otherOf = ({ renterId, ownerId }: Parties, userId: string) => (userId === renterId ? ownerId : renterId);
 
 async function partiesTo(ctx: Context, userId: string, subject: ConversationSubject): Promise<Parties> {
-  const { listingId = "", bookingId, saleId } = subject;
+  const { listingId = "", bookingId, saleId, quoteId } = subject;
+  if (quoteId) return { ...(await quoteSubject(ctx, userId, quoteId)), bookingId: null };
   if (saleId) {
     const { buyerId, ...sale } = await readOwnSale(ctx, userId, saleId);
     return { listingId: sale.listingId, bookingId: null, renterId: buyerId, ownerId: sale.ownerId };

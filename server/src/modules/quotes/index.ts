@@ -6,6 +6,7 @@ import { quoteEndpoints } from "./endpoints.ts";
 import { countUnanswered } from "./reads.ts";
 
 export { closeQuotesOf } from "./ending.ts";
+export { quoteSubject } from "./reads.ts";
 
 export const quotesModule: Module = {
   endpoints: quoteEndpoints,

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { type Page, type PageQuery, notFound } from "@peer-rental/core/api";
+import { type Page, type PageQuery, conflict, notFound } from "@peer-rental/core/api";
 import { MAX_BADGE_COUNT } from "@peer-rental/core/notices";
 import { priceBooking, sumOf } from "@peer-rental/core/pricing";
 import {
@@ -68,6 +68,27 @@ export async function showQuote(ctx: Context, userId: string, id: string): Promi
       problem: summary.status === "sent" ? (line.problem?.message ?? null) : null,
     })),
   };
+}
+
+/**
+ * Who talks about a quote, and under which listing, since every conversation has one. It is the quote's first item, or
+ * until there is one, the owner's first listing, with those that are on before those that are off.
+ */
+export async function quoteSubject(ctx: Context, userId: string, id: string) {
+  const { renterId, ownerId, lines } = await selectOwnQuotes(ctx, userId)
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => notFound("quote"));
+  const { listingId } =
+    lines[0] ??
+    (await ctx.db
+      .selectFrom("listings")
+      .select("id as listingId")
+      .where((where) => where.and({ ownerId, archivedAt: null, takedownReason: null }))
+      .orderBy("active", "desc")
+      .orderBy("id")
+      .limit(1)
+      .executeTakeFirstOrThrow(() => conflict("Messages can be sent once the owner has a listing.")));
+  return { listingId, renterId, ownerId };
 }
 
 export async function listQuotes(ctx: Context, userId: string, query: PageQuery): Promise<Page<QuoteSummary>> {

@@ -21,6 +21,7 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { useSendQuote } from "../api/quotes";
 import { useDeclineButton } from "../use-decline-button";
+import { MessageButton } from "./message-button";
 import { OfferLine } from "./offer-line";
 import { QuoteHead } from "./quote-head";
 
@@ -80,6 +81,7 @@ export function OfferForm({ quote }: { quote: Quote }) {
       <ScrollBody>
         <TintedCard>
           <QuoteHead quote={quote} />
+          <MessageButton quote={quote} />
         </TintedCard>
         <Heading>Your quote</Heading>
         {fields.map((line, position) => (

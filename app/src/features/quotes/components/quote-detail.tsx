@@ -19,6 +19,7 @@ import { describeInstant } from "@/utils/instants";
 
 import { useAcceptQuote, useQuote } from "../api/quotes";
 import { useDeclineButton } from "../use-decline-button";
+import { MessageButton } from "./message-button";
 import { OfferForm } from "./offer-form";
 import { QuoteHead, isAskedOfMe } from "./quote-head";
 
@@ -65,6 +66,7 @@ function QuoteSheet({ quote }: { quote: Quote }) {
       <ScrollBody>
         <TintedCard>
           <QuoteHead quote={quote} />
+          <MessageButton quote={quote} />
         </TintedCard>
         {quote.lines.length > 0 && <Offer quote={quote} />}
         {(quote.status === "sent" || quote.status === "accepted") && (
