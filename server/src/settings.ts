@@ -75,6 +75,23 @@ const environmentSchema = z
     AI_TIMEOUT_SECONDS: z.coerce.number(SECONDS).min(1, SECONDS).max(MAX_MODEL_SECONDS, SECONDS).default(20),
     AI_DAILY_ALLOWANCE: count(100),
     TRACKING_PARTNER_KEY: secret,
+    APP_ID: z
+      .string()
+      .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, "must look like com.example.rentals")
+      .default("org.peerrental.app"),
+    APPLE_TEAM_ID: z
+      .string()
+      .toUpperCase()
+      .regex(/^[A-Z\d]{10}$/, "must be the 10 letters and digits of your Apple team")
+      .optional(),
+    ANDROID_CERTIFICATES: z
+      .string()
+      .transform((list) => list.toUpperCase().split(/[\s,]+/))
+      .refine(
+        (list) => list.every((fingerprint) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(fingerprint)),
+        "must list SHA-256 fingerprints, like 14:6D:E9:…, with commas between them",
+      )
+      .optional(),
   })
   .refine(({ AI_BASE_URL, AI_MODEL }) => !AI_BASE_URL || AI_MODEL, {
     path: ["AI_MODEL"],

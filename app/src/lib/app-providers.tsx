@@ -8,19 +8,25 @@ import { QueryClientProvider } from "@tanstack/react-query";
 
 import { drawIcon } from "./icons";
 import { queryClient } from "./query-client";
+import { SideInsets } from "./side-insets";
 import { darkTheme, lightTheme } from "./theme";
 
 const PAPER_SETTINGS = { icon: drawIcon };
 
 // Paper comes last, because what its portals show sees only the providers above it.
-export const AppProviders = ({ children }: { children: ReactNode }) => (
-  <SafeAreaProvider>
-    <KeyboardProvider>
-      <QueryClientProvider client={queryClient}>
-        <PaperProvider settings={PAPER_SETTINGS} theme={useColorScheme() === "dark" ? darkTheme : lightTheme}>
-          {children}
-        </PaperProvider>
-      </QueryClientProvider>
-    </KeyboardProvider>
-  </SafeAreaProvider>
-);
+export function AppProviders({ children }: { children: ReactNode }) {
+  const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return (
+    <SafeAreaProvider>
+      <SideInsets backgroundColor={theme.colors.background}>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <PaperProvider settings={PAPER_SETTINGS} theme={theme}>
+              {children}
+            </PaperProvider>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SideInsets>
+    </SafeAreaProvider>
+  );
+}

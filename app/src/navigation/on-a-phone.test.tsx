@@ -8,7 +8,7 @@ import { askToConfirm } from "@/components/ui/overlay/prompts";
 import { showToast } from "@/lib/toast";
 import { signIn } from "@/testing/render-screen";
 
-const mockInsets = { top: 59, bottom: 34, left: 0, right: 0 };
+const mockInsets = { top: 59, bottom: 34, left: 47, right: 21 };
 jest.mock("react-native-safe-area-context", () => ({
   ...jest.requireActual("react-native-safe-area-context/jest/mock").default,
   useSafeAreaInsets: () => mockInsets,
@@ -59,13 +59,14 @@ test.each(["peerrental://app/messages/listing/7", "http://localhost:4000/app/exp
   },
 );
 
-test("the header, the tab bar and a sheet keep clear of the status bar and the home bar", async () => {
+test("the header, the tab bar and a sheet keep clear of the status bar, the home bar and the sides", async () => {
   await openListing();
   expect(stylesAround(screen.getByText("Listing 7"))).toContainEqual(expect.objectContaining({ paddingTop: 59 }));
   expect(stylesAround(screen.getByText("My Listings"))).toContainEqual(expect.objectContaining({ height: 56 + 34 }));
 
   await userEvent.press(button("More for the trailer"));
   expect(stylesAround(button("Share"))).toContainEqual(expect.objectContaining({ paddingBottom: 34 + 8 }));
+  expect(stylesAround(button("Share"))).toContainEqual(expect.objectContaining({ paddingLeft: 47, paddingRight: 21 }));
 });
 
 test("the action bar and a sheet ride on the keyboard, and the focused field is scrolled clear of both", async () => {

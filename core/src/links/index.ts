@@ -1,6 +1,9 @@
 import { fillPath } from "../api/index.ts";
+import openedByApp from "./opened-by-app.json" with { type: "json" };
 
 export const WEB_APP_BASE = "/app";
+/** The starts of the paths that a phone opens in the app: its screens, listings' pages and storefronts. */
+export const PATHS_OPENED_BY_APP: string[] = openedByApp;
 
 export const TAB_PATHS = {
   Explore: "explore",

@@ -9,6 +9,7 @@ import type { Authenticate } from "../kernel/actor.ts";
 import type { Context } from "../kernel/context.ts";
 import type { FrameHandler } from "../realtime/frames.ts";
 import { serveSocket } from "../realtime/socket.ts";
+import { serveAppLinks } from "../web/app-links.ts";
 import { serveWebApp } from "../web/web-app.ts";
 import { drainOnClose } from "./draining.ts";
 import type { Endpoint } from "./endpoint.ts";
@@ -55,6 +56,7 @@ export async function createHttp(ctx: Context, { endpoints, frames, authenticate
   await serveReference(http);
   await serveSocket(http, ctx, authenticate, frames);
   await serveWebApp(http, ctx.settings.webDir);
+  serveAppLinks(http, ctx.settings);
   mountEndpoints(http, ctx, authenticate, endpoints);
   return http;
 }

@@ -38,7 +38,7 @@ export function MapView({
   useEffect(() => map.current?.animateToRegion(region), [region]);
 
   // Google's map ends the app if it has no key. An iPhone has a map of its own to fall back on.
-  const hasKey = Constants.expoConfig?.extra?.hasMapsKey === true;
+  const hasKey = Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS] === true;
   if (!hasKey && Platform.OS === "android") {
     return (
       <MapFrame label={label} height={height}>

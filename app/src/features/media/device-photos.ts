@@ -7,19 +7,23 @@ import { explainPermission } from "./explain-permission";
 
 export type PhotoSource = "photos" | "camera";
 
-/** Gives nothing if the user backs out or has denied the permission. */
-export async function choosePhotos(source: PhotoSource, limit: number): Promise<ImagePicker.ImagePickerAsset[]> {
-  const { granted } = await (source === "camera"
-    ? ImagePicker.requestCameraPermissionsAsync()
-    : ImagePicker.requestMediaLibraryPermissionsAsync());
-  if (!granted) {
-    await explainPermission(source);
-    return [];
+/** The system's picker runs outside the app and needs no permission, so the library is never asked for. */
+async function openPicker(source: PhotoSource, limit: number) {
+  if (source === "photos") {
+    return ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit });
   }
-  const { assets } = await (source === "camera"
-    ? ImagePicker.launchCameraAsync()
-    : ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit }));
-  return assets ?? [];
+  return (await ImagePicker.requestCameraPermissionsAsync()).granted ? ImagePicker.launchCameraAsync() : "denied";
+}
+
+/** Gives nothing if the user backs out, or if the system denies access, which is then explained. */
+export async function choosePhotos(source: PhotoSource, limit: number): Promise<ImagePicker.ImagePickerAsset[]> {
+  const result = await openPicker(source, limit).catch((error: { code?: string }) => {
+    if (error.code?.includes("PERMISSION")) return "denied" as const;
+    throw error;
+  });
+  if (result !== "denied") return result.assets ?? [];
+  await explainPermission(source);
+  return [];
 }
 
 /** The server can't read HEIC, and a camera's full size would be slow to send. */

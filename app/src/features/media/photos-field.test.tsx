@@ -18,7 +18,6 @@ import { PhotosField } from "./components/photos-field";
 
 jest.mock("expo-image-picker", () => ({
   requestCameraPermissionsAsync: jest.fn(),
-  requestMediaLibraryPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -44,7 +43,6 @@ const tap = async (name) => userEvent.press(await screen.findByRole("button", { 
 beforeEach(() => {
   jest.clearAllMocks();
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  picker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
   picker.launchCameraAsync.mockResolvedValue({ assets: [HEIC] });
   jest.mocked(ImageManipulator.manipulate).mockReturnValue({ resize, renderAsync: async () => ({ saveAsync }) });
   fakeApi.on(mediaRoutes.upload, () => ({ url: `/media/${fakeApi.calls.length}` }));
@@ -73,11 +71,11 @@ test("a photo just taken outlasts a lost connection", async () => {
 });
 
 test.each([
-  ["Take a photo", "requestCameraPermissionsAsync", "Camera access is off"],
-  ["Add photos (0/3)", "requestMediaLibraryPermissionsAsync", "Photo access is off"],
-])("%s, when denied, explains and leads to settings", async (button, request, title) => {
+  ["Take a photo", () => picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false }), "Camera access is off"],
+  ["Add photos (0/3)", () => picker.launchImageLibraryAsync.mockRejectedValueOnce({ code: "ERR_USER_REJECTED_PERMISSIONS" }), "Photo access is off"],
+])("%s, when denied, explains and leads to settings", async (button, deny, title) => {
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
-  picker[request].mockResolvedValue({ granted: false });
+  deny();
   renderScreen(<Editor />);
   await tap(button);
   await screen.findByText(title);
@@ -85,7 +83,7 @@ test.each([
 
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
-  expect(picker.launchImageLibraryAsync).not.toHaveBeenCalled();
+  expect(fakeApi.calls).toEqual([]);
 });
 
 test("a form is not sent without the photos that are still uploading", async () => {

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { useMutation } from "@tanstack/react-query";
 import { getDocumentAsync } from "expo-document-picker";
 
@@ -28,7 +30,9 @@ export function useUploadCalendar(id: string) {
   const upload = useApiMutation(feedRoutes.upload, { quiet: true, timeoutMs: 90_000 });
   const { mutate, error } = useMutation({
     async mutationFn() {
-      const [file] = (await getDocumentAsync({ base64: false })).assets ?? [];
+      // Android copies the file to a folder that Expo Go may not read. The original can be read where it is.
+      const copyToCacheDirectory = Platform.OS !== "android";
+      const [file] = (await getDocumentAsync({ base64: false, copyToCacheDirectory })).assets ?? [];
       if (!file) return;
       if ((file.size ?? 0) > MAX_FEED_BYTES) {
         throw invalid("file", `${file.name} is over ${MAX_FEED_BYTES / 2 ** 20} MB. Export fewer years and try again.`);
