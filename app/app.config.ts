@@ -25,7 +25,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   primaryColor: BRAND_BLUE,
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: appId, supportsTablet: true, associatedDomains: linkedHosts.map((host) => `applinks:${host}`) },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkedHosts.map((host) => `applinks:${host}`),
+  },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: BRAND_BLUE },

@@ -9,7 +9,8 @@ import { MapView } from "./map-view";
 
 jest.mock("expo-constants", () => ({ __esModule: true, default: {} }));
 
-const setKey = (hasKey: boolean) => (Constants.expoConfig = { extra: { hasMapsKey: { ios: !hasKey, android: !hasKey, [Platform.OS]: hasKey } } });
+const setKey = (hasKey: boolean) =>
+  (Constants.expoConfig = { extra: { hasMapsKey: { ios: !hasKey, android: !hasKey, [Platform.OS]: hasKey } } });
 const centre = { lat: 30.25, lng: -97.75 };
 
 test("with a key it is Google's map, which reports presses on pins and on itself", () => {

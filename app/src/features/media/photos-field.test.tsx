@@ -71,8 +71,16 @@ test("a photo just taken outlasts a lost connection", async () => {
 });
 
 test.each([
-  ["Take a photo", () => picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false }), "Camera access is off"],
-  ["Add photos (0/3)", () => picker.launchImageLibraryAsync.mockRejectedValueOnce({ code: "ERR_USER_REJECTED_PERMISSIONS" }), "Photo access is off"],
+  [
+    "Take a photo",
+    () => picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false }),
+    "Camera access is off",
+  ],
+  [
+    "Add photos (0/3)",
+    () => picker.launchImageLibraryAsync.mockRejectedValueOnce({ code: "ERR_USER_REJECTED_PERMISSIONS" }),
+    "Photo access is off",
+  ],
 ])("%s, when denied, explains and leads to settings", async (button, deny, title) => {
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
   deny();
