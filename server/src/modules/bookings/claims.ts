@@ -30,6 +30,7 @@ interface Named {
 const tell = (ctx: Context, booking: BookingRecord, claim: ClaimRow, side: Side, title: string, body: string) =>
   notify(ctx, {
     ...noticeOf(booking, side, title, body),
+    ...(side === "renter" && { kind: "action" as const }),
     link: `${appLink("Bookings", "Claim", { id: booking.id })}?claimId=${claim.id}`,
   });
 

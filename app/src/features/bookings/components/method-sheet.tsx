@@ -20,7 +20,7 @@ export function MethodSheet({
       visible
       title={isDeposit ? "Card for the deposit" : "Another way to pay"}
       actionLabel="Hold"
-      amount={isDeposit ? booking.deposit : booking.total}
+      amount={isDeposit ? booking.deposit - booking.depositTaken : booking.total}
       cardsOnly={isDeposit}
       busy={change.isPending}
       problem={change.error ? messageOf(change.error) : undefined}

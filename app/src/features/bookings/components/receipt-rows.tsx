@@ -7,8 +7,17 @@ import { FigureRow } from "@/components/ui/rows";
 
 import { DEPOSIT_NOTES } from "../labels";
 
-export const DepositRow = ({ booking: { deposit, depositState } }: { booking: Booking }) =>
-  deposit > 0 && <FigureRow label="Deposit" note={DEPOSIT_NOTES[depositState]} value={formatCents(deposit)} />;
+export function DepositRow({ booking: { deposit, depositState, depositTaken } }: { booking: Booking }) {
+  if (deposit === 0) return null;
+  const isHeldAgain = depositTaken > 0 && depositState !== "captured";
+  return (
+    <FigureRow
+      label={isHeldAgain ? "Rest of the deposit" : "Deposit"}
+      note={DEPOSIT_NOTES[depositState]}
+      value={formatCents(isHeldAgain ? deposit - depositTaken : deposit)}
+    />
+  );
+}
 
 export const ReceiptRows = ({ booking, receipt }: { booking: Booking; receipt: Receipt }) => (
   <>

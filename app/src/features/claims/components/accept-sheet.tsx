@@ -29,7 +29,7 @@ export function AcceptSheet({ claim, onClose }: { claim: ClaimWithDeposit; onClo
       {rest > 0 && <FigureRow label="Charged now" value={formatCents(rest)} />}
       <Divider />
       <FigureRow strong label="You pay in all" value={formatCents(amount)} />
-      <Muted>This ends the claim. Support doesn't review it, and the protection plan pays nothing.</Muted>
+      <Muted>This ends the claim. Support does not review it, and the protection plan pays nothing.</Muted>
     </>
   );
   if (rest > 0) {

@@ -64,7 +64,7 @@ const EarlierVersion = ({
     <Muted variant="bodySmall">Changed by the owner {describeInstant(replacedAt)}</Muted>
     <Text variant="bodyMedium">{description}</Text>
     <PhotoStrip urls={photos} label="Earlier claim photo" width={88} />
-    <Text variant="titleSmall">The renter's answer to it</Text>
+    <Text variant="titleSmall">How the renter answered it</Text>
     <Text variant="bodyMedium">{answer}</Text>
     <PhotoStrip urls={answerPhotos} label="Renter's earlier photo" width={88} />
   </TintedCard>
