@@ -4,7 +4,8 @@ import { milesBetween } from "@peer-rental/core/places";
 
 import { inTransaction } from "../../src/kernel/context.ts";
 import { accountDeleted, accountSuspended, updateUser } from "../../src/modules/accounts/index.ts";
-import { countListingView, readListing, setListingSold } from "../../src/modules/listings/index.ts";
+import { countListingView } from "../../src/modules/listings/changes.ts";
+import { readListing, setListingSold } from "../../src/modules/listings/index.ts";
 import { createListing, listingFields } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { AUSTIN, serverForSuite } from "../support/server.ts";

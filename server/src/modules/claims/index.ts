@@ -1,10 +1,11 @@
 import { adminClaimRoutes, claimRoutes } from "@peer-rental/core/claims";
+import { moderationRoutes } from "@peer-rental/core/moderation";
 
 import { endpoint } from "../../http/endpoint.ts";
 import type { Context } from "../../kernel/context.ts";
 import type { Module } from "../../kernel/module.ts";
 import { type ActionCall, act, actAsAdmin, paymentUnconfirmed, readRecord, refusePayment } from "../bookings/index.ts";
-import { waitingClaims } from "../moderation/index.ts";
+import { countQueues } from "../moderation/index.ts";
 import { followPayout, transferListener } from "./payout.ts";
 import { countOpenClaims, listClaims, showBookingClaim, showCase, showClaim, showLatestClaim } from "./reads.ts";
 
@@ -53,6 +54,7 @@ const endpoints = [
     );
   }),
 
+  endpoint(moderationRoutes.queues, async (ctx) => ({ ...(await countQueues(ctx)), claims: await countOpenClaims(ctx) })),
   endpoint(adminClaimRoutes.queue, (ctx, { user, query }) => listClaims(ctx, query, user)),
   endpoint(adminClaimRoutes.read, (ctx, { user, params }) => showCase(ctx, params.id, user)),
 
@@ -74,5 +76,5 @@ const endpoints = [
 export const claimsModule: Module = {
   endpoints,
   jobs: [followPayout],
-  listeners: [transferListener, waitingClaims.on(countOpenClaims)],
+  listeners: [transferListener],
 };

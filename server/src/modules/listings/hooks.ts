@@ -9,6 +9,3 @@ export const listingCopied = defineHook<{ sourceId: string; copyId: string }>();
 
 /** Asked when someone other than the owner reads a listing. One `true` shows them its address and exact point. */
 export const addressViewers = defineHook<{ listingId: string; viewerId: string }, boolean>();
-
-/** Runs, outside any transaction, each time someone other than the owner reads an active listing. Keep it cheap. */
-export const listingViewed = defineHook<{ listing: ListingRow; viewerId: string }>();

@@ -3,10 +3,11 @@ import { accountListeners } from "./account-events.ts";
 import { endpoints } from "./endpoints.ts";
 import { photoListeners } from "./photos.ts";
 import { comeBackJob } from "./switching.ts";
+import { forgetVisitors } from "./views.ts";
 
-export { changeListing, countListingView, setListingBadge, setListingRating } from "./changes.ts";
+export { changeListing, setListingBadge, setListingRating } from "./changes.ts";
 export { editListing } from "./editing.ts";
-export { addressViewers, listingChanged, listingCopied, listingViewed } from "./hooks.ts";
+export { addressViewers, listingChanged, listingCopied } from "./hooks.ts";
 export { removedPhotos } from "./photos.ts";
 export { listingsOf, lockListings, readListing, readListings, readOwnListing } from "./reads.ts";
 export { showListing } from "./showing.ts";
@@ -16,6 +17,6 @@ export type { ListingRow } from "./tables.ts";
 
 export const listingsModule: Module = {
   endpoints,
-  jobs: [comeBackJob],
+  jobs: [comeBackJob, forgetVisitors],
   listeners: [...accountListeners, ...photoListeners],
 };

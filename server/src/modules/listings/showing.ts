@@ -7,7 +7,8 @@ import { mapPage, pageById } from "../../db/paging.ts";
 import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
-import { addressViewers, listingViewed } from "./hooks.ts";
+import { addressViewers } from "./hooks.ts";
+import { noteVisit } from "./views.ts";
 import { todayIn } from "./switching.ts";
 import type { ListingRow } from "./tables.ts";
 
@@ -56,7 +57,7 @@ export async function showListing(ctx: Context, viewer: Actor, id: string): Prom
 
   const seesAddress = (await addressViewers.run(ctx, { listingId: id, viewerId: viewer.id })).includes(true);
   if (row.takedownReason !== null && !seesAddress && !viewer.isAdmin) throw notFound("listing");
-  if (row.active) await listingViewed.run(ctx, { listing: row, viewerId: viewer.id });
+  if (row.active) await noteVisit(ctx, id, viewer.id);
   return {
     ...publicView(ctx, row),
     ...(seesAddress && addressOf(row)),

@@ -3,7 +3,6 @@ import { marketingRoutes } from "@peer-rental/core/marketing";
 import { endpoint } from "../../http/endpoint.ts";
 import type { Module } from "../../kernel/module.ts";
 import { pagePerformance, promote } from "./promotions.ts";
-import { countViews, forgetVisitors } from "./views.ts";
 
 export const marketingModule: Module = {
   endpoints: [
@@ -13,6 +12,4 @@ export const marketingModule: Module = {
       return {};
     }),
   ],
-  jobs: [forgetVisitors],
-  listeners: [countViews],
 };

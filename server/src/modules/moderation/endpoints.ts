@@ -9,7 +9,7 @@ import { latestIdentityCheck, readUser, searchUsers } from "../accounts/index.ts
 import { type Ruling, listAdminActions } from "./audit.ts";
 import { listFlags, readFlag } from "./flag-queue.ts";
 import { approveIdentity, listWaitingIdentities, refuseIdentity, submitIdentity } from "./identity-queue.ts";
-import { countQueues, toAccountRecord } from "./overview.ts";
+import { toAccountRecord } from "./overview.ts";
 import { reinstate, suspend } from "./suspensions.ts";
 
 const ruleWith =
@@ -20,7 +20,6 @@ const ruleWith =
   };
 
 export const moderationEndpoints = [
-  endpoint(routes.queues, countQueues),
   endpoint(routes.auditLog, (ctx, { query }) => listAdminActions(ctx, query)),
 
   endpoint(accountRoutes.submitIdentity, (ctx, { user, body }) => submitIdentity(ctx, user.id, body)),

@@ -2,7 +2,6 @@ import type { AccountRecord } from "@peer-rental/core/moderation";
 
 import type { Context } from "../../kernel/context.ts";
 import { type UserRow, toUser } from "../accounts/index.ts";
-import { waitingClaims } from "./hooks.ts";
 
 export const toAccountRecord = (row: UserRow): AccountRecord => ({
   ...toUser(row),
@@ -11,10 +10,9 @@ export const toAccountRecord = (row: UserRow): AccountRecord => ({
 
 export async function countQueues(ctx: Context) {
   const count = ctx.db.fn.countAll<number>().as("count");
-  const [identities, flags, [claims = 0]] = await Promise.all([
+  const [identities, flags] = await Promise.all([
     ctx.db.selectFrom("identityChecks").select(count).where("status", "=", "pending").executeTakeFirstOrThrow(),
     ctx.db.selectFrom("flags").select(count).where("status", "=", "open").executeTakeFirstOrThrow(),
-    waitingClaims.run(ctx),
   ]);
-  return { identities: identities.count, flags: flags.count, claims };
+  return { identities: identities.count, flags: flags.count };
 }

@@ -2,7 +2,8 @@ import { HOUR_MS, type LocalDate } from "@peer-rental/core/time";
 
 import { defineChore } from "../../jobs/job.ts";
 import { utcToday } from "../../kernel/clock.ts";
-import { countListingView, listingViewed } from "../listings/index.ts";
+import type { Context } from "../../kernel/context.ts";
+import { countListingView } from "./changes.ts";
 
 declare module "../../db/schema.ts" {
   interface Tables {
@@ -11,16 +12,17 @@ declare module "../../db/schema.ts" {
 }
 
 /** One person counts once a day, however often their app fetches the listing. */
-export const countViews = listingViewed.on(async (ctx, { listing, viewerId }) => {
+export async function noteVisit(ctx: Context, listingId: string, viewerId: string): Promise<void> {
   const firstToday = await ctx.db
     .insertInto("listingVisits")
-    .values({ day: utcToday(ctx.clock), listingId: listing.id, viewerId })
+    .values({ day: utcToday(ctx.clock), listingId, viewerId })
     .onConflict((conflict) => conflict.doNothing())
     .returning("day")
     .executeTakeFirst();
-  if (firstToday) await countListingView(ctx, listing.id);
-});
+  if (firstToday) await countListingView(ctx, listingId);
+}
 
+/** Its kind is stored in the database, so it keeps the name that it was released with. */
 export const forgetVisitors = defineChore("marketing.forget-visitors", HOUR_MS, async (ctx) => {
   await ctx.db.deleteFrom("listingVisits").where("day", "<", utcToday(ctx.clock)).execute();
 });
