@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { type Expression, sql } from "kysely";
 
 import { anyOf } from "../db/schema.ts";
 import type { Context } from "../kernel/context.ts";
@@ -51,6 +51,10 @@ export async function schedule(ctx: Context, ...appointments: Appointment[]): Pr
     .execute();
 }
 
+/** Builds the delete of a job for some subjects, for a caller that makes it part of a larger statement. */
+export const unscheduling = ({ db }: Context, job: Pick<Job, "kind">, subjects: Expression<string>) =>
+  db.deleteFrom("jobs").where("kind", "=", job.kind).where("subject", "=", subjects);
+
 export async function unschedule(ctx: Context, job: Pick<Job, "kind">, ...subjects: string[]): Promise<void> {
-  await ctx.db.deleteFrom("jobs").where("kind", "=", job.kind).where("subject", "=", anyOf(subjects, "text")).execute();
+  await unscheduling(ctx, job, anyOf(subjects, "text")).execute();
 }

@@ -6,7 +6,7 @@ import type { Cents } from "@peer-rental/core/money";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { anyId, hidden } from "../../db/schema.ts";
-import { unschedule } from "../../jobs/job.ts";
+import { unscheduling } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { lockMoney, subjectColumns } from "../ledger/index.ts";
@@ -88,13 +88,13 @@ export async function claimHolds(ctx: Context, holdIds: string[]): Promise<boole
       where id = ${anyId(holdIds)} and status = 'succeeded' and not releasing
         and (claim_by is null or claim_by > ${hidden(ctx.clock.now(), "timestamptz")})
       order by id for no key update
-    )
-    update payment_operations set claim_by = null
-    where id = any(array(select id from live)) and (select count(*) from live) = ${holdIds.length}
-    returning id`.execute(ctx.db);
-  if (claimed.length < holdIds.length) return false;
-  await unschedule(ctx, FOLLOW_UP, ...holdIds);
-  return true;
+    ), claimed as (
+      update payment_operations set claim_by = null
+      where id = any(array(select id from live)) and (select count(*) from live) = ${holdIds.length}
+      returning id
+    ), unscheduled as (${unscheduling(ctx, FOLLOW_UP, sql`any(array(select id::text from claimed))`)})
+    select id from claimed`.execute(ctx.db);
+  return claimed.length === holdIds.length;
 }
 
 /** Gives the hold's open or successful capture if it has one, and otherwise records a new one. */
