@@ -54,7 +54,10 @@ const endpoints = [
     );
   }),
 
-  endpoint(moderationRoutes.queues, async (ctx) => ({ ...(await countQueues(ctx)), claims: await countOpenClaims(ctx) })),
+  endpoint(moderationRoutes.queues, async (ctx) => ({
+    ...(await countQueues(ctx)),
+    claims: await countOpenClaims(ctx),
+  })),
   endpoint(adminClaimRoutes.queue, (ctx, { user, query }) => listClaims(ctx, query, user)),
   endpoint(adminClaimRoutes.read, (ctx, { user, params }) => showCase(ctx, params.id, user)),
 

@@ -8,9 +8,9 @@ import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { personIn } from "../accounts/index.ts";
 import { addressViewers } from "./hooks.ts";
-import { noteVisit } from "./views.ts";
 import { todayIn } from "./switching.ts";
 import type { ListingRow } from "./tables.ts";
+import { noteVisit } from "./views.ts";
 
 type ShownRow = ListingRow & Pick<Listing, "owner" | "views">;
 
