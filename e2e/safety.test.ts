@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { sendMessage } from "../server/src/modules/messages/index.ts";
+import { newRental } from "../server/test/support/bookings.ts";
 import { createListing } from "../server/test/support/listings.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
@@ -43,6 +44,24 @@ describe.skipIf(!hasChromium)("contact and safety", () => {
     await phone.inspect("safety-blocked-list");
     await phone.tap("Unblock Sample renter");
     await phone.see("You haven't blocked anyone");
+  });
+
+  test("an owner is told why a booked listing can't be archived, and archives it once it is free", async () => {
+    const { owner, path } = await newRental(server);
+    const phone = await open(owner, "/my-listings");
+    async function archive() {
+      await phone.tap("More for Utility trailer");
+      await phone.tap("Archive");
+      await phone.see("Archive Utility trailer?");
+      await phone.tap("Archive");
+    }
+    await archive();
+    await phone.see("has an open request or booking");
+    await phone.shot("safety-not-archived");
+    await phone.tap("OK");
+    await owner.post(`${path}/decline`);
+    await archive();
+    await phone.control("More for Utility trailer").waitFor({ state: "detached" });
   });
 
   test("a person adds a phone number, chooses what it gets, and agrees to the terms", async () => {

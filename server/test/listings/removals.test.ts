@@ -35,7 +35,14 @@ test("archiving waits for a booking, then hides the listing everywhere and leave
   expect([await archive(renter), await archive(), await archive()]).toEqual([404, 200, 200]);
 
   const search = `/listings?lat=${AUSTIN.lat}&lng=${AUSTIN.lng}`;
-  for (const list of ["/me/listings", search, "/marketing/listings", "/tracking"]) {
+  for (const list of [
+    "/me/listings",
+    search,
+    "/marketing/listings",
+    "/tracking",
+    "/calendar/fleet",
+    "/service-records",
+  ]) {
     expect(JSON.stringify(await owner.get(list)), list).not.toContain(listing.id);
   }
   expect((await renter.try.get(`/listings/${listing.id}`)).status).toBe(404);
@@ -54,4 +61,15 @@ test("archiving waits for a sale", async () => {
   expect((await owner.try.delete(`/listings/${id}`)).status).toBe(409);
   await owner.post(`/sales/${sale.id}/cancel`);
   await owner.delete(`/listings/${id}`);
+});
+
+test("archiving waits for a rental made elsewhere", async () => {
+  const owner = await server.user({ owner: true });
+  const { id } = await createListing(owner);
+  await owner.post(`/listings/${id}/outside-rentals`, {
+    start: "2027-08-02",
+    end: "2027-08-03",
+    name: "Sample neighbor",
+  });
+  expect((await owner.try.delete(`/listings/${id}`)).status).toBe(409);
 });

@@ -167,6 +167,7 @@ export async function readFleet(
     .selectFrom("listings")
     .selectAll()
     .where("ownerId", "=", ownerId)
+    .where("archivedAt", "is", null)
     .where(
       // A listing that is no longer for rent keeps its row until its last rental is back.
       sql<boolean>`(for_rent or exists (

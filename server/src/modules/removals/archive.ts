@@ -20,6 +20,15 @@ async function refuseIfInUse({ db }: Context, listingId: string): Promise<void> 
       "This item has an open request or booking. Turn it off for now, and archive it when that has ended.",
     );
 
+  const outside = await db
+    .selectFrom("blocks")
+    .select("id")
+    .where("listingId", "=", listingId)
+    .where("stage", "in", ["reserved", "out"])
+    .limit(1)
+    .executeTakeFirst();
+  if (outside) throw conflict("A rental that you made elsewhere is still open. End it in the calendar first.");
+
   const sale = await db
     .selectFrom("sales")
     .select("id")

@@ -17,7 +17,8 @@ const selectRecords = (ctx: Context, ownerId: string) =>
     .leftJoin("units", (join) => join.onRef("units.id", "=", "record.unitId").on("listings.quantity", ">", 1))
     .selectAll("record")
     .select(["listings.title as listingTitle", "listings.timeZone", "units.name as unitName"])
-    .where("record.ownerId", "=", ownerId);
+    .where("record.ownerId", "=", ownerId)
+    .where("listings.archivedAt", "is", null);
 
 function toRecord(
   ctx: Context,

@@ -31,3 +31,6 @@ export const useEditListing = ({ quiet = false } = {}) =>
 
 export const useModerateListing = (move: "takeDown" | "restore") =>
   useApiMutation(listingRoutes[move], { quiet: true, refreshes: ["search", "moderation"] });
+
+export const useArchiveListing = () =>
+  useApiMutation(listingRoutes.archive, { quiet: true, refreshes: ["search", "calendar"] });

@@ -9,13 +9,16 @@ import { DateSheet } from "@/components/dates/date-sheets";
 import { BareToggle } from "@/components/ui/form/toggle";
 import { IconAction } from "@/components/ui/icon-action";
 import { type MenuChoice, MoreMenu } from "@/components/ui/overlay/more-menu";
+import { askToConfirm, showOutcome } from "@/components/ui/overlay/prompts";
 import { Photo } from "@/components/ui/photo";
 import { Fill, Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
+import { messageOf } from "@/lib/api-client";
 import { GAP, RADIUS, TARGET, useColors } from "@/lib/theme";
+import { showToast } from "@/lib/toast";
 
-import { useEditListing } from "../../api/listings";
+import { useArchiveListing, useEditListing } from "../../api/listings";
 import { describeOff, describeWhereabouts } from "../../labels";
 
 export function OwnListingCard({ listing, whereabouts }: { listing: Listing; whereabouts?: Whereabouts | null }) {
@@ -23,19 +26,36 @@ export function OwnListingCard({ listing, whereabouts }: { listing: Listing; whe
   const go = useGo();
   const colors = useColors();
   const edit = useEditListing();
+  const archive = useArchiveListing();
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const change = (body: ListingChanges) => edit.mutate({ params: { id }, body });
+
+  async function confirmArchiving() {
+    const isSure = await askToConfirm({
+      title: `Archive ${title}?`,
+      message: "It leaves your listings, calendar and storefront for good. Past bookings and receipts stay.",
+      confirmLabel: "Archive",
+      destructive: true,
+    });
+    if (!isSure) return;
+    await archive.mutateAsync({ params: { id } }).then(
+      () => showToast(`${title} is archived.`),
+      (error) => showOutcome({ icon: "alert-circle-outline", title: "Not archived", message: messageOf(error) }),
+    );
+  }
 
   const canSwitch = !listing.sold && !listing.takedownReason;
   const isOn = edit.isPending ? edit.variables.body?.active === true : active;
   const view = () => go.navigate("Listing", { id });
   const pause = { icon: "calendar-clock", label: "Turn off until a date", onPress: () => setIsChoosingDate(true) };
+  const copy = { icon: "content-copy", label: "Copy", onPress: () => go.navigate("ListingEditor", { copyOf: id }) };
   const choices: MenuChoice[] = [
     { icon: "pencil-outline", label: "Edit", onPress: () => go.navigate("ListingEditor", { id }) },
-    { icon: "content-copy", label: "Copy", onPress: () => go.navigate("ListingEditor", { copyOf: id }) },
+    ...(listing.takedownReason ? [] : [copy]),
     ...(listing.quantity > 1 ? [{ icon: "numeric", label: "Units", onPress: () => go.navigate("Units", { id }) }] : []),
     { icon: "eye-outline", label: "View", onPress: view },
     ...(canSwitch ? [pause] : []),
+    { icon: "archive-outline", label: "Archive", onPress: () => void confirmArchiving() },
   ];
 
   const status = describeWhereabouts(listing, whereabouts);
