@@ -24,11 +24,13 @@ export const MAX_STOREFRONT_ADDRESSES = 20;
 
 export const storefrontEntrySchema = z.object({
   slug: slugSchema,
-  bio: typedText("The bio", 600).default(""),
-  /** Left out, the banner stays as it is. */
+  bio: typedText("The bio", 600),
   banner: photoUrlSchema.nullish(),
 });
-export type StorefrontEntry = z.output<typeof storefrontEntrySchema>;
+
+/** A field that is left out stays as it is. A new storefront needs its `slug`. */
+const storefrontChangesSchema = storefrontEntrySchema.partial();
+export type StorefrontChanges = z.output<typeof storefrontChangesSchema>;
 
 const storefrontSchema = z.object({
   ownerId: idSchema,
@@ -67,7 +69,7 @@ export const storefrontRoutes = {
     path: "/me/storefront",
     topic: "storefronts",
     summary: "Publish or change your storefront",
-    body: storefrontEntrySchema,
+    body: storefrontChangesSchema,
     response: storefrontSchema,
   }),
   page: defineRoute({

@@ -201,6 +201,14 @@ describe("with a model", () => {
     expect(JSON.stringify(warnings)).not.toMatch(/private matter/);
   });
 
+  test("a proposal with only a day rate keeps the other rates", async () => {
+    const owner = await server.user({ owner: true });
+    const { id } = await createListing(owner, { rateHour: 1000, rateWeek: 15_000 });
+    model.says("Ask more.", [["draft_rates", { listingId: id, day: 45 }]]);
+    const { drafts } = await owner.post("/agents/pricing/messages", { text: "Any ideas?" });
+    expect(drafts).toMatchObject([{ rates: { rateHour: 1000, rateDay: 4500, rateWeek: 15_000 } }]);
+  });
+
   test("an agent only drafts, only for this owner, and reads renters' words as quoted data", async () => {
     const { owner, neighbour, listing, theirs, conversation } = world;
     await world.askOwner();

@@ -92,3 +92,12 @@ test("an old address leads to the new one, and no rival can take it", async () =
     404, 422,
   ]);
 });
+
+test("a field that a save leaves out stays as it is", async () => {
+  const owner = await newOwner();
+  expect((await owner.try.put("/me/storefront", { bio: "Hello" })).body.errors).toMatchObject([{ path: "slug" }]);
+  await owner.put("/me/storefront", { slug: "first-address", bio: "Hello" });
+  expect(await owner.put("/me/storefront", { slug: "second-address" })).toMatchObject({ bio: "Hello" });
+  expect(await owner.put("/me/storefront", { bio: "Bye" })).toMatchObject({ slug: "second-address", bio: "Bye" });
+  expect(await owner.put("/me/storefront", {})).toMatchObject({ slug: "second-address", bio: "Bye" });
+});

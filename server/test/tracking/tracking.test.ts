@@ -127,3 +127,15 @@ test("a ping with no fix moves nothing, and one bad ping costs no other its plac
   expect(await leaving.shown()).toMatchObject({ speedMph: 0, outsideGeofence: true });
   expect((await partner.try.post("/partner/pings", { pings: [batch[1]] })).status).toBe(422);
 });
+
+test("a new tracker ID keeps the item's settings, and so does a save that leaves one out", async () => {
+  const { owner, listing, shown } = await trackedListing();
+  await owner.put(`/tracking/${listing.id}`, { geofenceMiles: 7 });
+  await owner.put(`/tracking/${listing.id}`, { shared: true });
+  await owner.patch(`/listings/${listing.id}`, { trackerId: "Replacement" });
+  expect(await shown()).toMatchObject({ trackerId: "Replacement", geofenceMiles: 7, shared: true });
+
+  await owner.put(`/tracking/${listing.id}`, { geofenceMiles: null });
+  await owner.patch(`/listings/${listing.id}`, { trackerId: "Third" });
+  expect((await shown()).geofenceMiles).toBeNull();
+});

@@ -1,4 +1,5 @@
-import type { StorefrontEntry } from "@peer-rental/core/storefronts";
+import { invalid } from "@peer-rental/core/api";
+import type { StorefrontChanges } from "@peer-rental/core/storefronts";
 
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
@@ -23,10 +24,13 @@ declare module "../../db/schema.ts" {
 export const findOwnStorefront = (ctx: Context, ownerId: string): Promise<StorefrontRow | undefined> =>
   ctx.db.selectFrom("storefronts").selectAll().where("ownerId", "=", ownerId).executeTakeFirst();
 
-export async function saveStorefront(ctx: Context, ownerId: string, entry: StorefrontEntry): Promise<StorefrontRow> {
+export async function saveStorefront(ctx: Context, ownerId: string, entry: StorefrontChanges): Promise<StorefrontRow> {
   await assertOwner(ctx, ownerId, "open a storefront");
   return inTransaction(ctx, async (ctx) => {
-    await claimAddress(ctx, ownerId, entry.slug);
+    const before = await findOwnStorefront(ctx, ownerId);
+    const slug = entry.slug ?? before?.slug;
+    if (!slug) throw invalid("slug", "Choose a web address.");
+    await claimAddress(ctx, ownerId, slug);
     if (entry.banner)
       await attachPhotos(ctx, {
         uploaderId: ownerId,
@@ -36,11 +40,10 @@ export async function saveStorefront(ctx: Context, ownerId: string, entry: Store
         personal: true,
       });
     announceChange(ctx, [ownerId], ["storefronts"]);
-    const before = await findOwnStorefront(ctx, ownerId);
     const after = await ctx.db
       .insertInto("storefronts")
-      .values({ ownerId, ...entry })
-      .onConflict((conflict) => conflict.column("ownerId").doUpdateSet(entry))
+      .values({ ownerId, slug, bio: "", ...entry })
+      .onConflict((conflict) => conflict.column("ownerId").doUpdateSet({ ownerId, ...entry }))
       .returningAll()
       .executeTakeFirstOrThrow();
     if (before?.banner !== after.banner) await withdrawPhotos(ctx, ownerId, [before?.banner]);

@@ -31,7 +31,9 @@ function StorefrontForm({ published }: { published: Storefront | null }) {
   });
   const banner = useController({ control, name: "banner" });
   const bio = useController({ control, name: "bio" }).field.value;
-  const publish = submit((body) => saving.mutateAsync({ body }).then(() => showToast("Your storefront is published.")));
+  const publish = submit((_entry, body) =>
+    saving.mutateAsync({ body }).then(() => showToast("Your storefront is published.")),
+  );
 
   return (
     <>
