@@ -11,7 +11,7 @@ export function priceItem(item) {
   const { ownerId, title, deposit } = listing;
   const refusal = whyNotBookable(availabilityOf(listing), item);
   return {
-    ...{ ...item, ownerId, title, deposit, deliveryFee: 0, ...priceSpan(listing, item) },
+    ...{ ...item, ownerId, title, deposit, deliveryFee: 0, taxPercent: 0, ...priceSpan(listing, item) },
     ...(refusal && { problem: refusal.message, problemCode: "dates_unavailable" }),
   };
 }
