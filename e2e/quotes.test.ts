@@ -39,7 +39,7 @@ describe.skipIf(!hasChromium)("quotes", () => {
     await owners.seeRefusal("Add at least one item.");
     await owners.tap("Add an item");
     await owners.tap(/^Mitre saw/);
-    expect(await owners.field("Price for these dates").inputValue()).toBe("75");
+    await expect.poll(() => owners.field("Price for these dates").inputValue()).toBe("75");
     await owners.type("Price for these dates", "$60");
     await owners.tap("Add an item");
     await owners.tap(/^Utility trailer/);
@@ -50,7 +50,7 @@ describe.skipIf(!hasChromium)("quotes", () => {
     await owners.seeRefusal("Check the fields marked in red.");
     await owners.inspect("quotes-offer");
     await fillDates(owners, "Dates", "2027-06-04", "2027-06-05");
-    expect(await owners.field("Price for these dates").inputValue()).toBe("80");
+    await expect.poll(() => owners.field("Price for these dates").inputValue()).toBe("80");
     await owners.type("Note (optional)", "The trailer is out on the 3rd.");
     await owners.tap("Send quote");
     await owners.see("Waiting for the renter", "$140.00");

@@ -31,7 +31,7 @@ function Checkout() {
 }
 
 async function addToProject(listing) {
-  renderScreen(<AddItem listingId={listing.id} {...SPAN} />);
+  renderScreen(<AddItem listingId={listing.id} span={SPAN} />);
   await screen.findAllByText("$141.60", {}, SLOW);
   await tap("Add to project");
   await waitFor(() => expect(records.projects[0]?.items).toHaveLength(1));
