@@ -9,7 +9,7 @@ export default function HandoverScreen({ route }: ScreenProps<"Handover">) {
       <LoadedBooking id={route.params.id}>
         {(booking) => (
           <OpenAction action="handover" booking={booking}>
-            <HandoverForm booking={booking} />
+            <HandoverForm booking={booking} lineId={route.params.lineId} />
           </OpenAction>
         )}
       </LoadedBooking>

@@ -11,7 +11,7 @@ export default function ReturnScreen({ route }: ScreenProps<"Return">) {
           const action = booking.side === "owner" ? "return" : "reportReturned";
           return (
             <OpenAction action={action} booking={booking}>
-              <ReturnForm action={action} booking={booking} />
+              <ReturnForm lineId={route.params.lineId} action={action} booking={booking} />
             </OpenAction>
           );
         }}

@@ -17,6 +17,8 @@ export const FEED_READ_MINUTES = 15;
 const calendarSourceSchema = z.object({
   id: idSchema,
   listingId: idSchema,
+  /** Null if its events take every unit. */
+  unitId: idSchema.nullable(),
   kind: z.enum(["upload", "link"]),
   name: z.string(),
   url: z.string().nullable(),
@@ -40,6 +42,8 @@ export const calendarLinkSchema = z.object({
     .pipe(z.url({ protocol: /^https$/, error: ADDRESS_MESSAGE })),
   /** Left empty, it is named after its host. */
   name: typedLine("The name", 60).default(""),
+  /** With no unit named, its events take them all. */
+  unitId: idSchema.nullish(),
 });
 
 const feedAddressesSchema = z.object({ listing: z.string(), fleet: z.string() });
@@ -122,6 +126,8 @@ export const feedRoutes = {
     summary: "The iCalendar feed behind a secret address",
     access: "public",
     params: z.object({ secret: z.string().regex(/^[\w-]{1,100}$/, "That isn't a calendar address.") }),
+    /** With `unit`, only what takes that unit. */
+    query: z.object({ unit: idSchema.optional() }),
     produces: "text/calendar",
     response: z.string(),
   }),

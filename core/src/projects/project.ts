@@ -11,6 +11,13 @@ export const MAX_PROJECT_ITEMS = 50;
 const MAX_PROJECT_NAME = 80;
 export const MAX_ADDRESS = 200;
 
+const QUANTITY_MESSAGE = `Enter a whole number from 1 to ${MAX_PROJECT_ITEMS}.`;
+/** How many units of a listing to add. Each becomes an item of its own. */
+export const itemQuantitySchema = z
+  .int(QUANTITY_MESSAGE)
+  .min(1, QUANTITY_MESSAGE)
+  .max(MAX_PROJECT_ITEMS, QUANTITY_MESSAGE);
+
 export const projectNameSchema = z.object({ name: requiredLine("Project name", MAX_PROJECT_NAME) });
 
 const deliveryFields = {

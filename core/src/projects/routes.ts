@@ -1,6 +1,7 @@
 import { defineRoute, doneSchema, idParams, idSchema, pageOf, pageQuery } from "../api/index.ts";
 import {
   itemChoiceSchema,
+  itemQuantitySchema,
   listingPriceSchema,
   projectNameSchema,
   projectSchema,
@@ -66,7 +67,7 @@ export const projectRoutes = {
     topic: "projects",
     summary: "Add an item, even one that can't be booked as it stands",
     params: idParams,
-    body: itemChoiceSchema.safeExtend({ listingId: idSchema }),
+    body: itemChoiceSchema.safeExtend({ listingId: idSchema, quantity: itemQuantitySchema.optional() }),
     response: projectSchema,
   }),
   changeItem: defineRoute({

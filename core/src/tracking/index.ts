@@ -9,6 +9,7 @@ import {
   pageOf,
   pageQuery,
   requiredLine,
+  typedLine,
 } from "../api/index.ts";
 import { latitudeSchema, longitudeSchema } from "../places/index.ts";
 import { MINUTE_MS } from "../time/index.ts";
@@ -52,7 +53,7 @@ export const trackerSettingsSchema = z.object({
 export type TrackerSettings = z.infer<typeof trackerSettingsSchema>;
 
 const trackedItemSchema = trackerSettingsSchema.extend({
-  /** The same as `listingId`. */
+  /** Its unit. A listing's first unit has the listing's id. */
   id: idSchema,
   listingId: idSchema,
   title: z.string(),
@@ -106,6 +107,23 @@ export const trackingRoutes = {
     summary: "Set a listing's geofence, and whether its position is shown",
     params: idParams,
     body: trackerSettingsSchema.partial(),
+    response: doneSchema,
+  }),
+  ofUnits: defineRoute({
+    method: "GET",
+    path: "/listings/:id/trackers",
+    topic: "tracking",
+    summary: "Which of a listing's units have which trackers",
+    params: idParams,
+    response: z.object({ items: z.array(z.object({ unitId: idSchema, trackerId: z.string() })), nextCursor: z.null() }),
+  }),
+  attach: defineRoute({
+    method: "PUT",
+    path: "/units/:id/tracker",
+    topic: "tracking",
+    summary: "Put a tracker on a unit, or with null take it off. A listing's own `trackerId` is its first unit's",
+    params: idParams,
+    body: z.object({ trackerId: typedLine("The tracker ID", 64).nullable() }),
     response: doneSchema,
   }),
   position: defineRoute({

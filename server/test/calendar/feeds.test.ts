@@ -136,6 +136,17 @@ describe("a linked calendar", () => {
     for (const source of await sources()) await owner.delete(`/calendar/sources/${source.id}`);
   };
 
+  test("that names a unit takes only that one, and goes when the unit does", async () => {
+    await owner.patch(`/listings/${id}`, { quantity: 3 });
+    const unitId = (await owner.get(`/listings/${id}/units`)).items[2].id;
+    serve(JUNE_STAY);
+    await owner.post(`/listings/${id}/calendar/sources`, { url: `${remote.origin}/cabin.ics`, unitId });
+    const freeOnJun4 = async () => (await readCalendar(owner, id)).days[3].freeUnits;
+    expect(await freeOnJun4()).toBe(2);
+    await owner.patch(`/listings/${id}`, { quantity: 2 });
+    expect([await freeOnJun4(), await sources()]).toEqual([2, []]);
+  });
+
   test("is read every 15 minutes and on demand, and removing it frees its dates", async () => {
     const source = await link();
     expect(source).toMatchObject({ kind: "link", name: "127.0.0.1", url: `${remote.origin}/cabin.ics` });
@@ -290,6 +301,15 @@ describe("our own feed", () => {
     const copy = await createListing(owner);
     await importCalendar(owner, copy.id, body);
     expect(await busyInJune(owner, copy.id)).toEqual(ownDays);
+  });
+
+  test("names each event's unit, and can be narrowed to one", async () => {
+    await owner.patch(`/listings/${id}`, { title: "Trailer", quantity: 2 });
+    const [first, second] = (await owner.get(`/listings/${id}/units`)).items;
+    const titlesOn = async (unit) =>
+      new Set((await eventsAt(`${(await addresses()).listing}?unit=${unit.id}`)).map(({ summary }) => summary));
+    expect(await titlesOn(first)).toEqual(new Set(["Blocked: Trailer", "Service: Trailer (#1)"]));
+    expect(await titlesOn(second)).toEqual(new Set(["Blocked: Trailer"]));
   });
 
   test("keeps its events' ids through other edits", async () => {

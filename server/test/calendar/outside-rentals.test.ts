@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { book, bringTo } from "../support/bookings.ts";
 import { busyInJune, days, readCalendar } from "../support/calendar.ts";
 import { createListing } from "../support/listings.ts";
-import { providerTotals } from "../support/payments.ts";
+import { addMethod, providerTotals } from "../support/payments.ts";
 import { AUSTIN, serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite();
@@ -60,6 +60,14 @@ describe("a rental made elsewhere", () => {
     expect((await record({ unitId })).body.unitName).toBe("#3");
     expect((await record({ unitId })).status).toBe(422);
     expect((await record()).body.unitName).toBe("#1");
+  });
+
+  test("keeps the item from being sold or archived", async () => {
+    const { owner, renter, id, record } = await yardOf({ forSale: true, salePrice: 9000 });
+    await record();
+    const order = { paymentMethodId: await addMethod(renter), expectedTotal: 9000 };
+    expect((await renter.try.post(`/listings/${id}/buy`, order)).body.message).toContain("booked by a renter");
+    expect((await owner.try.delete(`/listings/${id}`)).status).toBe(409);
   });
 
   test("is summed apart, whatever the page", async () => {

@@ -145,7 +145,7 @@ describe("approval", () => {
     const { owner, id, rent, approve, statusOf, freeOn } = await yardOf(3);
     const renter = await server.user();
     const item = { listingId: id, ...JUN_3_TO_5 };
-    const crowded = await fillCart(renter, [item, item, item, item]);
+    const crowded = await fillCart(renter, [{ ...item, quantity: 3 }, item]);
     expect(crowded.items.map(({ problem }) => problem)).toEqual([
       ...Array(3).fill(null),
       "Only 3 are free for Jun 3–5, and your other items take them.",
@@ -214,6 +214,23 @@ describe("blocks", () => {
     expect((await owner.get(`/calendar/edits/${editId}/undo`)).declined).toMatchObject([{ bookingId: booking.id }]);
     expect(await statusOf(booking)).toBe("requested");
   });
+});
+
+test("each unit has its own tracker, and the listing's is that of its first", async () => {
+  const { owner, path, units } = await yardOf(3, { trackerId: "unit-a" });
+  await owner.put(`/units/${units[1].id}/tracker`, { trackerId: "unit-b" });
+  expect((await owner.try.put(`/units/${units[2].id}/tracker`, { trackerId: "UNIT-A" })).status).toBe(422);
+  await server.stranger.post("/sandbox/pings", { trackerId: "unit-b", ...AUSTIN, at: server.ctx.clock.now() });
+  const tracked = async () =>
+    (await owner.get("/tracking")).items.map(({ title, lat }) => [title.slice(-2), lat]).sort();
+  expect(await tracked()).toEqual([
+    ["#1", null],
+    ["#2", AUSTIN.lat],
+  ]);
+
+  await owner.delete(`/units/${units[0].id}`);
+  expect(await tracked()).toEqual([["#2", AUSTIN.lat]]);
+  expect((await owner.get(path)).trackerId).toBe("unit-b");
 });
 
 describe("changing units", () => {

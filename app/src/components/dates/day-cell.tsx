@@ -75,14 +75,12 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
         >
           {wall(date).date()}
         </Text>
-        {price && !height ? <DayPrice price={price} color={color} /> : null}
         {dotted && <View style={[styles.dot, price ? styles.dotAbove : styles.dotBelow, { backgroundColor: color }]} />}
       </View>
-      {price && height ? <DayPrice price={price} color={colors.muted} style={styles.priceAtFoot} /> : null}
     </>
   );
 
-  return onPress ? (
+  const cell = onPress ? (
     <TouchableRipple
       role="button"
       aria-label={label}
@@ -98,13 +96,27 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       {face}
     </View>
   );
+  // The price lies over the button and not inside it, as a button's name must hold its visible words in their order.
+  return (
+    <View style={styles.column}>
+      {cell}
+      {price ? (
+        <DayPrice
+          price={price}
+          color={height ? colors.muted : color}
+          style={[styles.price, { bottom: height ? 4 : 8 }]}
+        />
+      ) : null}
+    </View>
+  );
 });
 
 const DISC = 40;
 const SMALL_DISC = 28;
 
 const styles = StyleSheet.create({
-  cell: { width: `${100 / 7}%`, alignItems: "center" },
+  column: { width: `${100 / 7}%` },
+  cell: { alignItems: "center" },
   plain: { height: TARGET, justifyContent: "center" },
   box: { borderTopWidth: 1, paddingTop: 2 },
   band: { position: "absolute", left: 0, right: 0, top: (TARGET - DISC) / 2, height: DISC },
@@ -120,10 +132,10 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   smallDisc: { width: SMALL_DISC, height: SMALL_DISC },
-  abovePrice: { lineHeight: 16 },
+  abovePrice: { lineHeight: 16, marginBottom: 12 },
   struck: { textDecorationLine: "line-through" },
   dot: { position: "absolute", width: 5, height: 5, borderRadius: 3 },
   dotBelow: { bottom: 3 },
   dotAbove: { top: -1 },
-  priceAtFoot: { position: "absolute", bottom: 4 },
+  price: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
 });

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { requiredLine } from "@peer-rental/core/api";
 import { zipSchema } from "@peer-rental/core/places";
-import { type ItemChoice, MAX_ADDRESS, projectNameSchema } from "@peer-rental/core/projects";
+import { type ItemChoice, MAX_ADDRESS, itemQuantitySchema, projectNameSchema } from "@peer-rental/core/projects";
 import type { TimedSpan } from "@peer-rental/core/time";
 
 const destinationSchema = z.object({
@@ -18,6 +18,7 @@ export const itemFormSchema = z
     deliveryAddress: z.string(),
     deliveryZip: z.string(),
     /** Null starts a new project called `name`. */
+    quantity: itemQuantitySchema,
     projectId: z.string().nullable(),
     name: z.string(),
   })

@@ -17,6 +17,16 @@ update service_records set unit_id = listing_id;
 
 alter table calendar_sources add column unit_id uuid references units;
 
+alter table trackers rename listing_id to unit_id;
+alter table trackers
+  drop constraint trackers_listing_id_fkey,
+  add foreign key (unit_id) references units,
+  add column listing_id uuid references listings;
+update trackers set listing_id = unit_id;
+alter table trackers alter listing_id set not null;
+create index trackers_by_listing on trackers (listing_id);
+alter table tracker_pings rename listing_id to unit_id;
+
 alter table blocks add column unit_id uuid references units;
 update blocks set unit_id = listing_id where reason in ('booking', 'service');
 update blocks set reach = null

@@ -28,8 +28,8 @@ export const feedEndpoints = [
     await dropAddress(ctx, user.id, params.id, body.scope);
     return readAddresses(ctx, user.id, params.id, publicOrigin(ctx, request));
   }),
-  endpoint(feedRoutes.feed, async (ctx, { params, reply }) => {
-    const feed = await openFeed(ctx, params.secret);
+  endpoint(feedRoutes.feed, async (ctx, { params, query, reply }) => {
+    const feed = await openFeed(ctx, params.secret, query.unit);
     void reply.type("text/calendar; charset=utf-8").header("cache-control", "private, no-cache");
     return feed;
   }),

@@ -5,6 +5,7 @@ import { ICalCalendar, type ICalEventData, ICalEventRepeatingFreq, foldLines } f
 import {
   DAY_MINUTES,
   type RentalRules,
+  type UnitLabel,
   addMinutes,
   daysTouched,
   hoursOn,
@@ -18,7 +19,7 @@ import type { Context } from "../../kernel/context.ts";
 import { toInstant } from "../../kernel/zones.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { selectBlocks } from "./blocks.ts";
-import { occurrencesIn, seriesOf } from "./occurrences.ts";
+import { occurrencesIn, seriesOf, shareUnit } from "./occurrences.ts";
 import { nowAt } from "./own-listings.ts";
 import { readRules } from "./rules.ts";
 import type { BlockRow } from "./tables.ts";
@@ -38,7 +39,14 @@ const UTC_ZONE = [
   ...["TZOFFSETFROM:+0000", "TZOFFSETTO:+0000", "END:STANDARD", "END:VTIMEZONE", ""],
 ].join("\r\n");
 
-export type FeedListing = Pick<ListingRow, "id" | "title" | "timeZone">;
+export interface FeedListing extends Pick<ListingRow, "id" | "title" | "timeZone"> {
+  units: UnitLabel[];
+}
+
+function titleOf({ title, units }: FeedListing, { unitId }: BlockRow): string {
+  const unit = units.length > 1 && units.find(({ id }) => id === unitId);
+  return unit ? `${title} (${unit.name})` : title;
+}
 
 const isTimed = (taken: Interval) => hasTime(toSpan(taken).start);
 const asIfUtc = (time: WallTime) => new Date(`${time}Z`);
@@ -52,7 +60,7 @@ function timesOf(taken: Interval, timeZone: string): Pick<ICalEventData, "start"
 /** The address is handed to other services, so an event carries no note and no renter's name. */
 const eventOf = (listing: FeedListing, block: BlockRow, taken: Interval): ICalEventData => ({
   id: `${block.weekly ? `${block.originId}-${taken.from.replace(/\D/g, "")}` : block.id}@peer-rental`,
-  summary: `${LABELS[block.reason as keyof typeof LABELS]}: ${listing.title}`,
+  summary: `${LABELS[block.reason as keyof typeof LABELS]}: ${titleOf(listing, block)}`,
   ...timesOf(taken, listing.timeZone),
 });
 
@@ -78,7 +86,7 @@ function repeatingEventOf(listing: FeedListing, block: BlockRow): ICalEventData 
 }
 
 /** Sending imported events back out would make two linked calendars echo each other. */
-async function* eventsOf(ctx: Context, listings: FeedListing[]): AsyncGenerator<ICalEventData> {
+async function* eventsOf(ctx: Context, listings: FeedListing[], unitId?: string): AsyncGenerator<ICalEventData> {
   const ids = listings.map(({ id }) => id);
   const from = addMinutes(startOfDay(nowAt(ctx, { timeZone: "UTC" })), -PAST_DAYS * DAY_MINUTES);
   const ownBlocks = (ids: string[]) => selectBlocks(ctx, ids, { from, until: null }).where("reason", "!=", "imported");
@@ -93,6 +101,7 @@ async function* eventsOf(ctx: Context, listings: FeedListing[]): AsyncGenerator<
     const repeatsEnd = addMinutes(now, (rulesOf(listing.id).horizonDays + REPEAT_MARGIN_DAYS) * DAY_MINUTES);
     await nextTurn();
     for (const block of await ownBlocks([listing.id]).orderBy("starts").execute()) {
+      if (!shareUnit(block, { unitId: unitId ?? null })) continue;
       if (block.weekly && weekly.length > MOST_WRITTEN_OUT) {
         yield repeatingEventOf(listing, block);
         continue;
@@ -106,7 +115,12 @@ async function* eventsOf(ctx: Context, listings: FeedListing[]): AsyncGenerator<
 }
 
 /** The feed in pieces, with a turn for other requests after each, so that a large fleet takes little memory. */
-export async function* writeFeed(ctx: Context, name: string, listings: FeedListing[]): AsyncGenerator<string> {
+export async function* writeFeed(
+  ctx: Context,
+  name: string,
+  listings: FeedListing[],
+  unitId?: string,
+): AsyncGenerator<string> {
   const calendar = new ICalCalendar({
     // ical-generator escapes an event's text, but not the calendar's name.
     name: name.replace(/[\s\p{Cc}\\;,]+/gu, " "),
@@ -114,7 +128,7 @@ export async function* writeFeed(ctx: Context, name: string, listings: FeedListi
   });
   let piece = calendar.toString().slice(0, -FOOT.length);
   let count = 0;
-  for await (const event of eventsOf(ctx, listings)) {
+  for await (const event of eventsOf(ctx, listings, unitId)) {
     piece += foldLines(
       calendar
         .clear()

@@ -4,10 +4,12 @@ import { fillPath, notFound } from "@peer-rental/core/api";
 import { type FeedAddresses, feedRoutes } from "@peer-rental/core/calendar";
 
 import type { Context } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import { newSecret } from "../../kernel/secrets.ts";
 import { readOwnListing } from "../listings/index.ts";
 import { writeFeed } from "./feed-writer.ts";
 import { announceCalendars } from "./own-listings.ts";
+import { readUnits } from "./units.ts";
 
 export async function readAddresses(
   ctx: Context,
@@ -39,7 +41,7 @@ export async function dropAddress(ctx: Context, ownerId: string, listingId: stri
   announceCalendars(ctx, [listing]);
 }
 
-export async function openFeed(ctx: Context, secret: string): Promise<Readable> {
+export async function openFeed(ctx: Context, secret: string, unitId?: string): Promise<Readable> {
   const { subjectId, ownerId } = await ctx.db
     .selectFrom("feedAddresses")
     .selectAll()
@@ -53,5 +55,7 @@ export async function openFeed(ctx: Context, secret: string): Promise<Readable> 
     .where("archivedAt", "is", null)
     .execute();
   const name = isFleet ? "My rentals" : (listings[0]?.title ?? "");
-  return Readable.from(writeFeed(ctx, name, listings), { objectMode: false });
+  const unitsOf = await readUnits(ctx, idsOf(listings));
+  const withUnits = listings.map((listing) => ({ ...listing, units: unitsOf(listing.id) }));
+  return Readable.from(writeFeed(ctx, name, withUnits, unitId), { objectMode: false });
 }

@@ -27,7 +27,7 @@ async function planBlock(ctx: Context, listing: ListingRow, { id, name, unitId, 
   const whole = (await readForPlacing(ctx, [listing], [wanted]))(listing.id);
   const schedule = onUnits(whole, (unit) => !chosenId || unit.id === chosenId);
 
-  const line = { ...wanted, ...rentalTimes(whole.rules, wanted) };
+  const line = { ...wanted, ...rentalTimes(whole.rules, wanted, whole.now) };
   const [placement] = place(schedule, [{ ...line, unitId: present?.unitId, stage: present?.stage }]);
   if (!placement?.unit) throw invalid("start", placement?.refusal.message ?? "", "dates_unavailable");
   const block: BlockRow = { ...rentalBlock(line, placement.unit.id, present), note: name };

@@ -10,6 +10,7 @@ import { withSource } from "./imported-blocks.ts";
 import { announceCalendars } from "./own-listings.ts";
 import { NO_BUSY_TIMES, nextLinkRead, readAgain, readSource, replaceBlocks, storeReading } from "./source-reads.ts";
 import type { SourceRow } from "./tables.ts";
+import { chosenUnitId } from "./units.ts";
 
 const UPLOAD_NAME = "Uploaded file";
 
@@ -50,7 +51,7 @@ async function readOwnSource(ctx: Context, ownerId: string, id: string) {
   return { source, listing };
 }
 
-const addSource = (ctx: Context, fields: Pick<SourceRow, "listingId" | "name" | "url">) =>
+const addSource = (ctx: Context, fields: Pick<SourceRow, "listingId" | "unitId" | "name" | "url">) =>
   ctx.db
     .insertInto("calendarSources")
     .values({ ...fields, id: ctx.newId(), nextReadAt: fields.url ? nextLinkRead(ctx) : null })
@@ -70,7 +71,7 @@ export async function uploadCalendar(ctx: Context, ownerId: string, listingId: s
   const source = await inTransaction(ctx, async (ctx) => {
     await lockListings(ctx, [listingId]);
     const earlier = (await sourcesOf(ctx, listingId)).find(({ url }) => url === null);
-    return earlier ?? addSource(ctx, { listingId, name: UPLOAD_NAME, url: null });
+    return earlier ?? addSource(ctx, { listingId, unitId: null, name: UPLOAD_NAME, url: null });
   });
   await storeReading(ctx, listing, source, reading);
   return presentOne(ctx, source.id);
@@ -88,7 +89,7 @@ export async function linkCalendar(
   ctx: Context,
   ownerId: string,
   listingId: string,
-  link: { url: string; name: string },
+  link: { url: string; name: string; unitId?: string | null },
   commitOnce: CommitOnce<CalendarSource>,
 ) {
   const listing = await readOwnListing(ctx, ownerId, listingId);
@@ -101,7 +102,8 @@ export async function linkCalendar(
   const { id } = await commitOnce(async (ctx) => {
     await lockListings(ctx, [listingId]);
     await assertCanLink(ctx, listingId, url);
-    return presentOne(ctx, (await addSource(ctx, { listingId, name: link.name || hostname, url })).id);
+    const unitId = await chosenUnitId(ctx, listingId, link.unitId);
+    return presentOne(ctx, (await addSource(ctx, { listingId, unitId, name: link.name || hostname, url })).id);
   });
   // If the process dies before this is done, the next read finishes it.
   await storeReading(ctx, listing, await sourceById(ctx, id), reading);

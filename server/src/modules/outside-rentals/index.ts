@@ -14,6 +14,8 @@ import {
   returnOutsideRental,
 } from "./rentals.ts";
 
+export { hasOutsideRentalAhead } from "./reads.ts";
+
 export const outsideRentalsModule: Module = {
   endpoints: [
     endpoint(routes.record, (ctx, { user, params, body }) => recordOutsideRental(ctx, user.id, params.id, body)),

@@ -7,6 +7,7 @@ import { type LocalDate, addDays } from "@peer-rental/core/time";
 import { mapPage, pageById } from "../../db/paging.ts";
 import type { Context } from "../../kernel/context.ts";
 import { nowAt } from "../calendar/index.ts";
+import type { ListingRow } from "../listings/index.ts";
 import type { OutsideRentalRow } from "./tables.ts";
 
 /** The days on which the rentals start. Both are inclusive. */
@@ -60,4 +61,16 @@ const sumOutsideRentals = (ctx: Context, ownerId: string, period: Period) =>
 export async function listOutsideRentals(ctx: Context, ownerId: string, query: PageQuery & Period) {
   const page = await pageById(selectShown(ctx, ownerId, query), query, { column: "rental.id" });
   return { ...mapPage(page, (row) => toRental(ctx, row)), ...(await sumOutsideRentals(ctx, ownerId, query)) };
+}
+
+/** Whether the item is with a customer from elsewhere, or promised to one. Lock the listing first for the answer to hold. */
+export async function hasOutsideRentalAhead(ctx: Context, listing: ListingRow): Promise<boolean> {
+  const rental = await selectOwn(ctx, listing.ownerId)
+    .select("id")
+    .where("listingId", "=", listing.id)
+    .where("returnedAt", "is", null)
+    .where((where) => where("handedOverAt", "is not", null).or("due", ">=", nowAt(ctx, listing)))
+    .limit(1)
+    .executeTakeFirst();
+  return rental !== undefined;
 }

@@ -59,11 +59,12 @@ export async function addItem(
   ctx: Context,
   renterId: string,
   projectId: string,
-  { listingId, ...choice }: ItemChoice & { listingId: string },
+  { listingId, quantity = 1, ...choice }: ItemChoice & { listingId: string; quantity?: number },
 ): Promise<ProjectRow> {
-  await readListing(ctx, listingId);
+  const listing = await readListing(ctx, listingId);
+  if (quantity > listing.quantity) throw invalid("quantity", `The owner has only ${listing.quantity}.`);
   const chosen = await chosenColumns(ctx, renterId, choice);
-  return insertItems(ctx, renterId, projectId, [{ listingId, ...chosen, ...NOT_QUOTED }]);
+  return insertItems(ctx, renterId, projectId, Array<Wish>(quantity).fill({ listingId, ...chosen, ...NOT_QUOTED }));
 }
 
 interface AcceptedQuote {

@@ -3,6 +3,7 @@ import { conflict, notFound } from "@peer-rental/core/api";
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { OFF, changeListing } from "../listings/index.ts";
+import { hasOutsideRentalAhead } from "../outside-rentals/index.ts";
 import { setFeatured } from "../storefronts/index.ts";
 
 async function refuseIfInUse({ db }: Context, listingId: string): Promise<void> {
@@ -45,6 +46,9 @@ export const archiveListing = (ctx: Context, ownerId: string, listingId: string)
     if (listing.ownerId !== ownerId) throw notFound("listing");
     if (listing.archivedAt) return {};
     await refuseIfInUse(ctx, listingId);
+    if (await hasOutsideRentalAhead(ctx, listing)) {
+      throw conflict("This item has a rental made elsewhere. Mark it back or delete it first.");
+    }
     await setFeatured(ctx, { listingId, ownerId }, false);
     announceChange(ctx, [ownerId], ["marketing", "service"]);
     return { ...OFF, trackerId: null, archivedAt: ctx.clock.now() };

@@ -5,6 +5,7 @@ import { type Context, inTransaction } from "../../kernel/context.ts";
 import { assertMayDeal } from "../accounts/index.ts";
 import { assertAmountShown, hasBookingUnderWay } from "../bookings/index.ts";
 import { type ListingRow, lockListings, readListing, setListingSold } from "../listings/index.ts";
+import { hasOutsideRentalAhead } from "../outside-rentals/index.ts";
 import {
   type Operation,
   assertMayPay,
@@ -32,7 +33,7 @@ async function priceIfOnSale(ctx: Context, listing: ListingRow, { buyerId, expec
   if (listing.ownerId === buyerId) throw invalid("listingId", "You can't buy your own item.", "own_listing");
   await assertMayDeal(ctx, buyerId, listing.ownerId);
   const bill = await priceSale(ctx, listing);
-  if (await hasBookingUnderWay(ctx, listing.id)) {
+  if ((await hasBookingUnderWay(ctx, listing.id)) || (await hasOutsideRentalAhead(ctx, listing))) {
     throw conflict("This item is booked by a renter, so it can't be sold until that rental is over.");
   }
   assertAmountShown("The price", totalOf(bill), expectedTotal);

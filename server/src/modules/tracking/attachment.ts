@@ -1,13 +1,15 @@
 import { sql } from "kysely";
 
-import { invalid } from "@peer-rental/core/api";
+import { invalid, notFound } from "@peer-rental/core/api";
 import { DAY_MS } from "@peer-rental/core/time";
 
 import { after as later } from "../../kernel/clock.ts";
-import type { Context } from "../../kernel/context.ts";
+import { type Context, inTransaction } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { accountDeleted } from "../accounts/index.ts";
-import { type ListingRow, listingChanged } from "../listings/index.ts";
+import { lockOwnListing, readUnits } from "../calendar/index.ts";
+import { type ListingRow, editListing, listingChanged, readOwnListing } from "../listings/index.ts";
 import { DEFAULT_GEOFENCE_MILES } from "./geofence.ts";
 
 /** Device IDs are copied off a label, so their case means nothing. */
@@ -29,23 +31,27 @@ async function refuseIfClaimed(ctx: Context, ownerId: string, trackerId: string)
   }
 }
 
-async function followListing(ctx: Context, before: ListingRow | null, after: ListingRow): Promise<void> {
-  const { trackerId } = after;
-  if (trackerId === (before?.trackerId ?? null)) return;
+const selectOnListing = (ctx: Context, listingId: string) =>
+  ctx.db.selectFrom("trackers").select(["unitId", "trackerId"]).where("listingId", "=", listingId);
+
+async function attach(ctx: Context, listing: ListingRow, unitId: string, trackerId: string | null): Promise<void> {
+  const present = await selectOnListing(ctx, listing.id).where("unitId", "=", unitId).executeTakeFirst();
+  if (trackerId === (present?.trackerId ?? null)) return;
 
   // The settings belong to the item, so a new device takes them over.
   const settings = await ctx.db
     .deleteFrom("trackers")
-    .where("listingId", "=", after.id)
+    .where("unitId", "=", unitId)
     .returning(["geofenceMiles", "shared"])
     .executeTakeFirst();
   if (trackerId) {
-    await refuseIfClaimed(ctx, after.ownerId, trackerId);
+    await refuseIfClaimed(ctx, listing.ownerId, trackerId);
     await ctx.db
       .insertInto("trackers")
       .values({
-        listingId: after.id,
-        ownerId: after.ownerId,
+        unitId,
+        listingId: listing.id,
+        ownerId: listing.ownerId,
         trackerId,
         attachedAt: ctx.clock.now(),
         geofenceMiles: DEFAULT_GEOFENCE_MILES,
@@ -53,8 +59,46 @@ async function followListing(ctx: Context, before: ListingRow | null, after: Lis
       })
       .execute();
   }
-  announceChange(ctx, [after.ownerId], ["tracking"]);
+  announceChange(ctx, [listing.ownerId], ["tracking"]);
 }
+
+const unitIdsOf = async (ctx: Context, { id }: ListingRow) => idsOf((await readUnits(ctx, [id]))(id));
+
+/** A listing's own `trackerId` is that of its first unit, which is another one after the first has been removed. */
+async function mirrorFirstUnit(ctx: Context, listing: ListingRow): Promise<void> {
+  const [firstId] = await unitIdsOf(ctx, listing);
+  const trackers = await selectOnListing(ctx, listing.id).execute();
+  const trackerId = trackers.find(({ unitId }) => unitId === firstId)?.trackerId ?? null;
+  if (trackerId !== listing.trackerId) await editListing(ctx, listing.ownerId, listing.id, { trackerId });
+}
+
+async function followListing(ctx: Context, before: ListingRow | null, after: ListingRow): Promise<void> {
+  const hasFewerUnits = before !== null && after.quantity < before.quantity;
+  const hasNewTracker = after.trackerId !== (before?.trackerId ?? null);
+  if (!hasFewerUnits && !hasNewTracker && !after.archivedAt) return;
+
+  // An archived listing gives up all its devices, so that they can go on other items.
+  const unitIds = after.archivedAt ? [] : await unitIdsOf(ctx, after);
+  for (const { unitId } of await selectOnListing(ctx, after.id).execute()) {
+    if (!unitIds.includes(unitId)) await attach(ctx, after, unitId, null);
+  }
+  if (hasNewTracker && unitIds[0]) await attach(ctx, after, unitIds[0], after.trackerId);
+  else if (hasFewerUnits) await mirrorFirstUnit(ctx, after);
+}
+
+export async function listUnitTrackers(ctx: Context, ownerId: string, listingId: string) {
+  await readOwnListing(ctx, ownerId, listingId);
+  return selectOnListing(ctx, listingId).execute();
+}
+
+export const setUnitTracker = (ctx: Context, ownerId: string, unitId: string, trackerId: string | null) =>
+  inTransaction(ctx, async (ctx) => {
+    const unit = await ctx.db.selectFrom("units").select("listingId").where("id", "=", unitId).executeTakeFirst();
+    const listing = unit && (await lockOwnListing(ctx, ownerId, unit.listingId));
+    if (!listing || !(await unitIdsOf(ctx, listing)).includes(unitId)) throw notFound("listing");
+    await attach(ctx, listing, unitId, trackerId);
+    await mirrorFirstUnit(ctx, listing);
+  });
 
 export const attachmentListeners = [
   listingChanged.on((ctx, { before, after }) => followListing(ctx, before, after)),

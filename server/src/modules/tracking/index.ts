@@ -7,7 +7,7 @@ import { publicOrigin } from "../../http/public-url.ts";
 import type { Module } from "../../kernel/module.ts";
 import { hashSecret } from "../../kernel/secrets.ts";
 import { dropAddress, eraseAddress, readAddress } from "./addresses.ts";
-import { attachmentListeners } from "./attachment.ts";
+import { attachmentListeners, listUnitTrackers, setUnitTracker } from "./attachment.ts";
 import { driveSampleTrackers } from "./demo-drive.ts";
 import { pruneOldPings, receivePings, receiveReport } from "./intake.ts";
 import { configureTracker, pageTrackedItems, readSharedPosition, readTrail } from "./positions.ts";
@@ -23,6 +23,14 @@ export const trackingModule: Module = {
     })),
     endpoint(trackingRoutes.configure, async (ctx, { user, params, body }) => {
       await configureTracker(ctx, user.id, params.id, body);
+      return {};
+    }),
+    endpoint(trackingRoutes.ofUnits, async (ctx, { user, params }) => ({
+      items: await listUnitTrackers(ctx, user.id, params.id),
+      nextCursor: null,
+    })),
+    endpoint(trackingRoutes.attach, async (ctx, { user, params, body }) => {
+      await setUnitTracker(ctx, user.id, params.id, body.trackerId || null);
       return {};
     }),
     endpoint(trackingRoutes.position, (ctx, { params }) => readSharedPosition(ctx, params.id)),

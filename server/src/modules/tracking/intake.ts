@@ -34,12 +34,12 @@ export function receivePings(ctx: Context, pings: OwnedPing[]): Promise<number> 
   return inTransaction(ctx, async (ctx) => {
     const trackers = await selectTrackers(ctx)
       .where(deviceIsOneOf(pings.map((ping) => ping.trackerId)))
-      .orderBy("trackers.listingId")
+      .orderBy("trackers.unitId")
       .forUpdate("trackers")
       .execute();
     const journeys = groupByTracker(trackers, pings, after(ctx.clock.now(), CLOCK_DRIFT_MS));
-    const rows = [...journeys].flatMap(([{ listingId }, readings]) =>
-      readings.map(({ lat, lng, at, speedMph }) => ({ listingId, lat, lng, at, speedMph })),
+    const rows = [...journeys].flatMap(([{ unitId }, readings]) =>
+      readings.map(({ lat, lng, at, speedMph }) => ({ unitId, lat, lng, at, speedMph })),
     );
     if (rows.length === 0) return 0;
 
@@ -100,7 +100,7 @@ async function moveTrackers(ctx: Context, journeys: Map<Tracker, Reading[]>): Pr
       speedMph: last.speedMph,
       outsideGeofence,
     };
-    moves.push({ id: tracker.listingId, ...position });
+    moves.push({ id: tracker.unitId, ...position });
     pushFrame(ctx, [tracker.ownerId], { type: "ping", trackerId: tracker.trackerId, ...position });
   }
 
@@ -108,7 +108,7 @@ async function moveTrackers(ctx: Context, journeys: Map<Tracker, Reading[]>): Pr
     update trackers set lat = move.lat, lng = move.lng, at = move.at, speed_mph = move."speedMph", outside_geofence = move."outsideGeofence"
     from jsonb_to_recordset(${jsonb(moves)})
       as move(id uuid, lat float8, lng float8, at timestamptz, "speedMph" float8, "outsideGeofence" boolean)
-    where listing_id = move.id`.execute(ctx.db);
+    where unit_id = move.id`.execute(ctx.db);
   await notify(ctx, ...alerts);
 }
 

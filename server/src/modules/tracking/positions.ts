@@ -17,20 +17,20 @@ function positionOf(ctx: Context, { lat, lng, at, speedMph }: Tracker) {
 
 export async function pageTrackedItems(ctx: Context, ownerId: string, query: PageQuery): Promise<Page<TrackedItem>> {
   const page = await pageById(selectTrackers(ctx).where("trackers.ownerId", "=", ownerId), query, {
-    column: "trackers.listingId",
+    column: "trackers.unitId",
   });
   return mapPage(page, (tracker) => ({ ...tracker, at: null, stale: false, ...positionOf(ctx, tracker) }));
 }
 
-const selectOwn = (ctx: Context, ownerId: string, listingId: string) =>
-  selectTrackers(ctx).where("trackers.listingId", "=", listingId).where("trackers.ownerId", "=", ownerId);
+const selectOwn = (ctx: Context, ownerId: string, unitId: string) =>
+  selectTrackers(ctx).where("trackers.unitId", "=", unitId).where("trackers.ownerId", "=", ownerId);
 
-export async function readTrail(ctx: Context, ownerId: string, listingId: string): Promise<Position[]> {
-  await selectOwn(ctx, ownerId, listingId).executeTakeFirstOrThrow(() => notFound("tracker"));
+export async function readTrail(ctx: Context, ownerId: string, unitId: string): Promise<Position[]> {
+  await selectOwn(ctx, ownerId, unitId).executeTakeFirstOrThrow(() => notFound("tracker"));
   const pings = await ctx.db
     .selectFrom("trackerPings")
     .selectAll()
-    .where("listingId", "=", listingId)
+    .where("unitId", "=", unitId)
     .orderBy("at", "desc")
     .limit(TRAIL_LENGTH)
     .execute();
@@ -40,11 +40,11 @@ export async function readTrail(ctx: Context, ownerId: string, listingId: string
 export function configureTracker(
   ctx: Context,
   ownerId: string,
-  listingId: string,
+  unitId: string,
   settings: Partial<TrackerSettings>,
 ): Promise<void> {
   return inTransaction(ctx, async (ctx) => {
-    const tracker = await selectOwn(ctx, ownerId, listingId)
+    const tracker = await selectOwn(ctx, ownerId, unitId)
       .forUpdate("trackers")
       .executeTakeFirstOrThrow(() => notFound("tracker"));
     const position = positionOf(ctx, tracker);
@@ -53,7 +53,7 @@ export function configureTracker(
     await ctx.db
       .updateTable("trackers")
       .set({ ...settings, outsideGeofence })
-      .where("listingId", "=", listingId)
+      .where("unitId", "=", unitId)
       .execute();
     announceChange(ctx, [ownerId], ["tracking"]);
   });
@@ -64,6 +64,8 @@ export async function readSharedPosition(ctx: Context, listingId: string) {
   const tracker = await selectTrackers(ctx)
     .select(["listings.active", "listings.timeZone"])
     .where("trackers.listingId", "=", listingId)
+    .orderBy("trackers.shared", "desc")
+    .orderBy("units.number")
     .executeTakeFirst();
   const isShown =
     tracker?.shared &&

@@ -1,10 +1,11 @@
-import type { Generated } from "kysely";
+import { type Generated, sql } from "kysely";
 
 import type { Context } from "../../kernel/context.ts";
 
 declare module "../../db/schema.ts" {
   interface Tables {
     trackers: {
+      unitId: string;
       listingId: string;
       ownerId: string;
       trackerId: string;
@@ -19,7 +20,7 @@ declare module "../../db/schema.ts" {
       outsideGeofence: Generated<boolean>;
     };
     trackerAddresses: { ownerId: string; secret: string };
-    trackerPings: { listingId: string; at: Date; lat: number; lng: number; speedMph: number };
+    trackerPings: { unitId: string; at: Date; lat: number; lng: number; speedMph: number };
   }
 }
 
@@ -27,7 +28,11 @@ export const selectTrackers = (ctx: Context) =>
   ctx.db
     .selectFrom("trackers")
     .innerJoin("listings", "listings.id", "trackers.listingId")
+    .innerJoin("units", "units.id", "trackers.unitId")
     .selectAll("trackers")
-    .select(["listings.id", "listings.title", "listings.pickupLat", "listings.pickupLng"]);
+    .select(["units.id", "listings.pickupLat", "listings.pickupLng"])
+    .select(
+      sql<string>`listings.title || case when listings.quantity > 1 then ' · ' || units.name else '' end`.as("title"),
+    );
 
 export type Tracker = Awaited<ReturnType<ReturnType<typeof selectTrackers>["executeTakeFirstOrThrow"]>>;

@@ -9,13 +9,14 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { FormProblem } from "@/components/ui/form/form-problem";
+import { useMarkOutsideRental } from "@/features/outside-rentals/api/rentals";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { useBookingAction } from "../api/bookings";
 import { isLongBeforePickup } from "../arrange-actions";
 import { ACTION_LABELS } from "../labels";
 import { ConditionFields } from "./condition-fields";
-import { LineChoices } from "./line-choices";
+import { LineChoices, tickedAtFirst } from "./line-choices";
 import { LoadedBooking, useBackToBooking } from "./open-action";
 import { ReturnTime } from "./return-time";
 
@@ -68,15 +69,16 @@ function EarlyWarning({ booking, line }: { booking: Booking; line: BookingLine }
   );
 }
 
-export function HandoverForm({ booking }: { booking: Booking }) {
+export function HandoverForm({ booking, lineId }: { booking: Booking; lineId?: string }) {
   const { id, deposit, depositState, now } = booking;
   const backToBooking = useBackToBooking(id);
   const handover = useBookingAction(bookingRoutes.handover);
   const markReturned = useBookingAction(bookingRoutes.return);
+  const markOutsideBack = useMarkOutsideRental("return");
   const [returnTimes, setReturnTimes] = useState<Record<string, string | null>>({});
 
   const lines = booking.lines.filter((line) => line.status === "waiting" && !line.missed);
-  const lineIds = lines.map((line) => line.id);
+  const lineIds = tickedAtFirst(lines, lineId);
   const { control, submit, formState } = useSchemaForm(conditionReportSchema, {
     draft: ["handover", ...lineIds].join(":"),
     defaultValues: { lineIds, photos: [], note: "" },
@@ -87,7 +89,8 @@ export function HandoverForm({ booking }: { booking: Booking }) {
   const early = chosen.find((line) => isLongBeforePickup(line, now));
 
   const send = submit(async (body) => {
-    for (const { bookingId, lineId } of held.map(({ holder }) => holder)) {
+    for (const { bookingId, outsideId, lineId } of held.map(({ holder }) => holder)) {
+      if (outsideId) await markOutsideBack.mutateAsync({ params: { id: outsideId } });
       if (!bookingId) continue;
       const earlier = { lineIds: [lineId], returnedAt: returnTimes[lineId] };
       await markReturned.mutateAsync({ params: { id: bookingId }, body: earlier });

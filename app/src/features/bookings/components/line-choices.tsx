@@ -9,6 +9,12 @@ import { Labelled } from "@/components/ui/form/labelled";
 import { Muted } from "@/components/ui/typography";
 import { ItemLine } from "@/features/projects/components/item-line";
 
+/** The line that the form was opened for, or else all of them. */
+export function tickedAtFirst(lines: BookingLine[], lineId?: string): string[] {
+  const ids = lines.map(({ id }) => id);
+  return lineId && ids.includes(lineId) ? [lineId] : ids;
+}
+
 /** Which of a booking's lines an action is about. With only one, there is nothing to choose. */
 export function LineChoices<Values extends FieldValues, Output>({
   control,

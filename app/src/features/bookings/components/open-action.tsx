@@ -16,7 +16,7 @@ interface Props {
 
 /** Shows an action's form, or why the action is closed. A form that has been shown stays, so nothing typed vanishes. */
 export function OpenAction({ action, booking, children }: Props) {
-  const backToBooking = useBackToBooking(booking.id);
+  const go = useGo();
   const isOpen = booking.actions.includes(action);
   const [wasOpen, setWasOpen] = useState(isOpen);
   if (isOpen && !wasOpen) setWasOpen(true);
@@ -26,7 +26,7 @@ export function OpenAction({ action, booking, children }: Props) {
       icon="calendar-lock-outline"
       title="That can't be done now"
       message={booking.refusals?.[action] ?? STATUS_SENTENCES[booking.status]}
-      action={{ label: "Open the booking", onPress: backToBooking }}
+      action={{ label: "Open the booking", onPress: () => go.popTo("Booking", { id: booking.id }) }}
     />
   );
 }
@@ -35,7 +35,8 @@ export const LoadedBooking = ({ id, children }: { id: string; children: (booking
   <Loaded query={useBooking(id)}>{children}</Loaded>
 );
 
+/** A form that was opened from Today goes back to Today, where the next handover waits. */
 export function useBackToBooking(id: string) {
   const go = useGo();
-  return () => go.popTo("Booking", { id });
+  return () => (go.getState().routes.at(-2)?.name === "Today" ? go.goBack() : go.popTo("Booking", { id }));
 }

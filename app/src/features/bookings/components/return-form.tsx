@@ -11,7 +11,7 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 import { useBookingAction } from "../api/bookings";
 import { ACTION_LABELS } from "../labels";
 import { ConditionFields } from "./condition-fields";
-import { LineChoices } from "./line-choices";
+import { LineChoices, tickedAtFirst } from "./line-choices";
 import { useBackToBooking } from "./open-action";
 import { ReturnTime } from "./return-time";
 
@@ -27,13 +27,21 @@ const WORDS = {
 };
 
 /** The owner marks items returned, or the renter says that they are. */
-export function ReturnForm({ booking, action }: { booking: Booking; action: keyof typeof WORDS }) {
+export function ReturnForm({
+  booking,
+  action,
+  lineId,
+}: {
+  booking: Booking;
+  action: keyof typeof WORDS;
+  lineId?: string;
+}) {
   const { id } = booking;
   const isOwner = action === "return";
   const backToBooking = useBackToBooking(id);
   const mutation = useBookingAction(bookingRoutes[action]);
   const lines = booking.lines.filter(({ status }) => status === "out" || (isOwner && status === "reported"));
-  const lineIds = lines.map((line) => line.id);
+  const lineIds = tickedAtFirst(lines, lineId);
   const { control, submit, formState } = useSchemaForm(returnSchema, {
     draft: [action, ...lineIds].join(":"),
     defaultValues: { lineIds, photos: [], note: "", returnedAt: null },

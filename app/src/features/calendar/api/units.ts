@@ -1,4 +1,5 @@
 import { unitRoutes } from "@peer-rental/core/calendar";
+import { trackingRoutes } from "@peer-rental/core/tracking";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useApiQuery } from "@/hooks/use-api-query";
@@ -8,6 +9,11 @@ export const useUnits = (listingId: string) =>
 
 export const useChangeUnit = ({ quiet = false } = {}) =>
   useApiMutation(unitRoutes.change, { quiet, refreshes: ["bookings", "service", "tracking"] });
+
+export const useUnitTrackers = (listingId: string) =>
+  useApiQuery(trackingRoutes.ofUnits, { params: { id: listingId } });
+
+export const useAttachTracker = () => useApiMutation(trackingRoutes.attach, { quiet: true, refreshes: ["listings"] });
 
 export const useRemoveUnit = () =>
   useApiMutation(unitRoutes.remove, { refreshes: ["listings", "bookings", "service"] });

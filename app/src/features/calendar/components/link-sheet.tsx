@@ -5,11 +5,12 @@ import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
 import { useLinkCalendar } from "../api/feeds";
+import { UnitField } from "./unit-input";
 
 export function LinkSheet({ listingId, onClose }: { listingId: string; onClose: () => void }) {
   const link = useLinkCalendar();
   const { control, submit } = useSchemaForm(calendarLinkSchema, {
-    defaultValues: { url: "", name: "" },
+    defaultValues: { url: "", name: "", unitId: null },
     draft: `calendar-link:${listingId}`,
   });
   const save = submit((body) => link.mutateAsync({ params: { id: listingId }, body }).then(onClose));
@@ -37,6 +38,7 @@ export function LinkSheet({ listingId, onClose }: { listingId: string; onClose: 
         hint="Shown on the days that it blocks."
         onSubmitEditing={save}
       />
+      <UnitField control={control} name="unitId" listingId={listingId} noneLabel="All units" />
     </SubmitSheet>
   );
 }

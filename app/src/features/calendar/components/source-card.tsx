@@ -16,6 +16,8 @@ import { useColors } from "@/lib/theme";
 import { describeInstant } from "@/utils/instants";
 
 import { useConfirmEmptySource, useRefreshSource, useUnlinkSource } from "../api/feeds";
+import { useUnits } from "../api/units";
+import { nameItem } from "../labels";
 
 export function SourceCard({ source }: { source: CalendarSource }) {
   const { id, kind, name, lastReadAt, blockCount, warning, awaitsConfirmation, clashes } = source;
@@ -24,6 +26,7 @@ export function SourceCard({ source }: { source: CalendarSource }) {
   const refresh = useRefreshSource();
   const confirmEmpty = useConfirmEmptySource();
   const unlink = useUnlinkSource();
+  const unit = useUnits(source.listingId).data?.items.find(({ id }) => id === source.unitId);
   const isLink = kind === "link";
 
   async function remove() {
@@ -46,7 +49,7 @@ export function SourceCard({ source }: { source: CalendarSource }) {
       <Row gap={12}>
         <Icon source={isLink ? "link-variant" : "file-outline"} size={24} color={colors.primary} />
         <Fill gap={0}>
-          <Text variant="titleMedium">{name}</Text>
+          <Text variant="titleMedium">{nameItem(name, unit?.name)}</Text>
           <Muted>
             {countOf(blockCount, "block")} · {lastReadAt ? `Last read ${describeInstant(lastReadAt)}` : "Not read yet"}
           </Muted>

@@ -1,9 +1,11 @@
 import { useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
 
 import type { UnitLabel } from "@peer-rental/core/calendar";
 
 import { SheetInput } from "@/components/dates/date-fields";
+import type { Bound } from "@/components/ui/form/bound";
 import { ChoiceRow } from "@/components/ui/form/choices";
 import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
 
@@ -34,7 +36,14 @@ export function UnitChoiceSheet(props: UnitChoice & { units: UnitLabel[]; onClos
 }
 
 /** Chooses one of a listing's units. For a listing of one item it shows nothing. */
-export function UnitInput({ listingId, problem, ...choice }: UnitChoice & { listingId: string; problem?: string }) {
+export function UnitField<Values extends FieldValues, Output>({
+  control,
+  name,
+  listingId,
+  noneLabel,
+}: Bound<Values, Output> & { listingId: string; noneLabel: string }) {
+  const { field, fieldState } = useController({ control, name });
+  const choice = { value: field.value, onChange: field.onChange, noneLabel };
   const units = useUnits(listingId).data?.items ?? [];
   const [isOpen, setIsOpen] = useState(false);
   if (units.length < 2) return null;
@@ -45,7 +54,7 @@ export function UnitInput({ listingId, problem, ...choice }: UnitChoice & { list
         icon="menu-down"
         text={choice.value ? (units.find(({ id }) => id === choice.value)?.name ?? null) : choice.noneLabel}
         placeholder="Choose a unit"
-        problem={problem}
+        problem={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <UnitChoiceSheet {...choice} units={units} onClose={() => setIsOpen(false)} />}

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { Text } from "react-native-paper";
 
-import { z } from "zod";
-
 import { type Unit, unitNameSchema } from "@peer-rental/core/calendar";
+import { trackingRoutes } from "@peer-rental/core/tracking";
 
 import { Loaded } from "@/components/screens/loaded";
 import { ScrollBody } from "@/components/screens/scroll-body";
@@ -21,14 +20,24 @@ import { useEditListing } from "@/features/listings/api/listings";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { GAP } from "@/lib/theme";
 
-import { useChangeUnit, useRemoveUnit, useUnits } from "../api/units";
+import { useAttachTracker, useChangeUnit, useRemoveUnit, useUnitTrackers, useUnits } from "../api/units";
 
-const formSchema = z.object({ name: unitNameSchema });
+const formSchema = trackingRoutes.attach.body.extend({ name: unitNameSchema });
 
-function UnitSheet({ unit, onClose }: { unit: Unit; onClose: () => void }) {
+type TrackedUnit = Unit & { trackerId?: string };
+
+function UnitSheet({ unit, onClose }: { unit: TrackedUnit; onClose: () => void }) {
   const change = useChangeUnit({ quiet: true });
-  const { control, submit } = useSchemaForm(formSchema, { defaultValues: { name: unit.name } });
-  const save = submit((_values, body) => change.mutateAsync({ params: { id: unit.id }, body }).then(onClose));
+  const attach = useAttachTracker();
+  const { control, submit } = useSchemaForm(formSchema, {
+    defaultValues: { name: unit.name, trackerId: unit.trackerId ?? "" },
+  });
+  const save = submit(async (_values, { name, trackerId }) => {
+    const params = { id: unit.id };
+    if (name !== undefined) await change.mutateAsync({ params, body: { name } });
+    if (trackerId !== undefined) await attach.mutateAsync({ params, body: { trackerId } });
+    onClose();
+  });
   return (
     <SubmitSheet
       title={`Edit ${unit.name}`}
@@ -37,11 +46,18 @@ function UnitSheet({ unit, onClose }: { unit: Unit; onClose: () => void }) {
       onClose={onClose}
     >
       <TextField control={control} name="name" label="Name" hint="A number or a plate. Renters never see it." />
+      <TextField
+        control={control}
+        name="trackerId"
+        label="GPS tracker ID (optional)"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </SubmitSheet>
   );
 }
 
-function UnitCard({ unit, isOnly }: { unit: Unit; isOnly: boolean }) {
+function UnitCard({ unit, isOnly }: { unit: TrackedUnit; isOnly: boolean }) {
   const { id, name, lost } = unit;
   const [isEditing, setIsEditing] = useState(false);
   const change = useChangeUnit();
@@ -69,6 +85,7 @@ function UnitCard({ unit, isOnly }: { unit: Unit; isOnly: boolean }) {
       <Row gap={0}>
         <Fill gap={4}>
           <Text variant="titleMedium">{name}</Text>
+          {unit.trackerId ? <Muted>Tracker {unit.trackerId}</Muted> : null}
           {lost && <Tag tone="danger" label="Lost" />}
         </Fill>
         <IconAction icon="pencil-outline" label={`Edit ${name}`} onPress={() => setIsEditing(true)} />
@@ -81,6 +98,8 @@ function UnitCard({ unit, isOnly }: { unit: Unit; isOnly: boolean }) {
 
 export function UnitList({ listingId }: { listingId: string }) {
   const edit = useEditListing();
+  const trackers = useUnitTrackers(listingId).data?.items;
+  const trackerOf = (id: string) => trackers?.find(({ unitId }) => unitId === id)?.trackerId;
   return (
     <Loaded query={useUnits(listingId)}>
       {({ items }) => (
@@ -88,7 +107,7 @@ export function UnitList({ listingId }: { listingId: string }) {
           <ScrollBody gap={GAP}>
             <Muted>Renters see one listing. Each booking that you approve gets one of these units.</Muted>
             {items.map((unit) => (
-              <UnitCard key={unit.id} unit={unit} isOnly={items.length === 1} />
+              <UnitCard key={unit.id} unit={{ ...unit, trackerId: trackerOf(unit.id) }} isOnly={items.length === 1} />
             ))}
           </ScrollBody>
           <ActionBar

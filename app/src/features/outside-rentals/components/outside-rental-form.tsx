@@ -13,7 +13,7 @@ import { FormProblem } from "@/components/ui/form/form-problem";
 import { MoneyField } from "@/components/ui/form/number-fields";
 import { TextField } from "@/components/ui/form/text-field";
 import { ItemInput } from "@/features/calendar/components/item-input";
-import { UnitInput } from "@/features/calendar/components/unit-input";
+import { UnitField } from "@/features/calendar/components/unit-input";
 import { useGo } from "@/hooks/use-go";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
@@ -75,18 +75,7 @@ export function OutsideRentalForm({ rental, preset }: OutsideRentalFormProps) {
                 />
               )}
             />
-            <Controller
-              control={control}
-              name="unitId"
-              render={({ field: { value, onChange }, fieldState }) => (
-                <UnitInput
-                  {...{ value, onChange }}
-                  listingId={chosenId}
-                  noneLabel="Any free unit"
-                  problem={fieldState.error?.message}
-                />
-              )}
-            />
+            <UnitField control={control} name="unitId" listingId={chosenId} noneLabel="Any free unit" />
           </>
         )}
         <TextField control={control} name="name" label="Customer's name" autoCapitalize="words" />

@@ -35,9 +35,9 @@ export function AddItem({ listingId, span }: { listingId: string; span: TimedSpa
               listing={loaded}
               projectId={currentId}
               span={span}
-              onSave={async (choice, { projectId, name }) => {
+              onSave={async (choice, { projectId, name, quantity }) => {
                 const id = projectId ?? (await startProject(name));
-                await addItem.mutateAsync({ params: { id }, body: { ...choice, listingId } });
+                await addItem.mutateAsync({ params: { id }, body: { ...choice, listingId, quantity } });
                 shopFor(id);
                 go.replace("Project", { id });
               }}

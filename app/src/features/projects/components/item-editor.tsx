@@ -12,6 +12,7 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { FormProblem } from "@/components/ui/form/form-problem";
+import { NumberField } from "@/components/ui/form/number-fields";
 import { FigureRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted, ProblemText } from "@/components/ui/typography";
@@ -36,7 +37,7 @@ interface ItemEditorProps {
   span: TimedSpan | null;
   /** The line that is being changed. Left out, one is being added. */
   item?: CartItem;
-  onSave: (choice: ItemChoice, project: Pick<ItemValues, "projectId" | "name">) => Promise<unknown>;
+  onSave: (choice: ItemChoice, project: Pick<ItemValues, "projectId" | "name" | "quantity">) => Promise<unknown>;
 }
 
 function withQuote(price: ListingPrice, item: CartItem): ListingPrice {
@@ -57,6 +58,7 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
     defaultValues: {
       span,
       projectId,
+      quantity: 1,
       name: projectId ? "" : "My project",
       deliveryLabel: item?.deliveryLabel ?? null,
       deliveryAddress: item?.deliveryAddress ?? "",
@@ -106,10 +108,19 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
           isDelivery={values.deliveryLabel !== null}
           onChange={(chosen) => setValue("span", chosen)}
         />
+        {!item && listing.quantity > 1 && (
+          <NumberField
+            control={control}
+            name="quantity"
+            label="How many"
+            inputMode="numeric"
+            hint={`The owner has ${listing.quantity}.`}
+          />
+        )}
         <DeliveryFields control={control} options={listing.deliveryOptions} />
         {!item && <ProjectField control={control} />}
         {price && (
-          <TintedCard title="Price">
+          <TintedCard title={values.quantity > 1 ? "Price of each" : "Price"}>
             <FigureRow label={price.chargedAs} note={price.reason} value={formatCents(price.subtotal)} />
             <FeeRows totals={price} />
           </TintedCard>
@@ -136,7 +147,7 @@ export function ItemEditor({ listing, projectId, span, item, onSave }: ItemEdito
             strong
             label={describeSpan(values.span)}
             note={choice ? price && smallPrintOf(price) : "Add the ZIP code to see the price"}
-            value={price ? formatCents(price.total) : "…"}
+            value={price ? `${formatCents(price.total)}${values.quantity > 1 ? " each" : ""}` : "…"}
           />
         ) : (
           <Muted>Choose a pickup and a return to see the price.</Muted>

@@ -10,7 +10,7 @@ import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { confirmDeclines } from "@/features/calendar/api/requests";
 import { ItemInput } from "@/features/calendar/components/item-input";
-import { UnitInput } from "@/features/calendar/components/unit-input";
+import { UnitField } from "@/features/calendar/components/unit-input";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { showToast } from "@/lib/toast";
 
@@ -88,20 +88,7 @@ export function RecordSheet({ record, listingId, unitId, span, onSaved, onClose 
           )}
         />
       )}
-      {!isDone && (
-        <Controller
-          control={control}
-          name="unitId"
-          render={({ field: { value, onChange }, fieldState }) => (
-            <UnitInput
-              {...{ value, onChange }}
-              listingId={chosenId}
-              noneLabel="All units"
-              problem={fieldState.error?.message}
-            />
-          )}
-        />
-      )}
+      {!isDone && <UnitField control={control} name="unitId" listingId={chosenId} noneLabel="All units" />}
       <TextField control={control} name="title" label="Title" placeholder="Grease the bearings" />
       {!isDone && (
         <DateRangeField control={control} label="Dates" hint="Renters can't book these." minDaysAhead={null} />
