@@ -71,6 +71,8 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   Extend: renter("Now due back May 5, 6:00 PM", { id: "active" }),
   Handover: owner("The $150.00 deposit is held now.", { id: "approved" }),
   Return: owner("Condition photos", { id: "active" }),
+  Change: renter("Booked for", { id: "active" }),
+  ExtraCharge: owner("What it is for", { id: "active" }),
   Problem: renter("What happened", { id: "active" }),
   Claim: owner("The cost to repair or replace it", { id: "returned" }),
   Review: renter("Back on time and clean.", { id: "completed" }),

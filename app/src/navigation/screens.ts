@@ -46,6 +46,8 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Booking: lazy(() => import("@/screens/booking")),
   Receipt: lazy(() => import("@/screens/receipt")),
   Extend: lazy(() => import("@/screens/extend")),
+  Change: lazy(() => import("@/screens/change")),
+  ExtraCharge: lazy(() => import("@/screens/extra-charge")),
   Handover: lazy(() => import("@/screens/handover")),
   Return: lazy(() => import("@/screens/return")),
   Problem: lazy(() => import("@/screens/problem")),

@@ -5,6 +5,8 @@ import { idSchema, instantSchema } from "../api/index.ts";
 import { ratesSchema } from "../listings/index.ts";
 import { centsSchema } from "../money/index.ts";
 import { totalsSchema } from "../pricing/index.ts";
+import { changeEffectSchema, changeSchema } from "./changes.ts";
+import { extraChargeSchema } from "./extra-charges.ts";
 
 export const BOOKING_STATUSES = [
   "requested",
@@ -55,13 +57,18 @@ export const BOOKING_ACTIONS = [
   "reportReturned",
   "approveExtension",
   "declineExtension",
+  "acceptChange",
+  "declineChange",
+  "withdrawChange",
   "extend",
+  "change",
   "billLateTime",
   "reportLost",
   "fileClaim",
   "review",
   "dropLine",
   "discount",
+  "addCharge",
   "cancel",
   "reportProblem",
 ] as const;
@@ -157,6 +164,12 @@ const BOOKING_EVENTS = [
   "extensionRequested",
   "extensionApproved",
   "extensionDeclined",
+  "changeProposed",
+  "changeAccepted",
+  "changeDeclined",
+  "chargeSent",
+  "chargeDisputed",
+  "chargeEnded",
   "overdue",
   "lateTimeBilled",
   "returnReported",
@@ -243,6 +256,10 @@ export const bookingSchema = totalsSchema.extend({
   lines: z.array(bookingLineSchema),
   timeline: z.array(bookingEventSchema),
   extensions: z.array(extensionSchema),
+  /** The open change, which may be an extension, with what accepting it now would do. */
+  change: changeSchema.extend(changeEffectSchema.shape).nullable(),
+  /** They are apart from the booking's own amounts. */
+  charges: z.array(extraChargeSchema),
   /** The oldest open claim, or else the latest. */
   claim: claimSummarySchema.nullable(),
   claims: z.array(claimSummarySchema),
@@ -292,7 +309,8 @@ export type Booking = z.infer<typeof bookingSchema>;
 export const isOpenClaim = (claim: Pick<ClaimSummary, "status"> | null): boolean =>
   claim?.status === "filed" || claim?.status === "reviewing";
 
-export const isOpenExtension = ({ status }: Pick<Extension, "status">): boolean =>
+/** A change or an extension that is waiting for its answer or its payment. */
+export const isOpenChange = ({ status }: { status: string }): boolean =>
   status === "requested" || status === "confirming";
 
 /** A booking's name, from its lines: `Utility trailer`, or `Utility trailer and 2 more`. */

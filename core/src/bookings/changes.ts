@@ -48,3 +48,6 @@ export const changeSchema = z.object({
   expiresAt: instantSchema,
 });
 export type Change = z.infer<typeof changeSchema>;
+
+/** How many changes can be proposed for one booking. */
+export const MAX_CHANGES = 200;

@@ -93,9 +93,16 @@ export const bookingRoutes = {
     method: "GET",
     path: "/bookings/:id/rivals",
     topic: "bookings",
-    summary: "For its owner, the other requests that approving this one would decline",
+    summary: "For its owner, the other requests and changes that approving this booking, or its change, would end",
     params: idParams,
-    response: z.object({ count: z.int(), /** The oldest few. */ rivals: z.array(bookingSchema) }),
+    response: z.object({
+      count: z.int(),
+      /** The oldest few. */
+      rivals: z.array(bookingSchema),
+      /** The same for the bookings whose waiting change or extension could then not be accepted. */
+      changeCount: z.int(),
+      changes: z.array(bookingSchema),
+    }),
   }),
 
   approve: action("approve", "Approve a request, which charges the renter", nothing),

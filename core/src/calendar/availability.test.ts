@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 
 import { toInterval } from "../time/index.ts";
-import { canStartOn, whyNotBookable, whyNotExtendable, whyNotFree, withWorkableTimes } from "./availability.ts";
+import { canStartOn, whyNotBookable, whyNotFree, withWorkableTimes } from "./availability.ts";
+import { whyNotExtendable } from "./moves.ts";
 import { dayStates } from "./days.ts";
 import { openingSlots, rentalTimes } from "./hours.ts";
 import { mergeIntervals, widen } from "./intervals.ts";
@@ -77,7 +78,7 @@ test("a request isn't stopped by notice or rules that came after it", () => {
 });
 
 describe("an extension", () => {
-  const rental = { ...span("06-03", "06-05"), due: "2027-06-05T18:00" };
+  const rental = { ...span("06-03", "06-05"), pickup: "2027-06-03T08:00", due: "2027-06-05T18:00" };
   const whyNot = (setting, newEnd) => whyNotExtendable(listing(setting), rental, `2027-${newEnd}`)?.message;
 
   test("needs its whole added span", () => {

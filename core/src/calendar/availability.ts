@@ -23,8 +23,6 @@ import {
   checkOffer,
   checkOrder,
   checkShortest,
-  checkTaken,
-  checkUnits,
   lastStartDate,
 } from "./obstacles.ts";
 
@@ -74,34 +72,6 @@ export function whyNotBookable(availability: Availability, span: TimedSpan): Ref
 /** For a request that was once in order: only other claims on its time stop it, not notice or rules changed since. */
 export const whyNotFree = (availability: Availability, span: Span, times: RentalTimes): Refusal | null =>
   refuse(availability, span, clashOf(availability, span, times));
-
-/** A rental by the day stays due at the hour that was agreed. */
-export const extendedDue = (due: WallTime, newEnd: Span["end"]): WallTime =>
-  hasTime(newEnd) ? newEnd : `${newEnd}T${timeOfDay(due)}`;
-
-/**
- * Why a rental can't run on to `newEnd`. The availability must leave the rental itself out. Until handover it may
- * change units, and so needs one that is free for its whole length.
- */
-export function whyNotExtendable(
-  availability: Availability,
-  rental: Span & Pick<RentalTimes, "due"> & Partial<RentalTimes>,
-  newEnd: Span["end"],
-): Refusal | null {
-  const longer = { start: rental.start, end: newEnd };
-  const problem = newEnd > rental.end ? spanProblem(longer) : `Choose an end after ${describeWhen(rental.end)}.`;
-  if (problem) return { code: "bad_span", message: problem, nextFree: null };
-
-  const added = { from: toInterval(rental).until, until: toInterval(longer).until };
-  const due = extendedDue(rental.due, newEnd);
-  const pickup = rental.pickup ?? rentalTimes(availability.rules, { start: rental.start, end: rental.end }).pickup;
-  const obstacle =
-    checkLongest(availability, longer) ??
-    checkTaken(availability.rules, availability, added, { from: rental.due, until: due }) ??
-    checkUnits(availability, toInterval(longer), { from: pickup, until: due }) ??
-    checkHandover(availability.rules, newEnd, "Return");
-  return obstacle ? { code: obstacle.code, message: obstacle.explain(), nextFree: null } : null;
-}
 
 function refuse(availability: Availability, { start, end }: Span, obstacle: Obstacle | undefined): Refusal | null {
   if (!obstacle) return null;

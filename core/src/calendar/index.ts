@@ -10,3 +10,4 @@ export * from "./repeats.ts";
 export * from "./rules.ts";
 export * from "./units.ts";
 export * from "./views.ts";
+export * from "./moves.ts";

@@ -11,6 +11,7 @@ export const ACCOUNT_LABELS = {
   cash: "Processor cash",
   receivable: "Receivable",
   unearned: "Unearned",
+  uncollected: "Extra charges not collected",
   owner_payable: "Owner payable",
   refunds_payable: "Refunds payable",
   fee_income: "Fee income",

@@ -49,6 +49,8 @@ export const SCREEN_PATHS = {
   Booking: "booking/:id",
   Receipt: "receipt/:id",
   Extend: "extend/:id",
+  Change: "change/:id",
+  ExtraCharge: "extra-charge/:id",
   Handover: "handover/:id",
   Return: "return/:id",
   Problem: "problem/:id",

@@ -5,6 +5,7 @@ import { idSchema, instantSchema, requiredText } from "../api/index.ts";
 
 export const FLAG_LABELS = {
   dispute: "Dispute",
+  charge: "Disputed extra charge",
   report: "Report",
   fraud: "Possible fraud",
   deposit: "Deposit not held",
@@ -44,9 +45,9 @@ export const flagSchema = subjectsSchema.extend({
 });
 export type Flag = z.infer<typeof flagSchema>;
 
-/** A dispute holds a payout, so only settling its booking or sale closes it. */
+/** Money waits for a dispute, so only settling its booking or sale closes it. */
 export const needsSettling = (flag: Pick<Flag, "kind" | "bookingId" | "saleId">): boolean =>
-  flag.kind === "dispute" && (flag.bookingId ?? flag.saleId) !== null;
+  (flag.kind === "dispute" || flag.kind === "charge") && (flag.bookingId ?? flag.saleId) !== null;
 
 export const adminActionSchema = subjectsSchema.extend({
   id: idSchema,

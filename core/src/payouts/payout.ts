@@ -8,6 +8,7 @@ export const EARNING_LABELS = {
   rental: "Rental",
   cancellation: "Late cancellation",
   claim: "Claim",
+  extra: "Extra charge",
   sale: "Sale",
 } as const;
 export type EarningReason = keyof typeof EARNING_LABELS;

@@ -67,6 +67,11 @@ const booking =
 const idOf = async (made: Promise<{ id: string }>) => ({ id: (await made).id });
 const skip = (days: number) => async (s: Stage) => void (await s.server.skip({ days }));
 const claim = (s: Stage, path: string) => idOf(s.owner.post(`${path}/claims`, REASON));
+const change = async (s: Stage, path: string) => ({
+  ...(await idOf(s.renter.post(`${path}/changes`, { start: s.day(4) }))),
+  paymentMethodId: undefined,
+});
+const charge = (s: Stage, path: string) => idOf(s.owner.post(`${path}/charges`, { amount: 4000, note: "Diesel." }));
 const quote = (s: Stage) => idOf(s.renter.post("/quotes", { ownerId: s.owner.id, request: "A trailer, please." }));
 const sale = (s: Stage) =>
   idOf(s.renter.post(`/listings/${s.listing.id}/buy`, { paymentMethodId: s.card, expectedTotal: 9000 }));
@@ -258,6 +263,19 @@ const RECIPES: [RegExp, Recipe][] = [
     },
   ],
   [/\/bookings\/:id\/(handover|refund|discount)/, booking("approved", "owner")],
+  [/\/bookings\/:id\/changes/, booking("approved", "renter", (s) => ({ end: s.day(7), listingId: undefined }))],
+  [/\/changes\/:id\/withdraw/, booking("approved", "renter", change)],
+  [/\/changes\/:id/, booking("approved", "owner", change)],
+  [/\/bookings\/:id\/charges/, booking("active", "owner")],
+  [
+    /\/charges\/:id\/decide/,
+    booking("active", "owner", async (s, path) => {
+      const { id } = await charge(s, path);
+      return idOf(s.renter.post(`/charges/${id}/dispute`, { note: "It was full." }));
+    }),
+  ],
+  [/\/charges\/:id\/withdraw/, booking("active", "owner", charge)],
+  [/\/charges\/:id/, booking("active", "renter", charge)],
   [/\/bookings\/:id\/return/, booking("active", "owner")],
   [/\/bookings\/:id\/(report-returned|problem|extension)/, booking("active", "renter")],
   [

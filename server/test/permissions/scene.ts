@@ -102,6 +102,7 @@ export async function setScene(server: TestServer) {
   const active = await rent("approved", owned.listing.id);
   await owner.post(`/bookings/${active.id}/handover`, { photos: [photos.condition] });
   await ping(SECRETS.renterLat);
+  const charge = await owner.post(`/bookings/${active.id}/charges`, { amount: 4000, note: "Diesel." });
   const extension = await renter.post(`/bookings/${active.id}/extensions`, { newEnd: "2027-06-06" });
   const returned = await rent("returned", (await another()).id);
   const damage = { description: "A bent ramp.", amount: 5000, photos: [photos.claim] };
@@ -117,7 +118,7 @@ export async function setScene(server: TestServer) {
   return {
     ...owned,
     ...owing,
-    ...{ owner, renter, card, photos, requested, approved, active, extension, returned, claim, conversation, message },
+    ...{ owner, renter, card, photos, requested, approved, active, extension, charge, returned, claim, conversation, message },
     sale: await renter.post(`/listings/${forSale.id}/buy`, { paymentMethodId: card, expectedTotal: 9000 }),
     project: await fillCart(renter, [{ listingId: owned.listing.id, ...days("07-01") }]),
     quote: await renter.post("/quotes", { ownerId: owner.id, request: "A trailer, please." }),

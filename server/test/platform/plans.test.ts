@@ -42,7 +42,7 @@ describe.skipIf(!hasPostgres)("a plan that was prepared while its table was smal
     ["project_items", "project_id", readCart],
     ["booking_lines", "booking_id", readBooking],
     ["booking_events", "booking_id", readBooking],
-    ["extensions", "booking_id", readBooking],
+    ["booking_changes", "booking_id", readBooking],
   ])("reads little of %s once it has grown and been analysed", (table, parent, read) =>
     inTransaction(server.ctx, async (ctx) => {
       const name = sql.table(table);

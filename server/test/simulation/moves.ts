@@ -8,7 +8,7 @@ import type { Deal, Ruling } from "./model.ts";
 import type { Weights } from "./random.ts";
 import type { Call, World } from "./world.ts";
 
-const NOT_PLAYED = ["review", "discount"] as const;
+const NOT_PLAYED = ["review", "discount", "change", "acceptChange", "declineChange", "withdrawChange", "addCharge"] as const;
 type Move = Exclude<BookingAction, (typeof NOT_PLAYED)[number]>;
 const ALL_MOVES = BOOKING_ACTIONS.filter((action): action is Move => !NOT_PLAYED.some((other) => other === action));
 const FINISHED = ["completed", "expired", "declined", "cancelled"];
@@ -74,7 +74,7 @@ export function callFor(world: World, deal: Deal, booking: any, move: Move): Cal
   const [name, body] = requestFor(world, deal, booking, move);
   const extension = move.endsWith("Extension") && (booking.extensions.at(-1) ?? deal);
   const path = extension ? `/extensions/${extension.id}/${name}` : `/bookings/${deal.id}/${name}`;
-  const isBarred = deal.isOver || !BOOKING_TABLE.actions[move].by.includes(booking.side);
+  const isBarred = deal.isOver || !(extension ? ["owner"] : BOOKING_TABLE.actions[move].by).includes(booking.side);
   return {
     by: deal[booking.side],
     path,

@@ -26,7 +26,7 @@ const ALWAYS = {
       union all select subject_id, -amount from payment_operations where kind = 'refund' and replaces_id is null
       union all select subject_id, -amount from payouts
       union all select subject_id, amount from ledger_postings join ledger_entries on id = entry_id
-        where account in ('platform_costs', 'fee_income', 'tax_payable', 'unearned')
+        where account in ('platform_costs', 'fee_income', 'tax_payable', 'unearned', 'uncollected')
     ) flows group by 1 having sum(amount) <> 0`,
   "3: the tax account differs from the tax by place, or is overdrawn": `
     select subject_id from (

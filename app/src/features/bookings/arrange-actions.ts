@@ -6,15 +6,17 @@ const LEADING: BookingAction[] = [
   "changeMethod",
   "changeDepositCard",
   "approveExtension",
+  "acceptChange",
   "handover",
   "return",
   "reportReturned",
-  "extend",
+  "change",
   "review",
 ];
 const SECONDING: BookingAction[] = [
   "decline",
   "declineExtension",
+  "declineChange",
   "reportLost",
   "billLateTime",
   "waiveDeposit",

@@ -73,6 +73,11 @@ export const ACTION_LABELS: Record<BookingAction, string> = {
   reportReturned: "I returned it",
   approveExtension: "Approve extension",
   declineExtension: "Decline extension",
+  acceptChange: "Accept change",
+  declineChange: "Decline change",
+  withdrawChange: "Withdraw change",
+  change: "Change",
+  addCharge: "Add an extra charge",
   extend: "Request extension",
   billLateTime: "Bill the late time",
   reportLost: "Report lost",
@@ -84,5 +89,8 @@ export const ACTION_LABELS: Record<BookingAction, string> = {
   reportProblem: "Report a problem",
 };
 
-export const labelOf = (action: BookingAction, { status }: Booking): string =>
-  action === "cancel" && status === "requested" ? "Withdraw request" : ACTION_LABELS[action];
+export function labelOf(action: BookingAction, { status, change }: Booking): string {
+  if (action === "cancel" && status === "requested") return "Withdraw request";
+  if (action === "withdrawChange" && change?.isExtension) return "Withdraw extension";
+  return action === "change" && change?.paymentProblem ? ACTION_LABELS.changeMethod : ACTION_LABELS[action];
+}

@@ -1,8 +1,9 @@
 import {
   type Booking,
   type BookingLine,
+  type Change,
   isOpenClaim,
-  isOpenExtension,
+  isOpenChange,
   splitForCompletion,
 } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
@@ -175,13 +176,34 @@ export function nextStep(booking: Booking): Outlook {
   }
 }
 
+function aboutChange(booking: Booking, { by: proposer, status, paymentProblem, expiresAt }: Change): Outlook {
+  const name = otherParty(booking).displayName;
+  const isOwn = proposer === booking.side;
+  const title = isOwn ? "You proposed a change" : `${name} proposes a change`;
+  if (status === "confirming") return { tone: "info", title, message: "Its payment is being confirmed." };
+  const deadline = by(booking, expiresAt);
+  const next = paymentProblem
+    ? `${paymentProblem} ${booking.side === "renter" ? "Give" : `${name} can give`} another method by ${deadline}.`
+    : `${isOwn ? `${name} has until` : "Answer by"} ${deadline}.`;
+  return { tone: "warning", title, message: `${next} Until then the booking stays as it is.` };
+}
+
 /** Whatever else is open on a booking, beside its next step. */
 export function sideIssues(booking: Booking): Outlook[] {
   const { side, lines, depositState, disputed, status, actions } = booking;
   const isOwner = side === "owner";
-  const extension = booking.extensions.find(isOpenExtension);
+  const extension = booking.extensions.find(isOpenChange);
   const issues: Outlook[] = [];
 
+  if (booking.change && !booking.change.isExtension) issues.push(aboutChange(booking, booking.change));
+  const asked = booking.charges.find((charge) => charge.status === "requested");
+  if (asked && !isOwner) {
+    issues.push({
+      tone: "warning",
+      title: "The owner asks for an extra charge",
+      message: `Pay or dispute it by ${by(booking, asked.answerBy)}. After that, support decides.`,
+    });
+  }
   if (extension) {
     const amount = formatCents(extension.amount);
     const extended = lines.filter(({ id }) => extension.lineIds.includes(id));

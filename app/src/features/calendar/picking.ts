@@ -1,6 +1,13 @@
 import {
   type Availability,
+  type MoveTerms,
   type Refusal,
+  type Rental,
+  availabilityForMove,
+  planMove,
+  rentalTimes,
+  slotFrom,
+  timeOfDay,
   canStartOn,
   datesFromTo,
   hoursOn,
@@ -77,18 +84,56 @@ export function newRentalRule(availability: Availability): PickingRule {
   };
 }
 
-export interface Extending extends Span {
+/** A rental that is booked already, and is being given other dates. */
+export interface Moving extends MoveTerms {
   bookingId: string;
-  due: WallTime;
+  rental: Rental;
+  /** `extend` offers only later ends. `end` offers any end, and `span` any dates. */
+  freedom: "extend" | "end" | "span";
 }
 
-/** The start stays, and one tap gives the new end. */
-export function extensionRule(availability: Availability, rental: Extending): PickingRule {
-  const { start } = rental;
-  const check = (span: Span) => whyNotExtendable(availability, rental, span.end);
+/** The span that a rental has, naming only those of its times that are not the usual ones. */
+export function toTimedSpan({ rules, now }: Availability, { start, end, pickup, due }: Rental): TimedSpan {
+  const usual = rentalTimes(rules, { start, end }, now);
+  const named = (time: WallTime, usualTime: WallTime) => time !== usualTime && time === slotFrom(time);
   return {
-    check,
-    isLive: (_, point) => !check({ start, end: point }),
-    tap: (_, point) => settle({ start, end: point }, check({ start, end: point })),
+    start,
+    end,
+    ...(named(pickup, usual.pickup) && { pickupTime: timeOfDay(pickup) }),
+    ...(named(due, usual.due) && { returnTime: timeOfDay(due) }),
   };
 }
+
+/** A picker leaves the usual times unnamed. A change must name them, or it would keep the booked ones. */
+export const withUsualTimes = (span: TimedSpan): TimedSpan => ({ pickupTime: null, returnTime: null, ...span });
+
+/** The start stays, and one tap gives the new end. */
+function newEndRule(availability: Availability, { rental, freedom }: Moving): PickingRule {
+  const { start } = rental;
+  const planTo = (end: Span["end"], times = {}) => planMove(availability, rental, { start, end, ...times });
+  const whyNot = (end: Span["end"]) =>
+    freedom === "extend" ? whyNotExtendable(availability, rental, end) : planTo(end).refusal;
+  return {
+    check: ({ end, returnTime = null }) => (freedom === "extend" ? whyNot(end) : planTo(end, { returnTime }).refusal),
+    isLive: (_, point) => !whyNot(point),
+    tap: (_, point) => settle(toTimedSpan(availability, planTo(point).moved), whyNot(point)),
+  };
+}
+
+/** Dates are picked as for a new rental, and keep the booked times where those work. */
+function newSpanRule(availability: Availability, moving: Moving): PickingRule {
+  const asNew = newRentalRule(availabilityForMove(availability, moving.rental, moving));
+  const plan = (span: TimedSpan) => planMove(availability, moving.rental, span, moving);
+  return {
+    isLive: asNew.isLive,
+    check: (span) => plan(withUsualTimes(span)).refusal,
+    tap(anchor, point) {
+      const picking = asNew.tap(anchor, point);
+      const kept = picking.span && plan({ start: picking.span.start, end: picking.span.end });
+      return kept && !kept.refusal ? { ...picking, span: toTimedSpan(availability, kept.moved) } : picking;
+    },
+  };
+}
+
+export const moveRule = (availability: Availability, moving: Moving): PickingRule =>
+  (moving.freedom === "span" ? newSpanRule : newEndRule)(availability, moving);

@@ -8,6 +8,7 @@ import {
 } from "@peer-rental/core/bookings";
 import { DEFAULT_RULES, rentalTimes } from "@peer-rental/core/calendar";
 import { checkoutRoutes } from "@peer-rental/core/checkout";
+import { FEE_RATES } from "@peer-rental/core/pricing";
 
 import { listingOf } from "./listings";
 import { ownProject, priceItem, priceProject } from "./projects";
@@ -22,7 +23,7 @@ const ACTIONS = {
 function toLine(item) {
   const { pickup, due } = rentalTimes(DEFAULT_RULES, item);
   const times = { pickupTime: pickup, dueTime: due, pickupAt: `${pickup}:00Z`, dueAt: `${due}:00Z`, timeZone: "UTC" };
-  return { ...listingOf(item.listingId), ...item, ...times, status: "waiting" };
+  return { ...listingOf(item.listingId), ...item, ...times, taxPercent: 0, status: "waiting" };
 }
 
 function addRequest(renter, { lines, owner, ...totals }) {
@@ -50,7 +51,7 @@ function show(booking, user) {
   }));
   return {
     ...{ ...booking, lines, side, actions, renter: userOf(booking.renterId), owner: userOf(booking.ownerId), now: NOW },
-    cancellation: actions.includes("cancel") ? { ...splitForCancellation(booking, { late }), late } : null,
+    cancellation: actions.includes("cancel") ? { ...splitForCancellation(lines, FEE_RATES, { late }), late } : null,
   };
 }
 

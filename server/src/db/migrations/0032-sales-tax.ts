@@ -7,7 +7,8 @@ create table tax_rates (
 alter table ledger_postings
   drop constraint ledger_postings_account_check,
   add constraint ledger_postings_account_check check (account in
-    ('cash', 'receivable', 'unearned', 'owner_payable', 'refunds_payable', 'fee_income', 'platform_costs', 'tax_payable'));
+    ('cash', 'receivable', 'unearned', 'owner_payable', 'refunds_payable', 'fee_income', 'platform_costs', 'uncollected',
+     'tax_payable'));
 
 create table tax_movements (
   subject_id uuid not null,

@@ -3,6 +3,7 @@ import { formatCents } from "@peer-rental/core/money";
 import { FEE_RATES } from "@peer-rental/core/pricing";
 import { HOUR_MS, describeSpan } from "@peer-rental/core/time";
 
+import { jsonb } from "../../db/schema.ts";
 import { schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
@@ -46,12 +47,11 @@ function lineOf(ctx: Context, bookingId: string, { listing, ...item }: PricedIte
     dueTime: item.due,
     pickupAt: item.pickupAt,
     dueAt: item.dueAt,
-    rateHour: listing.rateHour,
-    rateDay: listing.rateDay,
-    rateWeek: listing.rateWeek,
+    ...item.tariff,
     subtotal: item.subtotal,
     deposit: item.deposit,
     deliveryFee: item.deliveryFee,
+    quoteCredit: 0,
     taxPlace: item.taxPlace,
     taxPercent: item.taxPercent,
     deliveryLabel: item.deliveryLabel,
@@ -97,6 +97,7 @@ function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): Booking
     depositTaken: 0,
     award: null,
     cancelledBySupport: false,
+    freeCancellationEndedAt: null,
     disputed: false,
     reviewedBy: [],
     remindAt: remindAt > now ? remindAt : null,
@@ -120,12 +121,14 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
     "id",
     await ctx.db.insertInto("bookings").values(rows).returning("id").returning(PEOPLE).execute(),
   );
-  await ctx.db.insertInto("bookingLines").values(lines).execute();
+  await ctx.db.insertInto("bookingLines").values(lines.map((line) => ({ ...line, datePrices: jsonb(line.datePrices) }))).execute();
   const bookings = rows.map((row) => ({
     ...row,
     ...firstOf(peopleOf(row.id), missingBooking),
     lines: linesOf(row.id).map((line) => ({ ...line, tracked: tracked.has(line.listingId), lateElsewhere: false })),
+    changes: [],
     extensions: [],
+    charges: [],
     claims: [],
   }));
 

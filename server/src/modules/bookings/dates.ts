@@ -1,18 +1,15 @@
 import { sql } from "kysely";
 
-import { conflict, invalid } from "@peer-rental/core/api";
+import { conflict } from "@peer-rental/core/api";
 
 import type { Context } from "../../kernel/context.ts";
 import { idsOf } from "../../kernel/rows.ts";
 import {
   type RentalLine,
-  checkExtensions,
-  extendDates,
   findClashes,
   freeDates,
   markPickedUp,
   markReturned,
-  resetEnds,
   takeDates,
 } from "../calendar/index.ts";
 import { listingsOf } from "../listings/index.ts";
@@ -20,7 +17,7 @@ import { type BookingRecord } from "./records.ts";
 import type { LineRow } from "./tables.ts";
 
 const listingIdsOf = (lines: LineRow[]) => lines.map((line) => line.listingId);
-const toRental = (line: LineRow): RentalLine => ({ ...line, pickup: line.pickupTime, due: line.dueTime });
+export const toRental = (line: LineRow): RentalLine => ({ ...line, pickup: line.pickupTime, due: line.dueTime });
 
 export async function takeBookedDates(ctx: Context, booking: BookingRecord): Promise<void> {
   const listings = await listingsOf(ctx, booking.lines);
@@ -60,25 +57,6 @@ export async function requestIdsFor(ctx: Context, listingIds: string[]): Promise
   const lines = await selectRequestedLines(ctx, listingIds).select("line.bookingId").execute();
   return lines.map((line) => line.bookingId);
 }
-
-interface NewEnd {
-  line: LineRow;
-  newEnd: string;
-}
-const linesOf = (changes: NewEnd[]) => changes.map(({ line }) => line);
-const toLengthening = ({ line, newEnd }: NewEnd) => ({ ...toRental(line), newEnd });
-
-export async function assertExtendable(ctx: Context, changes: NewEnd[]): Promise<void> {
-  const verdicts = await checkExtensions(ctx, await listingsOf(ctx, linesOf(changes)), changes.map(toLengthening));
-  const refusal = verdicts.find((verdict) => verdict.refusal)?.refusal;
-  if (refusal) throw invalid("newEnd", refusal.message, "dates_unavailable");
-}
-
-export const moveEnds = async (ctx: Context, changes: NewEnd[]) =>
-  extendDates(ctx, await listingsOf(ctx, linesOf(changes)), changes.map(toLengthening));
-
-export const restoreEnds = async (ctx: Context, changes: NewEnd[]) =>
-  resetEnds(ctx, await listingsOf(ctx, linesOf(changes)), linesOf(changes));
 
 export const markOut = async (ctx: Context, lines: LineRow[]) =>
   markPickedUp(ctx, await listingsOf(ctx, lines), idsOf(lines));

@@ -16,7 +16,7 @@ import {
   releaseHolds,
 } from "../payments/index.ts";
 import { both, noticeOf, recordEvent } from "./history.ts";
-import { type BookingRecord, save, subjectOf } from "./records.ts";
+import { type BookingRecord, firstPickup, save, subjectOf } from "./records.ts";
 
 export async function readDepositCard(ctx: Context, renterId: string, methodId: string, path: string) {
   const method = await readMethod(ctx, renterId, methodId, path);
@@ -125,7 +125,7 @@ async function refuseDeposit(ctx: Context, booking: BookingRecord, reason: strin
 export async function endDeposit(
   ctx: Context,
   booking: BookingRecord,
-  depositState: "none" | "waived" | "captured" | "released",
+  depositState: "none" | "scheduled" | "waived" | "captured" | "released",
 ) {
   await releaseHolds(ctx, booking.id, "deposit");
   await closeFlag(ctx, { kind: "deposit", bookingId: booking.id, resolution: "No deposit is needed any more." });
@@ -142,7 +142,15 @@ export async function waiveDeposit(ctx: Context, booking: BookingRecord): Promis
   });
 }
 
-/** After a dropped line. A smaller hold replaces the one in place, as in a renewal. */
+/** After a change of dates. A hold that is now too early is let go, and placed again a day before the new pickup. */
+export async function followDatesWithDeposit(ctx: Context, booking: BookingRecord): Promise<void> {
+  if (booking.status !== "approved" || !["placing", "held", "declined"].includes(booking.depositState)) return;
+  if (after(firstPickup(booking).pickupAt, -DEPOSIT_LEAD_MS) <= ctx.clock.now()) return;
+  await endDeposit(ctx, booking, "scheduled");
+  await save(ctx, booking, { depositHoldId: null, depositLapsesAt: null });
+}
+
+/** After a dropped line, or a change to an item with a lower deposit. A smaller hold replaces the one in place, as in a renewal. */
 export async function shrinkDeposit(ctx: Context, booking: BookingRecord): Promise<void> {
   if (booking.award || !["scheduled", "placing", "held", "declined"].includes(booking.depositState)) return;
   if (depositLeft(booking) === 0) await endDeposit(ctx, booking, booking.depositTaken > 0 ? "captured" : "none");

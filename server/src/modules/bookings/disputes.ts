@@ -15,7 +15,7 @@ import { closeFlag, raiseFlag, recordAdminAction } from "../moderation/index.ts"
 import { giveBackDates } from "./dates.ts";
 import { cancelPaidBooking, refund } from "./endings.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
-import { lapseExtension, noteIfAllBack, reprice } from "./lines.ts";
+import { noteIfAllBack, reprice } from "./lines.ts";
 import { type BookingRecord, aboutBooking, keptLines, linesIn, save, saveLines } from "./records.ts";
 import { takeBack } from "./returns.ts";
 
@@ -128,7 +128,6 @@ export async function cancelAfterHandover(ctx: Context, booking: BookingRecord, 
   const deliveryFee = late ? booking.deliveryFee : 0;
 
   const uncollected = linesIn(booking, "waiting");
-  await lapseExtension(ctx, booking);
   await giveBackDates(ctx, uncollected);
   await saveLines(ctx, uncollected, { status: "dropped" });
 

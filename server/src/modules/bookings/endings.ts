@@ -14,10 +14,11 @@ import { closeFlag } from "../moderation/index.ts";
 import { recordRefund, releaseHolds } from "../payments/index.ts";
 import { payOwner } from "../payouts/index.ts";
 import { priceOfChanges, recordBillTax } from "./bill.ts";
+import { openChange, saveChange } from "./change-records.ts";
 import { giveBackDates } from "./dates.ts";
 import { assertAmountShown, isLateCancellation, unpaidLateTime } from "./facts.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
-import { type BookingRecord, keptLines, openExtension, partyIds, save, saveExtension, subjectOf } from "./records.ts";
+import { type BookingRecord, keptLines, partyIds, save, subjectOf } from "./records.ts";
 import type { EventRow } from "./tables.ts";
 
 /** The receipts module runs this job, for the booking and the user that its subject names. */
@@ -57,8 +58,11 @@ export function previewCancellation(
   }
   const late = isLateCancellation(booking, side, now);
   const { refund, ownerShare, tax } = cancellationSplit(booking, late);
+  const why = booking.freeCancellationEndedAt
+    ? "Free cancellation had ended before the dates were changed"
+    : "Pickup is 48 hours away or less";
   const explanation = late
-    ? `Pickup is 48 hours away or less, so half the subtotal is refunded${tax > 0 ? ", with its tax" : ""}. Fees and delivery are not.`
+    ? `${why}, so half the subtotal is refunded${tax > 0 ? ", with its tax" : ""}. Fees and delivery are not.`
     : `${side === "renter" ? "You get" : "The renter gets"} everything back, fees included.`;
   return {
     refund,
@@ -70,11 +74,11 @@ export function previewCancellation(
   };
 }
 
-/** Every way out passes through here, so that none leaves a hold, an extension or a flag behind. */
+/** Every way out passes through here, so that none leaves a hold, a change or a flag behind. */
 async function close(ctx: Context, booking: BookingRecord, ending: BookingStatus): Promise<void> {
   await releaseHolds(ctx, booking.id);
-  const extension = openExtension(booking);
-  if (extension) await saveExtension(ctx, extension, { status: "expired" });
+  const change = openChange(booking);
+  if (change) await saveChange(ctx, change, { status: "expired" });
 
   const bookingId = booking.id;
   const resolution = `The booking is ${ending}.`;

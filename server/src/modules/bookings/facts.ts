@@ -15,11 +15,12 @@ import { extraSubtotal } from "@peer-rental/core/pricing";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { wallTimeAt } from "../../kernel/zones.ts";
+import { changeChargeInFlight } from "./change-records.ts";
 import { hasOpenClaim } from "./claim-records.ts";
 import {
   type BookingRecord,
   type Line,
-  chargeInFlight,
+  openLateBill,
   firstPickup,
   isUnderWay,
   keptLines,
@@ -59,8 +60,8 @@ export const firstOfLines =
   ({ lines }: BookingRecord): Date | null =>
     lines.map(deadlineOf).reduce((first, next) => (next && (!first || next < first) ? next : first), null);
 
-const freeCancellationUntil = (booking: BookingRecord): Date =>
-  after(firstPickup(booking).pickupAt, -FREE_CANCELLATION_MS);
+export const freeCancellationUntil = (booking: BookingRecord): Date =>
+  booking.freeCancellationEndedAt ?? after(firstPickup(booking).pickupAt, -FREE_CANCELLATION_MS);
 
 /** Whether a cancellation by this side, now, costs the renter the late share. */
 export const isLateCancellation = (booking: BookingRecord, by: string, now: Date): boolean =>
@@ -71,7 +72,7 @@ export const isLateCancellation = (booking: BookingRecord, by: string, now: Date
 
 export const isPaid = ({ paymentState }: BookingRecord): boolean => paymentState === "paid";
 
-export const awaitsPayment = (booking: BookingRecord): boolean => Boolean(booking.captureId ?? chargeInFlight(booking));
+export const awaitsPayment = (booking: BookingRecord): boolean => Boolean(booking.captureId ?? changeChargeInFlight(booking) ?? openLateBill(booking));
 
 /** Whether anything keeps the booking from completing. */
 export const hasOpenBusiness = (booking: BookingRecord): boolean =>

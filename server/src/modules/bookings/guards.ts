@@ -1,9 +1,12 @@
-import type { Side } from "@peer-rental/core/bookings";
+import { MAX_CHANGES, MAX_EXTRA_CHARGES, MAX_EXTRA_CHARGE_COUNT, type Side, isUndecidedCharge, roomForCharges } from "@peer-rental/core/bookings";
+import { formatPrice } from "@peer-rental/core/money";
 
 import type { Guard } from "../lifecycle/index.ts";
 import { claimableLines, hasOpenClaim } from "./claim-records.ts";
 import { awaitsPayment, isLateCancellation, lineFacts, unpaidLateTime } from "./facts.ts";
-import { type BookingRecord, keptLines, linesIn, openExtension } from "./records.ts";
+import { changeChargeInFlight, openChange, waitingChange } from "./change-records.ts";
+import { chargeBeingPaid } from "./charge-records.ts";
+import { type BookingRecord, keptLines, linesIn } from "./records.ts";
 
 /** Who takes an action. `system` is another part of the server, such as the calendar. */
 export type Taker = Side | "admin" | "system";
@@ -49,18 +52,43 @@ export const somethingMayBeLost: BookingGuard = (booking, { now }) =>
   !booking.lines.some((line) => lineFacts(booking, line, now).mayBeLost) &&
   "An item can be reported lost once it is 72 hours overdue.";
 
-export const somethingCanBeExtended: BookingGuard = (booking) =>
-  linesIn(booking, "waiting", "out").length === 0 && "Everything has been returned.";
+export const somethingCanBeChanged: BookingGuard = (booking) =>
+  (linesIn(booking, "waiting", "out").length === 0 && "Everything has been returned.") ||
+  (booking.changes.length >= MAX_CHANGES && `A booking can have at most ${MAX_CHANGES} changes.`);
 
-export const extensionWaits: BookingGuard = (booking) =>
-  !openExtension(booking) && "No extension is waiting for an answer.";
+/** A change whose payment was declined may be replaced by the side that proposed it. */
+export const noChangeWaits: BookingGuard = (booking, { by }) => {
+  const change = openChange(booking);
+  if (!change || (change.paymentProblem && change.by === by)) return false;
+  return `${change.isExtension ? "An extension" : "A change"} is already waiting for an answer.`;
+};
 
-/** One whose payment was declined may be replaced. */
-export const noExtensionWaits: BookingGuard = (booking) =>
-  openExtension(booking)?.paymentProblem === null && "An extension is already waiting for an answer.";
+export const otherSideProposed: BookingGuard = (booking, { by }) =>
+  (openChange(booking)?.by ?? by) === by && "No change is waiting for your answer.";
 
-export const extensionIsAnswered: BookingGuard = (booking) =>
-  openExtension(booking)?.status === "requested" && "Answer the renter's extension request first.";
+export const thisSideProposed: BookingGuard = (booking, { by }) =>
+  openChange(booking)?.by !== by && "You have no change waiting for an answer.";
+
+export const changeIsAnswered: BookingGuard = (booking) => {
+  const change = waitingChange(booking);
+  if (!change) return false;
+  return change.by === "owner"
+    ? "Withdraw your change first."
+    : `Answer the renter's ${change.isExtension ? "extension" : "change"} request first.`;
+};
+
+export const noChangeInFlight: BookingGuard = (booking) =>
+  changeChargeInFlight(booking) !== null && "A change's payment is still being confirmed. Try again in a few minutes.";
+
+export const chargesHaveRoom: BookingGuard = ({ charges }) =>
+  (roomForCharges(charges) === 0 && `Extra charges can come to at most ${formatPrice(MAX_EXTRA_CHARGES)} a booking.`) ||
+  (charges.length >= MAX_EXTRA_CHARGE_COUNT && `A booking can have at most ${MAX_EXTRA_CHARGE_COUNT} extra charges.`);
+
+export const chargeIsUndecided: BookingGuard = ({ charges }) =>
+  !charges.some(isUndecidedCharge) && "No extra charge is waiting for an answer.";
+
+export const noExtraChargeInFlight: BookingGuard = (booking) =>
+  chargeBeingPaid(booking) !== undefined && "An extra charge's payment is still being confirmed. Try again in a few minutes.";
 
 export const lateTimeIsUnpaid: BookingGuard = (booking, { now }) =>
   unpaidLateTime(booking, now).length === 0 && "There is no unpaid late time.";

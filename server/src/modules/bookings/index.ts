@@ -1,7 +1,9 @@
 import type { Module } from "../../kernel/module.ts";
 import { adminEndpoints } from "./admin-endpoints.ts";
 import { bookingEndpoints } from "./endpoints.ts";
-import { extensionEndpoints } from "./extension-endpoints.ts";
+import { changeEndpoints } from "./change-endpoints.ts";
+import { chargeEndpoints } from "./charge-endpoints.ts";
+import { chargeListeners, collectJob } from "./charge-listeners.ts";
 import { bookingListeners, suspensionJob } from "./listeners.ts";
 import { bookingLife } from "./table.ts";
 import { mendZones } from "./zone-mending.ts";
@@ -21,7 +23,7 @@ export { bookingLife } from "./table.ts";
 export { PEOPLE, showBooking, showBookings } from "./view.ts";
 
 export const bookingsModule: Module = {
-  endpoints: [...bookingEndpoints, ...extensionEndpoints, ...adminEndpoints],
-  jobs: [bookingLife.job, suspensionJob, mendZones],
-  listeners: bookingListeners,
+  endpoints: [...bookingEndpoints, ...changeEndpoints, ...chargeEndpoints, ...adminEndpoints],
+  jobs: [bookingLife.job, suspensionJob, collectJob, mendZones],
+  listeners: [...bookingListeners, ...chargeListeners],
 };

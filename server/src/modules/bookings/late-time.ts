@@ -14,7 +14,7 @@ import { refund } from "./endings.ts";
 import { assertAmountShown, changeOf, unpaidLateTime } from "./facts.ts";
 import { noticeOf, recordEvent } from "./history.ts";
 import { reprice } from "./lines.ts";
-import { type BookingRecord, type Line, openExtension, saveExtension, saveLines, subjectOf } from "./records.ts";
+import { type BookingRecord, type Line, openLateBill, saveExtension, saveLines, subjectOf } from "./records.ts";
 import type { ExtensionRow, LineChange } from "./tables.ts";
 
 const lineOf = ({ lines }: BookingRecord, { lineId }: LineChange) => lines.find(({ id }) => id === lineId) as Line;
@@ -112,7 +112,7 @@ async function addToBill(ctx: Context, booking: BookingRecord, bill: ExtensionRo
 
 /** The late time is billed whether or not the charge goes through: a refused one becomes the renter's debt. */
 export async function applyLateTimeCharge(ctx: Context, booking: BookingRecord, charge: Operation): Promise<void> {
-  const bill = openExtension(booking);
+  const bill = openLateBill(booking);
   if (!bill) return;
   const isRefused = outcomeOf(charge) === "declined";
   if (isRefused) {

@@ -5,7 +5,6 @@ import { DAY_MS } from "@peer-rental/core/time";
 
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
-import { idsOf } from "../../kernel/rows.ts";
 import { priceOfDropping, recordBillTax } from "./bill.ts";
 import { giveBackDates } from "./dates.ts";
 import { shrinkDeposit } from "./deposits.ts";
@@ -14,13 +13,10 @@ import { assertAmountShown, chooseLines } from "./facts.ts";
 import { recordEvent } from "./history.ts";
 import {
   type BookingRecord,
-  type Line,
   isAllBack,
   keptLines,
   linesIn,
-  openExtension,
   save,
-  saveExtension,
   saveLines,
 } from "./records.ts";
 import type { BookingRow } from "./tables.ts";
@@ -37,23 +33,6 @@ export async function reprice(ctx: Context, booking: BookingRecord, changes: Par
   await recordBillTax(ctx, booking);
 }
 
-/** Ends an unanswered extension: any, or only one that concerns these lines. */
-export async function lapseExtension(
-  ctx: Context,
-  booking: BookingRecord,
-  lines: Line[] = booking.lines,
-): Promise<void> {
-  const extension = openExtension(booking);
-  if (extension?.status !== "requested" || !extension.changes.some(({ lineId }) => idsOf(lines).includes(lineId)))
-    return;
-  await saveExtension(ctx, extension, { status: "expired" });
-  await recordEvent(ctx, booking, {
-    kind: "extensionDeclined",
-    text: "The extension request lapsed. The dates stay as they were.",
-    tell: { renter: "Extension lapsed" },
-  });
-}
-
 /** The claim window opens once nothing is left to hand over or to bring back. */
 export async function noteIfAllBack(ctx: Context, booking: BookingRecord, returnedAt: Date): Promise<void> {
   if (isAllBack(booking)) await save(ctx, booking, { returnedAt });
@@ -68,8 +47,6 @@ export async function dropLine(
   const amount = priceOfDropping(booking, lines);
   assertAmountShown("The refund", Math.min(amount, booking.refundable), expectedRefund);
 
-  // An extension's price depends on the whole bill's rounding, so it must be asked for again.
-  await lapseExtension(ctx, booking);
   await giveBackDates(ctx, lines);
   await saveLines(ctx, lines, { status: "dropped" });
   await reprice(ctx, booking, { title: titleOf(keptLines(booking)) });

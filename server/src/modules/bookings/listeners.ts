@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { CLAIM_WINDOW_MS, splitForCompletion } from "@peer-rental/core/bookings";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
@@ -75,11 +77,11 @@ const paymentListeners = [
           where("depositMethodId", "=", methodId).and("depositState", "in", ["scheduled", "placing", "held"]),
           where.exists(
             where
-              .selectFrom("extensions")
-              .select("extensions.id")
+              .selectFrom("bookingChanges as change")
+              .select("change.id")
               .whereRef("bookingId", "=", "bookings.id")
-              .where("extensions.methodId", "=", methodId)
-              .where("extensions.status", "=", "requested"),
+              .where("change.methodId", "=", methodId)
+              .where("change.status", "=", "requested"),
           ),
         ]),
       )
@@ -151,6 +153,20 @@ const accountListeners = [
       .selectFrom("bookings")
       .select(({ fn }) => fn.countAll<number>().as("count"))
       .$call(awaiting(userId))
+      .executeTakeFirstOrThrow();
+    return { Bookings: count };
+  }),
+
+  waitingCounts.on(async ({ db }, { userId }) => {
+    const { count } = await db
+      .selectFrom("bookings")
+      .select(({ fn }) => fn.countAll<number>().as("count"))
+      .where("renterId", "=", userId)
+      .where(
+        sql<boolean>`id in (
+          select booking_id from booking_changes where status = 'requested' and by = 'owner'
+          union all select booking_id from extra_charges where status = 'requested')`,
+      )
       .executeTakeFirstOrThrow();
     return { Bookings: count };
   }),

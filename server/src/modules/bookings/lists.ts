@@ -34,7 +34,7 @@ const NEXT_MOMENT: Partial<Record<Segment, RawBuilder<Date>>> = {
     from booking_lines where booking_id = bookings.id)`,
   active: sql`(select coalesce(min(due_at) filter (where status in ('waiting', 'out')), max(due_at))
     from booking_lines where booking_id = bookings.id)`,
-  requests: sql`coalesce((select max(expires_at) from extensions where booking_id = bookings.id), bookings.expires_at)`,
+  requests: sql`coalesce((select max(expires_at) from booking_changes where booking_id = bookings.id), bookings.expires_at)`,
 };
 
 async function pageSegment(ctx: Context, userId: string, query: PageQuery & { segment?: Segment }) {

@@ -1,4 +1,4 @@
-import { type Receipt, splitForCompletion } from "@peer-rental/core/bookings";
+import { type ChargeStatus, type Receipt, splitForCompletion } from "@peer-rental/core/bookings";
 import type { SubjectTotals } from "@peer-rental/core/ledger";
 import type { Cents } from "@peer-rental/core/money";
 import { sumOf } from "@peer-rental/core/pricing";
@@ -11,6 +11,9 @@ import { type BookingRecord, keptLines, readRecord, sideOf } from "./records.ts"
 
 type Item = Receipt["items"][number];
 
+/** How much of an extra charge's note names its line. */
+const NOTE_SHOWN = 60;
+
 const extra = (key: string, label: string, amount: Cents): Item[] => (amount === 0 ? [] : [{ key, label, amount }]);
 
 const rentalItems = (booking: BookingRecord): Item[] => [
@@ -22,6 +25,16 @@ const rentalItems = (booking: BookingRecord): Item[] => [
   ...extra("discount", "Taken off by the owner", booking.subtotal - sumOf(keptLines(booking), "subtotal")),
   ...extra("delivery", "Delivery", booking.deliveryFee),
 ];
+
+const chargesIn = ({ charges }: BookingRecord, ...statuses: ChargeStatus[]): Item[] =>
+  charges
+    .filter(({ status }) => statuses.includes(status))
+    .map(({ id, note, amount }) => ({ key: id, label: `Extra charge: ${shortened(note)}`, amount }));
+
+function shortened(note: string): string {
+  const characters = [...note.replace(/\s+/g, " ")];
+  return characters.slice(0, NOTE_SHOWN).join("") + (characters.length > NOTE_SHOWN ? "…" : "");
+}
 
 const decisionsOf = ({ claims }: BookingRecord) => claims.flatMap(({ decision }) => decision ?? []);
 
@@ -45,12 +58,14 @@ function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotal
       items: [...bill, ...extra("released", "Released without a charge", -booking.total)],
     };
   }
+  const besidesBill = fromDeposit + chargedForClaims + sumOf(chargesIn(booking, "paid"), "amount");
   const items = [
     ...bill,
+    ...chargesIn(booking, "paid", "owed"),
     ...extra("claim", "Taken from the deposit for a claim", fromDeposit),
     ...extra("claimCharge", "Charged for a claim that you accepted", chargedForClaims),
     // A refund for what came off the bill is in the bill already.
-    ...extra("refunded", "Refunded", charged - fromDeposit - chargedForClaims - booking.total - refunded),
+    ...extra("refunded", "Refunded", charged - besidesBill - booking.total - refunded),
     ...extra("owed", "Unpaid and still owed", -owed),
   ];
   return { totalLabel: "You paid", items };
@@ -62,12 +77,12 @@ function ownerItems(booking: BookingRecord, { ownerShare }: SubjectTotals) {
     const label = decision?.by === "renter" ? "Claim accepted by the renter" : "Approved claim";
     return payoutId ? extra(index === 0 ? "claim" : `claim-${index + 1}`, label, decision?.amount ?? 0) : [];
   });
-  const awarded = sumOf(awards, "amount");
-  const items = [...rentalItems(booking), ...awards];
+  const besidesRent = [...chargesIn(booking, "paid"), ...awards];
+  const items = [...rentalItems(booking), ...besidesRent];
   if (status === "requested") return { totalLabel: "You would earn", items };
   if (["approved", "active", "returned"].includes(status)) return { totalLabel: "You will earn", items };
 
-  const forgone = ownerShare - awarded - splitForCompletion(booking).ownerShare;
+  const forgone = ownerShare - sumOf(besidesRent, "amount") - splitForCompletion(booking).ownerShare;
   return { totalLabel: "You earned", items: [...items, ...extra("forgone", `Not earned: ${status}`, forgone)] };
 }
 

@@ -1,18 +1,28 @@
 import { sql } from "kysely";
 
 import { notFound } from "@peer-rental/core/api";
-import { type LineStatus, OVERDUE_GRACE_MS, type Side, isOpenExtension } from "@peer-rental/core/bookings";
+import { type LineStatus, OVERDUE_GRACE_MS, type Side, isOpenChange } from "@peer-rental/core/bookings";
 
+import { type Tables, jsonb } from "../../db/schema.ts";
 import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { firstOf, idsOf, lookupBy } from "../../kernel/rows.ts";
 import { lockListings } from "../listings/index.ts";
+import type { ChangeRow } from "./change-records.ts";
+import type { ChargeRow } from "./charge-records.ts";
 import type { BookingRow, ClaimRow, ExtensionRow, LineRow } from "./tables.ts";
 
 export type Line = LineRow & { tracked: boolean; lateElsewhere: boolean };
 
 /** A booking with its parts. The `save…` functions keep it and the database in step. */
-export type BookingRecord = BookingRow & { lines: Line[]; extensions: ExtensionRow[]; claims: ClaimRow[] };
+export type BookingRecord = BookingRow & {
+  lines: Line[];
+  changes: ChangeRow[];
+  /** The bills for late time. */
+  extensions: ExtensionRow[];
+  charges: ChargeRow[];
+  claims: ClaimRow[];
+};
 
 export const missingBooking = () => notFound("booking");
 
@@ -34,22 +44,29 @@ function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]
     .execute();
 }
 
+type Part = "bookingChanges" | "extensions" | "extraCharges" | "claims";
+
+async function readPart<Table extends Part>({ db }: Context, table: Table, bookingIds: string[]) {
+  const rows = await db.selectFrom<Part>(table).selectAll().where("bookingId", "in", bookingIds).orderBy("id").execute();
+  return lookupBy("bookingId", rows as unknown as Tables[Table][]);
+}
+
 export async function withParts<Row extends BookingRow>(ctx: Context, rows: Row[]): Promise<(Row & BookingRecord)[]> {
   if (rows.length === 0) return [];
   const ids = rows.map((row) => row.id);
   const linesOf = lookupBy("bookingId", await readLines(ctx, ids));
-  const extensionsOf = lookupBy(
-    "bookingId",
-    await ctx.db.selectFrom("extensions").selectAll().where("bookingId", "in", ids).orderBy("id").execute(),
-  );
-  const claimsOf = lookupBy(
-    "bookingId",
-    await ctx.db.selectFrom("claims").selectAll().where("bookingId", "in", ids).orderBy("id").execute(),
-  );
+  const [changesOf, extensionsOf, chargesOf, claimsOf] = await Promise.all([
+    readPart(ctx, "bookingChanges", ids),
+    readPart(ctx, "extensions", ids),
+    readPart(ctx, "extraCharges", ids),
+    readPart(ctx, "claims", ids),
+  ]);
   return rows.map((row) => ({
     ...row,
     lines: linesOf(row.id),
+    changes: changesOf(row.id),
     extensions: extensionsOf(row.id),
+    charges: chargesOf(row.id),
     claims: claimsOf(row.id),
   }));
 }
@@ -72,13 +89,20 @@ export async function lockRecords(ctx: Context, ids: string[]): Promise<BookingR
   );
 }
 
-/** Locks the bookings' listings and then the bookings. Ids that name no booking are left out. */
+/** Locks the bookings' listings, with any that an open change would move to, and then the bookings. Ids that name no booking are left out. */
 export async function lockBookings(ctx: Context, ids: string[]): Promise<BookingRecord[]> {
   if (ids.length === 0) return [];
   const lines = await ctx.db
     .selectFrom("bookingLines")
     .select(["bookingId", "listingId"])
     .where("bookingId", "in", ids)
+    .unionAll(
+      ctx.db
+        .selectFrom("bookingChanges")
+        .select(["bookingId", sql<string>`unnest(listing_ids)`.as("listingId")])
+        .where("bookingId", "in", ids)
+        .where("status", "in", ["requested", "confirming"]),
+    )
     .execute();
   await lockListings(
     ctx,
@@ -108,7 +132,7 @@ export async function save(ctx: Context, booking: BookingRecord, changes: Partia
 export async function saveLines(ctx: Context, lines: Line[], changes: Partial<LineRow>): Promise<void> {
   if (lines.length === 0) return;
   for (const line of lines) Object.assign(line, changes);
-  await ctx.db.updateTable("bookingLines").set(changes).where("id", "in", idsOf(lines)).execute();
+  await ctx.db.updateTable("bookingLines").set({ ...changes, datePrices: changes.datePrices && jsonb(changes.datePrices) }).where("id", "in", idsOf(lines)).execute();
 }
 
 export async function saveExtension(
@@ -130,14 +154,8 @@ export const firstPickup = (booking: BookingRecord): Line =>
 
 export const lastDue = (lines: Line[]): Line => lines.reduce((last, line) => (line.dueAt > last.dueAt ? line : last));
 
-export const openExtension = ({ extensions }: BookingRecord): ExtensionRow | undefined =>
-  extensions.find(isOpenExtension);
-
-/** The id of the unanswered charge for an extension or for late time, if there is one. */
-export function chargeInFlight(booking: BookingRecord, kind?: ExtensionRow["kind"]): string | null {
-  const extension = openExtension(booking);
-  return extension?.status === "confirming" && (!kind || extension.kind === kind) ? extension.chargeId : null;
-}
+/** The bill for late time whose charge is unanswered, if there is one. */
+export const openLateBill = ({ extensions }: BookingRecord): ExtensionRow | undefined => extensions.find(isOpenChange);
 
 /** Whether nothing is left to hand over or to bring back. */
 export const isAllBack = (booking: BookingRecord): boolean =>

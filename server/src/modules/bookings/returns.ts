@@ -12,7 +12,7 @@ import { chooseLines, dueBy, lineFacts, returnStandsAt } from "./facts.ts";
 import type { ConditionReport } from "./handovers.ts";
 import { both, recordEvent } from "./history.ts";
 import { refundLateTimeAfterReturn, remindOfLateTime } from "./late-time.ts";
-import { lapseExtension, noteIfAllBack } from "./lines.ts";
+import { noteIfAllBack } from "./lines.ts";
 import { type BookingRecord, type Line, linesIn, saveLines } from "./records.ts";
 
 /** Stops each line's late clock at `at`, unless it stopped earlier. */
@@ -29,7 +29,6 @@ export async function takeBack(
   status: "returned" | "lost",
   at: Date,
 ): Promise<void> {
-  await lapseExtension(ctx, booking, lines);
   await stopLateClock(ctx, lines, at);
   await saveLines(ctx, lines, { status, remindAt: null, returnMarkedAt: at });
   await markBack(ctx, lines);
@@ -109,7 +108,6 @@ export async function reportReturned(
 ): Promise<void> {
   const open = linesIn(booking, "out").filter((line) => !(booking.disputed && line.returnDenied));
   const lines = chooseLines(open, lineIds);
-  await lapseExtension(ctx, booking, lines);
   await stopLateClock(ctx, lines, ctx.clock.now());
   await saveLines(ctx, lines, { status: "reported", remindAt: null, returnDenied: false });
   await recordEvent(ctx, booking, {

@@ -7,28 +7,31 @@ import { listingsOf } from "../listings/index.ts";
 import { performAfterCommit } from "../payments/index.ts";
 import * as approval from "./approval.ts";
 import { applyAwardPayment } from "./awards.ts";
+import { changeLapsesAt } from "./change-effects.ts";
+import { changeChargeInFlight } from "./change-records.ts";
+import * as changes from "./changes.ts";
+import { chargeBeingPaid } from "./charge-records.ts";
+import * as charges from "./charges.ts";
 import * as claims from "./claims.ts";
 import { clashingRequestIds, requestIdsFor, takeBookedDates } from "./dates.ts";
 import * as deposits from "./deposits.ts";
 import { giveDiscount } from "./discounts.ts";
 import * as disputes from "./disputes.ts";
 import * as endings from "./endings.ts";
-import * as extensions from "./extensions.ts";
 import * as facts from "./facts.ts";
 import * as guards from "./guards.ts";
 import * as handovers from "./handovers.ts";
 import { announceBooking, noteReview } from "./history.ts";
 import * as lateTime from "./late-time.ts";
-import { dropLine, lapseExtension } from "./lines.ts";
+import { dropLine } from "./lines.ts";
 import { pickupReminderAt, remindOfPickup } from "./pickup-reminders.ts";
 import {
   type BookingRecord,
-  chargeInFlight,
   isAllBack,
   linesIn,
   lockBooking,
   lockRecords,
-  openExtension,
+  openLateBill,
   save,
 } from "./records.ts";
 import * as returns from "./returns.ts";
@@ -42,8 +45,12 @@ const SYSTEM = ["system"] as const;
 const UNDER_WAY = ["approved", "active"] as const;
 const HANDED_OVER = ["active", "returned"] as const;
 const PAID_AND_OPEN = ["approved", "active", "returned"] as const;
+/** An extra charge can outlast its booking. */
+const AFTER_HANDOVER = ["active", "returned", "completed", "cancelled"] as const;
 
-const HANDOVER_GUARDS = [guards.somethingWaits, guards.timeIsLeft, guards.depositAllowsHandover] as const;
+const HANDOVER_GUARDS = [guards.somethingWaits, guards.timeIsLeft, guards.depositAllowsHandover, guards.noChangeInFlight] as const;
+const PROPOSAL_GUARDS = [guards.noChangeWaits, guards.noPaymentInFlight, guards.somethingCanBeChanged] as const;
+const CHARGE_GUARDS = [guards.chargeIsUndecided, guards.noExtraChargeInFlight] as const;
 const AWARD_GUARDS = [guards.noAwardInFlight, guards.noDepositInFlight] as const;
 const SETTLEMENT_GUARDS = [guards.problemIsOpen, guards.noPaymentInFlight, guards.noAwardInFlight] as const;
 
@@ -136,31 +143,33 @@ export const BOOKING_TABLE = {
       effects: [claims.reportLost, turnAwayFromLostItems],
     },
 
-    // More time
-    extend: {
-      by: RENTER,
+    // Other dates, and more time. An extension is a change of the end, by the renter.
+    change: { by: EITHER, from: UNDER_WAY, guards: PROPOSAL_GUARDS, effects: [changes.proposeChange] },
+    extend: { by: RENTER, from: UNDER_WAY, guards: PROPOSAL_GUARDS, effects: [changes.proposeExtension] },
+    acceptChange: {
+      by: EITHER,
       from: UNDER_WAY,
-      guards: [guards.noExtensionWaits, guards.somethingCanBeExtended],
-      effects: [extensions.requestExtension],
+      guards: [guards.otherSideProposed],
+      hasBegun: changes.isBeingCharged,
+      effects: [changes.acceptChange, turnAwayRivalsIfPaid],
     },
-    approveExtension: {
-      by: OWNER,
+    declineChange: {
+      by: EITHER,
       from: UNDER_WAY,
-      guards: [guards.extensionWaits],
-      hasBegun: extensions.isBeingCharged,
-      effects: [extensions.approveExtension, turnAwayRivalsIfPaid],
+      guards: [guards.noPaymentInFlight, guards.otherSideProposed],
+      effects: [changes.endChange],
     },
-    declineExtension: {
-      by: OWNER,
+    withdrawChange: {
+      by: EITHER,
       from: UNDER_WAY,
-      guards: [guards.noPaymentInFlight, guards.extensionWaits],
-      effects: [extensions.declineExtension],
+      guards: [guards.noPaymentInFlight, guards.thisSideProposed],
+      effects: [changes.endChange],
     },
     billLateTime: {
       by: OWNER,
       from: HANDED_OVER,
-      guards: [guards.extensionIsAnswered, guards.noPaymentInFlight, guards.lateTimeIsUnpaid],
-      hasBegun: (booking) => openExtension(booking)?.kind === "late",
+      guards: [guards.changeIsAnswered, guards.noPaymentInFlight, guards.lateTimeIsUnpaid],
+      hasBegun: (booking) => openLateBill(booking) !== undefined,
       effects: [lateTime.billLateTime],
     },
 
@@ -171,6 +180,12 @@ export const BOOKING_TABLE = {
       guards: [guards.noPaymentInFlight, guards.subtotalIsLeft],
       effects: [giveDiscount],
     },
+    addCharge: { by: OWNER, from: HANDED_OVER, until: facts.claimBy, guards: [guards.chargesHaveRoom], effects: [charges.addCharge] },
+    acceptCharge: { by: RENTER, from: AFTER_HANDOVER, guards: CHARGE_GUARDS, hasBegun: charges.isBeingPaid, effects: [charges.acceptCharge] },
+    disputeCharge: { by: RENTER, from: AFTER_HANDOVER, effects: [charges.disputeCharge] },
+    withdrawCharge: { by: OWNER, from: AFTER_HANDOVER, effects: [charges.withdrawCharge] },
+    decideCharge: { by: ADMIN, from: AFTER_HANDOVER, guards: CHARGE_GUARDS, effects: [charges.decideCharge] },
+    collectCharge: { by: SYSTEM, from: AFTER_HANDOVER, effects: [charges.collectRepaid] },
 
     // Claims
     fileClaim: {
@@ -260,20 +275,20 @@ export const BOOKING_TABLE = {
       from: PAID_AND_OPEN,
       effects: [deposits.applyDepositHold],
     },
-    extensionPaid: {
-      awaits: (booking) => chargeInFlight(booking, "asked"),
+    changePaid: {
+      awaits: changeChargeInFlight,
       outcome: "succeeded",
       from: UNDER_WAY,
-      effects: [extensions.confirmExtension, turnAwayRivals],
+      effects: [changes.makeChange, turnAwayRivals],
     },
-    extensionUnpaid: {
-      awaits: (booking) => chargeInFlight(booking, "asked"),
-      outcome: "declined",
-      from: UNDER_WAY,
-      effects: [extensions.reopenExtension],
+    changeUnpaid: { awaits: changeChargeInFlight, outcome: "declined", from: UNDER_WAY, effects: [changes.reopenChange] },
+    extraChargeAnswered: {
+      awaits: (booking) => chargeBeingPaid(booking)?.chargeId,
+      from: AFTER_HANDOVER,
+      effects: [charges.applyChargePayment],
     },
     lateTimeAnswered: {
-      awaits: (booking) => chargeInFlight(booking, "late"),
+      awaits: (booking) => openLateBill(booking)?.chargeId,
       from: HANDED_OVER,
       effects: [lateTime.applyLateTimeCharge],
     },
@@ -315,13 +330,14 @@ export const BOOKING_TABLE = {
       from: PAID_AND_OPEN,
       effects: [deposits.holdDeposit],
     },
-    lapseExtension: {
-      at: (booking) => openExtension(booking)?.expiresAt ?? null,
+    lapseChange: {
+      at: changeLapsesAt,
       unless: facts.awaitsPayment,
       from: PAID_AND_OPEN,
-      effects: [(ctx, booking) => lapseExtension(ctx, booking)],
+      effects: [changes.lapseChange],
     },
     remindOfPickup: { at: pickupReminderAt, from: UNDER_WAY, effects: [remindOfPickup] },
+    referCharge: { at: charges.firstAnswerBy, from: AFTER_HANDOVER, effects: [charges.referUnanswered] },
     remindOfReturn: { at: facts.firstOfLines(facts.remindAt), from: ["active"], effects: [handovers.remindOfReturn] },
     markOverdue: {
       at: facts.firstOfLines(facts.unmarkedOverdueAt),

@@ -9,9 +9,8 @@ import type {
   Side,
 } from "@peer-rental/core/bookings";
 import type { Claim } from "@peer-rental/core/claims";
-import type { Rates } from "@peer-rental/core/listings";
 import type { Cents } from "@peer-rental/core/money";
-import type { FeeRates, Totals } from "@peer-rental/core/pricing";
+import type { FeeRates, Tariff, Totals } from "@peer-rental/core/pricing";
 import type { Span, WallTime } from "@peer-rental/core/time";
 
 import type { TaxTerms } from "../tax/index.ts";
@@ -47,6 +46,8 @@ export interface BookingRow extends Totals, FeeRates {
   award: Award | null;
   /** Support refunded it as a cancellation after the handover. It ends as `cancelled`, not as `completed`. */
   cancelledBySupport: boolean;
+  /** Set where the renter moved the pickup after free cancellation had ended, which does not bring it back. */
+  freeCancellationEndedAt: Date | null;
   disputed: boolean;
   reviewedBy: Side[];
   remindAt: Date | null;
@@ -66,7 +67,7 @@ export interface Award {
   captureId: string;
 }
 
-export interface LineRow extends Span, Rates, TaxTerms {
+export interface LineRow extends Span, Tariff, TaxTerms {
   id: string;
   bookingId: string;
   listingId: string;
@@ -83,6 +84,8 @@ export interface LineRow extends Span, Rates, TaxTerms {
   subtotal: Cents;
   deposit: Cents;
   deliveryFee: Cents;
+  /** What changes would have taken off a quoted price beyond zero. Time that is added later uses it up. */
+  quoteCredit: Cents;
   deliveryLabel: string | null;
   deliveryAddress: string | null;
   pickup: BookingLine["pickup"];
@@ -109,6 +112,7 @@ export interface LineChange {
   subtotal: Cents;
 }
 
+/** A bill for late time. The API lists it among the extensions. */
 export interface ExtensionRow extends Pick<
   Extension,
   "id" | "bookingId" | "kind" | "status" | "amount" | "paymentProblem"

@@ -5,7 +5,7 @@ import {
   type AdminBooking,
   BOOKING_ACTIONS,
   type Booking,
-  type Extension,
+  type BookingAction,
   STATUS_SENTENCES,
   type Side,
 } from "@peer-rental/core/bookings";
@@ -18,6 +18,9 @@ import { personIn } from "../accounts/index.ts";
 import { findHolders } from "../calendar/index.ts";
 import { moneyTimeline } from "../payments/index.ts";
 import { priceOfDropping } from "./bill.ts";
+import { openChange } from "./change-records.ts";
+import { showExtensions, showOpenChange } from "./change-views.ts";
+import { toCharge } from "./charge-records.ts";
 import { claimableLines, coverLeft, leadingClaim } from "./claim-records.ts";
 import { cancellationSplit, previewCancellation } from "./endings.ts";
 import { deadlinesOf, lineFacts } from "./facts.ts";
@@ -35,7 +38,7 @@ import {
   withParts,
 } from "./records.ts";
 import { BOOKING_TABLE, bookingLife } from "./table.ts";
-import type { BookingRow, ClaimRow, EventRow, ExtensionRow } from "./tables.ts";
+import type { BookingRow, ClaimRow, EventRow } from "./tables.ts";
 
 type People = Record<"renter" | "owner", Person>;
 
@@ -44,22 +47,25 @@ export const PEOPLE = [personIn("bookings.renterId").as("renter"), personIn("boo
 /** From approval until the booking ends, the renter may know where the items are kept. */
 export const ADDRESS_STATUSES = ["approved", "active", "returned"] as const;
 
-export const toExtension = (row: ExtensionRow): Extension => ({
-  ...row,
-  lineIds: row.changes.map((change) => change.lineId),
-  newEnd: row.changes.reduce((last, { newEnd }) => (newEnd > last ? newEnd : last), ""),
-  expiresAt: row.expiresAt.toISOString(),
-});
-
 /** Once a claim is approved, its summary gives the approved amount. */
 const toSummary = ({ id, status, amount, decision }: ClaimRow) => ({ id, status, amount: decision?.amount || amount });
+
+/** The answers to a change are offered under these names where it is an extension. */
+const EXTENSION_ANSWERS = { approveExtension: "acceptChange", declineExtension: "declineChange" } as const;
+
+function rowOf(action: BookingAction, booking: BookingRecord) {
+  const isExtension = openChange(booking)?.isExtension;
+  if (action === "approveExtension" || action === "declineExtension") return isExtension && EXTENSION_ANSWERS[action];
+  return isExtension && (action === "acceptChange" || action === "declineChange") ? undefined : action;
+}
 
 function choicesOf(booking: BookingRecord, side: Side | null, now: Date) {
   const actions: Booking["actions"] = [];
   const refusals: Booking["refusals"] = {};
   for (const action of BOOKING_ACTIONS) {
-    if (!side || !BOOKING_TABLE.actions[action].by.some((by) => by === side)) continue;
-    const refusal = bookingLife.refusal(action, booking, side, now);
+    const row = rowOf(action, booking);
+    if (!side || !row || !BOOKING_TABLE.actions[row].by.some((by) => by === side)) continue;
+    const refusal = bookingLife.refusal(row, booking, side, now);
     if (!refusal) actions.push(action);
     else if (refusal !== STATUS_SENTENCES[booking.status]) refusals[action] = refusal;
   }
@@ -109,7 +115,9 @@ export function toBooking(booking: BookingRecord & People, events: EventRow[], v
     paymentIntentId: booking.holdId ?? "",
     paymentProblem: side === "renter" ? booking.paymentProblem : null,
     overdue: lines.some((line) => line.overdue),
-    extensions: booking.extensions.map(toExtension),
+    extensions: showExtensions(booking),
+    change: showOpenChange(booking, now),
+    charges: booking.charges.map(toCharge),
     timeline: events.map((event) => ({ ...event, at: event.at.toISOString() })),
     cancellation: side && actions.includes("cancel") ? previewCancellation(booking, side, now) : null,
     createdAt: booking.createdAt.toISOString(),
@@ -145,7 +153,7 @@ export const involving =
   <Row>(query: SelectQueryBuilder<Tables, "bookings", Row>) =>
     query.where((where) => where("renterId", "=", userId).or("ownerId", "=", userId));
 
-/** Requests and extensions that wait for this owner's answer. */
+/** Requests and changes that wait for this owner's answer. */
 export const awaiting =
   (ownerId: string) =>
   <Row>(query: SelectQueryBuilder<Tables, "bookings", Row>) =>
@@ -156,10 +164,11 @@ export const awaiting =
         where("status", "=", "requested").or(
           where.exists(
             where
-              .selectFrom("extensions")
-              .select("extensions.id")
-              .whereRef("extensions.bookingId", "=", "bookings.id")
-              .where("extensions.status", "=", "requested"),
+              .selectFrom("bookingChanges as change")
+              .select("change.id")
+              .whereRef("change.bookingId", "=", "bookings.id")
+              .where("change.by", "=", "renter")
+              .where("change.status", "=", "requested"),
           ),
         ),
       );

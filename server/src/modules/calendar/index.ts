@@ -10,14 +10,14 @@ export { bookableDuring } from "./bookable-during.ts";
 export { readTariffs } from "./date-prices.ts";
 export { type SpanVerdict, checkAvailability } from "./checks.ts";
 export { findHolders, markLost } from "./custody.ts";
-export { checkExtensions } from "./lengthening.ts";
+export { type AgreedMove, endMoves, planMoves, reserveMoves } from "./moves.ts";
 export { type RentalLine, findClashes } from "./lines.ts";
 export { chosenUnitId, readUnits, readUnitsOfLines } from "./units.ts";
 export { openRequests, requestsBlocked } from "./hooks.ts";
 export { readHandovers } from "./handovers.ts";
 export { previewOutsideDates, renameOutsideBlock, takeOutsideDates } from "./outside-blocks.ts";
 export { lockOwnListing, nowAt } from "./own-listings.ts";
-export { extendDates, freeDates, markPickedUp, markReturned, resetEnds, takeDates } from "./rentals.ts";
+export { freeDates, markPickedUp, markReturned, takeDates } from "./rentals.ts";
 export { readRules } from "./rules.ts";
 export { blockForService, freeFromService, reviseServiceBlock } from "./service-blocks.ts";
 

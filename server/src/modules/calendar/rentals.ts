@@ -8,7 +8,6 @@ import { wallTimeAt } from "../../kernel/zones.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { deleteBlocks, readBlocksById, saveBlocks, selectNamedBlocks } from "./blocks.ts";
 import { describeBooking } from "./describe.ts";
-import { type Lengthening, checkExtensions, endingAt } from "./lengthening.ts";
 import { type RentalLine, placeLines, rentalBlock, withPresentUnits } from "./lines.ts";
 import { occurrencesIn } from "./occurrences.ts";
 import { announceCalendars, nowAt } from "./own-listings.ts";
@@ -66,23 +65,6 @@ export async function takeDates(
 export async function freeDates(ctx: Context, listings: ListingRow[], lineIds: string[]): Promise<void> {
   await deleteBlocks(ctx, "id", lineIds);
   announceCalendars(ctx, listings);
-}
-
-/** Takes the added time of an extension, or throws a 422. It is safe to repeat. */
-export async function extendDates(ctx: Context, listings: ListingRow[], lines: Lengthening[]): Promise<void> {
-  const verdicts = await checkExtensions(ctx, listings, lines);
-  assertNoRefusal(listings, lines, "newEnd", verdicts);
-  const longer = verdicts.flatMap(({ block }) => (block && block.stage !== "returned" ? block : []));
-  await saveRentals(ctx, listings, longer);
-}
-
-/** Makes lines end at their `end` with no check, as when an extension's charge is refused and its time is given back. */
-export async function resetEnds(ctx: Context, listings: ListingRow[], lines: (Span & { id: string })[]): Promise<void> {
-  const changed = (await readBlocksById(ctx, idsOf(lines))).flatMap((rental) => {
-    const line = lines.find(({ id }) => id === rental.id);
-    return line && rental.stage !== "returned" ? endingAt(rental, line) : [];
-  });
-  await saveRentals(ctx, listings, changed);
 }
 
 /** From here on an item blocks its calendar until it is back. An early handover also takes the time in between. */

@@ -11,6 +11,8 @@ const PURPOSE_LABELS: Record<Purpose, string> = {
   rental: "Rental",
   deposit: "Deposit",
   extension: "Extension",
+  change: "Change",
+  extra: "Extra",
   late_time: "Late time",
   claim: "Claim",
   sale: "Purchase",

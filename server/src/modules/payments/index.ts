@@ -8,7 +8,7 @@ export { moneyTimeline, paymentHistory } from "./activity.ts";
 export { listDebts } from "./debts.ts";
 export { claimHolds, recordCapture, recordCharge, recordHolds, recordRelease, releaseHolds } from "./holds.ts";
 export { debitEnded, methodDependents, outcomesComing, outcomesRecorded, transferChanged } from "./hooks.ts";
-export { assertMayPay, defaultCard, readMethod, showMethods } from "./methods.ts";
+export { assertMayPay, assertMayTry, defaultCard, readMethod, showMethods } from "./methods.ts";
 export {
   assertSucceeded,
   isLiveHold,

@@ -27,13 +27,13 @@ import type { NewOperation, Operation } from "./tables.ts";
 const firstRefunds = (operations: Operation[]) =>
   operations.filter(({ kind, replacesId }) => kind === "refund" && !replacesId);
 
-/** A declined charge that became a debt counts too. Its refund comes off the debt. */
+/** A declined charge that became a debt counts too. Its refund comes off the debt. An extra charge is the owner's, and doesn't count. */
 function refundableCharges(operations: Operation[], debtIds: string[]): { charge: Operation; left: Cents }[] {
   const refunds = firstRefunds(operations);
   return operations
     .filter(
       (operation) =>
-        operation.kind === "capture" && (outcomeOf(operation) === "succeeded" || debtIds.includes(operation.id)),
+        operation.kind === "capture" && operation.purpose !== "extra" && (outcomeOf(operation) === "succeeded" || debtIds.includes(operation.id)),
     )
     .map((charge) => {
       const made = refunds.filter(({ parentId }) => parentId === charge.id);

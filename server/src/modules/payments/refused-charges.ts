@@ -10,9 +10,10 @@ import type { Operation } from "./tables.ts";
 
 /**
  * For a declined capture that the payer owes anyway, such as late time. It is booked like a charge that came back: the
- * subject is credited with the money, and the payer has a debt. Call it once for a capture.
+ * subject is credited with the money, and the payer has a debt. Call it once for a capture. Money that nobody may
+ * earn until the debt is paid goes to `uncollected` instead.
  */
-export async function oweRefusedCharge(ctx: Context, capture: Operation): Promise<void> {
+export async function oweRefusedCharge(ctx: Context, capture: Operation, account: "unearned" | "uncollected" = "unearned"): Promise<void> {
   const { id, amount, userId, subjectId, title } = capture;
   await lockMoney(ctx, [subjectId]);
   await postEntry(ctx, {
@@ -20,7 +21,7 @@ export async function oweRefusedCharge(ctx: Context, capture: Operation): Promis
     kind: "charge",
     subject: subjectOf(capture),
     memo: `${title} (declined, and owed)`,
-    postings: [debit("receivable", amount, userId), credit("unearned", amount, subjectId)],
+    postings: [debit("receivable", amount, userId), credit(account, amount, account === "unearned" ? subjectId : null)],
   });
   await openDebt(ctx, capture);
 }

@@ -35,6 +35,7 @@ export async function listPayouts(ctx: Context, ownerId: string, query: PageQuer
           .select("debit.id")
           .whereRef("debit.subjectId", "=", "payouts.subjectId")
           .where("debit.kind", "=", "capture")
+          .where(sql<boolean>`(debit.purpose = 'extra') = (payouts.reason = 'extra')`)
           .where("debit.status", "=", "pending"),
       ).as("awaitsDebit"),
     ])

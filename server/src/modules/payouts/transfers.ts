@@ -26,7 +26,7 @@ const tellOwner = (ctx: Context, userId: string, notice: Pick<NewNotice, "title"
 export const sendPayout = defineJob("payouts.send", (ctx, id) =>
   inTransaction(ctx, async (ctx) => {
     await lockOwner(ctx, (await readPayout(ctx, id)).ownerId);
-    const { ownerId, transferId, subjectType, subjectId, amount, title } = await readPayout(ctx, id);
+    const { ownerId, transferId, subjectType, subjectId, amount, title, reason } = await readPayout(ctx, id);
     const account = await findAccount(ctx, ownerId);
     if (transferId || account?.failure) return;
     if (!account) {
@@ -34,7 +34,9 @@ export const sendPayout = defineJob("payouts.send", (ctx, id) =>
       return tellOwner(ctx, ownerId, { title: `${formatCents(amount)} is waiting for you`, body, kind: "action" });
     }
     const operations = await subjectOperations(ctx, subjectId);
-    if (operations.some(({ kind, status }) => kind === "capture" && status === "pending")) return;
+    // An extra charge and the rest of its booking each wait only for their own bank debits.
+    const charges = operations.filter(({ kind, purpose }) => kind === "capture" && (purpose === "extra") === (reason === "extra"));
+    if (charges.some(({ status }) => status === "pending")) return;
 
     const earlierTransfers = operations.filter(({ kind, reference }) => kind === "payout" && reference === id);
     const transfer = await recordOperation(ctx, {

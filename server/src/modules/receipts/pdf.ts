@@ -29,7 +29,7 @@ const WIDTH = 612 - 2 * MARGIN;
 const LABEL_WIDTH = 90;
 const AMOUNT_WIDTH = 110;
 /** A row starts on a new page unless this much of the page is left. */
-const ROOM_FOR_A_ROW = 110;
+const ROOM_FOR_A_ROW = 130;
 
 const BLUE = "#005AC2";
 const MUTED = { color: "#575E71", size: 9 };
@@ -52,9 +52,11 @@ export function renderReceipt(receipt: PrintedReceipt): Promise<Buffer> {
   }
   function figure({ label, note, value }: FigureLine, style: TextStyle = {}) {
     const left = { x: MARGIN, y: startRow(5), width: WIDTH - AMOUNT_WIDTH };
-    typeset(pdf, value, { ...left, x: MARGIN + left.width, width: AMOUNT_WIDTH, align: "right" }, style);
     typeset(pdf, label, left, style);
-    if (note) typeset(pdf, note, { ...left, y: pdf.y - 1 }, MUTED);
+    const below = pdf.y;
+    typeset(pdf, value, { ...left, x: MARGIN + left.width, width: AMOUNT_WIDTH, align: "right" }, style);
+    pdf.y = below;
+    if (note) typeset(pdf, note, { ...left, y: below - 1 }, MUTED);
   }
   function section(heading: string, lines: FigureLine[]) {
     paragraph(heading, 20, { size: 11, isBold: true, color: BLUE });

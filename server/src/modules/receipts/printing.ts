@@ -30,7 +30,8 @@ function toPrinted({ clock, settings }: Context, booking: Booking, receipt: Rece
     ],
     items: receipt.items.map(({ label, amount }) => ({ label, value: formatCents(amount) })),
     total: { label: receipt.totalLabel, value: formatCents(receipt.total) },
-    movements: receipt.movements.map(({ label, at, state, detail, amount }) => ({
+    // A hold that became a charge would read as a second payment.
+    movements: receipt.movements.filter(({ state }) => state !== "captured").map(({ label, at, state, detail, amount }) => ({
       label,
       note: [dayOf(at), MONEY_STATE_LABELS[state], detail].filter(Boolean).join(" · "),
       value: formatCents(amount),

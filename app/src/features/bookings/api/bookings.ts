@@ -8,9 +8,9 @@ export const useBookings = (segment: Segment) => useApiPages(bookingRoutes.list,
 
 export const useBooking = (id: string) => useApiQuery(bookingRoutes.read, { params: { id } });
 
-/** The requests that approving this one would decline. Undefined unless the viewer may approve it. */
-export function useRivals({ id, actions }: Booking) {
-  const enabled = actions.includes("approve");
+/** The requests and changes that approving this booking, or its change, would end. Undefined unless the viewer may. */
+export function useRivals({ id, actions, side, change }: Booking) {
+  const enabled = actions.includes("approve") || (side === "owner" && change?.by === "renter");
   const { data } = useApiQuery(bookingRoutes.rivals, { params: { id } }, { enabled });
   return enabled ? data : undefined;
 }

@@ -17,12 +17,15 @@ import { DiscountSheet } from "./discount-sheet";
 import { DropLineSheet } from "./drop-line-sheet";
 import { LateTimeSheet } from "./late-time-sheet";
 import { MethodSheet } from "./method-sheet";
+import { PayChangeSheet } from "./pay-change-sheet";
 
-const SCREENS: Partial<Record<BookingAction, "Handover" | "Return" | "Extend" | "Claim" | "Review" | "Problem">> = {
+const SCREENS: Partial<Record<BookingAction, "Handover" | "Return" | "Extend" | "Change" | "ExtraCharge" | "Claim" | "Review" | "Problem">> = {
   handover: "Handover",
   return: "Return",
   reportReturned: "Return",
   extend: "Extend",
+  change: "Change",
+  addCharge: "ExtraCharge",
   fileClaim: "Claim",
   reportLost: "Claim",
   review: "Review",
@@ -36,6 +39,9 @@ const SCREEN_PARAMS: Partial<Record<BookingAction, Record<string, string>>> = {
 
 const ICONS: Partial<Record<BookingAction, string>> = {
   cancel: "calendar-remove-outline",
+  change: "calendar-edit",
+  addCharge: "cash-plus",
+  withdrawChange: "undo",
   discount: "cash-refund",
   dropLine: "minus-circle-outline",
   extend: "calendar-plus",
@@ -85,6 +91,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
       {(primary ?? secondary) && <ActionBar primary={button(primary)} secondary={button(secondary)} />}
       {opened === "billLateTime" && booking.lateTime && <LateTimeSheet {...sheet} lateTime={booking.lateTime} />}
       {opened === "cancel" && <CancelSheet {...sheet} />}
+      {opened === "acceptChange" && <PayChangeSheet {...sheet} />}
       {opened === "decline" && <DeclineSheet {...sheet} />}
       {opened === "discount" && <DiscountSheet {...sheet} />}
       {opened === "dropLine" && <DropLineSheet {...sheet} />}

@@ -17,6 +17,8 @@ import { nextStep, sideIssues } from "../outlook";
 import { BookingActions } from "./booking-actions";
 import { BookingMoney } from "./booking-money";
 import { BookingTimeline } from "./booking-timeline";
+import { ChargeCards } from "./charge-cards";
+import { OpenChange } from "./open-change";
 import { ClaimLinks } from "./claim-links";
 import { LineDetails } from "./line-details";
 import { RivalRequests } from "./rival-requests";
@@ -36,9 +38,12 @@ export function BookingDetail({ booking, onMessage, isOpeningMessages }: Booking
     <>
       <ScrollBody gap={GAP}>
         <StatusLine booking={booking} />
-        {[...sideIssues(booking), nextStep(booking)].map((outlook) => (
+        {sideIssues(booking).map((outlook) => (
           <Callout key={outlook.title} {...outlook} />
         ))}
+        <OpenChange booking={booking} />
+        <ChargeCards booking={booking} />
+        <Callout {...nextStep(booking)} />
         <RivalRequests booking={booking} />
         <ClaimLinks booking={booking} onOpen={(claimId) => go.navigate("Claim", { id, claimId })} />
         {side === "owner" && status === "completed" && (

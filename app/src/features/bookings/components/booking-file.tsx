@@ -16,6 +16,7 @@ import { GAP } from "@/lib/theme";
 import { AdminRefundSheet } from "./admin-refund-sheet";
 import { MovementsCard } from "./booking-money";
 import { BookingTimeline } from "./booking-timeline";
+import { ChargeCards } from "./charge-cards";
 import { ClaimLinks } from "./claim-links";
 import { LineDetails } from "./line-details";
 import { DepositRow } from "./receipt-rows";
@@ -51,6 +52,7 @@ export function BookingFile({ file }: { file: AdminBooking }) {
             onPress={() => go.navigate("AdminUser", { id: booking[side].id })}
           />
         ))}
+        <ChargeCards booking={booking} />
         <ClaimLinks booking={booking} onOpen={(id) => go.navigate("ClaimDecision", { id })} />
         {booking.lines.map((line) => (
           <LineDetails key={line.id} booking={booking} line={line} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { type Booking, type BookingLine, bookingRoutes, isOpenExtension } from "@peer-rental/core/bookings";
+import { type Booking, type BookingLine, bookingRoutes, isOpenChange } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
 import { priceSpan } from "@peer-rental/core/pricing";
 import { type Span, describeWhen } from "@peer-rental/core/time";
@@ -19,6 +19,7 @@ import { ItemLine } from "@/features/projects/components/item-line";
 import { messageOf } from "@/lib/api-client";
 
 import { useBookingAction, useExtensionPrice } from "../api/bookings";
+import { rentalOf } from "../changes";
 import { useBackToBooking } from "./open-action";
 
 interface NewEndPickerProps {
@@ -31,7 +32,7 @@ interface NewEndPickerProps {
 
 /** The form starts from it, so that only the method needs changing. */
 const refusedExtension = ({ extensions }: Booking) =>
-  extensions.find((extension) => isOpenExtension(extension) && extension.paymentProblem);
+  extensions.find((extension) => isOpenChange(extension) && extension.paymentProblem);
 
 function NewEndPicker({ booking, line, lineId, children }: NewEndPickerProps) {
   const refused = refusedExtension(booking);
@@ -66,7 +67,7 @@ function NewEndPicker({ booking, line, lineId, children }: NewEndPickerProps) {
         ) : null}
         <SpanPicker
           listing={{ id: line.listingId }}
-          extending={{ bookingId: booking.id, start: line.start, end: line.end, due: line.dueTime }}
+          moving={{ bookingId: booking.id, rental: rentalOf(line), freedom: "extend" }}
           value={span}
           onChange={(chosen) => {
             extend.reset();

@@ -13,10 +13,11 @@ import { earningOf } from "../outlook";
 export function RivalRequests({ booking }: { booking: Booking }) {
   const go = useGo();
   const clashing = useRivals(booking);
-  if (!clashing?.count) return null;
+  if (!clashing || clashing.count + clashing.changeCount === 0) return null;
+  const count = clashing.count + clashing.changeCount;
   return (
-    <TintedCard title={`Clashes with ${countOf(clashing.count, "other request")}`}>
-      <Muted>Approving this one declines {clashing.count === 1 ? "it" : "them"}, at no cost to anyone.</Muted>
+    <TintedCard title={`Clashes with ${countOf(count, "other request")}`}>
+      <Muted>Approving this one rules {count === 1 ? "it" : "them"} out, at no cost to anyone.</Muted>
       {clashing.rivals.map((rival) => (
         <LinkRow
           key={rival.id}
@@ -24,6 +25,15 @@ export function RivalRequests({ booking }: { booking: Booking }) {
           label={rival.renter.displayName}
           note={`${describeSpan(rival)} · ${earningOf(rival)} to you`}
           onPress={() => go.replace("Booking", { id: rival.id })}
+        />
+      ))}
+      {clashing.changes.map(({ id, renter, change }) => (
+        <LinkRow
+          key={id}
+          icon="calendar-edit"
+          label={renter.displayName}
+          note={`Waiting to ${change?.isExtension ? "extend" : "change"} to ${change?.moves.map(describeSpan).join(", ")}`}
+          onPress={() => go.replace("Booking", { id })}
         />
       ))}
     </TintedCard>

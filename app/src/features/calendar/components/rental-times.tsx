@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { type Availability, halfHoursOn, isBookable, rentalTimes, timeOfDay } from "@peer-rental/core/calendar";
+import { type Availability, halfHoursOn, rentalTimes, timeOfDay } from "@peer-rental/core/calendar";
 import type { TimedSpan, WallTime } from "@peer-rental/core/time";
 
 import { TimeInput } from "@/components/dates/time-input";
@@ -11,11 +11,14 @@ interface RentalTimesProps {
   /** A rental by the day. */
   value: TimedSpan;
   isDelivery?: boolean;
+  /** It has been handed over, so only the return is asked for. */
+  isOut?: boolean;
+  isLive: (span: TimedSpan) => boolean;
   onChange: (span: TimedSpan) => void;
 }
 
 /** The renter's pickup and return times. A usual time is left unnamed, so that today's follows the clock. */
-export function RentalTimes({ availability, value, isDelivery, onChange }: RentalTimesProps) {
+export function RentalTimes({ availability, value, isDelivery, isOut, isLive, onChange }: RentalTimesProps) {
   const { rules, now } = availability;
   const chosen = rentalTimes(rules, value, now);
   const usual = rentalTimes(rules, { start: value.start, end: value.end }, now);
@@ -26,7 +29,7 @@ export function RentalTimes({ availability, value, isDelivery, onChange }: Renta
 
   return (
     <Row style={styles.pair}>
-      {ends.map(({ field, moment, date, label }) => {
+      {ends.slice(isOut ? 1 : 0).map(({ field, moment, date, label }) => {
         const spanAt = (time: WallTime): TimedSpan => {
           const { [field]: _, ...rest } = value;
           return time === usual[moment] ? rest : { ...rest, [field]: timeOfDay(time) };
@@ -37,7 +40,7 @@ export function RentalTimes({ availability, value, isDelivery, onChange }: Renta
               label={label}
               value={chosen[moment]}
               times={[...new Set([usual[moment], ...halfHoursOn(rules, date)])].sort()}
-              isLive={(time) => isBookable(availability, spanAt(time))}
+              isLive={(time) => isLive(spanAt(time))}
               onChange={(time) => onChange(spanAt(time))}
             />
           </Fill>

@@ -19,7 +19,7 @@ import { TARGET } from "@/lib/theme";
 import { useAvailability } from "../api/calendars";
 import { shownPrices } from "../day-prices";
 import { renterLooks } from "../day-states";
-import { type Extending, type Picking, extensionRule, newRentalRule } from "../picking";
+import { type Moving, type Picking, moveRule, newRentalRule } from "../picking";
 import { MonthSkeleton } from "../skeleton/month-skeleton";
 import { RefusalNotice } from "./refusal-notice";
 import { RentalTimes } from "./rental-times";
@@ -30,8 +30,8 @@ interface PickerProps {
   /** Gets null while the choice is incomplete or refused. */
   onChange: (span: TimedSpan | null) => void;
   isDelivery?: boolean;
-  /** The rental to lengthen. Its start stays, and the value is the whole new span. */
-  extending?: Extending;
+  /** The booked rental to give other dates. Even where its start stays, the value is the whole new span. */
+  moving?: Moving;
 }
 
 const UNITS = [
@@ -46,10 +46,11 @@ function nextStep({ isHourly = false, hasDay = false, hasStart = false }) {
   return hasStart ? "Tap the return time, or a later day to keep it overnight." : "Tap the pickup time.";
 }
 
-function Picker({ calendar, value, onChange, extending, isDelivery }: PickerProps & { calendar: ListingCalendar }) {
+function Picker({ calendar, value, onChange, moving, isDelivery }: PickerProps & { calendar: ListingCalendar }) {
   const { availability, tariff } = calendar;
   const { rules } = availability;
   const today = dateOf(availability.now);
+  const extending = moving?.freedom === "span" ? undefined : moving?.rental;
   const opening = extending?.end ?? value?.start;
   const [isHourly, setIsHourly] = useState(hasTime(opening ?? today));
   const [month, setMonth] = useState(monthOf(opening ?? today));
@@ -60,7 +61,7 @@ function Picker({ calendar, value, onChange, extending, isDelivery }: PickerProp
   /** Each tap shows its refusal anew, even the same one. */
   const [tapCount, setTapCount] = useState(0);
 
-  const rule = extending ? extensionRule(availability, extending) : newRentalRule(availability);
+  const rule = moving ? moveRule(availability, moving) : newRentalRule(availability);
   // Dates that were free when they were chosen can be taken while the picker is open.
   const refusal = tapRefusal ?? (value ? rule.check(value) : null);
   const selection = value ?? (anchor ? { start: anchor, end: anchor } : extending) ?? null;
@@ -101,7 +102,7 @@ function Picker({ calendar, value, onChange, extending, isDelivery }: PickerProp
 
   function lookOf(date: LocalDate): DayLook {
     if (date < today) return { disabled: true, state: "past" };
-    if (extending && extending.start <= date && date < dateOf(extending.end)) return { state: "your rental" };
+    if (moving?.freedom === "extend" && moving.rental.start <= date && date < dateOf(moving.rental.end)) return { state: "your rental" };
     const look = looks.get(date);
     const live = isHourly ? hasLiveTime(date) : rule.isLive(anchor, date);
     if (live) return { live, dotted: look?.dotted, state: look?.state, price: priceOn(date) };
@@ -153,8 +154,8 @@ function Picker({ calendar, value, onChange, extending, isDelivery }: PickerProp
           <PillButton kind="text" label="Clear" spokenLabel="Clear the dates" onPress={clear} />
         ) : null}
       </Row>
-      {value && !extending && !hasTime(value.start) ? (
-        <RentalTimes {...{ availability, value, isDelivery }} onChange={chooseTimes} />
+      {value && moving?.freedom !== "extend" && !hasTime(value.start) ? (
+        <RentalTimes {...{ availability, value, isDelivery }} isOut={Boolean(extending)} isLive={(span) => !rule.check(span)} onChange={chooseTimes} />
       ) : null}
       <RulesSummary rules={rules} />
     </Column>
@@ -163,7 +164,7 @@ function Picker({ calendar, value, onChange, extending, isDelivery }: PickerProp
 
 /** The renter's choice of days or hours. Only what the availability rule allows is offered, and the rest says why. */
 export const SpanPicker = ({ listing, ...picker }: PickerProps & { listing: { id: string } }) => (
-  <Loaded query={useAvailability(listing.id, picker.extending?.bookingId)} skeleton={<MonthSkeleton />}>
+  <Loaded query={useAvailability(listing.id, picker.moving?.bookingId)} skeleton={<MonthSkeleton />}>
     {(calendar) => <Picker {...picker} calendar={calendar} />}
   </Loaded>
 );

@@ -29,9 +29,13 @@ function FlagActions({ flag }: { flag: Flag }) {
     const [noun, screen, id] = bookingId
       ? (["booking", "AdminBooking", bookingId] as const)
       : (["sale", "Sale", flag.saleId ?? ""] as const);
+    const [label, effect] =
+      flag.kind === "charge"
+        ? ["Open the charge", "Deciding the charge closes this flag."]
+        : [`Settle the ${noun}`, `The payout is held. Settling the ${noun} closes this flag.`];
     return (
-      <ActionBar primary={{ label: `Settle the ${noun}`, onPress: () => go.navigate(screen, { id }) }}>
-        <Text variant="bodyMedium">The payout is held. Settling the {noun} closes this flag.</Text>
+      <ActionBar primary={{ label, onPress: () => go.navigate(screen, { id }) }}>
+        <Text variant="bodyMedium">{effect}</Text>
       </ActionBar>
     );
   }
