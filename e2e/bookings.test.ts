@@ -183,7 +183,7 @@ describe.skipIf(!hasChromium)("a booking's life", () => {
     await owners.tap("Decline extension");
     await owners.see("The rental ends as booked");
     await owners.tap("Decline extension");
-    await phone.control("Request extension").waitFor();
+    await phone.control("Change").waitFor();
     expect((await providerTotals(server, renter)).captured).toBe(28_320);
   });
 

@@ -177,6 +177,7 @@ describe.skipIf(!hasChromium)("trial: a renter building a deck", () => {
       await cancelTrailerLate(phone);
 
       await phone.tap(new RegExp(SAW));
+      await phone.tap("More for This booking");
       await phone.tap("Request extension");
       await phone.tap(AUGER);
       await phone.tap("4:00 PM");

@@ -19,12 +19,21 @@ export type ChangeWish = z.output<typeof changeWishSchema>;
 
 const paying = {
   /** The `amount` that was shown. The server refuses if it has changed. */
-  expectedAmount: z.int("The expected amount must be a whole number of cents.").min(-MAX_AMOUNT * 1000).optional(),
+  expectedAmount: z
+    .int("The expected amount must be a whole number of cents.")
+    .min(-MAX_AMOUNT * 1000)
+    .optional(),
   /** From the renter. Left out, the method that paid for the booking. */
   paymentMethodId: idSchema.optional(),
 };
 
-const onChange = { method: "POST", topic: "bookings", movesMoney: true, params: idParams, response: changeSchema } as const;
+const onChange = {
+  method: "POST",
+  topic: "bookings",
+  movesMoney: true,
+  params: idParams,
+  response: changeSchema,
+} as const;
 
 export const changeRoutes = {
   preview: defineRoute({

@@ -21,7 +21,13 @@ export const chargeRulingSchema = z.object({
   reason: reasonSchema,
 });
 
-const onCharge = { method: "POST", topic: "bookings", movesMoney: true, params: idParams, response: extraChargeSchema } as const;
+const onCharge = {
+  method: "POST",
+  topic: "bookings",
+  movesMoney: true,
+  params: idParams,
+  response: extraChargeSchema,
+} as const;
 
 export const chargeRoutes = {
   add: defineRoute({
@@ -42,7 +48,11 @@ export const chargeRoutes = {
     summary: "Dispute an extra charge, which sends it to support",
     body: chargeObjectionSchema,
   }),
-  withdraw: defineRoute({ ...onCharge, path: "/charges/:id/withdraw", summary: "Withdraw an extra charge that is still open" }),
+  withdraw: defineRoute({
+    ...onCharge,
+    path: "/charges/:id/withdraw",
+    summary: "Withdraw an extra charge that is still open",
+  }),
   decide: defineRoute({
     ...onCharge,
     path: "/admin/charges/:id/decide",

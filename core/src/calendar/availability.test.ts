@@ -2,10 +2,10 @@ import { describe, expect, test } from "vitest";
 
 import { toInterval } from "../time/index.ts";
 import { canStartOn, whyNotBookable, whyNotFree, withWorkableTimes } from "./availability.ts";
-import { whyNotExtendable } from "./moves.ts";
 import { dayStates } from "./days.ts";
 import { openingSlots, rentalTimes } from "./hours.ts";
 import { mergeIntervals, widen } from "./intervals.ts";
+import { whyNotExtendable } from "./moves.ts";
 import { DEFAULT_RULES } from "./rules.ts";
 
 const span = (start, end = start) => ({ start: `2027-${start}`, end: `2027-${end}` });

@@ -2,7 +2,16 @@ import { type TimedSpan, dateOf, describeWhen, hasTime, spanProblem, toInterval 
 import { type Refusal, whyNotBookable, whyNotFree } from "./availability.ts";
 import { rentalTimes } from "./hours.ts";
 import { minutesBetween, timeOfDay } from "./intervals.ts";
-import { type Availability, type Obstacle, checkHandover, checkLongest, checkOrder, checkShortest, checkTaken, checkUnits } from "./obstacles.ts";
+import {
+  type Availability,
+  type Obstacle,
+  checkHandover,
+  checkLongest,
+  checkOrder,
+  checkShortest,
+  checkTaken,
+  checkUnits,
+} from "./obstacles.ts";
 import type { Rental } from "./placing.ts";
 
 // Moving a booked rental to other dates or times. Each availability here must leave the rental itself out.
@@ -39,7 +48,12 @@ export function availabilityForMove(availability: Availability, rental: Rental, 
 }
 
 /** Whether the time is free, whatever the other rules say. Where only the end moves, only the added time is asked about. */
-export function whyNotFreeToMove(availability: Availability, rental: Rental, moved: Rental, terms: MoveTerms = {}): Refusal | null {
+export function whyNotFreeToMove(
+  availability: Availability,
+  rental: Rental,
+  moved: Rental,
+  terms: MoveTerms = {},
+): Refusal | null {
   if (terms.isOtherItem || !keepsPickup(rental, moved)) return whyNotFree(availability, moved, moved);
   if (moved.due <= rental.due) return null;
   const added = { from: toInterval(rental).until, until: toInterval(moved).until };
@@ -77,7 +91,12 @@ function whyNotNewEnd(availability: Availability, rental: Rental, moved: Rental,
 }
 
 /** The rental as it would be on the wanted span, and why it can't be, if it can't. */
-export function planMove(availability: Availability, rental: Rental, wanted: TimedSpan, terms: MoveTerms = {}): MovePlan {
+export function planMove(
+  availability: Availability,
+  rental: Rental,
+  wanted: TimedSpan,
+  terms: MoveTerms = {},
+): MovePlan {
   const { start, end } = wanted;
   const at = (span: TimedSpan): Rental => ({ start, end, ...rentalTimes(availability.rules, span, availability.now) });
   const problem = spanProblem(wanted);

@@ -36,7 +36,9 @@ describe("what a change costs", () => {
     expect(await change(days(from, to))).toBe(amount);
     expect(await read()).toMatchObject({ ...days(from, to), total: 14_160 + amount, change: null });
     expect(await paid()).toBe(14_160 + amount);
-    const taken = (await dayStates(renter, listing, 3, 15)).flatMap((state, index) => (state === "free" ? [] : index + 3));
+    const taken = (await dayStates(renter, listing, 3, 15)).flatMap((state, index) =>
+      state === "free" ? [] : index + 3,
+    );
     expect(taken).toEqual(Array.from({ length: to - from + 1 }, (_, index) => from + index));
   });
 
@@ -75,36 +77,47 @@ describe("what a change costs", () => {
   test("any run of changes and refunds ends at the bill for the final booking, tax included", async () => {
     const admin = await server.user({ admin: true });
     const anyStep = fc.oneof(
-      { weight: 3, arbitrary: fc.record({ from: fc.integer({ min: 3, max: 12 }), length: fc.nat(9), byOwner: fc.boolean() }) },
+      {
+        weight: 3,
+        arbitrary: fc.record({ from: fc.integer({ min: 3, max: 12 }), length: fc.nat(9), byOwner: fc.boolean() }),
+      },
       { weight: 1, arbitrary: fc.record({ off: fc.integer({ min: 1, max: 3000 }) }) },
     );
     const anyTerms = fc.record({ rateDay: fc.integer({ min: 101, max: 9999 }), thousandths: fc.nat(12_000) });
-    const property = fc.asyncProperty(anyTerms, fc.array(anyStep, { minLength: 2, maxLength: 6 }), async (terms, steps) => {
-      await admin.put("/admin/tax-rates", { rates: [{ place: "TX", percent: terms.thousandths / 1000 }] });
-      const { change, paid, read, owner, renter, listing, path, booking } = await booked({ listing: { rateDay: terms.rateDay } });
-      let [expected, takenOff] = [booking.total, 0];
-      for (const step of steps) {
-        const { start, end, subtotal } = await read();
-        if ("off" in step) {
-          if (step.off > subtotal) continue;
-          expected -= (await owner.get(`${path}/discount-price?amount=${step.off}`)).refund;
-          await owner.post(`${path}/discounts`, { amount: step.off, reason: "Goodwill." });
-          takenOff += step.off;
-          continue;
+    const property = fc.asyncProperty(
+      anyTerms,
+      fc.array(anyStep, { minLength: 2, maxLength: 6 }),
+      async (terms, steps) => {
+        await admin.put("/admin/tax-rates", { rates: [{ place: "TX", percent: terms.thousandths / 1000 }] });
+        const { change, paid, read, owner, renter, listing, path, booking } = await booked({
+          listing: { rateDay: terms.rateDay },
+        });
+        let [expected, takenOff] = [booking.total, 0];
+        for (const step of steps) {
+          const { start, end, subtotal } = await read();
+          if ("off" in step) {
+            if (step.off > subtotal) continue;
+            expected -= (await owner.get(`${path}/discount-price?amount=${step.off}`)).refund;
+            await owner.post(`${path}/discounts`, { amount: step.off, reason: "Goodwill." });
+            takenOff += step.off;
+            continue;
+          }
+          const span = days(step.from, step.from + step.length);
+          if (span.start !== start || span.end !== end) expected += await change(span, step.byOwner ? owner : renter);
         }
-        const span = days(step.from, step.from + step.length);
-        if (span.start !== start || span.end !== end) expected += await change(span, step.byOwner ? owner : renter);
-      }
 
-      const { start, end, total } = await read();
-      const afresh = await renter.get(`/listings/${listing.id}/price?start=${start}&end=${end}`);
-      const subtotal = Math.max(0, afresh.subtotal - takenOff);
-      const part = (thousandths: number) => Number((BigInt(subtotal) * BigInt(thousandths) + 50_000n) / 100_000n);
-      const bill = subtotal + part(10_000) + part(8000) + part(terms.thousandths);
-      expect([total, expected, await paid()]).toEqual([bill, bill, bill]);
-      expect((await admin.get(`/admin/ledger/${booking.id}`)).totals.tax).toBe(part(terms.thousandths));
-    });
-    await fc.assert(property, { seed: 20270603, numRuns: 15 }).finally(() => admin.put("/admin/tax-rates", { rates: [] }));
+        const { start, end, total } = await read();
+        const afresh = await renter.get(`/listings/${listing.id}/price?start=${start}&end=${end}`);
+        const subtotal = Math.max(0, afresh.subtotal - takenOff);
+        const part = (thousandths: number) => Number((BigInt(subtotal) * BigInt(thousandths) + 50_000n) / 100_000n);
+        const bill = subtotal + part(10_000) + part(8000) + part(terms.thousandths);
+        expect([total, expected, await paid()]).toEqual([bill, bill, bill]);
+        expect((await admin.get(`/admin/ledger/${booking.id}`)).totals.tax).toBe(part(terms.thousandths));
+      },
+    );
+    await fc
+      .assert(property, { seed: 20270603, numRuns: 15 })
+      .finally(() => admin.put("/admin/tax-rates", { rates: [] }));
   }, 120_000);
 });
 
@@ -112,7 +125,10 @@ describe("free cancellation", () => {
   test("that had ended stays ended when the renter moves the pickup", async () => {
     const { change, read, renter, path } = await booked();
     await goTo(3, "15:00");
-    expect(await renter.post(`${path}/changes/preview`, days(12, 14))).toMatchObject({ amount: 0, freeCancellationUntil: null });
+    expect(await renter.post(`${path}/changes/preview`, days(12, 14))).toMatchObject({
+      amount: 0,
+      freeCancellationUntil: null,
+    });
     await change(days(12, 14));
     await goTo(4);
     expect((await read()).cancellation).toMatchObject({ late: true, refund: 6000 });
@@ -124,7 +140,8 @@ describe("free cancellation", () => {
     await early.change(days(12, 14));
     await goTo(4);
     await late.change(days(12, 14), late.owner);
-    for (const { read } of [early, late]) expect((await read()).cancellation).toMatchObject({ late: false, refund: 14_160 });
+    for (const { read } of [early, late])
+      expect((await read()).cancellation).toMatchObject({ late: false, refund: 14_160 });
   });
 });
 
@@ -137,7 +154,9 @@ describe("a proposal", () => {
     expect(await status(owner, `${path}/changes`, days(9, 11))).toBe(409);
     expect(await status(renter, `/changes/${first.id}/accept`)).toBe(403);
     expect(await status(owner, `/changes/${first.id}/withdraw`)).toBe(403);
-    expect((await owner.get("/bookings?segment=requests")).items).toMatchObject([{ change: { id: first.id, by: "renter" } }]);
+    expect((await owner.get("/bookings?segment=requests")).items).toMatchObject([
+      { change: { id: first.id, by: "renter" } },
+    ]);
     expect(await renter.post(`/changes/${first.id}/withdraw`)).toMatchObject({ status: "withdrawn" });
 
     const second = await owner.post(`${path}/changes`, days(9, 11));
@@ -177,7 +196,10 @@ describe("a proposal", () => {
       const { owner, renter, listing, path, booking, read } = await booked();
       const change = await renter.post(`${path}/changes`, days(10, 12));
       const request = await book(await server.user(), item(listing, 11, 13));
-      expect(await owner.get(`/bookings/${request.id}/rivals`)).toMatchObject({ changeCount: 1, changes: [{ id: booking.id }] });
+      expect(await owner.get(`/bookings/${request.id}/rivals`)).toMatchObject({
+        changeCount: 1,
+        changes: [{ id: booking.id }],
+      });
       expect(await owner.get(`${path}/rivals`)).toMatchObject({ count: 1, rivals: [{ id: request.id }] });
       await owner.post(winner === "change" ? `/changes/${change.id}/accept` : `/bookings/${request.id}/approve`);
       expect((await owner.get(`/bookings/${request.id}`)).status).toBe(winner === "change" ? "declined" : "approved");
@@ -205,10 +227,17 @@ describe("a proposal", () => {
   test("names its item where there are several, and can move them together", async () => {
     const [owner, renter] = [await server.user({ owner: true }), await server.user()];
     const items = [item(await createListing(owner)), item(await createListing(owner))];
-    const { id, lines } = await bringTo("approved", owner, (await renter.post("/checkout", await orderFor(renter, items))).bookings[0]);
+    const { id, lines } = await bringTo(
+      "approved",
+      owner,
+      (await renter.post("/checkout", await orderFor(renter, items))).bookings[0],
+    );
     const path = `/bookings/${id}/changes`;
     expect((await renter.try.post(path, days(6, 8))).body.errors[0].path).toBe("lineId");
-    for (const wish of [{ lineIds: lines.map((line) => line.id), ...days(6, 8) }, { lineId: lines[1].id, ...days(9, 11) }]) {
+    for (const wish of [
+      { lineIds: lines.map((line) => line.id), ...days(6, 8) },
+      { lineId: lines[1].id, ...days(9, 11) },
+    ]) {
       await owner.post(`/changes/${(await renter.post(path, wish)).id}/accept`);
     }
     expect((await renter.get(`/bookings/${id}`)).lines).toMatchObject([days(6, 8), days(9, 11)]);
@@ -220,7 +249,13 @@ describe("a proposal", () => {
     await owner.post(`/listings/${listing.id}/blocks`, { ...days(8, 9), unitId: first.id });
     expect(await change(days(6, 9))).toBe(3540);
     expect(await read()).toMatchObject(days(6, 9));
-    expect(await dayStates(owner, listing, 5, 9)).toEqual(["free", "free", "free", expect.not.stringMatching("free"), expect.not.stringMatching("free")]);
+    expect(await dayStates(owner, listing, 5, 9)).toEqual([
+      "free",
+      "free",
+      "free",
+      expect.not.stringMatching("free"),
+      expect.not.stringMatching("free"),
+    ]);
   });
 });
 
@@ -234,7 +269,10 @@ describe("its payment", () => {
     const { id } = await owner.post(`${path}/changes`, days(from, to));
     const paymentMethodId = await addMethod(renter, "card_capture_fails");
     expect((await renter.try.post(`/changes/${id}/accept`, { paymentMethodId })).status).toBe(402);
-    expect(await read()).toMatchObject({ ...days(5, 7), change: { status: "requested", paymentProblem: expect.any(String) } });
+    expect(await read()).toMatchObject({
+      ...days(5, 7),
+      change: { status: "requested", paymentProblem: expect.any(String) },
+    });
     expect(await dayStates(renter, listing, 3, 16)).toEqual(before);
     await renter.post(`/changes/${id}/accept`, { paymentMethodId: methodId });
     expect(await paid()).toBe(17_700);
@@ -270,7 +308,12 @@ describe("another item", () => {
     [3000, -3540, 9000],
   ])("at %i cents a day costs the booked price or less", async (rateDay, amount, payout) => {
     const { change, owner, renter, listing, path, read } = await booked({ listing: { deposit: 5000 } });
-    const other = await createListing(owner, { title: "Box trailer", rateDay, deposit: 9000, pickupAddress: "9 Other Road" });
+    const other = await createListing(owner, {
+      title: "Box trailer",
+      rateDay,
+      deposit: 9000,
+      pickupAddress: "9 Other Road",
+    });
     expect(await change({ listingId: other.id }, owner)).toBe(amount);
     expect(await read()).toMatchObject({
       listingId: other.id,
@@ -293,25 +336,29 @@ describe("another item", () => {
   });
 });
 
-test.each(["requested", "confirming", "approved", "declined"])("an extension that 0.1.0 stored as %s carries on", async (status) => {
-  const { owner, renter, path, booking, read, paid } = await booked({ stage: "active" });
-  const paymentMethodId = await addMethod(renter, status === "confirming" ? "card_timeout" : "card_ok");
-  const { id } = await renter.post(`${path}/extensions`, { newEnd: day(8), paymentMethodId });
-  if (status !== "requested") await owner.try.post(`/extensions/${id}/${status === "declined" ? "decline" : "approve"}`);
-  const before = (await read()).extensions;
-  expect(before).toMatchObject([{ status }]);
+test.each(["requested", "confirming", "approved", "declined"])(
+  "an extension that 0.1.0 stored as %s carries on",
+  async (status) => {
+    const { owner, renter, path, booking, read, paid } = await booked({ stage: "active" });
+    const paymentMethodId = await addMethod(renter, status === "confirming" ? "card_timeout" : "card_ok");
+    const { id } = await renter.post(`${path}/extensions`, { newEnd: day(8), paymentMethodId });
+    if (status !== "requested")
+      await owner.try.post(`/extensions/${id}/${status === "declined" ? "decline" : "approve"}`);
+    const before = (await read()).extensions;
+    expect(before).toMatchObject([{ status }]);
 
-  // The row is put back as 0.1.0 kept it, and is converted by the migration's own statements.
-  const changes = JSON.stringify([{ lineId: booking.lines[0].id, newEnd: day(8), subtotal: 3000 }]);
-  await sql`with moved as (delete from booking_changes where id = ${id} returning *)
+    // The row is put back as 0.1.0 kept it, and is converted by the migration's own statements.
+    const changes = JSON.stringify([{ lineId: booking.lines[0].id, newEnd: day(8), subtotal: 3000 }]);
+    await sql`with moved as (delete from booking_changes where id = ${id} returning *)
     insert into extensions select id, booking_id, 'asked', status, ${changes}::text::jsonb, amount, method_id, charge_id,
       payment_problem, expires_at from moved`.execute(server.ctx.db);
-  await sql.raw(MIGRATION.slice(MIGRATION.indexOf("insert into booking_changes"))).execute(server.ctx.db);
-  expect((await read()).extensions).toEqual(before);
+    await sql.raw(MIGRATION.slice(MIGRATION.indexOf("insert into booking_changes"))).execute(server.ctx.db);
+    expect((await read()).extensions).toEqual(before);
 
-  if (status === "requested") await owner.post(`/extensions/${id}/approve`);
-  await server.skip({ minutes: 10 });
-  const [end, total] = status === "declined" ? [7, 14_160] : [8, 17_700];
-  expect(await read()).toMatchObject({ total, lines: [{ end: day(end), dueTime: `${day(end)}T18:00` }] });
-  expect(await paid()).toBe(total);
-});
+    if (status === "requested") await owner.post(`/extensions/${id}/approve`);
+    await server.skip({ minutes: 10 });
+    const [end, total] = status === "declined" ? [7, 14_160] : [8, 17_700];
+    expect(await read()).toMatchObject({ total, lines: [{ end: day(end), dueTime: `${day(end)}T18:00` }] });
+    expect(await paid()).toBe(total);
+  },
+);

@@ -26,8 +26,14 @@ test("an accepted charge is paid once, with no fees, as a payout of its own, and
   expect((await renter.try.post(`${charge}/accept`)).status).toBe(409);
   expect(await money(renter)).toMatchObject({ captured: 18_160 });
   await goTo(3);
-  expect(await earnings()).toEqual([["extra", 4000], ["rental", 12_000]]);
-  for (const [user, total] of [[renter, 18_160], [owner, 16_000]] as const) {
+  expect(await earnings()).toEqual([
+    ["extra", 4000],
+    ["rental", 12_000],
+  ]);
+  for (const [user, total] of [
+    [renter, 18_160],
+    [owner, 16_000],
+  ] as const) {
     const receipt = await user.get(`${path}/receipt`);
     expect(receipt.total).toBe(total);
     expect(receipt.items.at(-1)).toMatchObject({ label: "Extra charge: Diesel, 10 gallons.", amount: 4000 });
@@ -75,7 +81,10 @@ test("a refused charge is a debt, and reaches the owner only once that is paid",
   const [debt] = (await renter.get("/debts")).items;
   await renter.post(`/debts/${debt.id}/pay`, { paymentMethodId: methodId, expectedTotal: 4000 });
   await server.skip({ minutes: 1 });
-  expect(await earnings()).toEqual([["rental", 12_000], ["extra", 4000]]);
+  expect(await earnings()).toEqual([
+    ["rental", 12_000],
+    ["extra", 4000],
+  ]);
   expect((await renter.get(`${path}/receipt`)).total).toBe(18_160);
 });
 
@@ -98,7 +107,12 @@ test("the owner sends them from handover until 48 hours after the return, up to 
   expect(await send(100)).toBe(409);
   await owner.post(`${path}/handover`);
   const photo = await uploadPhoto(owner);
-  expect([await send(100, renter), await send(100_001), await send(60_000, owner, [photo]), await send(40_001)]).toEqual([403, 422, 200, 422]);
+  expect([
+    await send(100, renter),
+    await send(100_001),
+    await send(60_000, owner, [photo]),
+    await send(40_001),
+  ]).toEqual([403, 422, 200, 422]);
   expect((await renter.try.get(photo)).status).toBe(200);
   await owner.post(`${path}/return`);
   await goTo(2, "09:59");

@@ -100,32 +100,48 @@ describe.skipIf(!hasPostgres)("racing on PostgreSQL", () => {
     expect(successes(await Promise.all(approvals.map((approval) => owner.try.post(approval))))).toBe(1);
   });
 
-  test.each([3, 6])("a change to start on day %i, racing a cancellation, leaves nothing paid if that went through", async (from) => {
-    for (const { owner, renter, listing, path } of await times(5, () => rental({ stage: "approved" }))) {
-      const change = await renter.post(`${path}/changes`, { start: day(from) });
-      const [accepted, cancelled] = await Promise.all([owner.try.post(`/changes/${change.id}/accept`), renter.try.post(`${path}/cancel`)]);
-      expect([[200, 200], [200, 409], [409, 200]]).toContainEqual([accepted.status, cancelled.status]);
-      const { captured, refunded } = await money(renter);
-      expect(captured - refunded).toBe(cancelled.status === 200 ? 0 : 14_160 + change.amount);
-      const { days } = await owner.get(`/listings/${listing.id}/calendar?from=${day(3)}&to=${day(7)}`);
-      expect(days.every(({ state }) => state === "free")).toBe(cancelled.status === 200);
-    }
-  });
+  test.each([3, 6])(
+    "a change to start on day %i, racing a cancellation, leaves nothing paid if that went through",
+    async (from) => {
+      for (const { owner, renter, listing, path } of await times(5, () => rental({ stage: "approved" }))) {
+        const change = await renter.post(`${path}/changes`, { start: day(from) });
+        const [accepted, cancelled] = await Promise.all([
+          owner.try.post(`/changes/${change.id}/accept`),
+          renter.try.post(`${path}/cancel`),
+        ]);
+        expect([
+          [200, 200],
+          [200, 409],
+          [409, 200],
+        ]).toContainEqual([accepted.status, cancelled.status]);
+        const { captured, refunded } = await money(renter);
+        expect(captured - refunded).toBe(cancelled.status === 200 ? 0 : 14_160 + change.amount);
+        const { days } = await owner.get(`/listings/${listing.id}/calendar?from=${day(3)}&to=${day(7)}`);
+        expect(days.every(({ state }) => state === "free")).toBe(cancelled.status === 200);
+      }
+    },
+  );
 
-  test.each([false, true])("a change racing another booking's approval has one winner, who alone pays (another item: %s)", async (isSubstitute) => {
-    for (const { owner, renter, listing, path } of await times(5, () => rental({ stage: "approved" }))) {
-      const wanted = isSubstitute ? await createListing(owner) : listing;
-      const change = await owner.post(`${path}/changes`, { listingId: wanted.id, start: day(10), end: day(13) });
-      const other = await server.user();
-      const rival = await book(other, item(wanted, 12, 14));
-      const [accepted, approved] = await Promise.all([renter.try.post(`/changes/${change.id}/accept`), owner.try.post(`/bookings/${rival.id}/approve`)]);
-      expect(successes([accepted, approved])).toBe(1);
-      const hasMoved = accepted.status === 200;
-      expect((await renter.get(path)).start).toBe(day(hasMoved ? 10 : 5));
-      expect((await money(renter)).captured).toBe(hasMoved ? 18_880 : 14_160);
-      expect(await money(other)).toMatchObject({ held: 0, captured: hasMoved ? 0 : 14_160 });
-    }
-  });
+  test.each([false, true])(
+    "a change racing another booking's approval has one winner, who alone pays (another item: %s)",
+    async (isSubstitute) => {
+      for (const { owner, renter, listing, path } of await times(5, () => rental({ stage: "approved" }))) {
+        const wanted = isSubstitute ? await createListing(owner) : listing;
+        const change = await owner.post(`${path}/changes`, { listingId: wanted.id, start: day(10), end: day(13) });
+        const other = await server.user();
+        const rival = await book(other, item(wanted, 12, 14));
+        const [accepted, approved] = await Promise.all([
+          renter.try.post(`/changes/${change.id}/accept`),
+          owner.try.post(`/bookings/${rival.id}/approve`),
+        ]);
+        expect(successes([accepted, approved])).toBe(1);
+        const hasMoved = accepted.status === 200;
+        expect((await renter.get(path)).start).toBe(day(hasMoved ? 10 : 5));
+        expect((await money(renter)).captured).toBe(hasMoved ? 18_880 : 14_160);
+        expect(await money(other)).toMatchObject({ held: 0, captured: hasMoved ? 0 : 14_160 });
+      }
+    },
+  );
 
   test("a claim approved many times at once is paid once", async () => {
     const { owner, renter, path } = await rental({ stage: "returned", listing: { deposit: 20_000 } });

@@ -71,7 +71,14 @@ async function expectBusinessGoesOn({ ctx, travelTo, signIn }, town) {
   const { items } = await renter.get(`/listings?lat=${AUSTIN.lat}&lng=${AUSTIN.lng}&radius=25&q=slash`);
   expect(items.map(({ id }) => id)).toEqual([listing.id]);
 
-  for (const move of ["approve", "handover", "return"]) await owner.post(`${town.requested}/${move}`);
+  const [extended] = (await renter.get("/bookings?segment=active")).items;
+  await owner.post(`/extensions/${extended.extensions[0].id}/approve`);
+  expect((await renter.get(`/bookings/${extended.id}`)).end).toBe(extended.extensions[0].newEnd);
+
+  const { start } = await owner.post(`${town.requested}/approve`);
+  const change = await renter.post(`${town.requested}/changes`, { end: start });
+  expect(await owner.post(`/changes/${change.id}/accept`)).toMatchObject({ status: "approved", amount: -4720 });
+  for (const move of ["handover", "return"]) await owner.post(`${town.requested}/${move}`);
   await travelTo(new Date(ctx.clock.now().getTime() + 49 * 3600_000));
   expect((await renter.get(town.requested)).status).toBe("completed");
   expect(await brokenInvariants(ctx)).toEqual([]);
@@ -199,6 +206,8 @@ describe.each(RELEASES)("release $release", ({ release, town, rows, migrations }
     const counts = await countRows(restored.ctx.db);
     // A later release enrols chores of its own.
     expect(counts.jobs).toBeGreaterThanOrEqual(rows.jobs);
+    // The extensions that 0.1.0 stored have become changes.
+    counts.extensions += counts.booking_changes - (rows.booking_changes ?? 0);
     expect(counts).toMatchObject({ ...rows, jobs: counts.jobs });
     await expectBusinessGoesOn(restored, town);
   });

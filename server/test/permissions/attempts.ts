@@ -114,7 +114,11 @@ function onSharedRecords(scene: Scene): Attempt[] {
     { route: "GET /bookings/:id/extension-price", params: { id: active.id }, query: { newEnd: "2027-06-07" } },
     ...on(scene.extension, "/extensions/:id", { "POST /decline": null, "POST /approve": null }),
     ...on(scene.extension, "/changes/:id", { "POST /withdraw": null, "POST /decline": null, "POST /accept": {} }),
-    ...on(scene.charge, "/charges/:id", { "POST /dispute": { note: "No." }, "POST /withdraw": null, "POST /accept": {} }),
+    ...on(scene.charge, "/charges/:id", {
+      "POST /dispute": { note: "No." },
+      "POST /withdraw": null,
+      "POST /accept": {},
+    }),
     ...on(active, "/bookings/:id", {
       "POST /changes/preview": { end: "2027-06-07" },
       "POST /changes": { end: "2027-06-07" },

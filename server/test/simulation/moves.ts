@@ -8,7 +8,15 @@ import type { Deal, Ruling } from "./model.ts";
 import type { Weights } from "./random.ts";
 import type { Call, World } from "./world.ts";
 
-const NOT_PLAYED = ["review", "discount", "change", "acceptChange", "declineChange", "withdrawChange", "addCharge"] as const;
+const NOT_PLAYED = [
+  "review",
+  "discount",
+  "change",
+  "acceptChange",
+  "declineChange",
+  "withdrawChange",
+  "addCharge",
+] as const;
 type Move = Exclude<BookingAction, (typeof NOT_PLAYED)[number]>;
 const ALL_MOVES = BOOKING_ACTIONS.filter((action): action is Move => !NOT_PLAYED.some((other) => other === action));
 const FINISHED = ["completed", "expired", "declined", "cancelled"];

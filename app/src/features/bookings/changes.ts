@@ -16,10 +16,14 @@ export const describeDifference = (amount: Cents): string =>
   amount === 0 ? "No extra cost" : `${formatCents(Math.abs(amount))} ${amount > 0 ? "more" : "back"}`;
 
 /** What a change does to free cancellation. There is nothing to say once the rental has begun. */
-export function describeFreeCancellation(booking: Booking, { freeCancellationUntil: until }: ChangeEffect): string | null {
+export function describeFreeCancellation(
+  booking: Booking,
+  { freeCancellationUntil: until }: ChangeEffect,
+): string | null {
   if (booking.status !== "approved") return null;
   const present = booking.deadlines.freeCancellationUntil;
-  if (!until) return present ? "Free cancellation ends with this change." : "Free cancellation has ended, and doesn't come back.";
+  if (!until)
+    return present ? "Free cancellation ends with this change." : "Free cancellation has ended, and doesn't come back.";
   const verb = until === present ? "still runs" : present ? "then runs" : "comes back, and runs";
   return `Free cancellation ${verb} until ${describeInstant(until)}.`;
 }

@@ -10,7 +10,9 @@ import { callApi } from "@/lib/api-client";
 export async function askWhatIsDisplaced({ id, side }: Pick<Booking, "id" | "side">): Promise<string> {
   if (side !== "owner") return "";
   const { count, changeCount, changes } = await callApi(bookingRoutes.rivals, { params: { id } });
-  const named = changes.map(({ renter, change }) => `${renter.displayName}'s ${change?.isExtension ? "extension" : "change"}`);
+  const named = changes.map(
+    ({ renter, change }) => `${renter.displayName}'s ${change?.isExtension ? "extension" : "change"}`,
+  );
   const waiting = changeCount > changes.length ? countOf(changeCount, "change") : named.join(" and ");
   return [
     count > 0 && `This declines ${countOf(count, "other request")} for these dates.`,

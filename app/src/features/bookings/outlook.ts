@@ -2,8 +2,8 @@ import {
   type Booking,
   type BookingLine,
   type Change,
-  isOpenClaim,
   isOpenChange,
+  isOpenClaim,
   splitForCompletion,
 } from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";

@@ -53,15 +53,25 @@ export function useConfirmedActions(booking: Booking) {
       void attempt(action, { title, message, confirmLabel: labelOf(action, booking) }, send, done);
 
   /** For an action that takes dates. It first asks what that would end, and with no `message` confirms only if it would. */
-  const takingDates = (action: BookingAction, title: string, message: string | null, send: () => Promise<unknown>, done: string) => () => {
-    setPending(action);
-    void askWhatIsDisplaced(booking)
-      .finally(() => setPending(undefined))
-      .then((warning) => {
-        const text = [message, warning].filter(Boolean).join(" ");
-        return attempt(action, text ? { title, message: text, confirmLabel: ACTION_LABELS[action] } : null, send, done);
-      }, (error) => showToast(messageOf(error)));
-  };
+  const takingDates =
+    (action: BookingAction, title: string, message: string | null, send: () => Promise<unknown>, done: string) =>
+    () => {
+      setPending(action);
+      void askWhatIsDisplaced(booking)
+        .finally(() => setPending(undefined))
+        .then(
+          (warning) => {
+            const text = [message, warning].filter(Boolean).join(" ");
+            return attempt(
+              action,
+              text ? { title, message: text, confirmLabel: ACTION_LABELS[action] } : null,
+              send,
+              done,
+            );
+          },
+          (error) => showToast(messageOf(error)),
+        );
+    };
 
   const params = { id: booking.id };
   const renter = booking.renter.displayName;
@@ -96,11 +106,15 @@ export function useConfirmedActions(booking: Booking) {
     const params = { id: change.id };
     const accept = () => acceptChange({ params, body: { expectedAmount: change.amount } });
     const noun = change.isExtension ? "extension" : "change";
-    const asBooked = change.isExtension ? "The rental ends as booked, and nothing more is charged." : "The booking stays as it is, and no money moves.";
+    const asBooked = change.isExtension
+      ? "The rental ends as booked, and nothing more is charged."
+      : "The booking stays as it is, and no money moves.";
     handlers.approveExtension = takingDates(
       "approveExtension",
       `Extend to ${describeWhen(change.moves[0]?.end ?? booking.end)}?`,
-      change.amount > 0 ? `${renter} is charged ${formatCents(change.amount)}, fees included.` : "What was paid already covers the extra time.",
+      change.amount > 0
+        ? `${renter} is charged ${formatCents(change.amount)}, fees included.`
+        : "What was paid already covers the extra time.",
       accept,
       "Extension approved",
     );
@@ -111,7 +125,13 @@ export function useConfirmedActions(booking: Booking) {
     const decline = change.isExtension ? "declineExtension" : "declineChange";
     const declined = change.isExtension ? "Extension declined" : "Change declined";
     handlers[decline] = confirmed(decline, `Decline the ${noun}?`, asBooked, () => declineChange({ params }), declined);
-    handlers.withdrawChange = confirmed("withdrawChange", `Withdraw the ${noun}?`, asBooked, () => withdrawChange({ params }), "Withdrawn");
+    handlers.withdrawChange = confirmed(
+      "withdrawChange",
+      `Withdraw the ${noun}?`,
+      asBooked,
+      () => withdrawChange({ params }),
+      "Withdrawn",
+    );
   }
   return { handlers, pending };
 }

@@ -25,7 +25,10 @@ export const movesOnlyEnd = (line: Line, move: StoredMove): boolean =>
   move.listingId === line.listingId && move.start === line.start && move.pickupTime === line.pickupTime;
 
 /** The columns of a line that a move replaces. */
-export function movedFields(line: Line, { listingId, title, start, end, pickupTime, dueTime, subtotal, terms }: StoredMove) {
+export function movedFields(
+  line: Line,
+  { listingId, title, start, end, pickupTime, dueTime, subtotal, terms }: StoredMove,
+) {
   const { timeZone = line.timeZone } = terms;
   return {
     ...terms,

@@ -28,13 +28,23 @@ async function ownLatest(ctx: Context, { user, params }: ActionCall): Promise<Ch
 type Answer = "acceptChange" | "declineChange" | "withdrawChange";
 
 /** Answers the change that the path names, which may be an extension, and gives it as it then stands. */
-async function answer(ctx: Context, { params: { id }, ...caller }: ActionCall, name: Answer, body = {}): Promise<ChangeRow> {
-  const read = () => selectChanges(ctx).where("id", "=", id).executeTakeFirstOrThrow(() => notFound("change"));
+async function answer(
+  ctx: Context,
+  { params: { id }, ...caller }: ActionCall,
+  name: Answer,
+  body = {},
+): Promise<ChangeRow> {
+  const read = () =>
+    selectChanges(ctx)
+      .where("id", "=", id)
+      .executeTakeFirstOrThrow(() => notFound("change"));
   const seen = await read();
   const side = sideIn(await readParties(ctx, seen.bookingId), caller.user.id);
   if (!side) throw notFound("change");
   if ((side === seen.by) !== (name === "withdrawChange")) {
-    throw forbidden(side === seen.by ? "The other side must answer your change." : "Only its sender can withdraw a change.");
+    throw forbidden(
+      side === seen.by ? "The other side must answer your change." : "Only its sender can withdraw a change.",
+    );
   }
 
   const call = { ...caller, params: { id: seen.bookingId } };

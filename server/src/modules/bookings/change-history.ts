@@ -12,8 +12,20 @@ import { type BookingRecord, keptLines } from "./records.ts";
 
 const wordsFor = ({ isExtension }: ChangeRow) =>
   isExtension
-    ? ({ noun: "extension", title: "Extension", asked: "extensionRequested", made: "extensionApproved", ended: "extensionDeclined" } as const)
-    : ({ noun: "change", title: "Change", asked: "changeProposed", made: "changeAccepted", ended: "changeDeclined" } as const);
+    ? ({
+        noun: "extension",
+        title: "Extension",
+        asked: "extensionRequested",
+        made: "extensionApproved",
+        ended: "extensionDeclined",
+      } as const)
+    : ({
+        noun: "change",
+        title: "Change",
+        asked: "changeProposed",
+        made: "changeAccepted",
+        ended: "changeDeclined",
+      } as const);
 
 const newEndOf = ({ moves }: ChangeRow) => describeWhen(moves[0]?.end ?? "");
 
@@ -21,7 +33,8 @@ const newEndOf = ({ moves }: ChangeRow) => describeWhen(moves[0]?.end ?? "");
 export function describeMoves(booking: BookingRecord, { moves }: ChangeRow): string {
   const sentences = moves.map((move) => {
     const line = lineOf(booking, move);
-    const timesOf = ({ pickupTime, dueTime }: typeof move | typeof line) => `${describeTime(pickupTime)} to ${describeTime(dueTime)}`;
+    const timesOf = ({ pickupTime, dueTime }: typeof move | typeof line) =>
+      `${describeTime(pickupTime)} to ${describeTime(dueTime)}`;
     const when = (rental: typeof move | typeof line) =>
       describeSpan(rental) + (!hasTime(rental.start) && timesOf(line) !== timesOf(move) ? ` (${timesOf(rental)})` : "");
     if (move.listingId !== line.listingId) return `${line.title}, ${when(line)}, to ${move.title}, ${when(move)}`;

@@ -44,11 +44,18 @@ export async function readSubstitute(ctx: Context, { ownerId }: BookingRecord, i
   return listing;
 }
 
-async function substituteFor(ctx: Context, booking: BookingRecord, lines: Line[], listingId: string | undefined, by: Side) {
+async function substituteFor(
+  ctx: Context,
+  booking: BookingRecord,
+  lines: Line[],
+  listingId: string | undefined,
+  by: Side,
+) {
   if (!listingId || lines.every((line) => line.listingId === listingId)) return undefined;
   if (by !== "owner") throw forbidden("Only the owner can offer another item.");
   if (lines.length > 1) throw invalid("listingId", "Offer another item in place of one item at a time.");
-  if (lines.some(({ status }) => status === "out")) throw invalid("listingId", "It has been handed over, so only its end can move.");
+  if (lines.some(({ status }) => status === "out"))
+    throw invalid("listingId", "It has been handed over, so only its end can move.");
   return readSubstitute(ctx, booking, listingId);
 }
 
@@ -70,20 +77,38 @@ export const paidThroughAfter = ({ end, paidThrough }: Line, newEnd: string): st
   paidThrough > end && paidThrough > newEnd ? paidThrough : newEnd;
 
 /** The renter pays the lower of the two items' prices, on that item's rates, and holds the lower of the two deposits. */
-function priceSubstitute(line: Line, span: Span, asBooked: Pick<StoredMove, "subtotal" | "terms">, listing: ListingRow, tariff: Tariff) {
+function priceSubstitute(
+  line: Line,
+  span: Span,
+  asBooked: Pick<StoredMove, "subtotal" | "terms">,
+  listing: ListingRow,
+  tariff: Tariff,
+) {
   const own = {
     subtotal: priceSpan(tariff, span).subtotal - line.subtotal,
     terms: { ...tariff, datePrices: pricesWithin(tariff.datePrices, span), quoteCredit: 0 },
   };
   const { subtotal, terms } = own.subtotal < asBooked.subtotal ? own : asBooked;
-  return { subtotal, terms: { ...terms, deposit: Math.min(line.deposit, listing.deposit), timeZone: listing.timeZone } };
+  return {
+    subtotal,
+    terms: { ...terms, deposit: Math.min(line.deposit, listing.deposit), timeZone: listing.timeZone },
+  };
 }
 
 const isSame = (line: Line, moved: Rental) =>
-  line.start === moved.start && line.end === moved.end && line.pickupTime === moved.pickup && line.dueTime === moved.due;
+  line.start === moved.start &&
+  line.end === moved.end &&
+  line.pickupTime === moved.pickup &&
+  line.dueTime === moved.due;
 
 /** Checks and prices a wish, or throws a 422. A refusal of the dates goes to the field `path`. */
-export async function planChange(ctx: Context, booking: BookingRecord, wish: ChangeWish, by: Side, path = "start"): Promise<StoredMove[]> {
+export async function planChange(
+  ctx: Context,
+  booking: BookingRecord,
+  wish: ChangeWish,
+  by: Side,
+  path = "start",
+): Promise<StoredMove[]> {
   const lines = linesNamedBy(booking, wish);
   const substitute = await substituteFor(ctx, booking, lines, wish.listingId, by);
   const wanted = lines.map((line) => {
@@ -92,9 +117,13 @@ export async function planChange(ctx: Context, booking: BookingRecord, wish: Cha
     const listingId = substitute?.id ?? line.listingId;
     const to = { listingId, start, end, pickupTime: isOut ? undefined : pickupTime, returnTime };
     if ((pickupTime || returnTime) && hasTime(start)) {
-      throw invalid(pickupTime ? "pickupTime" : "returnTime", "A rental by the hour has its times in its start and end.");
+      throw invalid(
+        pickupTime ? "pickupTime" : "returnTime",
+        "A rental by the hour has its times in its start and end.",
+      );
     }
-    if (isOut && (start !== line.start || !line.pickupTime.endsWith(pickupTime ?? ""))) throw invalid("start", `${line.title} has been handed over, so only its end can move.`);
+    if (isOut && (start !== line.start || !line.pickupTime.endsWith(pickupTime ?? "")))
+      throw invalid("start", `${line.title} has been handed over, so only its end can move.`);
     const problem = spanProblem(to);
     if (problem) throw invalid(path === "start" ? "end" : path, problem);
     return { booked: line, line: toRental(line), to };
@@ -106,7 +135,8 @@ export async function planChange(ctx: Context, booking: BookingRecord, wish: Cha
   const tariffOf = await readTariffs(ctx, listings, { start: days[0] ?? "", end: days.at(-1) ?? "" });
   const moves = plans.flatMap(({ move: { booked: line, to }, moved, refusal }) => {
     if (!substitute && isSame(line, moved) && refusal?.code !== "bad_span") return [];
-    if (refusal) throw invalid(path, (lines.length > 1 ? `${line.title}: ` : "") + refusal.message, "dates_unavailable");
+    if (refusal)
+      throw invalid(path, (lines.length > 1 ? `${line.title}: ` : "") + refusal.message, "dates_unavailable");
     const asBooked = priceMove(line, moved, tariffOf(line.listingId));
     return {
       ...(substitute ? priceSubstitute(line, moved, asBooked, substitute, tariffOf(substitute.id)) : asBooked),

@@ -6,7 +6,15 @@ import type { Context } from "../../kernel/context.ts";
 import { endMoves, reserveMoves } from "../calendar/index.ts";
 import { listingsOf, readListing } from "../listings/index.ts";
 import { assertMayPay, readMethod, recordCharge } from "../payments/index.ts";
-import { expiryOf, freeCancellationEndAfter, lineOf, movedFields, movesOnlyEnd, priceMoves, toAgreedMoves } from "./change-effects.ts";
+import {
+  expiryOf,
+  freeCancellationEndAfter,
+  lineOf,
+  movedFields,
+  movesOnlyEnd,
+  priceMoves,
+  toAgreedMoves,
+} from "./change-effects.ts";
 import { tellOfAcceptance, tellOfEnding, tellOfLapse, tellOfProposal, tellOfRefusedPayment } from "./change-history.ts";
 import { type ExtensionWish, planChange, readSubstitute, wishToExtend } from "./change-plans.ts";
 import { type ChangeRow, type StoredMove, addChange, openChange, saveChange, waitingChange } from "./change-records.ts";
@@ -27,7 +35,13 @@ interface Named {
 }
 
 /** The method for a charge that this side agrees to now. Only the renter chooses one. */
-async function methodIdFor(ctx: Context, booking: BookingRecord, amount: Cents, { by, paymentMethodId }: Paying, usualId: string) {
+async function methodIdFor(
+  ctx: Context,
+  booking: BookingRecord,
+  amount: Cents,
+  { by, paymentMethodId }: Paying,
+  usualId: string,
+) {
   if (by === "owner" && paymentMethodId) throw forbidden("Only the renter chooses a payment method.");
   if (by === "owner" || (amount <= 0 && !paymentMethodId)) return usualId;
   return (await assertMayPay(ctx, booking.renterId, paymentMethodId ?? usualId)).id;
@@ -41,7 +55,8 @@ async function propose(ctx: Context, booking: BookingRecord, moves: StoredMove[]
   const unpaid = waitingChange(booking);
   if (unpaid) await saveChange(ctx, unpaid, { status: "expired" });
 
-  const lengthens = (move: StoredMove) => movesOnlyEnd(lineOf(booking, move), move) && move.end > lineOf(booking, move).end;
+  const lengthens = (move: StoredMove) =>
+    movesOnlyEnd(lineOf(booking, move), move) && move.end > lineOf(booking, move).end;
   const change: ChangeRow = {
     ...{ by, moves, amount, methodId },
     id: ctx.newId(),
@@ -139,7 +154,8 @@ export async function makeChange(ctx: Context, booking: BookingRecord): Promise<
     listingId: booking.lines[0]?.listingId,
     refundable: refundable + Math.max(0, change.amount),
   });
-  if (booking.total < total) await refund(ctx, booking, { amount: total - booking.total, reason: "The booking was changed" });
+  if (booking.total < total)
+    await refund(ctx, booking, { amount: total - booking.total, reason: "The booking was changed" });
   await followDatesWithDeposit(ctx, booking);
   if (booking.deposit < deposit) await shrinkDeposit(ctx, booking);
 }

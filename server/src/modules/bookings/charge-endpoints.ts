@@ -39,7 +39,9 @@ export const chargeEndpoints = [
   endpoint(chargeRoutes.dispute, (ctx, { body, ...call }) =>
     onCharge(ctx, call, (call, named) => act(ctx, call, "disputeCharge", { ...body, ...named })),
   ),
-  endpoint(chargeRoutes.withdraw, (ctx, call) => onCharge(ctx, call, (call, named) => act(ctx, call, "withdrawCharge", named))),
+  endpoint(chargeRoutes.withdraw, (ctx, call) =>
+    onCharge(ctx, call, (call, named) => act(ctx, call, "withdrawCharge", named)),
+  ),
   endpoint(chargeRoutes.decide, (ctx, { body, ...call }) =>
     onCharge(ctx, call, (call, named) => actAsAdmin(ctx, call, "decideCharge", { ...body, ...named })),
   ),

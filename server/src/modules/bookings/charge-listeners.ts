@@ -20,7 +20,9 @@ const selectOpenCharges = ({ db }: Context) =>
 
 export const chargeListeners = [
   outcomesRecorded.on(async (ctx, operations) => {
-    const repayments = operations.filter((operation) => operation.purpose === "debt" && outcomeOf(operation) === "succeeded");
+    const repayments = operations.filter(
+      (operation) => operation.purpose === "debt" && outcomeOf(operation) === "succeeded",
+    );
     for (const { subjectId } of repayments) {
       const repaid = await ctx.db
         .selectFrom("extraCharges")

@@ -7,7 +7,15 @@ import { after } from "../../kernel/clock.ts";
 import type { Context } from "../../kernel/context.ts";
 import { credit, debit, lockMoney, postEntry } from "../ledger/index.ts";
 import { closeFlag, raiseFlag, recordAdminAction } from "../moderation/index.ts";
-import { type Operation, type PaymentMethodRow, assertMayTry, outcomeOf, oweRefusedCharge, readMethod, recordCharge } from "../payments/index.ts";
+import {
+  type Operation,
+  type PaymentMethodRow,
+  assertMayTry,
+  outcomeOf,
+  oweRefusedCharge,
+  readMethod,
+  recordCharge,
+} from "../payments/index.ts";
 import { payOwner } from "../payouts/index.ts";
 import { type ChargeRow, chargeBeingPaid, saveCharge } from "./charge-records.ts";
 import { both, recordEvent } from "./history.ts";
@@ -21,10 +29,17 @@ interface Named {
 
 const describe = ({ amount }: ChargeRow) => `extra charge of ${formatCents(amount)}`;
 
-export async function addCharge(ctx: Context, booking: BookingRecord, { amount, note, photos }: Pick<ChargeRow, "amount" | "note" | "photos">): Promise<void> {
+export async function addCharge(
+  ctx: Context,
+  booking: BookingRecord,
+  { amount, note, photos }: Pick<ChargeRow, "amount" | "note" | "photos">,
+): Promise<void> {
   const room = roomForCharges(booking.charges);
   if (amount > room) {
-    throw invalid("amount", `Extra charges can come to ${formatPrice(MAX_EXTRA_CHARGES)} a booking, and ${formatCents(room)} is left.`);
+    throw invalid(
+      "amount",
+      `Extra charges can come to ${formatPrice(MAX_EXTRA_CHARGES)} a booking, and ${formatCents(room)} is left.`,
+    );
   }
   const charge: ChargeRow = {
     ...{ amount, note, photos },
@@ -56,7 +71,13 @@ function undecidedCharge({ charges }: BookingRecord, { chargeId }: Named): Charg
 }
 
 /** A booking has one flag for all its disputed charges. It closes with the last of them. */
-async function decide(ctx: Context, booking: BookingRecord, charge: ChargeRow, fields: Partial<ChargeRow>, resolution: string) {
+async function decide(
+  ctx: Context,
+  booking: BookingRecord,
+  charge: ChargeRow,
+  fields: Partial<ChargeRow>,
+  resolution: string,
+) {
   const wasDisputed = charge.status === "disputed";
   await saveCharge(ctx, charge, fields);
   if (!wasDisputed || booking.charges.some(({ status }) => status === "disputed")) return;
@@ -75,9 +96,14 @@ async function paymentOf(ctx: Context, booking: BookingRecord, amount: Cents, me
   return { status: "confirming", chargeId: capture.id } as const;
 }
 
-export const isBeingPaid = (booking: BookingRecord, { chargeId }: Named): boolean => chargeBeingPaid(booking)?.id === chargeId;
+export const isBeingPaid = (booking: BookingRecord, { chargeId }: Named): boolean =>
+  chargeBeingPaid(booking)?.id === chargeId;
 
-export async function acceptCharge(ctx: Context, booking: BookingRecord, request: Named & { paymentMethodId?: string }): Promise<void> {
+export async function acceptCharge(
+  ctx: Context,
+  booking: BookingRecord,
+  request: Named & { paymentMethodId?: string },
+): Promise<void> {
   const charge = undecidedCharge(booking, request);
   const method = await assertMayTry(ctx, booking.renterId, request.paymentMethodId ?? booking.methodId);
   await decide(ctx, booking, charge, await paymentOf(ctx, booking, charge.amount, method), "The renter accepted it.");
@@ -97,7 +123,11 @@ async function sendToSupport(ctx: Context, booking: BookingRecord, charge: Charg
 }
 
 /** One that went to support unanswered can still be given the renter's side. */
-export async function disputeCharge(ctx: Context, booking: BookingRecord, request: Named & { note: string }): Promise<void> {
+export async function disputeCharge(
+  ctx: Context,
+  booking: BookingRecord,
+  request: Named & { note: string },
+): Promise<void> {
   const charge = undecidedCharge(booking, request);
   if (charge.objection) throw conflict("You have already disputed this charge.");
   await sendToSupport(ctx, booking, charge, request.note);
@@ -116,14 +146,24 @@ export async function withdrawCharge(ctx: Context, booking: BookingRecord, reque
   const charge = undecidedCharge(booking, request);
   const text = `The owner withdrew the ${describe(charge)}.`;
   await decide(ctx, booking, charge, { status: "withdrawn", amount: 0 }, text);
-  await recordEvent(ctx, booking, { kind: "chargeEnded", by: "owner", text, tell: { renter: "Extra charge withdrawn" } });
+  await recordEvent(ctx, booking, {
+    kind: "chargeEnded",
+    by: "owner",
+    text,
+    tell: { renter: "Extra charge withdrawn" },
+  });
 }
 
-export async function decideCharge(ctx: Context, booking: BookingRecord, request: Named & { amount: Cents; reason: string; admin: Actor }): Promise<void> {
+export async function decideCharge(
+  ctx: Context,
+  booking: BookingRecord,
+  request: Named & { amount: Cents; reason: string; admin: Actor },
+): Promise<void> {
   const { amount, reason, admin } = request;
   const charge = undecidedCharge(booking, request);
   if (charge.status !== "disputed") throw conflict("The renter still has time to answer this charge.");
-  if (amount > charge.amount) throw invalid("amount", `Allow at most the ${formatCents(charge.amount)} that was asked for.`);
+  if (amount > charge.amount)
+    throw invalid("amount", `Allow at most the ${formatCents(charge.amount)} that was asked for.`);
 
   const share = amount === 0 ? "none" : amount === charge.amount ? "all" : formatCents(amount);
   const action = `${share} of the ${describe(charge)}`;
@@ -146,7 +186,15 @@ export async function decideCharge(ctx: Context, booking: BookingRecord, request
 async function passToOwner(ctx: Context, booking: BookingRecord, charge: ChargeRow): Promise<void> {
   const { ownerId, title } = booking;
   await saveCharge(ctx, charge, { status: "paid" });
-  await payOwner(ctx, { key: `extra:${charge.id}`, subject: subjectOf(booking), ownerId, title, reason: "extra", amount: charge.amount, fees: 0 });
+  await payOwner(ctx, {
+    key: `extra:${charge.id}`,
+    subject: subjectOf(booking),
+    ownerId,
+    title,
+    reason: "extra",
+    amount: charge.amount,
+    fees: 0,
+  });
   await recordEvent(ctx, booking, {
     kind: "chargeEnded",
     text: `The ${describe(charge)} is paid, and all of it goes to the owner.`,

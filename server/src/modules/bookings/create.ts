@@ -121,7 +121,10 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
     "id",
     await ctx.db.insertInto("bookings").values(rows).returning("id").returning(PEOPLE).execute(),
   );
-  await ctx.db.insertInto("bookingLines").values(lines.map((line) => ({ ...line, datePrices: jsonb(line.datePrices) }))).execute();
+  await ctx.db
+    .insertInto("bookingLines")
+    .values(lines.map((line) => ({ ...line, datePrices: jsonb(line.datePrices) })))
+    .execute();
   const bookings = rows.map((row) => ({
     ...row,
     ...firstOf(peopleOf(row.id), missingBooking),

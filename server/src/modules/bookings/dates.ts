@@ -4,14 +4,7 @@ import { conflict } from "@peer-rental/core/api";
 
 import type { Context } from "../../kernel/context.ts";
 import { idsOf } from "../../kernel/rows.ts";
-import {
-  type RentalLine,
-  findClashes,
-  freeDates,
-  markPickedUp,
-  markReturned,
-  takeDates,
-} from "../calendar/index.ts";
+import { type RentalLine, findClashes, freeDates, markPickedUp, markReturned, takeDates } from "../calendar/index.ts";
 import { listingsOf } from "../listings/index.ts";
 import { type BookingRecord } from "./records.ts";
 import type { LineRow } from "./tables.ts";

@@ -20,12 +20,12 @@ import { hasOpenClaim } from "./claim-records.ts";
 import {
   type BookingRecord,
   type Line,
-  openLateBill,
   firstPickup,
   isUnderWay,
   keptLines,
   lastDue,
   linesIn,
+  openLateBill,
 } from "./records.ts";
 import type { LineChange } from "./tables.ts";
 
@@ -72,7 +72,8 @@ export const isLateCancellation = (booking: BookingRecord, by: string, now: Date
 
 export const isPaid = ({ paymentState }: BookingRecord): boolean => paymentState === "paid";
 
-export const awaitsPayment = (booking: BookingRecord): boolean => Boolean(booking.captureId ?? changeChargeInFlight(booking) ?? openLateBill(booking));
+export const awaitsPayment = (booking: BookingRecord): boolean =>
+  Boolean(booking.captureId ?? changeChargeInFlight(booking) ?? openLateBill(booking));
 
 /** Whether anything keeps the booking from completing. */
 export const hasOpenBusiness = (booking: BookingRecord): boolean =>

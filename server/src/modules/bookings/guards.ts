@@ -1,11 +1,18 @@
-import { MAX_CHANGES, MAX_EXTRA_CHARGES, MAX_EXTRA_CHARGE_COUNT, type Side, isUndecidedCharge, roomForCharges } from "@peer-rental/core/bookings";
+import {
+  MAX_CHANGES,
+  MAX_EXTRA_CHARGES,
+  MAX_EXTRA_CHARGE_COUNT,
+  type Side,
+  isUndecidedCharge,
+  roomForCharges,
+} from "@peer-rental/core/bookings";
 import { formatPrice } from "@peer-rental/core/money";
 
 import type { Guard } from "../lifecycle/index.ts";
-import { claimableLines, hasOpenClaim } from "./claim-records.ts";
-import { awaitsPayment, isLateCancellation, lineFacts, unpaidLateTime } from "./facts.ts";
 import { changeChargeInFlight, openChange, waitingChange } from "./change-records.ts";
 import { chargeBeingPaid } from "./charge-records.ts";
+import { claimableLines, hasOpenClaim } from "./claim-records.ts";
+import { awaitsPayment, isLateCancellation, lineFacts, unpaidLateTime } from "./facts.ts";
 import { type BookingRecord, keptLines, linesIn } from "./records.ts";
 
 /** Who takes an action. `system` is another part of the server, such as the calendar. */
@@ -88,7 +95,8 @@ export const chargeIsUndecided: BookingGuard = ({ charges }) =>
   !charges.some(isUndecidedCharge) && "No extra charge is waiting for an answer.";
 
 export const noExtraChargeInFlight: BookingGuard = (booking) =>
-  chargeBeingPaid(booking) !== undefined && "An extra charge's payment is still being confirmed. Try again in a few minutes.";
+  chargeBeingPaid(booking) !== undefined &&
+  "An extra charge's payment is still being confirmed. Try again in a few minutes.";
 
 export const lateTimeIsUnpaid: BookingGuard = (booking, { now }) =>
   unpaidLateTime(booking, now).length === 0 && "There is no unpaid late time.";

@@ -1,9 +1,9 @@
 import type { Module } from "../../kernel/module.ts";
 import { adminEndpoints } from "./admin-endpoints.ts";
-import { bookingEndpoints } from "./endpoints.ts";
 import { changeEndpoints } from "./change-endpoints.ts";
 import { chargeEndpoints } from "./charge-endpoints.ts";
 import { chargeListeners, collectJob } from "./charge-listeners.ts";
+import { bookingEndpoints } from "./endpoints.ts";
 import { bookingListeners, suspensionJob } from "./listeners.ts";
 import { bookingLife } from "./table.ts";
 import { mendZones } from "./zone-mending.ts";

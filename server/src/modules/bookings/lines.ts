@@ -11,14 +11,7 @@ import { shrinkDeposit } from "./deposits.ts";
 import { refund } from "./endings.ts";
 import { assertAmountShown, chooseLines } from "./facts.ts";
 import { recordEvent } from "./history.ts";
-import {
-  type BookingRecord,
-  isAllBack,
-  keptLines,
-  linesIn,
-  save,
-  saveLines,
-} from "./records.ts";
+import { type BookingRecord, isAllBack, keptLines, linesIn, save, saveLines } from "./records.ts";
 import type { BookingRow } from "./tables.ts";
 
 /** A day ahead, or half way through a shorter rental. */

@@ -47,7 +47,12 @@ function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]
 type Part = "bookingChanges" | "extensions" | "extraCharges" | "claims";
 
 async function readPart<Table extends Part>({ db }: Context, table: Table, bookingIds: string[]) {
-  const rows = await db.selectFrom<Part>(table).selectAll().where("bookingId", "in", bookingIds).orderBy("id").execute();
+  const rows = await db
+    .selectFrom<Part>(table)
+    .selectAll()
+    .where("bookingId", "in", bookingIds)
+    .orderBy("id")
+    .execute();
   return lookupBy("bookingId", rows as unknown as Tables[Table][]);
 }
 
@@ -132,7 +137,11 @@ export async function save(ctx: Context, booking: BookingRecord, changes: Partia
 export async function saveLines(ctx: Context, lines: Line[], changes: Partial<LineRow>): Promise<void> {
   if (lines.length === 0) return;
   for (const line of lines) Object.assign(line, changes);
-  await ctx.db.updateTable("bookingLines").set({ ...changes, datePrices: changes.datePrices && jsonb(changes.datePrices) }).where("id", "in", idsOf(lines)).execute();
+  await ctx.db
+    .updateTable("bookingLines")
+    .set({ ...changes, datePrices: changes.datePrices && jsonb(changes.datePrices) })
+    .where("id", "in", idsOf(lines))
+    .execute();
 }
 
 export async function saveExtension(

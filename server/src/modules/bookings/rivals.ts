@@ -39,7 +39,8 @@ export async function findRivals(ctx: Context, id: string, ownerId: string) {
   const change = waitingChange(booking);
   const lines = booking.status === "requested" ? booking.lines : change && linesAfter(booking, change.moves);
   const { requestIds, changeIds } = lines ? await displacedBy(ctx, booking, lines) : { requestIds: [], changeIds: [] };
-  const oldest = async (ids: string[]) => (ids.length > 0 ? showBookings(ctx, ids.sort().slice(0, RIVALS_SHOWN), ownerId) : []);
+  const oldest = async (ids: string[]) =>
+    ids.length > 0 ? showBookings(ctx, ids.sort().slice(0, RIVALS_SHOWN), ownerId) : [];
   return {
     count: requestIds.length,
     rivals: await oldest(requestIds),

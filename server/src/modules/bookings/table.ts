@@ -25,15 +25,7 @@ import { announceBooking, noteReview } from "./history.ts";
 import * as lateTime from "./late-time.ts";
 import { dropLine } from "./lines.ts";
 import { pickupReminderAt, remindOfPickup } from "./pickup-reminders.ts";
-import {
-  type BookingRecord,
-  isAllBack,
-  linesIn,
-  lockBooking,
-  lockRecords,
-  openLateBill,
-  save,
-} from "./records.ts";
+import { type BookingRecord, isAllBack, linesIn, lockBooking, lockRecords, openLateBill, save } from "./records.ts";
 import * as returns from "./returns.ts";
 
 const OWNER = ["owner"] as const;
@@ -48,7 +40,12 @@ const PAID_AND_OPEN = ["approved", "active", "returned"] as const;
 /** An extra charge can outlast its booking. */
 const AFTER_HANDOVER = ["active", "returned", "completed", "cancelled"] as const;
 
-const HANDOVER_GUARDS = [guards.somethingWaits, guards.timeIsLeft, guards.depositAllowsHandover, guards.noChangeInFlight] as const;
+const HANDOVER_GUARDS = [
+  guards.somethingWaits,
+  guards.timeIsLeft,
+  guards.depositAllowsHandover,
+  guards.noChangeInFlight,
+] as const;
 const PROPOSAL_GUARDS = [guards.noChangeWaits, guards.noPaymentInFlight, guards.somethingCanBeChanged] as const;
 const CHARGE_GUARDS = [guards.chargeIsUndecided, guards.noExtraChargeInFlight] as const;
 const AWARD_GUARDS = [guards.noAwardInFlight, guards.noDepositInFlight] as const;
@@ -180,8 +177,20 @@ export const BOOKING_TABLE = {
       guards: [guards.noPaymentInFlight, guards.subtotalIsLeft],
       effects: [giveDiscount],
     },
-    addCharge: { by: OWNER, from: HANDED_OVER, until: facts.claimBy, guards: [guards.chargesHaveRoom], effects: [charges.addCharge] },
-    acceptCharge: { by: RENTER, from: AFTER_HANDOVER, guards: CHARGE_GUARDS, hasBegun: charges.isBeingPaid, effects: [charges.acceptCharge] },
+    addCharge: {
+      by: OWNER,
+      from: HANDED_OVER,
+      until: facts.claimBy,
+      guards: [guards.chargesHaveRoom],
+      effects: [charges.addCharge],
+    },
+    acceptCharge: {
+      by: RENTER,
+      from: AFTER_HANDOVER,
+      guards: CHARGE_GUARDS,
+      hasBegun: charges.isBeingPaid,
+      effects: [charges.acceptCharge],
+    },
     disputeCharge: { by: RENTER, from: AFTER_HANDOVER, effects: [charges.disputeCharge] },
     withdrawCharge: { by: OWNER, from: AFTER_HANDOVER, effects: [charges.withdrawCharge] },
     decideCharge: { by: ADMIN, from: AFTER_HANDOVER, guards: CHARGE_GUARDS, effects: [charges.decideCharge] },
@@ -281,7 +290,12 @@ export const BOOKING_TABLE = {
       from: UNDER_WAY,
       effects: [changes.makeChange, turnAwayRivals],
     },
-    changeUnpaid: { awaits: changeChargeInFlight, outcome: "declined", from: UNDER_WAY, effects: [changes.reopenChange] },
+    changeUnpaid: {
+      awaits: changeChargeInFlight,
+      outcome: "declined",
+      from: UNDER_WAY,
+      effects: [changes.reopenChange],
+    },
     extraChargeAnswered: {
       awaits: (booking) => chargeBeingPaid(booking)?.chargeId,
       from: AFTER_HANDOVER,

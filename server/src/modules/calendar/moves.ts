@@ -1,5 +1,13 @@
 import { invalid } from "@peer-rental/core/api";
-import { type MovePlan, type Rental, earlier, later, planMove, whyNotFreeToMove, type Availability } from "@peer-rental/core/calendar";
+import {
+  type Availability,
+  type MovePlan,
+  type Rental,
+  earlier,
+  later,
+  planMove,
+  whyNotFreeToMove,
+} from "@peer-rental/core/calendar";
 import type { TimedSpan } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
@@ -24,7 +32,12 @@ export type AgreedMove = Move<Rental> & { reservationId: string };
 type Judge<M> = (availability: Availability, move: M, isOtherItem: boolean) => MovePlan;
 
 /** Judges each move and finds its unit. A line stays on its own unit if it can, and must once it is out. */
-async function placeMoves<M extends Move<TimedSpan | Rental>>(ctx: Context, listings: ListingRow[], moves: M[], judge: Judge<M>) {
+async function placeMoves<M extends Move<TimedSpan | Rental>>(
+  ctx: Context,
+  listings: ListingRow[],
+  moves: M[],
+  judge: Judge<M>,
+) {
   const lines = moves.map(({ line }) => line);
   const scheduleOf = await readForPlacing(ctx, listings, [...lines, ...moves.map(({ to }) => to)]);
   const blocksOf = lookupBy("id", await readBlocksById(ctx, idsOf(lines)));
@@ -46,14 +59,20 @@ async function placeMoves<M extends Move<TimedSpan | Rental>>(ctx: Context, list
       plan = { ...plan, refusal: plan.refusal ?? elsewhere?.refusal ?? null };
       unitId = elsewhere?.unit?.id;
     }
-    const block = !plan.refusal && unitId ? rentalBlock({ ...line, ...plan.moved, listingId }, unitId, present) : undefined;
+    const block =
+      !plan.refusal && unitId ? rentalBlock({ ...line, ...plan.moved, listingId }, unitId, present) : undefined;
     if (block) planned.push({ ...block, id: `${line.id}/moved` });
     return { ...plan, move, present, block };
   });
 }
 
 /** What each line would become under the listing's rules, and why it can't, if it can't. It takes no time. */
-export const planMoves = <M extends Move<TimedSpan>>(ctx: Context, listings: ListingRow[], moves: M[], byOwner: boolean) =>
+export const planMoves = <M extends Move<TimedSpan>>(
+  ctx: Context,
+  listings: ListingRow[],
+  moves: M[],
+  byOwner: boolean,
+) =>
   placeMoves(ctx, listings, moves, (availability, { line, to }, isOtherItem) =>
     planMove(availability, line, to, { byOwner, isOtherItem }),
   );
@@ -79,7 +98,12 @@ const spanning = (old: BlockRow, next: BlockRow): BlockRow => ({
  * Takes the new time and keeps the old, or throws a 422 at the field `path`. Both stay taken until `endMoves`, so that
  * the renter has their dates whichever way the payment goes.
  */
-export async function reserveMoves(ctx: Context, listings: ListingRow[], moves: AgreedMove[], path: string): Promise<void> {
+export async function reserveMoves(
+  ctx: Context,
+  listings: ListingRow[],
+  moves: AgreedMove[],
+  path: string,
+): Promise<void> {
   const blocks = (await checkAgreedMoves(ctx, listings, moves)).flatMap(({ refusal, move, present, block }) => {
     if (refusal) throw invalid(path, refusal.message, "dates_unavailable");
     if (!present || !block) return [];
@@ -91,7 +115,12 @@ export async function reserveMoves(ctx: Context, listings: ListingRow[], moves: 
 }
 
 /** Leaves each line with its new time if `isMade`, and otherwise with its old one. Nothing can refuse it. */
-export async function endMoves(ctx: Context, listings: ListingRow[], moves: AgreedMove[], isMade: boolean): Promise<void> {
+export async function endMoves(
+  ctx: Context,
+  listings: ListingRow[],
+  moves: AgreedMove[],
+  isMade: boolean,
+): Promise<void> {
   const reservationIds = moves.map((move) => move.reservationId);
   const blocksOf = lookupBy("id", await readBlocksById(ctx, [...moves.map(({ line }) => line.id), ...reservationIds]));
   await deleteBlocks(ctx, "id", reservationIds);

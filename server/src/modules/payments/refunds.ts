@@ -33,7 +33,9 @@ function refundableCharges(operations: Operation[], debtIds: string[]): { charge
   return operations
     .filter(
       (operation) =>
-        operation.kind === "capture" && operation.purpose !== "extra" && (outcomeOf(operation) === "succeeded" || debtIds.includes(operation.id)),
+        operation.kind === "capture" &&
+        operation.purpose !== "extra" &&
+        (outcomeOf(operation) === "succeeded" || debtIds.includes(operation.id)),
     )
     .map((charge) => {
       const made = refunds.filter(({ parentId }) => parentId === charge.id);

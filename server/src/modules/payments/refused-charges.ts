@@ -13,7 +13,11 @@ import type { Operation } from "./tables.ts";
  * subject is credited with the money, and the payer has a debt. Call it once for a capture. Money that nobody may
  * earn until the debt is paid goes to `uncollected` instead.
  */
-export async function oweRefusedCharge(ctx: Context, capture: Operation, account: "unearned" | "uncollected" = "unearned"): Promise<void> {
+export async function oweRefusedCharge(
+  ctx: Context,
+  capture: Operation,
+  account: "unearned" | "uncollected" = "unearned",
+): Promise<void> {
   const { id, amount, userId, subjectId, title } = capture;
   await lockMoney(ctx, [subjectId]);
   await postEntry(ctx, {

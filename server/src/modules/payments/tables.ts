@@ -5,7 +5,8 @@ import type { MethodKind } from "@peer-rental/core/payments";
 import type { OperationKind } from "../../providers/payments/index.ts";
 import type { SubjectColumns } from "../ledger/index.ts";
 
-export type Purpose = "rental" | "deposit" | "extension" | "change" | "extra" | "late_time" | "claim" | "sale" | "debt" | "payout";
+export type Purpose =
+  "rental" | "deposit" | "extension" | "change" | "extra" | "late_time" | "claim" | "sale" | "debt" | "payout";
 
 /**
  * `open` is recorded but unanswered, and may or may not have reached the provider. `returned` went through and came

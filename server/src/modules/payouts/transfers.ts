@@ -35,7 +35,9 @@ export const sendPayout = defineJob("payouts.send", (ctx, id) =>
     }
     const operations = await subjectOperations(ctx, subjectId);
     // An extra charge and the rest of its booking each wait only for their own bank debits.
-    const charges = operations.filter(({ kind, purpose }) => kind === "capture" && (purpose === "extra") === (reason === "extra"));
+    const charges = operations.filter(
+      ({ kind, purpose }) => kind === "capture" && (purpose === "extra") === (reason === "extra"),
+    );
     if (charges.some(({ status }) => status === "pending")) return;
 
     const earlierTransfers = operations.filter(({ kind, reference }) => kind === "payout" && reference === id);

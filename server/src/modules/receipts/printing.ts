@@ -31,11 +31,13 @@ function toPrinted({ clock, settings }: Context, booking: Booking, receipt: Rece
     items: receipt.items.map(({ label, amount }) => ({ label, value: formatCents(amount) })),
     total: { label: receipt.totalLabel, value: formatCents(receipt.total) },
     // A hold that became a charge would read as a second payment.
-    movements: receipt.movements.filter(({ state }) => state !== "captured").map(({ label, at, state, detail, amount }) => ({
-      label,
-      note: [dayOf(at), MONEY_STATE_LABELS[state], detail].filter(Boolean).join(" · "),
-      value: formatCents(amount),
-    })),
+    movements: receipt.movements
+      .filter(({ state }) => state !== "captured")
+      .map(({ label, at, state, detail, amount }) => ({
+        label,
+        note: [dayOf(at), MONEY_STATE_LABELS[state], detail].filter(Boolean).join(" · "),
+        value: formatCents(amount),
+      })),
     footer: `Amounts are in US dollars, and dates are those of the pickup place.${help}`,
     issuedAt: clock.now(),
   };

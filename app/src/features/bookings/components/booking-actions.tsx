@@ -19,7 +19,9 @@ import { LateTimeSheet } from "./late-time-sheet";
 import { MethodSheet } from "./method-sheet";
 import { PayChangeSheet } from "./pay-change-sheet";
 
-const SCREENS: Partial<Record<BookingAction, "Handover" | "Return" | "Extend" | "Change" | "ExtraCharge" | "Claim" | "Review" | "Problem">> = {
+const SCREENS: Partial<
+  Record<BookingAction, "Handover" | "Return" | "Extend" | "Change" | "ExtraCharge" | "Claim" | "Review" | "Problem">
+> = {
   handover: "Handover",
   return: "Return",
   reportReturned: "Return",

@@ -18,9 +18,9 @@ import { BookingActions } from "./booking-actions";
 import { BookingMoney } from "./booking-money";
 import { BookingTimeline } from "./booking-timeline";
 import { ChargeCards } from "./charge-cards";
-import { OpenChange } from "./open-change";
 import { ClaimLinks } from "./claim-links";
 import { LineDetails } from "./line-details";
+import { OpenChange } from "./open-change";
 import { RivalRequests } from "./rival-requests";
 import { StatusLine } from "./status-line";
 

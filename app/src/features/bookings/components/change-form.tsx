@@ -52,7 +52,10 @@ function NewDates({ booking, lines, refused, children }: NewDatesProps) {
   const opening = availability && toTimedSpan(availability, rentalOf(refused ?? line));
   const span = picked === undefined ? opening : picked;
   const isTouched = picked !== undefined || substitute !== undefined || refused !== undefined;
-  const wish = span && isTouched ? { ...withUsualTimes(span), lineIds: lines.map(({ id }) => id), listingId: substitute?.id } : undefined;
+  const wish =
+    span && isTouched
+      ? { ...withUsualTimes(span), lineIds: lines.map(({ id }) => id), listingId: substitute?.id }
+      : undefined;
   const preview = useChangePreview(id, proposing.isPending || proposing.isSuccess ? undefined : wish);
   const effect = preview.error ? undefined : preview.data;
   const error = proposing.error ?? preview.error;
@@ -75,7 +78,11 @@ function NewDates({ booking, lines, refused, children }: NewDatesProps) {
         </ItemLine>
         {refused && (
           <>
-            <Callout tone="warning" title="The last charge was refused" message="Choose another method, and send it again." />
+            <Callout
+              tone="warning"
+              title="The last charge was refused"
+              message="Choose another method, and send it again."
+            />
             <MethodChooser value={paymentMethodId} onChange={setPaymentMethodId} />
           </>
         )}
@@ -123,10 +130,17 @@ function NewDates({ booking, lines, refused, children }: NewDatesProps) {
           <ProblemText>{`If accepted, this rules out ${countOf(effect.displaces, "other request")} for that time.`}</ProblemText>
         ) : null}
         {effect && span ? (
-          <FigureRow strong label={describeSpan(span)} note={describeFreeCancellation(booking, effect)} value={describeDifference(effect.amount)} />
+          <FigureRow
+            strong
+            label={describeSpan(span)}
+            note={describeFreeCancellation(booking, effect)}
+            value={describeDifference(effect.amount)}
+          />
         ) : error ? null : (
           <Muted>
-            {wish ? "Working out the price…" : `Choose the new dates. Nothing changes until ${otherParty(booking).displayName} accepts.`}
+            {wish
+              ? "Working out the price…"
+              : `Choose the new dates. Nothing changes until ${otherParty(booking).displayName} accepts.`}
           </Muted>
         )}
       </ActionBar>
@@ -150,12 +164,19 @@ export function ChangeForm({ booking }: { booking: Booking }) {
     movable.length > 1 && new Set(movable.map((line) => JSON.stringify([rentalOf(line), line.status]))).size === 1;
   // Kept from when the form opened: sending replaces the refused change.
   const [refusedMoves] = useState(booking.change?.paymentProblem ? booking.change.moves : []);
-  const [lineId, setLineId] = useState(refusedMoves.length === 1 ? refusedMoves[0]?.lineId : canMoveTogether ? undefined : movable[0]?.id);
+  const [lineId, setLineId] = useState(
+    refusedMoves.length === 1 ? refusedMoves[0]?.lineId : canMoveTogether ? undefined : movable[0]?.id,
+  );
   const [first, ...rest] = movable.filter(({ id }) => !lineId || id === lineId);
   if (!first) return <Callout message="Everything has been returned, so there is nothing left to change." />;
 
   return (
-    <NewDates key={lineId} booking={booking} lines={[first, ...rest]} refused={refusedMoves.find((move) => move.lineId === first.id)}>
+    <NewDates
+      key={lineId}
+      booking={booking}
+      lines={[first, ...rest]}
+      refused={refusedMoves.find((move) => move.lineId === first.id)}
+    >
       {movable.length > 1 && (
         <ChoiceGroup
           label="What should change?"

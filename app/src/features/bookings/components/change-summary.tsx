@@ -10,7 +10,8 @@ import { Column } from "@/components/ui/stack";
 import { describeDifference, describeFreeCancellation } from "../changes";
 
 function MoveRows({ line, move, namesItem }: { line: BookingLine; move: LineMove; namesItem: boolean }) {
-  const timesOf = ({ pickupTime, dueTime }: BookingLine | LineMove) => `${describeTime(pickupTime)} to ${describeTime(dueTime)}`;
+  const timesOf = ({ pickupTime, dueTime }: BookingLine | LineMove) =>
+    `${describeTime(pickupTime)} to ${describeTime(dueTime)}`;
   const noteOn = (rental: BookingLine | LineMove) =>
     [
       (namesItem || move.listingId !== line.listingId) && rental.title,
@@ -45,9 +46,17 @@ export function ChangeSummary({ booking, effect }: { booking: Booking; effect: C
       )}
       <Divider />
       {parts.map((part) => (
-        <FigureRow key={part.label} label={part.label} value={(part.amount > 0 ? "+" : "") + formatCents(part.amount)} />
+        <FigureRow
+          key={part.label}
+          label={part.label}
+          value={(part.amount > 0 ? "+" : "") + formatCents(part.amount)}
+        />
       ))}
-      <FigureRow strong label={booking.side === "owner" ? "For the renter" : "For you"} value={describeDifference(amount)} />
+      <FigureRow
+        strong
+        label={booking.side === "owner" ? "For the renter" : "For you"}
+        value={describeDifference(amount)}
+      />
       {deposit !== booking.deposit && (
         <FigureRow label="Deposit" note={`In place of ${formatCents(booking.deposit)}`} value={formatCents(deposit)} />
       )}

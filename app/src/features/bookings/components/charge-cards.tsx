@@ -1,7 +1,14 @@
 import { useState } from "react";
 import { Text } from "react-native-paper";
 
-import { type Booking, CHARGE_STATUS_LABELS, type ChargeStatus, type ExtraCharge, chargeRoutes, isUndecidedCharge } from "@peer-rental/core/bookings";
+import {
+  type Booking,
+  CHARGE_STATUS_LABELS,
+  type ChargeStatus,
+  type ExtraCharge,
+  chargeRoutes,
+  isUndecidedCharge,
+} from "@peer-rental/core/bookings";
 import { formatCents } from "@peer-rental/core/money";
 
 import { ButtonPair } from "@/components/ui/action-bar";
@@ -41,8 +48,13 @@ function ChargeCard({ charge, side }: { charge: ExtraCharge; side: Booking["side
   const isOpen = isUndecidedCharge(charge);
 
   async function withdraw() {
-    const question = { title: "Withdraw this charge?", message: "The renter pays nothing for it.", confirmLabel: "Withdraw" };
-    if (await askToConfirm(question)) withdrawing.mutate({ params: { id } }, { onError: (error) => showToast(messageOf(error)) });
+    const question = {
+      title: "Withdraw this charge?",
+      message: "The renter pays nothing for it.",
+      confirmLabel: "Withdraw",
+    };
+    if (await askToConfirm(question))
+      withdrawing.mutate({ params: { id } }, { onError: (error) => showToast(messageOf(error)) });
   }
 
   return (
@@ -53,7 +65,10 @@ function ChargeCard({ charge, side }: { charge: ExtraCharge; side: Booking["side
         note={amount > 0 && amount < askedAmount ? `Support allowed this much of ${formatCents(askedAmount)}` : null}
         value={formatCents(amount || askedAmount)}
       />
-      <Tag tone={TONES[status]} label={status === "requested" && side === "renter" ? "Waiting for you" : CHARGE_STATUS_LABELS[status]} />
+      <Tag
+        tone={TONES[status]}
+        label={status === "requested" && side === "renter" ? "Waiting for you" : CHARGE_STATUS_LABELS[status]}
+      />
       <Text variant="bodyMedium">{note}</Text>
       <PhotoStrip urls={photos} width={64} />
       {objection ? <Muted>Renter: “{objection}”</Muted> : null}
@@ -65,10 +80,17 @@ function ChargeCard({ charge, side }: { charge: ExtraCharge; side: Booking["side
         />
       )}
       {isOpen && side === "owner" && (
-        <PillButton kind="text" label="Withdraw the charge" busy={withdrawing.isPending} onPress={() => void withdraw()} />
+        <PillButton
+          kind="text"
+          label="Withdraw the charge"
+          busy={withdrawing.isPending}
+          onPress={() => void withdraw()}
+        />
       )}
       {status === "disputed" && !side && <PillButton label="Decide the charge" onPress={() => setOpened("decide")} />}
-      {status === "owed" && side === "renter" && <PillButton label="Pay what you owe" onPress={() => go.navigate("PaymentHistory")} />}
+      {status === "owed" && side === "renter" && (
+        <PillButton label="Pay what you owe" onPress={() => go.navigate("PaymentHistory")} />
+      )}
       {Sheet && <Sheet charge={charge} onClose={() => setOpened(undefined)} />}
     </TintedCard>
   );

@@ -1,6 +1,12 @@
 import { useWatch } from "react-hook-form";
 
-import { type Booking, MAX_CONDITION_PHOTOS, chargeRoutes, newChargeSchema, roomForCharges } from "@peer-rental/core/bookings";
+import {
+  type Booking,
+  MAX_CONDITION_PHOTOS,
+  chargeRoutes,
+  newChargeSchema,
+  roomForCharges,
+} from "@peer-rental/core/bookings";
 import { formatCents, formatPrice } from "@peer-rental/core/money";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
@@ -26,7 +32,9 @@ export function ChargeForm({ booking: { id, charges, renter } }: { booking: Book
   return (
     <>
       <ScrollBody>
-        <Callout message={`For fuel, cleaning, distance and the like. Damage is a claim. ${renter.displayName} pays it or disputes it, and your payout for the rental doesn't wait.`} />
+        <Callout
+          message={`For fuel, cleaning, distance and the like. Damage is a claim. ${renter.displayName} pays it or disputes it, and your payout for the rental doesn't wait.`}
+        />
         <MoneyField
           control={control}
           name="amount"

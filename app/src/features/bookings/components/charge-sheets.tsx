@@ -36,7 +36,9 @@ export function PayChargeSheet({ charge: { id, amount, note }, onClose }: Charge
       amount={amount}
       busy={accepting.isPending}
       problem={accepting.error && messageOf(accepting.error)}
-      onPay={(paymentMethodId) => void accepting.mutateAsync({ params: { id }, body: { paymentMethodId } }).then(finish, () => undefined)}
+      onPay={(paymentMethodId) =>
+        void accepting.mutateAsync({ params: { id }, body: { paymentMethodId } }).then(finish, () => undefined)
+      }
       onClose={onClose}
     >
       <Muted numberOfLines={3}>For: {note}</Muted>
@@ -46,10 +48,18 @@ export function PayChargeSheet({ charge: { id, amount, note }, onClose }: Charge
 
 export function DisputeChargeSheet({ charge: { id, amount }, onClose }: ChargeSheetProps) {
   const disputing = useBookingAction(chargeRoutes.dispute);
-  const { control, submit } = useSchemaForm(chargeObjectionSchema, { draft: `charge-dispute:${id}`, defaultValues: { note: "" } });
+  const { control, submit } = useSchemaForm(chargeObjectionSchema, {
+    draft: `charge-dispute:${id}`,
+    defaultValues: { note: "" },
+  });
   const send = submit((body) => disputing.mutateAsync({ params: { id }, body }).then(onClose));
   return (
-    <SubmitSheet title={`Dispute ${formatCents(amount)}`} control={control} button={{ label: "Send to support", onPress: send }} onClose={onClose}>
+    <SubmitSheet
+      title={`Dispute ${formatCents(amount)}`}
+      control={control}
+      button={{ label: "Send to support", onPress: send }}
+      onClose={onClose}
+    >
       <Muted>Support allows all, part or none of it, and you are charged what they allow.</Muted>
       <TextField control={control} name="note" label="Your reason" hint="The owner can read this too." multiline />
     </SubmitSheet>
@@ -63,11 +73,17 @@ export function DecideChargeSheet({ charge: { id, askedAmount }, onClose }: Char
     defaultValues: { amount: askedAmount, reason: "" },
   });
   const amount = chargeRulingSchema.shape.amount.safeParse(useWatch({ control, name: "amount" })).data;
-  const label = amount === undefined ? "Decide" : amount === 0 ? "Allow none of it" : `Charge the renter ${formatCents(amount)}`;
+  const label =
+    amount === undefined ? "Decide" : amount === 0 ? "Allow none of it" : `Charge the renter ${formatCents(amount)}`;
   const send = submit((body) => deciding.mutateAsync({ params: { id }, body }).then(onClose));
   return (
     <SubmitSheet title="Decide the extra charge" control={control} button={{ label, onPress: send }} onClose={onClose}>
-      <MoneyField control={control} name="amount" label="Amount allowed" hint={`Up to ${formatCents(askedAmount)}. Enter 0 to allow none.`} />
+      <MoneyField
+        control={control}
+        name="amount"
+        label="Amount allowed"
+        hint={`Up to ${formatCents(askedAmount)}. Enter 0 to allow none.`}
+      />
       <TextField control={control} name="reason" label="Reason" hint="Both sides see it." multiline />
     </SubmitSheet>
   );

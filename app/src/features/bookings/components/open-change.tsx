@@ -11,7 +11,9 @@ export function OpenChange({ booking }: { booking: Booking }) {
   const go = useGo();
   const { change, lines, side } = booking;
   if (!change || change.isExtension) return null;
-  const substitute = change.moves.find((move) => lines.some(({ id, listingId }) => id === move.lineId && listingId !== move.listingId));
+  const substitute = change.moves.find((move) =>
+    lines.some(({ id, listingId }) => id === move.lineId && listingId !== move.listingId),
+  );
   return (
     <TintedCard>
       <ChangeSummary booking={booking} effect={change} />

@@ -5,21 +5,23 @@ import { messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
 
 import { useBookingAction } from "../api/bookings";
-import type { MoveSheetProps } from "./note-sheet";
+import type { ActionSheetProps } from "./note-sheet";
 
 /** The renter accepts a change that costs more. */
-export function PayChangeSheet({ booking: { change }, onClose }: MoveSheetProps) {
+export function PayChangeSheet({ booking: { change }, onClose }: ActionSheetProps) {
   const accepting = useBookingAction(changeRoutes.accept);
   if (!change) return null;
 
   const pay = (paymentMethodId: string) =>
-    void accepting.mutateAsync({ params: { id: change.id }, body: { paymentMethodId, expectedAmount: change.amount } }).then(
-      () => {
-        showToast("Booking changed");
-        onClose();
-      },
-      () => undefined,
-    );
+    void accepting
+      .mutateAsync({ params: { id: change.id }, body: { paymentMethodId, expectedAmount: change.amount } })
+      .then(
+        () => {
+          showToast("Booking changed");
+          onClose();
+        },
+        () => undefined,
+      );
   return (
     <PaySheet
       visible

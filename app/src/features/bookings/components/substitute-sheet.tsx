@@ -28,14 +28,26 @@ export function SubstituteSheet({ bookedListingId, onChoose, onClose }: Substitu
       <Loaded query={query}>
         {(listings) => {
           const others = listings.filter(({ id, active, forRent }) => id !== bookedListingId && active && forRent);
-          if (others.length === 0 && !query.hasNextPage) return <Muted>No other item of yours is on offer for rent.</Muted>;
+          if (others.length === 0 && !query.hasNextPage)
+            return <Muted>No other item of yours is on offer for rent.</Muted>;
           return others.map((listing) => (
-            <LinkRow key={listing.id} icon="swap-horizontal" label={listing.title} note={priceLine(listing)} onPress={() => onChoose(listing)} />
+            <LinkRow
+              key={listing.id}
+              icon="swap-horizontal"
+              label={listing.title}
+              note={priceLine(listing)}
+              onPress={() => onChoose(listing)}
+            />
           ));
         }}
       </Loaded>
       {query.hasNextPage && (
-        <PillButton kind="text" label="Load more" busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+        <PillButton
+          kind="text"
+          label="Load more"
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
       )}
     </BottomSheet>
   );

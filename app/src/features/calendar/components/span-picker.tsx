@@ -102,7 +102,8 @@ function Picker({ calendar, value, onChange, moving, isDelivery }: PickerProps &
 
   function lookOf(date: LocalDate): DayLook {
     if (date < today) return { disabled: true, state: "past" };
-    if (moving?.freedom === "extend" && moving.rental.start <= date && date < dateOf(moving.rental.end)) return { state: "your rental" };
+    if (moving?.freedom === "extend" && moving.rental.start <= date && date < dateOf(moving.rental.end))
+      return { state: "your rental" };
     const look = looks.get(date);
     const live = isHourly ? hasLiveTime(date) : rule.isLive(anchor, date);
     if (live) return { live, dotted: look?.dotted, state: look?.state, price: priceOn(date) };
@@ -155,7 +156,12 @@ function Picker({ calendar, value, onChange, moving, isDelivery }: PickerProps &
         ) : null}
       </Row>
       {value && moving?.freedom !== "extend" && !hasTime(value.start) ? (
-        <RentalTimes {...{ availability, value, isDelivery }} isOut={Boolean(extending)} isLive={(span) => !rule.check(span)} onChange={chooseTimes} />
+        <RentalTimes
+          {...{ availability, value, isDelivery }}
+          isOut={Boolean(extending)}
+          isLive={(span) => !rule.check(span)}
+          onChange={chooseTimes}
+        />
       ) : null}
       <RulesSummary rules={rules} />
     </Column>
