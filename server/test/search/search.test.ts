@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { sql } from "kysely";
 import { beforeAll, describe, expect, test } from "vitest";
 
 import { CATEGORIES } from "@peer-rental/core/listings";
@@ -96,13 +97,21 @@ test("instant booking is on the card, and is a filter", async () => {
   expect(await idsFound({ ...place, instantBook: true })).toEqual([instant.id]);
 });
 
-test("listings that an earlier release indexed are indexed again", async () => {
+test("listings that an earlier release stored are indexed, and a common word among them keeps price order", async () => {
   const place = { lat: 33, lng: -85 };
-  const { id } = await createListing(owner, { ...at(place), title: "10 ft stepladder" });
-  await server.ctx.db.deleteFrom("searchEntries").where("listingId", "=", id).execute();
+  const { id } = await createListing(owner, { ...at(place), category: "tools", title: "Rake", rateDay: 100 });
+  await sql`
+    insert into listings select copy.* from listings, generate_series(1, 1600) n, jsonb_populate_record(listings,
+      jsonb_build_object('id', gen_random_uuid(), 'rate_day', 100 + n, 'public_lat', ${place.lat}::float8 + (n % 2 - 0.5) / 10,
+        'title', case when n % 3 = 0 then 'Ladder hook' else '10 ft stepladder' end)) copy
+    where listings.id = ${id}`.execute(server.ctx.db);
   await writeState(server.ctx.db, "search-index", "earlier");
   await refreshSearchIndex(server.ctx);
-  expect(await idsFound({ ...place, q: "ladder" })).toEqual([id]);
+
+  const query = { ...place, q: "ladder", limit: 3 };
+  const first = await renter.get(pathFor(query));
+  const second = await renter.get(pathFor({ ...query, cursor: first.nextCursor }));
+  expect([...first.items, ...second.items].map(({ rateDay }) => rateDay)).toEqual([101, 102, 104, 105, 107, 108]);
 });
 
 test("a word is found whether it is among the cheapest, only among the dearest, or across a cell's edge", async () => {

@@ -47,15 +47,18 @@ function probesOf(query: SearchQuery, lists: Needs[]): Sql {
 function cheapestByPrice(query: SearchQuery, probes: Sql, passesCalendar: Sql, needs: Needs): Sql {
   const wanted = query.limit + 1;
   const [price, passesFilters] = [priceFor(query), isCandidate(query)];
-  const hasWords = needs.length > 0;
+  // Fetched by id, so that the scan by price reads its index alone. Otherwise the planner reads and sorts the whole cell.
+  const hasWords = (words: Sql) =>
+    sql`(select own.words @@ ${words} from search_entries own where own.listing_id = entry.listing_id)`;
 
-  // Words and dates are dear to check, so they are checked in order of price, and only until the page is full. With a
-  // second `order by` outside, the planner would no longer see the limit, and would read and sort the whole cell.
-  const matchesIn = (place: Sql, words: Sql) => sql`
-    select listing_id, price from (
-      select listing_id, ${price} as price, for_rent ${sql.raw(hasWords ? ", words" : "")} from search_entries entry
-      where ${place} and ${passesFilters} order by ${price}, listing_id offset 0
-    ) entry where ${allOf(hasWords && sql`entry.words @@ ${words}`, passesCalendar)} limit ${sql.lit(wanted)}`;
+  /** Words and dates are dear to check, so they are checked in order of price, and only until the page is full. */
+  function matchesIn(place: Sql, words: Sql) {
+    const candidates = sql`
+      select listing_id, ${price} as price, for_rent from search_entries entry
+      where ${place} and ${passesFilters} order by ${price}, listing_id offset 0`;
+    const passes = allOf(needs.length > 0 && hasWords(words), passesCalendar);
+    return cheapestOf(sql`select listing_id, price from (${candidates}) entry where ${passes}`, wanted);
+  }
 
   const home = cellOf(query);
   const atHome = matchesIn(
