@@ -1,6 +1,8 @@
-import { type Layer, type Map as LeafletMap, circle, divIcon, geoJSON, layerGroup, marker } from "leaflet";
+import { type Bounds, type Layer, type Map as LeafletMap, bounds, circle, divIcon, geoJSON, layerGroup, marker } from "leaflet";
 import { feature, mesh } from "topojson-client";
 import atlas from "us-atlas/counties-10m.json";
+
+import type { Town } from "@peer-rental/core/places";
 
 import { TARGET, type Theme } from "@/lib/theme";
 
@@ -8,17 +10,16 @@ import { METRES_PER_MILE, type MapCircle, type MapPin, pinColors, pinLevel } fro
 
 type Colors = Theme["colors"];
 
-const COUNTY_NAMES_FROM_ZOOM = 8;
+/** Roughly the room that a letter of a town's name takes, in pixels. */
+const LETTER = { width: 8, height: 26 };
+/** A name sits this far below its town, clear of a pin on the town itself. */
+const NAME_DROP = 22;
 /** Leaflet's lowest pane, which puts the outlines under the circles whichever is drawn first. */
 const GROUND = { pane: "tilePane", interactive: false };
 
 const { counties, states, nation } = atlas.objects;
 const land = feature(atlas, nation);
 const [countyLines, stateLines] = [counties, states].map((areas) => mesh(atlas, areas, (a, b) => a !== b));
-const countyCentres = feature(atlas, counties).features.map((county) => ({
-  name: county.properties.name,
-  bounds: geoJSON(county).getBounds(),
-}));
 
 /** An icon built from elements, because Leaflet would read a string as HTML. */
 function textIcon(text: string, style: Partial<CSSStyleDeclaration>) {
@@ -41,14 +42,19 @@ export const outlines = (colors: Colors): Layer =>
     geoJSON(stateLines, { ...GROUND, style: { color: colors.outline, weight: 1.5 } }),
   ]);
 
-export function countyNames(map: LeafletMap, colors: Colors): Layer[] {
-  if (map.getZoom() < COUNTY_NAMES_FROM_ZOOM) return [];
-  const view = map.getBounds();
-  return countyCentres
-    .filter(({ bounds }) => bounds.isValid() && view.contains(bounds.getCenter()))
-    .map(({ name, bounds }) =>
-      marker(bounds.getCenter(), { ...GROUND, keyboard: false, icon: textIcon(name, { color: colors.muted }) }),
-    );
+/** The towns come largest first, and a name that would run into a larger town's is left out. */
+export function townNames(map: LeafletMap, towns: Town[], colors: Colors): Layer {
+  const taken: Bounds[] = [];
+  const style = { color: colors.muted, fontSize: "13px", marginTop: `${NAME_DROP}px` };
+  const names = towns.flatMap(({ name, lat, lng }) => {
+    const middle = map.project([lat, lng]);
+    const reach: [number, number] = [((name.length + 2) * LETTER.width) / 2, LETTER.height / 2];
+    const box = bounds(middle.subtract(reach), middle.add(reach));
+    if (taken.some((other) => other.intersects(box))) return [];
+    taken.push(box);
+    return [marker([lat, lng], { pane: "shadowPane", interactive: false, keyboard: false, icon: textIcon(name, style) })];
+  });
+  return layerGroup(names);
 }
 
 export const circleLayer = ({ lat, lng, miles, hollow }: MapCircle, colors: Colors): Layer =>

@@ -2,13 +2,17 @@ import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { keepPreviousData } from "@tanstack/react-query";
 import { type LatLngBounds, Map as LeafletMap, type LeafletMouseEvent, control, latLng, layerGroup } from "leaflet";
 import "leaflet/dist/leaflet.css";
 
+import { placeRoutes } from "@peer-rental/core/places";
+
 import { IconAction } from "@/components/ui/icon-action";
+import { useApiQuery } from "@/hooks/use-api-query";
 import { GAP, TARGET, useColors } from "@/lib/theme";
 
-import { circleLayer, countyNames, outlines, pinLayer } from "./leaflet-layers";
+import { circleLayer, outlines, pinLayer, townNames } from "./leaflet-layers";
 import { METRES_PER_MILE, type MapCircle, type MapPin, type MapViewProps } from "./map-props";
 
 /** Without animation, since Leaflet fails if a map is removed in the middle of one. */
@@ -21,7 +25,27 @@ const OPTIONS = {
   maxZoom: 17,
 };
 
-/** The web's map: county and state outlines that ship with the app, so that it needs no tile service. */
+/** Rounded, so that coming back to a view asks the server nothing new. */
+const edgesOf = (view: LatLngBounds) => ({
+  south: Math.floor(view.getSouth() * 100) / 100,
+  west: Math.floor(view.getWest() * 100) / 100,
+  north: Math.ceil(view.getNorth() * 100) / 100,
+  east: Math.ceil(view.getEast() * 100) / 100,
+});
+
+function useTownNames(map: LeafletMap | undefined, view: LatLngBounds | undefined) {
+  const colors = useColors();
+  const query = view ? edgesOf(view) : { south: 0, west: 0, north: 0, east: 0 };
+  const tuning = { enabled: view !== undefined, staleTime: Infinity, placeholderData: keepPreviousData };
+  const towns = useApiQuery(placeRoutes.towns, { query }, tuning).data?.towns;
+  useEffect(() => {
+    if (!map || !view || !towns) return;
+    const names = townNames(map, towns, colors).addTo(map);
+    return () => void map.removeLayer(names);
+  }, [map, view, towns, colors]);
+}
+
+/** The web's map: outlines that ship with the app and towns from the ZIP code table, so it needs no tile service. */
 export default function OutlineMap({
   centre,
   miles,
@@ -35,6 +59,8 @@ export default function OutlineMap({
   const colors = useColors();
   const { fonts } = useTheme();
   const [map, setMap] = useState<LeafletMap>();
+  const [view, setView] = useState<LatLngBounds>();
+  useTownNames(map, view);
   const isInline = height !== undefined;
 
   const mount = useCallback(
@@ -67,15 +93,14 @@ export default function OutlineMap({
   useEffect(() => {
     if (!map) return;
     const ground = outlines(colors).addTo(map);
-    const names = layerGroup().addTo(map);
     const followView = () => {
-      names.clearLayers().addLayer(layerGroup(countyNames(map, colors)));
+      setView(map.getBounds());
       reportSpan(map.getBounds());
     };
     const handlers = { moveend: followView, click: (event: LeafletMouseEvent) => pressMap(event) };
     followView();
     map.on(handlers);
-    return () => void map.off(handlers).removeLayer(ground).removeLayer(names);
+    return () => void map.off(handlers).removeLayer(ground);
   }, [map, colors]);
 
   // Compared by value, so that a caller needn't memoise them and a focused pin isn't redrawn for nothing.

@@ -4,10 +4,12 @@ import { Text } from "react-native-paper";
 import { type Point, milesBetween } from "@peer-rental/core/places";
 import { type TrackedItem, isStale } from "@peer-rental/core/tracking";
 
+import { type Cluster, useClusters, viewOf } from "@/components/map/clusters";
 import type { MapPin } from "@/components/map/map-props";
 import { MapView } from "@/components/map/map-view";
 import { PagedList } from "@/components/screens/paged-list";
 import { Callout } from "@/components/ui/callout";
+import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
 import { Column, Row } from "@/components/ui/stack";
 import { Tag } from "@/components/ui/tag";
 import { TintedCard } from "@/components/ui/tinted-card";
@@ -20,9 +22,11 @@ import { useTrackedItems } from "../api/tracking";
 import { TrackerSheet } from "./tracker-sheet";
 
 const PIN_LETTERS = 14;
-/** The map zooms in steps of this, so that it doesn't jump at every ping. */
-const ZOOM_STEP_MILES = 5;
-const MARGIN_MILES = 1;
+/** About this many pins across the map can each still be tapped. */
+const PINS_ACROSS = 8;
+/** The map moves in steps of these, so that it doesn't jump at every ping. */
+const ZOOM_STEP_MILES = 2;
+const PAN_STEP_DEGREES = 0.02;
 
 const homeOf = (item: TrackedItem): Point => ({ lat: item.pickupLat, lng: item.pickupLng });
 
@@ -44,7 +48,7 @@ export function TrackingBoard() {
     <>
       <PagedList
         query={query}
-        header={items[0] && <Overview items={items} centre={homeOf(items[0])} onOpen={setOpenId} />}
+        header={items[0] && <Overview items={items} onOpen={setOpenId} />}
         renderItem={(item) => <TrackerCard item={aged(item)} onPress={() => setOpenId(item.id)} />}
         empty={{
           icon: "crosshairs-gps",
@@ -58,16 +62,40 @@ export function TrackingBoard() {
   );
 }
 
-function Overview({ items, centre, onOpen }: { items: TrackedItem[]; centre: Point; onOpen: (id: string) => void }) {
-  const pins = items.flatMap(({ id, title, lat, lng, stale, outsideGeofence }): MapPin[] => {
-    const label = [...title].length > PIN_LETTERS ? `${[...title].slice(0, PIN_LETTERS).join("").trim()}…` : title;
-    const look = outsideGeofence ? "alert" : stale ? "faded" : "selected";
-    return lat === null || lng === null ? [] : [{ id, lat, lng, label, spokenLabel: `${label} on the map`, look }];
-  });
+type Placed = TrackedItem & Point;
+
+const isPlaced = (item: TrackedItem): item is Placed => item.lat !== null && item.lng !== null;
+const inSteps = (degrees: number) => Math.round(degrees / PAN_STEP_DEGREES) * PAN_STEP_DEGREES;
+
+function pinFor(cluster: Cluster<Placed>): MapPin {
+  const [{ id, title, lat, lng }] = cluster;
+  const name = [...title].length > PIN_LETTERS ? `${[...title].slice(0, PIN_LETTERS).join("").trim()}…` : title;
+  const label = cluster.length > 1 ? `${cluster.length} items` : name;
+  const isAstray = cluster.some((item) => item.outsideGeofence);
+  const look = isAstray ? "alert" : cluster.every((item) => item.stale) ? "faded" : "selected";
+  return { id, lat, lng, label, spokenLabel: `${label} on the map`, look };
+}
+
+function Overview({ items, onOpen }: { items: TrackedItem[]; onOpen: (id: string) => void }) {
+  const [openIds, setOpenIds] = useState<string[]>([]);
+  const placed = items.filter(isPlaced);
+  const { clusters, onSpanChange } = useClusters(placed, PINS_ACROSS);
+  const { centre, miles } = viewOf(placed.length > 0 ? placed : items.map(homeOf));
   const fences = items.flatMap((item) =>
     item.geofenceMiles ? [{ id: item.id, ...homeOf(item), miles: item.geofenceMiles, hollow: true }] : [],
   );
-  const farthest = Math.max(0, ...pins.map((pin) => milesBetween(centre, pin)));
+  const gathered = items.filter(({ id }) => openIds.includes(id));
+
+  function openItem(id: string) {
+    setOpenIds([]);
+    onOpen(id);
+  }
+
+  function openPin(id: string) {
+    const cluster = clusters.find(([first]) => first.id === id) ?? [];
+    if (cluster.length > 1) setOpenIds(cluster.map((item) => item.id));
+    else openItem(id);
+  }
 
   return (
     <Column>
@@ -79,12 +107,20 @@ function Overview({ items, centre, onOpen }: { items: TrackedItem[]; centre: Poi
       <MapView
         label="Map of your tracked items"
         height={280}
-        centre={centre}
-        miles={Math.ceil((farthest + MARGIN_MILES) / ZOOM_STEP_MILES) * ZOOM_STEP_MILES}
-        pins={pins}
+        centre={{ lat: inSteps(centre.lat), lng: inSteps(centre.lng) }}
+        miles={Math.ceil(miles / ZOOM_STEP_MILES) * ZOOM_STEP_MILES}
+        pins={clusters.map(pinFor)}
         circles={fences}
-        onPinPress={onOpen}
+        onPinPress={openPin}
+        onSpanChange={onSpanChange}
       />
+      {gathered.length > 0 && (
+        <BottomSheet title={`${gathered.length} items here`} onClose={() => setOpenIds([])}>
+          {gathered.map((item) => (
+            <TrackerCard key={item.id} item={item} onPress={() => openItem(item.id)} />
+          ))}
+        </BottomSheet>
+      )}
     </Column>
   );
 }
