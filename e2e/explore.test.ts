@@ -63,6 +63,8 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await phone.type("Highest daily rate", "$35");
     await phone.tap("Show results");
     await expectTitles(phone, ["Table saw"]);
+    await phone.see("$106.20 total");
+    await phone.inspect("explore-totals");
 
     await phone.tap("Clear search");
     await phone.tap("Filters, 2");
@@ -72,6 +74,60 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await phone.tap("For sale");
     await phone.tap("Show results");
     await expectTitles(phone, ["Utility trailer"]);
+    await phone.see(/^\$1,800 to buy$/);
+  });
+
+  test("it says what it searched, and an empty screen undoes the word or the filter in one tap", async () => {
+    const phone = await openPhone(renter, "/explore", { viewport: { width: 375, height: 667 } });
+    await phone.type("Search equipment", "quiet trailor");
+    await phone.see("Showing trailers. None mention “quiet”.", "Delivers");
+    await phone.inspect("explore-words");
+
+    await phone.tap("Search from another ZIP code");
+    await phone.type("ZIP code", "00000");
+    await phone.tap("Search here");
+    await phone.seeRefusal("We don't know the ZIP code 00000.");
+    await phone.inspect("explore-zip");
+    await phone.type("ZIP code", "78664");
+    await phone.tap("Search here");
+    await phone.see("Within 25 mi of Round Rock, TX", "Utility trailer");
+    await phone.seeNo("Delivers");
+
+    await phone.tap("Filters");
+    await phone.tap("Delivery offered");
+    await phone.tap("Show results");
+    await phone.see("Nobody delivers this far.");
+    await phone.inspect("explore-by-filter");
+    await phone.tap("Include pickup");
+    await phone.see("Utility trailer");
+
+    await phone.type("Search equipment", "zeppelin");
+    await phone.see("Nothing nearby matches “zeppelin”.");
+    await phone.tap("Clear the words");
+    await phone.see("Utility trailer");
+  });
+
+  test("a listing is saved for later, and removed again", async () => {
+    const phone = await openPhone(await server.user(), "/explore");
+    await phone.tap(/^Table saw/);
+    await phone.tap("Save for later");
+    await phone.control("Remove from saved").waitFor();
+    await phone.tap("Back");
+    await phone.tap("Saved listings");
+    await expectTitles(phone, ["Table saw"]);
+    await phone.tap(/^Table saw/);
+    await phone.tap("Remove from saved");
+    await phone.tap("Back");
+    await phone.see("Nothing is saved yet");
+    await phone.inspect("saved-empty");
+  });
+
+  test("in a wide window the cards stand side by side", async () => {
+    const phone = await openPhone(renter, "/explore", { viewport: { width: 1280, height: 800 } });
+    const topOf = async (title) => (await phone.text(title).boundingBox()).y;
+    await expectTitles(phone, ["Mitre saw", "Table saw", "Utility trailer"]);
+    await expect.poll(async () => (await topOf("Utility trailer")) - (await topOf("Mitre saw"))).toBe(0);
+    await phone.shot("explore-wide");
   });
 
   test("a reload keeps the words, the filters and the map, and asks for nothing wider on the way", async () => {
@@ -128,6 +184,7 @@ describe.skipIf(!hasChromium)("Explore", () => {
     const phone = await openPhone(renter, "/explore");
     await phone.tap("Show the map");
     await phone.control("$40: Utility trailer").waitFor();
+    await phone.see(/^Austin$/);
     await phone.inspect("explore-map");
 
     await phone.control("$25 +1 more: Mitre saw").press("Enter");
@@ -140,7 +197,7 @@ describe.skipIf(!hasChromium)("Explore", () => {
     await phone.see("1 item here");
 
     await phone.tap("Close");
-    await phone.tap("Zoom out");
+    for (let step = 0; step < 3; step++) await phone.tap("Zoom out");
     await phone.control("$25 +2 more: Mitre saw").waitFor();
   });
 

@@ -48,6 +48,7 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   Person: renter("Cinema camera rig", { id: "owner" }),
   Report: renter("misleading, unsafe, stolen", { id: "listing", isStatic: true, params: { subject: "listing" } }),
 
+  Saved: renter("Nothing is saved yet", { whenNew: "Nothing is saved yet" }),
   Listing: renter("$150", { id: "listing" }),
   ListingEditor: owner("Add photos (2/12)", { id: "listing" }),
   ListingReviews: renter("Ready on time and just as described.", { id: "listing" }),

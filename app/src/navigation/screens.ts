@@ -27,6 +27,7 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Demo: lazy(() => import("@/screens/demo")),
   Person: lazy(() => import("@/screens/person")),
   Report: lazy(() => import("@/screens/report")),
+  Saved: lazy(() => import("@/screens/saved")),
   Listing: lazy(() => import("@/screens/listing")),
   ListingEditor: lazy(() => import("@/screens/listing-editor")),
   ListingReviews: lazy(() => import("@/screens/listing-reviews")),

@@ -28,6 +28,7 @@ export const SCREEN_PATHS = {
   Person: "person/:id",
   Report: "report/:subject/:id",
 
+  Saved: "saved",
   Listing: "listing/:id",
   ListingEditor: "listing-editor/:id?",
   ListingReviews: "listing-reviews/:id",

@@ -29,4 +29,7 @@ test("saved listings are one person's own, last saved first, and outlast being t
   await admin.post(`/admin/listings/${ids[2]}/take-down`, { reason: "Spam." });
   expect((await renter.get("/me/saved-listings")).items).toMatchObject([{ id: ids[0] }]);
   expect((await owner.try.put(`/me/saved-listings/${ids[2]}`)).status).toBe(404);
+
+  await owner.delete(`/listings/${ids[0]}`);
+  expect((await renter.get("/me/saved-listings")).items).toEqual([]);
 });

@@ -113,13 +113,15 @@ describe("an empty search", () => {
     const { id } = await list(place, "Generator", { rateDay: 5000 });
     await owner.post(`/listings/${id}/blocks`, dates);
     await list(place, "Generator cover", { rateDay: 500 });
-    await list(pointAway(place, 40, 0), "Canoe");
+    await list(pointAway(place, 40, 0), "Canoe", { category: "adventure" });
   });
 
   test.each([
     [{ q: "generator", ...dates, minPrice: 100 }, "filters", ["dates"], null],
     [{ q: "generator", ...dates, maxPrice: 900 }, "filters", ["dates", "price"], null],
     [{ q: "canoe" }, "distance", [], 50],
+    [{ category: "adventure" }, "distance", [], 50],
+    [{ q: "generator", category: "adventure" }, "filters", ["category"], null],
     [{ q: "canoe", forSale: true }, "distance", ["forSale"], 50],
     [{ q: "zeppelin", delivery: true }, "words", [], null],
     [{ q: "zeppelin", lat: 10 }, "distance", [], null],

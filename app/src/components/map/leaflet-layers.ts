@@ -1,4 +1,14 @@
-import { type Bounds, type Layer, type Map as LeafletMap, bounds, circle, divIcon, geoJSON, layerGroup, marker } from "leaflet";
+import {
+  type Bounds,
+  type Layer,
+  type Map as LeafletMap,
+  bounds,
+  circle,
+  divIcon,
+  geoJSON,
+  layerGroup,
+  marker,
+} from "leaflet";
 import { feature, mesh } from "topojson-client";
 import atlas from "us-atlas/counties-10m.json";
 
@@ -52,7 +62,9 @@ export function townNames(map: LeafletMap, towns: Town[], colors: Colors): Layer
     const box = bounds(middle.subtract(reach), middle.add(reach));
     if (taken.some((other) => other.intersects(box))) return [];
     taken.push(box);
-    return [marker([lat, lng], { pane: "shadowPane", interactive: false, keyboard: false, icon: textIcon(name, style) })];
+    return [
+      marker([lat, lng], { pane: "shadowPane", interactive: false, keyboard: false, icon: textIcon(name, style) }),
+    ];
   });
   return layerGroup(names);
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, isValidElement, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { FlashList } from "@shopify/flash-list";
@@ -16,11 +16,13 @@ interface PagedListProps<Item> {
   /** From `useApiPages`. */
   query: UseInfiniteQueryResult<Item[]> & { queryKey?: QueryKey };
   renderItem: (item: Item) => ReactElement;
-  empty: NothingHereProps;
+  empty: NothingHereProps | ReactElement;
   header?: ReactElement;
   skeleton?: ReactNode;
   /** Rows from edge to edge, in place of spaced cards. */
   flush?: boolean;
+  /** With more than one, the cards form a grid. */
+  columns?: number;
 }
 
 const Gap = () => <View style={styles.gap} />;
@@ -33,8 +35,10 @@ export function PagedList<Item extends { id: string }>({
   header,
   skeleton,
   flush,
+  columns = 1,
 }: PagedListProps<Item>) {
   const [isPulled, setIsPulled] = useState(false);
+  const isGrid = columns > 1;
   const reportView = useViewReport(query);
 
   function refresh() {
@@ -59,13 +63,14 @@ export function PagedList<Item extends { id: string }>({
           <FlashList
             data={items}
             keyExtractor={(item) => item.id}
-            renderItem={({ item }) => renderItem(item)}
-            ItemSeparatorComponent={flush ? undefined : Gap}
+            numColumns={columns}
+            renderItem={({ item }) => (isGrid ? <View style={styles.cell}>{renderItem(item)}</View> : renderItem(item))}
+            ItemSeparatorComponent={flush || isGrid ? undefined : Gap}
             ListHeaderComponent={header}
             ListHeaderComponentStyle={header && styles.header}
-            ListEmptyComponent={<NothingHere {...empty} />}
+            ListEmptyComponent={isValidElement(empty) ? empty : <NothingHere {...(empty as NothingHereProps)} />}
             ListFooterComponent={footer}
-            contentContainerStyle={flush ? undefined : styles.content}
+            contentContainerStyle={flush ? undefined : isGrid ? styles.grid : styles.content}
             // On by default, it would keep a newly added first item out of sight.
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
@@ -83,6 +88,8 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { padding: GUTTER },
+  grid: { padding: GUTTER / 2 },
+  cell: { flexGrow: 1, padding: GUTTER / 2 },
   gap: { height: GAP },
   header: { paddingBottom: GUTTER },
   footer: { marginTop: GUTTER },

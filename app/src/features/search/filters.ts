@@ -1,10 +1,8 @@
 import { z } from "zod";
 
 import type { Category } from "@peer-rental/core/listings";
-import { DEFAULT_RADIUS_MILES, checkPriceRange, priceRangeFields } from "@peer-rental/core/search";
+import { DEFAULT_RADIUS_MILES, RADIUS_CHOICES, checkPriceRange, priceRangeFields } from "@peer-rental/core/search";
 import { checkSpan, spanFields } from "@peer-rental/core/time";
-
-export const RADIUS_CHOICES = [5, 10, 25, 50, 100];
 
 /** What the filter sheet sets. */
 export const refinementsSchema = z
@@ -15,6 +13,7 @@ export const refinementsSchema = z
     end: spanFields.end.optional(),
     delivery: z.boolean().optional(),
     forSale: z.boolean().optional(),
+    instantBook: z.boolean().optional(),
   })
   .superRefine(checkPriceRange)
   .superRefine(checkSpan);
@@ -26,7 +25,3 @@ export interface Filters extends Refinements {
 }
 
 export const NO_REFINEMENTS: Refinements = { radius: DEFAULT_RADIUS_MILES };
-
-/** How many of them narrow the search. The radius is always set, so it isn't counted. */
-export const countRefinements = ({ minPrice, maxPrice, start, delivery, forSale }: Refinements): number =>
-  [minPrice != null || maxPrice != null, start, delivery, forSale].filter(Boolean).length;

@@ -4,6 +4,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 import { categorySchema } from "@peer-rental/core/listings";
+import { placeSchema } from "@peer-rental/core/places";
 
 import { onSessionEnd } from "@/lib/session";
 
@@ -16,6 +17,8 @@ const searchSchema = z.object({
   asMap: z.boolean(),
   /** Distances are from the profile's ZIP code, even if the device's position is known. */
   prefersHome: z.boolean(),
+  /** Another ZIP code to search from, which comes before both. */
+  elsewhere: placeSchema.optional(),
 });
 export type KeptSearch = z.output<typeof searchSchema>;
 

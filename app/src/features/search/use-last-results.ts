@@ -3,14 +3,14 @@ import { useEffect, useState } from "react";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 
-import { type ListingSummary, listingSummarySchema } from "@peer-rental/core/listings";
+import { type SearchResult, searchResultSchema } from "@peer-rental/core/search";
 
 const KEY = "explore:last-results";
 const MAX_SAVED = 60;
 
 /** Keeps the latest results on the device, and gives them back while `isNeeded`. */
-export function useLastResults(fresh: ListingSummary[] | undefined, isNeeded: boolean): ListingSummary[] | undefined {
-  const [saved, setSaved] = useState<ListingSummary[]>();
+export function useLastResults(fresh: SearchResult[] | undefined, isNeeded: boolean): SearchResult[] | undefined {
+  const [saved, setSaved] = useState<SearchResult[]>();
 
   useEffect(() => {
     if (fresh?.length) void AsyncStorage.setItem(KEY, JSON.stringify(fresh.slice(0, MAX_SAVED)));
@@ -20,7 +20,7 @@ export function useLastResults(fresh: ListingSummary[] | undefined, isNeeded: bo
     if (!isNeeded) return;
     // What an older version of the app saved may no longer fit.
     void AsyncStorage.getItem(KEY).then((text) =>
-      setSaved(z.array(listingSummarySchema).safeParse(JSON.parse(text ?? "null")).data),
+      setSaved(z.array(searchResultSchema).safeParse(JSON.parse(text ?? "null")).data),
     );
   }, [isNeeded]);
 

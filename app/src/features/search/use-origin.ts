@@ -13,12 +13,13 @@ export interface Origin extends Point {
 }
 
 /**
- * Where distances are measured from: the profile's ZIP code at once, and the device's position if and when that is
- * given. Only a caller that `asks` brings up the permission prompt.
+ * Where distances are measured from: a ZIP code that was chosen, or else the profile's at once, and the device's position
+ * if and when that is given. Only a caller that `asks` brings up the permission prompt.
  */
 export function useOrigin({ asks }: { asks: boolean }) {
   const { lat, lng, zip, city } = useMe();
   const prefersHome = useKeptSearch((search) => search.prefersHome);
+  const elsewhere = useKeptSearch((search) => search.elsewhere);
   const { data: position, refetch } = useQuery({
     queryKey: ["device-position"],
     queryFn: () => readDevicePosition("rough"),
@@ -33,6 +34,13 @@ export function useOrigin({ asks }: { asks: boolean }) {
     if (typeof data === "string") explainNoPosition(data);
   }
 
+  if (elsewhere) {
+    const origin: Origin = { lat: elsewhere.lat, lng: elsewhere.lng, name: elsewhere.city };
+    return {
+      origin,
+      other: { label: "Search near me", onPress: () => void useKeptSearch.setState({ elsewhere: undefined }) },
+    };
+  }
   const isAtDevice = typeof position === "object" && !prefersHome;
   // Profile Setup comes before any tab, so the profile has a place.
   const origin: Origin = isAtDevice

@@ -17,6 +17,8 @@ export async function remedyFor(ctx: Context, query: SearchQuery): Promise<Remed
   const filters = filtersIn(query);
   const unfiltered = withoutFilters(query, filters);
   const radius = await radiusThatFinds(query);
+  // A category says what is wanted, as words do, so going further is better than giving it up.
+  if (radius && filters.every((name) => name === "category")) return { cause: "distance", filters: [], radius };
   if (filters.length > 0 && (await finds(unfiltered))) {
     for (const name of filters) {
       if (await finds(withoutFilters(query, [name]))) return { cause: "filters", filters: [name], radius };

@@ -16,7 +16,8 @@ export async function isSaved(ctx: Context, userId: string, listingId: string): 
 }
 
 export async function saveListing(ctx: Context, userId: string, listingId: string): Promise<void> {
-  if ((await readListing(ctx, listingId)).takedownReason !== null) throw notFound("listing");
+  const { takedownReason, archivedAt } = await readListing(ctx, listingId);
+  if (takedownReason !== null || archivedAt) throw notFound("listing");
   await ctx.db
     .insertInto("savedListings")
     .values({ id: ctx.newId(), userId, listingId })
@@ -30,12 +31,13 @@ export async function forgetListing(ctx: Context, userId: string, listingId: str
   announceChange(ctx, [userId], ["search"]);
 }
 
-/** One that is turned off stays in the list, since it may come back. One that was taken down is left out. */
+/** One that is turned off stays in the list, since it may come back. One that was deleted or taken down is left out. */
 export async function pageSavedListings(ctx: Context, userId: string, { cursor, limit }: PageQuery) {
   const saved = savedBy(ctx, userId)
     .innerJoin("listings", "listings.id", "savedListings.listingId")
     .select(["listingId", "savedListings.id"])
     .where("takedownReason", "is", null)
+    .where("archivedAt", "is", null)
     .$if(cursor !== undefined, (rest) => rest.where("savedListings.id", "<", cursor ?? ""))
     .orderBy("savedListings.id", "desc")
     .limit(limit + 1);

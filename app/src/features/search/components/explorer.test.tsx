@@ -6,6 +6,7 @@ import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo
 
 import { searchRoutes } from "@peer-rental/core/search";
 
+import { queryClient } from "@/lib/query-client";
 import { switchSession } from "@/lib/session";
 import { fakeApi } from "@/testing/fake-api";
 import { SAMPLE_USER, renderScreen } from "@/testing/render-screen";
@@ -47,6 +48,8 @@ test("results don't wait for the permission prompt, and move once it is granted"
   await waitFor(() => expect(lastSearch()).toMatchObject({ lat: 39.739, lng: -104.99 }));
   fireEvent.press(screen.getByText("Use ZIP 78704"));
   await screen.findByText("Within 25 mi of Austin, TX");
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await screen.findByText("No equipment nearby yet — widen the radius.");
 });
 
 describe("after a restart", () => {
@@ -60,6 +63,7 @@ describe("after a restart", () => {
   });
 
   test("the kept search runs, even if the server can't say what day it is", async () => {
+    fakeApi.on(searchRoutes.remedy, () => ({ cause: "filters", filters: ["dates"], radius: null }));
     renderScreen(<Explorer />);
     await screen.findByText("What is booked on Jun 3–5 is left out.");
     expect(lastSearch()).toMatchObject({ q: "saws", category: "tools", ...refinements });

@@ -1,59 +1,47 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { filtersIn } from "@peer-rental/core/search";
 import { describeSpan } from "@peer-rental/core/time";
 
-import { HeaderShelf } from "@/components/screens/screen";
-import type { NothingHereProps } from "@/components/screens/states";
+import { HeaderActions, HeaderShelf } from "@/components/screens/screen";
 import { Callout } from "@/components/ui/callout";
 import { IconAction } from "@/components/ui/icon-action";
 import { PillButton } from "@/components/ui/pill-button";
 import { SearchPill } from "@/components/ui/search-pill";
 import { Column, Fill, Row } from "@/components/ui/stack";
 import { Muted } from "@/components/ui/typography";
+import { useGo } from "@/hooks/use-go";
+import { useWholeWindow } from "@/hooks/use-whole-window";
 import { GAP, GUTTER, useColors } from "@/lib/theme";
 
-import { RADIUS_CHOICES, countRefinements } from "../filters";
 import { useIsSearchRestored } from "../kept-search";
 import { useOrigin } from "../use-origin";
 import { useSearch } from "../use-search";
 import { CategoryChips } from "./category-chips";
 import { FilterSheet } from "./filter-sheet";
+import { NoResults } from "./no-results";
 import { Results, ResultsSkeleton } from "./results";
+import { ZipSheet } from "./zip-sheet";
 
 function RestoredExplorer() {
   const { onHeader } = useColors();
   const { origin, other } = useOrigin({ asks: true });
-  const { text, q, category, refinements, asMap, passed, startsToday, isCheckingDates, change } = useSearch();
+  const { text, q, category, refinements, asMap, passed, isCheckingDates, change } = useSearch();
   const [isFiltering, setIsFiltering] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
+  const go = useGo();
 
   const { radius, start, end } = refinements;
-  const count = countRefinements(refinements);
-  const wider = RADIUS_CHOICES.find((miles) => miles > radius);
-
-  const clearFilters = () => change({ text: "", category: undefined, refinements: { radius } });
-
-  const isNarrowed = count > 0 || q !== undefined || category !== undefined;
+  const filters = { ...refinements, q, category };
+  const count = filtersIn(refinements).length;
   const dates = start && end && describeSpan({ start, end });
-  const tooLate = startsToday ? " It may be too late for a pickup today." : "";
-  const hiddenBy = dates
-    ? `What is booked on ${dates} is left out.${tooLate}`
-    : "Your search and filters may be hiding some.";
-  const empty: NothingHereProps = {
-    icon: "map-search-outline",
-    title: wider ? "No equipment nearby yet — widen the radius." : `No equipment within ${radius} mi yet.`,
-    message: isNarrowed ? hiddenBy : undefined,
-    action: wider
-      ? {
-          label: `Search within ${wider} mi`,
-          onPress: () => change({ refinements: { ...refinements, radius: wider } }),
-        }
-      : other,
-    otherAction: isNarrowed ? { label: "Clear filters", onPress: clearFilters } : undefined,
-  };
 
   return (
     <>
+      <HeaderActions>
+        <IconAction icon="heart-outline" label="Saved listings" color={onHeader} onPress={() => go.navigate("Saved")} />
+      </HeaderActions>
       <HeaderShelf>
         <SearchPill label="Search equipment" value={text} onChange={(typed) => change({ text: typed })} />
         <IconAction icon="filter" label="Filters" count={count} color={onHeader} onPress={() => setIsFiltering(true)} />
@@ -67,10 +55,13 @@ function RestoredExplorer() {
       <CategoryChips value={category} onChange={(chosen) => change({ category: chosen })} />
       <Row gap={0} style={styles.scope}>
         <Fill>
-          <Muted>
-            Within {radius} mi of {origin.name}
-            {dates ? `\nFree ${dates}` : ""}
-          </Muted>
+          <Row gap={0}>
+            <Muted style={styles.place}>
+              Within {radius} mi of {origin.name}
+              {dates ? `\nFree ${dates}` : ""}
+            </Muted>
+            <IconAction icon="pencil-outline" label="Search from another ZIP code" onPress={() => setIsMoving(true)} />
+          </Row>
         </Fill>
         <PillButton kind="text" {...other} style={styles.other} />
       </Row>
@@ -85,8 +76,14 @@ function RestoredExplorer() {
       {isCheckingDates ? (
         <ResultsSkeleton />
       ) : (
-        <Results origin={origin} filters={{ ...refinements, q, category }} asMap={asMap} empty={empty} />
+        <Results
+          origin={origin}
+          filters={filters}
+          asMap={asMap}
+          empty={<NoResults origin={origin} filters={filters} onMove={() => setIsMoving(true)} />}
+        />
       )}
+      {isMoving && <ZipSheet onChoose={(elsewhere) => change({ elsewhere })} onClose={() => setIsMoving(false)} />}
       {isFiltering && (
         <FilterSheet
           value={refinements}
@@ -98,10 +95,14 @@ function RestoredExplorer() {
   );
 }
 
-export const Explorer = () => (useIsSearchRestored() ? <RestoredExplorer /> : <ResultsSkeleton />);
+export function Explorer() {
+  useWholeWindow();
+  return useIsSearchRestored() ? <RestoredExplorer /> : <ResultsSkeleton />;
+}
 
 const styles = StyleSheet.create({
   scope: { paddingLeft: GUTTER },
+  place: { flexShrink: 1 },
   other: { maxWidth: "50%" },
   notice: { paddingHorizontal: GUTTER, paddingBottom: GAP },
 });

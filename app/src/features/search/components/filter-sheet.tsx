@@ -1,4 +1,7 @@
+import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
+
+import { RADIUS_CHOICES } from "@peer-rental/core/search";
 
 import { DateRangeField } from "@/components/dates/date-fields";
 import { ButtonPair } from "@/components/ui/action-bar";
@@ -9,7 +12,7 @@ import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
 import { Fill, Row } from "@/components/ui/stack";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
-import { NO_REFINEMENTS, RADIUS_CHOICES, type Refinements, refinementsSchema } from "../filters";
+import { NO_REFINEMENTS, type Refinements, refinementsSchema } from "../filters";
 
 const RADII = RADIUS_CHOICES.map((value) => ({ value, label: String(value) }));
 
@@ -21,6 +24,7 @@ interface FilterSheetProps {
 
 export function FilterSheet({ value, onChange, onClose }: FilterSheetProps) {
   const { control, handleSubmit } = useSchemaForm(refinementsSchema, { defaultValues: value });
+  const price = useWatch({ control, name: "forSale" }) ? "sale price" : "daily rate";
 
   function apply(refinements: Refinements) {
     onChange(refinements);
@@ -38,14 +42,15 @@ export function FilterSheet({ value, onChange, onClose }: FilterSheetProps) {
       <ChoiceField control={control} name="radius" label="Radius in miles" choices={RADII} />
       <Row style={styles.pair}>
         <Fill>
-          <MoneyField control={control} name="minPrice" label="Lowest daily rate" placeholder="Any" />
+          <MoneyField control={control} name="minPrice" label={`Lowest ${price}`} placeholder="Any" />
         </Fill>
         <Fill>
-          <MoneyField control={control} name="maxPrice" label="Highest daily rate" placeholder="Any" />
+          <MoneyField control={control} name="maxPrice" label={`Highest ${price}`} placeholder="Any" />
         </Fill>
       </Row>
       <DateRangeField control={control} label="Dates" placeholder="Any dates" clearable />
       <ToggleField control={control} name="delivery" label="Delivery offered" />
+      <ToggleField control={control} name="instantBook" label="Instant booking" />
       <ToggleField control={control} name="forSale" label="For sale" />
     </BottomSheet>
   );

@@ -21,6 +21,7 @@ import { useGo } from "@/hooks/use-go";
 
 import { useOrigin } from "../use-origin";
 import { DatesAndPrice } from "./dates-and-price";
+import { SaveButton } from "./save-button";
 
 interface ListingPageProps {
   listing: Listing;
@@ -76,7 +77,9 @@ export function ListingPage({ listing, wanted, tracking }: ListingPageProps) {
         />
       ) : (
         <>
-          <ListingMenu listing={listing} />
+          <ListingMenu listing={listing}>
+            <SaveButton listingId={id} />
+          </ListingMenu>
           <ActionBar
             secondary={
               listing.owner.isFormer

@@ -1,79 +1,57 @@
-import { useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
-import type { ListingSummary } from "@peer-rental/core/listings";
 import { formatPrice } from "@peer-rental/core/money";
-import { type Point, milesBetween } from "@peer-rental/core/places";
+import type { Point } from "@peer-rental/core/places";
+import { RADIUS_CHOICES, type SearchResult } from "@peer-rental/core/search";
 import { countOf } from "@peer-rental/core/text";
 
+import { type Cluster, useClusters, viewOf } from "@/components/map/clusters";
 import type { MapPin } from "@/components/map/map-props";
 import { MapView } from "@/components/map/map-view";
 import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
-import { ListingCard } from "@/features/listings/components/listing-card";
 
-import { RADIUS_CHOICES } from "../filters";
+import type { Filters } from "../filters";
 
-/** About this many pins fit side by side on a phone. */
-const PINS_ACROSS = 6;
+const PIN_WIDTH = 64;
 
-const pointOf = ({ pickupLat, pickupLng }: ListingSummary): Point => ({ lat: pickupLat, lng: pickupLng });
-
-type Huddle = [cheapest: ListingSummary, ...others: ListingSummary[]];
-
-/** Gathers listings whose pins would cover each other. They come cheapest first, so the cheapest leads each huddle. */
-function huddlesOf(listings: ListingSummary[], miles: number): Huddle[] {
-  const huddles: Huddle[] = [];
-  for (const listing of listings) {
-    const near = huddles.find(([cheapest]) => milesBetween(pointOf(cheapest), pointOf(listing)) <= miles);
-    if (near) near.push(listing);
-    else huddles.push([listing]);
-  }
-  return huddles;
-}
-
-function pinFor([cheapest, ...others]: Huddle): MapPin {
-  const price = formatPrice(cheapest.forRent ? cheapest.rateDay : (cheapest.salePrice ?? 0));
+/** The results come cheapest first, so the cheapest leads each cluster. */
+function pinFor([cheapest, ...others]: Cluster<SearchResult & Point>, { forSale }: Filters): MapPin {
+  const { id, lat, lng, title, forRent, rateDay, salePrice } = cheapest;
+  const price = formatPrice(forSale || !forRent ? (salePrice ?? 0) : rateDay);
   const label = others.length > 0 ? `${price} +${others.length}` : price;
-  const spokenLabel = `${label}${others.length > 0 ? " more" : ""}: ${cheapest.title}`;
-  return { id: cheapest.id, ...pointOf(cheapest), label, spokenLabel };
+  return { id, lat, lng, label, spokenLabel: `${label}${others.length > 0 ? " more" : ""}: ${title}` };
 }
 
 interface ResultsMapProps {
-  listings: ListingSummary[];
+  /** At least one. */
+  listings: SearchResult[];
   origin: Point;
-  radius: number;
-  onOpen: (id: string) => void;
+  filters: Filters;
+  renderCard: (listing: SearchResult, options: { compact: boolean; onOpen: () => void }) => ReactNode;
 }
 
-export function ResultsMap({ listings, origin, radius, onOpen }: ResultsMapProps) {
-  const [spot, setSpot] = useState<string>();
-  const [milesAcross, setMilesAcross] = useState(2 * radius);
-  const huddles = huddlesOf(listings, milesAcross / PINS_ACROSS);
-  const atSpot = huddles.find(([cheapest]) => cheapest.id === spot) ?? [];
-  const rings = RADIUS_CHOICES.filter((miles) => miles <= radius);
+export function ResultsMap({ listings, origin, filters, renderCard }: ResultsMapProps) {
+  const [openId, setOpenId] = useState<string>();
+  const placed = listings.map((listing) => ({ ...listing, lat: listing.pickupLat, lng: listing.pickupLng }));
+  const { clusters, onSpanChange } = useClusters(placed, useWindowDimensions().width / PIN_WIDTH);
+  const open = clusters.find(([cheapest]) => cheapest.id === openId) ?? [];
+  const rings = RADIUS_CHOICES.filter((miles) => miles <= filters.radius);
+  const close = () => setOpenId(undefined);
   return (
     <>
       <MapView
         label="Map of the results"
-        centre={origin}
-        miles={radius}
-        pins={huddles.map(pinFor)}
-        circles={rings.map((miles) => ({ ...origin, id: `${miles}`, miles, hollow: miles < radius }))}
-        onPinPress={setSpot}
-        onSpanChange={setMilesAcross}
+        {...viewOf(placed)}
+        pins={clusters.map((cluster) => pinFor(cluster, filters))}
+        circles={rings.map((miles) => ({ ...origin, id: `${miles}`, miles, hollow: true }))}
+        onPinPress={setOpenId}
+        onSpanChange={onSpanChange}
       />
-      {atSpot.length > 0 && (
-        <BottomSheet title={`${countOf(atSpot.length, "item")} here`} onClose={() => setSpot(undefined)}>
-          {atSpot.map((listing) => (
-            <ListingCard
-              key={listing.id}
-              listing={listing}
-              from={origin}
-              compact={atSpot.length > 1}
-              onPress={() => {
-                setSpot(undefined);
-                onOpen(listing.id);
-              }}
-            />
+      {open.length > 0 && (
+        <BottomSheet title={`${countOf(open.length, "item")} here`} onClose={close}>
+          {open.map((listing) => (
+            <Fragment key={listing.id}>{renderCard(listing, { compact: open.length > 1, onOpen: close })}</Fragment>
           ))}
         </BottomSheet>
       )}

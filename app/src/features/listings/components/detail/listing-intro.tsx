@@ -8,10 +8,11 @@ import { PillButton } from "@/components/ui/pill-button";
 import { PersonLine } from "@/components/ui/portrait";
 import { Column, Row } from "@/components/ui/stack";
 import { StarsTag, Tag } from "@/components/ui/tag";
-import { Muted } from "@/components/ui/typography";
 import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { useGo } from "@/hooks/use-go";
 import { COLUMN_WIDTH, GUTTER, TARGET } from "@/lib/theme";
+
+import { PriceText } from "../price-text";
 
 /** What the item is, and whose. */
 export function ListingIntro({ listing }: { listing: Listing }) {
@@ -24,15 +25,15 @@ export function ListingIntro({ listing }: { listing: Listing }) {
     <>
       <PhotoStrip urls={photos} width={width} height={Math.min(width * 0.7, 320)} />
       <Column>
+        <Text variant="headlineSmall" role="heading" aria-level={2}>
+          {listing.title}
+        </Text>
+        <PriceText large>{leadPrice(listing)}</PriceText>
         <Row wrap>
           <Tag label={CATEGORY_LABELS[listing.category]} />
           <Tag tone="neutral" label={`${CONDITION_LABELS[listing.condition]} condition`} />
           {badge ? <Tag tone="success" icon="tag-outline" label={badge} /> : null}
         </Row>
-        <Text variant="headlineSmall" role="heading" aria-level={2}>
-          {listing.title}
-        </Text>
-        <Muted variant="titleMedium">{leadPrice(listing)}</Muted>
         <TouchableRipple role="button" onPress={() => go.navigate("Person", { id: owner.id })} style={styles.owner}>
           <PersonLine person={owner}>
             {owner.idVerified && <Tag tone="success" icon="check-decagram-outline" label="Verified" />}

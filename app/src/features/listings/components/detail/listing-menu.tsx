@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { Listing } from "@peer-rental/core/listings";
 
@@ -10,8 +10,8 @@ import { useColors } from "@/lib/theme";
 
 import { TakedownSheet, staffMoveFor } from "../takedown-sheet";
 
-/** The header's `…`, for anyone but the owner. */
-export function ListingMenu({ listing }: { listing: Listing }) {
+/** The header's `…`, for anyone but the owner. Its children go beside it. */
+export function ListingMenu({ listing, children }: { listing: Listing; children?: ReactNode }) {
   const { id, ownerId, title } = listing;
   const go = useGo();
   const [isAskingReason, setIsAskingReason] = useState(false);
@@ -30,6 +30,7 @@ export function ListingMenu({ listing }: { listing: Listing }) {
   return (
     <>
       <HeaderActions>
+        {children}
         <MoreMenu subject={title} choices={choices} color={useColors().onHeader} />
       </HeaderActions>
       {isAskingReason && <TakedownSheet listing={listing} onClose={() => setIsAskingReason(false)} />}
