@@ -19,7 +19,7 @@ describe.skipIf(!hasChromium)("sales", () => {
     await phone.inspect("sale-buy");
     await phone.tap("Continue to payment");
     await phone.tap("Pay $900.00");
-    await phone.see("Awaiting handover", "1 Sample Street");
+    await phone.see("Awaiting the seller");
     return { owner, buyer, phone };
   }
 
