@@ -76,7 +76,11 @@ export class Stepper {
     const send = async () => (answer = await world.send(call));
     const died = await this.withFaults("request", send, async () => {
       const rival = world.random.among({ twin: 2, move: call.deal ? 4 : 0, sweep: 2 });
-      if (rival === "twin") return this.interject(this.again(call));
+      if (rival === "twin") {
+        const twin = this.again(call);
+        // Within one process, a repeat under the same key waits for the first request, so it can only come later.
+        return twin.key ? void this.repeatable.push(twin) : this.interject(twin);
+      }
       if (rival === "move") return this.interject(await nextOn(world, call.deal));
       return world.travel(world.random.between(0, 15 * MINUTE_MS));
     });
