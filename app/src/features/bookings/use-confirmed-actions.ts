@@ -17,7 +17,6 @@ import { earningOf } from "./outlook";
 export function useConfirmedActions(booking: Booking) {
   const approve = useBookingAction(bookingRoutes.approve).mutateAsync;
   const waiveDeposit = useBookingAction(bookingRoutes.waiveDeposit).mutateAsync;
-  const billLateTime = useBookingAction(bookingRoutes.billLateTime).mutateAsync;
   const acceptChange = useBookingAction(changeRoutes.accept).mutateAsync;
   const declineChange = useBookingAction(changeRoutes.decline).mutateAsync;
   const withdrawChange = useBookingAction(changeRoutes.withdraw).mutateAsync;
@@ -75,7 +74,7 @@ export function useConfirmedActions(booking: Booking) {
 
   const params = { id: booking.id };
   const renter = booking.renter.displayName;
-  const { lateTimeAmount, change } = booking;
+  const { change } = booking;
 
   const handlers: Partial<Record<BookingAction, () => void>> = {
     approve: takingDates(
@@ -93,15 +92,6 @@ export function useConfirmedActions(booking: Booking) {
       "Deposit waived",
     ),
   };
-  if (lateTimeAmount !== null) {
-    handlers.billLateTime = confirmed(
-      "billLateTime",
-      `Bill ${formatCents(lateTimeAmount)}?`,
-      `${renter} is charged for the late time at the booked rates, fees included.`,
-      () => billLateTime({ params, body: { expectedAmount: lateTimeAmount } }),
-      "Late time billed",
-    );
-  }
   if (change) {
     const params = { id: change.id };
     const accept = () => acceptChange({ params, body: { expectedAmount: change.amount } });

@@ -13,7 +13,6 @@ import { type Cents, formatCents } from "@peer-rental/core/money";
 import { extraSubtotal } from "@peer-rental/core/pricing";
 
 import { after } from "../../kernel/clock.ts";
-import type { Context } from "../../kernel/context.ts";
 import { wallTimeAt } from "../../kernel/zones.ts";
 import { changeChargeInFlight } from "./change-records.ts";
 import { hasOpenClaim } from "./claim-records.ts";
