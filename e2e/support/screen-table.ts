@@ -3,7 +3,6 @@ import { sql } from "kysely";
 import type { ScreenName, TabName } from "@peer-rental/core/links";
 
 import { openSession, readUser } from "../../server/src/modules/accounts/index.ts";
-import { loadSampleData } from "../../server/src/sample/index.ts";
 import type { TestServer } from "../../server/test/support/server.ts";
 
 const LONG_TITLE = "Heavy-duty galvanised 5×8 utility trailer with fold-down ramp and spare wheel";
@@ -126,10 +125,9 @@ export const ENTRY_STEPS = [
   },
 ];
 
-/** Loads the sample data, lengthens the names that most screens show, and finds the records that `VISITS` names. */
+/** In a demo with its sample data, lengthens the names that most screens show, and finds the records that `VISITS` names. */
 export async function stageSample(server: TestServer) {
-  const { marketplace, ctx } = server;
-  await loadSampleData(marketplace);
+  const { ctx } = server;
   const run = async (query) => (await query.execute(ctx.db)).rows[0]?.id;
   const user = (role) => run(sql`select id from users where contact = ${`${role}@example.com`}`);
   const users = { renter: await user("renter"), owner: await user("owner"), admin: await user("admin") };

@@ -66,7 +66,8 @@ async function expectBusinessGoesOn({ ctx, travelTo, signIn }, town) {
   expect(await brokenInvariants(ctx)).toEqual([]);
   const [owner, renter] = [await signIn(town.ownerId), await signIn(town.renterId)];
   const listing = await renter.get(`/listings/${town.listingId}`);
-  expect(listing.description).toBe(AWKWARD_TEXT);
+  // 0.1.0 stored the line separator as typed, and a new listing stores it as a line break.
+  expect(listing.description).toBeOneOf([AWKWARD_TEXT, AWKWARD_TEXT.replace("\u2028", "\n")]);
   expect((await renter.get(listing.photos[0])).subarray(0, 2)).toEqual(Buffer.from([0xff, 0xd8]));
   const { items } = await renter.get(`/listings?lat=${AUSTIN.lat}&lng=${AUSTIN.lng}&radius=25&q=slash`);
   expect(items.map(({ id }) => id)).toEqual([listing.id]);
@@ -204,11 +205,12 @@ describe.each(RELEASES)("release $release", ({ release, town, rows, migrations }
     expect(await place.run("restore", "--demo", `${FIXTURES}${release}.backup.gz`)).toEqual(succeeded);
     const restored = await place.open();
     const counts = await countRows(restored.ctx.db);
-    // A later release enrols chores of its own.
+    // A later release enrols chores of its own, and notes more about the installation.
     expect(counts.jobs).toBeGreaterThanOrEqual(rows.jobs);
+    expect(counts.app_state).toBeGreaterThanOrEqual(rows.app_state);
     // The extensions that 0.1.0 stored have become changes.
     counts.extensions += counts.booking_changes - (rows.booking_changes ?? 0);
-    expect(counts).toMatchObject({ ...rows, jobs: counts.jobs });
+    expect(counts).toMatchObject({ ...rows, jobs: counts.jobs, app_state: counts.app_state });
     await expectBusinessGoesOn(restored, town);
   });
 });
