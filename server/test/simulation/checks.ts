@@ -95,9 +95,12 @@ export async function checkModel(world: World): Promise<void> {
   }
 
   const audited = new Set((await world.query("select reason from admin_actions")).map(({ reason }) => reason));
-  const extended = (await world.query("select changes from extensions where status = 'approved'")).flatMap(
-    ({ changes }) => changes,
-  );
+  const lateBills = await world.query("select changes from extensions where status = 'approved'");
+  const accepted = await world.query("select moves from booking_changes where status = 'approved'");
+  const extended = [
+    ...lateBills.flatMap(({ changes }) => changes),
+    ...accepted.flatMap(({ moves }) => moves.map(({ lineId, end }) => ({ lineId, newEnd: end }))),
+  ];
   for (const deal of world.deals) {
     const booking = await look(world, deal, "renter");
     const history = {

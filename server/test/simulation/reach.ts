@@ -5,9 +5,12 @@ import type { World } from "./world.ts";
 
 const each = (prefix: string, names: readonly string[]) => names.map((name) => `${prefix} ${name}`);
 
+/** Nobody in the simulation changes dates other than by an extension, gives a discount or sends an extra charge. */
+const isPlayed = (event: string) => !/^(change|charge|discounted)/.test(event);
+
 /** A run that has not been to all of these proves too little. */
 export const MUST_REACH = [
-  ...each("event", bookingSchema.shape.timeline.element.shape.kind.options),
+  ...each("event", bookingSchema.shape.timeline.element.shape.kind.options.filter(isPlayed)),
   ...each("method", TEST_TOKENS),
   ...each("entry", ["charge", "debit_settled", "debit_returned", "refund", "refund_sent", "earning"]),
   ...each("entry", ["payout_sent", "payout_returned"]),
