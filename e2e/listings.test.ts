@@ -91,7 +91,7 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
     await phone.inspect("editor-map");
     await owner.patch(`/listings/${id}`, { rateDay: 4500 });
     await phone.tap("Save");
-    await phone.see("$45/day · $1,200 to buy");
+    await phone.see("$45/day", /\$1,200 to buy/);
     const [edited] = await ownListings(owner);
     expect(edited.pickupLat).toBeGreaterThan(AUSTIN.lat);
     expect(edited.pickupLng).toBeLessThan(AUSTIN.lng);

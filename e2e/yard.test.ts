@@ -95,7 +95,7 @@ describe.skipIf(!hasChromium)("a yard of 25 items, six of them alike", () => {
 
     await tapDays(phone, "2027-05-13");
     await phone.tap(/^Approve Kim/);
-    await phone.see(/This declines 1 other request:\s*Robin, May 12/);
+    await phone.see(/This declines 1 other request for these dates/);
     await phone.tap("Approve");
     await expectState(day(phone, "2027-05-12"), "booked by Kim");
     await phone.tap("Close");
@@ -192,7 +192,7 @@ describe.skipIf(!hasChromium)("a yard of 25 items, six of them alike", () => {
     await phone.tap("Next day");
     await phone.see("6:00 PM · Return");
     await phone.tap("Next day");
-    await phone.tap(/Sam/);
+    await phone.tap(/Return.*Sam(?!ple)/);
     await phone.see("Paid you $120");
     await phone.inspect("yard-outside-rental");
   });

@@ -1,3 +1,5 @@
+import type { NativeScrollEvent } from "react-native";
+
 /** How long a finger rests before it drags and no longer scrolls. */
 export const HOLD_MS = 300;
 
@@ -16,3 +18,6 @@ export interface DragHandlers {
 /** Which of `count` cells of equal `size` holds `offset`. Beyond either end, it is the nearest. */
 export const cellAt = (offset: number, size: number, count: number): number =>
   Math.min(Math.max(Math.floor(offset / size), 0), count - 1);
+
+/** In a browser, a scroll view that another screen has just covered reports an offset of 0, which is not its own. */
+export const isOnShow = ({ layoutMeasurement }: NativeScrollEvent): boolean => layoutMeasurement.height > 0;

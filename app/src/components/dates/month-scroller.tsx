@@ -8,7 +8,7 @@ import { GUTTER, useColors } from "@/lib/theme";
 
 import { ArrowKeys } from "./arrow-keys";
 import { GRID_TEXT_SCALE } from "./day-cell";
-import { type Point, cellAt } from "./drag";
+import { type Point, cellAt, isOnShow } from "./drag";
 import { MonthGrid, type MonthGridProps, WeekdayRow } from "./month-grid";
 import { type Month, WEEK_LENGTH, type Week, addMonths, monthOf, nameMonth, weeksOf } from "./months";
 import { ScrollingDrag } from "./scrolling-drag";
@@ -58,26 +58,22 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
       0,
     );
 
-  const list = useRef<ScrollView>(null);
-  const view = useRef({ width: 0, scrolled: months[indexOf(opensAt)]?.offset ?? 0 });
-  const [topMonth, setTopMonth] = useState(monthOf(opensAt));
-  const anchor = useRef<LocalDate>(undefined);
-  const hasOpened = useRef(false);
-  useImperativeHandle(ref, () => ({ scrollTo }));
-
   /** Late in a month, the weeks that have passed are left above the view. */
-  function scrollTo(date: LocalDate, animated = true) {
+  function offsetOf(date: LocalDate): number {
     const { offset = 0, weeks = [] } = months[indexOf(date)] ?? {};
     const week = weeks.findIndex(({ last }) => date <= last);
-    const skipped = week > 2 ? TITLE_HEIGHT + (week - 1) * weekHeight : 0;
-    list.current?.scrollTo({ y: offset + skipped, animated });
+    return offset + (week > 2 ? TITLE_HEIGHT + (week - 1) * weekHeight : 0);
   }
 
-  function open(_width: number, height: number) {
-    if (hasOpened.current || height === 0) return;
-    hasOpened.current = true;
-    scrollTo(opensAt, false);
-  }
+  const list = useRef<ScrollView>(null);
+  const view = useRef({ width: 0, scrolled: offsetOf(opensAt) });
+  const [topMonth, setTopMonth] = useState(monthOf(opensAt));
+  const anchor = useRef<LocalDate>(undefined);
+  useImperativeHandle(ref, () => ({ scrollTo: (date) => list.current?.scrollTo({ y: offsetOf(date) }) }));
+
+  const scrollBy = ({ y }: Point) => list.current?.scrollTo({ y: view.current.scrolled + y, animated: false });
+  /** Runs when the months are first laid out, and again when a screen that covered them has gone. */
+  const restore = () => scrollBy({ x: 0, y: 0 });
 
   const monthAt = (depth: number) => months.findLast(({ offset }) => offset <= depth);
 
@@ -105,8 +101,6 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
     dragTo(point);
   }
 
-  const scrollBy = ({ y }: Point) => list.current?.scrollTo({ y: view.current.scrolled + y, animated: false });
-
   // FlatList would do this, but on the web it draws nothing after a jump from its initial index to the very top.
   const { height } = useWindowDimensions();
   const { offset: top = 0, length: topLength = 0 } = months[indexOf(topMonth)] ?? {};
@@ -123,10 +117,10 @@ export function MonthScroller({ first, last, opensAt, onDrag, selection, ref, ..
       <ScrollingDrag onDragStart={startDrag} onDragMove={dragTo} onScrollBy={scrollBy}>
         <ScrollView
           ref={list}
-          onContentSizeChange={open}
+          onContentSizeChange={restore}
           showsVerticalScrollIndicator={false}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent }) => isOnShow(nativeEvent) && follow(nativeEvent.contentOffset.y)}
           onLayout={({ nativeEvent }) => (view.current.width = nativeEvent.layout.width)}
         >
           <View style={{ height: months.reduce((sum, { length }) => sum + length, 0) }}>

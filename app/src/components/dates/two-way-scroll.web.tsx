@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef } from "react";
 import { ScrollView, View, type ViewProps, type ViewStyle } from "react-native";
 
+import { isOnShow } from "./drag";
 import type { TwoWayScrollProps } from "./two-way-scroll";
 
 // React Native's types know nothing of these, which the browser does off the main thread.
@@ -24,7 +25,7 @@ export function TwoWayScroll({ width, header, children, onScroll, ref }: TwoWayS
       style={BOTH_WAYS}
       contentContainerStyle={{ width }}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent: { contentOffset } }) => onScroll({ x: contentOffset.x, y: contentOffset.y })}
+      onScroll={({ nativeEvent }) => isOnShow(nativeEvent) && onScroll({ ...nativeEvent.contentOffset })}
     >
       <View style={AT_TOP}>{header}</View>
       {children}

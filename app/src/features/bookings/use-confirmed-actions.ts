@@ -5,11 +5,11 @@ import { formatCents } from "@peer-rental/core/money";
 import { describeSpan, describeWhen } from "@peer-rental/core/time";
 
 import { type Prompt, askToConfirm, showOutcome } from "@/components/ui/overlay/prompts";
+import { askWhatIsDisplaced } from "@/features/calendar/api/displaced";
 import { isOutcomeUnknown, messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
 
 import { useBookingAction } from "./api/bookings";
-import { askWhatIsDisplaced } from "./displaced";
 import { ACTION_LABELS, labelOf } from "./labels";
 import { earningOf } from "./outlook";
 

@@ -134,7 +134,12 @@ const listingListeners = [
     const lines = await selectRequestedLines(ctx, listingIds)
       .innerJoin("users", "users.id", "bookings.renterId")
       .select(["line.bookingId", "line.id as lineId", "line.listingId", "line.start", "line.end"])
-      .select(["users.displayName as renterName", "bookings.expiresAt"])
+      .select([
+        "line.pickupTime as pickup",
+        "line.dueTime as due",
+        "users.displayName as renterName",
+        "bookings.expiresAt",
+      ])
       .where("bookings.captureId", "is", null)
       .where("bookings.expiresAt", ">", ctx.clock.now())
       .orderBy("line.id")

@@ -5,7 +5,6 @@ import {
   type SkippedListing,
   type UnitLabel,
   later,
-  rentalTimes,
 } from "@peer-rental/core/calendar";
 import { toInterval } from "@peer-rental/core/time";
 
@@ -27,7 +26,6 @@ export const readOpenRequests = async (ctx: Context, listingIds: string[]): Prom
 /** Those of a listing's requests for which the schedule has no unit. */
 function unserved(schedule: Schedule, requests: RequestedLine[]): OpenRequest[] {
   const lines = requests.map((request) => ({
-    ...rentalTimes(schedule.rules, request),
     ...request,
     id: request.lineId,
   }));

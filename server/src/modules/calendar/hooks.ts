@@ -2,7 +2,7 @@ import type { OpenRequest, RentalTimes } from "@peer-rental/core/calendar";
 
 import { defineHook } from "../../kernel/hooks.ts";
 
-export type RequestedLine = OpenRequest & Partial<RentalTimes>;
+export type RequestedLine = OpenRequest & RentalTimes;
 
 /** Asks for the lines, on these listings, of bookings that wait for the owner's answer. */
 export const openRequests = defineHook<{ listingIds: string[] }, RequestedLine[]>();

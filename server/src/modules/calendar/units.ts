@@ -4,6 +4,8 @@ import type { UnitLabel } from "@peer-rental/core/calendar";
 import { anyId } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { lookupBy } from "../../kernel/rows.ts";
+import { nowAt } from "./own-listings.ts";
+import { readTroublemakers, troubleWith } from "./trouble.ts";
 
 /** Gives a lookup of each listing's units, in order. */
 export async function readUnits(ctx: Context, listingIds: string[]): Promise<(listingId: string) => UnitLabel[]> {
@@ -30,12 +32,24 @@ export async function chosenUnitId(ctx: Context, listingId: string, unitId?: str
 
 /** The unit of each booking line that has one. The name is null for a listing of one item, where it says nothing. */
 export async function readUnitsOfLines(ctx: Context, lineIds: string[]) {
-  const rows = await ctx.db
-    .selectFrom("blocks")
-    .innerJoin("units", "units.id", "blocks.unitId")
-    .innerJoin("listings", "listings.id", "blocks.listingId")
-    .select(["blocks.id", "units.id as unitId", "units.name", "listings.quantity"])
-    .where("blocks.id", "=", anyId(lineIds))
-    .execute();
-  return new Map(rows.map(({ id, unitId, name, quantity }) => [id, { unitId, unitName: quantity > 1 ? name : null }]));
+  const rentals =
+    lineIds.length === 0
+      ? []
+      : await ctx.db
+          .selectFrom("blocks")
+          .innerJoin("units", "units.id", "blocks.unitId")
+          .innerJoin("listings", "listings.id", "blocks.listingId")
+          .selectAll("blocks")
+          .select(["units.name", "listings.quantity", "listings.timeZone"])
+          .where("blocks.id", "=", anyId(lineIds))
+          .execute();
+  const movable = rentals.filter(({ quantity, stage }) => quantity > 1 && stage === "reserved");
+  const blocksOn = lookupBy("unitId", await readTroublemakers(ctx, movable));
+  return new Map(
+    rentals.map((rental) => {
+      const { id, unitId, name, quantity } = rental;
+      const unitTrouble = troubleWith(rental, blocksOn(unitId), nowAt(ctx, rental));
+      return [id, { unitId, unitName: quantity > 1 ? name : null, unitTrouble }];
+    }),
+  );
 }

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 
-import type { RouteInput, RouteOutput } from "@peer-rental/core/api";
+import type { RouteInput } from "@peer-rental/core/api";
 import { bookingRoutes } from "@peer-rental/core/bookings";
 import { type EditPreview, type OpenRequest, blockRoutes } from "@peer-rental/core/calendar";
 import { formatPrice } from "@peer-rental/core/money";
@@ -11,6 +11,8 @@ import { askToConfirm } from "@/components/ui/overlay/prompts";
 import { useApiMutation } from "@/hooks/use-api-mutation";
 import { callApi } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
+
+import { askWhatIsDisplaced } from "./displaced";
 
 /** Warns of the requests that an action would decline and the rentals that it would move, and says whether to go on. */
 export async function confirmKnockOns(
@@ -40,13 +42,6 @@ export async function confirmKnockOns(
 export const confirmDeclines = async (body: RouteInput<typeof blockRoutes.preview>["body"]): Promise<boolean> =>
   confirmKnockOns(await callApi(blockRoutes.preview, { body }, { isRead: true }), "block");
 
-function describeRivals({ count, rivals }: RouteOutput<typeof bookingRoutes.rivals>): string[] {
-  if (count === 0) return [];
-  const named = rivals.map((rival) => `${rival.renter.displayName}, ${describeSpan(rival)}`);
-  const rest = count > rivals.length ? [`and ${count - rivals.length} more`] : [];
-  return ["", `This declines ${countOf(count, "other request")}:`, ...named, ...rest];
-}
-
 /** An answer covers the whole booking, which can hold more items than the calendar shows, so it is read out first. */
 export function useAnswerRequest({ bookingId, renterName }: OpenRequest) {
   const approve = useApiMutation(bookingRoutes.approve, { quiet: true, refreshes: ["calendar"] });
@@ -58,10 +53,15 @@ export function useAnswerRequest({ bookingId, renterName }: OpenRequest) {
       const { lines, total } = await callApi(bookingRoutes.read, { params });
       const isYes = answer === "Approve";
       const money = isYes ? `${renterName} is charged ${formatPrice(total)}.` : "Nothing is charged.";
-      const rivals = isYes ? describeRivals(await callApi(bookingRoutes.rivals, { params })) : [];
+      const displaced = isYes && (await askWhatIsDisplaced({ id: bookingId, side: "owner" }));
       const isConfirmed = await askToConfirm({
         title: `${answer} this request?`,
-        message: [...lines.map((line) => `${line.title}, ${describeSpan(line)}`), "", money, ...rivals].join("\n"),
+        message: [
+          ...lines.map((line) => `${line.title}, ${describeSpan(line)}`),
+          "",
+          money,
+          ...(displaced ? [displaced] : []),
+        ].join("\n"),
         confirmLabel: answer,
         destructive: !isYes,
       });

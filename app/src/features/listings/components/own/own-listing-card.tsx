@@ -73,6 +73,9 @@ export function OwnListingCard({ listing, whereabouts }: { listing: Listing; whe
             </Row>
             <View style={styles.status}>
               {!active && <Muted variant="bodySmall">{describeOff(listing)}</Muted>}
+              {listing.forRent && listing.forSale && (
+                <Muted variant="bodySmall">{leadPrice({ ...listing, forRent: false })}</Muted>
+              )}
               {status.map((line, index) => (
                 <Muted
                   key={line}
