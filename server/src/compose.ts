@@ -23,7 +23,7 @@ import { createFeedFetcher } from "./providers/feeds/index.ts";
 import type { Providers } from "./providers/index.ts";
 import { createSmtpMailer } from "./providers/mail/index.ts";
 import { createAssistantModel } from "./providers/model/index.ts";
-import { createLocalProvider } from "./providers/payments/index.ts";
+import { createLocalProvider, openAdapter } from "./providers/payments/index.ts";
 import { createSmsGateway } from "./providers/sms/index.ts";
 import { createLocalBus } from "./realtime/bus.ts";
 import { createPostgresBus } from "./realtime/postgres-bus.ts";
@@ -61,7 +61,13 @@ export async function compose(place: Place, overrides: Overrides = {}): Promise<
 
   const clock = new HoldableClock(overrides.clock ?? systemClock);
   const newId = overrides.newId ?? (() => uuidv7());
-  const providers = chooseProviders({ db, clock, newId, settings });
+  const adapter = await openAdapter(database.db, settings, overrides.environment ?? process.env).catch(
+    async (error: unknown) => {
+      await database.close();
+      throw error;
+    },
+  );
+  const providers = chooseProviders(settings, adapter ?? createLocalProvider({ db, clock, newId }));
   const ctx: Context = {
     db,
     clock,
@@ -115,9 +121,9 @@ function readEnvironment(place: Place, overrides: Overrides) {
   return { settings, log: withoutPersonalData(log) };
 }
 
-function chooseProviders({ settings, ...parts }: Pick<Context, "db" | "clock" | "newId" | "settings">): Providers {
+function chooseProviders(settings: Settings, payments: Providers["payments"]): Providers {
   return {
-    payments: createLocalProvider(parts),
+    payments,
     feeds: createFeedFetcher(),
     mail: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings) : null,
     sms: settings.SMS_GATEWAY_URL ? createSmsGateway(settings.SMS_GATEWAY_URL) : null,
@@ -125,3 +131,6 @@ function chooseProviders({ settings, ...parts }: Pick<Context, "db" | "clock" | 
     terminal: (line) => console.log(line),
   };
 }
+
+/** For the command that checks an adapter, which needs no database. */
+export const currentEnvironment = (): Record<string, string | undefined> => process.env;

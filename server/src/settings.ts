@@ -74,6 +74,7 @@ const environmentSchema = z
     AI_API_KEY: z.string().optional(),
     AI_TIMEOUT_SECONDS: z.coerce.number(SECONDS).min(1, SECONDS).max(MAX_MODEL_SECONDS, SECONDS).default(20),
     AI_DAILY_ALLOWANCE: count(100),
+    PAYMENTS_ADAPTER: z.string().optional(),
     TRACKING_PARTNER_KEY: secret,
     APP_ID: z
       .string()

@@ -25,6 +25,8 @@ export const ENTRY_LABELS = {
   charge: "Charge",
   debit_settled: "Bank debit settled",
   debit_returned: "Charge came back",
+  dispute_opened: "Charge disputed",
+  dispute_won: "Dispute won",
   refund: "Refund owed",
   refund_sent: "Refund sent",
   refund_returned: "Refund came back",

@@ -14,6 +14,8 @@ export const MONEY_STATE_LABELS = {
   offset: "Taken off what was owed",
   declined: "Declined",
   returned: "Came back",
+  disputed: "Disputed",
+  needs_destination: "Choose where it goes",
 } as const;
 export type MoneyState = keyof typeof MONEY_STATE_LABELS;
 
@@ -35,7 +37,11 @@ export const moneyEventSchema = z.object({
 });
 export type MoneyEvent = z.infer<typeof moneyEventSchema>;
 
-/** A charge that the payer's bank took back. */
+/** A refund that can't go back the way it came, and waits for the payer to say where to send it. */
+export const waitingRefundSchema = z.object({ id: idSchema, title: z.string(), amount: centsSchema });
+export type WaitingRefund = z.infer<typeof waitingRefundSchema>;
+
+/** A charge that the payer's bank declined, took back or disputes. */
 export const debtSchema = z.object({
   id: idSchema,
   title: z.string(),

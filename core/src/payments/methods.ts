@@ -12,6 +12,8 @@ export const paymentMethodSchema = z.object({
   kind: methodKindSchema,
   label: z.string(),
   isDefault: z.boolean(),
+  /** A bank account that is still being verified, and can't pay yet. */
+  isWaiting: z.boolean(),
   /** Whether the bank declined the latest payment with it, or took it back. Given in lists. */
   wasDeclined: z.boolean().optional(),
 });
@@ -19,6 +21,9 @@ export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
 /** What the provider's sheet gives in place of a card or account number. */
 export const providerTokenBody = z.object({ token: requiredLine("A card or bank account", 200) });
+
+export const entryPurposeSchema = z.enum(["payment", "payout"]);
+export type EntryPurpose = z.infer<typeof entryPurposeSchema>;
 
 /** The local provider's sheet offers these, and takes nothing else. */
 export const TEST_TOKENS = [
@@ -29,5 +34,9 @@ export const TEST_TOKENS = [
   "card_capture_fails",
   "bank_returned",
   "bank_closed",
+  "bank_unverified",
+  "bank_balance_short",
+  "card_disputed",
+  "card_dispute_won",
 ] as const;
 export type TestToken = (typeof TEST_TOKENS)[number];

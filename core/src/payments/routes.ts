@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { defineRoute, doneSchema, idParams, idSchema, pageOf, pageQuery } from "../api/index.ts";
 import { centsSchema } from "../money/index.ts";
-import { debtSchema, moneyEventSchema } from "./activity.ts";
-import { paymentMethodSchema, providerTokenBody } from "./methods.ts";
+import { debtSchema, moneyEventSchema, waitingRefundSchema } from "./activity.ts";
+import { entryPurposeSchema, paymentMethodSchema, providerTokenBody } from "./methods.ts";
 import { reconciliationSchema } from "./reconciliation.ts";
 
 export const paymentRoutes = {
@@ -21,6 +21,14 @@ export const paymentRoutes = {
     summary: "Save a card or a bank account",
     body: providerTokenBody,
     response: paymentMethodSchema,
+  }),
+  openEntryPage: defineRoute({
+    method: "POST",
+    path: "/payment-entry-pages",
+    topic: "payments",
+    summary: "Start entering a card or an account on the processor's page. Null if the processor has none",
+    body: z.object({ purpose: entryPurposeSchema }),
+    response: z.object({ page: z.object({ url: z.string(), token: z.string() }).nullable() }),
   }),
   chooseDefault: defineRoute({
     method: "POST",
@@ -62,6 +70,23 @@ export const paymentRoutes = {
     params: idParams,
     body: z.object({ paymentMethodId: idSchema, expectedTotal: centsSchema }),
     response: debtSchema,
+  }),
+  listWaitingRefunds: defineRoute({
+    method: "GET",
+    path: "/refunds/waiting",
+    topic: "payments",
+    summary: "List your refunds that can't go back the way they came",
+    response: pageOf(waitingRefundSchema),
+  }),
+  directRefund: defineRoute({
+    method: "POST",
+    path: "/refunds/:id/destination",
+    topic: "payments",
+    summary: "Send a waiting refund to one of your saved methods",
+    movesMoney: true,
+    params: idParams,
+    body: z.object({ paymentMethodId: idSchema }),
+    response: doneSchema,
   }),
   reconcile: defineRoute({
     method: "GET",

@@ -5,7 +5,7 @@ import { describe, expect, test } from "vitest";
 import { DAY_MS } from "@peer-rental/core/time";
 
 import { createLocalProvider } from "../../src/providers/payments/index.ts";
-import { providerContract } from "../support/provider-contract.ts";
+import { CONTRACT } from "../../src/providers/payments/contract/checks.ts";
 import { serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite();
@@ -19,7 +19,9 @@ function openProvider(start = "2027-05-03T15:00:00Z") {
   };
 }
 
-describe("the local provider keeps the contract", () => providerContract(openProvider));
+describe("the local provider keeps the contract", () => {
+  test.each(Object.entries(CONTRACT))("%s", (_rule, check) => check(openProvider()));
+});
 
 describe("the local provider's own rules", () => {
   async function hold(provider, token: string, amount: number) {

@@ -23,7 +23,8 @@ const ALWAYS = {
     select subject_id, sum(amount) from (
       select subject_id, amount from payment_operations
         where kind = 'capture' and purpose <> 'debt' and (status in ${MOVED} or id in (select id from debts))
-      union all select subject_id, -amount from payment_operations where kind = 'refund' and replaces_id is null
+      union all select subject_id, -amount from payment_operations 
+        where kind = 'refund' and replaces_id is null and purpose <> 'debt'
       union all select subject_id, -amount from payouts
       union all select subject_id, amount from ledger_postings join ledger_entries on id = entry_id
         where account in ('platform_costs', 'fee_income', 'tax_payable', 'unearned', 'uncollected')
@@ -49,17 +50,18 @@ const ALWAYS = {
       union all select 'receivable', user_id, -amount from payment_operations where kind = 'capture' and status = 'pending'
     ) owed group by 1, 2 having sum(amount) <> 0`,
   "6: an open operation has no job and waits for no debit": `
-    select id, kind from payment_operations op where status = 'open'
+    select id, kind from payment_operations op where status = 'open' and destination is distinct from 'asked'
       and not exists (select from jobs where subject = op.id::text)
       and not exists (select from payment_operations where id = op.parent_id and status = 'pending')`,
 };
 
 const AT_REST = {
   "6: an attempt is still unknown": `
-    select id, kind from payment_operations op where status = 'open'
+    select id, kind from payment_operations op where status = 'open' and destination is distinct from 'asked'
       and not exists (select from payment_operations where id = op.parent_id and status = 'pending')`,
   "6: a payout that could be sent was not": `
     select id from payouts join payout_accounts using (owner_id) where transfer_id is null and failure is null
+      and not exists (select from jobs where subject = payouts.id::text)
       and not exists (select from payment_operations
         where subject_id = payouts.subject_id and kind = 'capture' and status = 'pending')`,
 };

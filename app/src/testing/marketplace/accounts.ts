@@ -11,7 +11,7 @@ const methodsOf = (user) => records.methods.filter(({ userId }) => userId === us
 export function addMethod(user, token = "card_ok") {
   const kind = token.startsWith("bank") ? "bank" : "card";
   const label = kind === "bank" ? "Checking" : "Card ending 4242";
-  return insert(records.methods, { userId: user.id, token, kind, label, isDefault: methodsOf(user).length === 0 });
+  return insert(records.methods, { userId: user.id, token, kind, label, isWaiting: false, isDefault: methodsOf(user).length === 0 });
 }
 
 export const accountHandlers = [

@@ -20,6 +20,8 @@ export const accountEndpoints = [
     name: ctx.settings.MARKETPLACE_NAME,
     supportContact: ctx.settings.SUPPORT_CONTACT ?? null,
     signInBy: signInChannels(ctx),
+    isTestMode: ctx.providers.payments.isTestMode,
+    hasEntryPage: ctx.providers.payments.openEntryPage !== undefined,
   })),
   endpoint(signInRoutes.sendCode, (ctx, { body, request }) => sendCode(ctx, body.contact, clientAddress(request))),
   endpoint(signInRoutes.signIn, (ctx, { body }) => signIn(ctx, body)),

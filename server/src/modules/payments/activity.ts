@@ -29,14 +29,16 @@ const STATES: Record<OperationStatus, MoneyState> = {
   dropped: "offset",
 };
 
-function stateOf({ kind, status, endedBy, expiresAt }: Operation, now: Date): MoneyState {
-  if (kind === "refund" && status === "open") return "on_its_way";
+function stateOf(operation: Operation, now: Date): MoneyState {
+  const { kind, status, endedBy, expiresAt, destination, disputed, isDisputeWon } = operation;
+  if (disputed > 0 && !isDisputeWon) return "disputed";
+  if (kind === "refund" && status === "open") return destination === "asked" ? "needs_destination" : "on_its_way";
   if (kind !== "hold" || status !== "succeeded") return STATES[status];
   if (endedBy === "capture") return "captured";
   return endedBy || (expiresAt && expiresAt <= now) ? "released" : "held";
 }
 
-/** A release shows as the state of its hold, a charge as one line, and a refund that was tried again as its last try. */
+/** A release shows as the state of its hold, a charge as one line, and a refund or a payout that was tried again as its last try. */
 const shownOperations = (ctx: Context) =>
   ctx.db
     .selectFrom("paymentOperations as op")
@@ -44,6 +46,7 @@ const shownOperations = (ctx: Context) =>
     .selectAll("op")
     .select("paymentMethods.label as methodLabel")
     .where("op.kind", "!=", "release")
+    .where("op.cause", "is distinct from", "balance_short")
     .where((where) => where("op.kind", "!=", "hold").or("op.isCharge", "=", false))
     .where((where) => where("op.kind", "!=", "refund").or("op.status", "not in", ["declined", "returned"]));
 
@@ -98,6 +101,6 @@ function asOwnerSees(event: MoneyEvent): MoneyEvent[] {
   if (event.kind === "payout") return [event];
   if (event.state === "declined") return [];
   // The owner is paid whether or not the charge comes back.
-  const isPayersMatter = event.state === "returned" || event.state === "offset";
+  const isPayersMatter = ["returned", "offset", "disputed", "needs_destination"].includes(event.state);
   return [{ ...event, detail: null, state: isPayersMatter ? "done" : event.state }];
 }

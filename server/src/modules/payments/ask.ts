@@ -4,7 +4,7 @@ import type { Answer, PaymentsProvider } from "../../providers/payments/index.ts
 import { REQUEST_HEAD_START_MS } from "./operations.ts";
 import type { Operation } from "./tables.ts";
 
-/** The provider's answer, or ours where there is no call to make: it is needless, or waits for a debit to clear. */
+/** The provider's answer, or ours where there is no call to make: it is needless, or must wait. */
 export type Verdict = Answer | { status: "dropped" } | { status: "waiting" };
 
 export const UNKNOWN = { status: "unknown" } as const;
@@ -46,8 +46,10 @@ function call(provider: PaymentsProvider, operation: Operation): Promise<Answer>
       return provider.capture({ key, holdKey: parentKey, amount });
     case "release":
       return provider.release({ key, holdKey: parentKey });
-    case "refund":
-      return provider.refund({ key, captureKey: parentKey, amount });
+    case "refund": {
+      const toInstrumentId = operation.destination ? instrumentId : undefined;
+      return provider.refund({ key, captureKey: parentKey, amount, toInstrumentId });
+    }
     case "payout":
       return provider.payout({ key, ownerId: operation.userId, instrumentId, amount });
   }

@@ -5,12 +5,13 @@ import { appLink } from "@peer-rental/core/links";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import type { Debt } from "@peer-rental/core/payments";
 
+import { sumOf } from "@peer-rental/core/pricing";
 import type { Db } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag } from "../moderation/index.ts";
 import { notify } from "../notices/index.ts";
 import { flagPayment } from "./flags.ts";
-import { readOperation } from "./operations.ts";
+import { readOperation, selectOperations } from "./operations.ts";
 import type { DebtRow, Operation } from "./tables.ts";
 
 export const toDebt = (row: DebtRow): Debt => ({ ...row, createdAt: row.createdAt.toISOString() });
@@ -34,6 +35,15 @@ export const lockDebt = (ctx: Context, id: string): Promise<DebtRow> =>
 export async function standingPayment(ctx: Context, { paymentId }: DebtRow): Promise<Operation | null> {
   const payment = paymentId ? await readOperation(ctx, paymentId) : null;
   return payment?.status === "declined" ? null : payment;
+}
+
+/** How much of a debt's payment no refund has yet claimed. */
+export async function leftToRefund(ctx: Context, payment: Operation): Promise<Cents> {
+  const refunds = await selectOperations(ctx)
+    .where((where) => where.and({ userId: payment.userId, parentId: payment.id, kind: "refund" }))
+    .where("status", "not in", ["declined", "returned"])
+    .execute();
+  return payment.amount - sumOf(refunds, "amount");
 }
 
 export async function openDebt(ctx: Context, capture: Operation): Promise<void> {

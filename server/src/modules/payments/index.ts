@@ -2,7 +2,8 @@ import type { Module } from "../../kernel/module.ts";
 import { accountDeleted, deletionBlockers } from "../accounts/index.ts";
 import { paymentEndpoints, providerEndpoints } from "./endpoints.ts";
 import { followUp, readNotices } from "./jobs.ts";
-import { detachRemovedMethods, markRemoved, paymentsBlockingDeletion } from "./wallet.ts";
+import { reconcileNightly } from "./reconcile/nightly.ts";
+import { checkWaitingMethods, detachRemovedMethods, markRemoved, paymentsBlockingDeletion } from "./wallet.ts";
 
 export { moneyTimeline, paymentHistory } from "./activity.ts";
 export { listDebts } from "./debts.ts";
@@ -26,7 +27,7 @@ export type { Operation, PaymentMethodRow } from "./tables.ts";
 export const paymentsModule: Module = {
   endpoints: paymentEndpoints,
   sandboxEndpoints: providerEndpoints,
-  jobs: [followUp, readNotices, detachRemovedMethods],
+  jobs: [followUp, readNotices, detachRemovedMethods, checkWaitingMethods, reconcileNightly],
   listeners: [
     deletionBlockers.on((ctx, { userId }) => paymentsBlockingDeletion(ctx, userId)),
     accountDeleted.on((ctx, { userId }) => markRemoved(ctx, userId)),

@@ -55,12 +55,23 @@ const notSaved = (path: string) => () => invalid(path, "Choose one of your saved
 export const readMethod = (ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) =>
   usedMethod(ctx.db, userId, methodId).executeTakeFirstOrThrow(notSaved(path));
 
-/** Gives the method, unless too many of the user's payments have just been declined. */
+function assertVerified({ isWaiting, label }: PaymentMethodRow, path: string): void {
+  if (isWaiting) throw invalid(path, `${label} is still being verified. Use another method, or wait until it is.`);
+}
+
+export async function readReadyMethod(ctx: Context, userId: string, methodId: string): Promise<PaymentMethodRow> {
+  const method = await readMethod(ctx, userId, methodId);
+  assertVerified(method, METHOD_FIELD);
+  return method;
+}
+
+/** Gives the method, unless it is waiting to be verified or too many of the user's payments have just been declined. */
 export async function assertMayTry(ctx: Context, userId: string, methodId: string, path = METHOD_FIELD) {
   const method = await usedMethod(ctx.db, userId, methodId)
     .crossJoin(selectDeclines(ctx.db, userId, declinesCountFrom(ctx)).as("recent"))
     .select(({ exists }) => ["declines", "lastDeclineAt", exists(unpaidDebts(ctx.db, userId).select("id")).as("owes")])
     .executeTakeFirstOrThrow(notSaved(path));
+  assertVerified(method, path);
   slowRepeatedDeclines(ctx, method);
   return method;
 }

@@ -8,13 +8,14 @@ import { announceChange } from "../../realtime/publish.ts";
 import { lockMoney, postEntry } from "../ledger/index.ts";
 import type { Verdict } from "./ask.ts";
 import { openDebt, reduceDebt } from "./debts.ts";
+import { followDispute, newDispute } from "./disputes.ts";
 import { flagPayment } from "./flags.ts";
 import { screenDecline } from "./fraud.ts";
 import { recordRelease } from "./holds.ts";
 import { debitEnded, outcomesComing, outcomesRecorded, transferChanged } from "./hooks.ts";
 import { FOLLOW_UP, followUpOn, readOperation, selectOperations } from "./operations.ts";
 import { entryFor } from "./postings.ts";
-import { rerouteRefund } from "./refunds.ts";
+import { rerouteRefund } from "./rerouting.ts";
 import type { Operation, OperationStatus } from "./tables.ts";
 
 export interface Heard {
@@ -48,7 +49,7 @@ function concernsCaller({ kind, isCharge, releasing }: Operation, from?: Operati
   return kind === "hold" && from === "open" && !isCharge && !releasing;
 }
 
-export const isNews = ({ operation, verdict }: Heard): boolean => nextStatus(operation, verdict) !== null;
+export const isNews = ({ operation, verdict }: Heard): boolean => nextStatus(operation, verdict) !== null || newDispute(operation, verdict) !== undefined;
 
 export function lookAgainLater(ctx: Context, unchanged: Heard[]): Promise<void> {
   const looks = unchanged.flatMap(({ operation, verdict }) => {
@@ -77,12 +78,16 @@ export async function writeOutcomes(
   );
 
   const changes = [];
-  for (const item of news) changes.push(await advance(ctx, item));
+  for (const item of news) {
+    const change = await advance(ctx, item);
+    const paybacks = await followDispute(ctx, change.operation, item.verdict);
+    changes.push({ ...change, toSend: [...(change.toSend ?? []), ...paybacks] });
+  }
   const answered = changes.flatMap(({ operation, from }) =>
     concernsCaller(operation, from, operation.status) ? [operation] : [],
   );
   if (answered.length > 0) await outcomesRecorded.run(ctx, answered);
-  return { updated: changes.map(({ operation }) => operation), toSend: changes.flatMap(({ toSend }) => toSend ?? []) };
+  return { updated: changes.map(({ operation }) => operation), toSend: changes.flatMap(({ toSend }) => toSend) };
 }
 
 interface Change {
@@ -101,6 +106,7 @@ async function advance(ctx: Context, heard: Heard): Promise<Change> {
     .set({
       status,
       reason: verdict.status === "declined" ? verdict.reason : null,
+      cause: (verdict.status === "declined" && verdict.cause) || null,
       expiresAt: (verdict.status === "succeeded" && verdict.expiresAt) || before.expiresAt,
       expectedAt: (verdict.status === "pending" && verdict.checkAt) || before.expectedAt,
     })

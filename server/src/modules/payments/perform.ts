@@ -69,13 +69,13 @@ async function decideRelease(ctx: Context, release: Operation, hold: Operation):
 }
 
 async function decideRefund(ctx: Context, refund: Operation, capture: Operation): Promise<Verdict> {
-  if (capture.status === "pending") return { status: "waiting" };
+  if (capture.status === "pending" || refund.destination === "asked") return { status: "waiting" };
   // It may have gone out, unanswered, before the charge came back.
   if (capture.status === "returned") {
     return (await lookUp(ctx, refund)) ?? { status: "declined", reason: "The charge had come back." };
   }
   const answer = await send(ctx, refund);
-  // The likeliest cause is a return that we have not heard of yet, and that decides where the refund goes instead.
+  // The likeliest cause is a return or a dispute that we have not heard of yet, and that decides where the refund goes instead.
   if (answer.status === "declined") await refresh(ctx, capture);
   return answer;
 }

@@ -2,21 +2,15 @@ import { invalid } from "@peer-rental/core/api";
 import type { Subject } from "@peer-rental/core/ledger";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import { sumOf } from "@peer-rental/core/pricing";
-import { DAY_MS } from "@peer-rental/core/time";
 
-import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { idsOf } from "../../kernel/rows.ts";
 import { announceChange } from "../../realtime/publish.ts";
-import { credit, debit, isPosted, lockMoney, postEntry, subjectOf, subjectTotals } from "../ledger/index.ts";
+import { credit, debit, isPosted, lockMoney, postEntry, subjectTotals } from "../ledger/index.ts";
 import { releaseRefundedTax } from "../tax/index.ts";
-import { lockDebt, reduceDebt, standingPayment } from "./debts.ts";
-import { flagPayment } from "./flags.ts";
 import {
   drawnOn,
   outcomeOf,
-  readOperation,
-  recordOperation,
   recordOperations,
   subjectOperations,
 } from "./operations.ts";
@@ -101,40 +95,3 @@ export function recordRefund(ctx: Context, request: RefundRequest): Promise<Cent
   });
 }
 
-/**
- * Finds another way for a refund that did not go through. If its charge came back, the refund comes off that debt, or
- * goes to the card that paid the debt. Otherwise it is flagged and tried again the next day. It gives what to send now.
- */
-export async function rerouteRefund(ctx: Context, refund: Operation): Promise<Operation[]> {
-  const charge = await readOperation(ctx, refund.parentId as string);
-  const { subjectType, subjectId, purpose, amount, title, note, reference } = refund;
-  const tryAgainOn = (target: Operation): NewOperation => ({
-    ...drawnOn(target),
-    ...{ subjectType, subjectId, purpose, amount, title, note, reference },
-    key: `${refund.id}/again`,
-    kind: "refund",
-    replacesId: refund.id,
-  });
-
-  const isFailedRepayment = charge.status === "declined" && charge.purpose === "debt";
-  const debtId = isFailedRepayment ? charge.subjectId : ["returned", "declined"].includes(charge.status) && charge.id;
-  if (!debtId) {
-    await flagPayment(ctx, refund, "payment", `A refund of ${formatCents(amount)} failed. ${refund.reason}`);
-    await recordOperation(ctx, tryAgainOn(charge), after(ctx.clock.now(), DAY_MS));
-    return [];
-  }
-
-  const debt = await lockDebt(ctx, debtId);
-  const payment = await standingPayment(ctx, debt);
-  if (payment) return [await recordOperation(ctx, tryAgainOn(payment))];
-  await ctx.db.updateTable("paymentOperations").set({ status: "dropped" }).where("id", "=", refund.id).execute();
-  await postEntry(ctx, {
-    key: `${refund.id}/offset`,
-    kind: "refund_offset",
-    subject: subjectOf(refund),
-    memo: title,
-    postings: [debit("refunds_payable", amount, refund.userId), credit("receivable", amount, refund.userId)],
-  });
-  await reduceDebt(ctx, debtId, amount);
-  return [];
-}

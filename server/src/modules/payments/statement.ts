@@ -28,7 +28,7 @@ export async function providerTotals(ctx: Context, userId: string) {
   const total = (counts: (line: StatementLine) => boolean) => sumOf(lines.filter(counts), "amount");
   return {
     held: total(({ isHeld }) => isHeld),
-    captured: total(({ kind, status }) => kind === "capture" && status !== "declined"),
+    captured: total(({ kind, status }) => kind === "capture" && status !== "declined") - sumOf(lines, "withheld"),
     refunded: total(({ kind, status }) => kind === "refund" && status !== "declined"),
     paidOut: total(({ kind, status }) => kind === "payout" && status === "succeeded"),
   };

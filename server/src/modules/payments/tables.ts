@@ -2,7 +2,7 @@ import type { Generated, Insertable, Selectable } from "kysely";
 
 import type { MethodKind } from "@peer-rental/core/payments";
 
-import type { OperationKind } from "../../providers/payments/index.ts";
+import type { DeclineCause, OperationKind } from "../../providers/payments/index.ts";
 import type { SubjectColumns } from "../ledger/index.ts";
 
 export type Purpose =
@@ -39,6 +39,12 @@ interface OperationsTable extends SubjectColumns {
   status: Generated<OperationStatus>;
   /** Why it was declined or came back. */
   reason: string | null;
+  cause: DeclineCause | null;
+  /** How much of a charge its payer has disputed. It stays set after the dispute is won. */
+  disputed: Generated<number>;
+  isDisputeWon: Generated<boolean>;
+  /** Set on a refund of a charge that is too old: its payer is `asked` where to send it, and then has `chosen`. */
+  destination: "asked" | "chosen" | null;
   /** A hold that nothing has claimed by then is released. */
   claimBy: Date | null;
   expiresAt: Date | null;
@@ -63,12 +69,13 @@ interface MethodsTable {
   isDefault: boolean;
   /** Another user has saved the same card or account. */
   isShared: Generated<boolean>;
+  isWaiting: Generated<boolean>;
   removedAt: Date | null;
 }
 export type PaymentMethodRow = Selectable<MethodsTable>;
 
 export interface DebtRow {
-  /** The id of the capture that came back, or that was declined and is owed anyway. */
+  /** The id of the capture that came back, is disputed, or was declined and is owed anyway. */
   id: string;
   userId: string;
   title: string;

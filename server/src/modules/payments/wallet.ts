@@ -2,11 +2,15 @@ import { conflict, invalid, notFound } from "@peer-rental/core/api";
 import { MAX_PAYMENT_METHODS } from "@peer-rental/core/payments";
 
 import { lockNames } from "../../db/locks.ts";
-import { defineJob, schedule } from "../../jobs/job.ts";
+import { type Job, defineJob, schedule } from "../../jobs/job.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import type { Instrument } from "../../providers/payments/index.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { updateUser } from "../accounts/index.ts";
+import { appLink } from "@peer-rental/core/links";
+import { HOUR_MS } from "@peer-rental/core/time";
+import { after } from "../../kernel/clock.ts";
+import { notify } from "../notices/index.ts";
 import { listDebts } from "./debts.ts";
 import { screenMethod } from "./fraud.ts";
 import { methodDependents } from "./hooks.ts";
@@ -40,15 +44,16 @@ export async function registerInstrument(ctx: Context, userId: string, token: st
 }
 
 export function saveMethod(ctx: Context, userId: string, instrument: Instrument): Promise<PaymentMethodRow> {
-  const { id: instrumentId, customerId, kind, label, fingerprint } = instrument;
+  const { id: instrumentId, customerId, kind, label, fingerprint, isWaiting = false } = instrument;
   return changeWallet(ctx, userId, async (ctx) => {
     const isDefault = (await listMethods(ctx, userId)).length === 0;
     const method = await ctx.db
       .insertInto("paymentMethods")
-      .values({ id: ctx.newId(), userId, instrumentId, kind, label, fingerprint, isDefault })
+      .values({ id: ctx.newId(), userId, instrumentId, kind, label, fingerprint, isDefault, isWaiting })
       .returningAll()
       .executeTakeFirstOrThrow();
     if (isDefault) await updateUser(ctx, userId, { paymentCustomerId: customerId });
+    if (isWaiting) await checkAgainLater(ctx, userId);
     await screenMethod(ctx, method);
     return method;
   });
@@ -115,6 +120,30 @@ export const detachRemovedMethods = defineJob("payments.detach-methods", async (
   const removedIds = new Set(removed.map(({ instrumentId }) => instrumentId));
   const provider = ctx.providers.payments;
   for (const { id } of await provider.listMethods(userId)) if (removedIds.has(id)) await provider.removeMethod(id);
+});
+
+const checkAgainLater = (ctx: Context, userId: string) =>
+  schedule(ctx, { job: checkWaitingMethods, subject: userId, at: after(ctx.clock.now(), HOUR_MS) });
+
+/** Asks whether a user's new bank accounts have been verified. One that the provider no longer lists has failed. */
+export const checkWaitingMethods: Job = defineJob("payments.check-methods", async (ctx, userId) => {
+  const waiting = (await listMethods(ctx, userId)).filter(({ isWaiting }) => isWaiting);
+  const instruments = await ctx.providers.payments.listMethods(userId);
+  for (const { id, instrumentId, label } of waiting) {
+    const instrument = instruments.find(({ id }) => id === instrumentId);
+    await changeWallet(ctx, userId, async (ctx) => {
+      if (instrument?.isWaiting) return checkAgainLater(ctx, userId);
+      if (instrument) await ctx.db.updateTable("paymentMethods").set({ isWaiting: false }).where("id", "=", id).execute();
+      else await removeMethod(ctx, userId, id);
+      await notify(ctx, {
+        userId,
+        tab: "Bookings",
+        title: `${label} ${instrument ? "is verified" : "couldn't be verified"}`,
+        body: instrument ? "You can pay with it now." : "It has been removed. Add it again, or use a card.",
+        link: appLink("Bookings", "PaymentMethods"),
+      });
+    });
+  }
 });
 
 export async function paymentsBlockingDeletion(ctx: Context, userId: string): Promise<string | null> {

@@ -1,6 +1,8 @@
 import { appLink } from "@peer-rental/core/links";
 import { formatCents } from "@peer-rental/core/money";
 
+import { HOUR_MS } from "@peer-rental/core/time";
+import { after } from "../../kernel/clock.ts";
 import { lockNames } from "../../db/locks.ts";
 import { defineJob, schedule } from "../../jobs/job.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
@@ -86,6 +88,15 @@ export async function followTransfer(ctx: Context, transfer: Operation): Promise
   if (status === "succeeded") {
     await payout.set({ status: "paid", paidAt: ctx.clock.now() }).execute();
     return tellOwner(ctx, ownerId, { title: `${formatCents(amount)} reached your bank`, body: `For ${title}.` });
+  }
+
+  // The marketplace is at fault here, so the payout stays pending and the owner's bank details are left alone.
+  if (transfer.cause === "balance_short") {
+    const problem = "The processor refused a payout because the marketplace's balance is short. Add funds there.";
+    await raiseFlag(ctx, { kind: "payment", rule: "balance", reason: `${problem} Payouts are tried again every 6 hours.` });
+    const waiting = await payout.set({ transferId: null, status: "pending", paidAt: null }).returning("id").execute();
+    const at = after(ctx.clock.now(), 6 * HOUR_MS);
+    return schedule(ctx, ...waiting.map(({ id }) => ({ job: sendPayout, subject: id, at })));
   }
 
   await payout.set({ status: "failed", paidAt: null }).execute();

@@ -10,6 +10,10 @@ export const useDebts = () => useApiQuery(paymentRoutes.listDebts, {});
 
 export const usePayDebt = () => useApiMutation(paymentRoutes.payDebt, { quiet: true });
 
+export const useWaitingRefunds = () => useApiQuery(paymentRoutes.listWaitingRefunds, {});
+
+export const useDirectRefund = () => useApiMutation(paymentRoutes.directRefund);
+
 export const useLedger = (id: string) => useApiQuery(ledgerRoutes.entries, { params: { id } });
 
 export const useReconciliation = () => useApiQuery(paymentRoutes.reconcile, {});

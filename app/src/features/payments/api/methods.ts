@@ -10,3 +10,5 @@ export const useAddMethod = () => useApiMutation(paymentRoutes.addMethod, { quie
 export const useChooseDefault = () => useApiMutation(paymentRoutes.chooseDefault);
 
 export const useRemoveMethod = () => useApiMutation(paymentRoutes.removeMethod, { quiet: true });
+
+export const useOpenEntryPage = () => useApiMutation(paymentRoutes.openEntryPage, { quiet: true });

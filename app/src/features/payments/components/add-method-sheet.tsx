@@ -10,6 +10,8 @@ const OPTIONS: TokenOption[] = [
   { token: "card_timeout", label: "Card with a slow bank", note: "Times out, then works when you try again" },
   { token: "card_capture_fails", label: "Card that fails at approval", note: "Takes a hold, refuses the charge" },
   { token: "bank_returned", label: "Account that bounces", note: "Pays, then the bank takes it back" },
+  { token: "bank_unverified", label: "Account that needs verifying", note: "Can pay after two days" },
+  { token: "card_dispute_won", label: "Card that disputes half", note: "Disputes after 3 days, and loses after 30" },
 ];
 const CARD_OPTIONS = OPTIONS.filter(({ token }) => token.startsWith("card_"));
 
@@ -28,6 +30,7 @@ export function AddMethodSheet({ cardsOnly, onAdded, onClose }: AddMethodSheetPr
   return (
     <TokenSheet
       title={cardsOnly ? "Add a card" : "Add a payment method"}
+      purpose="payment"
       options={cardsOnly ? CARD_OPTIONS : OPTIONS}
       saving={add}
       onSave={(token) => add.mutate({ body: { token } }, { onSuccess })}

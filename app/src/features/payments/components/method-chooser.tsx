@@ -24,7 +24,7 @@ export function MethodChooser({ value, onChange, label = "Pay with", cardsOnly, 
   const [isAdding, setIsAdding] = useState(false);
   const methods = query.data?.items.filter(({ kind }) => !cardsOnly || kind === "card") ?? [];
 
-  const firstId = (methods.find(({ wasDeclined }) => !wasDeclined) ?? methods[0])?.id;
+  const firstId = (methods.find(({ wasDeclined, isWaiting }) => !wasDeclined && !isWaiting) ?? methods[0])?.id;
   useEffect(() => {
     if (!value && firstId) onChange(firstId);
   }, [value, firstId, onChange]);
@@ -36,11 +36,11 @@ export function MethodChooser({ value, onChange, label = "Pay with", cardsOnly, 
           <>
             {methods.length > 0 && (
               <View role="radiogroup" aria-label={label}>
-                {methods.map(({ id, label, isDefault, wasDeclined }) => (
+                {methods.map(({ id, label, isDefault, wasDeclined, isWaiting }) => (
                   <ChoiceRow
                     key={id}
                     label={label}
-                    note={wasDeclined ? "Declined last time" : isDefault ? "Default" : null}
+                    note={isWaiting ? "Waiting to be verified" : wasDeclined ? "Declined last time" : isDefault ? "Default" : null}
                     selected={id === value}
                     onPress={() => onChange(id)}
                   />

@@ -16,6 +16,8 @@ const TONES: Record<MoneyState, Tone> = {
   offset: "neutral",
   declined: "danger",
   returned: "danger",
+  disputed: "danger",
+  needs_destination: "warning",
 };
 
 const DONE_LABELS: Partial<Record<MoneyEvent["kind"], string>> = {

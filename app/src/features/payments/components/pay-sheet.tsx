@@ -17,6 +17,7 @@ interface PaySheetProps {
   amount: Cents;
   /** The button's words before the amount. */
   actionLabel?: string;
+  methodsLabel?: string;
   cardsOnly?: boolean;
   busy: boolean;
   problem?: string | null;
@@ -55,7 +56,7 @@ export function PaySheet(props: PaySheetProps) {
   );
   return (
     <BottomSheet title={title} eyebrow={<TestModeTag />} footer={footer} onClose={onClose}>
-      <MethodChooser value={methodId} onChange={setMethodId} cardsOnly={cardsOnly} />
+      <MethodChooser value={methodId} onChange={setMethodId} label={props.methodsLabel} cardsOnly={cardsOnly} />
       {typeof children === "function" ? children(methodId) : children}
     </BottomSheet>
   );

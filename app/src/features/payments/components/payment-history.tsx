@@ -2,25 +2,30 @@ import { PagedList } from "@/components/screens/paged-list";
 import { Column } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 
-import { useDebts, usePaymentHistory } from "../api/books";
+import { useDebts, usePaymentHistory, useWaitingRefunds } from "../api/books";
 import { DebtCallout } from "./debt-callout";
 import { MoneyEventLine } from "./money-timeline";
+import { WaitingRefundCallout } from "./waiting-refund-callout";
 import { useOpenSubject } from "./use-open-subject";
 
 export function PaymentHistory() {
   const debts = useDebts().data?.items ?? [];
+  const refunds = useWaitingRefunds().data?.items ?? [];
   const openSubject = useOpenSubject();
   const owed = (
     <Column>
       {debts.map((debt) => (
         <DebtCallout key={debt.id} debt={debt} />
       ))}
+      {refunds.map((refund) => (
+        <WaitingRefundCallout key={refund.id} refund={refund} />
+      ))}
     </Column>
   );
   return (
     <PagedList
       query={usePaymentHistory()}
-      header={debts.length > 0 ? owed : undefined}
+      header={debts.length + refunds.length > 0 ? owed : undefined}
       empty={{
         icon: "receipt-text-outline",
         title: "No payments yet",

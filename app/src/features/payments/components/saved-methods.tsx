@@ -20,7 +20,7 @@ import { GAP, useColors } from "@/lib/theme";
 import { useChooseDefault, usePaymentMethods, useRemoveMethod } from "../api/methods";
 import { AddMethodSheet } from "./add-method-sheet";
 
-function MethodCard({ method: { id, kind, label, isDefault } }: { method: PaymentMethod }) {
+function MethodCard({ method: { id, kind, label, isDefault, isWaiting } }: { method: PaymentMethod }) {
   const chooseDefault = useChooseDefault();
   const remove = useRemoveMethod();
 
@@ -44,6 +44,7 @@ function MethodCard({ method: { id, kind, label, isDefault } }: { method: Paymen
         <Fill gap={4}>
           <Text variant="titleMedium">{label}</Text>
           {kind === "bank" && <Muted>A rental with a deposit also needs a card.</Muted>}
+          {isWaiting && <Tag tone="warning" icon="clock-outline" label="Waiting to be verified" />}
           {isDefault && <Tag label="Default" />}
         </Fill>
         <MoreMenu subject={label} choices={isDefault ? [removal] : [makeDefault, removal]} />

@@ -27,7 +27,7 @@ function BankDetailsSheet({ hadFailed, onClose }: { hadFailed: boolean; onClose:
     onClose();
   });
   return (
-    <TokenSheet
+    <TokenSheet purpose="payout"
       title="Where should we pay you?"
       options={OPTIONS}
       saving={saving}

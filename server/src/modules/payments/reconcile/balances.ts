@@ -8,7 +8,7 @@ import type { Cents } from "@peer-rental/core/money";
 
 import type { Context } from "../../../kernel/context.ts";
 import { selectBalances } from "../../ledger/index.ts";
-import { BATCH, cashOf } from "./lines.ts";
+import { BATCH, WITHHELD, cashOf } from "./lines.ts";
 
 /** Ranges of subjects that cover them all, each with about a batch of operations. */
 async function* subjectRanges(ctx: Context): AsyncGenerator<Expression<boolean>, void, void> {
@@ -37,8 +37,8 @@ export async function addUpBooks(ctx: Context) {
   let operationsCash = 0;
   for await (const inRange of subjectRanges(ctx)) {
     const operations = ctx.db
-      .selectFrom("paymentOperations")
-      .select(({ fn }) => ["kind", "status", fn.sum<Cents>("amount").as("amount")])
+      .selectFrom("paymentOperations as op")
+      .select(({ fn }) => ["kind", "status", fn.sum<Cents>("amount").as("amount"), fn.sum<Cents>(WITHHELD).as("withheld")])
       .where(inRange)
       .groupBy(["kind", "status"]);
     const { posted, moved } = await ctx.db

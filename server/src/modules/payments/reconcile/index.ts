@@ -3,7 +3,7 @@ import { type Difference, MAX_DIFFERENCES, type Reconciliation } from "@peer-ren
 
 import type { Context } from "../../../kernel/context.ts";
 import { addUpBooks } from "./balances.ts";
-import { BATCH, effectOf } from "./lines.ts";
+import { BATCH, describeSides } from "./lines.ts";
 import { type Pair, pairedLines } from "./pairs.ts";
 import { takeSecondLook } from "./second-look.ts";
 
@@ -19,7 +19,8 @@ async function compareOperations(ctx: Context) {
   }
 
   for await (const pair of pairedLines(ctx)) {
-    if (effectOf(pair.ours) !== effectOf(pair.theirs)) suspects.push(pair);
+    const sides = describeSides(pair.ours, pair.theirs);
+    if (sides.ours !== sides.theirs) suspects.push(pair);
     else if (pair.ours) total.compared += 1;
     if (suspects.length === BATCH) await judgeSuspects();
   }

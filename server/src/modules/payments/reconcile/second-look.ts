@@ -7,7 +7,7 @@ import type { Context } from "../../../kernel/context.ts";
 import { subjectOf } from "../../ledger/index.ts";
 import { isOperationId } from "../operations.ts";
 import { readLines } from "../statement.ts";
-import { type Line, cashOf, effectOf, selectOurLines } from "./lines.ts";
+import { type Line, cashOf, describeSides, effectOf, selectOurLines } from "./lines.ts";
 import type { Pair } from "./pairs.ts";
 
 /** An attempt that is still unanswered after this long is a difference. */
@@ -16,7 +16,7 @@ const OVERDUE_MS = HOUR_MS;
 const readWithCircumstances = (ctx: Context, keys: string[]) =>
   selectOurLines(ctx)
     .leftJoin("paymentOperations as parent", "parent.id", "op.parentId")
-    .select(["op.subjectType", "op.subjectId", "op.createdAt", "parent.status as parentStatus"])
+    .select(["op.subjectType", "op.subjectId", "op.createdAt", "op.destination", "parent.status as parentStatus"])
     .select(({ exists, selectFrom }) =>
       exists(
         selectFrom("paymentOperations as child")
@@ -31,8 +31,8 @@ const readWithCircumstances = (ctx: Context, keys: string[]) =>
 
 type OurLine = Awaited<ReturnType<typeof readWithCircumstances>>[number];
 
-const isAwaited = ({ status, createdAt, parentStatus }: OurLine, now: Date) =>
-  status === "open" && (createdAt > after(now, -OVERDUE_MS) || parentStatus === "pending");
+const isAwaited = ({ status, createdAt, parentStatus, destination }: OurLine, now: Date) =>
+  status === "open" && (createdAt > after(now, -OVERDUE_MS) || parentStatus === "pending" || destination === "asked");
 
 /** An unanswered capture or release explains a hold that has ended only at the provider. */
 const isEnding = (ours: OurLine, theirs?: Line) =>
@@ -41,8 +41,9 @@ const isEnding = (ours: OurLine, theirs?: Line) =>
 const byKey = <Row extends Line>(lines: Row[]) => new Map(lines.map((line) => [line.key, line]));
 
 /**
- * The walk reads the two sides at different moments, so what it finds unequal may only have been moving. This reads
- * the provider again and then our side again. If ours is as the walk saw it, it stood so while the provider answered.
+ * The first pass reads the two sides at different moments, so a mismatch may only be a payment in progress. This reads
+ * the provider again, and then our side. If our side has not changed since the first pass, it was the same while the
+ * provider answered, so a mismatch is real.
  */
 export async function takeSecondLook(ctx: Context, suspects: Pair[]) {
   const found = { differences: [] as Difference[], compared: 0, inFlight: 0, cashGap: 0 };
@@ -53,9 +54,9 @@ export async function takeSecondLook(ctx: Context, suspects: Pair[]) {
 
   for (const { key, ours: atFirst } of suspects) {
     const [ours, theirs] = [ourLines.get(key), theirLines.get(key)];
-    const sides = { ours: effectOf(ours), theirs: effectOf(theirs) };
+    const sides = describeSides(ours, theirs);
     const agree = sides.ours === sides.theirs || (ours && isEnding(ours, theirs));
-    const isMoving = !agree && (sides.ours !== effectOf(atFirst) || (ours && isAwaited(ours, ctx.clock.now())));
+    const isMoving = !agree && (effectOf(ours) !== effectOf(atFirst) || (ours && isAwaited(ours, ctx.clock.now())));
     if (ours) found[isMoving ? "inFlight" : "compared"] += 1;
     if (agree || isMoving) continue;
     found.differences.push({ key, subject: ours ? subjectOf(ours) : null, ...sides });

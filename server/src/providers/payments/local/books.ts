@@ -4,7 +4,7 @@ import type { TestToken } from "@peer-rental/core/payments";
 import { DAY_MS } from "@peer-rental/core/time";
 
 import { after } from "../../../kernel/clock.ts";
-import type { Answer, OperationKind } from "../provider.ts";
+import type { Answer, DeclineCause, Dispute, OperationKind } from "../provider.ts";
 
 interface OperationsTable {
   key: string;
@@ -12,13 +12,18 @@ interface OperationsTable {
   request: string;
   kind: OperationKind;
   customerId: string;
+  instrumentId: string;
   token: TestToken;
   parentKey: string | null;
   amount: number;
   refusal: string | null;
+  cause: DeclineCause | null;
   expiresAt: Date | null;
   settlesAt: Date | null;
   returnsAt: Date | null;
+  disputed: Generated<number>;
+  disputedAt: Date | null;
+  disputeWonAt: Date | null;
   ended: Generated<boolean>;
   refunded: Generated<number>;
   calls: Generated<number>;
@@ -35,6 +40,11 @@ export const STATE_COLUMNS = [
   "settlesAt",
   "returnsAt",
   "ended",
+  "instrumentId",
+  "cause",
+  "disputed",
+  "disputedAt",
+  "disputeWonAt",
 ] as const;
 export type OperationState = Pick<BookedOperation, (typeof STATE_COLUMNS)[number]>;
 
@@ -46,6 +56,8 @@ export type Books = Kysely<{
     token: TestToken;
     isForPayouts: boolean;
     removed: Generated<boolean>;
+    /** Null if it needs no verifying. */
+    verifiedAt: Date | null;
   };
   providerOperations: OperationsTable;
   providerNotices: { id: string; key: string; dueAt: Date };
@@ -56,15 +68,25 @@ export const RETURN_WINDOW_MS = 2 * DAY_MS;
 
 export const countCall = { calls: sql<number>`provider_operations.calls + 1` };
 
-/** Settlements and returns are dated when an operation is booked, so its state is a function of the time. */
+function disputeAt({ disputed, disputedAt, disputeWonAt }: OperationState, now: Date): Dispute | undefined {
+  if (!disputedAt || disputedAt > now || disputed === 0) return undefined;
+  return { amount: disputed, isWon: disputeWonAt !== null && disputeWonAt <= now };
+}
+
+export function withheldAt(operation: OperationState, now: Date): number {
+  const dispute = disputeAt(operation, now);
+  return dispute && !dispute.isWon ? dispute.amount : 0;
+}
+
+/** Settlements, returns and disputes are dated when an operation is booked, so its state is a function of the time. */
 export function answerAt(operation: OperationState, now: Date): Exclude<Answer, { status: "unknown" }> {
   const { refusal, kind, expiresAt, settlesAt, returnsAt } = operation;
-  if (refusal) return { status: "declined", reason: refusal };
+  if (refusal) return { status: "declined", reason: refusal, cause: operation.cause ?? undefined };
   if (returnsAt && returnsAt <= now) {
     const reason = kind === "payout" ? "The bank sent the transfer back." : "The bank took the payment back.";
     return { status: "declined", reason };
   }
-  if (!settlesAt) return { status: "succeeded", expiresAt: expiresAt ?? undefined };
+  if (!settlesAt) return { status: "succeeded", expiresAt: expiresAt ?? undefined, dispute: disputeAt(operation, now) };
   if (now < settlesAt) return { status: "pending", checkAt: settlesAt };
   const finalAt = after(settlesAt, RETURN_WINDOW_MS);
   return { status: "succeeded", checkAt: now < finalAt ? finalAt : undefined };

@@ -2,7 +2,7 @@ import { mapPage, toPage } from "../../../db/paging.ts";
 import { type Db, anyOf } from "../../../db/schema.ts";
 import type { Clock } from "../../../kernel/clock.ts";
 import type { PaymentsProvider, StatementLine } from "../provider.ts";
-import { type Books, type OperationState, STATE_COLUMNS, answerAt } from "./books.ts";
+import { type Books, type OperationState, STATE_COLUMNS, answerAt, withheldAt } from "./books.ts";
 import { instrumentCalls } from "./instruments.ts";
 import { moneyCalls } from "./money.ts";
 
@@ -10,9 +10,9 @@ const STATEMENT_PAGE = 1000;
 const NOTICES_AT_ONCE = 100;
 
 function toLine(operation: OperationState, now: Date): StatementLine {
-  const { key, kind, amount, refusal, ended, expiresAt } = operation;
+  const { key, kind, amount, refusal, ended, expiresAt, instrumentId } = operation;
   const isHeld = !refusal && !ended && expiresAt !== null && expiresAt > now;
-  return { key, kind, amount, isHeld, status: answerAt(operation, now).status };
+  return { key, kind, amount, isHeld, instrumentId, withheld: withheldAt(operation, now), status: answerAt(operation, now).status };
 }
 
 /** A processor that moves no real money. It keeps books of its own, written apart from the product's transactions. */
@@ -23,7 +23,7 @@ export function createLocalProvider(parts: { db: Db; clock: Clock; newId: () => 
 
   return {
     isTestMode: true,
-    ...instrumentCalls(books, newId),
+    ...instrumentCalls(books, clock, newId),
     ...moneyCalls(books, clock),
 
     async lookUp(keys) {
