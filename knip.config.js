@@ -16,7 +16,13 @@ export default {
     core: { includeEntryExports: true },
     // A module's tables reach the compiler by declaration merging, with no import.
     server: {
-      entry: ["src/cli.ts", "src/modules/calendar/ical/worker.ts", "src/modules/*/tables.ts", "test/**/*.test.ts", "test/payments/remote/*.{js,ts}"],
+      entry: [
+        "src/cli.ts",
+        "src/modules/calendar/ical/worker.ts",
+        "src/modules/*/tables.ts",
+        "test/**/*.test.ts",
+        "test/payments/remote/*.{js,ts}",
+      ],
     },
     app: { entry: ["src/**/*.web.{ts,tsx}", "babel.config.js", "src/testing/fake-{maps,socket}.{ts,tsx}"] },
   },

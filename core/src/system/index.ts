@@ -23,8 +23,12 @@ export const systemRoutes = {
     topic: "system",
     summary: "Read the marketplace's name, its support contact and the ways to sign in",
     access: "public",
-    response: z.object({ name: z.string(), supportContact: z.string().nullable(), signInBy: z.array(channelSchema), /** No real money moves. */
- isTestMode: z.boolean(), /** Cards and accounts are entered on the processor's own page. */
- hasEntryPage: z.boolean() }),
+    response: z.object({
+      name: z.string(),
+      supportContact: z.string().nullable(),
+      signInBy: z.array(channelSchema) /** No real money moves. */,
+      isTestMode: z.boolean() /** Cards and accounts are entered on the processor's own page. */,
+      hasEntryPage: z.boolean(),
+    }),
   }),
 };

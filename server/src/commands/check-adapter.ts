@@ -14,7 +14,8 @@ export const checkAdapterCommand = () =>
       if (!file) throw new StartupError("Name the adapter's module, or set PAYMENTS_ADAPTER.");
       const kit = await (await loadAdapter(file)).createTestKit?.(environment);
       if (!kit) throw new StartupError(`${file} must export createTestKit to be checked.`);
-      if (!kit.provider.isTestMode) throw new StartupError("The checks move money, so they need a provider in test mode.");
+      if (!kit.provider.isTestMode)
+        throw new StartupError("The checks move money, so they need a provider in test mode.");
 
       const { CONTRACT } = await import("../providers/payments/contract/checks.ts");
       let failed = 0;

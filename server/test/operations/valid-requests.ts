@@ -2,6 +2,7 @@ import { referenceOf } from "@peer-rental/core/text";
 import { addDays } from "@peer-rental/core/time";
 
 import { unsubscribePath } from "../../src/modules/notices/unsubscribing.ts";
+import { strandRefund } from "../payments/harness.ts";
 import { book, bringTo, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { addMethod } from "../support/payments.ts";
@@ -221,6 +222,7 @@ const RECIPES: [RegExp, Recipe][] = [
     },
   ],
   [/\/sales\/:id/, sale],
+  [/\/refunds\/:id/, async (s) => ({ as: s.renter, id: (await strandRefund(s.server, s.renter)).id })],
   [
     /\/debts\/:id/,
     async (s) => {

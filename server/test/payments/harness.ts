@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { inTransaction } from "../../src/kernel/context.ts";
 import * as payments from "../../src/modules/payments/index.ts";
+import { refresh } from "../../src/modules/payments/perform.ts";
 import { payOwner } from "../../src/modules/payouts/index.ts";
 import { addMethod, providerTotals } from "../support/payments.ts";
 import type { TestServer, TestUser } from "../support/server.ts";
@@ -63,4 +64,15 @@ export async function openDeal(server: TestServer, parties: Parties = {}) {
     },
     totals: () => providerTotals(server, payer),
   };
+}
+
+/** Gives the payer a refund that waits for a destination. It ages the debit at the provider, and moves no clock. */
+export async function strandRefund(server: TestServer, payer: TestUser) {
+  const deal = await openDeal(server, { token: "bank_ok", payer });
+  const debit = await deal.charge(5000);
+  const settlesAt = new Date(server.ctx.clock.now().getTime() - 100 * 86_400_000);
+  await server.ctx.db.updateTable("providerOperations").set({ settlesAt }).where("key", "=", debit.id).execute();
+  await refresh(server.ctx, debit);
+  await deal.refund(5000);
+  return (await payer.get("/refunds/waiting")).items[0];
 }

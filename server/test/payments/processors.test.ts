@@ -11,7 +11,8 @@ const server = serverForSuite();
 
 const debtsOf = async (user) => (await user.get("/debts")).items;
 const noticesOf = async (user) => (await user.get("/notices")).items.map(({ title }) => title);
-const openFlags = async () => (await server.ctx.db.selectFrom("flags").selectAll().where("status", "=", "open").execute());
+const openFlags = async () =>
+  await server.ctx.db.selectFrom("flags").selectAll().where("status", "=", "open").execute();
 const paidBy = async (user) => {
   const { captured, refunded } = await providerTotals(server, user);
   return captured - refunded;
@@ -106,7 +107,10 @@ test("a new bank account shows as waiting, and pays only once it is verified", a
   const methodId = await addMethod(renter, "bank_unverified");
   expect((await renter.get("/payment-methods")).items).toMatchObject([{ isWaiting: true }]);
   const { status, body } = await renter.try.post("/checkout", await orderFor(renter, [item], methodId));
-  expect([status, body.errors]).toEqual([422, [{ path: "paymentMethodId", message: expect.stringMatching(/verified/) }]]);
+  expect([status, body.errors]).toEqual([
+    422,
+    [{ path: "paymentMethodId", message: expect.stringMatching(/verified/) }],
+  ]);
 
   await server.skip({ days: 2, hours: 1 });
   expect((await noticesOf(renter))[0]).toMatch(/is verified$/);
@@ -122,7 +126,9 @@ test("money that went to another account is listed, and the nightly check flags 
     .set({ instrumentId: "another_account" })
     .where((where) => where.and({ customerId: deal.owner.id, kind: "payout" }))
     .execute();
-  expect(await brokenInvariants(server.ctx)).toEqual([expect.stringMatching(/payout, pending, account another_account/)]);
+  expect(await brokenInvariants(server.ctx)).toEqual([
+    expect.stringMatching(/payout, pending, account another_account/),
+  ]);
 
   await server.skip({ days: 1 });
   await server.skip({ days: 1 });

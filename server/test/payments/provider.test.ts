@@ -4,8 +4,8 @@ import { describe, expect, test } from "vitest";
 
 import { DAY_MS } from "@peer-rental/core/time";
 
-import { createLocalProvider } from "../../src/providers/payments/index.ts";
 import { CONTRACT } from "../../src/providers/payments/contract/checks.ts";
+import { createLocalProvider } from "../../src/providers/payments/index.ts";
 import { serverForSuite } from "../support/server.ts";
 
 const server = serverForSuite();

@@ -71,10 +71,11 @@ function onOwnersRecords({ listing, block, editId, priceEditId, source, service,
   ];
 }
 
-function onRentersRecords({ card, project, listing, debt, outsider }: Scene): Attempt[] {
+function onRentersRecords({ card, project, listing, debt, refund, outsider }: Scene): Attempt[] {
   const item = { id: project.id, itemId: project.items[0].id };
   return [
     ...on({ id: card }, "/payment-methods/:id", { "POST /default": null, DELETE: null }),
+    ...on(refund, "/refunds/:id", { "POST /destination": { paymentMethodId: outsider.card } }),
     ...on(debt, "/debts/:id", { "POST /pay": { paymentMethodId: outsider.card, expectedTotal: debt.outstanding } }),
     { route: "POST /checkout", body: { ...outsider.order, projectId: project.id } },
     { route: "PUT /projects/:id/items/:itemId", params: item, body: days("07-02") },

@@ -1,3 +1,4 @@
+import { strandRefund } from "../payments/harness.ts";
 import { book, bringTo, orderFor } from "../support/bookings.ts";
 import { calendarFile, days, importCalendar, readCalendar, stay } from "../support/calendar.ts";
 import { createListing, listingFields } from "../support/listings.ts";
@@ -51,7 +52,7 @@ async function runUpDebt(server: TestServer, owner: TestUser, listingId: string)
   const booking = await book(debtor, { listingId }, await addMethod(debtor, "bank_returned"));
   await bringTo("approved", owner, booking);
   await server.skip({ days: 10 });
-  return { debtor, debt: (await debtor.get("/debts")).items[0] };
+  return { debtor, debt: (await debtor.get("/debts")).items[0], refund: await strandRefund(server, debtor) };
 }
 
 /** The outsider has records of their own, so that they can also slip another's id in beside one of theirs. */

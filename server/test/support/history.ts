@@ -19,9 +19,9 @@ export function addFinishedRentals(server: TestServer, first: number, last: numb
         ) steps (step, parent, kind, purpose, amount, lapse)
         returning *
       ), statement as (
-        insert into provider_operations (key, request, kind, customer_id, token, parent_key, amount, expires_at,
+        insert into provider_operations (key, request, kind, customer_id, instrument_id, token, parent_key, amount, expires_at,
           settles_at, ended)
-        select id, id, kind, user_id, 'card_ok', parent_id, amount, expires_at,
+        select id, id, kind, user_id, instrument_id, 'card_ok', parent_id, amount, expires_at,
           case when kind = 'payout' then created_at end, kind = 'hold'
         from operations
       ), entries as (

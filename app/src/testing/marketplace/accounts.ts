@@ -1,5 +1,6 @@
-import { accountRoutes, signInRoutes } from "@peer-rental/core/accounts";
+import { CHANNELS, accountRoutes, signInRoutes } from "@peer-rental/core/accounts";
 import { paymentRoutes } from "@peer-rental/core/payments";
+import { DEFAULT_MARKETPLACE_NAME, systemRoutes } from "@peer-rental/core/system";
 
 import { SAMPLE_PLACE, insert, newId, records, serve, userOf } from "./records";
 
@@ -11,10 +12,22 @@ const methodsOf = (user) => records.methods.filter(({ userId }) => userId === us
 export function addMethod(user, token = "card_ok") {
   const kind = token.startsWith("bank") ? "bank" : "card";
   const label = kind === "bank" ? "Checking" : "Card ending 4242";
-  return insert(records.methods, { userId: user.id, token, kind, label, isWaiting: false, isDefault: methodsOf(user).length === 0 });
+  return insert(records.methods, {
+    userId: user.id,
+    token,
+    kind,
+    label,
+    isWaiting: false,
+    isDefault: methodsOf(user).length === 0,
+  });
 }
 
 export const accountHandlers = [
+  serve(systemRoutes.marketplace, () => ({
+    name: DEFAULT_MARKETPLACE_NAME,
+    signInBy: [...CHANNELS],
+    isTestMode: true,
+  })),
   serve(signInRoutes.sendCode, ({ body }) => ({ contact: body.contact, channel: "email" })),
   // Any code will do, as in the demo.
   serve(signInRoutes.signIn, ({ body: { contact } }) => {

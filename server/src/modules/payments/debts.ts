@@ -4,8 +4,8 @@ import { notFound } from "@peer-rental/core/api";
 import { appLink } from "@peer-rental/core/links";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 import type { Debt } from "@peer-rental/core/payments";
-
 import { sumOf } from "@peer-rental/core/pricing";
+
 import type { Db } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag } from "../moderation/index.ts";

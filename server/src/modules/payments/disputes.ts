@@ -58,14 +58,21 @@ async function payBack(ctx: Context, charge: Operation): Promise<Operation[]> {
     kind: "dispute_won",
     subject: subjectOf(charge),
     memo: title,
-    postings: [debit("cash", disputed), credit("receivable", ended, userId), credit("refunds_payable", madeGood, userId)],
+    postings: [
+      debit("cash", disputed),
+      credit("receivable", ended, userId),
+      credit("refunds_payable", madeGood, userId),
+    ],
   });
   await reduceDebt(ctx, id, ended);
   await notify(ctx, {
     userId,
     tab: "Bookings",
     title: `Your bank has closed the dispute over ${title}`,
-    body: madeGood > 0 ? `We are sending back the ${formatCents(madeGood)} that you had made good.` : "You owe nothing for it.",
+    body:
+      madeGood > 0
+        ? `We are sending back the ${formatCents(madeGood)} that you had made good.`
+        : "You owe nothing for it.",
     link: appLink("Bookings", "PaymentHistory"),
   });
 
@@ -77,5 +84,8 @@ async function payBack(ctx: Context, charge: Operation): Promise<Operation[]> {
     ...{ purpose: "debt", subjectType: "debt", subjectId: id },
   });
   const refunds = [refundOn(payment ?? charge, toCard), refundOn(charge, madeGood - toCard)];
-  return recordOperations(ctx, refunds.filter(({ amount }) => amount > 0));
+  return recordOperations(
+    ctx,
+    refunds.filter(({ amount }) => amount > 0),
+  );
 }

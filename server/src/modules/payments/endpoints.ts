@@ -1,3 +1,4 @@
+import { ApiError } from "@peer-rental/core/api";
 import { paymentRoutes } from "@peer-rental/core/payments";
 
 import { endpoint, slowEndpoint } from "../../http/endpoint.ts";
@@ -5,9 +6,8 @@ import { paymentHistory } from "./activity.ts";
 import { listDebts } from "./debts.ts";
 import { showMethods } from "./methods.ts";
 import { payDebt } from "./pay-debt.ts";
-import { reconcile } from "./reconcile/index.ts";
-import { ApiError } from "@peer-rental/core/api";
 import { performOperations } from "./perform.ts";
+import { reconcile } from "./reconcile/index.ts";
 import { directRefund, listWaitingRefunds } from "./rerouting.ts";
 import { providerTotals } from "./statement.ts";
 import { chooseDefaultMethod, registerInstrument, removeMethod, saveMethod } from "./wallet.ts";
@@ -47,7 +47,8 @@ export const paymentEndpoints = [
   endpoint(paymentRoutes.directRefund, async (ctx, { user, params, body }) => {
     const refund = await directRefund(ctx, user.id, params.id, body.paymentMethodId);
     const [sent] = await performOperations(ctx, [refund]);
-    if (sent?.status === "declined") throw new ApiError(402, "payment_declined", `${sent.reason} Choose another method.`);
+    if (sent?.status === "declined")
+      throw new ApiError(402, "payment_declined", `${sent.reason} Choose another method.`);
     return {};
   }),
   endpoint(paymentRoutes.reconcile, (ctx) => reconcile(ctx)),

@@ -49,7 +49,8 @@ function concernsCaller({ kind, isCharge, releasing }: Operation, from?: Operati
   return kind === "hold" && from === "open" && !isCharge && !releasing;
 }
 
-export const isNews = ({ operation, verdict }: Heard): boolean => nextStatus(operation, verdict) !== null || newDispute(operation, verdict) !== undefined;
+export const isNews = ({ operation, verdict }: Heard): boolean =>
+  nextStatus(operation, verdict) !== null || newDispute(operation, verdict) !== undefined;
 
 export function lookAgainLater(ctx: Context, unchanged: Heard[]): Promise<void> {
   const looks = unchanged.flatMap(({ operation, verdict }) => {

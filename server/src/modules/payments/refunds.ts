@@ -8,12 +8,7 @@ import { idsOf } from "../../kernel/rows.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { credit, debit, isPosted, lockMoney, postEntry, subjectTotals } from "../ledger/index.ts";
 import { releaseRefundedTax } from "../tax/index.ts";
-import {
-  drawnOn,
-  outcomeOf,
-  recordOperations,
-  subjectOperations,
-} from "./operations.ts";
+import { drawnOn, outcomeOf, recordOperations, subjectOperations } from "./operations.ts";
 import { subjectDebts } from "./refused-charges.ts";
 import type { NewOperation, Operation } from "./tables.ts";
 
@@ -94,4 +89,3 @@ export function recordRefund(ctx: Context, request: RefundRequest): Promise<Cent
     return refunded;
   });
 }
-

@@ -1,15 +1,15 @@
 import { conflict, invalid, notFound } from "@peer-rental/core/api";
+import { appLink } from "@peer-rental/core/links";
 import { MAX_PAYMENT_METHODS } from "@peer-rental/core/payments";
+import { HOUR_MS } from "@peer-rental/core/time";
 
 import { lockNames } from "../../db/locks.ts";
 import { type Job, defineJob, schedule } from "../../jobs/job.ts";
+import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import type { Instrument } from "../../providers/payments/index.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { updateUser } from "../accounts/index.ts";
-import { appLink } from "@peer-rental/core/links";
-import { HOUR_MS } from "@peer-rental/core/time";
-import { after } from "../../kernel/clock.ts";
 import { notify } from "../notices/index.ts";
 import { listDebts } from "./debts.ts";
 import { screenMethod } from "./fraud.ts";
@@ -133,7 +133,8 @@ export const checkWaitingMethods: Job = defineJob("payments.check-methods", asyn
     const instrument = instruments.find(({ id }) => id === instrumentId);
     await changeWallet(ctx, userId, async (ctx) => {
       if (instrument?.isWaiting) return checkAgainLater(ctx, userId);
-      if (instrument) await ctx.db.updateTable("paymentMethods").set({ isWaiting: false }).where("id", "=", id).execute();
+      if (instrument)
+        await ctx.db.updateTable("paymentMethods").set({ isWaiting: false }).where("id", "=", id).execute();
       else await removeMethod(ctx, userId, id);
       await notify(ctx, {
         userId,

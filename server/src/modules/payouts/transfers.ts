@@ -1,10 +1,10 @@
 import { appLink } from "@peer-rental/core/links";
 import { formatCents } from "@peer-rental/core/money";
-
 import { HOUR_MS } from "@peer-rental/core/time";
-import { after } from "../../kernel/clock.ts";
+
 import { lockNames } from "../../db/locks.ts";
 import { defineJob, schedule } from "../../jobs/job.ts";
+import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
 import { raiseFlag } from "../moderation/index.ts";
@@ -93,7 +93,11 @@ export async function followTransfer(ctx: Context, transfer: Operation): Promise
   // The marketplace is at fault here, so the payout stays pending and the owner's bank details are left alone.
   if (transfer.cause === "balance_short") {
     const problem = "The processor refused a payout because the marketplace's balance is short. Add funds there.";
-    await raiseFlag(ctx, { kind: "payment", rule: "balance", reason: `${problem} Payouts are tried again every 6 hours.` });
+    await raiseFlag(ctx, {
+      kind: "payment",
+      rule: "balance",
+      reason: `${problem} Payouts are tried again every 6 hours.`,
+    });
     const waiting = await payout.set({ transferId: null, status: "pending", paidAt: null }).returning("id").execute();
     const at = after(ctx.clock.now(), 6 * HOUR_MS);
     return schedule(ctx, ...waiting.map(({ id }) => ({ job: sendPayout, subject: id, at })));

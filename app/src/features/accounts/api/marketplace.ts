@@ -10,7 +10,13 @@ import { absoluteUrl } from "@/lib/server-address";
 
 keepOnDevice(systemRoutes.marketplace);
 
-const UNTIL_KNOWN = { name: DEFAULT_MARKETPLACE_NAME, supportContact: null, signInBy: [...CHANNELS], isTestMode: false, hasEntryPage: false };
+const UNTIL_KNOWN = {
+  name: DEFAULT_MARKETPLACE_NAME,
+  supportContact: null,
+  signInBy: [...CHANNELS],
+  isTestMode: false,
+  hasEntryPage: false,
+};
 
 /** The operator's settings. The defaults stand in while they load. */
 export const useMarketplace = () =>

@@ -40,7 +40,15 @@ export function MethodChooser({ value, onChange, label = "Pay with", cardsOnly, 
                   <ChoiceRow
                     key={id}
                     label={label}
-                    note={isWaiting ? "Waiting to be verified" : wasDeclined ? "Declined last time" : isDefault ? "Default" : null}
+                    note={
+                      isWaiting
+                        ? "Waiting to be verified"
+                        : wasDeclined
+                          ? "Declined last time"
+                          : isDefault
+                            ? "Default"
+                            : null
+                    }
                     selected={id === value}
                     onPress={() => onChange(id)}
                   />

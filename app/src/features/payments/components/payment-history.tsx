@@ -5,8 +5,8 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { useDebts, usePaymentHistory, useWaitingRefunds } from "../api/books";
 import { DebtCallout } from "./debt-callout";
 import { MoneyEventLine } from "./money-timeline";
-import { WaitingRefundCallout } from "./waiting-refund-callout";
 import { useOpenSubject } from "./use-open-subject";
+import { WaitingRefundCallout } from "./waiting-refund-callout";
 
 export function PaymentHistory() {
   const debts = useDebts().data?.items ?? [];

@@ -52,8 +52,16 @@ function EntryPageSheet({ title, purpose, saving, onSave, onClose }: TokenSheetP
   const footer = (
     <>
       {problem && <ProblemText>{messageOf(problem)}</ProblemText>}
-      <PillButton kind={isOpened ? "outlined" : "filled"} icon="open-in-new" label={error ? "Try again" : "Open the secure page"} busy={isPending} onPress={open} />
-      {page && isOpened && <PillButton label="Save" icon="lock" busy={saving.isPending} onPress={() => onSave(page.token)} />}
+      <PillButton
+        kind={isOpened ? "outlined" : "filled"}
+        icon="open-in-new"
+        label={error ? "Try again" : "Open the secure page"}
+        busy={isPending}
+        onPress={open}
+      />
+      {page && isOpened && (
+        <PillButton label="Save" icon="lock" busy={saving.isPending} onPress={() => onSave(page.token)} />
+      )}
     </>
   );
   return (

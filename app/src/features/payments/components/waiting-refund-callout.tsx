@@ -26,7 +26,11 @@ export function WaitingRefundCallout({ refund: { id, title, amount } }: { refund
         tone="warning"
         title={`Where should we send ${formatCents(amount)}?`}
         message={`Your payment for ${title} is too old to refund the way it came.`}
-        action={{ label: "Choose", spokenLabel: `Choose where the refund for ${title} goes`, onPress: () => setIsChoosing(true) }}
+        action={{
+          label: "Choose",
+          spokenLabel: `Choose where the refund for ${title} goes`,
+          onPress: () => setIsChoosing(true),
+        }}
       />
       <PaySheet
         visible={isChoosing}

@@ -27,7 +27,8 @@ function BankDetailsSheet({ hadFailed, onClose }: { hadFailed: boolean; onClose:
     onClose();
   });
   return (
-    <TokenSheet purpose="payout"
+    <TokenSheet
+      purpose="payout"
       title="Where should we pay you?"
       options={OPTIONS}
       saving={saving}

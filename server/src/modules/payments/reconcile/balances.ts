@@ -38,7 +38,12 @@ export async function addUpBooks(ctx: Context) {
   for await (const inRange of subjectRanges(ctx)) {
     const operations = ctx.db
       .selectFrom("paymentOperations as op")
-      .select(({ fn }) => ["kind", "status", fn.sum<Cents>("amount").as("amount"), fn.sum<Cents>(WITHHELD).as("withheld")])
+      .select(({ fn }) => [
+        "kind",
+        "status",
+        fn.sum<Cents>("amount").as("amount"),
+        fn.sum<Cents>(WITHHELD).as("withheld"),
+      ])
       .where(inRange)
       .groupBy(["kind", "status"]);
     const { posted, moved } = await ctx.db

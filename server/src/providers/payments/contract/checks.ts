@@ -60,7 +60,10 @@ export const CONTRACT: Record<string, (kit: ProviderTestKit) => Promise<void>> =
     const keysOf = (lines: { key: string }[]) => lines.map(({ key }) => key);
     assert.deepEqual(keysOf(await lines()), keys);
     const some = keys.slice(2, 4);
-    assert.deepEqual(keysOf((await kit.provider.statement({ keys: [randomUUID(), ...some.toReversed()] })).items), some);
+    assert.deepEqual(
+      keysOf((await kit.provider.statement({ keys: [randomUUID(), ...some.toReversed()] })).items),
+      some,
+    );
   },
 
   async "a statement's line names its account"(kit) {
@@ -99,7 +102,9 @@ export const CONTRACT: Record<string, (kit: ProviderTestKit) => Promise<void>> =
     assert.deepEqual(answers.map(({ status }) => status).sort(), ["declined", "succeeded"]);
   },
 
-  async "a bank debit is pending, can't be refunded until it settles, and gives a notice until that is acknowledged"(kit) {
+  async "a bank debit is pending, can't be refunded until it settles, and gives a notice until that is acknowledged"(
+    kit,
+  ) {
     const { charge, refund, lookUp, noticesOf } = await newCustomer(kit, "bank_ok");
     const debit = await charge(1000);
     assertHas(debit, { status: "pending" });

@@ -12,7 +12,15 @@ const NOTICES_AT_ONCE = 100;
 function toLine(operation: OperationState, now: Date): StatementLine {
   const { key, kind, amount, refusal, ended, expiresAt, instrumentId } = operation;
   const isHeld = !refusal && !ended && expiresAt !== null && expiresAt > now;
-  return { key, kind, amount, isHeld, instrumentId, withheld: withheldAt(operation, now), status: answerAt(operation, now).status };
+  return {
+    key,
+    kind,
+    amount,
+    isHeld,
+    instrumentId,
+    withheld: withheldAt(operation, now),
+    status: answerAt(operation, now).status,
+  };
 }
 
 /** A processor that moves no real money. It keeps books of its own, written apart from the product's transactions. */

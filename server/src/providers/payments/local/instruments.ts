@@ -1,7 +1,6 @@
 import { createHash } from "node:crypto";
 
 import { TEST_TOKENS, type TestToken } from "@peer-rental/core/payments";
-
 import { DAY_MS } from "@peer-rental/core/time";
 
 import { type Clock, after } from "../../../kernel/clock.ts";

@@ -61,5 +61,8 @@ export function refundTerms(
 export function afterRefund(capture: BookedOperation, amount: number, now: Date) {
   const refunded = capture.refunded + amount;
   const isYetToDispute = capture.disputedAt !== null && capture.disputedAt > now;
-  return { refunded, disputed: isYetToDispute ? Math.min(capture.disputed, capture.amount - refunded) : capture.disputed };
+  return {
+    refunded,
+    disputed: isYetToDispute ? Math.min(capture.disputed, capture.amount - refunded) : capture.disputed,
+  };
 }
