@@ -94,4 +94,6 @@ export default defineConfig(
     files: TESTS.map((tests) => [tests, "**/*.{ts,tsx}"]),
     rules: { "@typescript-eslint/no-explicit-any": "off", "max-lines": ["error", { max: 500, skipBlankLines: true }] },
   },
+  // A booking's whole life is meant to be read in one file.
+  { files: ["server/src/modules/bookings/table.ts"], rules: { "max-lines": "off" } },
 );

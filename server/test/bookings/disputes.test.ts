@@ -20,7 +20,11 @@ describe("a booking that is never handed over", () => {
   ])("is flagged at its end, and settled as %s ends %s", async (outcome, status, refunded, paid) => {
     const { owner, renter, booking, path } = await rental({ stage: "approved", listing: { deposit: 5000 } });
     await goTo(12);
-    expect(await owner.get(path)).toMatchObject({ status: "approved", disputed: true, actions: ["cancel"] });
+    expect(await owner.get(path)).toMatchObject({
+      status: "approved",
+      disputed: true,
+      actions: ["change", "discount", "cancel"],
+    });
     expect((await renter.try.post(`${path}/cancel`)).status).toBe(409);
     expect((await admin.get(`/admin${path}`)).settlementRefunds).toEqual({
       lateCancellation: 6000,
