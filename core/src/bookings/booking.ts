@@ -2,9 +2,8 @@ import { z } from "zod";
 
 import { personSchema } from "../accounts/index.ts";
 import { idSchema, instantSchema } from "../api/index.ts";
-import { ratesSchema } from "../listings/index.ts";
 import { centsSchema } from "../money/index.ts";
-import { totalsSchema } from "../pricing/index.ts";
+import { tariffSchema, totalsSchema } from "../pricing/index.ts";
 import { changeEffectSchema, changeSchema } from "./changes.ts";
 import { extraChargeSchema } from "./extra-charges.ts";
 
@@ -95,7 +94,7 @@ export type DepositState = z.infer<typeof depositStateSchema>;
 const lineStatusSchema = z.enum(["waiting", "out", "reported", "returned", "lost", "dropped"]);
 export type LineStatus = z.infer<typeof lineStatusSchema>;
 
-const bookingLineSchema = ratesSchema.extend({
+const bookingLineSchema = tariffSchema.extend({
   id: idSchema,
   listingId: idSchema,
   title: z.string(),
@@ -116,7 +115,9 @@ const bookingLineSchema = ratesSchema.extend({
   deliveryAddress: z.string().nullable(),
   taxPercent: z.number(),
   /** For the owner, and for the renter from approval until the booking ends. */
-  pickup: z.object({ address: z.string(), lat: z.number(), lng: z.number() }).nullable(),
+  pickup: z.object({ address: z.string(), lat: z.number(), lng: z.number(), instructions: z.string() }).nullable(),
+  /** The owner's terms as the renter accepted them. Empty if there were none. */
+  rentalTerms: z.string(),
   tracked: z.boolean(),
   handedOverAt: instantSchema.nullable(),
   /** When its late time stopped counting. */

@@ -1,4 +1,3 @@
-import type { Rates } from "../listings/index.ts";
 import type { Cents } from "../money/index.ts";
 import type { Span } from "../time/index.ts";
 import { cheapestCover } from "./cover.ts";
@@ -14,8 +13,7 @@ export interface SpanPrice {
 }
 
 /** The cheapest way to pay for a span by the hour, day, week and month. Hours are on the wall clock, rounded up. */
-export function priceSpan(rates: Rates & Partial<Tariff>, span: Span): SpanPrice {
-  const tariff = { rateMonth: null, weekdayRates: {}, datePrices: [], ...rates };
+export function priceSpan(tariff: Tariff, span: Span): SpanPrice {
   const cover = cheapestCover(tariff, span);
   return { subtotal: cover.subtotal, chargedAs: describeCover(cover, tariff), reason: explainSpareTime(cover, tariff) };
 }
@@ -27,5 +25,5 @@ export function priceLine(tariff: Tariff, span: Span, quotedPrice: Cents | null 
 }
 
 /** What moving a line's end adds to its subtotal, quoted or not. It is never negative, and can be zero. */
-export const extraSubtotal = (tariff: Rates & Partial<Tariff>, { start, end }: Span, newEnd: Span["end"]): Cents =>
+export const extraSubtotal = (tariff: Tariff, { start, end }: Span, newEnd: Span["end"]): Cents =>
   priceSpan(tariff, { start, end: newEnd }).subtotal - priceSpan(tariff, { start, end }).subtotal;

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { book, bringTo } from "../support/bookings.ts";
 import { days } from "../support/calendar.ts";
 import { createListing } from "../support/listings.ts";
 import { fillCart } from "../support/projects.ts";
@@ -47,6 +48,24 @@ test("a percentage prices a holiday on each listing by its own rate", async () =
   const holiday = days("07-05");
   await owner.post("/calendar/prices", { ...holiday, listingIds: [trailer.id, ladder.id], percentMore: 50 });
   expect([await subtotalOf(holiday), await subtotalOf(holiday, ladder)]).toEqual([6000, 1499]);
+});
+
+test("the rules set weekday prices, and a weekly price adds to them until it is undone", async () => {
+  await owner.patch(`${path}/rules`, { weekdayRates: { 6: 6000, 0: null } });
+  const fridays = { ...days("06-04"), listingIds: [trailer.id], rateDay: 4500, weekly: true };
+  const { editId } = await owner.post("/calendar/prices", fridays);
+  expect(await pricesOn("06-11", "06-12", "06-13")).toEqual([4500, 6000, 4000]);
+
+  await owner.post(`/calendar/prices/${editId}/undo`);
+  expect((await renter.get(`${path}/rules`)).weekdayRates).toEqual({ 6: 6000 });
+});
+
+test("a booking keeps the prices that it was made at, for an extension too", async () => {
+  await owner.post(`${path}/prices`, { ...days("06-04"), rateDay: 2500 });
+  const { id } = await bringTo("approved", owner, await book(renter, { listingId: trailer.id, ...days("06-04") }));
+  await owner.post(`${path}/prices`, { ...days("06-04"), rateDay: 9000 });
+  await owner.patch(path, { weekdayRates: null });
+  expect((await renter.post(`/bookings/${id}/extensions`, { newEnd: "2027-06-05" })).amount).toBe(6490);
 });
 
 test.each([

@@ -6,7 +6,6 @@ import {
   receiptRoutes,
   splitForCancellation,
 } from "@peer-rental/core/bookings";
-import { DEFAULT_RULES, rentalTimes } from "@peer-rental/core/calendar";
 import { checkoutRoutes } from "@peer-rental/core/checkout";
 import { FEE_RATES } from "@peer-rental/core/pricing";
 
@@ -21,7 +20,7 @@ const ACTIONS = {
 };
 
 function toLine(item) {
-  const { pickup, due } = rentalTimes(DEFAULT_RULES, item);
+  const { pickup, due } = item;
   const times = { pickupTime: pickup, dueTime: due, pickupAt: `${pickup}:00Z`, dueAt: `${due}:00Z`, timeZone: "UTC" };
   return { ...listingOf(item.listingId), ...item, ...times, taxPercent: 0, status: "waiting" };
 }

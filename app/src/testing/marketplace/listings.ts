@@ -39,7 +39,7 @@ export function availabilityOf(listing): Availability {
     offered: listing.active && listing.forRent,
     hourly: listing.rateHour !== null,
     rules: DEFAULT_RULES,
-    busy: taken.map(toInterval).sort((a, b) => a.start.localeCompare(b.start)),
+    busy: taken.map(toInterval).sort((a, b) => a.from.localeCompare(b.from)),
     turnarounds: [],
   };
 }

@@ -1,5 +1,5 @@
-import { whyNotBookable } from "@peer-rental/core/calendar";
-import { priceBooking, priceSpan, sumOf, totalsSchema } from "@peer-rental/core/pricing";
+import { DEFAULT_RULES, rentalTimes, whyNotBookable } from "@peer-rental/core/calendar";
+import { priceBooking, priceSpan, sumOf, toTariff, totalsSchema } from "@peer-rental/core/pricing";
 import { projectRoutes } from "@peer-rental/core/projects";
 
 import { availabilityOf, listingOf } from "./listings";
@@ -9,9 +9,19 @@ import { find, insert, pageOf, records, serve, userOf } from "./records";
 export function priceItem(item) {
   const listing = listingOf(item.listingId);
   const { ownerId, title, deposit } = listing;
+  const times = rentalTimes(DEFAULT_RULES, item);
   const refusal = whyNotBookable(availabilityOf(listing), item);
   return {
-    ...{ ...item, ownerId, title, deposit, deliveryFee: 0, taxPercent: 0, ...priceSpan(listing, item) },
+    ...{
+      ...item,
+      ...times,
+      ownerId,
+      title,
+      deposit,
+      deliveryFee: 0,
+      taxPercent: 0,
+      ...priceSpan(toTariff(listing, []), item),
+    },
     ...(refusal && { problem: refusal.message, problemCode: "dates_unavailable" }),
   };
 }
@@ -24,7 +34,7 @@ export function priceProject(project) {
     return { ...priceBooking(lines), lines, owner: userOf(ownerId), deposit: sumOf(lines, "deposit") };
   });
   const sums = [...Object.keys(totalsSchema.shape), "deposit"].map((name) => [name, sumOf<any>(bills, name)]);
-  return { ...project, items, bills, ...Object.fromEntries(sums) };
+  return { ...project, items, bills, heldNow: sumOf(bills, "total"), ...Object.fromEntries(sums) };
 }
 
 const projectsOf = (user) => records.projects.filter(({ renterId }) => renterId === user.id);

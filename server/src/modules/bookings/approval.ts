@@ -1,4 +1,5 @@
 import { formatCents } from "@peer-rental/core/money";
+import { describeSpan } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
 import { notify } from "../notices/index.ts";
@@ -14,7 +15,7 @@ import {
 import { recordBillTax } from "./bill.ts";
 import { giveBackDates } from "./dates.ts";
 import { noticeOf, recordEvent } from "./history.ts";
-import { type BookingRecord, save, subjectOf } from "./records.ts";
+import { type BookingRecord, firstPickup, save, subjectOf } from "./records.ts";
 
 /** A booking whose total is zero has no hold, and is paid at once. */
 export async function chargeRenter(ctx: Context, booking: BookingRecord): Promise<void> {
@@ -26,12 +27,23 @@ export async function chargeRenter(ctx: Context, booking: BookingRecord): Promis
 export async function confirmApproval(ctx: Context, booking: BookingRecord): Promise<void> {
   await save(ctx, booking, { paymentState: "paid", captureId: null, refundable: booking.total, remindAt: null });
   await recordBillTax(ctx, booking);
-  await recordEvent(ctx, booking, {
-    kind: "approved",
-    by: "owner",
-    text: `The owner approved, and the renter was charged ${formatCents(booking.total)}.`,
-    tell: { renter: "Request approved" },
-  });
+  const charged = `the renter was charged ${formatCents(booking.total)}`;
+  await recordEvent(
+    ctx,
+    booking,
+    booking.instant
+      ? {
+          kind: "approved",
+          text: `Booked instantly for ${describeSpan(firstPickup(booking))}, and ${charged}.`,
+          tell: { renter: "Booking confirmed", owner: "New booking" },
+        }
+      : {
+          kind: "approved",
+          by: "owner",
+          text: `The owner approved, and ${charged}.`,
+          tell: { renter: "Request approved" },
+        },
+  );
 }
 
 export async function askForAnotherMethod(ctx: Context, booking: BookingRecord, capture: Operation): Promise<void> {
@@ -41,6 +53,8 @@ export async function askForAnotherMethod(ctx: Context, booking: BookingRecord, 
     paymentProblem: capture.reason,
     captureId: null,
   });
+  // Checkout calls the whole order off, and tells the renter itself.
+  if (booking.instant) return;
   await recordEvent(ctx, booking, {
     kind: "paymentFailed",
     text: "The owner approved, but the payment was declined. The request needs another payment method.",

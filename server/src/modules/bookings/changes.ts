@@ -22,6 +22,7 @@ import { followDatesWithDeposit, shrinkDeposit } from "./deposits.ts";
 import { refund } from "./endings.ts";
 import { assertAmountShown } from "./facts.ts";
 import { reprice, returnReminderTime } from "./lines.ts";
+import { pickupPlaceOf } from "./pickup-place.ts";
 import { type BookingRecord, keptLines, saveLines, subjectOf } from "./records.ts";
 
 interface Paying {
@@ -132,7 +133,7 @@ async function moveLine(ctx: Context, booking: BookingRecord, move: StoredMove):
     markedOverdue: false,
     ...(substitute && {
       photo: substitute.photos[0] ?? null,
-      pickup: { address: substitute.pickupAddress, lat: substitute.pickupLat, lng: substitute.pickupLng },
+      pickup: await pickupPlaceOf(substitute),
     }),
   });
 }

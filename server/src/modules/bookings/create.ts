@@ -1,7 +1,8 @@
 import { ANSWER_WITHIN_MS, type Booking, titleOf } from "@peer-rental/core/bookings";
+import { SLOT_MINUTES } from "@peer-rental/core/calendar";
 import { formatCents } from "@peer-rental/core/money";
 import { FEE_RATES } from "@peer-rental/core/pricing";
-import { HOUR_MS, describeSpan } from "@peer-rental/core/time";
+import { HOUR_MS, MINUTE_MS, describeSpan, hasTime } from "@peer-rental/core/time";
 
 import { jsonb } from "../../db/schema.ts";
 import { schedule } from "../../jobs/job.ts";
@@ -11,6 +12,7 @@ import { firstOf, lookupBy } from "../../kernel/rows.ts";
 import { notify } from "../notices/index.ts";
 import type { OwnerGroup, PricedItem } from "../projects/index.ts";
 import { announceBooking, eventOf, noticeOf } from "./history.ts";
+import { pickupPlaceOf } from "./pickup-place.ts";
 import { type BookingRecord, missingBooking } from "./records.ts";
 import { bookingLife } from "./table.ts";
 import type { BookingRow, LineRow } from "./tables.ts";
@@ -21,6 +23,9 @@ const REMINDER_LEAD_MS = 4 * HOUR_MS;
 export interface Draft extends OwnerGroup<PricedItem> {
   id: string;
   holdId: string | null;
+  instant: boolean;
+  /** From the renter to the owner. */
+  note?: string;
 }
 
 interface Payer {
@@ -29,7 +34,7 @@ interface Payer {
   depositMethodId: string | null;
 }
 
-function lineOf(ctx: Context, bookingId: string, { listing, ...item }: PricedItem): LineRow {
+async function lineOf(ctx: Context, bookingId: string, { listing, ...item }: PricedItem): Promise<LineRow> {
   const { deliveryAddress, deliveryZip } = item;
   const zipIsGiven = deliveryZip && deliveryAddress?.endsWith(deliveryZip);
   return {
@@ -56,7 +61,8 @@ function lineOf(ctx: Context, bookingId: string, { listing, ...item }: PricedIte
     taxPercent: item.taxPercent,
     deliveryLabel: item.deliveryLabel,
     deliveryAddress: [deliveryAddress, !zipIsGiven && deliveryZip].filter(Boolean).join(", ") || null,
-    pickup: { address: listing.pickupAddress, lat: listing.pickupLat, lng: listing.pickupLng },
+    pickup: await pickupPlaceOf(listing),
+    rentalTerms: listing.rentalTerms,
     remindAt: null,
     markedOverdue: false,
     backAt: null,
@@ -66,14 +72,18 @@ function lineOf(ctx: Context, bookingId: string, { listing, ...item }: PricedIte
   };
 }
 
-/** A day from now, or sooner at the first pickup, or at that line's end where its pickup time has already passed. */
+/** A rental by the day that is wanted within the half hour is wanted as soon as the owner can answer. */
+const startsAtOnce = ({ start, pickupAt }: LineRow, now: Date) =>
+  pickupAt <= after(now, hasTime(start) ? 0 : SLOT_MINUTES * MINUTE_MS);
+
+/** A day from now, or sooner at the first pickup, or at the end of a line that starts at once. */
 const expiryOf = (lines: LineRow[], now: Date): Date =>
   lines
-    .map(({ pickupAt, dueAt }) => (pickupAt > now ? pickupAt : dueAt))
+    .map((line) => (startsAtOnce(line, now) ? line.dueAt : line.pickupAt))
     .reduce((first, next) => (next < first ? next : first), after(now, ANSWER_WITHIN_MS));
 
 function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): BookingRow {
-  const { lines: items, ...bill } = draft;
+  const { lines: items, note, ...bill } = draft;
   const expiresAt = expiryOf(lines, now);
   const remindAt = after(expiresAt, -REMINDER_LEAD_MS);
   return {
@@ -110,11 +120,12 @@ function rowOf(draft: Draft, lines: LineRow[], payer: Payer, now: Date): Booking
 /** Makes a checkout's requests, with one statement a table however many there are, and shows them to the renter. */
 export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]): Promise<Booking[]> {
   const now = ctx.clock.now();
-  const lines = drafts.flatMap((draft) => draft.lines.map((item) => lineOf(ctx, draft.id, item)));
+  const listingById = new Map(drafts.flatMap((draft) => draft.lines.map(({ listing }) => [listing.id, listing])));
+  const lines: LineRow[] = [];
+  for (const draft of drafts) {
+    for (const item of draft.lines) lines.push(await lineOf(ctx, draft.id, item));
+  }
   const linesOf = lookupBy("bookingId", lines);
-  const tracked = new Set(
-    drafts.flatMap((draft) => draft.lines.filter((item) => item.listing.trackerId).map((item) => item.listingId)),
-  );
 
   const rows = drafts.map((draft) => rowOf(draft, linesOf(draft.id), payer, now));
   const peopleOf = lookupBy(
@@ -128,19 +139,25 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
   const bookings = rows.map((row) => ({
     ...row,
     ...firstOf(peopleOf(row.id), missingBooking),
-    lines: linesOf(row.id).map((line) => ({ ...line, tracked: tracked.has(line.listingId), lateElsewhere: false })),
+    lines: linesOf(row.id).map((line) => ({
+      ...line,
+      tracked: Boolean(listingById.get(line.listingId)?.trackerId),
+      pickupInstructions: listingById.get(line.listingId)?.pickupInstructions ?? "",
+      lateElsewhere: false,
+    })),
     changes: [],
     extensions: [],
     charges: [],
     claims: [],
   }));
 
-  const events = bookings.map(({ id }) =>
-    eventOf(ctx, id, { kind: "requested", by: "renter", text: "The renter asked to book." }),
+  const events = drafts.map(({ id, note }) =>
+    eventOf(ctx, id, { kind: "requested", by: "renter", note, text: "The renter asked to book." }),
   );
   await ctx.db.insertInto("bookingEvents").values(events).execute();
   await schedule(ctx, ...bookings.flatMap(bookingLife.appointments));
-  await notify(ctx, ...bookings.map((booking) => noticeOf(booking, "owner", "New request", describeRequest(booking))));
+  const asked = bookings.filter(({ instant }) => !instant);
+  await notify(ctx, ...asked.map((booking) => noticeOf(booking, "owner", "New request", describeRequest(booking))));
   for (const booking of bookings) announceBooking(ctx, booking);
 
   const eventsOf = lookupBy("bookingId", events);

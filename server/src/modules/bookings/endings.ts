@@ -141,10 +141,10 @@ const earn = (ctx: Context, booking: BookingRecord, reason: "rental" | "cancella
 export async function cancelPaidBooking(
   ctx: Context,
   booking: BookingRecord,
-  { late, by, note }: { late: boolean; by: Side | "admin"; note?: string },
+  { late, by, note }: { late: boolean; by: Side | "admin" | null; note?: string },
 ): Promise<void> {
   const split = splitForCancellation(keptLines(booking), booking, { late });
-  const who = by === "admin" ? "support" : `the ${by}`;
+  const who = by === "admin" ? "support" : `the ${by ?? "marketplace"}`;
   await giveBackDates(ctx, booking.lines);
   await close(ctx, booking, "cancelled");
   const discount = discountAfterLateCancellation(keptLines(booking), booking);
@@ -158,8 +158,16 @@ export async function cancelPaidBooking(
     by,
     note,
     text: `Cancelled by ${who}. The renter is refunded ${formatCents(refunded)}${ownerGets}.`,
-    tell: by === "admin" ? both("Booking cancelled") : otherThan(by, "Booking cancelled"),
+    tell: by === "admin" || by === null ? both("Booking cancelled") : otherThan(by, "Booking cancelled"),
   });
+}
+
+/** An order is all or nothing, so when the charge for an instant booking is declined, each of its bookings ends. */
+export async function callOff(ctx: Context, booking: BookingRecord): Promise<void> {
+  const text = "A payment for the renter's order was declined, so none of it stands.";
+  if (booking.status !== "requested") return cancelPaidBooking(ctx, booking, { late: false, by: null, note: text });
+  const tell = booking.instant ? { renter: "Not booked" } : { owner: "Request withdrawn" };
+  return endRequest(ctx, booking, { kind: "cancelled", text, tell });
 }
 
 export async function cancel(

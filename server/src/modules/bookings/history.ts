@@ -26,6 +26,7 @@ export const otherThan = (side: Side, title: string) => ({ [side === "renter" ? 
 /** Most news of a booking needs an answer or changes someone's plans, so only the rest is listed. */
 const QUIET_NOTICES: Record<string, NoticeKind> = {
   "Pickup soon": "reminder",
+  "Delivery soon": "reminder",
   "Due back soon": "reminder",
   "Handed over": "update",
   "Return confirmed": "update",

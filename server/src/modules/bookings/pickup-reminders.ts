@@ -41,10 +41,6 @@ export async function remindOfPickup(ctx: Context, booking: BookingRecord, at: D
         `${line.deliveryLabel ? "Delivery" : "Pickup"} of ${line.title} is on ${describeWhen(line.pickupTime)}.`,
     )
     .join(" ");
-  if (body)
-    await notify(
-      ctx,
-      noticeOf(booking, "renter", "Pickup soon", body),
-      noticeOf(booking, "owner", "Pickup soon", body),
-    );
+  const title = ahead.every((line) => line.deliveryLabel) ? "Delivery soon" : "Pickup soon";
+  if (body) await notify(ctx, noticeOf(booking, "renter", title, body), noticeOf(booking, "owner", title, body));
 }

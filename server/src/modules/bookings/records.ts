@@ -12,7 +12,7 @@ import type { ChangeRow } from "./change-records.ts";
 import type { ChargeRow } from "./charge-records.ts";
 import type { BookingRow, ClaimRow, ExtensionRow, LineRow } from "./tables.ts";
 
-export type Line = LineRow & { tracked: boolean; lateElsewhere: boolean };
+export type Line = LineRow & { tracked: boolean; pickupInstructions: string; lateElsewhere: boolean };
 
 /** A booking with its parts. The `save…` functions keep it and the database in step. */
 export type BookingRecord = BookingRow & {
@@ -32,6 +32,7 @@ function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]
     .innerJoin("listings", "listings.id", "line.listingId")
     .selectAll("line")
     .select([
+      "listings.pickupInstructions",
       sql<boolean>`listings.tracker_id is not null`.as("tracked"),
       sql<boolean>`line.status = 'waiting' and exists (
         select from booking_lines other

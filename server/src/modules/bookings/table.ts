@@ -40,6 +40,8 @@ const PAID_AND_OPEN = ["approved", "active", "returned"] as const;
 /** An extra charge can outlast its booking. */
 const AFTER_HANDOVER = ["active", "returned", "completed", "cancelled"] as const;
 
+// The dates come first, so that nobody is charged for dates that they don't get.
+const APPROVAL = [takeBookedDates, approval.chargeRenter, turnAwayRivalsIfPaid] as const;
 const HANDOVER_GUARDS = [
   guards.somethingWaits,
   guards.timeIsLeft,
@@ -63,9 +65,10 @@ export const BOOKING_TABLE = {
       until: facts.answerBy,
       guards: [guards.paymentWorks],
       hasBegun: ({ paymentState }) => paymentState === "confirming" || paymentState === "failed",
-      // The dates come first, so that nobody is charged for dates that they don't get.
-      effects: [takeBookedDates, approval.chargeRenter, turnAwayRivalsIfPaid],
+      effects: APPROVAL,
     },
+    approveInstantly: { by: SYSTEM, from: ["requested"], to: "approved", once: facts.isPaid, effects: APPROVAL },
+    callOff: { by: SYSTEM, from: ["requested", "approved"], to: "cancelled", effects: [endings.callOff] },
     decline: {
       by: OWNER,
       from: ["requested"],

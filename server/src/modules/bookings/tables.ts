@@ -1,6 +1,5 @@
 import type {
   BookingEvent,
-  BookingLine,
   BookingStatus,
   DepositState,
   Extension,
@@ -10,6 +9,7 @@ import type {
 } from "@peer-rental/core/bookings";
 import type { Claim } from "@peer-rental/core/claims";
 import type { Cents } from "@peer-rental/core/money";
+import type { Point } from "@peer-rental/core/places";
 import type { FeeRates, Tariff, Totals } from "@peer-rental/core/pricing";
 import type { Span, WallTime } from "@peer-rental/core/time";
 
@@ -22,6 +22,8 @@ export interface BookingRow extends Totals, FeeRates {
   listingId: string;
   title: string;
   status: BookingStatus;
+  /** The owner's approval was given in advance. */
+  instant: boolean;
   /** What the owner has taken off the lines' prices. `subtotal` is what is left. */
   discount: Cents;
   /** What the renter was charged, less every refund. */
@@ -88,7 +90,8 @@ export interface LineRow extends Span, Tariff, TaxTerms {
   quoteCredit: Cents;
   deliveryLabel: string | null;
   deliveryAddress: string | null;
-  pickup: BookingLine["pickup"];
+  pickup: (Point & { address: string }) | null;
+  rentalTerms: string;
   remindAt: Date | null;
   markedOverdue: boolean;
   /** When late time stopped counting. */

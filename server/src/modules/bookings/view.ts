@@ -89,7 +89,7 @@ export function toBooking(booking: BookingRecord & People, events: EventRow[], v
     backAt: line.backAt?.toISOString() ?? null,
     heldBy: null,
     claimable: claimable.includes(line),
-    pickup: seesPickup ? line.pickup : null,
+    pickup: seesPickup && line.pickup ? { ...line.pickup, instructions: line.pickupInstructions } : null,
     dropRefund:
       actions.includes("dropLine") && line.status === "waiting"
         ? Math.min(priceOfDropping(booking, [line]), booking.refundable)

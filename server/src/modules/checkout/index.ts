@@ -3,6 +3,7 @@ import { checkoutRoutes } from "@peer-rental/core/checkout";
 import { endpoint } from "../../http/endpoint.ts";
 import type { Module } from "../../kernel/module.ts";
 import { checkOut } from "./check-out.ts";
+import { confirmJob } from "./confirm.ts";
 
 export const checkoutModule: Module = {
   endpoints: [
@@ -10,4 +11,5 @@ export const checkoutModule: Module = {
       bookings: await checkOut(ctx, user.id, body, requestKey),
     })),
   ],
+  jobs: [confirmJob],
 };

@@ -2,11 +2,14 @@
 export interface CheckoutRow {
   id: string;
   projectId: string;
-  status: "open" | "booked" | "dropped";
+  /** `confirming`: its bookings exist, and stand only if the charges for the instant ones succeed. */
+  status: "open" | "confirming" | "booked" | "dropped";
   /** Of all that its holds depend on. */
   fingerprint: string;
   /** Chosen before the bookings exist: one for each owner, in the cart's order. */
   bookingIds: string[];
+  /** The cart's items that it books. They leave the cart once it is booked. */
+  itemIds: string[];
   createdAt: Date;
 }
 

@@ -63,7 +63,7 @@ function EarlyWarning({ booking, line }: { booking: Booking; line: BookingLine }
   return (
     <Callout
       tone="warning"
-      title={`Pickup isn't until ${describeWhen(line.pickupTime)}`}
+      title={`${line.deliveryLabel ? "Delivery" : "Pickup"} isn't until ${describeWhen(line.pickupTime)}`}
       message={`Go on only if they have it now. The days in between are blocked at no charge${cancellation}.`}
     />
   );

@@ -1,4 +1,6 @@
+import { useState } from "react";
 import { Linking, Platform } from "react-native";
+import { Text } from "react-native-paper";
 
 import { setStringAsync } from "expo-clipboard";
 
@@ -6,7 +8,8 @@ import type { Booking, BookingLine } from "@peer-rental/core/bookings";
 import { describeSpan, describeWhen } from "@peer-rental/core/time";
 
 import { IconAction } from "@/components/ui/icon-action";
-import { FactRow } from "@/components/ui/rows";
+import { BottomSheet } from "@/components/ui/overlay/bottom-sheet";
+import { FactRow, LinkRow } from "@/components/ui/rows";
 import { Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
@@ -16,12 +19,41 @@ import { showToast } from "@/lib/toast";
 
 import { LINE_LABELS } from "../labels";
 
-function AddressAction({ address }: { address: string }) {
+/** In a browser there is no scheme for the phone's own maps, but this address opens a maps app where there is one. */
+const MAPS_SEARCH = Platform.select({
+  ios: "maps:0,0?q=",
+  android: "geo:0,0?q=",
+  default: "https://www.google.com/maps/search/?api=1&query=",
+});
+
+function AddressActions({ address }: { address: string }) {
   const copy = () => void setStringAsync(address).then(() => showToast("Address copied"));
-  const mapsScheme = Platform.select({ ios: "maps", android: "geo" });
-  if (!mapsScheme) return <IconAction icon="content-copy" label="Copy the address" onPress={copy} />;
-  const openMaps = () => void Linking.openURL(`${mapsScheme}:0,0?q=${encodeURIComponent(address)}`).catch(copy);
-  return <IconAction icon="directions" label="Open in Maps" onPress={openMaps} />;
+  const openMaps = () => void Linking.openURL(MAPS_SEARCH + encodeURIComponent(address)).catch(copy);
+  return (
+    <>
+      <IconAction icon="content-copy" label="Copy the address" onPress={copy} />
+      <IconAction icon="directions" label="Open in Maps" onPress={openMaps} />
+    </>
+  );
+}
+
+function AcceptedTerms({ text }: { text: string }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <LinkRow
+        icon="file-document-outline"
+        label="Rental terms"
+        note="As accepted at checkout"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <BottomSheet title="Rental terms" onClose={() => setIsOpen(false)}>
+          <Text variant="bodyLarge">{text}</Text>
+        </BottomSheet>
+      )}
+    </>
+  );
 }
 
 export function LineDetails({ booking, line }: { booking: Booking; line: BookingLine }) {
@@ -57,18 +89,22 @@ export function LineDetails({ booking, line }: { booking: Booking; line: Booking
           )}
           <FactRow icon="calendar-arrow-left">Due back {describeWhen(line.dueTime)}</FactRow>
           {(address || booking.side) && (
-            <Row>
+            <Row gap={0}>
               <Fill>
                 <FactRow icon="map-marker-outline">
                   {address ??
                     (deliveryLabel ? "Agree the address in a message" : "You get the address once it is approved")}
                 </FactRow>
               </Fill>
-              {address ? <AddressAction address={address} /> : null}
+              {address ? <AddressActions address={address} /> : null}
             </Row>
           )}
+          {!deliveryLabel && line.pickup?.instructions ? (
+            <FactRow icon="sign-direction">{line.pickup.instructions}</FactRow>
+          ) : null}
         </>
       )}
+      {line.rentalTerms ? <AcceptedTerms text={line.rentalTerms} /> : null}
     </TintedCard>
   );
 }

@@ -12,7 +12,7 @@ export const describeCharge = ({ chargedNow, heldNow }: Project): string =>
 export const OrderTerms = ({ project: { deposit, chargedNow, heldNow } }: { project: Project }) => (
   <TintedCard title="How paying works">
     {chargedNow > 0 && (
-      <FactRow icon="flash-outline">
+      <FactRow icon="lightning-bolt-outline">
         Instant booking is confirmed at once, so {formatCents(chargedNow)} is charged now.
       </FactRow>
     )}

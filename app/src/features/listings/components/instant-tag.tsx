@@ -1,3 +1,3 @@
 import { Tag } from "@/components/ui/tag";
 
-export const InstantTag = () => <Tag tone="success" icon="flash-outline" label="Instant booking" />;
+export const InstantTag = () => <Tag icon="lightning-bolt" label="Instant booking" />;

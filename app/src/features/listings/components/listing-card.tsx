@@ -16,6 +16,7 @@ import { Muted } from "@/components/ui/typography";
 import { GAP } from "@/lib/theme";
 
 import { describeMiles } from "../labels";
+import { InstantTag } from "./instant-tag";
 import { PriceText } from "./price-text";
 
 interface ListingCardProps {
@@ -62,7 +63,7 @@ export function ListingCard({ listing, onPress, from, toBuy, compact }: ListingC
         {listing.active === false && <Tag tone="warning" icon="pause-circle-outline" label="Not available now" />}
         <Tag icon="map-marker-outline" label={`${describeMiles(miles)} away`} />
         {delivers && <Tag icon="truck-outline" label="Delivers" />}
-        {listing.instantBook && <Tag icon="lightning-bolt" label="Instant booking" />}
+        {listing.instantBook && <InstantTag />}
         {listing.badge ? <Tag tone="success" icon="tag-outline" label={listing.badge} /> : null}
       </Row>
     </TintedCard>

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { Text } from "react-native-paper";
 
 import { MAX_CLAIM } from "@peer-rental/core/claims";
 import type { Listing } from "@peer-rental/core/listings";
@@ -8,8 +9,10 @@ import type { Span } from "@peer-rental/core/time";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
+import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading } from "@/components/ui/typography";
 import { useMe } from "@/features/accounts/api/account";
+import { useAvailability } from "@/features/calendar/api/calendars";
 import { AvailabilityMonth } from "@/features/calendar/components/availability-month";
 import { ListingIntro } from "@/features/listings/components/detail/listing-intro";
 import { ListingMenu } from "@/features/listings/components/detail/listing-menu";
@@ -17,6 +20,7 @@ import { OffNotice } from "@/features/listings/components/detail/off-notice";
 import { PickupCard } from "@/features/listings/components/detail/pickup-card";
 import { RatesCard } from "@/features/listings/components/detail/rates-card";
 import { useStartConversation } from "@/features/messages/api/conversations";
+import { IdCheckNotice } from "@/features/projects/components/id-check-notice";
 import { useGo } from "@/hooks/use-go";
 
 import { useOrigin } from "../use-origin";
@@ -38,6 +42,8 @@ export function ListingPage({ listing, wanted, tracking }: ListingPageProps) {
   const { origin } = useOrigin({ asks: false });
   const conversation = useStartConversation();
   const [span, setSpan] = useState(wanted ?? null);
+  const calendar = useAvailability(id);
+  const rules = active && forRent ? calendar.data?.availability.rules : undefined;
 
   const buy = () => go.navigate("Buy", { id });
   const mainAction = forRent
@@ -48,10 +54,11 @@ export function ListingPage({ listing, wanted, tracking }: ListingPageProps) {
     <>
       <ScrollBody>
         {!active && <OffNotice listing={listing} isOwn={isOwn} />}
-        <ListingIntro listing={listing} />
+        <ListingIntro listing={listing} isInstant={rules?.instantBook} />
         <RatesCard listing={listing} onBuy={active && forRent && !isOwn ? buy : undefined} />
         {active && forRent && (
           <>
+            {rules?.renterIdRequired && <IdCheckNotice />}
             <Heading>Availability</Heading>
             {isOwn ? (
               <AvailabilityMonth listingId={id} />
@@ -61,6 +68,11 @@ export function ListingPage({ listing, wanted, tracking }: ListingPageProps) {
           </>
         )}
         <PickupCard listing={listing} from={origin} />
+        {forRent && listing.rentalTerms ? (
+          <TintedCard title="Rental terms">
+            <Text variant="bodyMedium">{listing.rentalTerms}</Text>
+          </TintedCard>
+        ) : null}
         {tracking}
         {forRent && (
           <Callout

@@ -12,10 +12,11 @@ import { PhotoStrip } from "@/features/media/components/photo-strip";
 import { useGo } from "@/hooks/use-go";
 import { COLUMN_WIDTH, GUTTER, TARGET } from "@/lib/theme";
 
+import { InstantTag } from "../instant-tag";
 import { PriceText } from "../price-text";
 
 /** What the item is, and whose. */
-export function ListingIntro({ listing }: { listing: Listing }) {
+export function ListingIntro({ listing, isInstant }: { listing: Listing; isInstant?: boolean }) {
   const { id, photos, owner, badge, description, reviewCount } = listing;
   const go = useGo();
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;
@@ -32,6 +33,7 @@ export function ListingIntro({ listing }: { listing: Listing }) {
         <Row wrap>
           <Tag label={CATEGORY_LABELS[listing.category]} />
           <Tag tone="neutral" label={`${CONDITION_LABELS[listing.condition]} condition`} />
+          {isInstant && <InstantTag />}
           {badge ? <Tag tone="success" icon="tag-outline" label={badge} /> : null}
         </Row>
         <TouchableRipple role="button" onPress={() => go.navigate("Person", { id: owner.id })} style={styles.owner}>
