@@ -100,7 +100,7 @@ describe.skipIf(!hasChromium)("when plans change", () => {
     const request = await book(await server.user(), { listingId: booking.listingId, start: nextDay, end: nextDay });
     const owners = await openPhone(owner, `/bookings/booking/${request.id}`);
     await owners.tap("Approve");
-    await owners.see("Sample renter's extension is waiting for");
+    await owners.see("wanted for Sample renter's extension");
   });
 
   test("the owner gives $20 back, and the renter saves a receipt made out to an employer", async () => {

@@ -2,7 +2,6 @@ import {
   type LocalDate,
   type Span,
   type TimedSpan,
-  type WallTime,
   dateOf,
   describeWhen,
   hasTime,

@@ -45,6 +45,10 @@ test("cancelled late, $64.95 comes back, and cancelled in time, everything", asy
   await goTo(4);
   await late.renter.post(`${late.path}/cancel`, { expectedRefund: 6495 });
   expect(await money(late.renter)).toMatchObject({ captured: 15_150, refunded: 6495 });
+  expect((await late.renter.get(`${late.path}/receipt`)).items.slice(-2)).toMatchObject([
+    { label: "Refunded", amount: -6000 },
+    { label: "Sales tax refunded", amount: -495 },
+  ]);
   expect(await ledgerOf(late.booking)).toMatchObject({ ownerShare: 6000, fees: 2160, tax: 495 });
   expect(await ledgerOf(early.booking)).toMatchObject({ refunded: 15_150, tax: 0 });
 });

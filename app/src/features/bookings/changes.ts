@@ -2,7 +2,7 @@ import type { Booking, BookingLine, ChangeEffect, LineMove } from "@peer-rental/
 import type { Rental } from "@peer-rental/core/calendar";
 import { type Cents, formatCents } from "@peer-rental/core/money";
 
-import { describeInstant } from "@/utils/instants";
+import { describeDeadline } from "./outlook";
 
 export const rentalOf = ({ start, end, pickupTime, dueTime }: BookingLine | LineMove): Rental => ({
   start,
@@ -25,5 +25,5 @@ export function describeFreeCancellation(
   if (!until)
     return present ? "Free cancellation ends with this change." : "Free cancellation has ended, and doesn't come back.";
   const verb = until === present ? "still runs" : present ? "then runs" : "comes back, and runs";
-  return `Free cancellation ${verb} until ${describeInstant(until)}.`;
+  return `Free cancellation ${verb} until ${describeDeadline(booking, until)}.`;
 }

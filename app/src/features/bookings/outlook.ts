@@ -23,7 +23,7 @@ export interface Outlook {
 }
 
 /** Rental times are on the listing's clock and deadlines on the device's. Where those differ, a deadline says so. */
-function by({ lines }: Booking, deadline: string | null): string {
+export function describeDeadline({ lines }: Booking, deadline: string | null): string {
   if (!deadline) return "soon";
   const isAway = lines.some((line) => describeInstant(line.pickupAt) !== describeWhen(line.pickupTime));
   return `${describeInstant(deadline)}${isAway ? " your time" : ""}`;
@@ -37,7 +37,7 @@ export const earningOf = (booking: Booking): string => formatCents(splitForCompl
 function whileRequested(booking: Booking): Outlook {
   const { side, paymentState, paymentProblem, deadlines } = booking;
   const name = otherParty(booking).displayName;
-  const deadline = by(booking, deadlines.answerBy);
+  const deadline = describeDeadline(booking, deadlines.answerBy);
   if (paymentState === "confirming") {
     return {
       tone: "info",
@@ -84,7 +84,7 @@ function beforeHandover(booking: Booking, line: BookingLine): Outlook {
         : "Mark it handed over when you meet. Photos help if you ever need to claim.",
     };
   const message = deadlines.freeCancellationUntil
-    ? `You can cancel for a full refund until ${by(booking, deadlines.freeCancellationUntil)}.`
+    ? `You can cancel for a full refund until ${describeDeadline(booking, deadlines.freeCancellationUntil)}.`
     : cancellation
       ? `Canceling now would refund ${formatCents(cancellation.refund)}.`
       : "The owner marks it handed over when you meet.";
@@ -110,7 +110,7 @@ function whileUnderWay(booking: Booking): Outlook {
     return { tone: "info", title: `Due back ${describeWhen(out.dueTime)}`, message };
   }
   const stands = deadlines.returnStandsAt
-    ? ` Otherwise the return stands on ${by(booking, deadlines.returnStandsAt)}.`
+    ? ` Otherwise the return stands on ${describeDeadline(booking, deadlines.returnStandsAt)}.`
     : "";
   return side === "owner"
     ? {
@@ -138,7 +138,7 @@ function afterReturn(booking: Booking): Outlook {
         : "There is nothing more for you to do.";
   return {
     tone: "info",
-    title: `${booking.cancelledBySupport ? "Closes" : "Completes"} ${by(booking, deadlines.claimBy)}`,
+    title: `${booking.cancelledBySupport ? "Closes" : "Completes"} ${describeDeadline(booking, deadlines.claimBy)}`,
     message,
   };
 }
@@ -181,7 +181,7 @@ function aboutChange(booking: Booking, { by: proposer, status, paymentProblem, e
   const isOwn = proposer === booking.side;
   const title = isOwn ? "You proposed a change" : `${name} proposes a change`;
   if (status === "confirming") return { tone: "info", title, message: "Its payment is being confirmed." };
-  const deadline = by(booking, expiresAt);
+  const deadline = describeDeadline(booking, expiresAt);
   const next = paymentProblem
     ? `${paymentProblem} ${booking.side === "renter" ? "Give" : `${name} can give`} another method by ${deadline}.`
     : `${isOwn ? `${name} has until` : "Answer by"} ${deadline}.`;
@@ -201,7 +201,7 @@ export function sideIssues(booking: Booking): Outlook[] {
     issues.push({
       tone: "warning",
       title: "The owner asks for an extra charge",
-      message: `Pay or dispute it by ${by(booking, asked.answerBy)}. After that, support decides.`,
+      message: `Pay or dispute it by ${describeDeadline(booking, asked.answerBy)}. After that, support decides.`,
     });
   }
   if (extension) {
@@ -209,10 +209,10 @@ export function sideIssues(booking: Booking): Outlook[] {
     const extended = lines.filter(({ id }) => extension.lineIds.includes(id));
     const which = extended.length < lines.length && `For ${extended.map(({ title }) => title).join(" and ")}.`;
     const terms = isOwner
-      ? `The renter is charged ${amount} if you approve. Answer by ${by(booking, extension.expiresAt)}.`
+      ? `The renter is charged ${amount} if you approve. Answer by ${describeDeadline(booking, extension.expiresAt)}.`
       : extension.paymentProblem
         ? "Request the extension again with another method."
-        : `You are charged ${amount} if the owner approves by ${by(booking, extension.expiresAt)}.`;
+        : `You are charged ${amount} if the owner approves by ${describeDeadline(booking, extension.expiresAt)}.`;
     issues.push({
       tone: "warning",
       title: `${extension.kind === "late" ? "Late time" : "Extension"} to ${describeWhen(extension.newEnd)}`,

@@ -43,7 +43,7 @@ function taxLabel(booking: BookingRecord): string {
   return `Sales tax (${[...percents].join(", ")})`;
 }
 
-function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotals, owed: Cents) {
+function renterItems(booking: BookingRecord, { charged, refunded, tax }: SubjectTotals, owed: Cents) {
   const [fromDeposit, chargedForClaims] = [booking.depositTaken, sumOf(decisionsOf(booking), "charged")];
   const bill = [
     ...rentalItems(booking),
@@ -59,13 +59,16 @@ function renterItems(booking: BookingRecord, { charged, refunded }: SubjectTotal
     };
   }
   const besidesBill = fromDeposit + chargedForClaims + sumOf(chargesIn(booking, "paid"), "amount");
+  // A refund for what came off the bill is in the bill already. This is what was refunded beyond that.
+  const beyondBill = booking.total + besidesBill - (charged - refunded);
+  const taxRefunded = Math.max(0, Math.min(beyondBill, booking.tax - tax));
   const items = [
     ...bill,
     ...chargesIn(booking, "paid", "owed"),
     ...extra("claim", "Taken from the deposit for a claim", fromDeposit),
     ...extra("claimCharge", "Charged for a claim that you accepted", chargedForClaims),
-    // A refund for what came off the bill is in the bill already.
-    ...extra("refunded", "Refunded", charged - besidesBill - booking.total - refunded),
+    ...extra("refunded", beyondBill > 0 ? "Refunded" : "Fees kept on the cancelled part", taxRefunded - beyondBill),
+    ...extra("taxRefunded", "Sales tax refunded", -taxRefunded),
     ...extra("owed", "Unpaid and still owed", -owed),
   ];
   return { totalLabel: "You paid", items };

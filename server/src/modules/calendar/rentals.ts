@@ -1,9 +1,7 @@
 import { invalid } from "@peer-rental/core/api";
 import { type Refusal, earlier, later } from "@peer-rental/core/calendar";
-import type { Span } from "@peer-rental/core/time";
 
 import type { Context } from "../../kernel/context.ts";
-import { idsOf } from "../../kernel/rows.ts";
 import { wallTimeAt } from "../../kernel/zones.ts";
 import type { ListingRow } from "../listings/index.ts";
 import { deleteBlocks, readBlocksById, saveBlocks, selectNamedBlocks } from "./blocks.ts";

@@ -20,7 +20,7 @@ export const mailReceipt: Job = {
     await sendMail(ctx, to, {
       userId,
       title: printed.title,
-      body: `The rental is complete, and your receipt is attached. ${printed.total.label} ${printed.total.value}.`,
+      body: `The rental is over, and your receipt is attached. ${printed.total.label} ${printed.total.value}.`,
       link: appLink("Bookings", "Receipt", { id }),
       attachments: [{ ...file, contentType: "application/pdf" }],
     });

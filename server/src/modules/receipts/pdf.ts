@@ -1,4 +1,5 @@
 import { buffer } from "node:stream/consumers";
+import { setImmediate as nextTurn } from "node:timers/promises";
 
 import PDFDocument from "pdfkit";
 
@@ -35,7 +36,7 @@ const BLUE = "#005AC2";
 const MUTED = { color: "#575E71", size: 9 };
 
 /** Lays a receipt out on US Letter pages. */
-export function renderReceipt(receipt: PrintedReceipt): Promise<Buffer> {
+export async function renderReceipt(receipt: PrintedReceipt): Promise<Buffer> {
   const info = { Title: receipt.title, Author: receipt.marketplace, CreationDate: receipt.issuedAt };
   const pdf = new PDFDocument({ size: "LETTER", margin: MARGIN, info, lang: "en-US" });
 
@@ -58,10 +59,14 @@ export function renderReceipt(receipt: PrintedReceipt): Promise<Buffer> {
     pdf.y = below;
     if (note) typeset(pdf, note, { ...left, y: below - 1 }, MUTED);
   }
-  function section(heading: string, lines: FigureLine[]) {
+  async function section(heading: string, lines: FigureLine[]) {
     paragraph(heading, 20, { size: 11, isBold: true, color: BLUE });
     rule();
-    for (const line of lines) figure(line);
+    for (const line of lines) {
+      figure(line);
+      // A long receipt must not hold other requests up.
+      await nextTurn();
+    }
   }
 
   paragraph(receipt.marketplace, 16, { size: 18, isBold: true, color: BLUE });
@@ -73,10 +78,10 @@ export function renderReceipt(receipt: PrintedReceipt): Promise<Buffer> {
     typeset(pdf, label, { x: MARGIN, y, width: LABEL_WIDTH }, MUTED);
     typeset(pdf, value, { x: MARGIN + LABEL_WIDTH, y, width: WIDTH - LABEL_WIDTH }, {});
   }
-  section("Items", receipt.items);
+  await section("Items", receipt.items);
   rule();
   figure(receipt.total, { size: 12, isBold: true });
-  if (receipt.movements.length > 0) section("Money timeline", receipt.movements);
+  if (receipt.movements.length > 0) await section("Money timeline", receipt.movements);
   paragraph(receipt.footer, 24, MUTED);
 
   pdf.end();

@@ -54,7 +54,7 @@ export function ChangeSummary({ booking, effect }: { booking: Booking; effect: C
       ))}
       <FigureRow
         strong
-        label={booking.side === "owner" ? "For the renter" : "For you"}
+        label={booking.side === "owner" ? "The renter’s total" : "Your total"}
         value={describeDifference(amount)}
       />
       {deposit !== booking.deposit && (

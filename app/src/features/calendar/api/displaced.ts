@@ -16,7 +16,7 @@ export async function askWhatIsDisplaced({ id, side }: Pick<Booking, "id" | "sid
   const waiting = changeCount > changes.length ? countOf(changeCount, "change") : named.join(" and ");
   return [
     count > 0 && `This declines ${countOf(count, "other request")} for these dates.`,
-    changeCount > 0 && `It takes time that ${waiting} is waiting for, so that can't then be accepted.`,
+    changeCount > 0 && `It takes time that is wanted for ${waiting}, which then can't be accepted.`,
   ]
     .filter(Boolean)
     .join(" ");
