@@ -52,7 +52,7 @@ async function pageOf({ ctx, query, index }: Search, needs: Need[], cursorEnd = 
 }
 
 function corrected(words: Word[], corrections: string[]): Word[] {
-  const doubtful = doubtfulWords(words);
+  const doubtful = corrections.some(Boolean) ? doubtfulWords(words) : [];
   return words.map((word) => {
     const text = corrections[doubtful.indexOf(word)];
     return text ? { ...word, text, term: termOf(text) } : word;

@@ -48,6 +48,13 @@ EQUIPMENT.split("\n")
   .map(([names = "", parent = ""]) => ({ kind: learn(names.split(", "), false), parent }))
   .forEach(({ kind, parent }) => (kind.parent = kindNamed(parent)));
 const EQUIPMENT_KEYS = [...NAMED.keys()];
+/** The keys of names of several words, under "first " and under " last". */
+const KEYS_BY_END = new Map<string, string[]>();
+for (const [key, { spelling }] of NAMED) {
+  for (const end of [/^\w+ /, / \w+$/].flatMap((pattern) => pattern.exec(spelling) ?? [])) {
+    KEYS_BY_END.set(end, [...(KEYS_BY_END.get(end) ?? []), key]);
+  }
+}
 for (const part of PARTS) learn([part], true);
 learn(["kit of parts", ...PART_KITS.map((use) => `${use} kit`)], true);
 
@@ -93,11 +100,8 @@ const asActivity: Reader = (texts) => {
 function nearName(texts: string[]): string | undefined {
   const [typed, first = "", second] = [texts.join(""), ...texts];
   if (texts.length > 2 || !/^[a-z]+$/.test(typed)) return undefined;
-  const keys = EQUIPMENT_KEYS.filter((key) => {
-    const spelling = NAMED.get(key)?.spelling ?? "";
-    return !second || spelling.startsWith(`${first} `) || spelling.endsWith(` ${second.replace(/s$/, "")}`);
-  });
-  return closest(typed, keys, typed.length >= 8 ? 2 : 1);
+  const sharing = [`${first} `, ` ${second?.replace(/s$/, "")}`].flatMap((word) => KEYS_BY_END.get(word) ?? []);
+  return closest(typed, second ? sharing : EQUIPMENT_KEYS, typed.length >= 8 ? 2 : 1);
 }
 
 const asMisspelt: Reader = (texts) => (texts.some(isDoubtful) ? nearName(texts) : undefined);

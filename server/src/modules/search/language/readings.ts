@@ -166,6 +166,6 @@ export function readingsOf(words: Word[]): Reading[] {
 
 /** The words that are worth holding against the titles nearby, in case they are typos. */
 export function doubtfulWords(words: Word[]): Word[] {
-  const names = namesInSearch(words);
+  const names = words.some(({ text }) => isDoubtful(text)) ? namesInSearch(words) : [];
   return words.filter(({ text }, at) => isDoubtful(text) && !names.some(({ start, end }) => start <= at && at < end));
 }
