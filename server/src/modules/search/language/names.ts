@@ -23,7 +23,7 @@ export interface Name {
 
 const LONGEST_NAME = 3;
 
-export const joined = (name: string): string => name.replaceAll(" ", "");
+const joined = (name: string): string => name.replaceAll(" ", "");
 
 export const pluralOf = (name: string): string =>
   /(s|x|ch|sh)$/.test(name) ? `${name}es` : `${name.replace(/(?<=[^aeiou])y$/, "ie")}s`;
