@@ -30,14 +30,17 @@ const isCandidate = (query: SearchQuery) => sql`${isWithin(query, query.radius)}
 
 /** A row named `probe` for each cell in range: its number, and in `words0`, `words1`… a text query for each list. */
 function probesOf(query: SearchQuery, lists: Needs[]): Sql {
-  const cells = cellsAround(query, query.radius);
-  const inCells = (needs: Needs) => cells.map((cell) => toTsquery(prefixOf(cell), needs));
-  const columns = [
-    listOf(cells, "integer"),
-    ...lists.map((needs) => sql`${listOf(inCells(needs), "text")}::tsquery[]`),
-  ];
-  const names = ["cell", ...lists.map((_, position) => `words${position}`)];
-  return sql`unnest(${sql.join(columns)}) probe (${sql.raw(names.join())})`;
+  const cells = sql`unnest(${listOf(cellsAround(query, query.radius), "integer")})`;
+  if (lists.length === 0) return sql`${cells} probe (cell)`;
+  const queries = lists.map(
+    (needs, position) =>
+      sql`replace(${hidden(toTsquery("@", needs), "text")}, '@', cell || '/')::tsquery as ${sql.raw(`words${position}`)}`,
+  );
+  // Empty cells are left out first. Near a pole there are thousands, and a long search would be parsed for each.
+  return sql`(
+    select cell, ${sql.join(queries)} from ${cells} near (cell)
+    where (select true from search_entries own where own.cell = near.cell order by price limit 1) offset 0
+  ) probe`;
 }
 
 /**
