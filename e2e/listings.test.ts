@@ -56,6 +56,7 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
   test("acceptance 2: a listing that is toggled off is missing from search, and can't be booked by its link", async () => {
     const owner = await server.user({ owner: true });
     const { id } = await createListing(owner, { title: "Cement mixer" });
+    await createListing(owner, { title: "Wheelbarrow", rateDay: 9000 });
     const renter = await openPhone(await server.user(), "/explore");
     await renter.see("Cement mixer");
 
@@ -64,7 +65,7 @@ describe.skipIf(!hasChromium)("an owner's listings", () => {
     await phone.see("Off. Renters can't find it.");
 
     await renter.type("Search equipment", "mixer");
-    await renter.see("No equipment nearby yet — widen the radius.");
+    await renter.see("Nothing nearby matches “mixer”.");
     await renter.goTo(`/explore/listing/${id}`);
     await renter.see("This item is unavailable");
     expect(await renter.control("Add to project").isDisabled()).toBe(true);

@@ -32,7 +32,7 @@ describe.skipIf(!hasChromium)("trial: a renter building a deck", () => {
     await fillDates(phone, "Dates", "2027-05-08", "2027-05-09");
     await phone.tap("Show results");
     await phone.type("Search equipment", "zeppelin");
-    await phone.see("What is booked on May 8–9 is left out.");
+    await phone.see("Nothing nearby matches “zeppelin”.");
     await phone.inspect("deck-nothing-found");
     await findListing(phone, "Trailers ", TRAILER);
     await phone.tap("Read 1 review");
