@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { calendarWith } from "../operations/town.ts";
 import { newRental } from "../support/bookings.ts";
 import { createListing, listingFields } from "../support/listings.ts";
 import { addMethod } from "../support/payments.ts";
@@ -27,6 +28,9 @@ test("archiving waits for a booking, then hides the listing everywhere and leave
     start: "2027-09-01",
     end: "2027-09-01",
   });
+  await owner.post(`/listings/${listing.id}/calendar/import`, calendarWith("2027-10-01"), {
+    "content-type": "text/calendar",
+  });
   for (const move of ["approve", "handover", "return"]) {
     expect(await archive(), `before ${move}`).toBe(409);
     await owner.post(`${path}/${move}`);
@@ -45,6 +49,7 @@ test("archiving waits for a booking, then hides the listing everywhere and leave
   ]) {
     expect(JSON.stringify(await owner.get(list)), list).not.toContain(listing.id);
   }
+  expect(await server.ctx.db.selectFrom("calendarSources").select("id").execute()).toEqual([]);
   expect((await renter.try.get(`/listings/${listing.id}`)).status).toBe(404);
   expect((await owner.try.patch(`/listings/${listing.id}`, { active: true })).status).toBe(404);
   expect((await renter.get(path)).lines[0].title).toBe(listing.title);

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { sendMessage } from "../../src/modules/messages/index.ts";
-import { newRental, orderFor } from "../support/bookings.ts";
+import { book, newRental, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { addMethod } from "../support/payments.ts";
@@ -44,6 +44,17 @@ test.each(["owner", "renter"])(
     expect((await askForQuote()).status).toBe(200);
   },
 );
+
+test("a block declines the waiting requests between the two, and no others", async () => {
+  const { owner, renter, listing, path } = await newRental(server);
+  const other = await book(await server.user(), { listingId: listing.id });
+  await owner.post(`/users/${renter.id}/block`);
+  expect([(await owner.get(path)).status, (await owner.get(`/bookings/${other.id}`)).status]).toEqual([
+    "declined",
+    "requested",
+  ]);
+  expect((await server.stranger.get(`/sandbox/provider/${renter.id}`)).held).toBe(0);
+});
 
 test("a blocked person can't buy", async () => {
   const [owner, buyer] = [await server.user({ owner: true }), await server.user()];

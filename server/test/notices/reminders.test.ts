@@ -39,3 +39,21 @@ test("a booking made less than a day ahead is reminded two hours before", async 
   await hoursBefore(booking.lines[0].pickupAt, 2);
   expect(await bodiesOf(renter, "Pickup soon")).toHaveLength(1);
 });
+
+test("a booking that moves is reminded of its new pickup, and not of its old one", async () => {
+  const { owner, renter, path } = await newRental(server, {
+    stage: "approved",
+    start: "2027-07-01",
+    end: "2027-07-02",
+  });
+  async function moveTo(start, end) {
+    await owner.post(`/changes/${(await renter.post(`${path}/changes`, { start, end })).id}/accept`);
+    await hoursBefore((await renter.get(path)).lines[0].pickupAt, 12);
+  }
+  await moveTo("2027-07-08", "2027-07-09");
+  await moveTo("2027-07-15", "2027-07-16");
+  expect(await bodiesOf(renter, "Pickup soon")).toEqual([
+    expect.stringContaining("Jul 15"),
+    expect.stringContaining("Jul 8"),
+  ]);
+});

@@ -32,7 +32,12 @@ const QUIET_NOTICES: Record<string, NoticeKind> = {
   "Return confirmed": "update",
   "Rental complete": "update",
   "Refund on its way": "update",
+  "Refund from the owner": "update",
   "Deposit waived": "update",
+  "Late time waived": "update",
+  "Extra charge paid": "update",
+  "Extra charge withdrawn": "update",
+  "Claim accepted": "update",
   "Claim answered": "update",
   "Request withdrawn": "update",
 };

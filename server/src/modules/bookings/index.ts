@@ -18,7 +18,7 @@ export { readReceipt } from "./receipt.ts";
 export { assertAmountShown, paymentUnconfirmed } from "./facts.ts";
 export { CHECKOUT_REFERENCE } from "./listeners.ts";
 export { lockRecords, readParties, readRecord, sideIn, sideOf } from "./records.ts";
-export { declineRequestsFor, hasBookingUnderWay, recordReview } from "./services.ts";
+export { declineRequestsBetween, declineRequestsFor, hasBookingUnderWay, recordReview } from "./services.ts";
 export { bookingLife } from "./table.ts";
 export { PEOPLE, showBooking, showBookings } from "./view.ts";
 

@@ -7,17 +7,6 @@ import { dueBy, firstOfLines } from "./facts.ts";
 import { noticeOf } from "./history.ts";
 import { type BookingRecord, type Line, saveLines } from "./records.ts";
 
-declare module "./tables.ts" {
-  interface LineRow {
-    /** The pickup time that the last reminder gave. If the pickup moves, another is due. */
-    remindedOfPickupAt?: Date | null;
-  }
-  interface BookingRow {
-    /** Set by the first review: the other side can write theirs until then. */
-    reviewBy?: Date | null;
-  }
-}
-
 /** The first of these that is still ahead when the booking is made. */
 const LEADS_MS = [DAY_MS, 2 * HOUR_MS];
 

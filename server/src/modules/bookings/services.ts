@@ -23,6 +23,22 @@ export async function hasBookingUnderWay(ctx: Context, listingId: string): Promi
 export const declineRequestsFor = async (ctx: Context, listingId: string, why: string): Promise<void> =>
   turnAway(ctx, await requestIdsFor(ctx, [listingId]), why);
 
+/** Call this in a transaction. It declines what either of the two has asked of the other. */
+export async function declineRequestsBetween(ctx: Context, userIds: [string, string], why: string): Promise<void> {
+  const requests = await ctx.db
+    .selectFrom("bookings")
+    .select("id")
+    .where("status", "=", "requested")
+    .where("renterId", "in", userIds)
+    .where("ownerId", "in", userIds)
+    .execute();
+  await turnAway(
+    ctx,
+    requests.map(({ id }) => id),
+    why,
+  );
+}
+
 /** Call this in the transaction that saves a review. It refuses one that the booking's table does not allow. */
 export async function recordReview(ctx: Context, bookingId: string, authorId: string) {
   const booking = await readRecord(ctx, bookingId);

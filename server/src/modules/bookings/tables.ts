@@ -52,6 +52,8 @@ export interface BookingRow extends Totals, FeeRates {
   freeCancellationEndedAt: Date | null;
   disputed: boolean;
   reviewedBy: Side[];
+  /** Set by the first review: the other side can write theirs until then. */
+  reviewBy?: Date | null;
   remindAt: Date | null;
   expiresAt: Date;
   returnedAt: Date | null;
@@ -93,6 +95,8 @@ export interface LineRow extends Span, Tariff, TaxTerms {
   pickup: (Point & { address: string }) | null;
   rentalTerms: string;
   remindAt: Date | null;
+  /** The pickup time that the last reminder gave. If the pickup moves, another is due. */
+  remindedOfPickupAt?: Date | null;
   markedOverdue: boolean;
   /** When late time stopped counting. */
   backAt: Date | null;

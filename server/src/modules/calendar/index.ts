@@ -1,6 +1,6 @@
 import type { Module } from "../../kernel/module.ts";
 import { calendarEndpoints } from "./endpoints.ts";
-import { eraseCalendars } from "./erase.ts";
+import { clearWhenArchived, eraseCalendars } from "./erase.ts";
 import { feedEndpoints } from "./feed-endpoints.ts";
 import { followQuantity } from "./quantity.ts";
 import { copyRules } from "./rules.ts";
@@ -24,5 +24,5 @@ export { blockForService, freeFromService, reviseServiceBlock } from "./service-
 export const calendarModule: Module = {
   endpoints: [...calendarEndpoints, ...feedEndpoints],
   jobs: [readLinkedCalendars],
-  listeners: [followQuantity, copyRules, eraseCalendars],
+  listeners: [followQuantity, copyRules, eraseCalendars, clearWhenArchived],
 };
