@@ -5,10 +5,10 @@ import { type Tariff, dayPriceOn, pricesWithin } from "./tariff.ts";
 export const DAY_HOURS = 24;
 export const MONTH_DAYS = 28;
 export const UNIT_DAYS = { month: MONTH_DAYS, week: 7 };
-export type LongUnit = keyof typeof UNIT_DAYS;
+type LongUnit = keyof typeof UNIT_DAYS;
 
 /** Twenty-four hours of a rental, or what is left at its end. It has the price of the date on which it starts. */
-export interface Period {
+interface Period {
   date: LocalDate;
   hours: number;
   price: Cents;
