@@ -93,7 +93,7 @@ describe.skipIf(!hasChromium)("from a listing to a booking", () => {
     await phone.tap("Save changes");
     await phone.seeNo("Next free");
     await phone.tap("Check out");
-    await phone.see("Jun 6–8 · 3 days · Pickup");
+    await phone.see("Jun 6–8 · 3 days", "Pickup at 9:00 AM, back by 6:00 PM");
   });
 
   test("a declined card gives its reason, and another method goes through", async () => {

@@ -13,6 +13,7 @@ import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { closeFlag, raiseFlag, recordAdminAction } from "../moderation/index.ts";
 import { giveBackDates } from "./dates.ts";
+import { shrinkDeposit } from "./deposits.ts";
 import { cancelPaidBooking, refund } from "./endings.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
 import { noteIfAllBack, reprice } from "./lines.ts";
@@ -140,6 +141,7 @@ export async function cancelAfterHandover(ctx: Context, booking: BookingRecord, 
     await saveLines(ctx, [item.line], { subtotal: share, deliveryFee: index === 0 ? deliveryFee : 0 });
   }
   await reprice(ctx, booking, { cancelledBySupport: true, discount: 0 });
+  if (uncollected.some(({ deposit }) => deposit > 0)) await shrinkDeposit(ctx, booking);
   if (uncollected.length > 0) await noteIfAllBack(ctx, booking, ctx.clock.now());
 
   const refunded = await refund(ctx, booking, { amount: split.refund, reason: "Cancelled by support" });
