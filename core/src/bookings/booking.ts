@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { personSchema } from "../accounts/index.ts";
 import { idSchema, instantSchema } from "../api/index.ts";
+import { unitTroubleSchema } from "../calendar/index.ts";
 import { centsSchema } from "../money/index.ts";
 import { tariffSchema, totalsSchema } from "../pricing/index.ts";
 import { changeEffectSchema, changeSchema } from "./changes.ts";
@@ -122,6 +123,10 @@ const bookingLineSchema = tariffSchema.extend({
   handedOverAt: instantSchema.nullable(),
   /** When its late time stopped counting. */
   backAt: instantSchema.nullable(),
+  /** For the owner, once it is approved: its unit. The name is null for a listing of one item. */
+  unitId: idSchema.nullish(),
+  unitName: z.string().nullish(),
+  unitTrouble: unitTroubleSchema.optional(),
   /** For the owner: the earlier rental that still has this item, and must be marked returned before the handover. */
   heldBy: z
     .object({

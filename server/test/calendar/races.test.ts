@@ -65,8 +65,15 @@ describe.skipIf(!hasPostgres)("on PostgreSQL", () => {
         const extension = await sitting.renter.post(`/bookings/${sitting.booking.id}/extensions`, {
           newEnd: at(0, 2).end,
         });
-        const rivals = [await request(id, at(1, 2)), await request(id, at(2, 4)), await request(id, at(4, 5))];
-        return { sitting, extension, rivals, blocked: at(2 + (number % 3), 2 + (number % 3)) };
+        // An extension takes longer to reach the lock and may lose every race, so in some stretches nothing wants its days.
+        const first = number % 10 === 0 ? 3 : 1;
+        const rivals = [
+          await request(id, at(first, first + 1)),
+          await request(id, at(first + 1, 4)),
+          await request(id, at(4, 5)),
+        ];
+        const blocked = Math.max(first, 2 + (number % 3));
+        return { sitting, extension, rivals, blocked: at(blocked, blocked) };
       }),
     );
     const calls = stretches.flatMap(({ sitting, extension, rivals, blocked }) => [

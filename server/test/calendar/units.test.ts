@@ -258,6 +258,15 @@ describe("changing units", () => {
     expect((await service(units[1], true)).body.message).toContain("no other unit is free");
   });
 
+  test("only the owner's line names the unit, and says when that unit is in doubt", async () => {
+    const { owner, units, rent } = await yardOf(2);
+    const booking = await rent();
+    const lineOf = async (viewer) => (await viewer.get(`/bookings/${booking.id}`)).lines[0];
+    await owner.patch(`/units/${units[0].id}`, { lost: true });
+    expect(await lineOf(owner)).toMatchObject({ unitId: units[0].id, unitName: "#1", unitTrouble: "lost" });
+    expect(await lineOf(booking.by)).not.toHaveProperty("unitId");
+  });
+
   test("a lost unit can't be booked, and its rentals say so, until it is found", async () => {
     const { owner, path, units, rent, blockOf, freeOn } = await yardOf(2);
     const booking = await rent();

@@ -15,7 +15,7 @@ import type { Actor } from "../../kernel/actor.ts";
 import type { Context } from "../../kernel/context.ts";
 import { idsOf, lookupBy } from "../../kernel/rows.ts";
 import { personIn } from "../accounts/index.ts";
-import { findHolders } from "../calendar/index.ts";
+import { findHolders, readUnitsOfLines } from "../calendar/index.ts";
 import { moneyTimeline } from "../payments/index.ts";
 import { priceOfDropping } from "./bill.ts";
 import { openChange } from "./change-records.ts";
@@ -138,11 +138,17 @@ export async function showAll(ctx: Context, rows: (BookingRow & People)[], viewe
   const eventsOf = lookupBy("bookingId", events);
   const now = ctx.clock.now();
   const holdersOf = lookupBy("lineId", await findHolders(ctx, idsOf(linesToCollectFrom(viewerId, bookings))));
+  const owned = bookings.filter(({ ownerId, status }) => ownerId === viewerId && status !== "requested");
+  const units = await readUnitsOfLines(ctx, idsOf(owned.flatMap(({ lines }) => lines)));
   return bookings
     .map((booking) => toBooking(booking, eventsOf(booking.id), viewerId, now))
     .map((booking) => ({
       ...booking,
-      lines: booking.lines.map((line) => ({ ...line, heldBy: holdersOf(line.id)[0]?.holder ?? null })),
+      lines: booking.lines.map((line) => ({
+        ...line,
+        ...units.get(line.id),
+        heldBy: holdersOf(line.id)[0]?.holder ?? null,
+      })),
     }));
 }
 

@@ -9,6 +9,7 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
 import { FormProblem } from "@/components/ui/form/form-problem";
+import { nameItem } from "@/features/calendar/labels";
 import { useMarkOutsideRental } from "@/features/outside-rentals/api/rentals";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
@@ -85,7 +86,9 @@ export function HandoverForm({ booking, lineId }: { booking: Booking; lineId?: s
   });
   const chosenIds = useWatch({ control, name: "lineIds" });
   const chosen = lines.filter((line) => chosenIds?.includes(line.id));
-  const held = chosen.flatMap(({ title, heldBy }) => (heldBy ? [{ title, holder: heldBy }] : []));
+  const held = chosen.flatMap(({ title, unitName, heldBy }) =>
+    heldBy ? [{ title: nameItem(title, unitName), holder: heldBy }] : [],
+  );
   const early = chosen.find((line) => isLongBeforePickup(line, now));
 
   const send = submit(async (body) => {

@@ -7,6 +7,7 @@ import type { Bound } from "@/components/ui/form/bound";
 import { ChoiceRow } from "@/components/ui/form/choices";
 import { Labelled } from "@/components/ui/form/labelled";
 import { Muted } from "@/components/ui/typography";
+import { nameItem } from "@/features/calendar/labels";
 import { ItemLine } from "@/features/projects/components/item-line";
 
 /** The line that the form was opened for, or else all of them. */
@@ -28,7 +29,7 @@ export function LineChoices<Values extends FieldValues, Output>({
 
   if (only && others.length === 0 && chosen.length === 1) {
     return (
-      <ItemLine title={only.title} photo={only.photo}>
+      <ItemLine title={nameItem(only.title, only.unitName)} photo={only.photo}>
         <Muted>{describeSpan(only)}</Muted>
       </ItemLine>
     );
@@ -39,7 +40,7 @@ export function LineChoices<Values extends FieldValues, Output>({
         <ChoiceRow
           key={line.id}
           role="checkbox"
-          label={line.title}
+          label={nameItem(line.title, line.unitName)}
           note={describeSpan(line)}
           selected={chosen.includes(line.id)}
           onPress={() =>

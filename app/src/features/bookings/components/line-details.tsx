@@ -13,6 +13,8 @@ import { FactRow, LinkRow } from "@/components/ui/rows";
 import { Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
+import { MoveUnit } from "@/features/calendar/components/move-unit";
+import { nameItem } from "@/features/calendar/labels";
 import { ItemLine } from "@/features/projects/components/item-line";
 import { useGo } from "@/hooks/use-go";
 import { showToast } from "@/lib/toast";
@@ -67,7 +69,7 @@ export function LineDetails({ booking, line }: { booking: Booking; line: Booking
   return (
     <TintedCard>
       <ItemLine
-        title={line.title}
+        title={nameItem(line.title, line.unitName)}
         photo={line.photo}
         trailing={
           <IconAction
@@ -105,6 +107,9 @@ export function LineDetails({ booking, line }: { booking: Booking; line: Booking
         </>
       )}
       {line.rentalTerms ? <AcceptedTerms text={line.rentalTerms} /> : null}
+      {status === "waiting" && line.unitName ? (
+        <MoveUnit rentalId={line.id} unitName={line.unitName} trouble={line.unitTrouble} />
+      ) : null}
     </TintedCard>
   );
 }
