@@ -87,6 +87,7 @@ function safetyChecks({ listings }: Facts): Answer {
 }
 
 interface Briefing {
+  reads: keyof Facts["limits"];
   /** Words that show that a typed question is this one. */
   asked: RegExp;
   answer: (facts: Facts) => Answer;
@@ -98,6 +99,7 @@ const listOf = (heading: string, pointsOf: (facts: Facts) => string[], whenNone:
 const BRIEFINGS: { [A in Agent]: Record<keyof (typeof AGENT_QUESTIONS)[A], Briefing> } = {
   sales: {
     requests: {
+      reads: "bookings",
       asked: /request|waiting|approv/i,
       answer: listOf(
         "Requests waiting for your answer:",
@@ -106,6 +108,7 @@ const BRIEFINGS: { [A in Agent]: Record<keyof (typeof AGENT_QUESTIONS)[A], Brief
       ),
     },
     idle: {
+      reads: "listings",
       asked: /book|idle|free|availab/i,
       answer: listOf(
         "Not booked in the next 30 days. Try a new first photo, or feature them under Marketing:",
@@ -115,8 +118,9 @@ const BRIEFINGS: { [A in Agent]: Record<keyof (typeof AGENT_QUESTIONS)[A], Brief
     },
   },
   support: {
-    messages: { asked: /repl|message|waiting|answer/i, answer: unanswered },
+    messages: { reads: "questions", asked: /repl|message|waiting|answer/i, answer: unanswered },
     out: {
+      reads: "bookings",
       asked: /\bout\b|overdue|\blate\b|return/i,
       answer: (facts) =>
         answer([
@@ -125,13 +129,15 @@ const BRIEFINGS: { [A in Agent]: Record<keyof (typeof AGENT_QUESTIONS)[A], Brief
         ]),
     },
     handovers: {
+      reads: "bookings",
       asked: /hand|pick|next|coming/i,
       answer: listOf("Handovers coming up:", (facts) => bookingsThatAre(facts, "approved"), "No handover is planned."),
     },
   },
-  pricing: { rates: { asked: /rate|pric|charg|cheap|expensive|market/i, answer: pricing } },
+  pricing: { rates: { reads: "listings", asked: /rate|pric|charg|cheap|expensive|market/i, answer: pricing } },
   service: {
     free: {
+      reads: "listings",
       asked: /free|availab|idle|when/i,
       answer: listOf(
         "Free for the next 30 days, so a good time for upkeep:",
@@ -140,6 +146,7 @@ const BRIEFINGS: { [A in Agent]: Record<keyof (typeof AGENT_QUESTIONS)[A], Brief
       ),
     },
     due: {
+      reads: "service",
       asked: /servic|due|repair|maint|upkeep/i,
       answer: listOf(
         "Service to do:",
@@ -148,12 +155,14 @@ const BRIEFINGS: { [A in Agent]: Record<keyof (typeof AGENT_QUESTIONS)[A], Brief
       ),
     },
   },
-  safety: { checks: { asked: /check|safe|hand|inspect/i, answer: safetyChecks } },
+  safety: { checks: { reads: "listings", asked: /check|safe|hand|inspect/i, answer: safetyChecks } },
 };
 
 /** An agent's answer when no model is set. To a question that it can't answer, it says which ones it can. */
 export function brief(agent: Agent, question: string, facts: Facts): Answer {
   const briefing = Object.values<Briefing>(BRIEFINGS[agent]).find(({ asked }) => asked.test(question));
   const questions = Object.values<string>(AGENT_QUESTIONS[agent]);
-  return briefing?.answer(facts) ?? answer([section("No AI model is set up, so I can answer only these:", questions)]);
+  if (!briefing) return answer([section("No AI model is set up, so I can answer only these:", questions)]);
+  const { text, drafts } = briefing.answer(facts);
+  return answer([text, facts.limits[briefing.reads]], drafts);
 }

@@ -165,6 +165,7 @@ export async function createRequests(ctx: Context, payer: Payer, drafts: Draft[]
 }
 
 function describeRequest({ lines, subtotal, deliveryFee }: BookingRecord): string {
-  const spans = [...new Set(lines.map(describeSpan))].slice(0, 3).join("; ");
+  const all = [...new Set(lines.map(describeSpan))];
+  const spans = all.slice(0, 3).join("; ") + (all.length > 3 ? `; and ${all.length - 3} more` : "");
   return `${spans}. You would earn ${formatCents(subtotal + deliveryFee)}. Approve or decline it before it expires.`;
 }

@@ -16,6 +16,7 @@ import { PillButton } from "@/components/ui/pill-button";
 import { LinkRow } from "@/components/ui/rows";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading, Muted, ProblemText } from "@/components/ui/typography";
+import { useRentalListings } from "@/features/calendar/api/calendars";
 import { useOwnListings } from "@/features/listings/api/listings";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 
@@ -57,7 +58,7 @@ function ItemSheet({ onChoose, onClose }: { onChoose: (listing: Listing) => void
 
 /** The owner's answer to a request. */
 export function OfferForm({ quote }: { quote: Quote }) {
-  const listings = useOwnListings().data;
+  const listings = useRentalListings().data;
   const offer = useSendQuote();
   const declineButton = useDeclineButton(quote);
   const [isChoosing, setIsChoosing] = useState(false);
