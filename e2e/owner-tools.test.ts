@@ -131,6 +131,7 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
   test("a storefront is published, promoted, read without JavaScript, and leads into the app", async () => {
     const { owner } = await ownerWithListing({ title: "<b>Big</b> trailer" });
     const phone = await openPhone(owner, "/my-listings/marketing");
+    await phone.tap("Sharing and guides");
     await phone.tap("Set up the storefront");
     await phone.type("Web address", "Oak Hill");
     await phone.type("Bio", "Trailers <i>and</i> tools.");
@@ -143,9 +144,11 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
     await phone.tap("Back");
     await phone.see("/s/oak-hill");
     await phone.inspect("tools-marketing");
+    await phone.tap("Your listings");
     await phone.tap(/^Feature on the storefront/);
     await expect.poll(() => phone.control(/^Feature on the storefront/).getAttribute("aria-checked")).toBe("true");
     await phone.inspect("tools-performance");
+    await phone.tap("Sharing and guides");
     await phone.tap("Setting your rates");
     await phone.see("Offer a week");
     await phone.inspect("tools-guide");

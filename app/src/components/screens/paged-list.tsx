@@ -61,13 +61,15 @@ export function PagedList<Item extends { id: string }>({
       {(items) => (
         <WhileShown>
           <FlashList
+            // It would otherwise keep the heights that it measured for another number of columns.
+            key={columns}
             data={items}
             keyExtractor={(item) => item.id}
             numColumns={columns}
             renderItem={({ item }) => (isGrid ? <View style={styles.cell}>{renderItem(item)}</View> : renderItem(item))}
             ItemSeparatorComponent={flush || isGrid ? undefined : Gap}
             ListHeaderComponent={header}
-            ListHeaderComponentStyle={header && styles.header}
+            ListHeaderComponentStyle={header && (isGrid ? styles.gridHeader : styles.header)}
             ListEmptyComponent={isValidElement(empty) ? empty : <NothingHere {...(empty as NothingHereProps)} />}
             ListFooterComponent={footer}
             contentContainerStyle={flush ? undefined : isGrid ? styles.grid : styles.content}
@@ -92,5 +94,6 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: GUTTER / 2 },
   gap: { height: GAP },
   header: { paddingBottom: GUTTER },
+  gridHeader: { padding: GUTTER / 2 },
   footer: { marginTop: GUTTER },
 });

@@ -5,6 +5,7 @@ import { PagedList } from "@/components/screens/paged-list";
 import { ChoiceChips } from "@/components/ui/form/choices";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
+import { useWideGrid } from "@/hooks/use-card-columns";
 import { useGo } from "@/hooks/use-go";
 import { GUTTER } from "@/lib/theme";
 
@@ -24,6 +25,7 @@ export function ClaimQueue() {
       <ChoiceChips label="Claims to show" choices={VIEWS} value={decided} onChange={setDecided} style={styles.filter} />
       <PagedList
         query={useClaimQueue(decided)}
+        columns={useWideGrid()}
         empty={{
           icon: "shield-check-outline",
           title: decided ? "No decided claims" : "No claims are waiting",

@@ -4,6 +4,7 @@ import { Text } from "react-native-paper";
 import { PagedList } from "@/components/screens/paged-list";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
+import { useWideGrid } from "@/hooks/use-card-columns";
 import { describeInstant } from "@/utils/instants";
 
 import { useAuditLog } from "../api/flags";
@@ -13,6 +14,7 @@ import { SubjectLinks } from "./subject-links";
 export const AuditLog = ({ userId }: { userId?: string }) => (
   <PagedList
     query={useAuditLog(userId)}
+    columns={useWideGrid()}
     empty={{
       icon: "history",
       title: "Nothing yet",

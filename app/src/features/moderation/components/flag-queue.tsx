@@ -9,6 +9,7 @@ import { ChoiceChips } from "@/components/ui/form/choices";
 import { PersonLine } from "@/components/ui/portrait";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
+import { useWideGrid } from "@/hooks/use-card-columns";
 import { useGo } from "@/hooks/use-go";
 import { GUTTER } from "@/lib/theme";
 
@@ -30,6 +31,7 @@ function FlagList({ status, userId }: { status: Flag["status"]; userId?: string 
   return (
     <PagedList
       query={useFlags(status, userId)}
+      columns={useWideGrid()}
       empty={EMPTY[status]}
       renderItem={(flag) => (
         <TintedCard onPress={() => go.navigate("Flag", { id: flag.id })}>

@@ -12,6 +12,7 @@ import { PersonLine } from "@/components/ui/portrait";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { PhotoStrip } from "@/features/media/components/photo-strip";
+import { useWideGrid } from "@/hooks/use-card-columns";
 import { useGo } from "@/hooks/use-go";
 import { describeInstant } from "@/utils/instants";
 
@@ -62,6 +63,7 @@ export function IdentityQueue() {
     <>
       <PagedList
         query={useWaitingIdentities()}
+        columns={useWideGrid()}
         renderItem={(check) => <IdentityCard check={check} onRefuse={() => setRefused(check)} />}
         skeleton={<CardSkeletons lines={4} />}
         empty={{

@@ -13,13 +13,13 @@ import { ScrollBody } from "@/components/screens/scroll-body";
 import { Callout } from "@/components/ui/callout";
 import { Muted } from "@/components/ui/typography";
 import { ListingCard } from "@/features/listings/components/listing-card";
+import { useCardColumns } from "@/hooks/use-card-columns";
 import { useGo } from "@/hooks/use-go";
 import { isUnreachable } from "@/lib/api-client";
 import { GAP, GUTTER } from "@/lib/theme";
 
 import { useSearchListings } from "../api/search";
 import type { Filters } from "../filters";
-import { useCardColumns } from "../use-card-columns";
 import { useLastResults } from "../use-last-results";
 import { ResultsMap } from "./results-map";
 

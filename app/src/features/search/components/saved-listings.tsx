@@ -1,10 +1,10 @@
 import { PagedList } from "@/components/screens/paged-list";
 import { ListingCard } from "@/features/listings/components/listing-card";
+import { useCardColumns } from "@/hooks/use-card-columns";
 import { useGo } from "@/hooks/use-go";
 import { useWholeWindow } from "@/hooks/use-whole-window";
 
 import { useSavedListings } from "../api/saved";
-import { useCardColumns } from "../use-card-columns";
 import { useOrigin } from "../use-origin";
 import { ResultsSkeleton } from "./results";
 
