@@ -81,6 +81,7 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
 
   PaymentMethods: renter("Debit card ending", { whenNew: "No payment method yet" }),
   PaymentHistory: renter("Debit card ending", { whenNew: "No payments yet" }),
+  Earnings: owner("Earned in 2027", { isOpenToAll: true, whenNew: "Nothing earned in 2027" }),
   Payouts: owner("A claim is open.", { isOpenToAll: true, whenNew: "No payouts yet" }),
 
   Conversation: renter("Will twelve-foot boards fit?", { id: "conversation" }),
@@ -92,7 +93,7 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   Agent: owner("Are my rates right?", { params: { agent: "pricing" }, whenNew: "Are my rates right?" }),
   Storefront: owner("/s/sample-owner", { whenNew: "Letters, digits and hyphens." }),
   Tracking: owner("is outside its geofence.", { whenNew: "Nothing is tracked yet" }),
-  Marketing: owner("Cinema camera rig", { whenNew: "Share your storefront" }),
+  Marketing: owner("Cinema camera rig", { whenNew: "No listings yet" }),
   Guide: owner("Lead with the whole item", { isStatic: true, isOpenToAll: true, params: { slug: "photos" } }),
 
   Admin: admin("1 waiting"),
@@ -105,6 +106,7 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   AdminUser: admin("owner@example.com", { id: "owner" }),
   AdminBooking: admin("Can still be refunded", { id: "active" }),
   Reconciliation: admin("The books agree to the cent"),
+  MoneyReport: admin("The whole year"),
   TaxRates: admin("No sales tax is charged"),
   TaxReport: admin("May 2027"),
   AuditLog: admin("Each decision by an admin is kept here"),

@@ -58,6 +58,7 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Sale: lazy(() => import("@/screens/sale")),
   PaymentMethods: lazy(() => import("@/screens/payment-methods")),
   PaymentHistory: lazy(() => import("@/screens/payment-history")),
+  Earnings: lazy(() => import("@/screens/earnings")),
   Payouts: lazy(() => import("@/screens/payouts")),
   // Not lazy, because it must open offline.
   Conversation: ConversationScreen,
@@ -80,6 +81,7 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   AdminUser: lazy(() => import("@/screens/admin-user")),
   AdminBooking: lazy(() => import("@/screens/admin-booking")),
   Reconciliation: lazy(() => import("@/screens/reconciliation")),
+  MoneyReport: lazy(() => import("@/screens/money-report")),
   TaxRates: lazy(() => import("@/screens/tax-rates")),
   TaxReport: lazy(() => import("@/screens/tax-report")),
   AuditLog: lazy(() => import("@/screens/audit-log")),

@@ -63,6 +63,7 @@ export const SCREEN_PATHS = {
   PaymentMethods: "payment-methods",
   PaymentHistory: "payment-history",
   Payouts: "payouts",
+  Earnings: "earnings",
 
   Conversation: "conversation/:id",
   Quotes: "quotes",
@@ -86,6 +87,7 @@ export const SCREEN_PATHS = {
   AdminUser: "admin-user/:id",
   AdminBooking: "admin-booking/:id",
   Reconciliation: "reconciliation",
+  MoneyReport: "money-report",
   TaxRates: "tax-rates",
   TaxReport: "tax-report",
   AuditLog: "audit-log",

@@ -54,7 +54,9 @@ export const payoutSummarySchema = z.object({
   /** Sent, and not yet arrived. */
   inTransit: centsSchema,
   paid: centsSchema,
+  /** All of them, however many. */
   upcoming: z.array(upcomingEarningSchema),
+  upcomingTotal: centsSchema,
   /** The last six months, oldest first, as `2027-06`. */
   months: z.array(z.object({ month: z.string(), earned: centsSchema })),
   /** The years that have a statement, newest first. */

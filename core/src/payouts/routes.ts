@@ -5,8 +5,6 @@ import { centsSchema } from "../money/index.ts";
 import { debtSchema, moneyEventSchema, paymentMethodSchema, providerTokenBody } from "../payments/index.ts";
 import { payoutAccountSchema, payoutSchema, payoutSummarySchema, upcomingEarningSchema } from "./payout.ts";
 
-const YEAR_MESSAGE = "Choose a year from 2000 to 2999.";
-
 export const payoutRoutes = {
   list: defineRoute({
     method: "GET",
@@ -22,17 +20,6 @@ export const payoutRoutes = {
     topic: "payouts",
     summary: "Read your balance, what is coming and your monthly earnings",
     response: payoutSummarySchema,
-  }),
-  statement: defineRoute({
-    method: "GET",
-    path: "/payouts/statement",
-    topic: "payouts",
-    summary: "Download a year's earnings and transfers as CSV",
-    query: z.object({
-      year: z.coerce.number<number>(YEAR_MESSAGE).int(YEAR_MESSAGE).min(2000, YEAR_MESSAGE).max(2999, YEAR_MESSAGE),
-    }),
-    produces: "text/csv",
-    response: z.string(),
   }),
   account: defineRoute({
     method: "GET",
@@ -60,10 +47,34 @@ export const payoutRoutes = {
       methods: z.array(paymentMethodSchema),
       debts: z.array(debtSchema),
       payments: z.array(moneyEventSchema),
+      /** Where there are older payments, the cursor at which their list goes on. */
+      paymentsCursor: z.string().nullable(),
       account: payoutAccountSchema,
       balance: centsSchema,
       upcoming: z.array(upcomingEarningSchema),
+      upcomingTotal: centsSchema,
       payouts: z.array(payoutSchema),
+      payoutsCursor: z.string().nullable(),
     }),
+  }),
+  userPayments: defineRoute({
+    method: "GET",
+    path: "/admin/users/:id/payments",
+    topic: "payments",
+    summary: "List a user's holds, charges and refunds, newest first",
+    access: "admin",
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(moneyEventSchema),
+  }),
+  userPayouts: defineRoute({
+    method: "GET",
+    path: "/admin/users/:id/payouts",
+    topic: "payouts",
+    summary: "List a user's payouts, newest first",
+    access: "admin",
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(payoutSchema),
   }),
 };

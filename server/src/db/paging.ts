@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import { type SelectQueryBuilder, sql } from "kysely";
 
 import type { Page, PageQuery } from "@peer-rental/core/api";
@@ -22,6 +24,22 @@ export async function pageById<Schema, Table extends keyof Schema, Row extends {
     .limit(limit + 1)
     .execute();
   return toPage(rows as Row[], limit, (row) => row.id);
+}
+
+const BATCH_SIZE = 500;
+
+/** Every row of a query, oldest first, a batch at a time. Other requests are served between the batches. */
+export async function* inBatches<Schema, Table extends keyof Schema, Row extends { id: string }>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  column = "id",
+): AsyncGenerator<Row[]> {
+  let cursor: string | undefined;
+  do {
+    const { items, nextCursor } = await pageById(query, { cursor, limit: BATCH_SIZE }, { column, oldestFirst: true });
+    yield items;
+    cursor = nextCursor ?? undefined;
+    await nextTurn();
+  } while (cursor);
 }
 
 export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({

@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 
-import { MINUTE_MS, type WallTime } from "@peer-rental/core/time";
+import { MINUTE_MS, type WallTime, wall } from "@peer-rental/core/time";
 
 const MAX_REMEMBERED = 5000;
 
@@ -30,3 +30,9 @@ export const toInstant = (time: WallTime, zone: string): Date => new Date(firstO
 
 export const wallTimeAt = (instant: Date, zone: string): WallTime =>
   wallTimeOfMinute(Math.floor(instant.getTime() / MINUTE_MS), zone);
+
+/** When a month, written like `2027-06`, begins in a zone, and when the next one does. */
+export const monthIn = (month: string, zone: string) => ({
+  from: toInstant(`${month}-01T00:00`, zone),
+  until: toInstant(`${wall(`${month}-01`).add(1, "month").format("YYYY-MM")}-01T00:00`, zone),
+});

@@ -21,6 +21,7 @@ import { projectsModule } from "./projects/index.ts";
 import { quotesModule } from "./quotes/index.ts";
 import { receiptsModule } from "./receipts/index.ts";
 import { removalsModule } from "./removals/index.ts";
+import { reportsModule } from "./reports/index.ts";
 import { reviewsModule } from "./reviews/index.ts";
 import { safetyModule } from "./safety/index.ts";
 import { salesModule } from "./sales/index.ts";
@@ -57,6 +58,7 @@ export const MODULES: Module[] = [
   claimsModule,
   todayModule,
   salesModule,
+  reportsModule,
   reviewsModule,
   quotesModule,
   messagesModule,

@@ -119,11 +119,11 @@ test("a statement keeps New Year's Eve in its year, carries the balance over, an
   const reference = `booking ${subject.id.slice(-8).toUpperCase()}`;
   const lastYear = (await owner.get("/payouts/statement?year=2027")).trim().split("\r\n");
   expect(lastYear.slice(1)).toEqual([
-    `"2027-12-31","Earned","Rental: =HYPERLINK(""x""), saw","${reference}","1200.50",,,"1200.50"`,
-    `"2027-12-31","Sent to your bank","'=HYPERLINK(""x""), saw","${reference}",,"1200.50",,"0.00"`,
+    `"2027-12-31","Earned","Rental: =HYPERLINK(""x""), saw","${reference}","1200.50",,,"1200.50",,,,,"1200.50","0.00","0.00","0.00","0.00"`,
+    `"2027-12-31","Sent to your bank","'=HYPERLINK(""x""), saw","${reference}",,"1200.50",,"0.00",,,,,,,,,`,
   ]);
   const { body, headers } = await owner.try.get("/payouts/statement?year=2028");
   expect(headers.get("content-type")).toMatch(/^text\/csv/);
-  expect(body.trim().split("\r\n").slice(1)).toEqual([expect.stringMatching(/"Returned by your bank".*"1200.50"$/)]);
+  expect(body.trim().split("\r\n").slice(1)).toEqual([expect.stringMatching(/"Returned by your bank".*"1200.50",+$/)]);
   expect((await owner.try.get("/payouts/statement?year=soon")).status).toBe(422);
 });

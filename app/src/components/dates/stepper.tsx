@@ -6,13 +6,13 @@ import { Row } from "@/components/ui/stack";
 
 interface StepperProps {
   title: string;
-  unit: "month" | "day";
+  unit: "year" | "month" | "day";
   onStep: (by: 1 | -1) => void;
   isFirst?: boolean;
   isLast?: boolean;
 }
 
-/** The name of the month or day on show, between arrows to its neighbours. */
+/** The name of the year, month or day on show, between arrows to its neighbours. */
 export const Stepper = ({ title, unit, onStep, isFirst, isLast }: StepperProps) => (
   <Row gap={0}>
     <IconAction icon="chevron-left" label={`Previous ${unit}`} disabled={isFirst} onPress={() => onStep(-1)} />

@@ -44,7 +44,7 @@ export const answerBy = ({ status, expiresAt }: BookingRecord): Date | null =>
 export const uncollectedAt = (booking: BookingRecord): Date | null =>
   linesIn(booking, "waiting").length > 0 ? lastDue(keptLines(booking)).dueAt : null;
 
-export const claimBy = ({ status, returnedAt }: BookingRecord): Date | null =>
+export const claimBy = ({ status, returnedAt }: Pick<BookingRecord, "status" | "returnedAt">): Date | null =>
   status === "returned" && returnedAt ? after(returnedAt, CLAIM_WINDOW_MS) : null;
 
 export const depositHoldAt = (booking: BookingRecord): Date | null =>

@@ -1,6 +1,5 @@
 import { sql } from "kysely";
 
-import { CLAIM_WINDOW_MS, splitForCompletion } from "@peer-rental/core/bookings";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { defineJob, schedule } from "../../jobs/job.ts";
@@ -18,16 +17,14 @@ import {
   performAfterCommit,
 } from "../payments/index.ts";
 import { upcomingEarnings } from "../payouts/index.ts";
-import { hasOpenClaim } from "./claim-records.ts";
 import { selectRequestedLines } from "./dates.ts";
-import { claimBy } from "./facts.ts";
-import { keptLines, lastDue, lockBooking, lockBookings, subjectOf, withParts } from "./records.ts";
+import { lockBooking, lockBookings } from "./records.ts";
 import { selectLines } from "./services.ts";
 import { bookingLife, turnAway } from "./table.ts";
+import { listUpcomingEarnings } from "./upcoming.ts";
 import { ADDRESS_STATUSES, awaiting, involving } from "./view.ts";
 
 export const CHECKOUT_REFERENCE = "checkout";
-const MAX_UPCOMING_EARNINGS = 200;
 
 const selectOpen = (ctx: Context) =>
   ctx.db.selectFrom("bookings").where("status", "in", ["requested", "approved", "active", "returned"]);
@@ -91,30 +88,7 @@ const paymentListeners = [
       : null;
   }),
 
-  upcomingEarnings.on(async (ctx, { ownerId }) => {
-    const rows = await selectOpen(ctx)
-      .selectAll()
-      .where("ownerId", "=", ownerId)
-      .where("status", "<>", "requested")
-      .orderBy("id")
-      .limit(MAX_UPCOMING_EARNINGS)
-      .execute();
-    return (await withParts(ctx, rows)).map((booking) => {
-      const heldBecause = booking.disputed
-        ? "A reported problem is open."
-        : hasOpenClaim(booking)
-          ? "A claim is open."
-          : null;
-      const backAt = Math.max(lastDue(keptLines(booking)).dueAt.getTime(), ctx.clock.now().getTime());
-      return {
-        subject: subjectOf(booking),
-        title: booking.title,
-        amount: splitForCompletion(booking).ownerShare,
-        expectedAt: heldBecause ? null : (claimBy(booking) ?? new Date(backAt + CLAIM_WINDOW_MS)),
-        heldBecause,
-      };
-    });
-  }),
+  upcomingEarnings.on((ctx, { ownerId }) => listUpcomingEarnings(ctx, ownerId)),
 ];
 
 const listingListeners = [

@@ -5,7 +5,15 @@ import type { Module } from "../../kernel/module.ts";
 import { subjectEntries, subjectTotals } from "./reads.ts";
 
 export { type NewEntry, credit, debit, isPosted, lockMoney, postEntry } from "./post.ts";
-export { ownerPostings, selectBalances, subjectEntries, subjectTotals, refundedBySupport } from "./reads.ts";
+export {
+  creditsWhere,
+  sumWhere,
+  ownerPostings,
+  selectBalances,
+  subjectEntries,
+  subjectTotals,
+  refundedBySupport,
+} from "./reads.ts";
 export { type SubjectColumns, subjectColumns, subjectOf } from "./tables.ts";
 
 export const ledgerModule: Module = {

@@ -9,8 +9,10 @@ import type { Context } from "../../kernel/context.ts";
 const postingsWithEntries = (ctx: Context) =>
   ctx.db.selectFrom("ledgerPostings").innerJoin("ledgerEntries", "ledgerEntries.id", "ledgerPostings.entryId");
 
-const sumWhere = (condition: string) => sql<Cents>`coalesce(sum(amount) filter (where ${sql.raw(condition)}), 0)`;
-const creditsWhere = (condition: string) => sql<Cents>`-${sumWhere(condition)}`;
+/** Debits less credits, over the postings that meet a condition. The condition is SQL, so it must never hold input. */
+export const sumWhere = (condition: string) =>
+  sql<Cents>`coalesce(sum(amount) filter (where ${sql.raw(condition)}), 0)`;
+export const creditsWhere = (condition: string) => sql<Cents>`-${sumWhere(condition)}`;
 
 export function subjectTotals(ctx: Context, subjectId: string): Promise<SubjectTotals> {
   return postingsWithEntries(ctx)

@@ -14,7 +14,7 @@ import {
   returnOutsideRental,
 } from "./rentals.ts";
 
-export { hasOutsideRentalAhead } from "./reads.ts";
+export { hasOutsideRentalAhead, sumOutsideRentals } from "./reads.ts";
 
 export const outsideRentalsModule: Module = {
   endpoints: [

@@ -52,7 +52,7 @@ export const readOutsideRental = async (ctx: Context, ownerId: string, id: strin
   );
 
 /** None of this money is in the ledger, so earnings show it apart. */
-const sumOutsideRentals = (ctx: Context, ownerId: string, period: Period) =>
+export const sumOutsideRentals = (ctx: Context, ownerId: string, period: Period) =>
   selectOwn(ctx, ownerId, period)
     .select([sql<number>`count(*)`.as("count"), sql<number>`coalesce(sum(paid), 0)`.as("paid")])
     .executeTakeFirstOrThrow();

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { Page, PageQuery } from "@peer-rental/core/api";
 import type { Cents } from "@peer-rental/core/money";
 import type { Payout, PayoutAccount, PayoutSummary } from "@peer-rental/core/payouts";
+import { sumOf } from "@peer-rental/core/pricing";
 import { wall } from "@peer-rental/core/time";
 
 import { mapPage, pageById } from "../../db/paging.ts";
@@ -93,18 +94,19 @@ export async function payoutSummary(ctx: Context, ownerId: string): Promise<Payo
     account: await readPayoutAccount(ctx, ownerId),
     balance: await ownerBalance(ctx, ownerId),
     ...(await transferTotals(ctx, ownerId)),
-    upcoming: await listUpcoming(ctx, ownerId),
+    ...(await readUpcoming(ctx, ownerId)),
     months,
     statementYears: [...new Set(activity.map(({ month }) => wall(month).year()))],
   };
 }
 
 /** What is held comes first, then the soonest. */
-export async function listUpcoming(ctx: Context, ownerId: string) {
-  return (await upcomingEarnings.run(ctx, { ownerId }))
+export async function readUpcoming(ctx: Context, ownerId: string) {
+  const upcoming = (await upcomingEarnings.run(ctx, { ownerId }))
     .flat()
     .sort((a, b) => (a.expectedAt?.getTime() ?? 0) - (b.expectedAt?.getTime() ?? 0))
     .map((earning) => ({ ...earning, expectedAt: earning.expectedAt?.toISOString() ?? null }));
+  return { upcoming, upcomingTotal: sumOf(upcoming, "amount") };
 }
 
 export async function payoutsBlockingDeletion(ctx: Context, ownerId: string): Promise<string | null> {

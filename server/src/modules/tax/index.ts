@@ -1,5 +1,6 @@
 import { taxRoutes } from "@peer-rental/core/tax";
 
+import { csvDownload } from "../../http/csv.ts";
 import { endpoint } from "../../http/endpoint.ts";
 import type { Module } from "../../kernel/module.ts";
 import { listRates, removeRate, replaceRates, setRate } from "./rates.ts";
@@ -18,8 +19,7 @@ export const taxModule: Module = {
     endpoint(taxRoutes.report, (ctx, { user, query }) => taxReport(ctx, user.id, query.month)),
     endpoint(taxRoutes.reportFile, async (ctx, { user, query, reply }) => {
       const report = await taxReport(ctx, user.id, query.month);
-      void reply.header("content-disposition", `attachment; filename="sales-tax-${report.month}.csv"`);
-      return taxReportCsv(report);
+      return csvDownload(reply, `sales-tax-${report.month}`, taxReportCsv(report));
     }),
   ],
 };

@@ -1,6 +1,6 @@
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
-import { PillButton } from "@/components/ui/pill-button";
+import { NextPage } from "@/components/ui/more";
 import { Column } from "@/components/ui/stack";
 import { Heading, Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
@@ -29,14 +29,7 @@ export function AdminUserBookings({ userId }: { userId: string }) {
           )
         }
       </Loaded>
-      {query.hasNextPage && (
-        <PillButton
-          kind="text"
-          label="Older bookings"
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPage of={query} label="Older bookings" />
     </Column>
   );
 }

@@ -22,6 +22,12 @@ const RECORDS = [
     label: "Find a person or booking",
     note: "See where their money is",
   },
+  {
+    screen: "MoneyReport",
+    icon: "chart-box-outline",
+    label: "Money report",
+    note: "Bookings, fees and costs by month",
+  },
   { screen: "Reconciliation", icon: "scale-balance", label: "Reconciliation", note: "The ledger against the provider" },
   { screen: "TaxRates", icon: "percent-outline", label: "Sales tax", note: "Rates, and the monthly report" },
   { screen: "AuditLog", icon: "history", label: "Audit log", note: "What admins did, and why" },

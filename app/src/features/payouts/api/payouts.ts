@@ -2,7 +2,6 @@ import { payoutRoutes } from "@peer-rental/core/payouts";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
 import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
-import { useDownload } from "@/hooks/use-download";
 
 export const usePayoutAccount = () => useApiQuery(payoutRoutes.account, {});
 
@@ -13,6 +12,10 @@ export const usePayoutSummary = () => useApiQuery(payoutRoutes.summary, {});
 
 export const usePayouts = () => useApiPages(payoutRoutes.list, {});
 
-export const useSaveStatement = () => useDownload(payoutRoutes.statement, ({ query }) => `statement-${query.year}.csv`);
-
 export const useUserMoney = (id: string) => useApiQuery(payoutRoutes.userMoney, { params: { id } });
+
+const FEW = { limit: 10 };
+
+export const useUserPayments = (id: string) => useApiPages(payoutRoutes.userPayments, { params: { id }, query: FEW });
+
+export const useUserPayouts = (id: string) => useApiPages(payoutRoutes.userPayouts, { params: { id }, query: FEW });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 
-import { payoutRoutes } from "@peer-rental/core/payouts";
+import { reportRoutes } from "@peer-rental/core/reports";
 
 import { fakeApi } from "@/testing/fake-api";
 import { renderScreen } from "@/testing/render-screen";
@@ -16,7 +16,7 @@ jest.mock("expo-file-system", () => ({
 }));
 
 test("on a phone the chart speaks its figures, and a statement goes to the share sheet", async () => {
-  fakeApi.on(payoutRoutes.statement, ({ query }) => `\uFEFF"${query.year}"`);
+  fakeApi.on(reportRoutes.statement, ({ query }) => `\uFEFF"${query.year}"`);
   const months = [
     { month: "2027-05", earned: 0 },
     { month: "2027-06", earned: 120_049 },

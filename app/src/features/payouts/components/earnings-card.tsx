@@ -5,8 +5,8 @@ import { wall } from "@peer-rental/core/time";
 import { ColumnChart } from "@/components/charts/column-chart";
 import { PillButton } from "@/components/ui/pill-button";
 import { TintedCard } from "@/components/ui/tinted-card";
-
-import { useSaveStatement } from "../api/payouts";
+import { useSaveStatement } from "@/features/reports/api/reports";
+import { useGo } from "@/hooks/use-go";
 
 const inWholeDollars = (amount: Cents) => formatPrice(Math.round(amount / 100) * 100);
 
@@ -23,14 +23,27 @@ function StatementButton({ year }: { year: number }) {
   );
 }
 
-export function EarningsCard({ months, statementYears }: Pick<PayoutSummary, "months" | "statementYears">) {
-  if (statementYears.length === 0) return null;
+/** The last few months, with the latest statement. Every other year is in the full report. */
+export function EarningsCard({ months, statementYears: [year] }: Pick<PayoutSummary, "months" | "statementYears">) {
+  const go = useGo();
+  const reportButton = (
+    <PillButton
+      kind="tonal"
+      icon="chart-box-outline"
+      label="By month and by item"
+      onPress={() => go.navigate("Earnings")}
+    />
+  );
+  if (year === undefined) return reportButton;
   return (
     <TintedCard
       title="Earnings by month"
-      footer={statementYears.map((year) => (
-        <StatementButton key={year} year={year} />
-      ))}
+      footer={
+        <>
+          {reportButton}
+          <StatementButton year={year} />
+        </>
+      }
     >
       <ColumnChart
         title="Earnings by month"

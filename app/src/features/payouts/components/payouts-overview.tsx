@@ -2,15 +2,15 @@ import { Text } from "react-native-paper";
 
 import { formatCents } from "@peer-rental/core/money";
 import type { Payout, PayoutSummary } from "@peer-rental/core/payouts";
-import { sumOf } from "@peer-rental/core/pricing";
 
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
 import { PagedList } from "@/components/screens/paged-list";
 import { FigureRow } from "@/components/ui/rows";
-import { Column } from "@/components/ui/stack";
+import { Column, Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Heading, Muted } from "@/components/ui/typography";
+import { TestModeTag } from "@/features/payments/components/token-sheet";
 import { useOpenSubject } from "@/features/payments/components/use-open-subject";
 import { GUTTER } from "@/lib/theme";
 
@@ -20,15 +20,21 @@ import { BankAccount } from "./payout-account-card";
 import { PayoutLine, subjectOfPayout } from "./payout-line";
 import { UpcomingCard } from "./upcoming-card";
 
-const BalanceCard = ({ summary: { balance, inTransit, paid, upcoming } }: { summary: PayoutSummary }) => (
-  <TintedCard title="Balance">
+const BalanceCard = ({ summary: { balance, inTransit, paid, upcomingTotal } }: { summary: PayoutSummary }) => (
+  <TintedCard>
+    <Row>
+      <Fill>
+        <Heading>Balance</Heading>
+      </Fill>
+      <TestModeTag />
+    </Row>
     <Column gap={0}>
       <Text variant="displaySmall">{formatCents(balance + inTransit)}</Text>
       <Muted>Earned, and not in your bank yet</Muted>
     </Column>
     <FigureRow label="On its way to your bank" value={formatCents(inTransit)} />
     {balance > 0 && <FigureRow label="Waiting to be sent" value={formatCents(balance)} />}
-    <FigureRow label="Still to be earned" value={formatCents(sumOf(upcoming, "amount"))} />
+    <FigureRow label="Still to be earned" value={formatCents(upcomingTotal)} />
     <FigureRow label="Paid so far" value={formatCents(paid)} />
   </TintedCard>
 );

@@ -1,8 +1,6 @@
-import { useState } from "react";
-
 import type { UpcomingEarning } from "@peer-rental/core/payouts";
 
-import { PillButton } from "@/components/ui/pill-button";
+import { FirstFew } from "@/components/ui/more";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { MoneyLine } from "@/features/payments/components/money-line";
 import { SubjectLink } from "@/features/payments/components/subject-link";
@@ -16,27 +14,22 @@ interface UpcomingCardProps {
   asAdmin?: boolean;
 }
 
-export function UpcomingCard({ title, earnings, asAdmin }: UpcomingCardProps) {
-  const [showsAll, setShowsAll] = useState(false);
-  if (earnings.length === 0) return null;
+const describeWait = ({ heldBecause, expectedAt }: UpcomingEarning) =>
+  heldBecause ?? (expectedAt ? `Payout on ${describeDay(expectedAt)}` : "Payout 48 hours after handover");
 
-  const shown = showsAll ? earnings : earnings.slice(0, SHOWN_AT_FIRST);
+export function UpcomingCard({ title, earnings, asAdmin }: UpcomingCardProps) {
+  if (earnings.length === 0) return null;
   return (
     <TintedCard title={title}>
-      {shown.map(({ subject, title, amount, expectedAt, heldBecause }) => (
-        <SubjectLink key={subject.id} subject={subject} asAdmin={asAdmin}>
-          <MoneyLine
-            label={title}
-            amount={amount}
-            notes={[
-              heldBecause ?? (expectedAt ? `Payout on ${describeDay(expectedAt)}` : "Payout 48 hours after handover"),
-            ]}
-          />
-        </SubjectLink>
-      ))}
-      {shown.length < earnings.length && (
-        <PillButton kind="text" label={`Show all ${earnings.length}`} onPress={() => setShowsAll(true)} />
-      )}
+      <FirstFew items={earnings} count={SHOWN_AT_FIRST}>
+        {(shown) =>
+          shown.map((earning) => (
+            <SubjectLink key={earning.subject.id} subject={earning.subject} asAdmin={asAdmin}>
+              <MoneyLine label={earning.title} amount={earning.amount} notes={[describeWait(earning)]} />
+            </SubjectLink>
+          ))
+        }
+      </FirstFew>
     </TintedCard>
   );
 }

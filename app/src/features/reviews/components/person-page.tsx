@@ -12,8 +12,8 @@ import { HeaderActions } from "@/components/screens/screen";
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Callout } from "@/components/ui/callout";
+import { NextPage } from "@/components/ui/more";
 import { MoreMenu } from "@/components/ui/overlay/more-menu";
-import { PillButton } from "@/components/ui/pill-button";
 import { Portrait } from "@/components/ui/portrait";
 import { LinkRow } from "@/components/ui/rows";
 import { Column, Row } from "@/components/ui/stack";
@@ -47,17 +47,6 @@ const Introduction = ({ person }: { person: Profile }) => (
   </Column>
 );
 
-interface Pages {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage: () => unknown;
-}
-
-const More = ({ of, label }: { of: Pages; label: string }) =>
-  of.hasNextPage && (
-    <PillButton kind="text" label={label} busy={of.isFetchingNextPage} onPress={() => of.fetchNextPage()} />
-  );
-
 function Equipment({ ownerId }: { ownerId: string }) {
   const go = useGo();
   const listings = useOwnerListings(ownerId);
@@ -81,7 +70,7 @@ function Equipment({ ownerId }: { ownerId: string }) {
           )
         }
       </Loaded>
-      <More of={listings} label="More equipment" />
+      <NextPage of={listings} label="More equipment" />
     </Column>
   );
 }
@@ -100,7 +89,7 @@ function Reputation({ person }: { person: Profile }) {
           )
         }
       </Loaded>
-      <More of={reviews} label="More reviews" />
+      <NextPage of={reviews} label="More reviews" />
     </Column>
   );
 }
