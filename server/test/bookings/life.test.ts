@@ -104,7 +104,7 @@ describe("approval", () => {
     expect((await owner.get(`${path}/rivals`)).rivals).toMatchObject([{ id: clashing.id }, { id: next.id }]);
     await owner.post(`${path}/approve`);
     expect((await owner.get(`/bookings/${next.id}`)).status).toBe("declined");
-    expect(await owner.get(`${path}/rivals`)).toEqual({ count: 0, rivals: [] });
+    expect(await owner.get(`${path}/rivals`)).toEqual({ count: 0, rivals: [], changeCount: 0, changes: [] });
   });
 
   test("gives the dates back if the capture fails, and goes through on another method", async () => {
