@@ -61,7 +61,8 @@ export class TestServer {
     }
     if (backup) await this.restoreFrom(await backup());
     await this.open(0);
-    await this.marketplace.travelTo?.(new Date(START));
+    // A backup brings its own clock, which may be past the start.
+    if (!(this.ctx.clock.heldAt > new Date(START))) await this.marketplace.travelTo?.(new Date(START));
     return this;
   }
 

@@ -11,7 +11,7 @@ import { useColors } from "@/lib/theme";
 
 import { useReplaceTrackerAddress, useTrackerAddress } from "../api/tracking";
 
-export function TrackerAddress() {
+function TrackerAddress() {
   const replacement = useReplaceTrackerAddress();
   return (
     <Loaded query={useTrackerAddress()} skeleton={<CardSkeletons count={1} />}>
