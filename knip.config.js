@@ -26,6 +26,13 @@ export default {
         "test/payments/remote/*.{js,ts}",
       ],
     },
-    app: { entry: ["src/**/*.web.{ts,tsx}", "babel.config.js", "src/testing/fake-{maps,socket}.{ts,tsx}"] },
+    app: {
+      entry: [
+        "src/**/*.web.{ts,tsx}",
+        "{babel,metro}.config.js",
+        "service-worker.js",
+        "src/testing/fake-{maps,socket}.{ts,tsx}",
+      ],
+    },
   },
 };

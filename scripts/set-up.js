@@ -1,6 +1,4 @@
-import fs from "node:fs";
 import path from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 
 import { ROOT, run, whenChanged } from "./steps.js";
 
@@ -57,33 +55,31 @@ export const exportApp = (flags, settings) =>
     stdio: ["ignore", process.stderr, process.stderr],
   });
 
-const APP_INPUTS = ["src", "assets", "public", "index.ts", "app.config.ts", "babel.config.js", "metro.config.js"];
+const APP_INPUTS = [
+  "src",
+  "assets",
+  "public",
+  "index.ts",
+  "service-worker.js",
+  "app.config.ts",
+  "babel.config.js",
+  "metro.config.js",
+];
 
 const buildWebApp = () =>
   whenChanged(
     {
       label: "Building the app for the web (a minute or two the first time)",
-      inputs: [...SHARED_INPUTS, ...APP_INPUTS.map((input) => `app/${input}`)],
+      inputs: [
+        ...SHARED_INPUTS,
+        ...APP_INPUTS.map((input) => `app/${input}`),
+        "scripts/bundle-web.js",
+        "scripts/cut-icons.js",
+      ],
       output: "dist/web",
     },
-    () => {
-      // With no address, the web app talks to whichever server handed it out.
-      exportApp("--platform web --output-dir ../dist/web", { EXPO_PUBLIC_API_URL: "" });
-      compress(path.join(ROOT, "dist/web"));
-    },
+    () => run("node scripts/bundle-web.js"),
   );
-
-/** @param {string} folder */
-function compress(folder) {
-  for (const name of fs.readdirSync(folder, { recursive: true, encoding: "utf8" })) {
-    if (!/\.(js|css|ttf)$/.test(name)) continue;
-    const file = path.join(folder, name);
-    const content = fs.readFileSync(file);
-    fs.writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
-    // Browsers ask for Brotli only over HTTPS and on localhost.
-    fs.writeFileSync(`${file}.gz`, gzipSync(content));
-  }
-}
 
 export async function build() {
   await buildServer();

@@ -36,6 +36,8 @@ export async function openPhone(
     viewport: { width: 390, height: 844 },
     // Far from the listings' zone, so that any arithmetic in the device's zone shows.
     timezoneId: "Pacific/Honolulu",
+    // Each new window would otherwise fetch and keep the whole app.
+    serviceWorkers: "block",
     storageState: {
       cookies: [],
       origins: token ? [{ origin: serverUrl, localStorage: [{ name: "session-token", value: token }] }] : [],

@@ -59,7 +59,6 @@ export function useApiPages<R extends Route>(
     enabled,
   });
   // A spread would read every field of the result, and so redraw the list whenever any of them changed.
-  // eslint-disable-next-line @tanstack/query/no-rest-destructuring -- this reads none
   return Object.assign(list, { queryKey });
 }
 
@@ -77,6 +76,17 @@ function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 export function reviseLoadedItems<R extends Route>(route: R, revise: (item: ItemOf<R>) => ItemOf<R>): void {
   queryClient.setQueriesData<InfiniteData<Page<ItemOf<R>>>>(
     { queryKey: [route.topic, route.path] },
-    (list) => list?.pages && { ...list, pages: list.pages.map((page) => ({ ...page, items: page.items.map(revise) })) },
+    (held) => held?.pages && { ...held, pages: held.pages.map((page) => ({ ...page, items: page.items.map(revise) })) },
   );
+}
+
+/** An item that a list of this route has already loaded. Its own screen can show that while it is fetched. */
+export function findLoadedItem<R extends Route>(route: R, id: string): ItemOf<R> | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [route.topic, route.path] })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data as Partial<InfiniteData<Page<ItemOf<R>>>> | undefined)?.pages ?? [])
+    .flatMap(({ items }) => items)
+    .find((item) => idOf(item) === id);
 }

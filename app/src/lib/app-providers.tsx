@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { QueryClientProvider } from "@tanstack/react-query";
 
 import { drawIcon } from "./icons";
+import { KeyboardProvider } from "./keyboard";
 import { queryClient } from "./query-client";
 import { SideInsets } from "./side-insets";
 import { darkTheme, lightTheme } from "./theme";

@@ -1,10 +1,13 @@
-import { type ComponentType, lazy } from "react";
+import type { ComponentType } from "react";
 
 import type { ScreenName, TabName } from "@peer-rental/core/links";
 
 import type { ScreenProps } from "@/hooks/use-go";
 import ConversationScreen from "@/screens/conversation";
 import ExploreScreen from "@/screens/explore";
+import ListingScreen from "@/screens/listing";
+
+import { lazy, preload } from "./lazy";
 
 // On the web, each lazy screen is a script of its own, fetched when it is first opened.
 export const HOME_SCREENS: Record<TabName, ComponentType> = {
@@ -28,7 +31,8 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Person: lazy(() => import("@/screens/person")),
   Report: lazy(() => import("@/screens/report")),
   Saved: lazy(() => import("@/screens/saved")),
-  Listing: lazy(() => import("@/screens/listing")),
+  // Not lazy, because it is the first thing that most people tap.
+  Listing: ListingScreen,
   ListingEditor: lazy(() => import("@/screens/listing-editor")),
   ListingReviews: lazy(() => import("@/screens/listing-reviews")),
   Buy: lazy(() => import("@/screens/buy")),
@@ -60,7 +64,7 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   PaymentHistory: lazy(() => import("@/screens/payment-history")),
   Earnings: lazy(() => import("@/screens/earnings")),
   Payouts: lazy(() => import("@/screens/payouts")),
-  // Not lazy, because it must open offline.
+  // Not lazy, because it must open offline even where no service worker runs.
   Conversation: ConversationScreen,
   Quotes: lazy(() => import("@/screens/quotes")),
   Quote: lazy(() => import("@/screens/quote")),
@@ -86,3 +90,7 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   TaxReport: lazy(() => import("@/screens/tax-report")),
   AuditLog: lazy(() => import("@/screens/audit-log")),
 };
+
+/** Fetches the screens that are a tap or two from Explore. */
+export const preloadLikelyScreens = () =>
+  preload([...Object.values(HOME_SCREENS), SCREENS.Booking, SCREENS.AddToProject, SCREENS.Project, SCREENS.Inbox]);

@@ -1,10 +1,10 @@
 import { type ReactNode, useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { useNavigation } from "@react-navigation/native";
 
 import { Row } from "@/components/ui/stack";
+import { KeyboardAvoidingView } from "@/lib/keyboard";
 import { GAP, GUTTER, useColors } from "@/lib/theme";
 
 import { OfflineBanner } from "./offline-banner";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { ScrollerContext, useProblemScroller } from "@/components/ui/problems-in-view";
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "@/lib/keyboard";
 import { GUTTER, TARGET } from "@/lib/theme";
 
 /** An action bar with a line of text above its buttons, which rides on the keyboard. */

@@ -1,11 +1,11 @@
 import { type ReactNode, useContext } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 
 import { NavigationContext } from "@react-navigation/native";
 
 import { useBackButton } from "@/hooks/use-back-button";
+import { KeyboardAvoidingView } from "@/lib/keyboard";
 
 export interface ModalLayerProps {
   label: string;

@@ -1,12 +1,12 @@
 import { type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconAction } from "@/components/ui/icon-action";
 import { Row } from "@/components/ui/stack";
 import { useBackButton } from "@/hooks/use-back-button";
+import { KeyboardAvoidingView } from "@/lib/keyboard";
 import { TARGET, TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
 /** The frame of the screens that come before the navigator. */

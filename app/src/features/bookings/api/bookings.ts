@@ -2,11 +2,16 @@ import type { Route, Topic } from "@peer-rental/core/api";
 import { type Booking, type Segment, bookingRoutes } from "@peer-rental/core/bookings";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
-import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
+import { findLoadedItem, useApiPages, useApiQuery } from "@/hooks/use-api-query";
 
 export const useBookings = (segment: Segment) => useApiPages(bookingRoutes.list, { query: { segment } });
 
-export const useBooking = (id: string) => useApiQuery(bookingRoutes.read, { params: { id } });
+export const useBooking = (id: string) =>
+  useApiQuery(
+    bookingRoutes.read,
+    { params: { id } },
+    { placeholderData: () => findLoadedItem(bookingRoutes.list, id) },
+  );
 
 /** The requests and changes that approving this booking, or its change, would end. Undefined unless the viewer may. */
 export function useRivals({ id, actions, side, change }: Booking) {

@@ -1,12 +1,20 @@
 import { MAX_PAGE_SIZE } from "@peer-rental/core/api";
-import { type Listing, listingRoutes } from "@peer-rental/core/listings";
+import { type Listing, type ListingSummary, listingRoutes } from "@peer-rental/core/listings";
+import { savedRoutes, searchRoutes } from "@peer-rental/core/search";
 import { todayRoutes } from "@peer-rental/core/today";
 
 import { useApiMutation } from "@/hooks/use-api-mutation";
-import { apiQueryOptions, reviseLoadedItems, useApiPages, useApiQuery } from "@/hooks/use-api-query";
+import { apiQueryOptions, findLoadedItem, reviseLoadedItems, useApiPages, useApiQuery } from "@/hooks/use-api-query";
 import { queryClient } from "@/lib/query-client";
 
 export const useListing = (id: string) => useApiQuery(listingRoutes.get, { params: { id } });
+
+/** What the card that led to a listing knew of it. */
+export const findListingSummary = (id: string): ListingSummary | undefined =>
+  findLoadedItem(searchRoutes.find, id) ??
+  findLoadedItem(savedRoutes.list, id) ??
+  findLoadedItem(listingRoutes.own, id) ??
+  findLoadedItem(listingRoutes.ofOwner, id);
 
 /** With `q`, only those that have all its words in their title. */
 export const useOwnListings = (q?: string) =>

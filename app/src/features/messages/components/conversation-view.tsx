@@ -39,10 +39,12 @@ export function ConversationView({ id, conversation, reporting, ...composer }: C
   const history = useHistory(id);
   const outbox = useOutbox();
   const list = useRef<FlatList<Entry>>(null);
-  const newestFirst = useMemo(
-    () => buildTranscript({ ...outbox, conversationId: id, myId, history: history.data ?? [] }).reverse(),
-    [outbox, id, myId, history.data],
-  );
+  // The list of conversations has each one's last message, which shows until the rest arrives.
+  const listed = history.isPending ? conversation?.lastMessage : undefined;
+  const newestFirst = useMemo(() => {
+    const known = history.data ?? (listed ? [listed] : []);
+    return buildTranscript({ ...outbox, conversationId: id, myId, history: known }).reverse();
+  }, [outbox, id, myId, history.data, listed]);
   const [isAtNewest, setIsAtNewest] = useState(true);
   const newestOfTheirs = history.data && newestFirst.find((entry) => !entry.isMine)?.stored?.id;
   useMarkRead(id, isAtNewest ? newestOfTheirs : undefined);
@@ -52,17 +54,23 @@ export function ConversationView({ id, conversation, reporting, ...composer }: C
     if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
   }
 
-  const top = history.hasNextPage ? (
-    <PillButton kind="text" label="Earlier messages" busy={history.isFetchingNextPage} onPress={loadEarlier} />
-  ) : history.error && !history.data ? (
-    <View style={styles.note}>
-      <Callout
-        tone="neutral"
-        message="Earlier messages didn't load."
-        action={{ kind: "text", label: "Try again", onPress: () => void history.refetch() }}
+  const top =
+    history.hasNextPage || listed ? (
+      <PillButton
+        kind="text"
+        label="Earlier messages"
+        busy={history.isFetchingNextPage || history.isPending}
+        onPress={loadEarlier}
       />
-    </View>
-  ) : null;
+    ) : history.error && !history.data ? (
+      <View style={styles.note}>
+        <Callout
+          tone="neutral"
+          message="Earlier messages didn't load."
+          action={{ kind: "text", label: "Try again", onPress: () => void history.refetch() }}
+        />
+      </View>
+    ) : null;
 
   return (
     <>

@@ -1,7 +1,13 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 
-import { CATEGORY_LABELS, CONDITION_LABELS, type Listing, leadPrice } from "@peer-rental/core/listings";
+import {
+  CATEGORY_LABELS,
+  CONDITION_LABELS,
+  type Listing,
+  type ListingSummary,
+  leadPrice,
+} from "@peer-rental/core/listings";
 import { countOf } from "@peer-rental/core/text";
 
 import { PillButton } from "@/components/ui/pill-button";
@@ -15,9 +21,15 @@ import { COLUMN_WIDTH, GUTTER, TARGET } from "@/lib/theme";
 import { InstantTag } from "../instant-tag";
 import { PriceText } from "../price-text";
 
+interface ListingIntroProps {
+  /** A list's summary has no description or condition. */
+  listing: ListingSummary & Partial<Pick<Listing, "description" | "condition">>;
+  isInstant?: boolean;
+}
+
 /** What the item is, and whose. */
-export function ListingIntro({ listing, isInstant }: { listing: Listing; isInstant?: boolean }) {
-  const { id, photos, owner, badge, description, reviewCount } = listing;
+export function ListingIntro({ listing, isInstant }: ListingIntroProps) {
+  const { id, photos, owner, badge, condition, description, reviewCount } = listing;
   const go = useGo();
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;
   // The edge of the next photo shows that there are more.
@@ -32,7 +44,7 @@ export function ListingIntro({ listing, isInstant }: { listing: Listing; isInsta
         <PriceText large>{leadPrice(listing)}</PriceText>
         <Row wrap>
           <Tag label={CATEGORY_LABELS[listing.category]} />
-          <Tag tone="neutral" label={`${CONDITION_LABELS[listing.condition]} condition`} />
+          {condition && <Tag tone="neutral" label={`${CONDITION_LABELS[condition]} condition`} />}
           {isInstant && <InstantTag />}
           {badge ? <Tag tone="success" icon="tag-outline" label={badge} /> : null}
         </Row>

@@ -1,0 +1,6 @@
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardProvider,
+} from "react-native-keyboard-controller";
