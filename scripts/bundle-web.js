@@ -22,7 +22,7 @@ const page = fs.readFileSync(path.join(OUTPUT, "index.html"), "utf8");
 const files = fs
   .readdirSync(OUTPUT, { recursive: true, encoding: "utf8" })
   .map((name) => name.replaceAll(path.sep, "/"))
-  .filter((name) => /\.(js|css|ttf)$/.test(name));
+  .filter((name) => /\.(js|css|ttf|png)$/.test(name));
 
 const revision = createHash("sha256").update(page).digest("hex");
 await build({
@@ -39,13 +39,15 @@ await build({
 });
 
 await Promise.all(
-  files.map(async (name) => {
-    const file = path.join(OUTPUT, name);
-    const content = fs.readFileSync(file);
-    // The best compression takes seconds, so it is kept for the files that the first screen waits for.
-    const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: page.includes(name) ? 11 : 6 };
-    fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(content, { params }));
-    // Browsers ask for Brotli only over HTTPS and on localhost.
-    fs.writeFileSync(`${file}.gz`, zlib.gzipSync(content));
-  }),
+  files
+    .filter((name) => !name.endsWith(".png"))
+    .map(async (name) => {
+      const file = path.join(OUTPUT, name);
+      const content = fs.readFileSync(file);
+      // The best compression takes seconds, so it is kept for the files that the first screen waits for.
+      const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: page.includes(name) ? 11 : 6 };
+      fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(content, { params }));
+      // Browsers ask for Brotli only over HTTPS and on localhost.
+      fs.writeFileSync(`${file}.gz`, zlib.gzipSync(content));
+    }),
 );
