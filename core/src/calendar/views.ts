@@ -93,6 +93,7 @@ export const calendarRoutes = {
     path: "/listings/:id/calendar",
     topic: "calendar",
     summary: "Read a listing's days. Only its owner gets blocks, requests and turnarounds",
+    access: "public",
     params: idParams,
     /** `extending` names the caller's own booking, or one line of it, which `availability` then leaves out. */
     query: z.object({ ...rangeFields, extending: idSchema.optional() }),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineRoute, idSchema, typedText } from "../api/index.ts";
+import { defineRoute, idParams, idSchema, pageOf, pageQuery, typedText } from "../api/index.ts";
 import { MAX_NOTE_LENGTH, bookingSchema, shownCents } from "../bookings/index.ts";
 import { MAX_PROJECT_ITEMS } from "../projects/index.ts";
 
@@ -33,5 +33,14 @@ export const checkoutRoutes = {
     movesMoney: true,
     body: orderSchema,
     response: z.object({ bookings: z.array(bookingSchema) }),
+  }),
+  ofProject: defineRoute({
+    method: "GET",
+    path: "/projects/:id/bookings",
+    topic: "bookings",
+    summary: "List the bookings that were checked out from one of your projects, newest first",
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(bookingSchema),
   }),
 };

@@ -48,6 +48,7 @@ export const placeRoutes = {
     path: "/places/:zip",
     topic: "places",
     summary: "Find a ZIP code's city and center",
+    access: "public",
     params: z.object({ zip: zipSchema }),
     response: placeSchema,
   }),

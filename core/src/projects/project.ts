@@ -8,7 +8,7 @@ import { totalsSchema } from "../pricing/index.ts";
 import { checkTimedSpan, timedSpanFields } from "../time/index.ts";
 
 export const MAX_PROJECT_ITEMS = 50;
-const MAX_PROJECT_NAME = 80;
+export const MAX_PROJECT_NAME = 80;
 export const MAX_ADDRESS = 200;
 
 const QUANTITY_MESSAGE = `Enter a whole number from 1 to ${MAX_PROJECT_ITEMS}.`;
@@ -29,6 +29,9 @@ const deliveryFields = {
 /** When an item is wanted, and how it gets there. Without `deliveryLabel` it is picked up. */
 export const itemChoiceSchema = z.object({ ...timedSpanFields, ...deliveryFields }).superRefine(checkTimedSpan);
 export type ItemChoice = z.output<typeof itemChoiceSchema>;
+
+export const newItemSchema = itemChoiceSchema.safeExtend({ listingId: idSchema });
+export type NewItem = z.output<typeof newItemSchema>;
 
 /** What would mend a line: removing it, other dates, another way to get it, or having one's ID checked. */
 const itemProblemCodeSchema = z.enum([

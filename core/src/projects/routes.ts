@@ -1,6 +1,10 @@
+import { z } from "zod";
+
 import { defineRoute, doneSchema, idParams, idSchema, pageOf, pageQuery } from "../api/index.ts";
 import {
+  MAX_PROJECT_ITEMS,
   itemChoiceSchema,
+  newItemSchema,
   itemQuantitySchema,
   listingPriceSchema,
   projectNameSchema,
@@ -16,6 +20,7 @@ export const projectRoutes = {
     path: "/listings/:id/price",
     topic: "projects",
     summary: "Price a listing for some dates",
+    access: "public",
     params: idParams,
     query: itemChoiceSchema,
     response: listingPriceSchema,
@@ -32,8 +37,8 @@ export const projectRoutes = {
     method: "POST",
     path: "/projects",
     topic: "projects",
-    summary: "Start a project",
-    body: projectNameSchema,
+    summary: "Start a project, empty or with its first items",
+    body: projectNameSchema.extend({ items: z.array(newItemSchema).max(MAX_PROJECT_ITEMS).optional() }),
     response: projectSchema,
   }),
   get: defineRoute({
@@ -67,7 +72,7 @@ export const projectRoutes = {
     topic: "projects",
     summary: "Add an item, even one that can't be booked as it stands",
     params: idParams,
-    body: itemChoiceSchema.safeExtend({ listingId: idSchema, quantity: itemQuantitySchema.optional() }),
+    body: newItemSchema.safeExtend({ quantity: itemQuantitySchema.optional() }),
     response: projectSchema,
   }),
   changeItem: defineRoute({

@@ -146,6 +146,16 @@ export const searchRoutes = {
     query: searchQuerySchema,
     response: remedySchema,
   }),
+  similar: defineRoute({
+    method: "GET",
+    path: "/listings/:id/similar",
+    topic: "search",
+    summary: "The cheapest few rentals of the same kind near a listing. With dates, only those that are free",
+    access: "public",
+    params: idParams,
+    query: z.object({ start: spanFields.start.optional(), end: spanFields.end.optional() }).superRefine(checkSpan),
+    response: z.object({ items: z.array(searchResultSchema) }),
+  }),
 };
 
 export const savedRoutes = {

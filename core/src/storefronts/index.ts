@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { personSchema } from "../accounts/index.ts";
 import { defineRoute, idSchema, pageQuery, typedLine, typedText } from "../api/index.ts";
 import { photoUrlSchema } from "../media/index.ts";
 
@@ -56,6 +57,8 @@ const publicPage = {
 } as const;
 const HTML = "text/html; charset=utf-8";
 
+export const listingPagePath = (id: string): string => `/l/${id}`;
+
 export const storefrontRoutes = {
   own: defineRoute({
     method: "GET",
@@ -71,6 +74,12 @@ export const storefrontRoutes = {
     summary: "Publish or change your storefront",
     body: storefrontChangesSchema,
     response: storefrontSchema,
+  }),
+  find: defineRoute({
+    ...publicPage,
+    path: "/storefronts/:slug",
+    summary: "Read whose storefront an address is",
+    response: z.object({ owner: personSchema, city: z.string().nullable(), bio: z.string() }),
   }),
   page: defineRoute({
     ...publicPage,
@@ -90,5 +99,32 @@ export const storefrontRoutes = {
     path: "/s/:slug/code.png",
     summary: "The storefront's QR code",
     produces: "image/png",
+  }),
+  listingPage: defineRoute({
+    ...publicPage,
+    path: "/l/:id",
+    summary: "An active listing's public page, with a link preview and structured data",
+    // A link that was cut short gets a page that says so, and not a JSON error.
+    params: z.object({ id: typedLine("The address", 100) }),
+    produces: HTML,
+  }),
+  sitemap: defineRoute({
+    method: "GET",
+    path: "/sitemap.xml",
+    topic: "storefronts",
+    access: "public",
+    summary: "Every active listing's page. If there are many, it is an index of parts, which `after` and `upTo` name",
+    query: z.object({ after: idSchema.optional(), upTo: idSchema.optional() }),
+    produces: "application/xml; charset=utf-8",
+    response: z.unknown(),
+  }),
+  robots: defineRoute({
+    method: "GET",
+    path: "/robots.txt",
+    topic: "storefronts",
+    access: "public",
+    summary: "Tells search engines where the sitemap is",
+    produces: "text/plain; charset=utf-8",
+    response: z.unknown(),
   }),
 };

@@ -18,6 +18,10 @@ function write(piece: Piece): string {
 export const markup = (literals: TemplateStringsArray, ...pieces: Piece[]): Markup =>
   new Markup(String.raw({ raw: literals }, ...pieces.map(write)));
 
+/** Data for search engines. It is not run, and with every `<` escaped no text in it can close its element. */
+export const structuredData = (data: object): Markup =>
+  new Markup(`<script type="application/ld+json">${JSON.stringify(data).replaceAll("<", "\\u003c")}</script>`);
+
 /** HTML in the source is shown as text. Each `{{NAME}}` is replaced by its value, also as text. */
 export async function fromMarkdown(source: string, values: Record<string, string>): Promise<Markup> {
   const { default: MarkdownIt } = await import("markdown-it");

@@ -31,8 +31,32 @@ div.banner { max-height: 7rem }
 .centred { padding-top: 3rem; text-align: center }
 .prose { max-width: 44rem }
 .prose blockquote { margin: 1rem 0; padding: .1rem 1rem; border-radius: 12px; background: var(--tag) }
+.photos { display: flex; gap: .5rem; margin-bottom: 1rem; overflow-x: auto; scroll-snap-type: x mandatory }
+.photos img { flex: none; width: 88%; aspect-ratio: 3 / 2; border-radius: 12px; object-fit: cover; background: var(--card); scroll-snap-align: start }
+.photos img:only-child { width: 100% }
+.price { margin: .25rem 0; font-size: 1.25rem; font-weight: 700 }
 .code { width: min(100%, 26rem) }
 `;
+
+interface Preview {
+  siteName: string;
+  title: string;
+  summary: string;
+  origin: string;
+  path: string;
+  picture?: string | null;
+}
+
+/** What a search engine or a messaging app shows for a link to the page. */
+export const linkPreview = ({ siteName, title, summary, origin, path, picture }: Preview): Markup => markup`
+<meta name="description" content="${summary}">
+<link rel="canonical" href="${origin}${path}">
+<meta property="og:type" content="website">
+<meta property="og:site_name" content="${siteName}">
+<meta property="og:title" content="${title}">
+<meta property="og:description" content="${summary}">
+<meta property="og:url" content="${origin}${path}">
+${picture && markup`<meta property="og:image" content="${origin}${picture}"><meta name="twitter:card" content="summary_large_image">`}`;
 
 /** The frame of every page that the server renders. */
 export const page = (title: string, body: Markup, head?: Markup): string =>

@@ -83,6 +83,7 @@ function onRentersRecords({ card, project, listing, debt, refund, outsider }: Sc
     ...on(project, "/projects/:id", {
       GET: null,
       PATCH: { name: "Taken over" },
+      "GET /bookings": null,
       "POST /items": { listingId: listing.id, ...span },
       DELETE: null,
     }),
@@ -198,13 +199,16 @@ export const forbiddenAttempts = (scene: Scene): Attempt[] =>
 /** What anyone signed in may ask about another's listing or account. */
 export const openAttempts = ({ listing, owner, active, notice, outsider }: Scene): Attempt[] => [
   ...on(owner, "/users/:id", { GET: null, "GET /listings": null, "GET /reviews": null }),
-  ...on(listing, "/listings/:id", { GET: null, "GET /rules": null, "GET /reviews": null, "GET /position": null }),
+  ...on(listing, "/listings/:id", { GET: null, "GET /rules": null, "GET /reviews": null, "GET /position": null, "GET /similar": null }),
   { route: "GET /listings/:id/calendar", params: { id: listing.id }, query: { extending: active.id } },
   { route: "GET /listings/:id/price", params: { id: listing.id }, query: days("06-03", "06-26") },
   ...on(outsider.forSale, "/listings/:id", { "GET /sale-price": null }),
   ...on(listing, "/me/saved-listings/:id", { PUT: null, GET: null, DELETE: null }),
   { route: "GET /listings", query: { lat: 30.24, lng: -97.76 } },
   { route: "GET /service-records", query: { listingId: listing.id } },
+  { route: "GET /l/:id", params: { id: listing.id } },
+  { route: "GET /storefronts/:slug", params: { slug: "sample-yard" } },
+  { route: "POST /projects", body: { name: "Deck", items: [{ listingId: listing.id, ...span }] } },
   { route: "GET /s/:slug", params: { slug: "sample-yard" } },
   { route: "GET /s/:slug/flyer", params: { slug: "sample-yard" } },
   { route: "POST /pricing/market", body: { category: "trailers", lat: 30.24, lng: -97.76 } },

@@ -17,7 +17,7 @@ test("the page shows active listings to anyone, with link previews and without t
   });
 
   const page = await server.stranger.get("/s/Penas-Tools");
-  expect(page).toContain(`href="/app/explore/listing/${listing.id}"`);
+  expect(page).toContain(`href="/l/${listing.id}"`);
   expect(page).toContain(`<meta property="og:image" content="https://rent.example.com${banner}">`);
   expect(page).not.toMatch(/Resting saw|Sample Street|<script/);
   expect((await server.stranger.try.get(banner)).status).toBe(200);

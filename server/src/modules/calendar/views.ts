@@ -130,7 +130,7 @@ function forChanging(schedule: Schedule, rentals: BlockRow[]): Schedule {
 
 export async function readCalendar(
   ctx: Context,
-  viewerId: string,
+  viewerId: string | undefined,
   listingId: string,
   { extending, ...range }: DayRange & { extending?: string },
 ): Promise<ListingCalendar> {

@@ -13,7 +13,7 @@ export const endpoints = [
     await editListing(ctx, user.id, params.id, body);
     return showListing(ctx, user, params.id);
   }),
-  endpoint(listingRoutes.get, (ctx, { user, params }) => showListing(ctx, user, params.id)),
+  endpoint(listingRoutes.get, async (ctx, { identify, params }) => showListing(ctx, await identify(), params.id)),
   endpoint(listingRoutes.own, (ctx, { user, query }) => pageOwnListings(ctx, user.id, query)),
   endpoint(listingRoutes.ofOwner, (ctx, { params, query }) => pageActiveListings(ctx, params.id, query)),
 ];

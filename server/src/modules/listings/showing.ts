@@ -48,11 +48,16 @@ function ownerView(ctx: Context, row: ShownRow): Listing {
   return { ...publicView(ctx, row), ...addressOf(row), pickupZip, trackerId, takedownReason };
 }
 
-export async function showListing(ctx: Context, viewer: Actor, id: string): Promise<Listing> {
+/** With no viewer, it is what a visitor who has not signed in sees. */
+export async function showListing(ctx: Context, viewer: Actor | undefined, id: string): Promise<Listing> {
   const row = await selectShown(ctx)
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("listing"));
-  if (row.archivedAt && !viewer.isAdmin) throw notFound("listing");
+  if (row.archivedAt && !viewer?.isAdmin) throw notFound("listing");
+  if (!viewer) {
+    if (row.takedownReason !== null) throw notFound("listing");
+    return publicView(ctx, row);
+  }
   if (row.ownerId === viewer.id) return ownerView(ctx, row);
 
   const seesAddress = (await addressViewers.run(ctx, { listingId: id, viewerId: viewer.id })).includes(true);

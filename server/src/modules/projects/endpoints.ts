@@ -1,15 +1,15 @@
 import { projectRoutes } from "@peer-rental/core/projects";
 
 import { endpoint } from "../../http/endpoint.ts";
-import { addItem, changeItem, removeItem } from "./items.ts";
-import { createProject, deleteProject, readProject, renameProject } from "./projects.ts";
+import { addItem, changeItem, removeItem, startProject } from "./items.ts";
+import { deleteProject, readProject, renameProject } from "./projects.ts";
 import { listProjects, priceListing, showProject } from "./views.ts";
 
 export const projectEndpoints = [
-  endpoint(projectRoutes.price, (ctx, { user, params, query }) => priceListing(ctx, user.id, params.id, query)),
+  endpoint(projectRoutes.price, async (ctx, { identify, params, query }) => priceListing(ctx, (await identify())?.id, params.id, query)),
   endpoint(projectRoutes.list, (ctx, { user, query }) => listProjects(ctx, user.id, query)),
   endpoint(projectRoutes.create, async (ctx, { user, body }) =>
-    showProject(ctx, await createProject(ctx, user.id, body.name)),
+    showProject(ctx, await startProject(ctx, user.id, body.name, body.items)),
   ),
   endpoint(projectRoutes.get, async (ctx, { user, params }) =>
     showProject(ctx, await readProject(ctx, user.id, params.id)),

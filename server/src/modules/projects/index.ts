@@ -7,7 +7,7 @@ export type { ItemRow } from "./tables.ts";
 export { addQuotedItems, readProjectItems, removeItems } from "./items.ts";
 export { isInstant, orderTermsOf } from "./order-terms.ts";
 export { type PricedItem, priceItems } from "./problems.ts";
-export { lockProject, renameProject } from "./projects.ts";
+export { lockProject, readProject, renameProject } from "./projects.ts";
 export { totalsFor } from "./views.ts";
 
 export const projectsModule: Module = {

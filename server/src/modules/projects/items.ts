@@ -1,6 +1,6 @@
 import { invalid, notFound } from "@peer-rental/core/api";
 import type { Cents } from "@peer-rental/core/money";
-import { type ItemChoice, MAX_PROJECT_ITEMS } from "@peer-rental/core/projects";
+import { type ItemChoice, MAX_PROJECT_ITEMS, type NewItem } from "@peer-rental/core/projects";
 import type { Span } from "@peer-rental/core/time";
 
 import { anyId } from "../../db/schema.ts";
@@ -24,12 +24,12 @@ export const readProjectItems = ({ db }: Context, ...projectIds: string[]): Prom
     .execute();
 
 /** A delivery that names no place goes to the renter's home ZIP code. */
-async function deliveryOf(ctx: Context, renterId: string, choice: ItemChoice): Promise<Delivery> {
+async function deliveryOf(ctx: Context, renterId: string | undefined, choice: ItemChoice): Promise<Delivery> {
   const { deliveryLabel, deliveryZip, deliveryAddress } = choice;
   if (!deliveryLabel) return PICKUP;
   return {
     deliveryLabel,
-    deliveryZip: deliveryZip ?? (deliveryAddress ? null : (await readUser(ctx, renterId)).zip),
+    deliveryZip: deliveryZip ?? (deliveryAddress || !renterId ? null : (await readUser(ctx, renterId)).zip),
     deliveryAddress: deliveryAddress || null,
   };
 }
@@ -50,7 +50,7 @@ function insertItems(ctx: Context, renterId: string, projectId: string, items: W
 }
 
 /** The columns that a renter's choice fills. */
-export async function chosenColumns(ctx: Context, renterId: string, choice: ItemChoice) {
+export async function chosenColumns(ctx: Context, renterId: string | undefined, choice: ItemChoice) {
   const { start, end, pickupTime = null, returnTime = null } = choice;
   return { start, end, pickupTime, returnTime, ...(await deliveryOf(ctx, renterId, choice)) };
 }
@@ -65,6 +65,14 @@ export async function addItem(
   if (quantity > listing.quantity) throw invalid("quantity", `The owner has only ${listing.quantity}.`);
   const chosen = await chosenColumns(ctx, renterId, choice);
   return insertItems(ctx, renterId, projectId, Array<Wish>(quantity).fill({ listingId, ...chosen, ...NOT_QUOTED }));
+}
+
+export function startProject(ctx: Context, renterId: string, name: string, items: NewItem[] = []): Promise<ProjectRow> {
+  return inTransaction(ctx, async (ctx) => {
+    const project = await createProject(ctx, renterId, name);
+    for (const item of items) await addItem(ctx, renterId, project.id, item);
+    return project;
+  });
 }
 
 interface AcceptedQuote {

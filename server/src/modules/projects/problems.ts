@@ -34,7 +34,7 @@ const ID_REQUIRED: ItemProblem = {
   message: "The owner rents this only to people whose ID has been checked.",
 };
 
-function listingProblem(listing: ListingRow, renterId: string, block: string | undefined): ItemProblem | null {
+function listingProblem(listing: ListingRow, renterId: string | undefined, block: string | undefined): ItemProblem | null {
   if (listing.ownerId === renterId) return { code: "own_listing", message: "You can't book your own listing." };
   if (block) return { code: "listing_unavailable", message: block };
   if (!listing.active) return { code: "listing_unavailable", message: "This listing has been turned off." };
@@ -67,7 +67,7 @@ async function deliveryProblemOf(line: Wish & Cost): Promise<DeliveryProblem | n
 /** Prices a cart's items and says what stops each from being booked. `listings` holds every item's listing. */
 export async function priceItems<Item extends Wish>(
   ctx: Context,
-  renterId: string,
+  renterId: string | undefined,
   items: Item[],
   listings: ListingRow[],
 ): Promise<(Item & Cost & Verdict)[]> {
@@ -75,19 +75,16 @@ export async function priceItems<Item extends Wish>(
   const verdicts = await checkAvailability(ctx, listings, items);
   const rulesOf = await readRules(ctx, idsOf(listings));
   const needsId = ({ listingId }: Wish) => rulesOf(listingId).renterIdRequired;
-  const lacksId = items.some(needsId) && !(await readUser(ctx, renterId)).idVerified;
-  const blocks = await findBlocks(
-    ctx,
-    renterId,
-    listings.map(({ ownerId }) => ownerId),
-  );
+  const lacksId = items.some(needsId) && !(renterId && (await readUser(ctx, renterId)).idVerified);
+  const ownerIds = listings.map(({ ownerId }) => ownerId);
+  const blocks = renterId ? await findBlocks(ctx, renterId, ownerIds) : undefined;
   return Promise.all(
     (await withCosts(ctx, items, listings)).map(async (line, position) => {
       const { refusal, ...times } = verdicts[position] as SpanVerdict;
       const datesProblem = refusal && { code: "dates_unavailable" as const, message: refusal.message };
       const deliveryProblem = await deliveryProblemOf(line);
       const problem =
-        listingProblem(line.listing, renterId, blocks.get(line.listing.ownerId)) ??
+        listingProblem(line.listing, renterId, blocks?.get(line.listing.ownerId)) ??
         datesProblem ??
         deliveryProblem ??
         (lacksId && needsId(line) ? ID_REQUIRED : null);

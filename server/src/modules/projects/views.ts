@@ -83,10 +83,10 @@ export async function totalsFor(ctx: Context, listings: ListingRow[], span: Span
   return new Map(lines.map((line) => [line.listingId, priceBooking([line]).total]));
 }
 
-/** Dates that are taken still have a price. A delivery that isn't offered has none, so it is refused. */
+/** Dates that are taken still have a price. A delivery that isn't offered has none. A visitor has no `renterId`. */
 export async function priceListing(
   ctx: Context,
-  renterId: string,
+  renterId: string | undefined,
   listingId: string,
   choice: ItemChoice,
 ): Promise<ListingPrice> {

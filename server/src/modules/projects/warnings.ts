@@ -10,9 +10,10 @@ const QUOTE_LAPSED = "The quote has run out, so this is priced at the listing's 
 /** Gives a lookup of what a renter should know of a line that they may still book. */
 export async function readWarnings(
   ctx: Context,
-  renterId: string,
+  renterId: string | undefined,
   lines: Wish[],
 ): Promise<(line: Wish & Cost) => string | null> {
+  if (!renterId) return () => null;
   const standing = await ctx.db
     .selectFrom("bookings")
     .innerJoin("bookingLines as line", "line.bookingId", "bookings.id")

@@ -1,17 +1,17 @@
-import { WEB_APP_BASE, appLink } from "@peer-rental/core/links";
+import { WEB_APP_BASE } from "@peer-rental/core/links";
 import { CATEGORY_LABELS, priceLine } from "@peer-rental/core/listings";
 import { thumbnailUrl } from "@peer-rental/core/media";
-import { storefrontPaths } from "@peer-rental/core/storefronts";
+import { listingPagePath, storefrontPaths } from "@peer-rental/core/storefronts";
 import { countOf } from "@peer-rental/core/text";
 
 import { markup } from "../../web/markup.ts";
-import { page } from "../../web/page.ts";
+import { linkPreview, page } from "../../web/page.ts";
 import type { Shelves, Shop } from "./showcase.ts";
 
 type Item = Shelves["featured"][number];
 
 const card = (item: Item) => markup`
-<li><a class="card" href="${WEB_APP_BASE}${appLink("Explore", "Listing", { id: item.id })}">
+<li><a class="card" href="${listingPagePath(item.id)}">
   ${item.photos[0] && markup`<img src="${thumbnailUrl(item.photos[0])}" alt="" loading="lazy">`}
   <div>
     ${item.badge && markup`<span class="tag">${item.badge}</span>`}
@@ -29,16 +29,6 @@ export function storefrontPage(shop: Shop, { featured, others }: Shelves, origin
   const summary = shop.bio || `Rent equipment from ${shop.displayName} in ${shop.city}.`;
   const path = storefrontPaths(shop.slug).page;
   const picture = shop.banner ?? (featured[0] ?? others.items[0])?.photos[0];
-
-  const linkPreview = markup`
-<meta name="description" content="${summary}">
-<link rel="canonical" href="${origin}${path}">
-<meta property="og:type" content="website">
-<meta property="og:site_name" content="${siteName}">
-<meta property="og:title" content="${title}">
-<meta property="og:description" content="${summary}">
-<meta property="og:url" content="${origin}${path}">
-${picture && markup`<meta property="og:image" content="${origin}${picture}"><meta name="twitter:card" content="summary_large_image">`}`;
 
   const body = markup`
 <header>${shop.banner ? markup`<img class="banner" src="${shop.banner}" alt="">` : markup`<div class="banner"></div>`}</header>
@@ -58,7 +48,7 @@ ${picture && markup`<meta property="og:image" content="${origin}${picture}"><met
 </main>
 <footer class="muted">Booked and paid through ${siteName}, with every rental covered by its protection plan.</footer>`;
 
-  return page(title, body, linkPreview);
+  return page(title, body, linkPreview({ siteName, title, summary, origin, path, picture }));
 }
 
 export const flyerPage = ({ displayName, slug }: Shop, origin: string): string =>
@@ -73,12 +63,16 @@ export const flyerPage = ({ displayName, slug }: Shop, origin: string): string =
 </main>`,
   );
 
-export const MISSING_PAGE = page(
-  "No storefront here",
-  markup`
+const missingPage = (heading: string, advice: string) =>
+  page(
+    heading,
+    markup`
 <main class="centred">
-  <h1>No storefront here</h1>
-  <p class="muted">Check the address. Its owner may also have closed it.</p>
+  <h1>${heading}</h1>
+  <p class="muted">${advice}</p>
   <a class="button" href="${WEB_APP_BASE}/">Find equipment near you</a>
 </main>`,
-);
+  );
+
+export const MISSING_PAGE = missingPage("No storefront here", "Check the address. Its owner may also have closed it.");
+export const MISSING_LISTING = missingPage("This item isn't available", "It may have been sold, or turned off for now.");
