@@ -53,7 +53,7 @@ describe.skipIf(!hasChromium)("by keyboard alone", () => {
     const phone = await openPhone();
     await press(phone, "Sign in or join");
     await enter(phone, "Email or phone", "keys@example.com\n");
-    await enter(phone, "Code", "123456\n");
+    await enter(phone, "Code", "123456");
     await enter(phone, "Name", "Sample renter");
     await enter(phone, "Home ZIP code", "78704");
     await phone.see("Austin, TX");

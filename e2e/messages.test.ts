@@ -209,7 +209,6 @@ describe.skipIf(!hasChromium)("messages", () => {
     await phone.inspect("sign-in-terms");
     await phone.tap("Send code");
     await phone.type("Code", "123456");
-    await phone.tap("Sign in");
     await expect.poll(stored, SOON).toEqual(["Still to go"]);
   });
 

@@ -39,7 +39,6 @@ describe.skipIf(!hasChromium)("an owner of fifteen items", () => {
     await phone.page.getByRole("textbox").last().fill(" Fleet.Owner@Example.com ");
     await phone.page.keyboard.press("Enter");
     await phone.type("Code", "123456");
-    await phone.tap("Sign in");
     await phone.type("Name", "Sample owner");
     await phone.type("Home ZIP code", "78704-1234");
     await phone.tap("Become an owner");

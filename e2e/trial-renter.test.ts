@@ -5,7 +5,7 @@ import { expectSoundBooks } from "../server/test/support/invariants.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
 import { layCable } from "./support/cable.ts";
 import { fillDates, pickDays } from "./support/calendar.ts";
-import { addTestMethod } from "./support/payments.ts";
+import { addTestMethod, saveTestMethod } from "./support/payments.ts";
 import type { Phone } from "./support/phone.ts";
 import { AUSTIN_TIME, demoForSuite, findListing, sampleAccount, seeAmounts, skipAhead } from "./support/trial.ts";
 
@@ -21,7 +21,6 @@ describe.skipIf(!hasChromium)("trial: a renter building a deck", () => {
     await phone.type("Email or phone", " Deck.Builder@Example.COM ");
     await phone.tap("Send code");
     await phone.type("Code", "123 456");
-    await phone.tap("Sign in");
     await phone.type("Name", "Sample rénter 🔨");
     await phone.type("Home ZIP code", "78704-1234");
     await phone.tap("Continue");
@@ -98,7 +97,7 @@ describe.skipIf(!hasChromium)("trial: a renter building a deck", () => {
   async function checkOut(phone: Phone, takeTheAuger: () => Promise<unknown>) {
     await phone.tap("Check out");
     await phone.tap("Continue to payment");
-    await addTestMethod(phone, "Card that is declined");
+    await saveTestMethod(phone, "Card that is declined");
     await phone.tap("Request for $202.28");
     await phone.seeRefusal("The bank declined the payment");
     await phone.see("Declined last time");

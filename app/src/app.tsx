@@ -12,9 +12,12 @@ import { useIsWindowClaimed } from "@/hooks/use-whole-window";
 import { AppProviders } from "@/lib/app-providers";
 import "@/lib/keyboard-access";
 import { COLUMN_WIDTH, useColors } from "@/lib/theme";
+import { useEarlyLinks } from "@/navigation/early-links";
 import { SignedInApp } from "@/navigation/signed-in-app";
+import { VisitorApp } from "@/navigation/visitor-app";
 
 function Frame() {
+  useEarlyLinks();
   const colors = useColors();
   const maxWidth = useIsWindowClaimed() ? "100%" : COLUMN_WIDTH;
   return (
@@ -23,6 +26,7 @@ function Frame() {
       <Portal.Host>
         <View style={[styles.column, { maxWidth, backgroundColor: colors.background }]}>
           <SessionGate
+            visitorScreens={<VisitorApp />}
             shortcuts={
               <>
                 <WaitingForSignIn />

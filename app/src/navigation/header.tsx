@@ -7,13 +7,24 @@ import type { NativeStackHeaderProps } from "@react-navigation/native-stack";
 import { IconAction } from "@/components/ui/icon-action";
 import { Row } from "@/components/ui/stack";
 import { AccountButton } from "@/features/accounts/components/account-button";
+import { askToSignIn, useIsVisitor, useVisit } from "@/features/accounts/visit";
 import { InboxButton } from "@/features/notices/components/inbox-button";
 import { DemoButton } from "@/features/sandbox/components/demo-button";
 import { TARGET, TIGHT_TEXT_SCALE, useColors } from "@/lib/theme";
 
+const SignInButton = () => (
+  <IconAction
+    icon="account-circle-outline"
+    label="Sign in or join"
+    color={useColors().onHeader}
+    onPress={() => askToSignIn({ reason: "Sign in to book, or to list your own equipment." })}
+  />
+);
+
 export function Header({ navigation, route, options, back }: NativeStackHeaderProps) {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
+  const isVisitor = useIsVisitor();
   const isHome = route.name === "Home";
   // Both sides keep the same room, so that the title is centred.
   const side = [styles.side, { minWidth: isHome || options.headerRight ? 2 * TARGET : TARGET }];
@@ -24,7 +35,14 @@ export function Header({ navigation, route, options, back }: NativeStackHeaderPr
       style={[styles.header, { backgroundColor: colors.header, paddingTop: top, minHeight: top + 56 }]}
     >
       <Row gap={0} style={side}>
-        {isHome ? (
+        {isHome && isVisitor ? (
+          <IconAction
+            icon="arrow-left"
+            label="Back"
+            color={colors.onHeader}
+            onPress={() => useVisit.setState({ isLooking: false })}
+          />
+        ) : isHome ? (
           <>
             <AccountButton />
             <DemoButton onPress={() => navigation.navigate("Demo")} />
@@ -44,7 +62,7 @@ export function Header({ navigation, route, options, back }: NativeStackHeaderPr
       </Text>
       <Row gap={0} style={[side, styles.right]}>
         {options.headerRight?.({ canGoBack: Boolean(back) })}
-        {isHome && <InboxButton />}
+        {isHome && (isVisitor ? <SignInButton /> : <InboxButton />)}
       </Row>
     </Row>
   );

@@ -9,10 +9,8 @@ import type { ScreenName, TabName } from "@peer-rental/core/links";
 import { useSeeTab } from "@/features/notices/api/notices";
 import type { StackParams } from "@/hooks/use-go";
 
-import { Header } from "./header";
-import { OnceFocused } from "./once-focused";
-import { ScreenBoundary } from "./screen-boundary";
 import { HOME_SCREENS, SCREENS } from "./screens";
+import { STACK_PROPS } from "./stack-props";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -22,14 +20,7 @@ export function TabStack({ route }: { route: { name: TabName } }) {
   const inert = !useIsFocused();
   return (
     <View style={styles.tab} {...{ inert }}>
-      <Stack.Navigator
-        screenOptions={{ header: (props) => <Header {...props} /> }}
-        screenLayout={({ children }) => (
-          <OnceFocused>
-            <ScreenBoundary>{children}</ScreenBoundary>
-          </OnceFocused>
-        )}
-      >
+      <Stack.Navigator {...STACK_PROPS}>
         <Stack.Screen name="Home" component={HOME_SCREENS[route.name]} />
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen key={name} name={name as ScreenName} component={screen as ComponentType} />

@@ -1,4 +1,4 @@
-import { spanSchema } from "@peer-rental/core/time";
+import { timedSpanSchema } from "@peer-rental/core/time";
 
 import { CardSkeletons } from "@/components/screens/card-skeletons";
 import { Loaded } from "@/components/screens/loaded";
@@ -17,7 +17,7 @@ export default function ListingScreen({ route: { params } }: ScreenProps<"Listin
             key={listing.id}
             listing={listing}
             tracking={<SharedPosition listingId={listing.id} />}
-            wanted={spanSchema.safeParse(params).data}
+            wanted={timedSpanSchema.safeParse(params).data}
           />
         )}
       </Loaded>

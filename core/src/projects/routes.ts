@@ -4,9 +4,9 @@ import { defineRoute, doneSchema, idParams, idSchema, pageOf, pageQuery } from "
 import {
   MAX_PROJECT_ITEMS,
   itemChoiceSchema,
-  newItemSchema,
   itemQuantitySchema,
   listingPriceSchema,
+  newItemSchema,
   projectNameSchema,
   projectSchema,
   projectSummarySchema,

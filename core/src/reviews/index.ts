@@ -60,7 +60,12 @@ export const reviewRoutes = {
     path: "/bookings/:id/reviews",
     summary: "List the reviews of one of your bookings",
   }),
-  ofListing: defineRoute({ ...list, path: "/listings/:id/reviews", summary: "List what renters said of a listing", access: "public" }),
+  ofListing: defineRoute({
+    ...list,
+    path: "/listings/:id/reviews",
+    summary: "List what renters said of a listing",
+    access: "public",
+  }),
   ofPerson: defineRoute({ ...list, path: "/users/:id/reviews", summary: "List what others said of a user" }),
   remove: defineRoute({
     method: "POST",

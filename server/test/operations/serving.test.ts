@@ -170,7 +170,9 @@ describe("the real server behind a proxy", () => {
 
   test("a visitor who browses too fast is stopped, and others at that address can still sign in and work", async () => {
     const office = from("192.0.2.9");
-    expect(await countServed(15, () => server.stranger.try.get("/listings?lat=30&lng=-97", undefined, office))).toBe(10);
+    expect(await countServed(15, () => server.stranger.try.get("/listings?lat=30&lng=-97", undefined, office))).toBe(
+      10,
+    );
     expect((await server.stranger.try.post("/auth/code", { contact: "visitor@example.com" }, office)).status).toBe(200);
     expect((await (await signIn()).try.get("/me", undefined, office)).status).toBe(200);
   });

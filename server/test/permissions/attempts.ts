@@ -199,7 +199,13 @@ export const forbiddenAttempts = (scene: Scene): Attempt[] =>
 /** What anyone signed in may ask about another's listing or account. */
 export const openAttempts = ({ listing, owner, active, notice, outsider }: Scene): Attempt[] => [
   ...on(owner, "/users/:id", { GET: null, "GET /listings": null, "GET /reviews": null }),
-  ...on(listing, "/listings/:id", { GET: null, "GET /rules": null, "GET /reviews": null, "GET /position": null, "GET /similar": null }),
+  ...on(listing, "/listings/:id", {
+    GET: null,
+    "GET /rules": null,
+    "GET /reviews": null,
+    "GET /position": null,
+    "GET /similar": null,
+  }),
   { route: "GET /listings/:id/calendar", params: { id: listing.id }, query: { extending: active.id } },
   { route: "GET /listings/:id/price", params: { id: listing.id }, query: days("06-03", "06-26") },
   ...on(outsider.forSale, "/listings/:id", { "GET /sale-price": null }),

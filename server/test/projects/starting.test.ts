@@ -17,10 +17,16 @@ test("a project starts with all its items or not at all, and lists its bookings 
 
   const { id, total } = await renter.post("/projects", { name: "Deck", items });
   expect((await renter.get(`/projects/${id}/bookings`)).items).toEqual([]);
-  const { bookings } = await renter.post("/checkout", { projectId: id, paymentMethodId: await addMethod(renter), expectedTotal: total });
+  const { bookings } = await renter.post("/checkout", {
+    projectId: id,
+    paymentMethodId: await addMethod(renter),
+    expectedTotal: total,
+  });
   const first = await renter.get(`/projects/${id}/bookings?limit=1`);
   const second = await renter.get(`/projects/${id}/bookings?limit=1&cursor=${first.nextCursor}`);
-  expect([...second.items, ...first.items].map((booking) => booking.id)).toEqual(bookings.map((booking) => booking.id).sort());
+  expect([...second.items, ...first.items].map((booking) => booking.id)).toEqual(
+    bookings.map((booking) => booking.id).sort(),
+  );
 });
 
 test("similar items are others of the same kind that are free, whatever their make", async () => {

@@ -9,7 +9,8 @@ import { serverForSuite } from "../support/server.ts";
 const ORIGIN = "https://rent.example.com";
 const server = serverForSuite({ environment: { PUBLIC_URL: ORIGIN } });
 const statusOf = async (path: string) => (await server.stranger.try.get(path)).status;
-const addressesIn = (xml: string) => [...xml.matchAll(/<loc>(.*?)<\/loc>/g)].map(([, url]) => url.replace("&amp;", "&"));
+const addressesIn = (xml: string) =>
+  [...xml.matchAll(/<loc>(.*?)<\/loc>/g)].map(([, url]) => url.replace("&amp;", "&"));
 
 test("a visitor gets what a signed-in stranger gets, except the tracker's position", async () => {
   const { listing, booking } = await newRental(server, { stage: "approved" });
@@ -36,7 +37,14 @@ test("the largest listing's page is small, has a preview and structured data, an
   const photos = [await uploadPhoto(owner)];
   const title = '</script><b>"Saw"</b>';
   const description = '"<'.repeat(1000);
-  const { id } = await createListing(owner, { title, description, photos, rateDay: 4050, forSale: true, salePrice: 90_000 });
+  const { id } = await createListing(owner, {
+    title,
+    description,
+    photos,
+    rateDay: 4050,
+    forSale: true,
+    salePrice: 90_000,
+  });
   await owner.put("/me/storefront", { slug: "saw-shop" });
 
   const page = await server.stranger.get(`/l/${id}`);
@@ -64,7 +72,10 @@ test("a listing that is off, taken down or archived has no page, and is not in t
   const addresses = addressesIn(await server.stranger.get("/sitemap.xml"));
   expect(addresses).toContain(`${ORIGIN}/l/${on.id}`);
   for (const id of [off.id, takenDown.id, archived.id, on.id.slice(0, 20)]) {
-    expect(await server.stranger.try.get(`/l/${id}`)).toMatchObject({ status: 404, body: expect.stringContaining("<h1>") });
+    expect(await server.stranger.try.get(`/l/${id}`)).toMatchObject({
+      status: 404,
+      body: expect.stringContaining("<h1>"),
+    });
     expect(addresses).not.toContain(`${ORIGIN}/l/${id}`);
   }
   for (const { id } of [takenDown, archived]) expect(await statusOf(`/listings/${id}`)).toBe(404);

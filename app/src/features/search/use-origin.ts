@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import type { Point } from "@peer-rental/core/places";
 
-import { useMe } from "@/features/accounts/api/account";
+import { useMeQuery } from "@/features/accounts/api/account";
 import { explainNoPosition } from "@/features/listings/explain-no-position";
 import { readDevicePosition } from "@/lib/location";
 
@@ -14,16 +14,17 @@ export interface Origin extends Point {
 
 /**
  * Where distances are measured from: a ZIP code that was chosen, or else the profile's at once, and the device's position
- * if and when that is given. Only a caller that `asks` brings up the permission prompt.
+ * if and when that is given. A visitor may have none of them. Only a caller that `asks` brings up the permission prompt.
  */
 export function useOrigin({ asks }: { asks: boolean }) {
-  const { lat, lng, zip, city } = useMe();
+  const me = useMeQuery().data;
   const prefersHome = useKeptSearch((search) => search.prefersHome);
   const elsewhere = useKeptSearch((search) => search.elsewhere);
   const { data: position, refetch } = useQuery({
     queryKey: ["device-position"],
     queryFn: () => readDevicePosition("rough"),
-    enabled: asks,
+    // A visitor is asked only when they choose their location.
+    enabled: asks && me !== undefined,
     // Asking again at every return to the app would nag someone who has said no.
     staleTime: ({ state }) => (state.data === "denied" ? Infinity : 5 * 60_000),
   });
@@ -43,11 +44,10 @@ export function useOrigin({ asks }: { asks: boolean }) {
   }
   const isAtDevice = typeof position === "object" && !prefersHome;
   // Profile Setup comes before any tab, so the profile has a place.
-  const origin: Origin = isAtDevice
-    ? { ...position, name: "you" }
-    : { lat: lat ?? 0, lng: lng ?? 0, name: city ?? "home" };
+  const home = me && { lat: me.lat ?? 0, lng: me.lng ?? 0, name: me.city ?? "home" };
+  const origin: Origin | undefined = isAtDevice ? { ...position, name: "you" } : home;
   const other = isAtDevice
-    ? { label: `Use ZIP ${zip}`, onPress: () => void useKeptSearch.setState({ prefersHome: true }) }
+    ? me && { label: `Use ZIP ${me.zip}`, onPress: () => void useKeptSearch.setState({ prefersHome: true }) }
     : { label: "Use my location", onPress: () => void switchToDevice() };
   return { origin, other };
 }

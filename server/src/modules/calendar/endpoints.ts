@@ -15,7 +15,9 @@ const onUnit = <Body extends { unitId?: string | null }>(body: Body) => ({
 });
 
 export const calendarEndpoints = [
-  endpoint(calendarRoutes.listing, async (ctx, { identify, params, query }) => readCalendar(ctx, (await identify())?.id, params.id, query)),
+  endpoint(calendarRoutes.listing, async (ctx, { identify, params, query }) =>
+    readCalendar(ctx, (await identify())?.id, params.id, query),
+  ),
   endpoint(calendarRoutes.fleet, (ctx, { user, query }) => readFleet(ctx, user.id, query)),
 
   endpoint(rulesRoutes.read, (ctx, { params }) => showRules(ctx, params.id)),

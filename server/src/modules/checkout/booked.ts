@@ -9,7 +9,12 @@ import { idsOf } from "../../kernel/rows.ts";
 import { showBookings } from "../bookings/index.ts";
 import { readProject } from "../projects/index.ts";
 
-export async function bookingsOfProject(ctx: Context, renterId: string, projectId: string, query: PageQuery): Promise<Page<Booking>> {
+export async function bookingsOfProject(
+  ctx: Context,
+  renterId: string,
+  projectId: string,
+  query: PageQuery,
+): Promise<Page<Booking>> {
   await readProject(ctx, renterId, projectId);
   const booked = sql<string>`any(array(
     select unnest(booking_ids) from checkouts where project_id = ${projectId} and status = 'booked'

@@ -11,7 +11,9 @@ export const checkoutModule: Module = {
     endpoint(checkoutRoutes.checkOut, async (ctx, { user, body, requestKey }) => ({
       bookings: await checkOut(ctx, user.id, body, requestKey),
     })),
-    endpoint(checkoutRoutes.ofProject, (ctx, { user, params, query }) => bookingsOfProject(ctx, user.id, params.id, query)),
+    endpoint(checkoutRoutes.ofProject, (ctx, { user, params, query }) =>
+      bookingsOfProject(ctx, user.id, params.id, query),
+    ),
   ],
   jobs: [confirmJob],
 };

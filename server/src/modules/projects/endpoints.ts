@@ -6,7 +6,9 @@ import { deleteProject, readProject, renameProject } from "./projects.ts";
 import { listProjects, priceListing, showProject } from "./views.ts";
 
 export const projectEndpoints = [
-  endpoint(projectRoutes.price, async (ctx, { identify, params, query }) => priceListing(ctx, (await identify())?.id, params.id, query)),
+  endpoint(projectRoutes.price, async (ctx, { identify, params, query }) =>
+    priceListing(ctx, (await identify())?.id, params.id, query),
+  ),
   endpoint(projectRoutes.list, (ctx, { user, query }) => listProjects(ctx, user.id, query)),
   endpoint(projectRoutes.create, async (ctx, { user, body }) =>
     showProject(ctx, await startProject(ctx, user.id, body.name, body.items)),

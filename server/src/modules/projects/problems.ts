@@ -34,7 +34,11 @@ const ID_REQUIRED: ItemProblem = {
   message: "The owner rents this only to people whose ID has been checked.",
 };
 
-function listingProblem(listing: ListingRow, renterId: string | undefined, block: string | undefined): ItemProblem | null {
+function listingProblem(
+  listing: ListingRow,
+  renterId: string | undefined,
+  block: string | undefined,
+): ItemProblem | null {
   if (listing.ownerId === renterId) return { code: "own_listing", message: "You can't book your own listing." };
   if (block) return { code: "listing_unavailable", message: block };
   if (!listing.active) return { code: "listing_unavailable", message: "This listing has been turned off." };

@@ -19,9 +19,21 @@ function kindOf(title: string): string | undefined {
   return names.at(-1)?.kind.name ?? noun?.text;
 }
 
-export async function findSimilar(ctx: Context, viewerId: string | undefined, id: string, dates: Partial<Span>): Promise<SearchResult[]> {
+export async function findSimilar(
+  ctx: Context,
+  viewerId: string | undefined,
+  id: string,
+  dates: Partial<Span>,
+): Promise<SearchResult[]> {
   const { title, category, publicLat: lat, publicLng: lng } = await readListing(ctx, id);
   const q = kindOf(title);
-  const { items } = await searchListings(ctx, { lat, lng, radius: DEFAULT_RADIUS_MILES, limit: READ, ...(q ? { q } : { category }), ...dates });
+  const { items } = await searchListings(ctx, {
+    lat,
+    lng,
+    radius: DEFAULT_RADIUS_MILES,
+    limit: READ,
+    ...(q ? { q } : { category }),
+    ...dates,
+  });
   return items.filter((item) => item.forRent && item.id !== id && item.ownerId !== viewerId).slice(0, SHOWN);
 }

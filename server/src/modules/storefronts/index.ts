@@ -60,10 +60,13 @@ export const storefrontsModule: Module = {
       void reply.status(shown ? 200 : 404);
       return shown ? listingPage(shown, publicOrigin(ctx, request), ctx.settings.MARKETPLACE_NAME) : MISSING_LISTING;
     }),
-    endpoint(storefrontRoutes.sitemap, (ctx, { query, request }) => writeSitemap(ctx, publicOrigin(ctx, request), query)),
+    endpoint(storefrontRoutes.sitemap, (ctx, { query, request }) =>
+      writeSitemap(ctx, publicOrigin(ctx, request), query),
+    ),
     endpoint(
       storefrontRoutes.robots,
-      (ctx, { request }) => `User-agent: *\nAllow: /\nSitemap: ${publicOrigin(ctx, request)}${storefrontRoutes.sitemap.path}\n`,
+      (ctx, { request }) =>
+        `User-agent: *\nAllow: /\nSitemap: ${publicOrigin(ctx, request)}${storefrontRoutes.sitemap.path}\n`,
     ),
   ],
   listeners: [bannerOnShow, closeOnDeletion],

@@ -29,7 +29,8 @@ function offerOf(businessFunction: "LeaseOut" | "Sell", cents: Cents, url: strin
 
 /** The listing as a schema.org Product. */
 function productOf(listing: Listing, origin: string) {
-  const { id, title, description, photos, category, rating, reviewCount, forRent, rateDay, forSale, salePrice } = listing;
+  const { id, title, description, photos, category, rating, reviewCount, forRent, rateDay, forSale, salePrice } =
+    listing;
   const url = origin + listingPagePath(id);
   return {
     "@context": "https://schema.org",
@@ -39,7 +40,10 @@ function productOf(listing: Listing, origin: string) {
     url,
     image: photos.map((photo) => origin + photo),
     category: CATEGORY_LABELS[category],
-    offers: [forRent && offerOf("LeaseOut", rateDay, url), forSale && salePrice && offerOf("Sell", salePrice, url)].filter(Boolean),
+    offers: [
+      forRent && offerOf("LeaseOut", rateDay, url),
+      forSale && salePrice && offerOf("Sell", salePrice, url),
+    ].filter(Boolean),
     ...(reviewCount > 0 && { aggregateRating: { "@type": "AggregateRating", ratingValue: rating, reviewCount } }),
   };
 }
@@ -91,6 +95,13 @@ export function listingPage({ listing, city, slug }: Showpiece, origin: string, 
 </main>
 <footer class="prose muted">Booked and paid through <a href="${WEB_APP_BASE}/">${siteName}</a>.</footer>`;
 
-  const preview = linkPreview({ siteName, title, summary, origin, path: listingPagePath(id), picture: listing.photos[0] });
+  const preview = linkPreview({
+    siteName,
+    title,
+    summary,
+    origin,
+    path: listingPagePath(id),
+    picture: listing.photos[0],
+  });
   return page(title, body, markup`${preview}${structuredData(productOf(listing, origin))}`);
 }

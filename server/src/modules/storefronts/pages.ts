@@ -75,4 +75,7 @@ const missingPage = (heading: string, advice: string) =>
   );
 
 export const MISSING_PAGE = missingPage("No storefront here", "Check the address. Its owner may also have closed it.");
-export const MISSING_LISTING = missingPage("This item isn't available", "It may have been sold, or turned off for now.");
+export const MISSING_LISTING = missingPage(
+  "This item isn't available",
+  "It may have been sold, or turned off for now.",
+);

@@ -24,7 +24,10 @@ function selectIds({ db }: Context, { after, upTo }: Part) {
 
 /** Each statement reads one part, so none holds the database for long. */
 async function divide(ctx: Context, size: number, after?: string): Promise<Part[]> {
-  const [last, next] = await selectIds(ctx, { after }).offset(size - 1).limit(2).execute();
+  const [last, next] = await selectIds(ctx, { after })
+    .offset(size - 1)
+    .limit(2)
+    .execute();
   return last && next ? [{ after, upTo: last.id }, ...(await divide(ctx, size, last.id))] : [{ after }];
 }
 
@@ -43,7 +46,8 @@ function partsOf(ctx: Context, size: number): Promise<Part[]> {
 
 const asFile = (root: Markup) => markup`<?xml version="1.0" encoding="UTF-8"?>\n${root}\n`.text;
 
-const queryOf = ({ after, upTo }: Part) => new URLSearchParams({ ...(after && { after }), ...(upTo && { upTo }) }).toString();
+const queryOf = ({ after, upTo }: Part) =>
+  new URLSearchParams({ ...(after && { after }), ...(upTo && { upTo }) }).toString();
 
 export async function writeSitemap(ctx: Context, origin: string, part: Part, size = PART_SIZE): Promise<string> {
   const parts = queryOf(part) ? [part] : await partsOf(ctx, size);

@@ -7,9 +7,12 @@ import { keepOnDevice } from "@/lib/kept-queries";
 import { queryClient } from "@/lib/query-client";
 import { leaveSession } from "@/lib/session";
 
+import { useIsVisitor } from "../visit";
+
 keepOnDevice(accountRoutes.me);
 
-export const useMeQuery = () => useApiQuery(accountRoutes.me, {}, { staleTime: 60_000 });
+/** A visitor has no `data`. */
+export const useMeQuery = () => useApiQuery(accountRoutes.me, {}, { staleTime: 60_000, enabled: !useIsVisitor() });
 
 /** The signed-in user. For use inside `SessionGate`, which has loaded them. */
 export function useMe() {

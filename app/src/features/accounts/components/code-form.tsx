@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { Text } from "react-native-paper";
 
 import { CODE_DIGITS, CODE_MINUTES, type CodeSent, signInRoutes } from "@peer-rental/core/accounts";
@@ -7,6 +9,7 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { FormProblem } from "@/components/ui/form/form-problem";
 import { TextField } from "@/components/ui/form/text-field";
 import { useSchemaForm } from "@/hooks/use-schema-form";
+import { useStableCallback } from "@/hooks/use-stable-callback";
 import { messageOf } from "@/lib/api-client";
 import { showToast } from "@/lib/toast";
 
@@ -17,12 +20,20 @@ import { EntryFrame } from "./entry-frame";
 
 export function CodeForm({ sent, onBack }: { sent: CodeSent; onBack: () => void }) {
   const { contact } = sent;
-  const { control, submit, reset } = useSchemaForm(signInRoutes.signIn.body, {
+  const { control, submit, reset, formState } = useSchemaForm(signInRoutes.signIn.body, {
     defaultValues: { contact, code: "", acceptsTerms: true },
   });
+  const { isSubmitting } = formState;
   const redeem = useRedeemCode();
   const sendCode = useSendCode();
-  const signIn: () => void = submit((body) => redeem.mutateAsync({ body }).catch(offerRetry(() => signIn())));
+  const send: () => void = submit((body) => redeem.mutateAsync({ body }).catch(offerRetry(() => send())));
+  const signIn = useStableCallback(() => void (isSubmitting || send()));
+
+  // A whole code signs in by itself, whether it is typed, pasted or filled in by the phone.
+  const digits = useWatch({ control, name: "code" }).replace(/\D/g, "");
+  useEffect(() => {
+    if (digits.length === CODE_DIGITS) signIn();
+  }, [digits, signIn]);
 
   const sendAgain = () =>
     sendCode.mutate(

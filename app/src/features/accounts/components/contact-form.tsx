@@ -19,12 +19,14 @@ import { PageLinks } from "./page-links";
 const EITHER = { label: "Email or phone", autoComplete: "username", inputMode: "email" } as const;
 
 interface ContactFormProps {
+  /** Why signing in is needed just now. */
+  reason?: string;
   contact: string;
   onSent: (sent: CodeSent) => void;
   onBack: () => void;
 }
 
-export function ContactForm({ contact, onSent, onBack }: ContactFormProps) {
+export function ContactForm({ reason, contact, onSent, onBack }: ContactFormProps) {
   const { control, submit } = useSchemaForm(signInRoutes.sendCode.body, { defaultValues: { contact } });
   const { signInBy } = useMarketplace();
   const onlyChannel = signInBy.length === 1 ? signInBy[0] : undefined;
@@ -39,6 +41,7 @@ export function ContactForm({ contact, onSent, onBack }: ContactFormProps) {
   return (
     <EntryFrame title="Sign in" onBack={onBack}>
       <ScrollBody>
+        {reason ? <Text variant="titleMedium">{reason}</Text> : null}
         <Text variant="bodyLarge">
           We’ll send you a code, so there is no password. If you’re new, it starts your account.
         </Text>

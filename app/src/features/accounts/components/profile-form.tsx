@@ -27,7 +27,7 @@ interface ProfileFormProps {
 
 export function ProfileForm({ saveLabel, cancelLabel, onCancel, onSaved, children }: ProfileFormProps) {
   const me = useMe();
-  const { control, submit, discardDraft } = useSchemaForm(profileSchema, {
+  const { control, submit, discardDraft, setFocus } = useSchemaForm(profileSchema, {
     defaultValues: { displayName: me.displayName, avatarUrl: me.avatarUrl, zip: me.zip ?? "" },
     draft: "profile",
   });
@@ -65,6 +65,9 @@ export function ProfileForm({ saveLabel, cancelLabel, onCancel, onSaved, childre
           hint="Owners and renters see this."
           autoComplete="name"
           autoCapitalize="words"
+          autoFocus={!me.zip}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus("zip")}
         />
         <TextField
           control={control}

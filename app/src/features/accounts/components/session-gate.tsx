@@ -8,7 +8,7 @@ import { useMeQuery } from "../api/account";
 import { useMarketplace } from "../api/marketplace";
 import { EntryFrame } from "./entry-frame";
 import { ProfileSetup } from "./profile-setup";
-import { SignedOut } from "./signed-out";
+import { SignedOut, type SignedOutProps } from "./signed-out";
 
 function WithAccount({ children }: { children: ReactNode }) {
   const me = useMeQuery();
@@ -21,11 +21,15 @@ function WithAccount({ children }: { children: ReactNode }) {
   );
 }
 
-/** Shows its children once someone is signed in and has a profile. `shortcuts` go on Welcome, above its button. */
-export function SessionGate({ children, shortcuts }: { children: ReactNode; shortcuts?: ReactNode }) {
+interface SessionGateProps extends SignedOutProps {
+  children: ReactNode;
+}
+
+/** Shows its children once someone is signed in and has a profile. */
+export function SessionGate({ children, ...signedOut }: SessionGateProps) {
   const token = useSession((session) => session.token);
   useEffect(() => void restoreSession(), []);
   useEffect(() => keepEndingLeftSessions(), []);
   if (token === undefined) return null;
-  return token ? <WithAccount key={token}>{children}</WithAccount> : <SignedOut shortcuts={shortcuts} />;
+  return token ? <WithAccount key={token}>{children}</WithAccount> : <SignedOut {...signedOut} />;
 }

@@ -25,7 +25,13 @@ const PROMISES = [
   { icon: "cash-multiple", title: "Earn from what you own", note: "You set the rates and the dates." },
 ];
 
-export function Welcome({ shortcuts, onStart }: { shortcuts?: ReactNode; onStart: () => void }) {
+interface WelcomeProps {
+  shortcuts?: ReactNode;
+  onStart: () => void;
+  onLookAround: () => void;
+}
+
+export function Welcome({ shortcuts, onStart, onLookAround }: WelcomeProps) {
   const colors = useColors();
   const { name } = useMarketplace();
   const { top, bottom } = useSafeAreaInsets();
@@ -63,7 +69,10 @@ export function Welcome({ shortcuts, onStart }: { shortcuts?: ReactNode; onStart
           ))}
         </Column>
       </ScrollView>
-      <ActionBar primary={{ label: "Sign in or join", onPress: onStart }} />
+      <ActionBar
+        secondary={{ label: "Look around", onPress: onLookAround }}
+        primary={{ label: "Sign in or join", onPress: onStart }}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { Text, TouchableRipple } from "react-native-paper";
 
 import type { Booking } from "@peer-rental/core/bookings";
@@ -28,9 +29,11 @@ interface BookingDetailProps {
   booking: Booking;
   onMessage: () => void;
   isOpeningMessages: boolean;
+  /** Other ways forward, shown below the next step. */
+  children?: ReactNode;
 }
 
-export function BookingDetail({ booking, onMessage, isOpeningMessages }: BookingDetailProps) {
+export function BookingDetail({ booking, onMessage, isOpeningMessages, children }: BookingDetailProps) {
   const go = useGo();
   const { id, side, status } = booking;
   const person = otherParty(booking);
@@ -44,6 +47,7 @@ export function BookingDetail({ booking, onMessage, isOpeningMessages }: Booking
         <OpenChange booking={booking} />
         <ChargeCards booking={booking} />
         <Callout {...nextStep(booking)} />
+        {children}
         <RivalRequests booking={booking} />
         <ClaimLinks booking={booking} onOpen={(claimId) => go.navigate("Claim", { id, claimId })} />
         {side === "owner" && status === "completed" && (

@@ -6,6 +6,7 @@ import type { Project } from "@peer-rental/core/projects";
 
 import { Muted } from "@/components/ui/typography";
 import { usePaymentMethods } from "@/features/payments/api/methods";
+import { AddMethodSheet } from "@/features/payments/components/add-method-sheet";
 import { MethodChooser } from "@/features/payments/components/method-chooser";
 import { PaySheet } from "@/features/payments/components/pay-sheet";
 
@@ -23,8 +24,12 @@ export function OrderSheet({ project, onOrder, ...sheet }: OrderSheetProps) {
   const { chargedNow, heldNow } = project;
   const methods = usePaymentMethods().data?.items;
   const [depositMethodId, setDepositMethodId] = useState<string>();
+  const [wasAskedToAdd, setWasAskedToAdd] = useState(false);
   const isBank = (methodId?: string) => methods?.find(({ id }) => id === methodId)?.kind === "bank";
   const needsCard = (methodId?: string) => project.deposit > 0 && isBank(methodId);
+
+  // Someone with no way to pay has only one thing to do here, so it is opened for them.
+  if (methods?.length === 0 && !wasAskedToAdd) return <AddMethodSheet onClose={() => setWasAskedToAdd(true)} />;
 
   return (
     <PaySheet

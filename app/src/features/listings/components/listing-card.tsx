@@ -23,7 +23,7 @@ interface ListingCardProps {
   listing: SearchResult & { active?: boolean };
   onPress: () => void;
   /** The card says how far the item is from this point, and whether it is delivered there. */
-  from: Point;
+  from?: Point;
   /** Leads with the sale price. */
   toBuy?: boolean;
   /** Puts a small photo beside the title, where room is short. */
@@ -41,8 +41,9 @@ function pricesOn(listing: SearchResult, toBuy?: boolean): string[] {
 export function ListingCard({ listing, onPress, from, toBuy, compact }: ListingCardProps) {
   const [cover] = listing.photos;
   const [price = "", ...otherPrices] = pricesOn(listing, toBuy);
-  const miles = milesBetween(from, { lat: listing.pickupLat, lng: listing.pickupLng });
-  const delivers = listing.deliveryOptions.some((option) => !deliveryRangeProblem(option, miles));
+  const miles = from && milesBetween(from, { lat: listing.pickupLat, lng: listing.pickupLng });
+  const delivers =
+    miles !== undefined && listing.deliveryOptions.some((option) => !deliveryRangeProblem(option, miles));
   const photo = cover ? <Photo thumbnail url={cover} style={compact ? styles.small : styles.cover} /> : null;
   return (
     <TintedCard onPress={onPress} cover={!compact && photo} style={styles.card}>
@@ -61,7 +62,7 @@ export function ListingCard({ listing, onPress, from, toBuy, compact }: ListingC
       </PersonLine>
       <Row wrap>
         {listing.active === false && <Tag tone="warning" icon="pause-circle-outline" label="Not available now" />}
-        <Tag icon="map-marker-outline" label={`${describeMiles(miles)} away`} />
+        {miles !== undefined && <Tag icon="map-marker-outline" label={`${describeMiles(miles)} away`} />}
         {delivers && <Tag icon="truck-outline" label="Delivers" />}
         {listing.instantBook && <InstantTag />}
         {listing.badge ? <Tag tone="success" icon="tag-outline" label={listing.badge} /> : null}

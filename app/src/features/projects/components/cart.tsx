@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import { Fragment, type ReactNode } from "react";
 import { Divider } from "react-native-paper";
 
 import { appLink } from "@peer-rental/core/links";
@@ -23,7 +23,8 @@ import { shopFor } from "../current-project";
 import { CartLine } from "./cart-line";
 import { FeeRows } from "./fee-rows";
 
-export function Cart({ project }: { project: Project }) {
+/** `bookings` shows what has been checked out already, if anything has. */
+export function Cart({ project, bookings }: { project: Project; bookings?: ReactNode }) {
   const go = useGo();
   const openLink = useOpenLink();
   const obstacle = useCheckoutObstacle(project);
@@ -33,12 +34,21 @@ export function Cart({ project }: { project: Project }) {
     openLink(appLink("Explore"));
   }
 
+  if (project.items.length === 0 && bookings) {
+    return (
+      <>
+        <ScrollBody gap={GAP}>{bookings}</ScrollBody>
+        <ActionBar primary={{ label: "Add more", onPress: explore }} />
+      </>
+    );
+  }
+
   if (project.items.length === 0) {
     return (
       <NothingHere
         icon="cart-outline"
         title="Nothing in this cart"
-        message="Open a listing and choose Add to project. What you have checked out is under Bookings."
+        message="Open a listing and choose Add to project."
         action={{ label: "Find equipment", onPress: explore }}
       />
     );
@@ -74,6 +84,7 @@ export function Cart({ project }: { project: Project }) {
             <Muted variant="bodySmall">This makes {project.bills.length} bookings, one with each owner.</Muted>
           )}
         </TintedCard>
+        {bookings}
       </ScrollBody>
       <ActionBar
         secondary={{ label: "Add more", onPress: explore }}

@@ -1,11 +1,11 @@
 import { Callout } from "@/components/ui/callout";
-import { useMe } from "@/features/accounts/api/account";
+import { useMeQuery } from "@/features/accounts/api/account";
 import { useGo } from "@/hooks/use-go";
 
 /** For an item whose owner requires a checked ID. Someone who has one sees nothing. */
 export function IdCheckNotice() {
   const go = useGo();
-  if (useMe().idVerified) return null;
+  if (useMeQuery().data?.idVerified) return null;
   return (
     <Callout
       tone="warning"

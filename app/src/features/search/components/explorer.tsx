@@ -5,6 +5,7 @@ import { filtersIn } from "@peer-rental/core/search";
 import { describeSpan } from "@peer-rental/core/time";
 
 import { HeaderActions, HeaderShelf } from "@/components/screens/screen";
+import { NothingHere } from "@/components/screens/states";
 import { Callout } from "@/components/ui/callout";
 import { IconAction } from "@/components/ui/icon-action";
 import { PillButton } from "@/components/ui/pill-button";
@@ -37,6 +38,24 @@ function RestoredExplorer() {
   const count = filtersIn(refinements).length;
   const dates = start && end && describeSpan({ start, end });
 
+  const zipSheet = isMoving && (
+    <ZipSheet onChoose={(elsewhere) => change({ elsewhere })} onClose={() => setIsMoving(false)} />
+  );
+  if (!origin) {
+    return (
+      <>
+        <NothingHere
+          icon="map-search-outline"
+          title="Where do you need it?"
+          message="We show the equipment near there, cheapest first."
+          action={{ label: "Enter a ZIP code", onPress: () => setIsMoving(true) }}
+          otherAction={other}
+        />
+        {zipSheet}
+      </>
+    );
+  }
+
   return (
     <>
       <HeaderActions>
@@ -63,7 +82,7 @@ function RestoredExplorer() {
             <IconAction icon="pencil-outline" label="Search from another ZIP code" onPress={() => setIsMoving(true)} />
           </Row>
         </Fill>
-        <PillButton kind="text" {...other} style={styles.other} />
+        {other && <PillButton kind="text" {...other} style={styles.other} />}
       </Row>
       {passed && (
         <Column style={styles.notice}>
@@ -83,7 +102,7 @@ function RestoredExplorer() {
           empty={<NoResults origin={origin} filters={filters} onMove={() => setIsMoving(true)} />}
         />
       )}
-      {isMoving && <ZipSheet onChoose={(elsewhere) => change({ elsewhere })} onClose={() => setIsMoving(false)} />}
+      {zipSheet}
       {isFiltering && (
         <FilterSheet
           value={refinements}

@@ -18,7 +18,7 @@ export function ZipSheet({ onChoose, onClose }: { onChoose: (place: Place) => vo
   });
   return (
     <SubmitSheet
-      title="Search from another place"
+      title="Search from a ZIP code"
       control={control}
       button={{ label: "Search here", onPress: search }}
       onClose={onClose}

@@ -6,3 +6,5 @@ import { useApiQuery } from "@/hooks/use-api-query";
 export const useOwnStorefront = () => useApiQuery(storefrontRoutes.own, {});
 
 export const useSaveStorefront = () => useApiMutation(storefrontRoutes.save, { quiet: true });
+
+export const useShop = (slug: string) => useApiQuery(storefrontRoutes.find, { params: { slug } });

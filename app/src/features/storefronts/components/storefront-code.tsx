@@ -1,6 +1,4 @@
-import { Linking, Platform, Share, StyleSheet } from "react-native";
-
-import { setStringAsync } from "expo-clipboard";
+import { Linking, StyleSheet } from "react-native";
 
 import { storefrontPaths } from "@peer-rental/core/storefronts";
 
@@ -13,15 +11,9 @@ import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
 import { absoluteUrl } from "@/lib/server-address";
-import { showToast } from "@/lib/toast";
+import { hasShareSheet, shareLink } from "@/lib/share";
 
 import { useOwnStorefront } from "../api/storefront";
-
-// Many desktop browsers have no share sheet.
-const sharing = (url: string) =>
-  Platform.OS === "web"
-    ? { label: "Copy the link", onPress: () => void setStringAsync(url).then(() => showToast("Link copied.")) }
-    : { label: "Share the link", onPress: () => void Share.share({ message: url }) };
 
 /** The storefront's QR code and link, to share or print. */
 export function StorefrontCode() {
@@ -45,7 +37,10 @@ export function StorefrontCode() {
                   label: "Print a flyer",
                   onPress: () => void Linking.openURL(absoluteUrl(storefrontPaths(storefront.slug).flyer)),
                 }}
-                primary={sharing(storefront.url)}
+                primary={{
+                  label: hasShareSheet ? "Share the link" : "Copy the link",
+                  onPress: () => shareLink(storefront.url),
+                }}
               />
             </>
           ) : (

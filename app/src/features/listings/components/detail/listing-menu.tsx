@@ -4,7 +4,7 @@ import type { Listing } from "@peer-rental/core/listings";
 
 import { HeaderActions } from "@/components/screens/screen";
 import { type MenuChoice, MoreMenu } from "@/components/ui/overlay/more-menu";
-import { useMe } from "@/features/accounts/api/account";
+import { useMeQuery } from "@/features/accounts/api/account";
 import { useGo } from "@/hooks/use-go";
 import { useColors } from "@/lib/theme";
 
@@ -24,7 +24,7 @@ export function ListingMenu({ listing, children }: { listing: Listing; children?
       onPress: () => go.navigate("RequestQuote", { id: ownerId }),
     },
     { icon: "flag-outline", label: "Report", onPress: () => go.navigate("Report", { subject: "listing", id }) },
-    ...(useMe().isAdmin ? [{ icon, label, onPress: () => setIsAskingReason(true) }] : []),
+    ...(useMeQuery().data?.isAdmin ? [{ icon, label, onPress: () => setIsAskingReason(true) }] : []),
   ];
 
   return (
