@@ -4,7 +4,7 @@ import { book } from "../server/test/support/bookings.ts";
 import { createListing } from "../server/test/support/listings.ts";
 import { serverForSuite } from "../server/test/support/server.ts";
 import { hasChromium, phonesForSuite } from "./support/browser.ts";
-import { pickDays } from "./support/calendar.ts";
+import { fillDates, pickDays } from "./support/calendar.ts";
 
 describe.skipIf(!hasChromium)("finding something to rent", () => {
   const server = serverForSuite();
@@ -77,6 +77,27 @@ describe.skipIf(!hasChromium)("finding something to rent", () => {
     await phone.tap("Continue");
     await phone.page.waitForURL(/add\/.*start=2027-06-03&end=2027-06-05/);
     await phone.see("Project name");
+  });
+
+  test("a starter fills a project with the cheapest of each thing that is free", async () => {
+    const busyOwner = await server.user({ owner: true });
+    const busy = await createListing(busyOwner, { title: "Busy chainsaw", category: "tools", rateDay: 1000 });
+    await busyOwner.post(`/listings/${busy.id}/blocks`, { start: "2027-06-04", end: "2027-06-04" });
+    await offer({ title: "Gas chain saw", category: "tools", rateDay: 2000 });
+    await offer({ title: "Dear chainsaw", category: "tools", rateDay: 9000 });
+    await offer({ title: "27-ton log splitter", category: "tools", rateDay: 5000 });
+
+    const phone = await openPhone(await server.user(), "/projects");
+    await phone.tap(/^Shop by project/);
+    await phone.see("Build a deck");
+    await phone.inspect("starters");
+    await phone.tap(/^Clear trees and brush/);
+    await phone.see("Busy chainsaw");
+    await fillDates(phone, "Dates", "2027-06-03", "2027-06-05");
+    await phone.see("Gas chain saw", "$70.80 with fees", "None free nearby");
+    await phone.inspect("starter");
+    await phone.tap("Start a project with 2 items");
+    await phone.see("This makes 2 bookings", "$247.80");
   });
 
   test("a declined request shows in its project, and offers similar items and to ask again", async () => {

@@ -48,6 +48,7 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   Report: renter("misleading, unsafe, stolen", { id: "listing", isStatic: true, params: { subject: "listing" } }),
 
   Saved: renter("Nothing is saved yet", { whenNew: "Nothing is saved yet" }),
+  Shop: renter("/day", { params: { slug: "sample-owner" }, whenNew: "/day" }),
   Listing: renter("$150", { id: "listing" }),
   ListingEditor: owner("Add photos (2/12)", { id: "listing" }),
   ListingReviews: renter("Ready on time and just as described.", { id: "listing" }),
@@ -63,6 +64,8 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   OutsideRentalEditor: owner("Customer's name", { id: "outsideRental" }),
   Service: owner("Repack the bearings", { whenNew: "No service is due" }),
 
+  Starters: renter("Build a deck", { isStatic: true }),
+  Starter: renter("12-inch sliding miter saw", { params: { slug: "deck" }, whenNew: "12-inch sliding miter saw" }),
   AddToProject: renter("Use the project's dates, May 22–24", { id: "listing" }),
   Project: renter("One-person earth auger", { id: "project" }),
   Checkout: renter("Invoice 1 of 2", { id: "project" }),

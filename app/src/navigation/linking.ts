@@ -13,7 +13,8 @@ const BOOKINGS_HOME = { path: "", screens: { upcoming: "", active: "active", pas
 export function appLinkOf(address: string): string | undefined {
   const path = address.replace(/^(https?:\/\/[^/]+|peerrental:)?\/*/i, "/").replace(/#.*/, "");
   const [, page, name] = /^\/([ls])\/([\w-]+)/.exec(path) ?? [];
-  if (name) return page === "l" ? appLink("Explore", "Listing", { id: name }) : appLink("Explore");
+  if (name)
+    return page === "l" ? appLink("Explore", "Listing", { id: name }) : appLink("Explore", "Shop", { slug: name });
   return (path.startsWith(`${WEB_APP_BASE}/`) && path.slice(WEB_APP_BASE.length)) || undefined;
 }
 

@@ -5,8 +5,10 @@ import { getItemAsync } from "expo-secure-store";
 
 import { App } from "@/app";
 import { askToConfirm } from "@/components/ui/overlay/prompts";
+import { leaveSession, useFirstLink } from "@/lib/session";
 import { showToast } from "@/lib/toast";
-import { signIn } from "@/testing/render-screen";
+import { addUser } from "@/testing/marketplace";
+import { SAMPLE_USER, signIn } from "@/testing/render-screen";
 
 const mockInsets = { top: 59, bottom: 34, left: 47, right: 21 };
 jest.mock("react-native-safe-area-context", () => ({
@@ -31,7 +33,9 @@ jest.mock("./screens", () => {
       <ActionBar primary={{ label: "Save", onPress() {} }} />
     </Screen>
   );
-  return { HOME_SCREENS: { Explore: Home, Messages: Home }, SCREENS: { Listing } };
+  const Shop = ({ route }) => <Screen title={`Shop ${route.params.slug}`} />;
+  const Booking = ({ route }) => <Screen title={`Booking ${route.params.id}`} />;
+  return { HOME_SCREENS: { Explore: Home, Messages: Home }, SCREENS: { Listing, ListingReviews: Home, Shop, Booking } };
 });
 
 const lineOf = (node) => (node ? [node, ...lineOf(node.parent)] : []);
@@ -49,15 +53,62 @@ async function openListing(link = "peerrental://app/messages/listing/7") {
   await screen.findByText("Listing 7", {}, { timeout: 20_000 });
 }
 
-test.each(["peerrental://app/messages/listing/7", "http://localhost:4000/app/explore/listing/7"])(
-  "%s opens its screen, with a way back",
-  async (link) => {
-    await openListing(link);
+test.each([
+  "peerrental://app/messages/listing/7",
+  "http://localhost:4000/app/explore/listing/7",
+  "http://localhost:4000/l/7?from=a-friend",
+])("%s opens its screen, with a way back", async (link) => {
+  await openListing(link);
+  await userEvent.press(button("Back"));
+  expect(screen.queryByText("Listing 7")).toBeNull();
+  expect(screen.getByText("Home page")).toBeVisible();
+});
+
+describe("a link that is tapped while signed out", () => {
+  const listeners = new Set<(event: { url: string }) => void>();
+  const tapLink = (url) => act(async () => listeners.forEach((listener) => listener({ url })));
+  const appears = (text) => screen.findByText(text, {}, { timeout: 20_000 });
+
+  async function launch(link = null) {
+    await leaveSession();
+    useFirstLink.setState({ link: undefined });
+    addUser(SAMPLE_USER);
+    jest.mocked(getItemAsync).mockResolvedValue(null);
+    jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);
+    jest.spyOn(Linking, "addEventListener").mockImplementation((_type, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+    render(<App />);
+  }
+
+  async function enterCode() {
+    await userEvent.press(button("Sign in or join"));
+    await userEvent.paste(screen.getByLabelText("Email or phone"), SAMPLE_USER.contact);
+    await userEvent.press(button("Send code"));
+    await userEvent.paste(await screen.findByLabelText("Code"), "123456");
+  }
+
+  test("opens a listing or a storefront at once, at launch or later", async () => {
+    await launch("http://localhost:4000/l/7");
+    await appears("Listing 7");
+    await tapLink("http://localhost:4000/s/oak-hill");
+    await appears("Shop oak-hill");
     await userEvent.press(button("Back"));
-    expect(screen.queryByText("Listing 7")).toBeNull();
     expect(screen.getByText("Home page")).toBeVisible();
-  },
-);
+  });
+
+  test("waits on Welcome if it needs an account, and opens after signing in", async () => {
+    await launch();
+    await appears("Look around");
+    await tapLink("http://localhost:4000/app/messages/booking/9");
+    await enterCode();
+    await appears("Booking 9");
+
+    await tapLink("http://localhost:4000/s/oak-hill");
+    await appears("Shop oak-hill");
+  });
+});
 
 test("the header, the tab bar and a sheet keep clear of the status bar, the home bar and the sides", async () => {
   await openListing();

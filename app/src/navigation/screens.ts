@@ -31,6 +31,7 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Person: lazy(() => import("@/screens/person")),
   Report: lazy(() => import("@/screens/report")),
   Saved: lazy(() => import("@/screens/saved")),
+  Shop: lazy(() => import("@/screens/shop")),
   // Not lazy, because it is the first thing that most people tap.
   Listing: ListingScreen,
   ListingEditor: lazy(() => import("@/screens/listing-editor")),
@@ -45,6 +46,8 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Today: lazy(() => import("@/screens/today")),
   OutsideRental: lazy(() => import("@/screens/outside-rental")),
   OutsideRentalEditor: lazy(() => import("@/screens/outside-rental-editor")),
+  Starters: lazy(() => import("@/screens/starters")),
+  Starter: lazy(() => import("@/screens/starter")),
   AddToProject: lazy(() => import("@/screens/add-to-project")),
   Project: lazy(() => import("@/screens/project")),
   Checkout: lazy(() => import("@/screens/checkout")),

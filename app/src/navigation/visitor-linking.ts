@@ -7,7 +7,7 @@ import { SCREEN_PATHS, type ScreenName, TAB_PATHS, WEB_APP_BASE, appLink } from 
 import type { StackParams } from "@/hooks/use-go";
 
 /** The screens above Explore that need no account. */
-export const VISITOR_SCREENS = ["Listing", "ListingReviews"] satisfies ScreenName[];
+export const VISITOR_SCREENS = ["Listing", "ListingReviews", "Shop"] satisfies ScreenName[];
 
 /** A visitor's screens have the addresses that they have in the Explore tab, so signing in keeps the address. */
 export const visitorLinking: LinkingOptions<StackParams> = {

@@ -29,6 +29,7 @@ export const SCREEN_PATHS = {
   Report: "report/:subject/:id",
 
   Saved: "saved",
+  Shop: "shop/:slug",
   Listing: "listing/:id",
   ListingEditor: "listing-editor/:id?",
   ListingReviews: "listing-reviews/:id",
@@ -44,6 +45,8 @@ export const SCREEN_PATHS = {
   OutsideRental: "outside-rental/:id",
   OutsideRentalEditor: "outside-rental-editor/:id?",
 
+  Starters: "starters",
+  Starter: "starter/:slug",
   AddToProject: "add/:id",
   Project: "project/:id",
   Checkout: "checkout/:id",

@@ -37,10 +37,11 @@ export function useOrigin({ asks }: { asks: boolean }) {
 
   if (elsewhere) {
     const origin: Origin = { lat: elsewhere.lat, lng: elsewhere.lng, name: elsewhere.city };
-    return {
-      origin,
-      other: { label: "Search near me", onPress: () => void useKeptSearch.setState({ elsewhere: undefined }) },
+    const searchNearMe = () => {
+      useKeptSearch.setState({ elsewhere: undefined });
+      if (!me) void switchToDevice();
     };
+    return { origin, other: { label: "Search near me", onPress: searchNearMe } };
   }
   const isAtDevice = typeof position === "object" && !prefersHome;
   // Profile Setup comes before any tab, so the profile has a place.

@@ -4,6 +4,7 @@ import { type CodeSent, signInRoutes } from "@peer-rental/core/accounts";
 
 import { ScrollBody } from "@/components/screens/scroll-body";
 import { ActionBar } from "@/components/ui/action-bar";
+import { Callout } from "@/components/ui/callout";
 import { FormProblem } from "@/components/ui/form/form-problem";
 import { TextField } from "@/components/ui/form/text-field";
 import { Muted } from "@/components/ui/typography";
@@ -41,7 +42,7 @@ export function ContactForm({ reason, contact, onSent, onBack }: ContactFormProp
   return (
     <EntryFrame title="Sign in" onBack={onBack}>
       <ScrollBody>
-        {reason ? <Text variant="titleMedium">{reason}</Text> : null}
+        {reason ? <Callout message={reason} /> : null}
         <Text variant="bodyLarge">
           We’ll send you a code, so there is no password. If you’re new, it starts your account.
         </Text>

@@ -29,7 +29,7 @@ interface BookingDetailProps {
   booking: Booking;
   onMessage: () => void;
   isOpeningMessages: boolean;
-  /** Other ways forward, shown below the next step. */
+  /** Other ways forward, shown below the items. */
   children?: ReactNode;
 }
 
@@ -47,7 +47,6 @@ export function BookingDetail({ booking, onMessage, isOpeningMessages, children 
         <OpenChange booking={booking} />
         <ChargeCards booking={booking} />
         <Callout {...nextStep(booking)} />
-        {children}
         <RivalRequests booking={booking} />
         <ClaimLinks booking={booking} onOpen={(claimId) => go.navigate("Claim", { id, claimId })} />
         {side === "owner" && status === "completed" && (
@@ -84,6 +83,7 @@ export function BookingDetail({ booking, onMessage, isOpeningMessages, children 
         {booking.lines.map((line) => (
           <LineDetails key={line.id} booking={booking} line={line} />
         ))}
+        {children}
         <BookingMoney booking={booking} />
         <BookingTimeline events={booking.timeline} />
       </ScrollBody>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { formatCents } from "@peer-rental/core/money";
@@ -9,10 +9,12 @@ import { countOf } from "@peer-rental/core/text";
 import { PagedList } from "@/components/screens/paged-list";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Photo } from "@/components/ui/photo";
+import { LinkRow } from "@/components/ui/rows";
 import { Fill, Row } from "@/components/ui/stack";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
 import { useGo } from "@/hooks/use-go";
+import { GUTTER } from "@/lib/theme";
 
 import { useCreateProject, useProjects } from "../api/projects";
 import { NameSheet } from "./name-sheet";
@@ -52,6 +54,14 @@ export function ProjectList() {
   const [isNaming, setIsNaming] = useState(false);
   return (
     <>
+      <View style={styles.starters}>
+        <LinkRow
+          icon="clipboard-list-outline"
+          label="Shop by project"
+          note="A deck, a move, a party and more"
+          onPress={() => go.navigate("Starters")}
+        />
+      </View>
       <PagedList
         query={useProjects()}
         renderItem={(project) => <ProjectCard project={project} />}
@@ -77,4 +87,7 @@ export function ProjectList() {
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: 56, height: 56, borderRadius: 8 } });
+const styles = StyleSheet.create({
+  starters: { paddingHorizontal: GUTTER },
+  photo: { width: 56, height: 56, borderRadius: 8 },
+});
