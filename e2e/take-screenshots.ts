@@ -4,13 +4,22 @@ import { fileURLToPath } from "node:url";
 
 import sharp from "sharp";
 
+import { addDays } from "@peer-rental/core/time";
+
 import { launchServer } from "../server/test/support/process.ts";
 import { makeTempFolder } from "../server/test/support/server.ts";
 import { launchChromium, openPhone } from "./support/browser.ts";
+import { pickDays } from "./support/calendar.ts";
 import type { Phone } from "./support/phone.ts";
 
 const FOLDER = fileURLToPath(new URL("../docs/screenshots", import.meta.url));
 const TRAILER = "5×8 utility trailer";
+const SAW = "12-inch sliding miter saw";
+
+const data = makeTempFolder();
+const server = await launchServer(["demo", "--data", data]);
+const signIn = async (role: string) =>
+  (await server.stranger.post("/auth/session", { contact: `${role}@example.com`, code: "000000" })).token;
 
 /** For each picture: who is signed in, where they start, and how they get to it. */
 const SHOTS: Record<string, [role: string, path: string, reach: (phone: Phone) => Promise<unknown>]> = {
@@ -34,23 +43,29 @@ const SHOTS: Record<string, [role: string, path: string, reach: (phone: Phone) =
       await phone.see(/Test mode/i);
     },
   ],
-  booking: [
+  change: [
     "renter",
     "/bookings",
-    (phone) => phone.tap(/12-inch sliding miter saw/).then(() => phone.control("Back").waitFor()),
+    async (phone) => {
+      const { items } = await server.clientFor(await signIn("renter")).get("/bookings?segment=upcoming");
+      const { start, end } = items.find(({ lines }) => lines[0].title === SAW);
+      await phone.tap(new RegExp(SAW));
+      await phone.tap("Change");
+      await pickDays(phone, addDays(start, -1), end);
+      await phone
+        .text(/\$[\d.]+ more/)
+        .first()
+        .scrollIntoViewIfNeeded();
+    },
   ],
-  listings: ["owner", "/my-listings", (phone) => phone.control("Fleet").waitFor()],
+  today: ["owner", "/my-listings/today", (phone) => phone.see("Sample phone customer")],
   calendar: ["owner", "/my-listings/calendar/:trailer", (phone) => phone.see("Sample renter")],
   fleet: ["owner", "/my-listings/fleet", (phone) => phone.see(/trailer|camera/i)],
   payouts: ["owner", "/my-listings/payouts", (phone) => phone.see(/Balance/i)],
 };
 
-const data = makeTempFolder();
-const server = await launchServer(["demo", "--data", data]);
 const browser = await launchChromium();
 try {
-  const signIn = async (role: string) =>
-    (await server.stranger.post("/auth/session", { contact: `${role}@example.com`, code: "000000" })).token;
   const { items } = await server.clientFor(await signIn("owner")).get("/me/listings");
   const trailer = items.find(({ title }) => title === TRAILER);
 

@@ -11,7 +11,7 @@ import type { Cast } from "./cast.ts";
 import type { FindItem } from "./shelves.ts";
 import type { Stage } from "./stage.ts";
 
-/** The sample owner's calendar, service, trackers and storefront. */
+/** The sample owner's calendar, prices, service, trackers and storefront. */
 export function scriptBusiness(stage: Stage, { owner, renter, renter2, renter3 }: Cast, item: FindItem): void {
   const [trailer, camper, dumper, kayak] = [
     item("5×8 utility trailer"),
@@ -41,6 +41,19 @@ export function scriptBusiness(stage: Stage, { owner, renter, renter2, renter3 }
       body: { name: "Sample phone customer", ...stage.span(0, 2), phone: "555-0100", paid: 18_000 },
     });
     await owner.call(rulesRoutes.change, { params: camper, body: { minDays: 2, turnaroundHours: 24 } });
+  });
+
+  stage.lately(async () => {
+    await owner.call(listingRoutes.update, {
+      params: camper,
+      body: { rateMonth: 120_000, weekdayRates: { 0: 13_500, 6: 13_500 } },
+    });
+    for (const listing of ["Fishing kayak with pedals", "6×12 landscape trailer", "Rotary hammer"].map(item)) {
+      await listing.keeper.call(rulesRoutes.change, {
+        params: listing,
+        body: { instantBook: true, rentalTerms: "Bring it back clean. (Sample terms)" },
+      });
+    }
   });
 
   for (const [day, visitor] of [

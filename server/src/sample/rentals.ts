@@ -1,4 +1,4 @@
-import { bookingRoutes } from "@peer-rental/core/bookings";
+import { bookingRoutes, changeRoutes, chargeRoutes } from "@peer-rental/core/bookings";
 import { checkoutRoutes } from "@peer-rental/core/checkout";
 import { claimRoutes } from "@peer-rental/core/claims";
 import { projectRoutes } from "@peer-rental/core/projects";
@@ -106,7 +106,13 @@ export function scriptRentals(stage: Stage, { renter, renter2, renter3, owner }:
   const cancelled = rental(renter, "Tandem kayak", 9, 10).answered("approve", -6);
   stage.on(-5, "10:00", () => renter.call(bookingRoutes.cancel, { params: cancelled.params }));
 
-  rental(renter, "Gas pressure washer, 3,200 psi", -2, -1).returned();
+  const unfuelled = rental(renter, "Gas pressure washer, 3,200 psi", -2, -1).returned();
+  stage.lately(() =>
+    owner.call(chargeRoutes.add, {
+      params: unfuelled.params,
+      body: { amount: 1200, note: "The tank came back empty. (Sample charge)" },
+    }),
+  );
   const damaged = rental(renter2, "5×10 dump trailer", -4, -1).returned();
   stage.lately(async () => {
     const { subject, paint } = item("5×10 dump trailer");
@@ -129,7 +135,9 @@ export function scriptRentals(stage: Stage, { renter, renter2, renter3, owner }:
 
   rental(renter, "12-inch sliding miter saw", 6, 8).answered("approve", -1);
   rental(renter2, "5×8 utility trailer", 8, 11).answered("approve", -2);
-  rental(renter3, "Sit-on-top kayak", 4, 5).answered("approve", -2);
+  rental(renter2, "Tandem kayak", 0, 2).answered("approve", -2);
+  const moved = rental(renter3, "Sit-on-top kayak", 4, 5).answered("approve", -2);
+  stage.lately(() => renter3.call(changeRoutes.propose, { params: moved.params, body: stage.span(5, 7) }));
   rental(renter, "Mini excavator, 1.7 ton", 13, 14).requested(0);
   rental(renter3, "5×8 utility trailer", 14, 16).requested(0);
   rental(renter, "Electric pressure washer", 10, 10).requested(0);

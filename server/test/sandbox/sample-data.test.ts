@@ -24,6 +24,12 @@ test("the sample data has every category and every state of a booking, with soun
     "requested",
     "returned",
   ]);
+  expect(await distinct("listings", "quantity")).toEqual([1, 3]);
+  expect(await distinct("listings", "rateMonth")).toContain(120_000);
+  expect(await distinct("rentalRules", "instantBook")).toContain(true);
+  expect(await distinct("outsideRentals", "id")).toHaveLength(1);
+  expect(await distinct("bookingChanges", "id")).toHaveLength(2);
+  expect(await distinct("extraCharges", "status")).toEqual(["requested"]);
   expect((await distinct("users", "displayName")).filter((name) => !name.startsWith("Sample "))).toEqual([]);
   await expectSoundBooks(server);
 });
