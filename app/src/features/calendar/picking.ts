@@ -43,7 +43,7 @@ export interface PickingRule {
   check(span: TimedSpan): Refusal | null;
 }
 
-const settle = (span: TimedSpan, refusal: Refusal | null): Picking => ({
+const pickingOf = (span: TimedSpan, refusal: Refusal | null): Picking => ({
   anchor: null,
   span: refusal ? null : span,
   refusal,
@@ -75,10 +75,10 @@ export function newRentalRule(availability: Availability): PickingRule {
       if (anchor && point >= anchor) {
         const span = workable(anchor, point) ?? { start: anchor, end: point };
         const refusal = check(span);
-        return { ...settle(span, refusal), anchor: refusal && anchor };
+        return { ...pickingOf(span, refusal), anchor: refusal && anchor };
       }
       const shortest = shortestFrom(availability, point);
-      if (!canStart(point)) return settle(shortest, check(shortest));
+      if (!canStart(point)) return pickingOf(shortest, check(shortest));
       return { anchor: point, span: workable(point, point), refusal: null };
     },
   };
@@ -116,7 +116,7 @@ function newEndRule(availability: Availability, { rental, freedom }: Moving): Pi
   return {
     check: ({ end, returnTime = null }) => (freedom === "extend" ? whyNot(end) : planTo(end, { returnTime }).refusal),
     isLive: (_, point) => !whyNot(point),
-    tap: (_, point) => settle(toTimedSpan(availability, planTo(point).moved), whyNot(point)),
+    tap: (_, point) => pickingOf(toTimedSpan(availability, planTo(point).moved), whyNot(point)),
   };
 }
 

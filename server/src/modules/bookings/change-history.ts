@@ -30,7 +30,7 @@ const wordsFor = ({ isExtension }: ChangeRow) =>
 const newEndOf = ({ moves }: ChangeRow) => describeWhen(moves[0]?.end ?? "");
 
 /** Such as `Jun 3–5 to Jun 4–6`. It reads the lines, so call it before they are changed. */
-export function describeMoves(booking: BookingRecord, { moves }: ChangeRow): string {
+function describeMoves(booking: BookingRecord, { moves }: ChangeRow): string {
   const sentences = moves.map((move) => {
     const line = lineOf(booking, move);
     const timesOf = ({ pickupTime, dueTime }: typeof move | typeof line) =>

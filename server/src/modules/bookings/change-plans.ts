@@ -14,7 +14,7 @@ import { type BookingRecord, type Line, lastDue, linesIn } from "./records.ts";
 
 // From what someone asks for to the moves that a change stores. Nothing here writes.
 
-export const movableLines = (booking: BookingRecord): Line[] => linesIn(booking, "waiting", "out");
+const movableLines = (booking: BookingRecord): Line[] => linesIn(booking, "waiting", "out");
 
 function linesNamedBy(booking: BookingRecord, { lineId, lineIds }: ChangeWish): Line[] {
   const lines = movableLines(booking);

@@ -28,7 +28,7 @@ import {
 } from "./records.ts";
 import type { LineChange } from "./tables.ts";
 
-export const overdueAt = (line: Line): Date => after(line.dueAt, OVERDUE_GRACE_MS);
+const overdueAt = (line: Line): Date => after(line.dueAt, OVERDUE_GRACE_MS);
 
 export const unmarkedOverdueAt = (line: Line): Date | null =>
   line.status === "out" && !line.markedOverdue ? overdueAt(line) : null;

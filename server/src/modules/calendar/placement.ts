@@ -40,7 +40,7 @@ export const toRental = (block: BlockRow) => ({
   due: block.due ?? block.ends,
 });
 
-export const tooFewUnits = (rental: Rental): Refusal => ({
+const tooFewUnits = (rental: Rental): Refusal => ({
   code: "taken",
   message: `Too few are free for ${describeSpan(rental)}.`,
   nextFree: null,
