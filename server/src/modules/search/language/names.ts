@@ -1,5 +1,5 @@
 import { closest, isDoubtful } from "./spelling.ts";
-import { EQUIPMENT, FEATURE_WORDS, PARTS, PART_KITS } from "./vocabulary.ts";
+import { EQUIPMENT, FEATURE_WORDS, GENERIC_NOUNS, PARTS, PART_KITS } from "./vocabulary.ts";
 import type { Word } from "./words.ts";
 
 /** A kind of equipment, or of part. */
@@ -55,6 +55,19 @@ for (const [key, { spelling }] of NAMED) {
     KEYS_BY_END.set(end, [...(KEYS_BY_END.get(end) ?? []), key]);
   }
 }
+
+/** What is left of "splitter", "splitting" and "splits" is the same. The order of the words is lost too. */
+const jobOf = (texts: string[]): string =>
+  texts
+    .filter((text) => text !== "up" && text !== "down")
+    .map((text) => text.replace(/(?<=...)(?:er|or|ing|ion|al|e)?s?$/, "").replace(/(.)\1$/, "$1"))
+    .sort()
+    .join(" ");
+/** The keys of equipment that is named for what it does. */
+const KEYS_BY_JOB = new Map(
+  [...NAMED].flatMap(([key, { spelling }]) => (/[eo]r$/.test(spelling) ? [[jobOf(spelling.split(" ")), key]] : [])),
+);
+
 for (const part of PARTS) learn([part], true);
 learn(["kit of parts", ...PART_KITS.map((use) => `${use} kit`)], true);
 
@@ -90,10 +103,12 @@ const asReordered: Reader = (texts) => {
   return [first.replace(/s$/, "") + second, second + first].find((key) => NAMED.has(key));
 };
 
-/** "tilling", "pressure washing". */
+/** "tilling", "kayaking", "trim hedges". A bare verb is too little to go by: a "sand blaster" is no sander. */
 const asActivity: Reader = (texts) => {
-  const verb = /^(.{3,})ing$/.exec(texts.join(""))?.[1];
-  return verb && [`${verb}er`, `${verb}or`, verb].find((key) => NAMED.get(key)?.kind.isPart === false);
+  const typed = texts.join("");
+  if (texts.length === 1 && !/...(?:ing|ion|er|or)s?$/.test(typed)) return undefined;
+  const verb = /^(.{3,})ing$/.exec(typed)?.[1] ?? "";
+  return KEYS_BY_JOB.get(jobOf(texts)) ?? [`${verb}er`, verb].find((key) => NAMED.get(key)?.kind.isPart === false);
 };
 
 /** One word of a pair must be right, or "power clear" would pass for anything. */
@@ -122,7 +137,10 @@ export const namesInProse = (words: Word[]): Name[] => scan(words, asWritten);
 
 export function namesInTitle(words: Word[]): Name[] {
   const names = scan(words, asWritten);
-  return names.some(isEquipment) ? names : withGuesses(names, scan(words, asMisspelt));
+  if (names.some(isEquipment)) return names;
+  // A "carpet cleaning machine" is a carpet cleaner, and a "welding helmet" is no welder.
+  const machines = scan(words, asActivity).filter(({ end }) => GENERIC_NOUNS.includes(words[end]?.text ?? ""));
+  return withGuesses(names, machines.length > 0 ? machines : scan(words, asMisspelt));
 }
 
 export function namesInSearch(words: Word[]): Name[] {
@@ -136,7 +154,7 @@ export function namesInSearch(words: Word[]): Name[] {
       misheard.filter((guess) => names.some(narrows(guess))),
     );
   }
-  // A "lifting strap" is no lift.
-  const activities = names.length === 0 ? scan(words, asActivity) : [];
-  return withGuesses(names, [scan(words, asMisspelt), activities, misheard].find((found) => found.length > 0) ?? []);
+  // A "lifting strap" is no lift, and "paint cups" are no paint guns.
+  const guesses = [scan(words, asMisspelt), ...(names.length === 0 ? [scan(words, asActivity), misheard] : [])];
+  return withGuesses(names, guesses.find((found) => found.length > 0) ?? []);
 }

@@ -33,6 +33,8 @@ const FEWEST_WORDS = 2;
 
 const SYNONYMS = new Map(Object.entries(ALSO_MEANS).map(([word, others]) => [word, others.split(" ").map(termOf)]));
 
+const SHELF_NAMED = new Map(SHELVES.flatMap((shelf) => shelf.names.split(", ").map((name) => [name, shelf])));
+
 const textOf = (words: Word[]) => words.map(({ text }) => text).join(" ");
 const need = (text: string, lexemes: string[], weight = 1): Need => ({ text, lexemes, weight });
 const inTitle = (asked: Need): Need => ({ ...asked, lexemes: asked.lexemes.map(LEXEME.called) });
@@ -73,7 +75,11 @@ const beOne = (kind: Kind) => need(kind.name, [LEXEME.is(kind)]);
 function equipmentReadings(words: Word[], names: Name[], name: Name): Reading[] {
   // "Post hole digger auger" names one thing twice.
   const sameThing = names.filter(({ kind }) => lineOf(name.kind).includes(kind));
-  const wanted = needsBeside(words, names, sameThing);
+  // A "tent for a wedding" is a wedding tent, by any of its names.
+  const wanted = needsBeside(words, names, sameThing).map((asked) => {
+    const narrower = kindNamed(`${asked.text.replace(/s$/, "")} ${name.spelling}`);
+    return narrower ? { ...asked, lexemes: [...asked.lexemes, LEXEME.is(narrower)] } : asked;
+  });
   // "Auger" alone also finds a drain auger, which is another kind.
   const byNoun = name.spelling === name.kind.id ? [LEXEME.noun(termOf(name.spelling))] : [];
   return lineOf(name.kind)
@@ -87,9 +93,21 @@ function equipmentReadings(words: Word[], names: Name[], name: Name): Reading[] 
     }));
 }
 
+/** "Tables and chairs": what is both, and otherwise what is either. */
+function pairReadings(words: Word[], names: Name[], pair: Name[]): Reading[] {
+  const [wanted, kinds] = [needsBeside(words, names, pair), pair.map(({ kind }) => kind)];
+  const showing = kinds.map(({ name }) => pluralOf(name)).join(" and ");
+  return [kinds.map(beOne), [need(showing, kinds.map(LEXEME.is))]].map((required) => ({ required, wanted, showing }));
+}
+
 function partReading(words: Word[], names: Name[], part: Name): Reading {
   const host = names.find(({ kind }) => !kind.isPart);
-  if (!host) return { required: [beOne(part.kind), ...needsBeside(words, names, [part])], wanted: [] };
+  if (!host) {
+    // A "large dunk tank" is met by any dunk tank, but not by any tank.
+    const start = Math.max(0, part.start - 1);
+    const sort = start < part.start ? [needOfWord(words, start)] : [];
+    return { required: [...sort, need(textOf(words.slice(part.start, part.end)), [LEXEME.is(part.kind)])], wanted: needsBeside(words, names, [{ start, end: part.end }]) };
+  }
   return {
     required: [beOne(part.kind), need(host.kind.name, [LEXEME.mentions(host.kind)])],
     wanted: needsBeside(words, names, [part, host]),
@@ -102,7 +120,7 @@ function shelfReading(words: Word[]): Reading | undefined {
   for (const length of [2, 1]) {
     for (let start = 0; start + length <= words.length; start++) {
       const text = textOf(words.slice(start, start + length));
-      const shelf = SHELVES.find(({ names }) => names.split(", ").includes(text));
+      const shelf = SHELF_NAMED.get(text.replace(/\btool$/, "tools"));
       if (!shelf) continue;
       const kinds = shelf.kinds?.split(", ").flatMap((name) => kindNamed(name) ?? []) ?? [];
       const lexemes = shelf.category ? [LEXEME.category(shelf.category)] : kinds.map(LEXEME.is);
@@ -118,7 +136,8 @@ function shelfReading(words: Word[]): Reading | undefined {
 /** For equipment that the vocabulary lacks: keep a word that is the noun of some title, the search's own noun first. */
 function nounReadings(words: Word[], noun: Word | undefined): Reading[] {
   if (words.length < 2) return [];
-  const nouns = new Set([...(noun ? [noun] : []), ...words.filter((word) => !word.isNumber)]);
+  const others = words.filter(({ text, isNumber }) => !isNumber && text.length > 2);
+  const nouns = new Set([...(noun ? [noun] : []), ...others]);
   return [...nouns].slice(0, 4).map((word) => ({
     required: [need(word.text, [LEXEME.noun(word.term)])],
     wanted: words.flatMap((other, at) => (other === word ? [] : [needOfWord(words, at)])),
@@ -145,10 +164,12 @@ export function readingsOf(words: Word[]): Reading[] {
     .filter(({ kind }) => !kind.isPart)
     .toSorted(byDepth)
     .slice(0, 2);
-  const [first] = equipment;
+  const [first, second] = equipment;
   if (first) {
+    const isPair = second && named === subject.names && !lineOf(first.kind).includes(second.kind) && words.some(({ link }) => link === "and");
     return [
       ...ofPart,
+      ...(isPair ? pairReadings(words, names, equipment) : []),
       ...equipment.flatMap((name) => equipmentReadings(words, names, name)),
       { ...anywhere, lacking: pluralOf(first.kind.name) },
     ];

@@ -1,4 +1,5 @@
 import { type Name, lineOf } from "./names.ts";
+import { GENERIC_NOUNS } from "./vocabulary.ts";
 import type { Word } from "./words.ts";
 
 /** What a title or a search is about, as opposed to what it only mentions. */
@@ -14,6 +15,9 @@ export interface Subject {
 }
 
 const BUNDLES = new Set(["kit", "set", "combo", "bundle", "package"]);
+
+/** With one of these, an owner turns from the item to what comes with it: "chainsaw new chain". */
+const ASIDES = new Set("new sharp extra fresh good great has comes needs works runs".split(" "));
 
 const rootOf = ({ kind }: Name) => lineOf(kind).at(-1);
 
@@ -37,10 +41,10 @@ export function subjectOf(words: Word[], names: Name[]): Subject {
     ({ link }, position) => link === "for" || (link === "with" && !isBareBundle(words, names, position)),
   );
   const naming = detailsAt < 0 ? words : words.slice(0, detailsAt);
-  const named = names.filter(({ end }) => end <= naming.length);
+  const named = names.filter(({ end, kind }) => end <= naming.length && !(kind.isPart && isIncluded(words, end)));
 
   // A number after equipment begins its details too, as in "chainsaw 18 in. bar".
-  const phrases = splitNames(named, words, ({ link, isNumber }) => link === "pause" || (isNumber && link === "none"));
+  const phrases = splitNames(named, words, ({ text, link, isNumber }) => link === "pause" || ASIDES.has(text) || (isNumber && link === "none"));
   const phrase = phrases.find((group) => group.some(({ kind }) => !kind.isPart)) ?? phrases[0] ?? [];
   const items = splitNames(phrase, words, ({ link }) => link === "and");
   const lastItem = items.at(-1) ?? [];
@@ -60,9 +64,13 @@ export function subjectOf(words: Word[], names: Name[]): Subject {
     naming,
     noun: naming
       .slice(0, pauseAt < 0 ? undefined : pauseAt)
-      .findLast(({ text }) => /^\p{L}{2,}$/u.test(text) && !BUNDLES.has(text)),
+      .findLast(({ text }) => /^\p{L}{2,}$/u.test(text) && !BUNDLES.has(text) && !GENERIC_NOUNS.includes(text)),
   };
 }
+
+/** Whether the words from `position` read "and charger included", so that the part before them is an extra too. */
+const isIncluded = (words: Word[], position: number) =>
+  words[position]?.link === "and" && words[position + 1]?.text === "included";
 
 /** "Combo kit with miter saw" has yet to say what it holds when it reaches "with". */
 const isBareBundle = (words: Word[], names: Name[], position: number) =>

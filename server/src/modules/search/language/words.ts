@@ -68,6 +68,9 @@ const FILLER = new Set(
   rental rentals rented renting hire lease borrow buy sale cheap cheapest best used`.split(/\s+/),
 );
 
+/** A "saw on a stand" comes with one. In "ride-on mower", the word belongs to the verb. */
+const ON_SOMETHING = /(?<!\b(?:ride|sit|stand|carry|snap|clip|clamp|bolt|strap|add)[ -])\bon(?= )/g;
+
 const plain = (text: string): string =>
   text
     .replace(/[¼-¾⅛-⅞]/g, " $&")
@@ -82,6 +85,7 @@ const plain = (text: string): string =>
     .replace(/[‐-―]/g, "-")
     .replace(/&amp;/g, "&")
     .replace(/\bw\/o?/g, " with ")
+    .replace(ON_SOMETHING, "with")
     .replace(/(?<=\p{L})'/gu, "")
     .replace(/(?<=\d),(?=\d{3}(?!\d))/g, "")
     .replace(/[^\S\n]+/g, " ")
