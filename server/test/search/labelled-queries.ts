@@ -15,6 +15,8 @@ export const STOCK: Record<string, string[]> = {
     "Snow Blower Maintenance Kit",
     "Chute Deflector for Wood Chipper",
     "Theodolite Case",
+    "Trailer ramps",
+    "Pressure washer gun",
     "100 ft extension cord :: Runs a table saw or a compressor from any generator.",
     "Ratchet straps :: For tying a kayak or a mower to a trailer.",
   ],
@@ -53,6 +55,13 @@ export const STOCK: Record<string, string[]> = {
   canopy: ["10×20 pop-up canopy"],
   bounce: ["Castle bounce house"],
   theodolite: ["Topcon digital theodolite"],
+  hedge: ["EGO hedge trimmer battery and charger included", "Stihl hedge trimmer new blade"],
+  carpet: ["Bissell carpet cleaning machine"],
+  compactor: ["Plate compactor on trailer"],
+  seating: ["6 ft folding tables", "White folding chairs"],
+  popcorn: ["Popcorn machine"],
+  candy: ["Cotton candy maker"],
+  dunk: ["Dunk tank"],
   kiln: ["Pottery kiln"],
 };
 
@@ -96,6 +105,19 @@ export const EXAMPLES: Labelled[] = [
   ["accurate theodolite for a survey", "theodolite"],
   ["generator cover", "accessory", "Generator Cover"],
   ["circular saw blades", "accessory", "Blade"],
+  ["trailer ramps", "accessory", "ramps"],
+  ["trim hedges", "hedge", "EGO"],
+  ["hedge trimmer", "hedge", "Stihl"],
+  ["split firewood", "splitter"],
+  ["shampoo carpet", "carpet"],
+  ["compacter for pavers", "compactor"],
+  ["miter", "miter"],
+  ["tent", "tent"],
+  ["tables and chairs", "seating", "tables"],
+  ["tables & chairs", "seating", "chairs"],
+  ["popcorn maker", "popcorn"],
+  ["cotton candy machine", "candy"],
+  ["large dunk tank", "dunk"],
 ];
 
 /** Written before they were first run, and never tuned to. Add failures to `EXAMPLES`, and leave these as they are. */

@@ -108,10 +108,13 @@ test("listings that an earlier release stored are indexed, and a common word amo
   await writeState(server.ctx.db, "search-index", "earlier");
   await refreshSearchIndex(server.ctx);
 
-  const query = { ...place, q: "ladder", limit: 3 };
-  const first = await renter.get(pathFor(query));
-  const second = await renter.get(pathFor({ ...query, cursor: first.nextCursor }));
-  expect([...first.items, ...second.items].map(({ rateDay }) => rateDay)).toEqual([101, 102, 104, 105, 107, 108]);
+  // The first is read from the index of headings, and the second from that of words.
+  for (const q of ["ladder", "10 foot ladder"]) {
+    const query = { ...place, q, limit: 3 };
+    const first = await renter.get(pathFor(query));
+    const second = await renter.get(pathFor({ ...query, cursor: first.nextCursor }));
+    expect([...first.items, ...second.items].map(({ rateDay }) => rateDay)).toEqual([101, 102, 104, 105, 107, 108]);
+  }
 });
 
 test("a word is found whether it is among the cheapest, only among the dearest, or across a cell's edge", async () => {

@@ -98,13 +98,16 @@ async function isHiddenByFilters({ ctx, query, index }: Search, { required }: Re
 }
 
 async function firstPage(search: Search, typed: Word[]): Promise<Results> {
+  // Most searches are met as they were typed, in one statement. Only the others are checked for typos.
+  const asTyped = await pageUnderstood(search, typed, { corrections: [], choice: 0, kept: [] });
+  if (asTyped.items.length > 0) return asTyped;
   const doubtful = doubtfulWords(typed).map(({ text }) => text);
   const corrections = await correctionsFor(search.ctx, search.query, doubtful);
   const words = corrected(typed, corrections);
 
   for (const [choice, reading] of readingsOf(words).entries()) {
     const keeping = (kept: boolean[]) => pageAs(search, words, reading, { corrections, choice, kept });
-    let page = await keeping([]);
+    let page = choice === 0 && !corrections.some(Boolean) ? asTyped : await keeping([]);
     if (page.items.length === 0 && reading.wanted.length > 0) {
       const kept = await mostThatCanBeKept(search, reading);
       if (kept.filter(Boolean).length < (reading.fewestKept ?? 0)) continue;
@@ -115,7 +118,7 @@ async function firstPage(search: Search, typed: Word[]): Promise<Results> {
   return { items: [], nextCursor: null };
 }
 
-function laterPage(search: Search, typed: Word[], understanding: Understanding): Promise<Results> {
+function pageUnderstood(search: Search, typed: Word[], understanding: Understanding): Promise<Results> {
   const words = corrected(typed, understanding.corrections);
   const reading = readingsOf(words)[understanding.choice];
   if (!reading) throw invalid("cursor", "That cursor came from another search.");
@@ -127,7 +130,7 @@ export async function findListings(ctx: Context, query: SearchQuery, index = cel
   const search = { ctx, query, index };
   const { q = "", cursor } = query;
   const words = wordsOf(q);
-  if (words.length > 0) return cursor ? laterPage(search, words, fromCursor(cursor)) : firstPage(search, words);
+  if (words.length > 0) return cursor ? pageUnderstood(search, words, fromCursor(cursor)) : firstPage(search, words);
   // "For rent" asks for anything, and "%" for nothing that can be found.
   return q === "" || /\p{L}/u.test(q) ? pageOf(search, []) : { items: [], nextCursor: null };
 }

@@ -7,6 +7,7 @@ import { hidden, listOf } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
 import { cellOf, cellsAround, isWithin } from "./cells.ts";
 import { type Sql, allOf, calendarFiltersOf, filtersOf, priceFor } from "./filters.ts";
+import { isHeading } from "./language/lexemes.ts";
 import type { Need } from "./language/readings.ts";
 import { prefixOf, toTsquery } from "./text-search.ts";
 
@@ -43,11 +44,15 @@ function probesOf(query: SearchQuery, lists: Needs[]): Sql {
   ) probe`;
 }
 
+// Each is a table named `entry` and the start of its conditions.
+const ALL_ENTRIES = sql`search_entries entry where true`;
+const entriesUnder = (heading: string) => sql`search_headings entry where entry.heading = ${hidden(heading, "text")}`;
+
 /**
  * Takes a page from each cell in order of price, and merges them. The centre's own cell goes first: what fills a page
  * there sets a ceiling on the price, so the other cells are hardly read.
  */
-function cheapestByPrice(query: SearchQuery, probes: Sql, passesCalendar: Sql, needs: Needs): Sql {
+function cheapestByPrice(query: SearchQuery, entries: Sql, probes: Sql, passesCalendar: Sql, needs: Needs = []): Sql {
   const wanted = query.limit + 1;
   const [price, passesFilters] = [priceFor(query), isCandidate(query)];
   // Fetched by id, so that the scan by price reads its index alone. Otherwise the planner reads and sorts the whole cell.
@@ -57,30 +62,41 @@ function cheapestByPrice(query: SearchQuery, probes: Sql, passesCalendar: Sql, n
   /** Words and dates are dear to check, so they are checked in order of price, and only until the page is full. */
   function matchesIn(place: Sql, words: Sql) {
     const candidates = sql`
-      select listing_id, ${price} as price, for_rent from search_entries entry
-      where ${place} and ${passesFilters} order by ${price}, listing_id offset 0`;
+      select listing_id, ${price} as price, for_rent from ${entries} and ${place} and ${passesFilters}
+      order by ${price}, listing_id offset 0`;
     const passes = allOf(needs.length > 0 && hasWords(words), passesCalendar);
     return cheapestOf(sql`select listing_id, price from (${candidates}) entry where ${passes}`, wanted);
   }
 
   const home = cellOf(query);
-  const atHome = matchesIn(
-    sql`entry.cell = ${hidden(home, "integer")}`,
-    hidden(toTsquery(prefixOf(home), needs), "tsquery"),
-  );
+  const homeCell = hidden(home, "integer");
+  const atHome = matchesIn(sql`entry.cell = ${homeCell}`, hidden(toTsquery(prefixOf(home), needs), "tsquery"));
   const ceiling = sql`
-    coalesce((select price from (${atHome}) hit order by price offset ${sql.lit(wanted - 1)}), ${sql.lit(MAX_AMOUNT)})`;
+    coalesce((select price from at_home order by price offset ${sql.lit(wanted - 1)}), ${sql.lit(MAX_AMOUNT)})`;
   const inCell = matchesIn(sql`entry.cell = probe.cell and ${price} <= ${ceiling}`, sql`probe.words0`);
-  return cheapestOf(sql`select hit.* from ${probes}, lateral (${inCell}) hit`, wanted);
+  return cheapestOf(
+    sql`with at_home as materialized (${atHome})
+      select * from at_home union all select hit.* from ${probes}, lateral (${inCell}) hit where probe.cell <> ${homeCell}`,
+    wanted,
+  );
 }
 
-/** Looks the words up in the GIN index, and goes by price instead if there are none, or they prove to be common. */
-function cheapest(ctx: Context, query: SearchQuery, needs: Needs): Sql {
-  const probes = probesOf(query, needs.length > 0 ? [needs] : []);
-  const passesCalendar = calendarFiltersOf(ctx, query);
-  const byPrice = cheapestByPrice(query, probes, passesCalendar, needs);
-  if (needs.length === 0) return byPrice;
+/** The heading that is all that a search asks for, if there is one. */
+function soleHeading(needs: Needs): string | undefined {
+  const lexemes = needs.flatMap(({ lexemes }) => lexemes);
+  return lexemes.length === 1 ? lexemes.find(isHeading) : undefined;
+}
 
+/** Goes by price if there are no words, or one heading. Other words are looked up in the GIN index, unless they prove common. */
+function cheapest(ctx: Context, query: SearchQuery, needs: Needs): Sql {
+  const passesCalendar = calendarFiltersOf(ctx, query);
+  const heading = query.forSale ? undefined : soleHeading(needs);
+  if (heading || needs.length === 0) {
+    return cheapestByPrice(query, heading ? entriesUnder(heading) : ALL_ENTRIES, probesOf(query, []), passesCalendar);
+  }
+
+  const probes = probesOf(query, [needs]);
+  const byPrice = cheapestByPrice(query, ALL_ENTRIES, probes, passesCalendar, needs);
   const isCommon = sql`(select count(*) from found) = ${sql.lit(COMMON_FROM_MATCHES)}`;
   const byWord = sql`
     select listing_id, price from (select * from found where is_candidate order by price, listing_id offset 0) entry

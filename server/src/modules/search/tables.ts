@@ -21,6 +21,8 @@ export interface SearchEntry {
 declare module "../../db/schema.ts" {
   interface Tables {
     searchEntries: SearchEntry;
+    /** A copy of an entry under each of its headings. */
+    searchHeadings: Omit<SearchEntry, "words"> & { heading: string };
     /** The words that titles in a cell have had, against which typos are held. */
     searchSpellings: { cell: number; word: string };
     savedListings: { id: string; userId: string; listingId: string };

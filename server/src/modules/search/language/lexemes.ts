@@ -12,10 +12,13 @@ export const LEXEME = {
   mentions: (kind: Kind) => `+${kind.id}`,
   /** The word is in the part of its title that names it, and it is no accessory. */
   called: (term: string) => `~${term}`,
-  /** The word is the noun of its title: "tractor" for a lawn tractor, or a word that the vocabulary lacks. */
+  /** The word is the noun of its title or the name of its kind: "auger" for a drain auger and for a post hole digger. */
   noun: (term: string) => `^${term}`,
   category: (category: Category) => `#${category}`,
 };
+
+/** Whether a lexeme says what a listing is. Most searches ask for just one of these, so they have an index by price. */
+export const isHeading = (lexeme: string): boolean => /^[=^]/.test(lexeme);
 
 export interface Described {
   title: string;
@@ -53,11 +56,13 @@ export function lexemesOf(listing: Described): string[] {
   const everywhere = [...inTitle, ...namesInProse(description)];
   const { names, isAccessory, naming, noun } = subjectOf(title, inTitle);
   const isUnknown = names.length === 0 && !isAccessory;
+  const kinds = isUnknown ? impliedKinds(listing) : kindsOf(names);
   const nouns = isUnknown ? [noun] : names.map(({ end }) => title[end - 1]);
   const modelNumbers = description.flatMap((word, at) => (word.isNumber ? joinedTerm(description[at - 1], word) : []));
   return [
     ...new Set([
-      ...(isUnknown ? impliedKinds(listing) : kindsOf(names)).map(LEXEME.is),
+      ...kinds.map(LEXEME.is),
+      ...kinds.filter(({ id, name, isPart }) => id === name && !isPart).map(({ name }) => LEXEME.noun(termOf(name))),
       ...(isAccessory ? [] : termsOf(nouns.filter((word) => word !== undefined)).map(LEXEME.noun)),
       ...(isAccessory ? [] : [...withJoins(naming), ...spelledOut(names)].map(LEXEME.called)),
       ...kindsOf(everywhere).map(LEXEME.mentions),

@@ -81,11 +81,11 @@ function equipmentReadings(words: Word[], names: Name[], name: Name): Reading[] 
     return narrower ? { ...asked, lexemes: [...asked.lexemes, LEXEME.is(narrower)] } : asked;
   });
   // "Auger" alone also finds a drain auger, which is another kind.
-  const byNoun = name.spelling === name.kind.id ? [LEXEME.noun(termOf(name.spelling))] : [];
+  const byNoun = name.spelling === name.kind.id && need(name.spelling, [LEXEME.noun(termOf(name.spelling))]);
   return lineOf(name.kind)
     .filter((kind) => kind === name.kind || !TOO_WIDE_TO_STAND_IN.includes(kind.name))
     .map((kind) => ({
-      required: [need(kind.name, [LEXEME.is(kind), ...byNoun])],
+      required: [(kind === name.kind && byNoun) || beOne(kind)],
       wanted,
       showing: pluralOf(kind.name.endsWith(name.spelling) ? name.spelling : kind.name),
       isGuess: name.isGuess || !kind.name.endsWith(name.spelling),
@@ -106,7 +106,10 @@ function partReading(words: Word[], names: Name[], part: Name): Reading {
     // A "large dunk tank" is met by any dunk tank, but not by any tank.
     const start = Math.max(0, part.start - 1);
     const sort = start < part.start ? [needOfWord(words, start)] : [];
-    return { required: [...sort, need(textOf(words.slice(part.start, part.end)), [LEXEME.is(part.kind)])], wanted: needsBeside(words, names, [{ start, end: part.end }]) };
+    return {
+      required: [...sort, need(textOf(words.slice(part.start, part.end)), [LEXEME.is(part.kind)])],
+      wanted: needsBeside(words, names, [{ start, end: part.end }]),
+    };
   }
   return {
     required: [beOne(part.kind), need(host.kind.name, [LEXEME.mentions(host.kind)])],
@@ -166,7 +169,11 @@ export function readingsOf(words: Word[]): Reading[] {
     .slice(0, 2);
   const [first, second] = equipment;
   if (first) {
-    const isPair = second && named === subject.names && !lineOf(first.kind).includes(second.kind) && words.some(({ link }) => link === "and");
+    const isPair =
+      second &&
+      named === subject.names &&
+      !lineOf(first.kind).includes(second.kind) &&
+      words.some(({ link }) => link === "and");
     return [
       ...ofPart,
       ...(isPair ? pairReadings(words, names, equipment) : []),
@@ -178,7 +185,7 @@ export function readingsOf(words: Word[]): Reading[] {
     ...ofPart,
     ...(shelf ? [shelf] : []),
     exactly(all.map(inTitle)),
-    exactly(all),
+    ...(all.at(-1)?.lexemes[0]?.endsWith("*") ? [] : [exactly(all)]),
     anywhere,
     ...nounReadings(words, subject.noun),
     ...(words.length > FEWEST_WORDS ? [{ required: [], wanted: all.map(inTitle), fewestKept: FEWEST_WORDS }] : []),

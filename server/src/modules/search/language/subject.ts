@@ -44,7 +44,11 @@ export function subjectOf(words: Word[], names: Name[]): Subject {
   const named = names.filter(({ end, kind }) => end <= naming.length && !(kind.isPart && isIncluded(words, end)));
 
   // A number after equipment begins its details too, as in "chainsaw 18 in. bar".
-  const phrases = splitNames(named, words, ({ text, link, isNumber }) => link === "pause" || ASIDES.has(text) || (isNumber && link === "none"));
+  const phrases = splitNames(
+    named,
+    words,
+    ({ text, link, isNumber }) => link === "pause" || ASIDES.has(text) || (isNumber && link === "none"),
+  );
   const phrase = phrases.find((group) => group.some(({ kind }) => !kind.isPart)) ?? phrases[0] ?? [];
   const items = splitNames(phrase, words, ({ link }) => link === "and");
   const lastItem = items.at(-1) ?? [];
