@@ -12,6 +12,8 @@ export class FaultyProvider {
   weather: "calm" | "rough" | "outage" = "calm";
   /** The provider itself, for the checks. */
   books: PaymentsProvider;
+  /** Only the nightly reconciliation can then find that news. */
+  hasLostNewsOfDispute = false;
   private readonly arrived = new Set<string>();
   private readonly declined = new Set<string>();
   private readonly fullCards = new Set<string>();
@@ -27,8 +29,9 @@ export class FaultyProvider {
   wrap(books: PaymentsProvider): PaymentsProvider {
     this.books = books;
     const kinds: OperationKind[] = ["hold", "capture", "release", "refund", "payout"];
+    const { isTestMode, ...ownCalls } = books;
     const calls = {
-      ...books,
+      ...ownCalls,
       ...Object.fromEntries(kinds.map((kind) => [kind, (call) => this.send(kind, call)])),
       lookUp: (keys: string[]) => this.lookUp(keys),
       notices: () => this.notices(),
@@ -41,7 +44,8 @@ export class FaultyProvider {
         this.process.passPoint();
         return answer;
       };
-    return Object.fromEntries(Object.entries(calls).map(([name, call]) => [name, mortal(call)])) as never;
+    const mortalCalls = Object.entries(calls).map(([name, call]) => [name, mortal(call)]);
+    return { isTestMode, ...Object.fromEntries(mortalCalls) };
   }
 
   /** Calls that timed out long ago reach the provider after all. */
@@ -94,6 +98,10 @@ export class FaultyProvider {
       if (fault !== "none") this.note(`notice ${fault}`);
       this.oldNotices.push(notice);
       if (fault === "lost") await this.books.acknowledge([notice.id]);
+      if (fault === "lost" && notice.id.includes("dispute")) {
+        this.hasLostNewsOfDispute = true;
+        this.note("notice of a dispute lost");
+      }
       if (fault === "none") delivered.push(notice);
       if (fault === "repeated") delivered.push(notice, notice, this.random.oneOf(this.oldNotices));
     }

@@ -3,14 +3,18 @@ import assert from "node:assert/strict";
 import { DAY_MS, HOUR_MS } from "@peer-rental/core/time";
 
 import { checkHolds, checkInvariants, checkModel } from "./checks.ts";
-import { changeBank, debtPayments } from "./errands.ts";
-import { callFor, look, ruleOn } from "./moves.ts";
+import { changeBank, looseEnds } from "./errands.ts";
+import { look } from "./look.ts";
+import { callFor } from "./requests.ts";
+import { ruleOn } from "./rulings.ts";
 import { lookAtSale, saleCall } from "./sales.ts";
 import type { World } from "./world.ts";
 
 const MOST_DAYS_TO_END = 40;
-/** A debit takes up to six days to settle and two to come back. The payout that waited for it takes two more. */
-const DAYS_TO_SETTLE = 11;
+/** Long enough for every debit to clear or come back, and for every dispute to open and be decided. */
+const DAYS_TO_SETTLE = 31;
+/** Long enough for a debit to be too old to refund. */
+const QUIET_DAYS = 100;
 
 /** Stops the faults, gives the sweep the time that it is promised, and checks all that must then hold. */
 export async function rest(world: World): Promise<void> {
@@ -18,9 +22,11 @@ export async function rest(world: World): Promise<void> {
   world.provider.weather = "calm";
   await world.provider.deliverLateCalls();
   await world.travel(2 * HOUR_MS);
-  // A refund that was declined is tried again a day later.
-  const waiting = await world.query("select from payment_operations where status = 'open' and replaces_id is not null");
-  if (waiting.length > 0) await world.travel(DAY_MS);
+  // A refund that was declined is tried again a day later, and a dispute whose notice was lost is found that night.
+  const waiting = await world.query(`
+    select from payment_operations where status = 'open' and replaces_id is not null and destination is distinct from 'asked'`);
+  if (waiting.length > 0 || world.provider.hasLostNewsOfDispute) await world.travel(DAY_MS);
+  world.provider.hasLostNewsOfDispute = false;
   world.assertNoErrors();
   await checkInvariants(world, { atRest: true });
   await checkHolds(world);
@@ -34,7 +40,7 @@ async function endEverything(world: World): Promise<void> {
       assert.ok(deal.isOver || day < MOST_DAYS_TO_END, `Way out: none for ${JSON.stringify(booking)}`);
       const mayReturn = booking.actions.includes("return");
       const call = mayReturn ? callFor(world, deal, booking, "return") : ruleOn(world, deal, booking);
-      const answer = call && (await world.send(call));
+      const answer = call && (await world.send(world.withKey(call)));
       assert.ok(!mayReturn || answer.status === 200, `Way out: a return was offered for ${deal.id}, and refused.`);
     }
     for (const sale of world.openSales) {
@@ -49,15 +55,24 @@ async function endEverything(world: World): Promise<void> {
   }
 }
 
+/** Everything is brought to an end, and then nothing happens for a season. */
+export async function closeForSeason(world: World): Promise<void> {
+  await endEverything(world);
+  await world.travel(QUIET_DAYS * DAY_MS);
+  await rest(world);
+}
+
 export async function windDown(world: World): Promise<void> {
   await rest(world);
   for (const owner of world.owners) await world.send(changeBank(owner, "bank_ok"));
   await endEverything(world);
   await rest(world);
   await world.travel(DAYS_TO_SETTLE * DAY_MS);
+  await rest(world);
   for (const renter of world.renters) {
-    for (const { path, body } of await debtPayments(world, renter, () => renter.methods.card_ok)) {
-      await world.ask(renter, "POST", path, body);
+    // A debt's payment can set off a refund, so the list is read afresh each time.
+    for (let call; ([call] = await looseEnds(world, renter, () => renter.methods.card_ok)), call; ) {
+      await world.ask(renter, "POST", call.path, call.body);
     }
   }
   await rest(world);

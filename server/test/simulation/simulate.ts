@@ -3,16 +3,18 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
-import { checkInvariants } from "./checks.ts";
+import { checkCustody, checkInvariants } from "./checks.ts";
+import { setTaxRates } from "./errands.ts";
 import { listItem } from "./orders.ts";
 import { reached } from "./reach.ts";
-import { rest, windDown } from "./rest.ts";
+import { closeForSeason, rest, windDown } from "./rest.ts";
 import { Stepper } from "./steps.ts";
 import { World } from "./world.ts";
 
-const ITEMS_PER_OWNER = 6;
+const ITEMS_PER_OWNER = 4;
 const CHECK_EVERY = 10;
 const REST_EVERY = 100;
+const SEASON_ENDS_AT = 300;
 const LINES_SHOWN = 60;
 
 interface Plan {
@@ -35,14 +37,17 @@ export async function simulate({ seed, steps, reaching = [], mostSteps = steps, 
   try {
     await world.open();
     for (const owner of world.owners)
-      for (let count = 0; count < ITEMS_PER_OWNER; count++) await listItem(world, owner);
+      for (let count = 0; count < ITEMS_PER_OWNER; count++) await listItem(world, owner, { forSale: count === 0 });
+    await setTaxRates(world);
 
     while (step < mostSteps) {
       world.log(`Step ${++step}`);
       await stepper.step();
       world.assertNoErrors();
+      await checkCustody(world);
       if (step % REST_EVERY === 0) await rest(world);
       else if (step % CHECK_EVERY === 0) await checkInvariants(world, { atRest: false });
+      if (step === SEASON_ENDS_AT) await closeForSeason(world);
       if (step >= steps && step % CHECK_EVERY === 0 && (await hasReachedAll())) break;
     }
     await windDown(world);

@@ -1,13 +1,15 @@
 import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { ERRANDS } from "./errands.ts";
-import { look, nextOn } from "./moves.ts";
+import { follow } from "./journal.ts";
+import { look } from "./look.ts";
+import { nextOn } from "./moves.ts";
 import { order } from "./orders.ts";
 import { nextOnSale, purchase } from "./sales.ts";
 import type { Answer, Call, World } from "./world.ts";
 
 const OPEN_BOOKINGS = 8;
-const ERRAND_WEIGHTS = { payDebt: 4, changeBank: 2, goodwill: 2, replaceMethod: 1, block: 1, reprice: 1 };
+const ERRAND_WEIGHTS = Object.fromEntries(Object.entries(ERRANDS).map(([name, [weight]]) => [name, weight]));
 
 /** Takes the world's steps. A step is one thing that someone does, or one move of the clock, with its faults. */
 export class Stepper {
@@ -45,7 +47,7 @@ export class Stepper {
       booking: open > 0 ? 90 : 0,
       purchase: 2.5,
       sale: Math.min(world.openSales.length * 8, 16),
-      errand: 12,
+      errand: 20,
       retry: Math.min(repeatable.length * 10, 25),
       minutes: 2,
     });
@@ -53,7 +55,7 @@ export class Stepper {
     if (kind === "booking") return nextOn(world, this.anyDeal());
     if (kind === "purchase") return purchase(world);
     if (kind === "sale") return nextOnSale(world, world.random.oneOf(world.openSales));
-    if (kind === "errand") return ERRANDS[world.choose("errand", ERRAND_WEIGHTS)](world);
+    if (kind === "errand") return ERRANDS[world.choose("errand", ERRAND_WEIGHTS)][1](world);
     if (kind === "minutes") return world.random.between(1, 20 * MINUTE_MS);
 
     const [call] = repeatable.splice(world.random.between(0, repeatable.length - 1), 1);
@@ -62,16 +64,14 @@ export class Stepper {
   }
 
   private again(call: Call): Call {
-    const keepsKey = call.keepsKey || this.world.random.chance(0.65);
+    const keepsKey = this.world.random.chance(0.65);
     this.world.count(`retry under ${keepsKey ? "the same key" : "a new key"}`);
     return keepsKey ? call : { ...call, key: undefined };
   }
 
-  private withKey = (call: Call): Call => ({ ...call, key: call.key ?? `key-${this.world.serial()}` });
-
   private async call(unkeyed: Call): Promise<void> {
     const { world } = this;
-    const call = this.withKey(unkeyed);
+    const call = world.withKey(unkeyed);
     let answer: Answer | undefined;
     const send = async () => (answer = await world.send(call));
     const died = await this.withFaults("request", send, async () => {
@@ -84,7 +84,8 @@ export class Stepper {
       if (rival === "move") return this.interject(await nextOn(world, call.deal));
       return world.travel(world.random.between(0, 15 * MINUTE_MS));
     });
-    if (call.deal && call.path.endsWith("/extensions")) call.deal.awaitsAnswer = true;
+    if (call.deal) await follow(world, call.deal);
+    if (call.move === "extend" || call.move === "change") call.deal.awaitsAnswer = true;
     await call.after?.(died ? undefined : answer);
     if (died || answer.status === 504 || world.random.chance(0.05)) this.repeatable.push(call);
   }
@@ -101,7 +102,7 @@ export class Stepper {
 
   private async interject(call: Call | number | undefined): Promise<void> {
     if (typeof call !== "object") return;
-    const answer = await this.world.send(this.withKey(call));
+    const answer = await this.world.send(this.world.withKey(call));
     await call.after?.(answer);
   }
 

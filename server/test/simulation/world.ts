@@ -1,16 +1,16 @@
 import assert from "node:assert/strict";
 
-import { sql } from "kysely";
-
-import { TEST_TOKENS } from "@peer-rental/core/payments";
-import { DAY_MS } from "@peer-rental/core/time";
+import { CompiledQuery } from "kysely";
 
 import type { HoldableClock } from "../../src/kernel/clock.ts";
-import { wallTimeAt } from "../../src/kernel/zones.ts";
 import { uploadPhoto } from "../support/media.ts";
 import { addMethod } from "../support/payments.ts";
 import { START, TestServer } from "../support/server.ts";
-import type { Deal, Item, Sale } from "./model.ts";
+import { startJournal } from "./journal.ts";
+import { DAY, wallTimeOf } from "./model/clock.ts";
+import type { History, Request } from "./model/history.ts";
+import type { Terms } from "./model/line.ts";
+import type { Rental } from "./model/rental.ts";
 import { DEATH, MortalProcess } from "./process.ts";
 import { FaultyProvider } from "./provider.ts";
 import { Random, type Weights } from "./random.ts";
@@ -22,9 +22,45 @@ export interface Person {
   /** A renter's saved methods, by test token. */
   methods?: Record<string, string>;
   photo?: string;
+  /** Where an owner keeps their items. */
+  zip?: string;
 }
 
-export interface Call {
+export interface Item {
+  id: string;
+  owner: Person;
+  terms: Terms;
+  isInstant?: boolean;
+  deliveryFee: number;
+  salePrice: number | null;
+}
+
+/** A booking. */
+export interface Deal {
+  id: string;
+  renter: Person;
+  owner: Person;
+  rental: Rental;
+  history: History;
+  bookedDeposit: number;
+  /** The last entry of the journal that its history has had. */
+  followed: number;
+  /** `late`: the renter keeps the items. `forgotten`: the owner doesn't mark their return. `absent`: nobody comes. */
+  habit: "prompt" | "late" | "forgotten" | "absent";
+  awaitsAnswer: boolean;
+  isOver?: boolean;
+}
+
+export interface Sale {
+  id: string;
+  buyer: Person;
+  item: Item;
+  tax: number;
+  mayBeConfirmed?: boolean;
+  isOver?: boolean;
+}
+
+export interface Call extends Partial<Pick<Request, "move" | "note">> {
   by: Person;
   method?: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   path: string;
@@ -32,8 +68,6 @@ export interface Call {
   key?: string;
   /** The booking that it concerns. */
   deal?: Deal;
-  /** Under a new key it would rightly take effect again. */
-  keepsKey?: boolean;
   /** Runs after every try. The answer is missing if the process died. */
   after?: (answer?: Answer) => unknown;
 }
@@ -43,15 +77,27 @@ export interface Answer {
   body: any;
 }
 
-const METHOD_WEIGHTS = {
+export const METHOD_WEIGHTS = {
   card_ok: 8,
   card_timeout: 3,
   card_capture_fails: 2,
   card_declined: 1,
+  card_disputed: 0.8,
+  card_dispute_won: 1.2,
   bank_ok: 2,
-  bank_returned: 2,
+  bank_returned: 1.5,
   bank_closed: 0.5,
+  bank_unverified: 1,
 };
+const CARD_WEIGHTS = {
+  card_ok: 6,
+  card_timeout: 2,
+  card_capture_fails: 1,
+  card_declined: 1.5,
+  card_disputed: 0.4,
+  card_dispute_won: 0.6,
+};
+const OWNERS_ZIPS = ["78704", "78701", "78745"];
 
 /** One marketplace with its people, and all that the simulation knows of it. */
 export class World {
@@ -68,6 +114,10 @@ export class World {
   readonly items: Item[] = [];
   readonly deals: Deal[] = [];
   readonly sales: Sale[] = [];
+  /** In thousandths of a percent, by state or ZIP code. */
+  taxRates = new Map<string, number>();
+  /** What has been asked about bookings, under the names that the server gives their keys. */
+  readonly requests = new Map<string, Request>();
   private serials = 0;
 
   constructor(
@@ -91,24 +141,25 @@ export class World {
     await server.start();
     await this.query("set synchronous_commit = off");
     // Other chores and the sockets move no money, and would take much of the run.
-    await this.query("delete from jobs where kind not in ('payments.read-notices', 'requests.forget-keys')");
+    await this.query("delete from jobs where kind not like 'payments.%' and kind <> 'requests.forget-keys'");
+    await startJournal(this);
     server.ctx.bus.publish = () => {};
     // Some worlds live through a change of the clocks.
-    await this.travel(this.random.between(0, 365) * DAY_MS);
+    await this.travel(this.random.between(0, 365) * DAY);
 
     const join = async (name: string, fields = {}) => {
       const user = await server.user({ displayName: `Sample ${name}`, ...fields });
       return { user, person: { id: user.id, token: user.token, name } as Person };
     };
     this.admin = (await join("admin", { admin: true })).person;
-    for (const number of [1, 2, 3]) {
-      const { user, person } = await join(`owner ${number}`, { owner: true });
-      this.owners.push({ ...person, photo: await uploadPhoto(user) });
+    for (const [index, zip] of OWNERS_ZIPS.entries()) {
+      const { user, person } = await join(`owner ${index + 1}`, { owner: true });
+      this.owners.push({ ...person, zip, photo: await uploadPhoto(user) });
     }
     for (const number of [1, 2, 3, 4]) {
       const { user, person } = await join(`renter ${number}`);
       const methods = {};
-      for (const token of TEST_TOKENS) methods[token] = await addMethod(user, token);
+      for (const token of Object.keys(METHOD_WEIGHTS)) methods[token] = await addMethod(user, token);
       this.renters.push({ ...person, methods });
     }
   }
@@ -123,7 +174,7 @@ export class World {
   }
 
   get today(): string {
-    return wallTimeAt(new Date(this.now), "America/Chicago").slice(0, 10);
+    return wallTimeOf(this.now).slice(0, 10);
   }
 
   get openDeals(): Deal[] {
@@ -161,15 +212,21 @@ export class World {
 
   anyMethod = (renter: Person) => renter.methods[this.choose("method", METHOD_WEIGHTS)];
 
-  anyCard = (renter: Person) =>
-    renter.methods[this.random.among({ card_ok: 5, card_timeout: 2, card_capture_fails: 1, card_declined: 2 })];
+  anyCard = (renter: Person) => renter.methods[this.random.among(CARD_WEIGHTS)];
+
+  taxRateOf = ({ zip }: Person) => this.taxRates.get(zip) ?? this.taxRates.get("TX") ?? 0;
+
+  withKey = (call: Call): Call => ({ ...call, key: call.key ?? `key-${this.serial()}` });
 
   /** The result has camel-case keys. */
-  async query(text: string): Promise<any[]> {
-    return (await sql.raw(text).execute(this.server.ctx.db)).rows;
+  async query(text: string, parameters: unknown[] = []): Promise<any[]> {
+    const { db } = this.server.ctx;
+    return (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows;
   }
 
-  async send({ by, method = "POST", path, body, key }: Call): Promise<Answer> {
+  async send({ by, method = "POST", path, body, key, move, note }: Call): Promise<Answer> {
+    const terms = body?.listingId && this.items.find(({ id }) => id === body.listingId)?.terms;
+    if (move) this.requests.set(`${by.id}:${key}`, { move, body, note, terms });
     const isRead = method === "GET";
     if (!isRead) this.log(`  ${by.name}: ${method} ${path} ${JSON.stringify(body ?? {})} ${key ?? ""}`);
     const response = await this.server.marketplace.http.inject({
