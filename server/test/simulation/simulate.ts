@@ -15,7 +15,7 @@ const ITEMS_PER_OWNER = 4;
 const CHECK_EVERY = 10;
 const REST_EVERY = 100;
 const SEASON_ENDS_AT = 300;
-const LINES_SHOWN = 60;
+const LINES_SHOWN = 30;
 
 interface Plan {
   seed: number;
@@ -72,7 +72,7 @@ function describeFailure({ seed, trace }: World, step: number, problem: string):
   fs.writeFileSync(file, trace.join("\n"));
   return [
     `Seed ${seed} failed after step ${step}. ${problem}`,
-    `Repeat it with SIMULATION_SEED=${seed} SIMULATION_STEPS=${step} npm run simulate`,
+    `Repeat it with npm run simulate -- --seed ${seed} --steps ${step}`,
     `Every step is in ${file}. The last were:`,
     ...trace.slice(-LINES_SHOWN),
   ].join("\n");
