@@ -74,6 +74,40 @@ describe("one holder at a time", () => {
   });
 });
 
+describe("a late cancellation is free only if the renter's own unit is held up", () => {
+  /** An approved booking of day 1 for $47.20, on the unit at this place in the listing's list. */
+  async function nextOnUnit({ owner, listing }, place: number) {
+    const renter = await server.user();
+    const { id, lines } = await bringTo("approved", owner, await book(renter, item(listing, 1, 1)));
+    const unitId = (await owner.get(`/listings/${listing.id}/units`)).items[place].id;
+    await owner.try.post(`/calendar/rentals/${lines[0].id}/move`, { unitId });
+    return { renter, refund: async () => (await renter.get(`/bookings/${id}`)).cancellation.refund };
+  }
+
+  test("so another unit's being overdue is no excuse, and brings no warning", async () => {
+    const first = await oneDayOut({ listing: { quantity: 2 } });
+    const [onOther, onSame] = [await nextOnUnit(first, 1), await nextOnUnit(first, 0)];
+    await goTo(0, "19:00");
+    expect([await onSame.refund(), await onOther.refund()]).toEqual([4720, 2000]);
+    expect(await notices(onSame.renter)).toContain("May be late");
+    expect(await notices(onOther.renter)).not.toContain("May be late");
+  });
+
+  test("by a rental made elsewhere, or by its loss", async () => {
+    const owner = await server.user({ owner: true });
+    const listing = await createListing(owner, { quantity: 2 });
+    const walkIn = await owner.post(`/listings/${listing.id}/outside-rentals`, { name: "Sample", start: day(0), end: day(0) });
+    await owner.post(`/outside-rentals/${walkIn.id}/handover`);
+    const next = await nextOnUnit({ owner, listing }, 0);
+    await goTo(0, "19:00");
+    expect(await next.refund()).toBe(4720);
+    await owner.post(`/outside-rentals/${walkIn.id}/return`);
+    expect(await next.refund()).toBe(2000);
+    await owner.patch(`/units/${walkIn.unitId}`, { lost: true });
+    expect(await next.refund()).toBe(4720);
+  });
+});
+
 describe("a renter's return", () => {
   test("stands when the owner reports a dent, and a claim is offered", async () => {
     const { owner, renter, booking, path } = await oneDayOut();
@@ -227,6 +261,22 @@ describe("a rental that support refunds while it is out", () => {
     expect(await money(renter)).toMatchObject({ captured: 14_160 + 4720, refunded: 6000, held: 0 });
     expect(await payouts(owner)).toMatchObject([{ amount: 6000 + 4000 }]);
     expect((await owner.get(`${path}/receipt`)).total).toBe(10_000);
+  });
+
+  test.each([
+    ["support", 2720],
+    ["the owner, afterwards", 3080],
+  ])("gives billed late time back once when %s dates the return", async (by, paid) => {
+    const { owner, renter, path } = await oneDayOut();
+    const dated = { returnedAt: at(0, "17:00") };
+    await goTo(1);
+    await owner.post(`${path}/bill-late-time`, { expectedAmount: 4720 });
+    await renter.post(`${path}/problem`, { description: "I brought it back on time." });
+    await admin.post(`/admin${path}/settle`, { outcome: "lateCancellation", reason, ...(by === "support" && dated) });
+    if (by !== "support") await owner.post(`${path}/return`, dated);
+    await goTo(4);
+    const { captured, refunded } = await money(renter);
+    expect([captured - refunded, await payouts(owner)]).toMatchObject([paid, [{ amount: 2000 }]]);
   });
 
   test("is on both sides' pages for support, with their names", async () => {

@@ -16,6 +16,7 @@ import { giveBackDates } from "./dates.ts";
 import { shrinkDeposit } from "./deposits.ts";
 import { cancelPaidBooking, refund } from "./endings.ts";
 import { both, otherThan, recordEvent } from "./history.ts";
+import { cutLateBills } from "./late-time.ts";
 import { noteIfAllBack, reprice } from "./lines.ts";
 import { type BookingRecord, aboutBooking, keptLines, linesIn, save, saveLines } from "./records.ts";
 import { takeBack } from "./returns.ts";
@@ -140,6 +141,7 @@ export async function cancelAfterHandover(ctx: Context, booking: BookingRecord, 
   for (const [index, { item, share }] of shares.entries()) {
     await saveLines(ctx, [item.line], { subtotal: share, deliveryFee: index === 0 ? deliveryFee : 0 });
   }
+  await cutLateBills(ctx, booking, late ? 0.5 : 0);
   await reprice(ctx, booking, { cancelledBySupport: true, discount: 0 });
   if (uncollected.some(({ deposit }) => deposit > 0)) await shrinkDeposit(ctx, booking);
   if (uncollected.length > 0) await noteIfAllBack(ctx, booking, ctx.clock.now());

@@ -87,18 +87,18 @@ export async function markOverdue(ctx: Context, booking: BookingRecord, at: Date
   const nextRenters = await ctx.db
     .selectFrom("bookingLines as line")
     .innerJoin("bookings", "bookings.id", "line.bookingId")
-    .distinctOn("line.listingId")
-    .select(["bookings.id", "renterId", "ownerId", "line.title"])
-    .where(
-      "line.listingId",
-      "in",
-      lines.map((line) => line.listingId),
+    .innerJoin("blocks as wanted", "wanted.id", "line.id")
+    .innerJoin("blocks as held", (join) =>
+      join.onRef("held.listingId", "=", "wanted.listingId").onRef("held.unitId", "=", "wanted.unitId"),
     )
+    .distinctOn("wanted.unitId")
+    .select(["bookings.id", "bookings.renterId", "bookings.ownerId", "line.title"])
+    .where("held.id", "in", idsOf(lines))
     .where("line.status", "=", "waiting")
     .where("line.dueAt", ">", at)
     .where("bookings.status", "in", ["approved", "active"])
     .where("bookings.id", "<>", booking.id)
-    .orderBy("line.listingId")
+    .orderBy("wanted.unitId")
     .orderBy("line.pickupAt")
     .execute();
   const warning =

@@ -133,6 +133,14 @@ export async function applyLateTimeCharge(ctx: Context, booking: BookingRecord, 
   });
 }
 
+/** After a cancellation has refunded some of the billed late time, only the rest can still be given back. */
+export async function cutLateBills(ctx: Context, { extensions }: BookingRecord, shareKept: number): Promise<void> {
+  for (const bill of extensions) {
+    const changes = bill.changes.map((change) => ({ ...change, subtotal: Math.floor(change.subtotal * shareKept) }));
+    await saveExtension(ctx, bill, { changes });
+  }
+}
+
 /** Gives back late time that was billed for after the moment at which these lines turn out to have been back. */
 export async function refundLateTimeAfterReturn(ctx: Context, booking: BookingRecord, lines: Line[]): Promise<void> {
   const billed = booking.extensions.flatMap(({ kind, status, changes }) =>

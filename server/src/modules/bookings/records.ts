@@ -26,6 +26,20 @@ export type BookingRecord = BookingRow & {
 
 export const missingBooking = () => notFound("booking");
 
+/** The line's own unit is overdue with another renter, who may have booked it elsewhere. Other units don't matter. */
+const unitIsOverdue = (now: Date) => sql`exists (
+  select from blocks own
+    join blocks held on held.unit_id = own.unit_id and held.stage = 'out'
+    left join booking_lines other on other.id = held.id
+  where own.id = line.id and held.origin_id <> line.booking_id and other.status is distinct from 'reported'
+    and held.due at time zone listings.time_zone <= ${after(now, -OVERDUE_GRACE_MS)})`;
+
+/** A lost unit has a block under its own id. A listing of one item is turned off instead. */
+const UNIT_IS_LOST = sql`(
+  exists (select from blocks own join blocks lost on lost.id = own.unit_id where own.id = line.id and lost.reason = 'lost')
+  or not listings.active and exists (
+    select from booking_lines other where other.listing_id = line.listing_id and other.status = 'lost'))`;
+
 function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]> {
   return db
     .selectFrom("bookingLines as line")
@@ -34,11 +48,7 @@ function readLines({ db, clock }: Context, bookingIds: string[]): Promise<Line[]
     .select([
       "listings.pickupInstructions",
       sql<boolean>`listings.tracker_id is not null`.as("tracked"),
-      sql<boolean>`line.status = 'waiting' and exists (
-        select from booking_lines other
-        where other.listing_id = line.listing_id and other.booking_id <> line.booking_id
-          and other.status in ('out', 'lost') and other.due_at <= ${after(clock.now(), -OVERDUE_GRACE_MS)}
-          and (other.status = 'out' or not listings.active))`.as("lateElsewhere"),
+      sql<boolean>`line.status = 'waiting' and (${unitIsOverdue(clock.now())} or ${UNIT_IS_LOST})`.as("lateElsewhere"),
     ])
     .where("line.bookingId", "in", bookingIds)
     .orderBy("line.id")
@@ -148,10 +158,10 @@ export async function saveLines(ctx: Context, lines: Line[], changes: Partial<Li
 export async function saveExtension(
   ctx: Context,
   extension: ExtensionRow,
-  changes: Partial<Pick<ExtensionRow, "status" | "chargeId" | "paymentProblem">>,
+  changes: Partial<Pick<ExtensionRow, "status" | "chargeId" | "paymentProblem" | "changes">>,
 ): Promise<void> {
   Object.assign(extension, changes);
-  await ctx.db.updateTable("extensions").set(changes).where("id", "=", extension.id).execute();
+  await ctx.db.updateTable("extensions").set({ ...changes, changes: jsonb(extension.changes) }).where("id", "=", extension.id).execute();
 }
 
 export const linesIn = ({ lines }: BookingRecord, ...statuses: LineStatus[]): Line[] =>

@@ -254,7 +254,7 @@ export const BOOKING_TABLE = {
       to: "returned",
       once: isAllBack,
       guards: [...SETTLEMENT_GUARDS, guards.noClaimIsOpen],
-      effects: [disputes.closeProblem, disputes.cancelAfterHandover, returns.ruleOnReturn],
+      effects: [disputes.closeProblem, returns.ruleOnReturn, disputes.cancelAfterHandover],
     },
     refund: { by: ADMIN, from: BOOKING_STATUSES, effects: [disputes.refundAtOurCost] },
 

@@ -109,7 +109,7 @@ export class History {
     for (const line of lines) {
       Object.assign(line, { status, backAt: backAt(line) });
       const shorter = withoutLateTimeAfterReturn(line);
-      rental.isUnspecified ||= rental.supportCancelled === "late" && line.late > 0 && shorter.paidThrough > line.end;
+      rental.isUnspecified ||= rental.supportCancelled === "late" && line.late > 0 && "late" in shorter;
       Object.assign(line, shorter);
     }
     rental.settle();
