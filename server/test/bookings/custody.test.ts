@@ -279,6 +279,20 @@ describe("a rental that support refunds while it is out", () => {
     expect([captured - refunded, await payouts(owner)]).toMatchObject([paid, [{ amount: 2000 }]]);
   });
 
+  test("lets go of the deposit of an item that was never collected, and carries on past its renewal", async () => {
+    const [owner, renter] = [await server.user({ owner: true }), await server.user()];
+    const items = [];
+    for (const deposit of [0, 5000]) items.push(item(await createListing(owner, { deposit }), 0, 9));
+    const [booking] = (await renter.post("/checkout", await orderFor(renter, items))).bookings;
+    const path = `/bookings/${(await bringTo("approved", owner, booking)).id}`;
+    await owner.post(`${path}/handover`, { lineIds: [booking.lines.find(({ deposit }) => deposit === 0).id] });
+    await renter.post(`${path}/problem`, { description: "The other one wasn't there." });
+    await admin.post(`/admin${path}/settle`, { outcome: "ownerCancellation", reason });
+    expect((await money(renter)).held).toBe(0);
+    await goTo(8);
+    expect((await owner.post(`${path}/return`)).status).toBe("returned");
+  });
+
   test("is on both sides' pages for support, with their names", async () => {
     const { owner, renter, booking } = await refunded("ownerCancellation");
     for (const { id } of [owner, renter]) {

@@ -28,6 +28,7 @@ export async function readDepositCard(ctx: Context, renterId: string, methodId: 
 export const depositLeft = ({ deposit, depositTaken }: BookingRecord): Cents => Math.max(0, deposit - depositTaken);
 
 async function holdOn(ctx: Context, booking: BookingRecord, card: PaymentMethodRow): Promise<void> {
+  if (depositLeft(booking) === 0) return endEmptyDeposit(ctx, booking);
   const [hold] = await recordHolds(ctx, card, [
     {
       key: `deposit:${ctx.newId()}`,
@@ -132,6 +133,9 @@ export async function endDeposit(
   await save(ctx, booking, { depositState, nextDepositHoldId: null, depositRenewsAt: null, paymentProblem: null });
 }
 
+const endEmptyDeposit = (ctx: Context, booking: BookingRecord) =>
+  endDeposit(ctx, booking, booking.depositTaken > 0 ? "captured" : "none");
+
 export async function waiveDeposit(ctx: Context, booking: BookingRecord): Promise<void> {
   await endDeposit(ctx, booking, "waived");
   await recordEvent(ctx, booking, {
@@ -153,6 +157,6 @@ export async function followDatesWithDeposit(ctx: Context, booking: BookingRecor
 /** After a dropped line, or a change to an item with a lower deposit. A smaller hold replaces the one in place, as in a renewal. */
 export async function shrinkDeposit(ctx: Context, booking: BookingRecord): Promise<void> {
   if (booking.award || !["scheduled", "placing", "held", "declined"].includes(booking.depositState)) return;
-  if (depositLeft(booking) === 0) await endDeposit(ctx, booking, booking.depositTaken > 0 ? "captured" : "none");
+  if (depositLeft(booking) === 0) await endEmptyDeposit(ctx, booking);
   else if (booking.depositRenewsAt) await save(ctx, booking, { depositRenewsAt: ctx.clock.now() });
 }
