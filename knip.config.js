@@ -23,6 +23,7 @@ export default {
         "src/modules/calendar/ical/worker.ts",
         "src/modules/*/tables.ts",
         "test/**/*.test.ts",
+        "test/simulation/**/main.ts",
         "test/payments/remote/*.{js,ts}",
       ],
     },

@@ -96,7 +96,11 @@ describe("a late cancellation is free only if the renter's own unit is held up",
   test("by a rental made elsewhere, or by its loss", async () => {
     const owner = await server.user({ owner: true });
     const listing = await createListing(owner, { quantity: 2 });
-    const walkIn = await owner.post(`/listings/${listing.id}/outside-rentals`, { name: "Sample", start: day(0), end: day(0) });
+    const walkIn = await owner.post(`/listings/${listing.id}/outside-rentals`, {
+      name: "Sample",
+      start: day(0),
+      end: day(0),
+    });
     await owner.post(`/outside-rentals/${walkIn.id}/handover`);
     const next = await nextOnUnit({ owner, listing }, 0);
     await goTo(0, "19:00");

@@ -36,7 +36,9 @@ const RULES = {
 
 /** One statement, prepared once, so that it is cheap to ask often. */
 async function check(world: World, rules: Record<string, string>): Promise<void> {
-  const queries = Object.values(rules).map((query, index) => `select $${index + 1}::text as problem, id::text from (${query}) found`);
+  const queries = Object.values(rules).map(
+    (query, index) => `select $${index + 1}::text as problem, id::text from (${query}) found`,
+  );
   const [found] = await world.query(queries.join(" union all "), Object.keys(rules));
   assert.ok(!found, `${found?.problem} ${found?.id}`);
 }
@@ -85,7 +87,10 @@ export async function checkHolds(world: World): Promise<void> {
     if (booking.status === "requested") explain(deal, "rental", total, total);
     if (booking.depositState !== "held") continue;
     // A hold that has become too large is not always replaced at once.
-    assert.ok(explain(deal, "deposit", rental.depositLeft, deal.bookedDeposit), `Holds: the deposit of ${deal.id} is not held.`);
+    assert.ok(
+      explain(deal, "deposit", rental.depositLeft, deal.bookedDeposit),
+      `Holds: the deposit of ${deal.id} is not held.`,
+    );
   }
   assert.ok(unexplained.size === 0, `Holds: nothing needs ${JSON.stringify([...unexplained][0])}`);
 }

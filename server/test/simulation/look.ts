@@ -14,12 +14,18 @@ function expectSame(deal: Deal, what: string, shown: unknown, modelled: unknown)
 
 function compareCustody(deal: Deal, booking: any): void {
   const { rental } = deal;
-  const shown = booking.lines.map(({ status, backAt, listingId, end }) => [status, backAt && Date.parse(backAt), listingId, end]);
+  const shown = booking.lines.map(({ status, backAt, listingId, end }) => [
+    status,
+    backAt && Date.parse(backAt),
+    listingId,
+    end,
+  ]);
   const modelled = rental.lines.map(({ status, backAt, listingId, end }) => [status, backAt, listingId, end]);
   expectSame(deal, "the custody", shown, modelled);
 
   const mayBeClaimed = booking.actions.includes("fileClaim") || booking.claims.some(isUndecided);
-  const isNeeded = rental.linesIn("out", "reported").length > 0 || (mayBeClaimed && rental.lines.some((line) => line.wasHandedOver));
+  const isNeeded =
+    rental.linesIn("out", "reported").length > 0 || (mayBeClaimed && rental.lines.some((line) => line.wasHandedOver));
   assert.ok(
     !isNeeded || rental.depositLeft === 0 || ["held", "placing", "declined"].includes(booking.depositState),
     `Custody: the deposit of ${deal.id} is ${booking.depositState} while an item is out or can be claimed for.`,
@@ -35,7 +41,10 @@ async function compareAmounts(world: World, deal: Deal, booking: any): Promise<v
     expectSame(deal, "the late time", booking.lateTimeAmount ?? 0, rental.costOf(rental.withLateTime(world.now)));
   if (change?.status === "requested" && !rental.supportCancelled) {
     expectSame(deal, "the price of the change", change.amount, rental.costOf(history.proposedLines));
-    assert.ok(Date.parse(change.expiresAt) <= history.proposedAt + DAY, `Model: a change of ${deal.id} lasts too long.`);
+    assert.ok(
+      Date.parse(change.expiresAt) <= history.proposedAt + DAY,
+      `Model: a change of ${deal.id} lasts too long.`,
+    );
   }
   if (status !== "approved" || !cancellation) return;
 

@@ -41,7 +41,8 @@ async function shareOutWorlds() {
       const { failure, tally, digest, ...counts } = await answer();
       const seconds = Math.round((Date.now() - startedAt) / 1000);
       console.log(failure ?? `Seed ${next} passed in ${seconds} s: ${JSON.stringify(counts)}, digest ${digest}`);
-      for (const [what, times] of Object.entries<number>({ ...counts, ...tally })) totals[what] = (totals[what] ?? 0) + times;
+      for (const [what, times] of Object.entries<number>({ ...counts, ...tally }))
+        totals[what] = (totals[what] ?? 0) + times;
       if (failure) process.exitCode = 1;
       if (failure && !keepGoing) seeds.length = 0;
     }

@@ -66,7 +66,9 @@ export const anyTimes = ({ random }: World) => ({
 
 /** Often the day after another booking of the item, so that a late return holds up a handover. */
 export function anySpan({ random, today, openDeals }: World, { id, terms }: Item): Dates {
-  const earlier = openDeals.flatMap(({ rental }) => rental.linesIn("waiting", "out")).findLast(({ listingId }) => listingId === id);
+  const earlier = openDeals
+    .flatMap(({ rental }) => rental.linesIn("waiting", "out"))
+    .findLast(({ listingId }) => listingId === id);
   const days = (from: string, ...choices: number[]) => later(from, random.oneOf(choices) * DAY);
   const follows = earlier && earlier.end >= today && random.chance(0.6);
   const start = follows ? days(earlier.end.slice(0, 10), 1) : days(today, 0, 1, 1, 1, 2, 2, 3, 4);
@@ -104,7 +106,8 @@ async function fillProject(world: World, renter: Person): Promise<Cart> {
     const { items } = await world.ask(renter, "POST", `/projects/${projectId}/items`, { ...entry, ...delivery });
     const added = items.find(({ id }) => !known.has(id));
     known.add(added.id);
-    if (added.problem && random.chance(0.95)) await world.ask(renter, "DELETE", `/projects/${projectId}/items/${added.id}`);
+    if (added.problem && random.chance(0.95))
+      await world.ask(renter, "DELETE", `/projects/${projectId}/items/${added.id}`);
     else wishes.push({ ...entry, deliveryFee: delivery ? item.deliveryFee : 0 });
   }
   return { projectId, wishes };
@@ -145,7 +148,11 @@ export async function order(world: World): Promise<Call | undefined> {
     const theirs = wishes.filter(({ listingId }) => items.get(listingId).owner === owner);
     const lapsed = world.now >= quoteEndsAt && { quotedPrice: undefined };
     const lines = theirs.map((wish) => newLine({ ...wish, ...lapsed }, items.get(wish.listingId).terms));
-    return new Rental(lines, world.taxRateOf(owner), theirs.every(({ listingId }) => items.get(listingId).isInstant));
+    return new Rental(
+      lines,
+      world.taxRateOf(owner),
+      theirs.every(({ listingId }) => items.get(listingId).isInstant),
+    );
   }
   function expected() {
     const rentals = owners.map(rentalFrom);
@@ -160,14 +167,26 @@ export async function order(world: World): Promise<Call | undefined> {
   async function addDeal({ id, ownerId }): Promise<Rental> {
     const owner = owners.find((owner) => owner.id === ownerId);
     const rental = rentalFrom(owner);
-    const rows = await world.query("select id, listing_id, start from booking_lines where booking_id = $1 order by 1", [id]);
+    const rows = await world.query("select id, listing_id, start from booking_lines where booking_id = $1 order by 1", [
+      id,
+    ]);
     assert.equal(rows.length, rental.lines.length, `Booking ${id} has other items than its cart.`);
     rental.lines = rows.map((row) => ({
       ...rental.lines.find(({ listingId, start }) => listingId === row.listingId && start === row.start),
       id: row.id,
     }));
     const habit = world.choose("habit", { prompt: 5, late: 2, forgotten: 2, absent: 0.5 });
-    world.deals.push({ id, renter, owner, rental, history: new History(rental), followed: 0, bookedDeposit: rental.bill().deposit, habit, awaitsAnswer: true });
+    world.deals.push({
+      id,
+      renter,
+      owner,
+      rental,
+      history: new History(rental),
+      followed: 0,
+      bookedDeposit: rental.bill().deposit,
+      habit,
+      awaitsAnswer: true,
+    });
     world.count(`booked from a ${source} cart`);
     if (owners.length > 1) world.count("booked with several owners");
     if (rental.isInstant) world.count("booked instantly");
@@ -196,6 +215,9 @@ export async function order(world: World): Promise<Call | undefined> {
     }
   }
 
-  const methods = { paymentMethodId: world.anyMethod(renter), ...(random.chance(0.5) && { depositMethodId: world.anyCard(renter) }) };
+  const methods = {
+    paymentMethodId: world.anyMethod(renter),
+    ...(random.chance(0.5) && { depositMethodId: world.anyCard(renter) }),
+  };
   return { by: renter, path: "/checkout", body: { projectId, ...methods, ...shown }, after };
 }

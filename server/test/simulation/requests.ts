@@ -30,7 +30,9 @@ const being =
 export function anyReturnTime({ random, now }: World, lines: any[]): string {
   const since = Math.max(...lines.map((line) => Date.parse(line.handedOverAt ?? line.pickupAt)));
   const nearDue = Date.parse(random.oneOf(lines).dueAt) + random.oneOf([0, HOUR, HOUR + 60_000, DAY]);
-  return new Date(Math.min(now, random.chance(0.6) ? Math.max(since, nearDue) : random.between(since, now))).toISOString();
+  return new Date(
+    Math.min(now, random.chance(0.6) ? Math.max(since, nearDue) : random.between(since, now)),
+  ).toISOString();
 }
 
 /** Other dates for a line, or from the owner another item. Once it is out, only its end can move. */
@@ -43,7 +45,10 @@ function anyChange(world: World, deal: Deal, booking: any, line: any) {
     ...(line.status === "waiting" && { dates: 3, start: 1.5, ...(booking.side === "owner" && { item: 1.5 }) }),
   });
   if (kind === "end") {
-    const end = shift(line.end, Math.max(0, (Date.parse(today) - Date.parse(line.end.slice(0, 10))) / DAY) + random.oneOf([-2, -1, -1, 1, 3]));
+    const end = shift(
+      line.end,
+      Math.max(0, (Date.parse(today) - Date.parse(line.end.slice(0, 10))) / DAY) + random.oneOf([-2, -1, -1, 1, 3]),
+    );
     return { end: end < line.start ? shift(line.end, 1) : end, ...(times && { returnTime: times.returnTime }) };
   }
   if (kind === "item") {
@@ -61,7 +66,8 @@ function requestFor(world: World, deal: Deal, booking: any, move: string): Parti
   const anyLine = (suits: (line: any) => boolean) => any(booking.lines, suits);
   const someLines = (suits: (line: any) => boolean) => (random.chance(0.4) ? { lineIds: [anyLine(suits).id] } : {});
   const claimForm = () => ({ description: "It is bent.", amount: random.between(1, random.oneOf([5000, 50_000])) });
-  const method = () => booking.side === "renter" && random.chance(0.5) && { paymentMethodId: world.anyMethod(deal.renter) };
+  const method = () =>
+    booking.side === "renter" && random.chance(0.5) && { paymentMethodId: world.anyMethod(deal.renter) };
   // A move at random may name a record that isn't there.
   const missing = { id: deal.id, amount: 1 };
   const change = booking.change ?? missing;
@@ -79,13 +85,20 @@ function requestFor(world: World, deal: Deal, booking: any, move: string): Parti
       const line = anyLine(being("waiting"));
       return { path: "drop-line", body: { lineId: line.id, expectedRefund: line.dropRefund ?? undefined } };
     },
-    reportProblem: () => ({ path: "problem", body: { description: "Something went wrong.", notBack: random.chance(0.5) } }),
+    reportProblem: () => ({
+      path: "problem",
+      body: { description: "Something went wrong.", notBack: random.chance(0.5) },
+    }),
 
     handover: () => ({ path: "handover", body: someLines(being("waiting")) }),
     return() {
       const out = booking.lines.filter(being("out", "reported"));
-      const isDated = out.length > 0 && world.choose("return", { now: deal.habit === "forgotten" ? 0.3 : 3, dated: 1 }) === "dated";
-      return { path: "return", body: { ...someLines(being("out", "reported")), ...(isDated && { returnedAt: anyReturnTime(world, out) }) } };
+      const isDated =
+        out.length > 0 && world.choose("return", { now: deal.habit === "forgotten" ? 0.3 : 3, dated: 1 }) === "dated";
+      return {
+        path: "return",
+        body: { ...someLines(being("out", "reported")), ...(isDated && { returnedAt: anyReturnTime(world, out) }) },
+      };
     },
     reportReturned() {
       const out = booking.lines.filter(being("out"));
@@ -95,7 +108,10 @@ function requestFor(world: World, deal: Deal, booking: any, move: string): Parti
     billLateTime() {
       const kind = world.choose("late time", { billed: 4, lowered: 1, waived: 0.5 });
       const subtotal = kind === "waived" ? 0 : random.between(1, booking.lateTime?.subtotal ?? 1);
-      return { path: "bill-late-time", body: kind === "billed" ? { expectedAmount: booking.lateTimeAmount ?? undefined } : { subtotal } };
+      return {
+        path: "bill-late-time",
+        body: kind === "billed" ? { expectedAmount: booking.lateTimeAmount ?? undefined } : { subtotal },
+      };
     },
 
     extend() {
@@ -112,7 +128,10 @@ function requestFor(world: World, deal: Deal, booking: any, move: string): Parti
       const line = anyLine(being("waiting", "out"));
       return { path: "changes", body: { lineId: line.id, ...anyChange(world, deal, booking, line), ...method() } };
     },
-    acceptChange: () => ({ path: `/changes/${change.id}/accept`, body: { expectedAmount: change.amount, ...method() } }),
+    acceptChange: () => ({
+      path: `/changes/${change.id}/accept`,
+      body: { expectedAmount: change.amount, ...method() },
+    }),
     declineChange: () => ({ path: `/changes/${change.id}/decline` }),
     withdrawChange: () => ({ path: `/changes/${change.id}/withdraw` }),
 
@@ -120,7 +139,10 @@ function requestFor(world: World, deal: Deal, booking: any, move: string): Parti
       const amount = random.chance(0.1) ? booking.subtotal : random.between(1, Math.ceil(booking.subtotal / 2));
       return { path: "discounts", body: { amount, reason: "Sorry for the wait." } };
     },
-    addCharge: () => ({ path: "charges", body: { amount: random.between(1, random.oneOf([5000, 70_000])), note: `Fuel ${world.serial()}` } }),
+    addCharge: () => ({
+      path: "charges",
+      body: { amount: random.between(1, random.oneOf([5000, 70_000])), note: `Fuel ${world.serial()}` },
+    }),
     acceptCharge() {
       const { id, note } = charge();
       return { path: `/charges/${id}/accept`, note, body: { ...method() } };

@@ -71,7 +71,7 @@ export async function windDown(world: World): Promise<void> {
   await rest(world);
   for (const renter of world.renters) {
     // A debt's payment can set off a refund, so the list is read afresh each time.
-    for (let call; ([call] = await looseEnds(world, renter, () => renter.methods.card_ok)), call; ) {
+    for (let call; ([call] = await looseEnds(world, renter, () => renter.methods.card_ok)), call;) {
       await world.ask(renter, "POST", call.path, call.body);
     }
   }

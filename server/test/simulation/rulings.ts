@@ -43,7 +43,9 @@ function settle(world: World, deal: Deal, booking: any): Call {
 export function ruleOn(world: World, deal: Deal, booking: any): Call | undefined {
   const cases = [
     ...booking.claims.filter(isUndecided).map((claim) => () => decideClaim(world, deal, claim)),
-    ...booking.charges.filter(({ status }) => status === "disputed").map((charge) => () => decideCharge(world, deal, charge)),
+    ...booking.charges
+      .filter(({ status }) => status === "disputed")
+      .map((charge) => () => decideCharge(world, deal, charge)),
     ...(booking.disputed ? [() => settle(world, deal, booking)] : []),
   ];
   return world.random.oneOf(cases)?.();

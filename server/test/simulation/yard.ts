@@ -11,11 +11,19 @@ export async function rentElsewhere(world: World): Promise<Call | undefined> {
   const rental = random.chance(open.length / 2.5) && random.oneOf(open);
   if (!rental) {
     const item = random.oneOf(world.items);
-    return { by: item.owner, path: `/listings/${item.id}/outside-rentals`, body: { name: "Sample walk-in", ...anySpan(world, item) } };
+    return {
+      by: item.owner,
+      path: `/listings/${item.id}/outside-rentals`,
+      body: { name: "Sample walk-in", ...anySpan(world, item) },
+    };
   }
   const by = world.owners.find(({ id }) => id === rental.ownerId);
   const path = `/outside-rentals/${rental.id}`;
-  const move = world.choose("elsewhere", { ...(rental.handedOverAt ? { return: 4 } : { handover: 6 }), change: 1, remove: 1 });
+  const move = world.choose("elsewhere", {
+    ...(rental.handedOverAt ? { return: 4 } : { handover: 6 }),
+    change: 1,
+    remove: 1,
+  });
   if (move === "remove") return { by, method: "DELETE", path };
   if (move !== "change") return { by, path: `${path}/${move}` };
   const { start, end } = anySpan(world, random.oneOf(world.items));
@@ -30,14 +38,20 @@ export async function moveToUnit(world: World): Promise<Call | undefined> {
   const choice = world.random.oneOf(choices);
   const item = choice && itemOf(world, choice);
   const after = (answer) => answer?.status === 200 && world.count("moved to another unit");
-  return item && { by: item.owner, path: `/calendar/rentals/${choice.id}/move`, body: { unitId: choice.unitId }, after };
+  return (
+    item && { by: item.owner, path: `/calendar/rentals/${choice.id}/move`, body: { unitId: choice.unitId }, after }
+  );
 }
 
 /** Finds a lost unit again, or changes how many there are. */
 export async function restock(world: World): Promise<Call | undefined> {
   const [lost] = await world.query("select id, listing_id from blocks where reason = 'lost' order by 1");
-  const item = lost ? itemOf(world, lost) : world.random.oneOf(world.items.filter(({ salePrice }) => salePrice === null));
+  const item = lost
+    ? itemOf(world, lost)
+    : world.random.oneOf(world.items.filter(({ salePrice }) => salePrice === null));
   if (!item) return undefined;
-  const [path, body] = lost ? [`/units/${lost.id}`, { lost: false }] : [`/listings/${item.id}`, { quantity: world.random.between(1, 3) }];
+  const [path, body] = lost
+    ? [`/units/${lost.id}`, { lost: false }]
+    : [`/listings/${item.id}`, { quantity: world.random.between(1, 3) }];
   return { by: item.owner, method: "PATCH", path, body };
 }

@@ -161,7 +161,11 @@ export async function saveExtension(
   changes: Partial<Pick<ExtensionRow, "status" | "chargeId" | "paymentProblem" | "changes">>,
 ): Promise<void> {
   Object.assign(extension, changes);
-  await ctx.db.updateTable("extensions").set({ ...changes, changes: jsonb(extension.changes) }).where("id", "=", extension.id).execute();
+  await ctx.db
+    .updateTable("extensions")
+    .set({ ...changes, changes: jsonb(extension.changes) })
+    .where("id", "=", extension.id)
+    .execute();
 }
 
 export const linesIn = ({ lines }: BookingRecord, ...statuses: LineStatus[]): Line[] =>

@@ -136,7 +136,8 @@ export class History {
     if (event.by === null) return rental.cancel(false);
     const { outcome } = this.asked(event, "cancel", "settle");
     const isExcused = this.request.dueElsewhereAt + HOUR <= event.at;
-    const isLate = event.by === "renter" ? rental.isTooLateToCancel(event.at) && !isExcused : outcome === "lateCancellation";
+    const isLate =
+      event.by === "renter" ? rental.isTooLateToCancel(event.at) && !isExcused : outcome === "lateCancellation";
     const hasBegun = rental.linesIn("waiting", "dropped").length < rental.lines.length;
     return hasBegun ? rental.cancelAfterHandover(isLate) : rental.cancel(isLate);
   };
@@ -191,10 +192,12 @@ export class History {
       this.takeBack(missed, "returned", dueAt);
     },
 
-    lateTimeAsked: (event) => (this.lateBill = this.rental.withLateTime(event.at, this.asked(event, "billLateTime").subtotal)),
+    lateTimeAsked: (event) =>
+      (this.lateBill = this.rental.withLateTime(event.at, this.asked(event, "billLateTime").subtotal)),
     // It is owed whether or not its charge went through.
     lateTimeBilled: () => {
-      for (const [at, { late, paidThrough }] of this.lateBill.entries()) Object.assign(this.rental.lines[at], { late, paidThrough });
+      for (const [at, { late, paidThrough }] of this.lateBill.entries())
+        Object.assign(this.rental.lines[at], { late, paidThrough });
       this.rental.settle();
     },
     claimPaid: ({ by }) => {

@@ -35,4 +35,8 @@ export function cheapest({ rateHour, rateDay, rateWeek, rateWeekend }: Rates, st
 export const taxOn = (amount: number, taxRate: number) => Math.round((amount * taxRate) / 100_000);
 
 export const totalOf = (subtotal: number, delivery: number, taxRate: number) =>
-  subtotal + Math.round(subtotal / 10) + Math.round((subtotal * 2) / 25) + delivery + taxOn(subtotal + delivery, taxRate);
+  subtotal +
+  Math.round(subtotal / 10) +
+  Math.round((subtotal * 2) / 25) +
+  delivery +
+  taxOn(subtotal + delivery, taxRate);
