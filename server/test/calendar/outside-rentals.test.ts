@@ -124,3 +124,12 @@ test("Fleet keeps a booked listing, and its pickup, when For rent is turned off"
     handovers: [{ kind: "pickup" }],
   });
 });
+
+test("a rental made elsewhere that nobody collected can't be revived once the item is sold", async () => {
+  const { owner, renter, id, record } = await yardOf({ forSale: true, salePrice: 9000 });
+  const path = `/outside-rentals/${(await record(days("06-04", "06-04"))).body.id}`;
+  await server.setClock("2027-06-06T15:00:00Z");
+  await renter.post(`/listings/${id}/buy`, { paymentMethodId: await addMethod(renter), expectedTotal: 9000 });
+  const answers = [await owner.try.patch(path, days("06-10", "06-11")), await owner.try.post(`${path}/handover`)];
+  expect(answers.map(({ body }) => body.message)).toEqual(Array(2).fill("This item has been sold."));
+});

@@ -19,10 +19,14 @@ import type { OutsideRentalRow } from "./tables.ts";
 const save = (ctx: Context, id: string, changes: Partial<OutsideRentalRow>) =>
   ctx.db.updateTable("outsideRentals").set(changes).where("id", "=", id).execute();
 
+function assertUnsold({ sold }: ListingRow): void {
+  if (sold) throw conflict("This item has been sold.");
+}
+
 export const recordOutsideRental = (ctx: Context, ownerId: string, listingId: string, entry: OutsideEntry) =>
   inTransaction(ctx, async (ctx) => {
     const listing = await lockOwnListing(ctx, ownerId, listingId);
-    if (listing.sold) throw conflict("This item has been sold.");
+    assertUnsold(listing);
     const { name, start, end, phone = "", note = "", paid = null } = entry;
     const id = ctx.newId();
     const times = await takeOutsideDates(ctx, listing, { ...entry, id });
@@ -51,6 +55,7 @@ export const changeOutsideRental = (ctx: Context, ownerId: string, id: string, c
     const isRepinned = Boolean(changes.unitId) && changes.unitId !== rental.unitId;
     if (start !== rental.start || end !== rental.end || isRepinned) {
       if (rental.returnedAt) throw conflict("This rental is over, so its dates can't change.");
+      assertUnsold(listing);
       if (rental.handedOverAt && (start !== rental.start || isRepinned)) {
         throw invalid("start", "The item is out, so only the end can change.");
       }
@@ -65,6 +70,7 @@ export const handOverOutsideRental = (ctx: Context, ownerId: string, id: string)
   withRental(ctx, ownerId, id, async (ctx, rental, listing) => {
     if (rental.returnedAt) throw conflict("This rental is over.");
     if (rental.handedOverAt) return rental;
+    assertUnsold(listing);
     const holder = (await findHolders(ctx, [id]))[0]?.holder;
     if (holder) {
       const item = rental.unitName ?? "this item";
