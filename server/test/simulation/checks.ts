@@ -27,8 +27,9 @@ const RULES = {
       or id in (select booking_id from extra_charges where status = 'disputed') <> ${hasOpenFlag("charge", "booking_id = bookings.id")}
     union all select id from sales where (problem is not null) <> ${hasOpenFlag("dispute", "sale_id = sales.id")}`,
   "Model: an item is both sold and promised to a renter in": `
-    select sales.id from sales join simulation_rentals using (listing_id)
-    where sales.status in ('confirming', 'paid', 'handed_over')`,
+    select sales.id from sales join simulation_rentals rental using (listing_id)
+    where sales.status in ('confirming', 'paid', 'handed_over')
+      and (rental.status <> 'waiting' or booking_id is not null or due_at > sales.created_at)`,
   "Model: the renter's answer was to another version of claim": `select id from claims where answer <> 'Not ' || amount`,
   "Model: extra charges come to over $1,000 on": `
     select booking_id as id from extra_charges group by 1 having sum(amount) > 100000`,

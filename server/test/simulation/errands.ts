@@ -27,7 +27,7 @@ export const changeBank = (owner: Person, token: string): Call => ({
 
 export async function setTaxRates(world: World): Promise<undefined> {
   const { random } = world;
-  const places = ["TX", world.owners[0].zip].filter(() => random.chance(0.7));
+  const places = [world.owners[0].zip, ...(random.chance(0.6) ? ["TX"] : [])];
   world.taxRates = new Map(places.map((place) => [place, random.between(1, 10_000)]));
   const rates = [...world.taxRates].map(([place, rate]) => ({ place, percent: rate / 1000 }));
   await world.ask(world.admin, "PUT", "/admin/tax-rates", { rates });

@@ -19,9 +19,9 @@ function leanings({ now }: World, { habit }: Deal, booking: any): Weights {
     decline: 1.5,
     changeMethod: 20,
     changeDepositCard: 8,
-    waiveDeposit: 4,
+    waiveDeposit: 7,
     cancel: booking.side === "renter" ? 0.7 : 0.15,
-    dropLine: 0.6,
+    dropLine: 0.8,
     reportProblem: hasReport && booking.side === "owner" ? 0.8 : 0.2,
 
     handover: habit === "absent" ? 0.1 : isPickupNear ? 20 : 1.5,
@@ -47,7 +47,7 @@ function leanings({ now }: World, { habit }: Deal, booking: any): Weights {
     fileClaim: 4,
     editClaim: 2,
     answerClaim: 3,
-    acceptClaim: 4,
+    acceptClaim: 6,
   };
 }
 
@@ -93,7 +93,9 @@ export async function nextOn(world: World, deal: Deal): Promise<Call | number | 
 
   const weights = leanings(world, deal, booking);
   const offered = ["wait", ...offeredBy(booking)].filter((move) => move in weights);
-  const move = world.choose("move", Object.fromEntries(offered.map((move) => [move, weights[move]])));
+  // A move that has not yet succeeded is favoured, so that a short run still makes them all.
+  const isNew = (move: string) => move !== "wait" && !world.tally[`move ${move}`];
+  const move = random.weighing(offered, (move) => weights[move] * (isNew(move) ? 6 : 1));
   const holder = move === "handover" && booking.lines.find((line) => line.heldBy)?.heldBy;
   if (holder && random.chance(0.4)) return returnFromHolder(world, deal, holder);
   if (holder) world.count("a handover tried while the item is out");

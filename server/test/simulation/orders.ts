@@ -81,7 +81,7 @@ export function anySpan({ random, today, openDeals }: World, { id, terms }: Item
 function anyItems(world: World, owner?: Person): Item[] {
   const { random } = world;
   const favourite = owner ?? random.oneOf(world.owners);
-  const weightOf = (item: Item) => (item.owner === favourite ? 6 : owner ? 0 : 1);
+  const weightOf = (item: Item) => (item.owner === favourite ? 6 : owner ? 0 : 1) * (item.salePrice === null ? 4 : 1);
   const items = Array.from({ length: random.between(1, 4) }, () => random.weighing(world.items, weightOf));
   return items.filter((item, index) => items.indexOf(item) === index || (!owner && item.salePrice === null));
 }

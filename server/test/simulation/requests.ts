@@ -176,6 +176,10 @@ export function callFor(world: World, deal: Deal, booking: any, move: string): C
     path: path.startsWith("/") ? path : `/bookings/${deal.id}/${path}`,
     deal,
     move,
-    after: (answer) => assert.ok(!isBarred || answer?.status !== 200, `The ${booking.side} was allowed to ${move}.`),
+    after(answer) {
+      if (answer?.status !== 200) return;
+      assert.ok(!isBarred, `The ${booking.side} was allowed to ${move}.`);
+      world.count(`move ${move}`);
+    },
   };
 }

@@ -4,7 +4,7 @@ import { taxOn } from "./model/prices.ts";
 import { listItem } from "./orders.ts";
 import type { Call, Person, Sale, World } from "./world.ts";
 
-const SALE_WEIGHTS = { confirm: 3, handover: 3, cancel: 2, report: 2, settle: 4 };
+const SALE_WEIGHTS = { confirm: 4, handover: 4, cancel: 1, report: 2, settle: 4 };
 
 export function purchase(world: World): Call | undefined {
   const item = world.random.oneOf(world.items.filter(({ salePrice }) => salePrice !== null));

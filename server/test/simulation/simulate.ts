@@ -4,7 +4,7 @@ import os from "node:os";
 import path from "node:path";
 
 import { checkCustody, checkInvariants } from "./checks.ts";
-import { setTaxRates } from "./errands.ts";
+import { changeBank, setTaxRates } from "./errands.ts";
 import { listItem } from "./orders.ts";
 import { reached } from "./reach.ts";
 import { closeForSeason, rest, windDown } from "./rest.ts";
@@ -39,6 +39,7 @@ export async function simulate({ seed, steps, reaching = [], mostSteps = steps, 
     for (const owner of world.owners)
       for (let count = 0; count < ITEMS_PER_OWNER; count++) await listItem(world, owner, { forSale: count === 0 });
     await setTaxRates(world);
+    await world.send(changeBank(world.owners[0], "bank_balance_short"));
 
     while (step < mostSteps) {
       world.log(`Step ${++step}`);

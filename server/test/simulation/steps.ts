@@ -45,10 +45,10 @@ export class Stepper {
     const kind = world.random.among({
       order: open < OPEN_BOOKINGS ? 18 : 1,
       booking: open > 0 ? 90 : 0,
-      purchase: 2.5,
+      purchase: 4,
       sale: Math.min(world.openSales.length * 8, 16),
       errand: 20,
-      retry: Math.min(repeatable.length * 10, 25),
+      retry: Math.min(repeatable.length * 8, 20),
       minutes: 2,
     });
     if (kind === "order") return order(world);

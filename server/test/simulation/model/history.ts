@@ -138,7 +138,7 @@ export class History {
     const isExcused = this.request.dueElsewhereAt + HOUR <= event.at;
     const isLate =
       event.by === "renter" ? rental.isTooLateToCancel(event.at) && !isExcused : outcome === "lateCancellation";
-    const hasBegun = rental.linesIn("waiting", "dropped").length < rental.lines.length;
+    const hasBegun = rental.lines.some((line) => line.wasHandedOver) || rental.linesIn("waiting").length === 0;
     return hasBegun ? rental.cancelAfterHandover(isLate) : rental.cancel(isLate);
   };
 
