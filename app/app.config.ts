@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   name: env.MARKETPLACE_NAME || "Peer Peer Equipment Rental",
   slug: "peer-rental",
   scheme: "peerrental",
-  version: "0.1.0",
+  version: "0.2.0",
   userInterfaceStyle: "automatic",
   primaryColor: BRAND_BLUE,
   icon: "./assets/icon.png",
