@@ -31,7 +31,8 @@ export default {
       entry: [
         "src/**/*.web.{ts,tsx}",
         "{babel,metro}.config.js",
-        "paper-mappings.js", "service-worker.js",
+        "paper-mappings.js",
+        "service-worker.js",
         "src/testing/fake-{maps,socket}.{ts,tsx}",
       ],
     },

@@ -39,15 +39,13 @@ await build({
 });
 
 await Promise.all(
-  files
-    .filter((name) => !name.endsWith(".png"))
-    .map(async (name) => {
-      const file = path.join(OUTPUT, name);
-      const content = fs.readFileSync(file);
-      // The best compression takes seconds, so it is kept for the files that the first screen waits for.
-      const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: page.includes(name) ? 11 : 6 };
-      fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(content, { params }));
-      // Browsers ask for Brotli only over HTTPS and on localhost.
-      fs.writeFileSync(`${file}.gz`, zlib.gzipSync(content));
-    }),
+  ["favicon.ico", ...files.filter((name) => !name.endsWith(".png"))].map(async (name) => {
+    const file = path.join(OUTPUT, name);
+    const content = fs.readFileSync(file);
+    // The best compression takes seconds, so it is kept for the files that the first screen waits for.
+    const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: page.includes(name) ? 11 : 6 };
+    fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(content, { params }));
+    // Browsers ask for Brotli only over HTTPS and on localhost.
+    fs.writeFileSync(`${file}.gz`, zlib.gzipSync(content));
+  }),
 );

@@ -63,7 +63,8 @@ const APP_INPUTS = [
   "service-worker.js",
   "app.config.ts",
   "babel.config.js",
-  "metro.config.js", "paper-mappings.js",
+  "metro.config.js",
+  "paper-mappings.js",
 ];
 
 const buildWebApp = () =>
