@@ -2,6 +2,7 @@
 import fs from "node:fs";
 import path from "node:path";
 
+// @ts-expect-error The package has no types.
 import subsetFont from "subset-font";
 
 import { ROOT } from "./steps.js";
