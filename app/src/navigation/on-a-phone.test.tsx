@@ -1,6 +1,6 @@
 import { BackHandler, DeviceEventEmitter, Linking, Platform, StyleSheet } from "react-native";
 
-import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 
 import { App } from "@/app";
@@ -80,13 +80,15 @@ describe("a link that is tapped while signed out", () => {
       return { remove: () => listeners.delete(listener) };
     });
     render(<App />);
+    await act(async () => {});
   }
 
   async function enterCode() {
     await userEvent.press(button("Sign in or join"));
     await userEvent.paste(screen.getByLabelText("Email or phone"), SAMPLE_USER.contact);
     await userEvent.press(button("Send code"));
-    await userEvent.paste(await screen.findByLabelText("Code"), "123456");
+    const code = await screen.findByLabelText("Code");
+ await act(async () => fireEvent.changeText(code, "123456"));
   }
 
   test("opens a listing or a storefront at once, at launch or later", async () => {

@@ -1,13 +1,14 @@
 import { BackHandler, Platform, Text } from "react-native";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import * as SecureStore from "expo-secure-store";
 
 import { accountRoutes } from "@peer-rental/core/accounts";
 
 import { ToastHost } from "@/components/ui/overlay/toast-host";
 import { AppProviders } from "@/lib/app-providers";
+import { queryClient } from "@/lib/query-client";
 import { useSession } from "@/lib/session";
 import { fakeApi } from "@/testing/fake-api";
 import { addUser, records } from "@/testing/marketplace";
@@ -32,6 +33,12 @@ function keep(token) {
   keychain.getItemAsync.mockImplementation(async (name) => (name === "session-token" ? token : null));
 }
 const tap = async (name) => userEvent.press(await screen.findByRole("button", { name }));
+/** Welcome asks the server for the marketplace's name, and the answer must not come after the test has ended. */
+async function seeWelcome() {
+  await screen.findByText("Sign in or join");
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+}
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -44,7 +51,8 @@ test("the token goes to the secure store, and travels as a bearer header", async
   await tap("Sign in or join");
   await userEvent.paste(screen.getByLabelText("Email or phone"), "renter@example.com");
   await tap("Send code");
-  await userEvent.paste(await screen.findByLabelText("Code"), "123456");
+  const code = await screen.findByLabelText("Code");
+ await act(async () => fireEvent.changeText(code, "123456"));
 
   await screen.findByText("Inside");
   const token = [...records.sessions.keys()].at(-1);
@@ -57,7 +65,7 @@ test("a 401 clears the token and all else on the device, and returns to Welcome"
   await AsyncStorage.setItem("draft:profile", "{}");
   launch();
 
-  await screen.findByText("Sign in or join");
+  await seeWelcome();
   expect(keychain.deleteItemAsync).toHaveBeenCalledWith("session-token");
   expect(await AsyncStorage.getItem("draft:profile")).toBeNull();
 });
@@ -77,7 +85,8 @@ test("an absent server keeps the token and offers Retry", async () => {
 test("a keychain that can't be read leads to Welcome", async () => {
   keychain.getItemAsync.mockRejectedValue(new Error("Could not decrypt"));
   launch();
-  expect(await screen.findByText("Sign in or join")).toBeOnTheScreen();
+  await seeWelcome();
+  expect(screen.getByText("Look around")).toBeOnTheScreen();
   expect(keychain.getItemAsync).toHaveBeenCalledWith("session-token");
 });
 
