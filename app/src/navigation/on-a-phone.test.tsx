@@ -88,7 +88,7 @@ describe("a link that is tapped while signed out", () => {
     await userEvent.paste(screen.getByLabelText("Email or phone"), SAMPLE_USER.contact);
     await userEvent.press(button("Send code"));
     const code = await screen.findByLabelText("Code");
- await act(async () => fireEvent.changeText(code, "123456"));
+    await act(async () => fireEvent.changeText(code, "123456"));
   }
 
   test("opens a listing or a storefront at once, at launch or later", async () => {

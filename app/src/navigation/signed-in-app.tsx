@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { getStateFromPath } from "@react-navigation/native";
 
 import { WEB_APP_BASE } from "@peer-rental/core/links";
@@ -12,12 +14,16 @@ import { Tabs } from "./tabs";
 
 /** Mounted only once someone is signed in, so a link that was opened before that still leads to its screen. */
 export function SignedInApp() {
-  const firstLink = useFirstLink((state) => state.link);
+  // It is read once. If it went away while a phone was still looking up its launch link, the container would start over.
+  const [initialState] = useState(() => {
+    const { link } = useFirstLink.getState();
+    return link ? getStateFromPath(WEB_APP_BASE + link, linking.config) : undefined;
+  });
   return (
     <Container
       ref={signedInNavigation}
       linking={linking}
-      initialState={firstLink ? getStateFromPath(WEB_APP_BASE + firstLink, linking.config) : undefined}
+      initialState={initialState}
       onReady={() => useFirstLink.setState({ link: undefined })}
     >
       <LiveUpdates />

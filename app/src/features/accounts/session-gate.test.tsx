@@ -52,7 +52,7 @@ test("the token goes to the secure store, and travels as a bearer header", async
   await userEvent.paste(screen.getByLabelText("Email or phone"), "renter@example.com");
   await tap("Send code");
   const code = await screen.findByLabelText("Code");
- await act(async () => fireEvent.changeText(code, "123456"));
+  await act(async () => fireEvent.changeText(code, "123456"));
 
   await screen.findByText("Inside");
   const token = [...records.sessions.keys()].at(-1);
