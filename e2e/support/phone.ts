@@ -102,7 +102,28 @@ export class Phone {
     const options = { ...AXE_OPTIONS, ...(coloursOnly && { runOnly: COLOUR_RULES }) };
     return this.page.evaluate(
       async ({ roles, options }) => {
-        const { violations } = await window.axe.run(options);
+        // Toasts and dialogs fade by script, which `getAnimations` misses. What shows progress never stops.
+        const fades = () =>
+          [...document.querySelectorAll("[style*=opacity]:not([role=progressbar], [role=progressbar] *)")]
+            .map((node) => node.style.opacity)
+            .join();
+        const isAnimating = () =>
+          document
+            .getAnimations()
+            .some(({ playState, effect }) => playState === "running" && effect.getTiming().iterations !== Infinity);
+        const isStillAt = async (before) => {
+          for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+          return !isAnimating() && fades() === before;
+        };
+
+        // Text that is half faded has no true contrast, so a result counts only if nothing faded around it.
+        let violations;
+        while (!violations) {
+          const before = fades();
+          if (!(await isStillAt(before))) continue;
+          const found = (await window.axe.run(options)).violations;
+          if (found.length === 0 || (await isStillAt(before))) violations = found;
+        }
         const serious = violations
           .filter(({ impact }) => impact === "serious" || impact === "critical")
           .flatMap(({ id, nodes }) =>
