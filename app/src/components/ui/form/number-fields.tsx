@@ -73,6 +73,8 @@ const PLAIN: Notation = {
   write: String,
 };
 
+const PERCENT: Notation = { ...PLAIN, read: (text) => PLAIN.read(text.replace(/%\s*$/, "")) };
+
 /** Typed in dollars, held in cents. */
 export const MoneyField = <Values extends FieldValues, Output>(props: NumberFieldProps<Values, Output>) => (
   <NotatedField prefix="$" {...props} notation={DOLLARS} />
@@ -82,4 +84,8 @@ export const MoneyInput = (props: NumberInputProps) => <NotatedInput prefix="$" 
 
 export const NumberField = <Values extends FieldValues, Output>(props: NumberFieldProps<Values, Output>) => (
   <NotatedField {...props} notation={PLAIN} />
+);
+
+export const PercentField = <Values extends FieldValues, Output>(props: NumberFieldProps<Values, Output>) => (
+  <NotatedField {...props} notation={PERCENT} />
 );

@@ -11,7 +11,7 @@ import { type Span, describeSpan } from "@peer-rental/core/time";
 
 import { describeWeekdays } from "@/components/dates/months";
 import { ChoiceField } from "@/components/ui/form/choices";
-import { MoneyField, NumberField } from "@/components/ui/form/number-fields";
+import { MoneyField, PercentField } from "@/components/ui/form/number-fields";
 import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { ToggleField } from "@/components/ui/form/toggle";
 import { Muted } from "@/components/ui/typography";
@@ -79,7 +79,7 @@ export function PriceSheet({ span, tariffs, onSave, onClose }: PriceSheetProps) 
       <ChoiceField control={control} name="way" label="Charge" choices={WAYS} />
       {values.way === "price" && <MoneyField {...number} name="rateDay" label="Price for each day" hint={now} />}
       {(values.way === "more" || values.way === "less") && (
-        <NumberField
+        <PercentField
           {...number}
           name="percent"
           inputMode="numeric"

@@ -1,6 +1,6 @@
 import { type TaxRate, taxRateSchema } from "@peer-rental/core/tax";
 
-import { NumberField } from "@/components/ui/form/number-fields";
+import { PercentField } from "@/components/ui/form/number-fields";
 import { SubmitSheet } from "@/components/ui/form/submit-sheet";
 import { TextField } from "@/components/ui/form/text-field";
 import { PillButton } from "@/components/ui/pill-button";
@@ -31,7 +31,7 @@ export function RateSheet({ rate, onClose }: { rate: Partial<TaxRate>; onClose: 
           autoCorrect={false}
         />
       )}
-      <NumberField control={control} name="percent" label="Rate in percent" hint="The whole rate, like 8.25." />
+      <PercentField control={control} name="percent" label="Rate in percent" hint="The whole rate, like 8.25." />
       <Muted>It applies to new orders. Bookings and sales already made keep their rates.</Muted>
       {place ? (
         <PillButton
