@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { type Ref, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { Text } from "react-native-paper";
@@ -13,13 +13,16 @@ export type FilledInputProps = LabelledProps & TextInputProps & { prefix?: strin
 
 export function FilledInput({ label, hint, problem, prefix, style, ...input }: FilledInputProps) {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const lineColor = problem ? colors.error : isFocused ? colors.primary : colors.outline;
   return (
     <Labelled label={label} hint={hint} problem={problem}>
       <Row
         gap={0}
         style={[
           styles.box,
-          { backgroundColor: colors.surfaceVariant, borderBottomColor: problem ? colors.error : colors.outline },
+          { backgroundColor: colors.surfaceVariant, borderBottomColor: lineColor, outlineColor: lineColor },
+          isFocused && styles.focused,
         ]}
       >
         {prefix ? (
@@ -31,6 +34,14 @@ export function FilledInput({ label, hint, problem, prefix, style, ...input }: F
           aria-label={label}
           placeholderTextColor={colors.muted}
           {...input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            input.onBlur?.(event);
+          }}
           style={[styles.input, input.multiline && styles.multiline, { color: colors.onSurface }, style]}
         />
       </Row>
@@ -61,7 +72,17 @@ export function TextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   box: { borderTopLeftRadius: 4, borderTopRightRadius: 4, borderBottomWidth: 1 },
+  // Focus is drawn around the whole box, prefix included, in place of the browser's black ring around the text.
+  focused: { outlineStyle: "solid", outlineWidth: 2, outlineOffset: -2 },
   prefix: { paddingLeft: 12 },
-  input: { flex: 1, minWidth: 0, minHeight: 52, paddingHorizontal: 12, fontSize: 16 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    paddingHorizontal: 12,
+    fontSize: 16,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
   multiline: { minHeight: 104, paddingVertical: 14, textAlignVertical: "top" },
 });
