@@ -62,8 +62,15 @@ function Picker({ calendar, value, onChange, moving, isDelivery }: PickerProps &
   const [tapCount, setTapCount] = useState(0);
 
   const rule = moving ? moveRule(availability, moving) : newRentalRule(availability);
+  // The booked dates stand, even if they are past or the rules have changed since.
+  const isAsBooked =
+    tapCount === 0 &&
+    moving &&
+    !moving.isOtherItem &&
+    value?.start === moving.rental.start &&
+    value.end === moving.rental.end;
   // Dates that were free when they were chosen can be taken while the picker is open.
-  const refusal = tapRefusal ?? (value ? rule.check(value) : null);
+  const refusal = tapRefusal ?? (value && !isAsBooked ? rule.check(value) : null);
   const selection = value ?? (anchor ? { start: anchor, end: anchor } : extending) ?? null;
   const offersHours = availability.hourly && !rules.minDays && !extending;
   const looks = renterLooks(availability, month);
