@@ -102,9 +102,11 @@ describe.skipIf(!hasChromium)("every screen", () => {
 
     if (!isStatic) {
       await page.getByRole("progressbar").first().waitFor();
+      await phone.shot(`loading/${name}`);
       api.fail();
       await phone.control("Try again").waitFor();
       await untilQuiet(phone);
+      await phone.shot(`failed/${name}`);
     }
     api.answer();
     if (!isStatic) await phone.tap("Try again");

@@ -16,7 +16,7 @@ import { Fill, Row } from "@/components/ui/stack";
 import { Tag } from "@/components/ui/tag";
 import { TintedCard } from "@/components/ui/tinted-card";
 import { Muted } from "@/components/ui/typography";
-import { useEditListing } from "@/features/listings/api/listings";
+import { useEditListing, useListing } from "@/features/listings/api/listings";
 import { useSchemaForm } from "@/hooks/use-schema-form";
 import { GAP } from "@/lib/theme";
 
@@ -98,6 +98,7 @@ function UnitCard({ unit, isOnly }: { unit: TrackedUnit; isOnly: boolean }) {
 
 export function UnitList({ listingId }: { listingId: string }) {
   const edit = useEditListing();
+  const title = useListing(listingId).data?.title;
   const trackers = useUnitTrackers(listingId).data?.items;
   const trackerOf = (id: string) => trackers?.find(({ unitId }) => unitId === id)?.trackerId;
   return (
@@ -105,6 +106,7 @@ export function UnitList({ listingId }: { listingId: string }) {
       {({ items }) => (
         <>
           <ScrollBody gap={GAP}>
+            {title ? <Text variant="titleMedium">{title}</Text> : null}
             <Muted>Renters see one listing. Each booking that you approve gets one of these units.</Muted>
             {items.map((unit) => (
               <UnitCard key={unit.id} unit={{ ...unit, trackerId: trackerOf(unit.id) }} isOnly={items.length === 1} />

@@ -125,8 +125,9 @@ const styles = StyleSheet.create({
   body: { paddingLeft: GAP },
   photo: { width: 60, height: 60, borderRadius: GAP },
   faded: { opacity: 0.45 },
-  heading: { alignItems: "baseline", paddingTop: GAP, paddingRight: 12 },
-  title: { flex: 1, fontWeight: "700" },
+  // In large text, the price goes below the title.
+  heading: { flexWrap: "wrap", rowGap: 0, alignItems: "baseline", paddingTop: GAP, paddingRight: 12 },
+  title: { flexGrow: 1, flexBasis: 140, fontWeight: "700" },
   status: { minHeight: TARGET, justifyContent: "center", paddingRight: CONTROLS_WIDTH + GAP, paddingVertical: 4 },
   controls: { position: "absolute", right: 0, bottom: 0 },
 });
