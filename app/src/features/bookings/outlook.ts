@@ -80,7 +80,7 @@ function beforeHandover(booking: Booking, line: BookingLine): Outlook {
       tone: "info",
       title,
       message: isLongBeforePickup(line, booking.now)
-        ? "Nothing is needed until then. The handover is marked here when you meet."
+        ? `${booking.change ? "" : "Nothing is needed until then. "}The handover is marked here when you meet.`
         : "Mark it handed over when you meet. Photos help if you ever need to claim.",
     };
   const message = deadlines.freeCancellationUntil
