@@ -93,4 +93,43 @@ describe.skipIf(!hasChromium)("trial: support staff", () => {
     expect((await renter.get("/listings?lat=30.24&lng=-97.77&q=cinema")).items).toEqual([]);
     await expectSoundBooks(server);
   });
+
+  test("decide a disputed extra charge after a break, and start collecting sales tax", async () => {
+    const [owner, renter] = await Promise.all(["owner", "renter"].map((name) => sampleAccount(server, name)));
+    const { id } = (await renter.get("/bookings?segment=active")).items.find(({ status }) => status === "active");
+    const charge = await owner.post(`/bookings/${id}/charges`, { amount: 4000, note: "Diesel" });
+    await renter.post(`/charges/${charge.id}/dispute`, { note: "I put half a tank in." });
+
+    const phone = await startShift();
+    await phone.tap(/Flag queue/);
+    await phone.tap(/Disputed extra charge/);
+    await phone.tap("Open the charge");
+    await phone.see("I put half a tank in.");
+    await phone.inspect("support-charge");
+    await phone.tap("Decide the charge");
+    await phone.type("Amount allowed", "$45");
+    await phone.type("Reason", "The photo shows half a tank.");
+    await phone.tap("Charge the renter $45.00");
+    await phone.seeRefusal("Allow at most the $40.00 that was asked for.");
+    await phone.page.reload();
+    await phone.tap("Decide the charge");
+    await phone.type("Amount allowed", "20");
+    await phone.tap("Charge the renter $20.00");
+    await phone.see("Support allowed this much of $40.00", "The photo shows half a tank.");
+    expect((await renter.get(`/bookings/${id}`)).charges).toMatchObject([{ amount: 2000, status: "paid" }]);
+
+    await phone.goTo("/explore/admin");
+    await phone.tap(/Sales tax/);
+    await phone.tap("Add a rate");
+    await phone.type("State or ZIP code", " tx ");
+    await phone.type("Rate in percent", "82.5");
+    await phone.tap("Save rate");
+    await phone.seeRefusal("Enter a percentage from 0 to 30");
+    await phone.type("Rate in percent", "8.25%");
+    await phone.tap("Save rate");
+    await phone.see("Texas", "8.25%");
+    await phone.inspect("support-tax");
+    expect((await renter.get(`/bookings/${id}`)).tax).toBe(0);
+    await expectSoundBooks(server);
+  });
 });
