@@ -115,7 +115,7 @@ export const FleetRow = memo(function FleetRow(props: FleetRowProps) {
           ]}
         />
       )}
-      <ClosedDays days={days} handoverDays={listing.rules.handoverDays} />
+      <ClosedDays line={line} days={days} />
       {!unit && <FleetPrices days={days} tariff={listing.tariff} />}
       {!unit && listing.units.length > 1 && <FreeCounts line={line} days={days} />}
       <View aria-hidden style={[dayColumns(0, dayCount), styles.overlay]}>
