@@ -46,7 +46,8 @@ export function mountEndpoints(
       },
       preValidation(request, _reply, done) {
         // A body that the route has no schema for is never checked, so nothing may read it.
-        if (!route.consumes) request.body = route.body ? (request.body ?? {}) : {};
+        if (!route.body) request.body = {};
+        else if (!route.consumes) request.body ??= {};
         done();
       },
       async handler(request, reply) {

@@ -126,11 +126,13 @@ describe.skipIf(!hasPostgres)("whichever answer of PostgreSQL's is lost", () => 
 
   test.each(Object.keys(CALLS))("the %s is never said to have failed, and its retry counts once", async (name) => {
     const [owner, renter] = [await server.user({ owner: true }), await server.user()];
-    const [listing, card] = [await createListing(owner), await addMethod(renter)];
+    const card = await addMethod(renter);
+    let listing;
     const outcomes = new Set<string>();
 
     for (let answers = 0, hasLost = true; hasLost; answers++) {
-      const start = addDays("2027-07-01", answers * 4);
+      const start = addDays("2027-07-01", (answers % 50) * 4);
+      if (answers % 50 === 0) listing = await createListing(owner);
       const item = { listingId: listing.id, start, end: addDays(start, 2) };
       const { user, path, body = {}, change } = await CALLS[name]({ owner, renter, item, card });
       const expected = await providerTotals(server, renter);

@@ -85,6 +85,14 @@ const RECIPES: [RegExp, Recipe][] = [
     async (s) => (await s.admin.post(`/admin/users/${s.renter.id}/suspend`, { reason: "Spam." }), { id: s.renter.id }),
   ],
   [/^GET \/admin\/bookings$/, async (s) => ({ reference: referenceOf(await s.rent("requested")) })],
+  [/PUT \/units\/:id\/tracker/, (s) => ({ trackerId: `${s.values.slug}-b` })],
+  [
+    /\/feeds\/:secret/,
+    async (s) => ({
+      secret: (await s.owner.get(`/listings/${s.listing.id}/calendar/addresses`)).listing.split("/").at(-2),
+      unit: s.listing.id,
+    }),
+  ],
   [/^POST \/listings$/, () => ({ trackerId: undefined })],
   [/\/users\/:id\/block/, (s) => ({ id: s.renter.id })],
   [
@@ -285,6 +293,10 @@ const RECIPES: [RegExp, Recipe][] = [
     booking("approved", "renter", async (s, path) => void (await s.renter.post(`${path}/problem`, REASON))),
   ],
   [/\/(bill-late-time|late-time-price|lost)$/, booking("active", "owner", skip(11))],
+  [
+    /GET \/bookings\/:id\/claim$/,
+    booking("returned", "owner", async (s, path) => ({ claimId: (await claim(s, path)).id })),
+  ],
   [/\/bookings\/:id\/claims/, booking("returned", "owner")],
   [/\/bookings\/:id\/reviews/, booking("returned", "renter", skip(2))],
   [/\/claims\/:id\/(answer|accept)/, booking("returned", "renter", claim)],
