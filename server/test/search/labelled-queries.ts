@@ -62,6 +62,7 @@ export const STOCK: Record<string, string[]> = {
   popcorn: ["Popcorn machine"],
   candy: ["Cotton candy maker"],
   dunk: ["Dunk tank"],
+  cutter: ["24 in. bolt cutters"],
   kiln: ["Pottery kiln"],
 };
 
@@ -106,6 +107,12 @@ export const EXAMPLES: Labelled[] = [
   ["generator cover", "accessory", "Generator Cover"],
   ["circular saw blades", "accessory", "Blade"],
   ["trailer ramps", "accessory", "ramps"],
+  ["chian saw", "chainsaw"],
+  ["hege trimmer", "hedge"],
+  ["stihl saw", "chainsaw", "Stihl"],
+  ["makit saw", "miter", "Makita"],
+  ["nails gun", "nailer"],
+  ["strong cutters", "cutter"],
   ["trim hedges", "hedge", "EGO"],
   ["hedge trimmer", "hedge", "Stihl"],
   ["split firewood", "splitter"],

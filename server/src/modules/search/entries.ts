@@ -14,7 +14,7 @@ import type { SearchEntry } from "./tables.ts";
 import { prefixOf, toTsvector } from "./text-search.ts";
 
 /** Raise this when a change to the code gives a listing another entry. A change to the vocabulary needs no such step. */
-const ENTRY_FORMAT = 2;
+const ENTRY_FORMAT = 3;
 const INDEX_VERSION = createHash("sha256")
   .update(JSON.stringify([ENTRY_FORMAT, vocabulary]))
   .digest("hex");

@@ -99,8 +99,9 @@ const asWritten: Reader = (texts) => texts.join("");
 /** "nails gun", and "washer pressure". A "saw chain" stays a chain. */
 const asReordered: Reader = (texts) => {
   const [first = "", second = ""] = texts;
-  if (texts.length !== 2 || kindNamed(second)?.isPart) return undefined;
-  return [first.replace(/s$/, "") + second, second + first].find((key) => NAMED.has(key));
+  if (texts.length !== 2) return undefined;
+  const reversed = kindNamed(second)?.isPart ? [] : [second + first];
+  return [first.replace(/s$/, "") + second, ...reversed].find((key) => NAMED.has(key));
 };
 
 /** "tilling", "kayaking", "trim hedges". A bare verb is too little to go by: a "sand blaster" is no sander. */
@@ -112,14 +113,18 @@ const asActivity: Reader = (texts) => {
 };
 
 /** One word of a pair must be right, or "power clear" would pass for anything. */
-function nearName(texts: string[]): string | undefined {
+function nearName(texts: string[], mostSlips = 2): string | undefined {
   const [typed, first = "", second] = [texts.join(""), ...texts];
   if (texts.length > 2 || !/^[a-z]+$/.test(typed)) return undefined;
   const sharing = [`${first} `, ` ${second?.replace(/s$/, "")}`].flatMap((word) => KEYS_BY_END.get(word) ?? []);
-  return closest(typed, second ? sharing : EQUIPMENT_KEYS, typed.length >= 8 ? 2 : 1);
+  return closest(typed, second ? sharing : EQUIPMENT_KEYS, typed.length >= 8 ? mostSlips : 1);
 }
 
 const asMisspelt: Reader = (texts) => (texts.some(isDoubtful) ? nearName(texts) : undefined);
+
+/** "chian saw", "hege trimmer". With two slips, a "stihl saw" would pass for a skill saw. */
+const asMisspeltSort: Reader = (texts) =>
+  texts.length === 2 && isDoubtful(texts[0] ?? "") ? nearName(texts, 1) : undefined;
 
 /** "step latter", "ridding mower": each word is English, but the pair is not. */
 const asMisheard: Reader = (texts) =>
@@ -149,10 +154,8 @@ export function namesInSearch(words: Word[]): Name[] {
   if (names.some(isEquipment)) {
     const narrows = (guess: Name) => (name: Name) =>
       overlaps(name, guess) && name.end - name.start === 1 && lineOf(guess.kind).includes(name.kind, 1);
-    return withGuesses(
-      names,
-      misheard.filter((guess) => names.some(narrows(guess))),
-    );
+    const misspelt = scan(words, asMisspeltSort).filter((guess) => !names.some(({ start }) => start === guess.start));
+    return withGuesses(names, misspelt.length > 0 ? misspelt : misheard.filter((guess) => names.some(narrows(guess))));
   }
   // A "lifting strap" is no lift, and "paint cups" are no paint guns.
   const guesses = [scan(words, asMisspelt), ...(names.length === 0 ? [scan(words, asActivity), misheard] : [])];

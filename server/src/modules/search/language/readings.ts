@@ -44,9 +44,10 @@ function needOfWord(words: Word[], at: number): Need {
   const word = words[at] as Word;
   const { text, term, isNumber } = word;
   const isModel = !isNumber && /\d/.test(text);
-  const isUnfinished = at === words.length - 1 && isDoubtful(text);
+  // A make or a model may be cut short, or still being typed.
+  const isRare = isModel || isDoubtful(text);
   const lexemes = [
-    isModel || isUnfinished ? `${term}*` : term,
+    isRare ? `${term}*` : term,
     ...joinedTerm(words[at - 1], word),
     ...joinedTerm(word, words[at + 1]),
     ...(SYNONYMS.get(text) ?? []),
@@ -55,7 +56,7 @@ function needOfWord(words: Word[], at: number): Need {
   ];
   // Brands, models and sizes tell more than other words, and what follows "for" or "with" tells least.
   const isDetail = words.slice(0, at + 1).some(({ link }) => link === "for" || link === "with");
-  const weight = (isModel || isDoubtful(text) ? 6 : isNumber ? 5 : 4) - (isDetail ? 2 : 0);
+  const weight = (isRare ? 6 : isNumber ? 5 : 4) - (isDetail ? 2 : 0);
   return need(text, lexemes, weight);
 }
 
@@ -169,11 +170,7 @@ export function readingsOf(words: Word[]): Reading[] {
     .slice(0, 2);
   const [first, second] = equipment;
   if (first) {
-    const isPair =
-      second &&
-      named === subject.names &&
-      !lineOf(first.kind).includes(second.kind) &&
-      words.some(({ link }) => link === "and");
+    const isPair = second && named === subject.names && !lineOf(first.kind).includes(second.kind);
     return [
       ...ofPart,
       ...(isPair ? pairReadings(words, names, equipment) : []),

@@ -41,7 +41,15 @@ export function subjectOf(words: Word[], names: Name[]): Subject {
     ({ link }, position) => link === "for" || (link === "with" && !isBareBundle(words, names, position)),
   );
   const naming = detailsAt < 0 ? words : words.slice(0, detailsAt);
-  const named = names.filter(({ end, kind }) => end <= naming.length && !(kind.isPart && isIncluded(words, end)));
+  const pauseAt = naming.findIndex(({ link }) => link === "pause");
+  const noun = naming
+    .slice(0, pauseAt < 0 ? undefined : pauseAt)
+    .findLast(({ text }) => /^\p{L}{2,}$/u.test(text) && !BUNDLES.has(text) && !GENERIC_NOUNS.includes(text));
+  // A "bolt cutter" is no bolt, though the vocabulary lacks it.
+  const describesNoun = ({ end }: Name) => noun?.link === "none" && words[end] === noun && names.every(({ kind, start }) => kind.isPart && start !== end);
+  const named = names.filter(
+    (name) => name.end <= naming.length && !(name.kind.isPart && (isIncluded(words, name.end) || describesNoun(name))),
+  );
 
   // A number after equipment begins its details too, as in "chainsaw 18 in. bar".
   const phrases = splitNames(
@@ -61,14 +69,11 @@ export function subjectOf(words: Word[], names: Name[]): Subject {
   const isSpare = naming.some(({ text }) => text === "replacement");
   const equipment = isSpare ? [] : heads.filter(({ kind }) => !kind.isPart);
   const isForEquipment = words[detailsAt]?.link === "for" && names.some(({ kind }) => !kind.isPart);
-  const pauseAt = naming.findIndex(({ link }) => link === "pause");
   return {
     names: equipment.length > 0 ? equipment : heads.filter(({ kind }) => kind.isPart),
     isAccessory: equipment.length === 0 && (isSpare || heads.length > 0 || isForEquipment),
     naming,
-    noun: naming
-      .slice(0, pauseAt < 0 ? undefined : pauseAt)
-      .findLast(({ text }) => /^\p{L}{2,}$/u.test(text) && !BUNDLES.has(text) && !GENERIC_NOUNS.includes(text)),
+    noun,
   };
 }
 
