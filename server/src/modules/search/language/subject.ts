@@ -46,7 +46,8 @@ export function subjectOf(words: Word[], names: Name[]): Subject {
     .slice(0, pauseAt < 0 ? undefined : pauseAt)
     .findLast(({ text }) => /^\p{L}{2,}$/u.test(text) && !BUNDLES.has(text) && !GENERIC_NOUNS.includes(text));
   // A "bolt cutter" is no bolt, though the vocabulary lacks it.
-  const describesNoun = ({ end }: Name) => noun?.link === "none" && words[end] === noun && names.every(({ kind, start }) => kind.isPart && start !== end);
+  const describesNoun = ({ end }: Name) =>
+    noun?.link === "none" && words[end] === noun && names.every(({ kind, start }) => kind.isPart && start !== end);
   const named = names.filter(
     (name) => name.end <= naming.length && !(name.kind.isPart && (isIncluded(words, name.end) || describesNoun(name))),
   );
