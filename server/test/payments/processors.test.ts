@@ -17,9 +17,9 @@ const paidBy = async (user) => {
   const { captured, refunded } = await providerTotals(server, user);
   return captured - refunded;
 };
-async function payDebt(user) {
+async function payDebt(user, token?: string) {
   const [{ id, outstanding }] = await debtsOf(user);
-  await user.post(`/debts/${id}/pay`, { paymentMethodId: await addMethod(user), expectedTotal: outstanding });
+  await user.post(`/debts/${id}/pay`, { paymentMethodId: await addMethod(user, token), expectedTotal: outstanding });
 }
 
 test("a dispute of a whole rental is a debt, and the owner is paid regardless", async () => {
@@ -52,6 +52,20 @@ test.each([
   if (refundAfter) await deal.refund(refundAfter);
   await expectSoundBooks(server);
   expect([await debtsOf(deal.payer), await paidBy(deal.payer)]).toEqual([[], 10_000 - refundBefore - refundAfter]);
+});
+
+test("a dispute that is won pays back from the charge what a refund has taken from a disputed repayment", async () => {
+  const deal = await openDeal(server, { token: "card_dispute_won" });
+  await deal.charge(10_000);
+  await server.skip({ days: 4 });
+  await payDebt(deal.payer, "card_disputed");
+  await server.skip({ days: 4 });
+  await payDebt(deal.payer);
+  await deal.refund(5000);
+  await deal.refund(5000);
+  await server.skip({ days: 30 });
+  await expectSoundBooks(server);
+  expect([await debtsOf(deal.payer), await paidBy(deal.payer)]).toEqual([[], 0]);
 });
 
 test("a dispute whose notice is lost is found that night, and raises no alarm about the books", async () => {

@@ -8,6 +8,7 @@ import { sumOf } from "@peer-rental/core/pricing";
 
 import type { Db } from "../../db/schema.ts";
 import type { Context } from "../../kernel/context.ts";
+import { idsOf } from "../../kernel/rows.ts";
 import { closeFlag } from "../moderation/index.ts";
 import { notify } from "../notices/index.ts";
 import { flagPayment } from "./flags.ts";
@@ -37,13 +38,14 @@ export async function standingPayment(ctx: Context, { paymentId }: DebtRow): Pro
   return payment?.status === "declined" ? null : payment;
 }
 
-/** How much of a debt's payment no refund has yet claimed. */
+/** How much of a debt's payment no refund has yet claimed. One that failed still counts, since it is sent another way. */
 export async function leftToRefund(ctx: Context, payment: Operation): Promise<Cents> {
   const refunds = await selectOperations(ctx)
     .where((where) => where.and({ userId: payment.userId, parentId: payment.id, kind: "refund" }))
-    .where("status", "not in", ["declined", "returned"])
     .execute();
-  return payment.amount - sumOf(refunds, "amount");
+  const ids = idsOf(refunds);
+  const firstTries = refunds.filter(({ replacesId }) => !replacesId || !ids.includes(replacesId));
+  return payment.amount - sumOf(firstTries, "amount");
 }
 
 export async function openDebt(ctx: Context, capture: Operation): Promise<void> {
