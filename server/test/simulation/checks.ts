@@ -15,7 +15,8 @@ const CUSTODY = {
   "Custody: two people have the unit of": `
     select min(id::text) as id from simulation_rentals where status <> 'waiting' group by unit_id having count(*) > 1`,
   "Custody: no unit is kept for": `
-    select id from simulation_rentals where not exists (select from units where id = unit_id and not removed)`,
+    select id from simulation_rentals, clock where (status <> 'waiting' or due_at > now)
+      and not exists (select from units where id = unit_id and not removed)`,
   "Custody: one unit is promised twice, once to": `
     select one.id from simulation_rentals one join simulation_rentals other using (unit_id)
     where one.id < other.id and one.pickup_at < other.due_at and other.pickup_at < one.due_at`,
@@ -38,9 +39,12 @@ const RULES = {
 /** One statement, prepared once, so that it is cheap to ask often. */
 async function check(world: World, rules: Record<string, string>): Promise<void> {
   const queries = Object.values(rules).map(
-    (query, index) => `select $${index + 1}::text as problem, id::text from (${query}) found`,
+    (query, index) => `select $${index + 2}::text as problem, id::text from (${query}) found`,
   );
-  const [found] = await world.query(queries.join(" union all "), Object.keys(rules));
+  const [found] = await world.query(`with clock as (select $1::timestamptz as now) ${queries.join(" union all ")}`, [
+    new Date(world.now),
+    ...Object.keys(rules),
+  ]);
   assert.ok(!found, `${found?.problem} ${found?.id}`);
 }
 

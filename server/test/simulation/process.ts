@@ -13,11 +13,13 @@ export class MortalProcess {
   private pointsLeft = Infinity;
   private pause?: { turnsLeft: number; meanwhile: () => Promise<void> };
   private lastTurn = Promise.resolve();
-  private connection: Promise<PostgresPoolClient>;
-  disconnect = async () => (await this.connection).release();
+  private opened: PostgresPool;
+  /** Taken at the first statement, since the embedded database has only the one and the server's start needs it. */
+  private connection?: Promise<PostgresPoolClient>;
+  disconnect = async () => (await this.connection)?.release();
 
   wrap = (opened: PostgresPool) => {
-    this.connection = opened.connect();
+    this.opened = opened;
     return { connect: () => this.connect(), end: async () => {} } as never;
   };
 
@@ -73,6 +75,6 @@ export class MortalProcess {
   private async query(text: string, parameters: unknown[]) {
     // PostgreSQL itself rolls back when a client dies.
     if (text !== "rollback") this.passPoint();
-    return (await this.connection).query(text, parameters);
+    return (await (this.connection ??= this.opened.connect())).query(text, parameters);
   }
 }
