@@ -35,6 +35,8 @@ function NotatedInput({ notation, value, onChange, problem, ...input }: NumberIn
     <FilledInput
       inputMode="decimal"
       {...input}
+      // Many people type the dollar sign themselves.
+      prefix={input.prefix && text.includes(input.prefix) ? undefined : input.prefix}
       value={text}
       onChangeText={(next) => {
         setTyped(next);
