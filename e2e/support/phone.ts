@@ -92,8 +92,9 @@ export class Phone {
 
   /** Takes a picture of the screen, and fails the test if it has an access fault. */
   async inspect(name: string) {
+    const faults = await this.accessFaults();
     await this.shot(name);
-    assert.deepEqual(await this.accessFaults(), []);
+    assert.deepEqual(faults, []);
   }
 
   /** What axe rates serious or critical, and controls smaller than 44 points. A second theme differs only in colour. */

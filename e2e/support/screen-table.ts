@@ -65,7 +65,7 @@ export const VISITS: Record<TabName | ScreenName, Visit> = {
   Service: owner("Repack the bearings", { whenNew: "No service is due" }),
 
   Starters: renter("Build a deck", { isStatic: true }),
-  Starter: renter("12-inch sliding miter saw", { params: { slug: "deck" }, whenNew: "12-inch sliding miter saw" }),
+  Starter: renter("10-inch compound miter saw", { params: { slug: "deck" }, whenNew: "10-inch compound miter saw" }),
   AddToProject: renter("Use the project's dates, May 22–24", { id: "listing" }),
   Project: renter("One-person earth auger", { id: "project" }),
   Checkout: renter("Invoice 1 of 2", { id: "project" }),
