@@ -133,3 +133,13 @@ test("a rental made elsewhere that nobody collected can't be revived once the it
   const answers = [await owner.try.patch(path, days("06-10", "06-11")), await owner.try.post(`${path}/handover`)];
   expect(answers.map(({ body }) => body.message)).toEqual(Array(2).fill("This item has been sold."));
 });
+
+test("nor can it be marked out on a unit that has since been removed, until it has new dates", async () => {
+  const { owner, record } = await yardOf({ quantity: 2 });
+  const { id, unitId } = (await record(days("06-07", "06-07"))).body;
+  await server.setClock("2027-06-09T15:00:00Z");
+  await owner.delete(`/units/${unitId}`);
+  expect((await owner.try.post(`/outside-rentals/${id}/handover`)).status).toBe(409);
+  await owner.patch(`/outside-rentals/${id}`, days("06-09", "06-10"));
+  expect((await owner.post(`/outside-rentals/${id}/handover`)).unitId).not.toBe(unitId);
+});

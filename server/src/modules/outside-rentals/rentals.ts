@@ -71,6 +71,9 @@ export const handOverOutsideRental = (ctx: Context, ownerId: string, id: string)
     if (rental.returnedAt) throw conflict("This rental is over.");
     if (rental.handedOverAt) return rental;
     assertUnsold(listing);
+    // A unit can be removed once its rentals' time has passed, even if nobody came for them.
+    const unit = await ctx.db.selectFrom("units").select("removed").where("id", "=", rental.unitId).executeTakeFirst();
+    if (unit?.removed) throw conflict("Its unit has been removed. Give the rental new dates first.");
     const holder = (await findHolders(ctx, [id]))[0]?.holder;
     if (holder) {
       const item = rental.unitName ?? "this item";
