@@ -27,6 +27,12 @@ export async function rest(world: World): Promise<void> {
     select from payment_operations where status = 'open' and replaces_id is not null and destination is distinct from 'asked'`);
   if (waiting.length > 0 || world.provider.hasLostNewsOfDispute) await world.travel(DAY_MS);
   world.provider.hasLostNewsOfDispute = false;
+  // A deadline may just have begun an operation, and one test card loses each first answer.
+  const begun = () =>
+    world.query("select from payment_operations where status = 'open' and created_at > $1", [
+      new Date(world.now - HOUR_MS),
+    ]);
+  for (let turn = 0; turn < 5 && (await begun()).length > 0; turn++) await world.travel(HOUR_MS / 6);
   world.assertNoErrors();
   await checkInvariants(world, { atRest: true });
   await checkHolds(world);
