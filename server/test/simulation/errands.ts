@@ -3,7 +3,7 @@ import { DAY, later } from "./model/clock.ts";
 import { reprice } from "./orders.ts";
 import { refundAsGoodwill } from "./rulings.ts";
 import type { Call, Person, World } from "./world.ts";
-import { moveToUnit, rentElsewhere, restock } from "./yard.ts";
+import { lendBeforePickup, moveToUnit, rentElsewhere, restock } from "./yard.ts";
 
 /** The calls that pay a renter's debts, and that say where the refunds of their old debits should go. */
 export async function looseEnds(world: World, renter: Person, card: () => string): Promise<Call[]> {
@@ -44,6 +44,7 @@ type Errand = [weight: number, run: (world: World) => Promise<Call | undefined>]
 /** What people do apart from their open bookings. */
 export const ERRANDS: Record<string, Errand> = {
   rentElsewhere: [4, rentElsewhere],
+  lendBeforePickup: [3, lendBeforePickup],
   moveToUnit: [1.5, moveToUnit],
   restock: [0.7, restock],
   setTaxRates: [0.5, setTaxRates],

@@ -96,8 +96,9 @@ export async function nextOn(world: World, deal: Deal): Promise<Call | number | 
   // A move that has not yet succeeded is favoured, so that a short run still makes them all.
   const isNew = (move: string) => move !== "wait" && !world.tally[`move ${move}`];
   const move = random.weighing(offered, (move) => weights[move] * (isNew(move) ? 6 : 1));
-  const holder = move === "handover" && booking.lines.find((line) => line.heldBy)?.heldBy;
-  if (holder && random.chance(0.4)) return returnFromHolder(world, deal, holder);
+  const isHeldUp = ({ heldBy, pickupAt }) => heldBy && Date.parse(pickupAt) <= world.now;
+  const holder = move === "handover" && booking.lines.find(isHeldUp)?.heldBy;
+  if (holder && random.chance(0.3)) return returnFromHolder(world, deal, holder);
   if (holder) world.count("a handover tried while the item is out");
   if (move !== "wait") return callFor(world, deal, booking, move);
   const isKeptWaiting = world.openDeals.some(({ awaitsAnswer }) => awaitsAnswer);

@@ -30,6 +30,22 @@ export async function rentElsewhere(world: World): Promise<Call | undefined> {
   return { by, method: "PATCH", path, body: rental.handedOverAt ? { end } : { start, end } };
 }
 
+/** A walk-in takes the unit that a renter is due to collect tomorrow, and the owner will forget to mark it back. */
+export async function lendBeforePickup(world: World): Promise<undefined> {
+  const { today } = world;
+  const next = await world.query(
+    `select listing_id, unit_id from simulation_rentals where status = 'waiting' and booking_id is not null
+    and (pickup_at at time zone 'America/Chicago')::date = $1::date + 1 order by id`,
+    [today],
+  );
+  const wanted = world.random.oneOf(next);
+  const item = wanted && itemOf(world, wanted);
+  if (!item) return;
+  const body = { name: "Sample walk-in", start: today, end: today, unitId: wanted.unitId };
+  const made = await world.send({ by: item.owner, path: `/listings/${item.id}/outside-rentals`, body });
+  if (made.status === 200) await world.send({ by: item.owner, path: `/outside-rentals/${made.body.id}/handover` });
+}
+
 /** The unit may be taken, and the rental may be out. */
 export async function moveToUnit(world: World): Promise<Call | undefined> {
   const choices = await world.query(`
