@@ -160,7 +160,8 @@ describe.skipIf(!hasChromium)("the owner's tools", () => {
     const renter = await openPhone(await server.user());
     await renter.page.goto(`${server.url}/s/oak-hill`);
     await renter.inspect("tools-public");
-    await renter.tap(/Check dates and book/);
+    await renter.tap(/<b>Big<\/b> trailer/);
+    await renter.tap("Check dates and book");
     await renter.control("Add to project").waitFor();
   });
 });

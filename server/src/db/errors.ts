@@ -1,9 +1,5 @@
 import type { Logger } from "pino";
 
-/** True where PostgreSQL refused a write because of the named constraint. */
-const broke = (error: unknown, constraint: string): boolean =>
-  error instanceof Error && "constraint" in error && error.constraint === constraint;
-
 /**
  * No connection was available, or it was lost or timed out, perhaps just after a commit. This is not an `ApiError`,
  * because code that catches those treats them as a definite refusal.
