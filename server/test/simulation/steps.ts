@@ -9,6 +9,8 @@ import { nextOnSale, purchase } from "./sales.ts";
 import type { Answer, Call, World } from "./world.ts";
 
 const OPEN_BOOKINGS = 8;
+/** No status stands in the way of these, so only the key keeps a retry from moving money twice. */
+const REPEATS_ITS_EFFECT = ["refund", "discount", "addCharge"];
 const ERRAND_WEIGHTS = Object.fromEntries(Object.entries(ERRANDS).map(([name, [weight]]) => [name, weight]));
 
 /** Takes the world's steps. A step is one thing that someone does, or one move of the clock, with its faults. */
@@ -87,7 +89,15 @@ export class Stepper {
     if (call.deal) await follow(world, call.deal);
     if (call.move === "extend" || call.move === "change") call.deal.awaitsAnswer = true;
     await call.after?.(died ? undefined : answer);
-    if (died || answer.status === 504 || world.random.chance(0.05)) this.repeatable.push(call);
+    const isForgotten = !died && REPEATS_ITS_EFFECT.includes(call.move) && world.random.chance(0.4);
+    if (isForgotten) await this.forgetAnswer(call);
+    if (died || isForgotten || answer.status === 504 || world.random.chance(0.05)) this.repeatable.push(call);
+  }
+
+  /** As if the process had died just before storing it. A random death seldom falls on that one statement. */
+  private async forgetAnswer({ by, key }: Call): Promise<void> {
+    this.world.note("answer never stored");
+    await this.world.query("update request_keys set response = null where key = $1", [`${by.id}:${key}`]);
   }
 
   private async wait(milliseconds: number): Promise<void> {
