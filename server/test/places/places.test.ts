@@ -24,12 +24,13 @@ test.each([
 
 test("an upgrade mends a listing's zone, and its booking keeps its local times", async () => {
   const { lat, lng } = await placeOfZip("04730");
-  const { renter, listing, booking, path } = await newRental(server, {
+  const { renter, listing, path } = await newRental(server, {
     stage: "approved",
     listing: { pickupLat: lat, pickupLng: lng },
     start: "2027-06-03",
     end: "2027-06-03",
   });
+  const booking = await renter.get(path);
   // As 0.1.0 stored them.
   const { db } = server.ctx;
   await db.updateTable("listings").set({ timeZone: "America/Moncton" }).where("id", "=", listing.id).execute();
