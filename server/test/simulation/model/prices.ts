@@ -19,12 +19,14 @@ export function cheapest({ rateHour, rateDay, rateWeek, rateWeekend }: Rates, st
     const isWeekend = new Date(reading(start) + period * DAY).getUTCDay() % 6 === 0;
     return isWeekend ? (rateWeekend ?? rateDay) : rateDay;
   });
+  const byHour = (period: number) => (rateHour ?? Infinity) * Math.min(24, hours - period * 24);
+  // A week may stop short of a dear period, which is then paid by the hour.
+  const extras = prices.map((price, period) => Math.min(Math.max(0, price - rateDay), byHour(period)));
   const costFrom: number[] = [];
   for (let period = prices.length - 1; period >= 0; period--) {
-    const byHour = (rateHour ?? Infinity) * Math.min(24, hours - period * 24);
-    const surcharges = sum(prices.slice(period, period + 7).map((price) => Math.max(0, price - rateDay)));
+    const surcharges = sum(extras.slice(period, period + 7));
     costFrom[period] = Math.min(
-      Math.min(prices[period], byHour) + (costFrom[period + 1] ?? 0),
+      Math.min(prices[period], byHour(period)) + (costFrom[period + 1] ?? 0),
       (rateWeek ?? Infinity) + surcharges + (costFrom[period + 7] ?? 0),
     );
   }
