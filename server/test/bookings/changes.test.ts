@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
 
 import MIGRATION from "../../src/db/migrations/0030-booking-changes.ts";
+import { act } from "../../src/modules/bookings/acting.ts";
 import { book, bringTo, orderFor } from "../support/bookings.ts";
 import { createListing } from "../support/listings.ts";
 import { addMethod } from "../support/payments.ts";
@@ -299,6 +300,15 @@ describe("its payment", () => {
     expect([await held(), (await read()).depositState]).toEqual([0, "scheduled"]);
     await change(days(5, 7));
     expect(await held()).toBe(20_000);
+  });
+
+  test("stops a handover whose deposit it let go between the handover's two steps", async () => {
+    const { change, owner, path, read } = await booked({ listing: { deposit: 20_000 } });
+    const call = { user: owner, params: { id: (await read()).id } };
+    await act(server.ctx, call, "prepareHandover", { photos: [] });
+    await change(days(20, 22));
+    await expect(act(server.ctx, call, "handover", { photos: [] })).rejects.toThrow("The dates have just changed");
+    expect(await owner.post(`${path}/handover`, {})).toMatchObject({ status: "active", depositState: "held" });
   });
 });
 

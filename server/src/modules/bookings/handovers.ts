@@ -50,6 +50,9 @@ export async function handOver(
   { lineIds, ...report }: ConditionReport,
 ): Promise<void> {
   if (booking.status === "approved" && booking.depositState === "placing") throw paymentUnconfirmed();
+  // A change agreed since the deposit was placed for this handover has let the hold go again.
+  if (booking.depositState === "scheduled")
+    throw conflict("The dates have just changed. Check them, then hand it over again.");
   const lines = await linesToHandOver(ctx, booking, lineIds);
   await markOut(ctx, lines);
   for (const line of lines) {
