@@ -101,7 +101,8 @@ describe.skipIf(!hasChromium)("every screen", () => {
     const { page } = phone;
 
     if (!isStatic) {
-      await page.getByRole("progressbar").first().waitFor();
+      // A screen that starts from its list's data has a busy button in place of skeletons.
+      await page.getByRole("progressbar").or(page.locator("[aria-busy=true]:visible")).first().waitFor();
       await phone.shot(`loading/${name}`);
       api.fail();
       await phone.control("Try again").waitFor();
