@@ -1,3 +1,4 @@
+import { newSecret } from "../kernel/secrets.ts";
 import type { Db } from "./schema.ts";
 
 /** Small facts about the installation itself, such as its mode and where the demo's clock stands. */
@@ -24,3 +25,7 @@ export async function writeStateOnce(db: Db, key: string, value: string): Promis
     .executeTakeFirstOrThrow();
   return row.value;
 }
+
+/** A secret that is made on first use, and is the same from then on in every process. */
+export const installationSecret = async (db: Db, key: string): Promise<string> =>
+  (await readState(db, key)) ?? writeStateOnce(db, key, newSecret());

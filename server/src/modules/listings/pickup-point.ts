@@ -3,9 +3,8 @@ import { createHmac } from "node:crypto";
 import type { ListingEntry } from "@peer-rental/core/listings";
 import { type Point, pointAway } from "@peer-rental/core/places";
 
-import { readState, writeStateOnce } from "../../db/app-state.ts";
+import { installationSecret } from "../../db/app-state.ts";
 import type { Context } from "../../kernel/context.ts";
-import { newSecret } from "../../kernel/secrets.ts";
 import { placeOfZip, timeZoneAt } from "../places/index.ts";
 
 const SECRET_KEY = "listings.public-point";
@@ -18,7 +17,7 @@ const SHIFT_MILES = { min: 0.15, max: 0.39 };
  * public point, however often they are edited, so that averaging them reveals nothing.
  */
 async function publicPointOf({ db }: Context, exact: Point): Promise<Point> {
-  const secret = (await readState(db, SECRET_KEY)) ?? (await writeStateOnce(db, SECRET_KEY, newSecret()));
+  const secret = await installationSecret(db, SECRET_KEY);
   const snap = (degrees: number) => Math.round(degrees / SNAP_DEGREES) * SNAP_DEGREES;
   const snapped = { lat: snap(exact.lat), lng: snap(exact.lng) };
   const digest = createHmac("sha256", secret).update(`${snapped.lat},${snapped.lng}`).digest();

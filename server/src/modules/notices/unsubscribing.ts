@@ -4,10 +4,10 @@ import { fillPath, notFound } from "@peer-rental/core/api";
 import { WEB_APP_BASE, appLink } from "@peer-rental/core/links";
 import { NOTICE_KINDS, noticeChoiceRoutes as routes } from "@peer-rental/core/notices";
 
-import { readState, writeStateOnce } from "../../db/app-state.ts";
+import { installationSecret } from "../../db/app-state.ts";
 import { endpoint } from "../../http/endpoint.ts";
 import type { Context } from "../../kernel/context.ts";
-import { hashSecret, newSecret } from "../../kernel/secrets.ts";
+import { hashSecret } from "../../kernel/secrets.ts";
 import { type Markup, markup } from "../../web/markup.ts";
 import { page } from "../../web/page.ts";
 import { saveChoices } from "./choices.ts";
@@ -16,7 +16,7 @@ const SECRET_KEY = "notices.unsubscribe";
 const ALL_OFF = Object.fromEntries(NOTICE_KINDS.map((kind) => [kind, false]));
 
 async function signatureOf({ db }: Context, userId: string): Promise<string> {
-  const secret = (await readState(db, SECRET_KEY)) ?? (await writeStateOnce(db, SECRET_KEY, newSecret()));
+  const secret = await installationSecret(db, SECRET_KEY);
   return createHmac("sha256", secret).update(userId).digest("base64url");
 }
 
