@@ -19,6 +19,7 @@ export const BOOKING_STATUSES = [
   "cancelled",
 ] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+export const OPEN_BOOKING_STATUSES = ["requested", "approved", "active", "returned"] as const;
 
 export const STATUS_LABELS: Record<BookingStatus, string> = {
   requested: "Requested",

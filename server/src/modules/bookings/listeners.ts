@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 
+import { OPEN_BOOKING_STATUSES } from "@peer-rental/core/bookings";
 import { MINUTE_MS } from "@peer-rental/core/time";
 
 import { defineJob, schedule } from "../../jobs/job.ts";
@@ -26,8 +27,7 @@ import { ADDRESS_STATUSES, awaiting, involving } from "./view.ts";
 
 export const CHECKOUT_REFERENCE = "checkout";
 
-const selectOpen = (ctx: Context) =>
-  ctx.db.selectFrom("bookings").where("status", "in", ["requested", "approved", "active", "returned"]);
+const selectOpen = (ctx: Context) => ctx.db.selectFrom("bookings").where("status", "in", OPEN_BOOKING_STATUSES);
 
 /** A checkout's holds come before their bookings, so no booking waits for them. */
 const bookingsAwaiting = (operations: Operation[]): string[] => [

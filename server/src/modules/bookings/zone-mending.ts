@@ -1,3 +1,5 @@
+import { OPEN_BOOKING_STATUSES } from "@peer-rental/core/bookings";
+
 import { defineJob, schedule } from "../../jobs/job.ts";
 import { after } from "../../kernel/clock.ts";
 import { type Context, inTransaction } from "../../kernel/context.ts";
@@ -18,7 +20,7 @@ const moveToZone = (ctx: Context, listingId: string, timeZone: string) =>
       .select("bookings.id")
       .distinct()
       .where("bookingLines.listingId", "=", listingId)
-      .where("bookings.status", "in", ["requested", "approved", "active", "returned"])
+      .where("bookings.status", "in", OPEN_BOOKING_STATUSES)
       .execute();
     const bookings = await lockBookings(
       ctx,

@@ -1,4 +1,5 @@
 import { conflict, notFound } from "@peer-rental/core/api";
+import { OPEN_BOOKING_STATUSES } from "@peer-rental/core/bookings";
 
 import type { Context } from "../../kernel/context.ts";
 import { announceChange } from "../../realtime/publish.ts";
@@ -13,7 +14,7 @@ async function refuseIfInUse({ db }: Context, listingId: string): Promise<void> 
     .select("bookings.id")
     .where("line.listingId", "=", listingId)
     .where("line.status", "<>", "dropped")
-    .where("bookings.status", "in", ["requested", "approved", "active", "returned"])
+    .where("bookings.status", "in", OPEN_BOOKING_STATUSES)
     .limit(1)
     .executeTakeFirst();
   if (booking)
