@@ -15,8 +15,9 @@ import {
   recordRelease,
   releaseHolds,
 } from "../payments/index.ts";
+import { depositDueAt } from "./facts.ts";
 import { both, noticeOf, recordEvent } from "./history.ts";
-import { type BookingRecord, firstPickup, save, subjectOf } from "./records.ts";
+import { type BookingRecord, save, subjectOf } from "./records.ts";
 
 export async function readDepositCard(ctx: Context, renterId: string, methodId: string, path: string) {
   const method = await readMethod(ctx, renterId, methodId, path);
@@ -149,7 +150,7 @@ export async function waiveDeposit(ctx: Context, booking: BookingRecord): Promis
 /** After a change of dates. A hold that is now too early is let go, and placed again a day before the new pickup. */
 export async function followDatesWithDeposit(ctx: Context, booking: BookingRecord): Promise<void> {
   if (booking.status !== "approved" || !["placing", "held", "declined"].includes(booking.depositState)) return;
-  if (after(firstPickup(booking).pickupAt, -DEPOSIT_LEAD_MS) <= ctx.clock.now()) return;
+  if (depositDueAt(booking) <= ctx.clock.now()) return;
   await endDeposit(ctx, booking, "scheduled");
   await save(ctx, booking, { depositHoldId: null, depositLapsesAt: null });
 }

@@ -47,8 +47,10 @@ export const uncollectedAt = (booking: BookingRecord): Date | null =>
 export const claimBy = ({ status, returnedAt }: Pick<BookingRecord, "status" | "returnedAt">): Date | null =>
   status === "returned" && returnedAt ? after(returnedAt, CLAIM_WINDOW_MS) : null;
 
+export const depositDueAt = (booking: BookingRecord): Date => after(firstPickup(booking).pickupAt, -DEPOSIT_LEAD_MS);
+
 export const depositHoldAt = (booking: BookingRecord): Date | null =>
-  booking.depositState === "scheduled" ? after(firstPickup(booking).pickupAt, -DEPOSIT_LEAD_MS) : null;
+  booking.depositState === "scheduled" ? depositDueAt(booking) : null;
 
 export const dueBy = (lines: Line[], deadlineOf: (line: Line) => Date | null, at: Date): Line[] =>
   lines.filter((line) => (deadlineOf(line) ?? Infinity) <= at);
